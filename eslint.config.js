@@ -1,0 +1,62 @@
+import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const IMPORT_ZONES = [
+  { target: './domain', from: ['./app', './server'] },
+  { target: './app', from: './server' },
+  { target: './server', from: './app' },
+  { target: ['./app', './server', './domain'], from: ['./dev', './test', './bench'] },
+  { target: ['./app/!(index).js', './app/!(device)/**'], from: './app/device' },
+  { target: ['./server/!(index).js', './server/!(providers)/**'], from: './server/providers' },
+];
+
+export default [
+  { ignores: ['build/', '**/.expo/', 'app/android/', 'app/ios/'] },
+  js.configs.recommended,
+  {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/resolver-next': [createNodeResolver()], 'import-x/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import-x/named': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ['app/**', 'server/**', 'domain/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+          message: 'Production code must not branch on the environment. Inject a stand-in from dev/.',
+        },
+      ],
+    },
+  },
+  { files: ['app/**', 'dev/index.js', 'dev/standIns/**'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['app/**'],
+    languageOptions: { globals: { ...globals['shared-node-browser'], process: 'readonly' } },
+  },
+  {
+    files: ['app/{screens,components}/**'],
+    rules: { 'no-restricted-imports': ['error', { name: 'axios', message: 'Use a hook from app/api/.' }] },
+  },
+  { files: ['{server,dev,test,bench}/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['dev/standIns/**', 'test/{e2e,screenshots}/**', 'bench/app/**'],
+    languageOptions: { globals: globals.browser },
+    // Playwright requires an object pattern as the first parameter of a fixture.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  { files: ['test/{api,app,domain,providers}/**'], languageOptions: { globals: globals.jest } },
+];
