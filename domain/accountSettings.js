@@ -1,0 +1,12 @@
+export const KWH_PRICE_RANGE_PENCE = { min: 1, max: 200 };
+export const SPEECH_RATE_RANGE = { min: 0.5, max: 2 };
+
+export function validateKwhPrice(pricePence) {
+  const { min, max } = KWH_PRICE_RANGE_PENCE;
+  if (!(pricePence >= min && pricePence <= max)) return `Enter a price from ${min} to ${max} pence per kWh.`;
+}
+
+export function validateSpeechRate(speechRate) {
+  const { min, max } = SPEECH_RATE_RANGE;
+  if (!(speechRate >= min && speechRate <= max)) return `Choose a speaking speed from ${min} to ${max}.`;
+}

@@ -1,0 +1,109 @@
+import { formatPence } from './money.js';
+import { resolveSelections } from './options/resolveSelections.js';
+
+/** Builds the line that baskets, quotes and orders hold, from a product and its `resolveSelections` result. */
+export function buildLine(product, configuredItem, { qty, configurationId = null }) {
+  return {
+    productId: product.id,
+    configurationId,
+    qty,
+    title: product.title,
+    vatRate: product.vatRate,
+    weightKg: product.weightKg,
+    isMadeToOrder: product.isMadeToOrder,
+    selections: configuredItem.selections,
+    sku: configuredItem.sku,
+    imageUrl: configuredItem.imageUrl,
+    leadTimeDays: configuredItem.leadTimeDays,
+    unitExVatPence: configuredItem.unitExVatPence,
+  };
+}
+
+/** Returns a Map from product id to the quantity summed over `lines`. */
+export function sumQuantitiesByProduct(lines) {
+  const quantities = new Map();
+  for (const { productId, qty } of lines) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+  return quantities;
+}
+
+/** Returns the change that leaves a line without a price, if there is one. */
+function findBlockingChange(product, configuredItem, unitExVatPence) {
+  if (product.isDiscontinued)
+    return { kind: 'unavailable', message: `${product.title} has been discontinued.` };
+  if (configuredItem.problems.length > 0) {
+    const { problems } = configuredItem;
+    return { kind: 'selection', message: problems.map((problem) => problem.message).join(' '), problems };
+  }
+  if (unitExVatPence === null)
+    return { kind: 'unavailable', message: `${product.title} is sold by quote only.` };
+}
+
+function findFulfilmentChange(product, configuredItem, { fulfilment, requestedQty }) {
+  const [deliveryOnlyLabel] = configuredItem.deliveryOnlyLabels;
+  if (fulfilment === 'collect' && product.isMadeToOrder) {
+    return {
+      kind: 'stock',
+      message: `${product.title} is made to order, for delivery only.`,
+      availableQty: 0,
+    };
+  }
+  if (fulfilment === 'collect' && deliveryOnlyLabel) {
+    return { kind: 'selection', message: `${deliveryOnlyLabel} is only available with delivery.` };
+  }
+  if (!product.isMadeToOrder && requestedQty > product.stock) {
+    const location = fulfilment === 'collect' ? ' at this depot' : '';
+    const message =
+      product.stock === 0
+        ? `${product.title} is out of stock${location}.`
+        : `Only ${product.stock} of ${product.title} left${location}.`;
+    return { kind: 'stock', message, availableQty: product.stock };
+  }
+}
+
+function findPriceChange({ title, unitExVatPence }, previousUnitExVatPence) {
+  if (previousUnitExVatPence == null || previousUnitExVatPence === unitExVatPence) return undefined;
+  const message = `The price of ${title} has changed from ${formatPence(previousUnitExVatPence)} to ${formatPence(unitExVatPence)} ex VAT.`;
+  return { kind: 'price', message, previousUnitExVatPence };
+}
+
+function priceLine(requestedLine, product, demand) {
+  if (!product) {
+    const line = { ...requestedLine, unitExVatPence: null };
+    return { line, changes: [{ kind: 'unavailable', message: 'This item is no longer available.' }] };
+  }
+  const configuredItem = resolveSelections(product, requestedLine.selections);
+  const unitExVatPence = requestedLine.quotedUnitExVatPence ?? configuredItem.unitExVatPence;
+  const line = { ...buildLine(product, configuredItem, requestedLine), unitExVatPence };
+
+  const blockingChange = findBlockingChange(product, configuredItem, unitExVatPence);
+  if (blockingChange) {
+    // Invalid selections are returned as requested, so that none is dropped without the customer's decision.
+    const { selections } = configuredItem.problems.length > 0 ? requestedLine : line;
+    return { line: { ...line, selections, unitExVatPence: null }, changes: [blockingChange] };
+  }
+  const changes = [
+    findPriceChange(line, requestedLine.unitExVatPence),
+    findFulfilmentChange(product, configuredItem, demand),
+  ];
+  return { line, changes: changes.filter(Boolean) };
+}
+
+/**
+ * Prices `requestedLines` against `products`, whose `stock` is the quantity available for `fulfilment`.
+ * A requested line's `quotedUnitExVatPence` overrides the catalogue price.
+ * Returns `{ lines, changes }` with one line per requested line; one that cannot be sold has a null unit price.
+ */
+export function priceLines(requestedLines, products, fulfilment) {
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  const quantities = sumQuantitiesByProduct(requestedLines);
+  const results = requestedLines.map((line) =>
+    priceLine(line, productsById.get(line.productId), {
+      fulfilment,
+      requestedQty: quantities.get(line.productId),
+    }),
+  );
+  return {
+    lines: results.map(({ line }) => line),
+    changes: results.flatMap(({ changes }, lineIndex) => changes.map((change) => ({ lineIndex, ...change }))),
+  };
+}

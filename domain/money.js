@@ -1,0 +1,64 @@
+export const CURRENCY = 'GBP';
+
+const BASIS_POINTS_PER_UNIT = 10_000;
+
+/** Returns the VAT on `netPence`, rounded half up. Basis points keep the product an exact integer. */
+export function calculateVat(netPence, vatRate) {
+  const basisPoints = Math.round(vatRate * BASIS_POINTS_PER_UNIT);
+  return Math.floor((netPence * basisPoints + BASIS_POINTS_PER_UNIT / 2) / BASIS_POINTS_PER_UNIT);
+}
+
+export function addVat(netPence, vatRate) {
+  return netPence + calculateVat(netPence, vatRate);
+}
+
+/**
+ * Returns `[{ vatRate, netPence, vatPence }]`, highest rate first, rounded once per rate.
+ * `deliveryPence` is taxed at the highest rate among `lines`.
+ */
+export function calculateVatBreakdown(lines, deliveryPence) {
+  const netPenceByRate = new Map();
+  for (const { vatRate, unitExVatPence, qty } of lines) {
+    netPenceByRate.set(vatRate, (netPenceByRate.get(vatRate) ?? 0) + unitExVatPence * qty);
+  }
+  return [...netPenceByRate]
+    .sort(([leftRate], [rightRate]) => rightRate - leftRate)
+    .map(([vatRate, goodsPence], index) => {
+      const netPence = goodsPence + (index === 0 ? deliveryPence : 0);
+      return { vatRate, netPence, vatPence: calculateVat(netPence, vatRate) };
+    });
+}
+
+export function calculateSubtotal(lines) {
+  return lines.reduce((sum, line) => sum + line.unitExVatPence * line.qty, 0);
+}
+
+/** Returns `{ subtotal, delivery, vat, total }` in pence for lines of `{ unitExVatPence, qty, vatRate }`. */
+export function calculateTotals(lines, deliveryPence) {
+  const subtotal = calculateSubtotal(lines);
+  const vat = calculateVatBreakdown(lines, deliveryPence).reduce((sum, rate) => sum + rate.vatPence, 0);
+  return { subtotal, delivery: deliveryPence, vat, total: subtotal + deliveryPence + vat };
+}
+
+const currencyFormat = new Intl.NumberFormat('en-GB', { style: 'currency', currency: CURRENCY });
+
+export function formatPence(pence) {
+  return currencyFormat.format(pence / 100);
+}
+
+export function formatPenceDelta(pence) {
+  return `${pence < 0 ? '−' : '+'}${formatPence(Math.abs(pence))}`;
+}
+
+/** Formats non-negative `pence` as plain decimal pounds: 129900 gives "1299.00". */
+export function formatDecimalPounds(pence) {
+  return `${Math.floor(pence / 100)}.${String(pence % 100).padStart(2, '0')}`;
+}
+
+/** Parses pounds such as "1299", "1299.5" or "£1,299.00" into pence. Returns null for any other text. */
+export function parsePounds(text) {
+  const match = /^£?\s*(\d{1,10}|[1-9]\d{0,2}(?:,\d{3}){1,2})(?:\.(\d{1,2}))?$/.exec(text.trim());
+  if (!match) return null;
+  const [, pounds, fraction = ''] = match;
+  return Number(pounds.replaceAll(',', '') + fraction.padEnd(2, '0'));
+}
