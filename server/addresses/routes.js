@@ -1,0 +1,33 @@
+import { addressRules } from '@hobandhatch/domain/fieldRules.js';
+import { parsePostcode } from '@hobandhatch/domain/postcodes.js';
+import { z } from 'zod';
+import { createOptionalRuleSchema, createRuleSchema } from '../http/schemas.js';
+import { createAddress } from './createAddress.js';
+import { listAddresses } from './queries.js';
+
+const addressSchema = z.object({
+  contactName: createRuleSchema(addressRules.contactName).trim(),
+  phone: createRuleSchema(addressRules.phone).trim(),
+  line1: createRuleSchema(addressRules.line1).trim(),
+  line2: createOptionalRuleSchema(addressRules.line2),
+  town: createRuleSchema(addressRules.town).trim(),
+  postcode: createRuleSchema(addressRules.postcode).transform((text) => parsePostcode(text).formatted),
+  isDefault: z.boolean().optional(),
+});
+
+export const addressRoutes = [
+  {
+    method: 'get',
+    path: '/addresses',
+    access: 'customer',
+    handle: async ({ pool }, { user }) => ({ items: await listAddresses(pool, user.id) }),
+  },
+  {
+    method: 'post',
+    path: '/addresses',
+    access: 'customer',
+    status: 201,
+    body: addressSchema,
+    handle: (context, { user, body }) => createAddress(context, user.id, body),
+  },
+];

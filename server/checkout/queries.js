@@ -1,0 +1,41 @@
+import { queryRow } from '../database/query.js';
+
+export async function insertOrder(transaction, order) {
+  const { totals } = order;
+  await queryRow(
+    transaction,
+    `INSERT INTO orders (id, user_id, status, lines, fulfilment, delivery_address, depot, billing_address,
+       payment_method, po_number, quote_id, subtotal_pence, delivery_pence, vat_pence, total_pence,
+       estimated_arrival_date, payment_deadline, created_at)
+     VALUES ($1, $2, 'pending', $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)`,
+    [
+      order.id,
+      order.userId,
+      JSON.stringify(order.lines),
+      order.fulfilment,
+      order.deliveryAddress,
+      order.depot,
+      order.billingAddress,
+      order.paymentMethod,
+      order.poNumber,
+      order.quoteId,
+      totals.subtotal,
+      totals.delivery,
+      totals.vat,
+      totals.total,
+      order.estimatedArrivalDate,
+      order.paymentDeadline,
+      order.createdAt,
+    ],
+  );
+}
+
+export async function countUnpaidOrders(database, userId) {
+  const { orderCount } = await queryRow(
+    database,
+    `SELECT count(*) AS "orderCount" FROM orders
+     WHERE user_id = $1 AND status = 'pending' AND payment_deadline IS NOT NULL`,
+    [userId],
+  );
+  return orderCount;
+}

@@ -1,0 +1,43 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { routes } from './features.js';
+import { createRouter } from './http/createRouter.js';
+import { createErrorHandler } from './http/errorHandler.js';
+import { ApiError } from './http/errors/ApiError.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { createPageAssetRouter } from './pages/assets.js';
+import { createStaffRouter } from './staff/createStaffRouter.js';
+
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+export function createApp(context) {
+  const { config, logger, providers } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  const upgradeInsecureRequests = config.publicUrl.startsWith('https:') ? [] : null;
+  app.use(
+    helmet({
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests, imgSrc: ["'self'", 'https:'] } },
+    }),
+  );
+  if (config.webAppOrigins.length > 0) {
+    app.use(cors({ origin: config.webAppOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+  }
+
+  // A payment provider may serve pages of its own, such as the page for hosted card fields.
+  const providerRoutes = [...new Set(Object.values(providers.payments))].flatMap(
+    (provider) => provider.routes ?? [],
+  );
+  app.use(createRouter(context, [...routes, ...providerRoutes]));
+  app.use('/assets', createPageAssetRouter());
+  app.use('/staff', createStaffRouter(context));
+  app.use((request) => {
+    throw new ApiError('not_found', { method: request.method, path: request.path });
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

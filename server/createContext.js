@@ -1,0 +1,28 @@
+import { createPool } from './database/pool.js';
+import { jobs } from './features.js';
+import { createJobQueue } from './jobs/jobQueue.js';
+import { createLogger } from './logger.js';
+
+const systemClock = { now: () => new Date() };
+
+/**
+ * Builds the dependencies that every route, operation and job receives as `context`.
+ * `providers` is `{ payments: { card, paypal, applePay, payLater }, mailSender, pushSenders: { ios, android } }`;
+ * a provider that is not configured is absent.
+ */
+export function createContext({
+  config,
+  providers,
+  clock = systemClock,
+  logger = createLogger(config.logLevel),
+}) {
+  const pool = createPool(config, logger);
+  return {
+    config,
+    providers: { payments: {}, pushSenders: {}, ...providers },
+    clock,
+    logger,
+    pool,
+    jobQueue: createJobQueue({ pool, logger, jobs }),
+  };
+}

@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const types = new pg.TypeOverrides();
+// Pence and row counts stay far below 2^53.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+// A calendar date has no time zone, so it stays ISO text.
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool({ databaseUrl, databasePoolSize }, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');
+  // The pool listens to idle clients only; an unhandled error on a checked-out client would end the process.
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (error, client) => client.off('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,28 @@
+import { hash } from 'node:crypto';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from './errors/ApiError.js';
+
+/**
+ * Returns `consumeAttempt(key)`, which throws a 429 after `limit` calls with one `key` in `windowSeconds`.
+ * `action` is the customer's word for what is limited, and `scope` separates two limits on one action.
+ */
+export function createRateLimit({ pool, config }, { action, scope = 'default', limit, windowSeconds }) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix: `${action}:${scope}`,
+    points: limit * config.rateLimitMultiplier,
+    duration: windowSeconds,
+  });
+  return async (key) => {
+    try {
+      await limiter.consume(hash('sha256', key));
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
+      throw new ApiError('rate_limited', { action, limit: limiter.points, windowSeconds, retryAfterSeconds });
+    }
+  };
+}

@@ -1,0 +1,12 @@
+/** Logs the route pattern and not the URL, because paths and queries can hold tokens and personal data. */
+export function createRequestLogger(logger) {
+  return (request, response, next) => {
+    const startTime = performance.now();
+    response.on('finish', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      const route = request.route ? request.baseUrl + request.route.path : null;
+      logger.info({ method: request.method, route, status: response.statusCode, durationMs }, 'request');
+    });
+    next();
+  };
+}

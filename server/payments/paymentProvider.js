@@ -1,0 +1,43 @@
+/**
+ * The PaymentProvider interface. `context.providers.payments` holds one per configured method.
+ *
+ * A decline is a returned value; an unknown outcome is a thrown error. Every call is safe to repeat: the
+ * provider's idempotency key is `attemptId`, `refundId` or `setupId` plus the operation.
+ *
+ * These return a payment, `{ status, providerRef, amountPence, currency, actionUrl?, declineReason? }`, whose
+ * status is processing, requiresAction, approved (ready to capture), succeeded, declined or cancelled:
+ * - createPayment({ attemptId, method, orderId, orderNumber, amountPence, currency, returnUrl, webhookUrl,
+ *   cardToken?, applePayToken? }). `providerRef` may be absent from a decline.
+ * - getPayment({ providerRef })
+ * - capturePayment({ attemptId, providerRef })
+ * - cancelPayment({ attemptId, providerRef }), which returns the actual state when it is too late to cancel.
+ *
+ * - verifyWebhook({ headers, rawBody }) returns null for an invalid signature, else one of
+ *   `{ type: 'payment', providerRef }`, `{ type: 'reversal', providerRef }`,
+ *   `{ type: 'cardTokenDeleted', processorRef }` and `{ type: 'ignored' }`.
+ * - refundPayment({ refundId, providerRef, providerRefundRef?, amountPence, currency }), where the provider has
+ *   it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef }`. Given
+ *   `providerRefundRef`, it reads that refund's current status.
+ *
+ * The card provider adds:
+ * - createCardSetup({ setupId, customerRef?, returnUrl }) returns `{ providerRef, customerRef, actionUrl }`.
+ * - confirmCardSetup({ setupId, providerRef }) returns `{ status: 'requiresAction' }`,
+ *   `{ status: 'declined', declineReason }` or
+ *   `{ status: 'succeeded', card: { processorRef, brand, last4, expMonth, expYear } }`.
+ * - deleteCardToken({ processorRef })
+ *
+ * The Apple Pay provider adds getTokenId(applePayToken), a stable id by which the server refuses a replay.
+ *
+ * Optional properties: `routes` (pages that the server mounts), and `clientOptions`, which the app receives,
+ * such as `minAmountPence`, `maxAmountPence` and `merchantIdentifier`.
+ *
+ * `declineReason` is one of declined, insufficient_funds, expired_card, incorrect_security_code,
+ * authentication_failed, card_unusable, invalid_token and application_declined.
+ */
+import { ApiError } from '../http/errors/ApiError.js';
+
+export function getPaymentProvider({ providers }, method) {
+  const provider = providers.payments[method];
+  if (!provider) throw new ApiError('payment_method_unavailable', { method });
+  return provider;
+}

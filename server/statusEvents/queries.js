@@ -1,0 +1,16 @@
+import { queryRows } from '../database/query.js';
+
+/** Returns an SQL expression for the customer's timeline, oldest first, of the resource in `idColumn`. */
+export function buildEventsExpression(idColumn) {
+  return `(SELECT json_agg(json_build_object('status', status_events.status, 'note', status_events.note,
+             'createdAt', status_events.created_at) ORDER BY status_events.id)
+           FROM status_events WHERE resource_id = ${idColumn})`;
+}
+
+export async function insertStatusEvent(database, { resourceId, status, note, staffId, createdAt }) {
+  await queryRows(
+    database,
+    'INSERT INTO status_events (resource_id, status, note, staff_id, created_at) VALUES ($1, $2, $3, $4, $5)',
+    [resourceId, status, note, staffId, createdAt],
+  );
+}
