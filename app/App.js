@@ -1,0 +1,42 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api/queryClient.js';
+import { CrashFallback } from './components/CrashFallback.js';
+import { ServicesContext, useServices } from './hooks/useServices.js';
+import { AppNavigator } from './navigation/AppNavigator.js';
+import { LaunchScreen } from './screens/LaunchScreen.js';
+import { startApp } from './startApp.js';
+
+function AppContent() {
+  const services = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    startApp(services)
+      .then(() => setIsReady(true), showBoundary)
+      .finally(hideSplashScreen);
+  }, [services, showBoundary]);
+  return isReady ? <AppNavigator /> : <LaunchScreen />;
+}
+
+export function App({ services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <ErrorBoundary FallbackComponent={CrashFallback}>
+              <AppContent />
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { endSession, startSession, updateSessionUser } from '../stores/sessionStore.js';
+import { useAccountQuery } from './accountQueries.js';
+import { api } from './client.js';
+
+export function useSignInMutation() {
+  return useMutation({
+    mutationFn: async (credentials) => startSession(await api.post('/auth/login', credentials)),
+  });
+}
+
+export function useSignUpMutation() {
+  return useMutation({
+    mutationFn: async (account) => startSession(await api.post('/auth/register', account)),
+  });
+}
+
+export function useSignOutMutation() {
+  // The device signs out even when the server cannot be reached.
+  return useMutation({
+    mutationFn: () => api.post('/auth/logout'),
+    onSettled: () => endSession('signedOut'),
+  });
+}
+
+/** Refreshes the session's user, which staff or another device may have changed. */
+export function useProfileQuery() {
+  return useAccountQuery({
+    queryKey: ['profile'],
+    async queryFn({ signal }) {
+      const user = await api.get('/me', { signal });
+      updateSessionUser(user);
+      return user;
+    },
+  });
+}
+
+export function useUpdateProfileMutation() {
+  return useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: updateSessionUser });
+}

@@ -1,0 +1,47 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { Fragment } from 'react';
+import { createStyles } from '../theme/theme.js';
+import { ProductImage } from './ProductImage.js';
+import { SelectionList } from './SelectionList.js';
+import { Divider, Row, Stack } from './Stack.js';
+import { Text } from './Text.js';
+
+/** A line of a basket, order or quote, with every selection. `children` follow the price. */
+export function LineItem({ line, children }) {
+  const styles = useStyles();
+  const isPriced = line.unitExVatPence != null;
+  return (
+    <Row style={styles.row}>
+      <ProductImage url={line.imageUrl} style={styles.image} />
+      <Stack gap="xxs" isFlexible>
+        <Text variant="bodyStrong">{line.title}</Text>
+        <Text variant="caption" color="secondary">
+          {line.sku}
+        </Text>
+        <SelectionList selections={line.selections} />
+        <Row gap="xs" isSpread isWrapping style={styles.amounts}>
+          <Text variant="caption" color="secondary">
+            {isPriced ? `${line.qty} × ${formatPence(line.unitExVatPence)} ex VAT` : `Quantity ${line.qty}`}
+          </Text>
+          {isPriced && <Text variant="bodyStrong">{formatPence(line.unitExVatPence * line.qty)}</Text>}
+        </Row>
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+export function LineItemList({ lines }) {
+  return lines.map((line, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Divider />}
+      <LineItem line={line} />
+    </Fragment>
+  ));
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { alignItems: 'flex-start' },
+  image: { width: 72, height: 72 },
+  amounts: { marginTop: spacing.xs },
+}));

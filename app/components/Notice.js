@@ -1,0 +1,43 @@
+import { createStyles, useTheme } from '../theme/theme.js';
+import { Icon } from './Icon.js';
+import { Row, Stack } from './Stack.js';
+import { Text } from './Text.js';
+
+const TONE_ICONS = {
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** An inline message. `children`, such as a button, follow the text. */
+export function Notice({ tone = 'info', icon, title, message, children }) {
+  const { colors } = useTheme();
+  return (
+    <Row
+      gap="sm"
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[useStyles().notice, { backgroundColor: colors[`${tone}Fill`] }]}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
+      <Stack gap="xs" isFlexible>
+        {Boolean(title) && (
+          <Text variant="bodyStrong" color={tone}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && <Text color={tone}>{message}</Text>}
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+/** Shows the message of `error`, and nothing when there is none. */
+export function ErrorNotice({ error }) {
+  return error ? <Notice tone="danger" message={error.message} /> : null;
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.tile },
+}));

@@ -1,0 +1,37 @@
+import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
+import { createStyles } from '../theme/theme.js';
+import { IconButton } from './IconButton.js';
+import { Row } from './Stack.js';
+import { Text } from './Text.js';
+
+export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange }) {
+  const styles = useStyles();
+  return (
+    <Row gap="xxs" style={styles.stepper}>
+      <IconButton
+        isPlain
+        icon="remove"
+        label="Decrease quantity"
+        color="primary"
+        isDisabled={value <= 1}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text testID="quantity" aria-live="polite" variant="subheading" isCentered style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        isPlain
+        icon="add"
+        label="Increase quantity"
+        color="primary"
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  stepper: { borderRadius: radii.pill, backgroundColor: colors.primaryFill },
+  value: { minWidth: 20 },
+}));

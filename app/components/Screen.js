@@ -1,0 +1,118 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout.js';
+import { sizes, spacing } from '../theme/metrics.js';
+import { createStyles } from '../theme/theme.js';
+import { OfflineBanner } from './OfflineBanner.js';
+import { ScreenHeader } from './ScreenHeader.js';
+
+/**
+ * The frame of every screen: header, offline banner, content and footer, clear of the keyboard and system bars.
+ * - `title` and `actions` fill the standard header, and `header` replaces it. `isTab` marks a tab's screen.
+ * - `toolbar` stays fixed below the header, and `footer` at the bottom.
+ * - `sidebar` is a fixed column with the footer below it on a tablet, and follows the content on a phone.
+ * - `isWide` lifts the reading-width limit. With `isScrollable={false}`, the content brings its own list and gutters.
+ */
+export function Screen({
+  title,
+  actions,
+  header,
+  isTab,
+  toolbar,
+  footer,
+  sidebar,
+  isWide,
+  isScrollable = true,
+  scrollRef,
+  children,
+}) {
+  const styles = useStyles();
+  const { isTablet, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const hasSideColumn = isTablet && Boolean(sidebar);
+  const hasBottomBar = Boolean(footer) && !hasSideColumn;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const column = [styles.column, { maxWidth: isWide || sidebar ? sizes.wideContent : sizes.narrowContent }];
+  const paddedColumn = [column, styles.spaced, { paddingHorizontal: gutter }];
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View style={styles.decorationClip}>
+        <View style={styles.decoration} />
+      </View>
+      {header ?? <ScreenHeader title={title} isTab={isTab} actions={actions} />}
+      <OfflineBanner />
+      {toolbar && <View style={[paddedColumn, styles.toolbar]}>{toolbar}</View>}
+      <View style={[styles.body, hasSideColumn && column]}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            style={styles.fill}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              paddedColumn,
+              styles.content,
+              { paddingBottom: spacing.xl + (hasBottomBar ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+            {!hasSideColumn && sidebar}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column, styles.stretched]}>{children}</View>
+        )}
+        {hasSideColumn && (
+          <ScrollView
+            style={[styles.sidebar, { width: sizes.sidebar + gutter }]}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.spaced,
+              styles.content,
+              { paddingRight: gutter, paddingBottom: spacing.xl + bottomInset },
+            ]}
+          >
+            {sidebar}
+            {footer}
+          </ScrollView>
+        )}
+      </View>
+      {hasBottomBar && (
+        <View style={[styles.footer, { paddingBottom: (isTab ? spacing.xl : spacing.md) + bottomInset }]}>
+          <View style={paddedColumn}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  decorationClip: { position: 'absolute', top: 0, right: 0, width: 170, height: 140, overflow: 'hidden' },
+  decoration: {
+    marginTop: -120,
+    width: 260,
+    height: 260,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryFill,
+    opacity: 0.7,
+  },
+  body: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  fill: { flex: 1 },
+  stretched: { alignSelf: 'stretch' },
+  column: { alignSelf: 'center', width: '100%' },
+  spaced: { gap: spacing.md },
+  toolbar: { paddingBottom: spacing.sm },
+  content: { flexGrow: 1, paddingTop: spacing.xs },
+  sidebar: { flexGrow: 0, flexShrink: 0 },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,75 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { PromptHost } from '../components/PromptHost.js';
+import { ToastHost } from '../components/ToastHost.js';
+import { useServices } from '../hooks/useServices.js';
+import { subscribeToAccountChange } from '../stores/sessionStore.js';
+import { useTheme } from '../theme/theme.js';
+import { createLinking } from './linking.js';
+import { navigationRef } from './rootNavigation.js';
+import { ScreenGuard } from './ScreenGuard.js';
+import { stackScreens, tabScreens } from './screenRegistry.js';
+import { TabBar } from './TabBar.js';
+
+// Detaches inactive tabs on every platform, which also removes them from the focus order.
+enableScreens();
+
+const RootStack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => 'Hob & Hatch' };
+
+function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      detachInactiveScreens
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <ScreenGuard isTab>{children}</ScreenGuard>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {Object.entries(tabScreens).map(([name, { component }]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function promptSignInAfterExpiry({ endReason }) {
+  if (endReason === 'expired' && navigationRef.isReady()) navigationRef.navigate('SignIn');
+}
+
+export function AppNavigator() {
+  const { apiUrl } = useServices();
+  const { colors, isDark } = useTheme();
+  const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  useEffect(() => subscribeToAccountChange(promptSignInAfterExpiry), []);
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <BottomSheetModalProvider>
+        <RootStack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={({ route, children }) => (
+            <ScreenGuard requiresSignIn={stackScreens[route.name]?.requiresSignIn}>{children}</ScreenGuard>
+          )}
+        >
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(stackScreens).map(([name, { component }]) => (
+            <RootStack.Screen key={name} name={name} component={component} />
+          ))}
+        </RootStack.Navigator>
+        <ToastHost />
+        <PromptHost />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,104 @@
+import { accountRules, MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/fieldRules.js';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSignInMutation, useSignUpMutation } from '../../api/account.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { FormField } from '../../components/FormField.js';
+import { Logo } from '../../components/Logo.js';
+import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { PasswordField } from '../../components/PasswordField.js';
+import { Screen } from '../../components/Screen.js';
+import { Row, Stack } from '../../components/Stack.js';
+import { Heading, Text } from '../../components/Text.js';
+import { setPendingAction, takePendingAction, useSessionStore } from '../../stores/sessionStore.js';
+
+/** Signs in or creates an account, then returns to the previous screen and resumes its pending action. */
+export function SignInScreen({ navigation, route }) {
+  const [isSignUp, setIsSignUp] = useState(route.params?.mode === 'signUp');
+  const hasSessionExpired = useSessionStore((state) => state.endReason === 'expired');
+  const { control, handleSubmit, clearErrors } = useForm({ shouldUnregister: true });
+  const signInMutation = useSignInMutation();
+  const signUpMutation = useSignUpMutation();
+  const mutation = isSignUp ? signUpMutation : signInMutation;
+  const title = isSignUp ? 'Create account' : 'Sign in';
+
+  // Leaving without signing in abandons the action.
+  useEffect(() => navigation.addListener('beforeRemove', () => setPendingAction(null)), [navigation]);
+
+  const resumePendingAction = () => {
+    const pendingAction = takePendingAction();
+    navigation.goBack();
+    pendingAction?.();
+  };
+  const submitForm = handleSubmit((values) => mutation.mutate(values, { onSuccess: resumePendingAction }));
+  const toggleMode = () => {
+    clearErrors();
+    setIsSignUp(!isSignUp);
+  };
+
+  return (
+    <Screen title={title}>
+      <Card>
+        <Row gap="lg">
+          <Logo size={60} />
+          <Stack gap="xxs" isFlexible>
+            <Heading variant="title">{isSignUp ? 'Kit out your kitchen' : 'Welcome back'}</Heading>
+            <Text color="secondary">Your orders, quotes, invoices and saved cards in one place.</Text>
+          </Stack>
+        </Row>
+      </Card>
+      {hasSessionExpired && !isSignUp && (
+        <Notice message="You've been signed out. Sign in again to carry on." />
+      )}
+      <Card>
+        {isSignUp && (
+          <>
+            <FormField
+              control={control}
+              name="name"
+              rule={accountRules.name}
+              label="Your name"
+              autoComplete="name"
+              autoCapitalize="words"
+            />
+            <FormField
+              control={control}
+              name="company"
+              rule={accountRules.company}
+              label="Business name (optional)"
+              autoComplete="organization"
+              autoCapitalize="words"
+            />
+          </>
+        )}
+        <FormField
+          control={control}
+          name="email"
+          rule={accountRules.email}
+          label="Email"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          rule={isSignUp ? accountRules.newPassword : accountRules.currentPassword}
+          label="Password"
+          hint={isSignUp ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
+          autoComplete={isSignUp ? 'new-password' : 'current-password'}
+          onSubmitEditing={submitForm}
+        />
+        <ErrorNotice error={mutation.error} />
+        <Button label={title} isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
+      </Card>
+      <Button
+        label={isSignUp ? 'I already have an account' : 'New here? Create an account'}
+        variant="text"
+        onPress={toggleMode}
+      />
+    </Screen>
+  );
+}

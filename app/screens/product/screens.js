@@ -1,0 +1,3 @@
+import { ProductScreen } from './ProductScreen.js';
+
+export const productScreens = { Product: { component: ProductScreen, path: 'p/:productId' } };

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen.js';
+
+export function ScannerScreen() {
+  return <Screen title="Scan" isTab />;
+}

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+export const useFeedbackStore = create(() => ({ prompt: null, toast: null }));
+
+let promptCount = 0;
+
+/**
+ * Opens the prompt sheet with `{ title, message, icon?, tone?, confirmLabel?, cancelLabel? }`.
+ * Resolves to true when the customer confirms. Without `cancelLabel` it has one button.
+ */
+export function showPrompt(options) {
+  useFeedbackStore.getState().prompt?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed) => {
+      useFeedbackStore.setState({ prompt: null });
+      resolve(isConfirmed);
+    };
+    useFeedbackStore.setState({ prompt: { ...options, id: ++promptCount, answer } });
+  });
+}
+
+/** Reports a failed action that has no place of its own on the screen. */
+export function showError(title, error) {
+  return showPrompt({ title, message: error.message, icon: 'alert-circle-outline', tone: 'danger' });
+}
+
+/** Shows a brief confirmation. `action` is an optional `{ label, onPress }`. */
+export function showToast(message, action) {
+  useFeedbackStore.setState({ toast: { message, action } });
+}
+
+export function hideToast() {
+  useFeedbackStore.setState({ toast: null });
+}
