@@ -1,0 +1,20 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { CommandError } from '../../server/commands/runCommand.js';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+// Together these stop the CLI from contacting any outside host.
+const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Runs the Expo CLI in the workspace `project`, "app" or "dev", until it or this process exits. */
+export async function runExpo(project, args, { environment, isQuiet } = {}) {
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+    cwd: new URL(`../../${project}`, import.meta.url),
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    stdio: isQuiet ? ['ignore', 'ignore', 'inherit'] : 'inherit',
+  });
+  process.once('exit', () => child.kill());
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode) throw new CommandError(`expo ${args[0]} exited with status ${exitCode}.`);
+}

@@ -1,0 +1,16 @@
+import { createContext } from '../../server/createContext.js';
+import { migrateDatabase } from '../../server/database/migrateDatabase.js';
+import { prepareDatabase } from './databases.js';
+
+/** Creates the database of `config` when it is missing, migrates it, and calls `seed(context)`. */
+export function setUpDatabase(config, seed) {
+  return prepareDatabase(config.databaseUrl, async () => {
+    const context = createContext({ config });
+    try {
+      await migrateDatabase(context);
+      await seed(context);
+    } finally {
+      await context.pool.end();
+    }
+  });
+}

@@ -1,0 +1,36 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { startTestShop } from '../../support/testShop.js';
+
+export { expect };
+
+/** Points every page of `browserContext` at `shop`. */
+export function connectToShop(browserContext, shop) {
+  return browserContext.addInitScript((addresses) => Object.assign(globalThis, addresses), {
+    HOB_AND_HATCH_API_URL: shop.url,
+    HOB_AND_HATCH_OUTBOX_URL: shop.outbox.url,
+  });
+}
+
+/** `shop` is the worker's own server on a copy of the demo shop. An uncaught page error fails the test. */
+export const test = baseTest.extend({
+  shop: [
+    async ({}, provide) => {
+      const shop = await startTestShop({
+        environment: { WEB_APP_ORIGINS: process.env.WEB_APP_URL },
+        shouldRunJobs: true,
+      });
+      await provide(shop);
+      await shop.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({}, provide) => provide(process.env.WEB_APP_URL),
+  async context({ context, shop }, provide) {
+    const pageErrors = [];
+    context.on('weberror', (webError) => pageErrors.push(webError.error().message));
+    await connectToShop(context, shop);
+    await provide(context);
+    shop.clock.resetTime();
+    expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,47 @@
+import { loadDevConfig } from '../../dev/server/config.js';
+import { copyDatabase, dropDatabase } from '../../dev/server/databases.js';
+import { startDevServer } from '../../dev/server/startDevServer.js';
+import { addDuration } from '../../domain/ukTime.js';
+import { jobs } from '../../server/features.js';
+import { createApiClient } from './apiClient.js';
+import { generateDatabaseUrl } from './testDatabases.js';
+
+/** Follows the system clock until `setTime` or `advanceTime` freezes it. */
+function createTestClock() {
+  let frozenTime = null;
+  const clock = {
+    now: () => frozenTime ?? new Date(),
+    setTime: (time) => void (frozenTime = new Date(time)),
+    advanceTime: (duration) => clock.setTime(addDuration(clock.now(), duration)),
+    resetTime: () => void (frozenTime = null),
+  };
+  return clock;
+}
+
+/**
+ * Starts the server with its stand-ins on a copy of the template database.
+ * Without `shouldRunJobs`, a test runs queued jobs with `drainJobs()` and a scheduled one with `runJob(name)`.
+ */
+export async function startTestShop({ environment, shouldRunJobs = false } = {}) {
+  const databaseUrl = generateDatabaseUrl();
+  await copyDatabase(process.env.TEMPLATE_DATABASE_URL, databaseUrl);
+  const config = loadDevConfig({
+    DATABASE_URL: databaseUrl,
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    ...environment,
+  });
+  const clock = createTestClock();
+  const server = await startDevServer({ config, clock, shouldRunJobs });
+  return {
+    ...server,
+    clock,
+    guest: createApiClient(server.url),
+    drainJobs: () => server.context.jobQueue.drainQueues(server.context),
+    runJob: (name, data) => jobs.find((job) => job.name === name).run(server.context, data),
+    async stop() {
+      await server.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
