@@ -1,13 +1,20 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from '../app/App.js';
+import { applePay } from './standIns/applePay.js';
+import { createPushServiceFake } from './standIns/createPushServiceFake.js';
+import { DepotMap } from './standIns/DepotMap.js';
+import { pdf } from './standIns/pdf.js';
+import { shareLink } from './standIns/shareLink.js';
+import { speech } from './standIns/speech.js';
 import { tokenStore } from './standIns/tokenStore.js';
 
-const services = {
-  // Browser tests run one exported bundle against several servers, so they set the address at run time.
-  apiUrl: globalThis.HOB_AND_HATCH_API_URL ?? process.env.EXPO_PUBLIC_API_URL,
-  tokenStore,
-};
+// Browser tests run one exported bundle against several servers, so they set the addresses at run time.
+const apiUrl = globalThis.HOB_AND_HATCH_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+const outboxUrl = globalThis.HOB_AND_HATCH_OUTBOX_URL ?? process.env.EXPO_PUBLIC_OUTBOX_URL;
+
+const pushService = createPushServiceFake(outboxUrl);
+const services = { apiUrl, applePay, DepotMap, pdf, pushService, shareLink, speech, tokenStore };
 
 // A payment popup ends on this path, and only has to notify the window that opened it.
 if (globalThis.location.pathname === '/payment-return') maybeCompleteAuthSession();

@@ -12,6 +12,8 @@ const NETWORK_FAILURE = {
   message: "We couldn't reach Hob & Hatch. Check your connection and try again.",
 };
 
+const DOWNLOAD_FAILURE = { code: 'download', message: "We couldn't download this. Please try again." };
+
 /** A failed request. `message` is written for the customer, and `status` is absent when no response arrived. */
 export class RequestError extends Error {
   constructor({ code, message, details }, status) {
@@ -41,19 +43,11 @@ export function resolveApiUrl(url) {
   return httpClient.getUri({ url });
 }
 
-export function getAuthorizationHeaders() {
-  const token = getSessionToken();
-  return token ? { Authorization: `Bearer ${token}` } : {};
-}
-
-async function sendRequest({ idempotencyKey, headers, ...config }) {
+/** Calls `send(authorizationHeaders)`, and applies the rules for a failed request to whatever it throws. */
+async function runRequest(send) {
   const token = getSessionToken();
   try {
-    const response = await httpClient.request({
-      ...config,
-      headers: { ...headers, ...getAuthorizationHeaders(), 'Idempotency-Key': idempotencyKey },
-    });
-    return response.data;
+    return await send(token ? { Authorization: `Bearer ${token}` } : {});
   } catch (error) {
     if (axios.isCancel(error)) throw error;
     const { status, data } = error.response ?? {};
@@ -64,8 +58,36 @@ async function sendRequest({ idempotencyKey, headers, ...config }) {
   }
 }
 
+function sendRequest({ idempotencyKey, headers, ...config }) {
+  return runRequest(async (authorizationHeaders) => {
+    const response = await httpClient.request({
+      ...config,
+      headers: { ...headers, ...authorizationHeaders, 'Idempotency-Key': idempotencyKey },
+    });
+    return response.data;
+  });
+}
+
+/** Downloads `url` through a device's `downloadFile({ url, headers, timeoutMs })`, which resolves to `{ status }`. */
+function sendDownloadRequest(url, downloadFile) {
+  const absoluteUrl = resolveApiUrl(url);
+  // The session goes to the API only, and only the API can end it.
+  const isApiUrl = absoluteUrl.startsWith(`${httpClient.defaults.baseURL}/`);
+  return runRequest(async (authorizationHeaders) => {
+    const result = await downloadFile({
+      url: absoluteUrl,
+      headers: isApiUrl ? authorizationHeaders : {},
+      timeoutMs: REQUEST_TIMEOUT_MS,
+    });
+    if (result.status === 200) return result;
+    const response = { status: isApiUrl ? result.status : 404, data: { error: DOWNLOAD_FAILURE } };
+    throw Object.assign(new Error(`download returned status ${result.status}`), { response });
+  });
+}
+
 /** Each call resolves to the response body or rejects with a RequestError. `options` are axios's, plus `idempotencyKey`. */
 export const api = {
+  download: sendDownloadRequest,
   get: (url, options) => sendRequest({ ...options, method: 'get', url }),
   delete: (url, options) => sendRequest({ ...options, method: 'delete', url }),
   post: (url, data, options) => sendRequest({ ...options, method: 'post', url, data }),

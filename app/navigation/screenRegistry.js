@@ -3,6 +3,7 @@ import { accountScreens } from '../screens/account/screens.js';
 import { BasketScreen } from '../screens/basket/BasketScreen.js';
 import { catalogueScreens } from '../screens/catalogue/screens.js';
 import { checkoutScreens } from '../screens/checkout/screens.js';
+import { DocumentScreen } from '../screens/documents/DocumentScreen.js';
 import { helpScreens } from '../screens/help/screens.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { offerScreens } from '../screens/offers/screens.js';
@@ -34,4 +35,5 @@ export const stackScreens = {
   ...offerScreens,
   ...accountScreens,
   ...helpScreens,
+  Document: { component: DocumentScreen, path: 'document' },
 };

@@ -1,0 +1,99 @@
+const BRAND_COLOR = '#7A1FD6';
+const SHARED_LINK_PREFIXES = ['/p/', '/c/'];
+const CAMERA_EXPLANATION =
+  'Hob & Hatch uses the camera to scan barcodes and to photograph items for returns and claims.';
+
+// Libraries and the project template declare these, and the app uses none of them.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+export default function createAppConfig() {
+  const {
+    EXPO_PUBLIC_API_URL: apiUrl,
+    APP_IDENTIFIER: appIdentifier = 'uk.co.hobandhatch.app',
+    APPLE_PAY_MERCHANT_ID: merchantIdentifier,
+    GOOGLE_SERVICES_FILE: googleServicesFile,
+  } = process.env;
+  if (!URL.canParse(apiUrl)) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be the server's public URL, received ${apiUrl}`);
+  }
+  const { protocol, hostname } = new URL(apiUrl);
+  const hasUniversalLinks = protocol === 'https:';
+  const linkFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: SHARED_LINK_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host: hostname, pathPrefix })),
+  };
+
+  return {
+    name: 'Hob & Hatch',
+    slug: 'hob-and-hatch',
+    version: '1.0.0',
+    scheme: 'hobandhatch',
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: appIdentifier,
+      supportsTablet: true,
+      associatedDomains: hasUniversalLinks ? [`applinks:${hostname}`] : undefined,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: appIdentifier,
+      googleServicesFile,
+      // A backup would copy one account's cached data to another device.
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+      intentFilters: hasUniversalLinks ? [linkFilter] : [],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      '@config-plugins/react-native-pdf',
+      '@rnmapbox/maps',
+      ...(merchantIdentifier
+        ? [['@rnw-community/react-native-payments/app.plugin', { merchantIdentifier }]]
+        : []),
+      [
+        'expo-camera',
+        { cameraPermission: CAMERA_EXPLANATION, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      'expo-font',
+      'expo-image',
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_EXPLANATION,
+          photosPermission: 'Hob & Hatch attaches the photos that you choose to your return or claim.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Hob & Hatch uses your location to list the nearest collection depots first.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-sharing',
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR },
+      ],
+      'expo-web-browser',
+    ],
+  };
+}

@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from './App.js';
+import { applePay } from './device/applePay.js';
+import { createDepotMap } from './device/createDepotMap.js';
+import { pdf } from './device/pdf.js';
+import { pushService } from './device/pushService.js';
+import { shareLink } from './device/shareLink.js';
+import { speech } from './device/speech.js';
+import { tokenStore } from './device/tokenStore.js';
+
+const services = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
+  applePay,
+  DepotMap: createDepotMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  pdf,
+  pushService,
+  shareLink,
+  speech,
+  tokenStore,
+};
+
+preventAutoHideAsync();
+registerRootComponent(() => <App services={services} />);

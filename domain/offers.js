@@ -1,0 +1,2 @@
+/** The Android notification channel that the app creates and the server's pushes name. */
+export const OFFER_CHANNEL_ID = 'offers';
