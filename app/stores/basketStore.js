@@ -1,11 +1,42 @@
-import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
+/** The working copy of the basket. app/api/basketSync.js sends its pending edits to the server. */
+import {
+  applyBasketEdit,
+  BASKET_EDIT_KINDS,
+  countItems,
+  findLineIndex,
+} from '@hobandhatch/domain/basketEdits.js';
+import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
 import { getLineKey } from '@hobandhatch/domain/options/selections.js';
+import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore.js';
+import { showPrompt, showToast } from './feedbackStore.js';
+
+const GUEST_BASKET = { ownerId: null, version: 0, lines: [], pendingEdits: [] };
+
+const isArrayOf = (value, isValidItem) => Array.isArray(value) && value.every(isValidItem);
+
+function isValidLine(line) {
+  return (
+    typeof line?.productId === 'string' &&
+    Number.isInteger(line.qty) &&
+    isArrayOf(line.selections, (selection) => typeof selection?.optionId === 'string')
+  );
+}
+
+function isValidEdit(edit) {
+  if (!BASKET_EDIT_KINDS.includes(edit?.kind)) return false;
+  return edit.kind === 'remove' || isArrayOf(edit.lines ?? [edit.line], isValidLine);
+}
+
+function isValidBasket({ version = 0, lines, pendingEdits = [] }) {
+  return Number.isInteger(version) && isArrayOf(lines, isValidLine) && isArrayOf(pendingEdits, isValidEdit);
+}
 
 export const useBasketStore = createPersistedStore({
   name: 'basket',
-  initialState: { lines: [] },
-  isValid: ({ lines }) => Array.isArray(lines) && lines.every((line) => Array.isArray(line?.selections)),
+  // `retainedBasket` is the basket of an expired session, hidden until its owner signs in again.
+  initialState: { ...GUEST_BASKET, retainedBasket: null },
+  isValid: (state) => isValidBasket(state) && (!state.retainedBasket || isValidBasket(state.retainedBasket)),
 });
 
 export function useBasketLines() {
@@ -13,34 +44,94 @@ export function useBasketLines() {
 }
 
 export function useBasketItemCount() {
-  return useBasketStore((state) => state.lines.reduce((count, line) => count + line.qty, 0));
+  return useBasketStore((state) => countItems(state.lines));
 }
 
-/** Adds a line from `buildLine`, merging it into an identical one. Returns whether it was added. */
-export function addBasketLine(newLine) {
-  const { lines } = useBasketStore.getState();
-  const existingLine = lines.find((line) => getLineKey(line) === getLineKey(newLine));
-  const qty = newLine.qty + (existingLine?.qty ?? 0);
-  if (qty > MAX_LINE_QUANTITY) return false;
-  useBasketStore.setState({
-    lines: existingLine
-      ? lines.map((line) => (line === existingLine ? { ...newLine, qty } : line))
-      : [...lines, newLine],
-  });
-  return true;
+function recordEdit(basket, edit) {
+  return {
+    ...basket,
+    lines: applyBasketEdit(basket.lines, edit),
+    pendingEdits: basket.ownerId ? [...basket.pendingEdits, { id: randomUUID(), ...edit }] : [],
+  };
 }
 
-/** A `qty` of 0 removes the line. */
-export function setBasketLineQuantity(lineKey, qty) {
-  useBasketStore.setState(({ lines }) => ({
-    lines: lines
-      .map((line) => (getLineKey(line) === lineKey ? { ...line, qty } : line))
-      .filter((line) => line.qty > 0),
-  }));
+function editBasket(edit) {
+  useBasketStore.setState((basket) => recordEdit(basket, edit));
 }
 
-/** Replaces the line `lineKey` after its options were edited. Returns whether it was replaced. */
-export function replaceBasketLine(lineKey, newLine) {
-  setBasketLineQuantity(lineKey, 0);
-  return addBasketLine(newLine);
+function describeExceededLimit(lines, newLine) {
+  const existingLine = lines[findLineIndex(lines, getLineKey(newLine))];
+  if (!existingLine && lines.length >= MAX_BASKET_LINES) {
+    return `A basket holds up to ${MAX_BASKET_LINES} different items. Check out or remove one first.`;
+  }
+  if (existingLine && existingLine.qty + newLine.qty > MAX_LINE_QUANTITY) {
+    return `You can order up to ${MAX_LINE_QUANTITY} of an item, and your basket already has ${existingLine.qty}.`;
+  }
+}
+
+function editBasketWithinLimits(edit) {
+  const otherLines = useBasketStore.getState().lines.filter((line) => getLineKey(line) !== edit.lineKey);
+  const message = describeExceededLimit(otherLines, edit.line);
+  if (message) showPrompt({ icon: 'basket-outline', tone: 'warning', title: "That won't fit", message });
+  else editBasket(edit);
+  return !message;
+}
+
+/** Adds a line from `buildLine`, merging it into an identical one. Returns false after explaining a limit. */
+export function addBasketLine(line) {
+  return editBasketWithinLimits({ kind: 'add', line });
+}
+
+/** Replaces the line `lineKey` after its options were edited. Returns false after explaining a limit. */
+export function replaceBasketLine(lineKey, line) {
+  return editBasketWithinLimits({ kind: 'replace', lineKey, line });
+}
+
+export function setBasketLineQuantity(line, qty) {
+  editBasket({ kind: 'setQuantity', line: { ...line, qty } });
+}
+
+/** Removes `line` and offers to undo that. */
+export function removeBasketLine(line) {
+  const lineKey = getLineKey(line);
+  const { ownerId, lines } = useBasketStore.getState();
+  const index = findLineIndex(lines, lineKey);
+  const restoreLine = () => {
+    if (useBasketStore.getState().ownerId === ownerId) editBasket({ kind: 'restore', line, index });
+  };
+  editBasket({ kind: 'remove', lineKey });
+  showToast('Removed from your basket', { label: 'Undo', onPress: restoreLine });
+}
+
+/** Records that the customer has seen the current prices of `pricedLines`. */
+export function acceptBasketPrices(pricedLines) {
+  editBasket({ kind: 'reprice', lines: pricedLines });
+}
+
+/**
+ * Removes the quantities of a placed `order` without waiting for the server, which makes the same deduction
+ * under the same edit id. The order of a quote leaves the basket alone.
+ */
+export function removePurchasedLines(order) {
+  if (!order.quoteId) editBasket({ id: order.id, kind: 'deduct', lines: order.lines });
+}
+
+/** Hands the basket to the session's `user`, or to a guest, by the sign-in and sign-out rules. */
+export function assignBasketOwner({ user, endReason }) {
+  const { retainedBasket, ...basket } = useBasketStore.getState();
+  if (basket.ownerId === (user?.id ?? null)) return;
+  if (!user) {
+    useBasketStore.setState({ ...GUEST_BASKET, retainedBasket: endReason === 'expired' ? basket : null });
+    return;
+  }
+  const accountBasket = {
+    ...GUEST_BASKET,
+    ...(retainedBasket?.ownerId === user.id && retainedBasket),
+    ownerId: user.id,
+    retainedBasket: null,
+  };
+  const hasGuestLines = basket.ownerId === null && basket.lines.length > 0;
+  useBasketStore.setState(
+    hasGuestLines ? recordEdit(accountBasket, { kind: 'merge', lines: basket.lines }) : accountBasket,
+  );
 }

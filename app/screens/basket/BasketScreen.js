@@ -44,10 +44,7 @@ export function BasketScreen({ navigation }) {
         <Card key={getLineKey(line)}>
           <LineItem line={line} />
           <Row>
-            <QuantityStepper
-              value={line.qty}
-              onChange={(qty) => setBasketLineQuantity(getLineKey(line), qty)}
-            />
+            <QuantityStepper value={line.qty} onChange={(qty) => setBasketLineQuantity(line, qty)} />
           </Row>
         </Card>
       ))}

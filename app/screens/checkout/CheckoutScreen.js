@@ -1,6 +1,5 @@
 import { formatAddress } from '@hobandhatch/domain/addresses.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { getLineKey } from '@hobandhatch/domain/options/selections.js';
 import { useAddressesQuery } from '../../api/addresses.js';
 import { useAddCardMutation, useCardsQuery } from '../../api/cards.js';
 import { useBasketPriceQuery, usePayMutation } from '../../api/checkout.js';
@@ -12,7 +11,7 @@ import { RadioRow } from '../../components/RadioRow.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { Totals } from '../../components/Totals.js';
-import { setBasketLineQuantity, useBasketLines } from '../../stores/basketStore.js';
+import { removePurchasedLines, useBasketLines } from '../../stores/basketStore.js';
 
 export function CheckoutScreen({ navigation }) {
   const lines = useBasketLines();
@@ -22,7 +21,7 @@ export function CheckoutScreen({ navigation }) {
   const addCardMutation = useAddCardMutation();
   const payMutation = usePayMutation();
   const finishCheckout = ({ order }) => {
-    lines.forEach((line) => setBasketLineQuantity(getLineKey(line), 0));
+    removePurchasedLines(order);
     navigation.replace('Confirmation', { orderId: order.id });
   };
   const payTotal = (expectedTotalPence) =>

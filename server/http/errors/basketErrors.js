@@ -1,1 +1,3 @@
-export const basketErrors = {};
+export const basketErrors = {
+  basket_conflict: { status: 409, message: 'Your basket has changed on another device.' },
+};

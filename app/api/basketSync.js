@@ -1,0 +1,42 @@
+import { rebaseBasketEdits } from '@hobandhatch/domain/basketEdits.js';
+import { useBasketStore } from '../stores/basketStore.js';
+import { api } from './client.js';
+
+let lastSync = Promise.resolve();
+
+/** Sends `basket` if it has pending edits, and returns the server's basket, also after a version conflict. */
+async function exchangeBasket({ version, lines, pendingEdits }) {
+  if (pendingEdits.length === 0) return api.get('/basket');
+  try {
+    return await api.put('/basket', { version, lines, editIds: pendingEdits.map((edit) => edit.id) });
+  } catch (error) {
+    if (error.code === 'basket_conflict') return error.details;
+    throw error;
+  }
+}
+
+async function syncBasket({ shouldRead }) {
+  const sentBasket = useBasketStore.getState();
+  if (!sentBasket.ownerId || (sentBasket.pendingEdits.length === 0 && !shouldRead)) return;
+  const serverBasket = await exchangeBasket(sentBasket);
+  const { ownerId, pendingEdits } = useBasketStore.getState();
+  if (ownerId === sentBasket.ownerId) useBasketStore.setState(rebaseBasketEdits(serverBasket, pendingEdits));
+  await syncBasket({ shouldRead: false });
+}
+
+/** Runs one sync at a time. It never rejects: after a failure the edits stay pending for the next one. */
+function enqueueSync(options) {
+  lastSync = lastSync.then(() => syncBasket(options)).catch(() => {});
+  return lastSync;
+}
+
+/** Sends the pending edits. Without any, it makes no request. */
+export function flushBasketEdits() {
+  if (useBasketStore.getState().pendingEdits.length === 0) return Promise.resolve();
+  return enqueueSync({ shouldRead: false });
+}
+
+/** Sends the pending edits, and takes what other devices have changed. */
+export function refreshBasket() {
+  return enqueueSync({ shouldRead: true });
+}

@@ -1,0 +1,34 @@
+import { queryRow, queryRows } from '../database/query.js';
+
+/** Locks and returns the user's basket, creating it when absent. The no-op update takes the row lock. */
+export function lockBasket(transaction, userId) {
+  return queryRow(
+    transaction,
+    `INSERT INTO baskets (user_id) VALUES ($1) ON CONFLICT (user_id) DO UPDATE SET version = baskets.version
+     RETURNING version, lines, applied_edit_ids AS "appliedEditIds"`,
+    [userId],
+  );
+}
+
+export async function updateBasket(transaction, userId, { version, lines, appliedEditIds }) {
+  await queryRow(
+    transaction,
+    'UPDATE baskets SET version = $2, lines = $3, applied_edit_ids = $4 WHERE user_id = $1',
+    [userId, version, JSON.stringify(lines), appliedEditIds],
+  );
+}
+
+/** Marks as deducted, and returns, the user's orders from the basket that are placed and were not deducted yet. */
+export function claimUndeductedOrders(transaction, userId, onlinePaymentMethods) {
+  return queryRows(
+    transaction,
+    `WITH placed_order AS (
+       SELECT id, lines FROM orders
+       WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled'
+         AND NOT (status = 'pending' AND payment_method = ANY($2))
+         AND NOT EXISTS (SELECT FROM basket_deductions WHERE order_id = orders.id)
+     ), deduction AS (INSERT INTO basket_deductions SELECT id FROM placed_order)
+     SELECT id, lines FROM placed_order`,
+    [userId, onlinePaymentMethods],
+  );
+}
