@@ -14,3 +14,14 @@ export async function insertStatusEvent(database, { resourceId, status, note, st
     [resourceId, status, note, staffId, createdAt],
   );
 }
+
+/** Returns the resource's events, oldest first, with the name of the staff member who caused each. */
+export function listStaffEvents(database, resourceId) {
+  return queryRows(
+    database,
+    `SELECT status, note, staff_accounts.name AS "staffName", status_events.created_at AS "createdAt"
+     FROM status_events LEFT JOIN staff_accounts ON staff_accounts.id = staff_id
+     WHERE resource_id = $1 ORDER BY status_events.id`,
+    [resourceId],
+  );
+}

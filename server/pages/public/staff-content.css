@@ -1,0 +1,201 @@
+.table,
+.empty {
+  position: relative;
+  border: 1px solid var(--border);
+  border-radius: 24px;
+  background: var(--surface);
+  overflow-x: auto;
+}
+
+.empty {
+  padding: 56px 24px;
+  color: var(--text-secondary);
+  text-align: center;
+}
+
+.card :is(.table, .empty) {
+  margin-inline: -20px;
+  border-width: 0 0 1px;
+  border-radius: 0;
+}
+
+.card :is(.table, .empty):last-child {
+  border-width: 0;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+th,
+td {
+  padding: 12px 10px;
+  text-align: left;
+  vertical-align: baseline;
+}
+
+:is(th, td):first-child {
+  padding-left: 20px;
+}
+
+:is(th, td):last-child {
+  padding-right: 20px;
+}
+
+th {
+  color: var(--text-secondary);
+  font-size: 12px;
+  font-weight: 600;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+  white-space: nowrap;
+}
+
+td {
+  border-top: 1px solid var(--border);
+}
+
+/* The padding enlarges the touch target without moving the text. */
+td > a:not(.button) {
+  display: inline-block;
+  margin: -12px -10px;
+  padding: 12px 10px;
+  font-weight: 600;
+}
+
+.numeric {
+  text-align: right;
+}
+
+.numeric,
+.no-wrap {
+  white-space: nowrap;
+}
+
+.pill {
+  display: inline-block;
+  padding: 4px 12px;
+  border-radius: 14px;
+  font-size: 12px;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.tone-primary {
+  background: var(--tint);
+  color: var(--primary);
+}
+
+.tone-secondary {
+  background: #efedf3;
+  color: var(--text-secondary);
+}
+
+.tone-success {
+  background: var(--success-fill);
+  color: var(--success);
+}
+
+.tone-warning {
+  background: var(--warning-fill);
+  color: var(--warning);
+}
+
+.tone-danger {
+  background: var(--danger-fill);
+  color: var(--danger);
+}
+
+.tone-info {
+  background: var(--info-fill);
+  color: var(--info);
+}
+
+dl {
+  display: grid;
+  grid-template-columns: fit-content(45%) minmax(0, 1fr);
+  gap: 8px 20px;
+}
+
+dt {
+  color: var(--text-secondary);
+}
+
+dd {
+  margin: 0;
+}
+
+.totals {
+  align-self: flex-end;
+  width: min(300px, 100%);
+}
+
+.totals dd {
+  text-align: right;
+}
+
+.totals :is(dt, dd):last-of-type {
+  color: inherit;
+  font-size: 16px;
+  font-weight: 600;
+}
+
+.quantity {
+  font-size: 20px;
+  font-weight: 600;
+}
+
+code {
+  font-size: 13px;
+}
+
+.quoted,
+.selections {
+  border-radius: 12px;
+  background: var(--background);
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
+
+.quoted {
+  padding: 8px 12px;
+}
+
+ul.selections:not(:empty) {
+  margin-top: 8px;
+  padding: 8px 12px;
+  background: var(--tint);
+  list-style: none;
+}
+
+.history {
+  padding: 0;
+  list-style: none;
+}
+
+.history li {
+  position: relative;
+  padding: 0 0 16px 26px;
+  background: linear-gradient(var(--border), var(--border)) 5px 0 / 2px 100% no-repeat;
+}
+
+.history li:first-child {
+  background-position-y: 8px;
+}
+
+.history li:last-child {
+  padding-bottom: 0;
+  background-size: 2px 8px;
+}
+
+.history li::before {
+  position: absolute;
+  top: 4px;
+  left: 0;
+  width: 12px;
+  height: 12px;
+  border-radius: 6px;
+  background: var(--primary);
+  content: '';
+}

@@ -1,0 +1,118 @@
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+
+.shell :is(button, .button) {
+  min-height: 44px;
+  padding: 0 20px;
+  white-space: nowrap;
+}
+
+:is(button, .button).tinted {
+  background: var(--tint);
+  color: var(--primary);
+}
+
+:is(button, .button).danger {
+  background: var(--danger-fill);
+  color: var(--danger);
+}
+
+:is(button, .button):is(.tinted, .danger):hover {
+  box-shadow: inset 0 0 0 1px;
+}
+
+.field {
+  margin-bottom: 16px;
+}
+
+td .field {
+  margin: 0;
+}
+
+.field label {
+  margin: 0;
+}
+
+.field :is(input, select, textarea) + p {
+  margin: 4px 0 0;
+  font-size: 13px;
+}
+
+.field .error {
+  color: var(--danger);
+}
+
+.field [aria-invalid] {
+  border-color: var(--danger);
+}
+
+textarea {
+  resize: vertical;
+}
+
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  font-weight: 400;
+}
+
+.checkbox input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  margin: 0;
+  accent-color: var(--primary);
+}
+
+.search {
+  display: flex;
+  gap: 8px;
+  width: min(500px, 100vw - 40px);
+}
+
+.search input[type='search'] {
+  min-height: 44px;
+  margin: 0;
+  padding: 0 18px;
+  border-radius: 22px;
+}
+
+.chip {
+  padding: 11px 16px;
+  border: 1px solid var(--border);
+  border-radius: 24px;
+  background: var(--surface);
+  color: inherit;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.row:has(> .chip) {
+  gap: 8px;
+}
+
+.chip:hover {
+  border-color: var(--primary);
+}
+
+.chip[aria-current] {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: var(--surface);
+}
+
+summary {
+  margin: -12px 0;
+  padding: 12px 0;
+  color: var(--primary);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+details[open] > summary {
+  margin-bottom: 0;
+}

@@ -1,0 +1,193 @@
+.shell {
+  display: grid;
+  grid-template-columns: 248px minmax(0, 1fr);
+  min-height: 100vh;
+  font-size: 14px;
+}
+
+.shell :is(h1, h2, h3, p, dl, ol, ul) {
+  margin: 0;
+}
+
+.shell h1 {
+  padding-top: 4px;
+  font-size: 32px;
+  overflow-wrap: anywhere;
+}
+
+.shell h2 {
+  font-size: 20px;
+}
+
+.shell main {
+  max-width: 1280px;
+  padding: 28px 32px 48px;
+}
+
+.shell .card {
+  padding: 20px;
+}
+
+.sidebar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  height: 100vh;
+  padding: 24px 16px 16px;
+  border-right: 1px solid var(--border);
+  background: var(--surface);
+  overflow-y: auto;
+}
+
+.sidebar .brand {
+  justify-content: flex-start;
+  margin: 0;
+  padding: 4px 8px;
+  color: inherit;
+  font-size: 24px;
+  text-decoration: none;
+}
+
+.sidebar nav {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 2px;
+}
+
+.sidebar nav a {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  min-height: 44px;
+  padding: 0 12px;
+  border-radius: 14px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.sidebar nav a:hover {
+  background: var(--background);
+}
+
+.sidebar nav a[aria-current] {
+  background: var(--tint);
+  color: var(--primary);
+  font-weight: 600;
+}
+
+.count {
+  min-width: 22px;
+  padding: 2px 7px;
+  border-radius: 11px;
+  background: var(--primary);
+  color: var(--surface);
+  font-size: 12px;
+  font-weight: 600;
+  text-align: center;
+}
+
+.account {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding-left: 12px;
+  overflow-wrap: anywhere;
+}
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+
+.row,
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+
+.page-header {
+  align-items: flex-end;
+  justify-content: space-between;
+}
+
+.back-link {
+  display: inline-block;
+  margin-top: -12px;
+  padding: 12px 0;
+  text-decoration: none;
+}
+
+.back-link::before {
+  content: '‹ ' / '';
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) clamp(290px, 32%, 380px);
+  align-items: start;
+  gap: 16px;
+}
+
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+
+@media (max-width: 1100px) {
+  .shell {
+    display: block;
+  }
+
+  .shell main {
+    padding: 24px 20px 40px;
+  }
+
+  .sidebar {
+    position: static;
+    flex-flow: row wrap;
+    justify-content: space-between;
+    gap: 8px;
+    height: auto;
+    padding: 12px;
+    border-right: 0;
+    border-bottom: 1px solid var(--border);
+  }
+
+  .sidebar nav {
+    flex: 1 0 100%;
+    flex-flow: row wrap;
+    order: 1;
+  }
+}
+
+@media (max-width: 760px) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+/* A printed order page serves as the picking list. */
+@media print {
+  body {
+    background: none;
+  }
+
+  .sidebar,
+  .back-link,
+  .card:has(form) {
+    display: none;
+  }
+}

@@ -1,0 +1,3 @@
+@import 'staff-layout.css';
+@import 'staff-controls.css';
+@import 'staff-content.css';

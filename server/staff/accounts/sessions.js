@@ -1,0 +1,40 @@
+import { addDuration } from '@hobandhatch/domain/ukTime.js';
+import { generateToken, hashToken, verifyPassword } from '../../accounts/credentials.js';
+import { ApiError } from '../../http/errors/ApiError.js';
+import { clearCookie, readCookie, setCookie } from '../cookies.js';
+import {
+  deleteStaffSession,
+  findEnabledStaffAccount,
+  findSessionStaff,
+  insertStaffSession,
+} from './queries.js';
+
+const SESSION_COOKIE = 'staff_session';
+const SESSION_DURATION = { hours: 12 };
+
+export async function signInStaff(context, response, { email, password }) {
+  const account = await findEnabledStaffAccount(context.pool, email);
+  if (!(await verifyPassword(account?.passwordHash, password))) throw new ApiError('invalid_credentials');
+  const token = generateToken();
+  const now = context.clock.now();
+  await insertStaffSession(context.pool, {
+    tokenHash: hashToken(token),
+    staffId: account.id,
+    now,
+    expiresAt: addDuration(now, SESSION_DURATION),
+  });
+  setCookie(context, response, SESSION_COOKIE, token);
+}
+
+/** Returns `{ staff, csrfToken }`, or undefined without a valid session cookie. */
+export async function readStaffSession({ pool, clock }, request) {
+  const token = readCookie(request, SESSION_COOKIE);
+  const staff = token && (await findSessionStaff(pool, hashToken(token), clock.now()));
+  // The prefix keeps the CSRF token different from the stored hash.
+  return staff ? { staff, csrfToken: hashToken(`csrf:${token}`) } : undefined;
+}
+
+export async function signOutStaff(context, request, response) {
+  await deleteStaffSession(context.pool, hashToken(readCookie(request, SESSION_COOKIE)));
+  clearCookie(context, response, SESSION_COOKIE);
+}

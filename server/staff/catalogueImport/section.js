@@ -1,0 +1,1 @@
+export const catalogueImportSection = { label: 'Catalogue', path: '/catalogue', routes: [] };

@@ -1,0 +1,59 @@
+import { getAddressLines } from '@hobandhatch/domain/addresses.js';
+import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { html } from 'htm/preact';
+
+export function Card({ title, children }) {
+  return html`<section class="card stack">${title && html`<h2>${title}</h2>`}${children}</section>`;
+}
+
+/** A detail page: `children` in the wide column, and `aside` in the narrow one. */
+export function Columns({ aside, children }) {
+  return html`<div class="columns">
+    <div class="stack">${children}</div>
+    <div class="stack">${aside}</div>
+  </div>`;
+}
+
+/** `tone` is primary, secondary, success, warning, danger or info. */
+export function Pill({ tone = 'primary', children }) {
+  return html`<span class="pill tone-${tone}">${children}</span>`;
+}
+
+/** Takes the tones of Pill. Renders nothing without `children`. */
+export function Notice({ tone = 'info', children }) {
+  if (!children) return null;
+  return html`<p class="notice tone-${tone}" role=${{ danger: 'alert', success: 'status' }[tone]}>
+    ${children}
+  </p>`;
+}
+
+/** `details` maps each label to its value. Absent values are left out. */
+export function DetailList({ details }) {
+  const entries = Object.entries(details).filter(([, value]) => value || value === 0);
+  return html`<dl>
+    ${entries.map(
+      ([label, value]) =>
+        html`<dt>${label}</dt>
+          <dd>${value}</dd>`,
+    )}
+  </dl>`;
+}
+
+export function Address({ address }) {
+  const lines = [address.contactName ?? address.name, ...getAddressLines(address), address.phone];
+  return lines.filter(Boolean).map((line) => html`<div>${line}</div>`);
+}
+
+/** Shows who did what. `events` come from `listStaffEvents`, and `getLabel(status)` words each. */
+export function History({ events, getLabel }) {
+  return html`<ol class="history">
+    ${events.map(
+      ({ status, note, staffName, createdAt }) =>
+        html`<li>
+          <strong>${getLabel(status)}</strong>
+          <div class="secondary">${formatDateTime(createdAt)}${staffName && ` · ${staffName}`}</div>
+          ${note && html`<p class="quoted">${note}</p>`}
+        </li>`,
+    )}
+  </ol>`;
+}

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { html } from 'htm/preact';
+import { createContext } from 'preact';
+import { useContext, useId } from 'preact/hooks';
+
+/** Holds `{ path, query, csrfToken, refusedForm? }` for the request that is being answered. */
+export const RequestContext = createContext();
+const RefusedFormContext = createContext();
+
+/**
+ * A post form with its CSRF token and idempotency key. `submitLabel` adds a button, whose `tone` is primary,
+ * tinted or danger. After a refusal of `action`, the fields inside show the posted values and their errors.
+ */
+export function Form({ action, submitLabel, tone, isMultipart, children, ...attributes }) {
+  const { path, csrfToken, refusedForm } = useContext(RequestContext);
+  const [actionPath] = action.split('?');
+  const encoding = isMultipart ? 'multipart/form-data' : undefined;
+  return html`<form method="post" action=${action} enctype=${encoding} ...${attributes}>
+    <input type="hidden" name="csrfToken" value=${csrfToken} />
+    <input type="hidden" name="submissionId" value=${randomUUID()} />
+    <${RefusedFormContext.Provider} value=${actionPath === path ? refusedForm : undefined}>${children}<//>
+    ${submitLabel && html`<button class=${tone}>${submitLabel}</button>`}
+  </form>`;
+}
+
+function Control({ type = 'text', options, value, ...attributes }) {
+  if (options) {
+    return html`<select ...${attributes}>
+      ${options.map(
+        (option) =>
+          html`<option value=${option.value} selected=${String(option.value) === value}>
+            ${option.label}
+          </option>`,
+      )}
+    </select>`;
+  }
+  if (type === 'textarea') return html`<textarea rows="3" value=${value} ...${attributes} />`;
+  const isValueShown = type !== 'password' && type !== 'file';
+  return html`<input type=${type} value=${isValueShown ? value : undefined} ...${attributes} />`;
+}
+
+/**
+ * A labelled control. `type` is an input type or 'textarea'; `options`, a list of `{ value, label }`, makes it a
+ * select. `value` is the initial value. `isLabelHidden` suits a table cell. Other props become attributes.
+ */
+export function Field({ name, label, hint, value, isLabelHidden, ...props }) {
+  const id = useId();
+  const refusedForm = useContext(RefusedFormContext);
+  const error = refusedForm?.issues.find(({ parameter }) => parameter === name)?.message;
+  const description = error ?? hint;
+  const postedValue = refusedForm?.values[name];
+  return html`<div class="field">
+    <label for=${id} class=${isLabelHidden ? 'visually-hidden' : undefined}>${label}</label>
+    <${Control}
+      id=${id}
+      name=${name}
+      value=${typeof postedValue === 'string' ? postedValue : String(value ?? '')}
+      aria-invalid=${error && 'true'}
+      aria-describedby=${description ? `${id}-description` : undefined}
+      ...${props}
+    />
+    ${description && html`<p id="${id}-description" class=${error ? 'error' : 'secondary'}>${description}</p>`}
+  </div>`;
+}
+
+/** Posts "on" under `name` when ticked, and nothing otherwise. */
+export function Checkbox({ name, label, isChecked, ...attributes }) {
+  const refusedForm = useContext(RefusedFormContext);
+  const checked = refusedForm ? name in refusedForm.values : isChecked;
+  return html`<label class="checkbox">
+    <input type="checkbox" name=${name} checked=${checked} ...${attributes} />${label}
+  </label>`;
+}

@@ -1,0 +1,42 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { html } from 'htm/preact';
+import { DetailList } from './content.js';
+import { Table } from './lists.js';
+
+/** The title, configured SKU and every selection of an order or quote line. */
+export function LineDescription({ line }) {
+  return html`<strong>${line.title}</strong>
+    <div class="secondary"><code>${line.sku}</code>${line.isMadeToOrder && ' · Made to order'}</div>
+    ${
+      line.selections.length > 0 &&
+      html`<ul class="selections">
+        ${line.selections.map(({ optionName, label }) => html`<li>${`${optionName}: `}<strong>${label}</strong></li>`)}
+      </ul>`
+    }`;
+}
+
+function formatLineAmount({ unitExVatPence }, qty) {
+  return unitExVatPence == null ? 'Not priced' : formatPence(unitExVatPence * qty);
+}
+
+const LINE_COLUMNS = [
+  { heading: 'Qty', renderCell: (line) => html`<span class="quantity">${line.qty}</span>` },
+  { heading: 'Item', renderCell: (line) => html`<${LineDescription} line=${line} />` },
+  { heading: 'Each', isNumeric: true, renderCell: (line) => formatLineAmount(line, 1) },
+  { heading: 'Ex VAT', isNumeric: true, renderCell: (line) => formatLineAmount(line, line.qty) },
+];
+
+function Totals({ totals }) {
+  const details = {
+    'Subtotal ex VAT': formatPence(totals.subtotal),
+    Delivery: formatPence(totals.delivery),
+    VAT: formatPence(totals.vat),
+    Total: formatPence(totals.total),
+  };
+  return html`<div class="totals"><${DetailList} details=${details} /></div>`;
+}
+
+export function LineTable({ lines, totals }) {
+  return html`<${Table} label="Items" columns=${LINE_COLUMNS} rows=${lines} />
+    ${totals && html`<${Totals} totals=${totals} />`}`;
+}

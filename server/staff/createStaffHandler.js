@@ -1,0 +1,72 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import express from 'express';
+import { z } from 'zod';
+import { toApiError } from '../http/errorHandler.js';
+import { ApiError, requireFound } from '../http/errors/ApiError.js';
+import { createRateLimit } from '../http/rateLimits.js';
+import { idSchema, parseInput } from '../http/schemas.js';
+import { buildSignInUrl } from './accounts/routes.js';
+import { readStaffSession } from './accounts/sessions.js';
+import { requireCsrfToken, requireSameOrigin } from './crossSiteProtection.js';
+import { sendRedirect, sendStaffPage } from './sendStaffPage.js';
+
+const parseFormBody = express.urlencoded({ limit: '1mb' });
+const submissionSchema = z.object({ submissionId: idSchema });
+
+function parseRouteInput(route, { request, response, session }) {
+  const { params } = request;
+  for (const [name, value] of Object.entries(params)) {
+    if (/^id$|Id$/.test(name)) requireFound(idSchema.safeParse(value).success, { [name]: value });
+  }
+  const query = route.query && parseInput(route.query, request.query);
+  const body = route.body && parseInput(route.body, request.body ?? {});
+  const idempotencyKey = route.requiresIdempotencyKey && {
+    userId: session.staff.id,
+    route: route.path,
+    key: parseInput(submissionSchema, request.body).submissionId,
+    requestHash: hash('sha256', JSON.stringify({ params, body })),
+  };
+  return { request, response, staff: session?.staff, params, query, body, idempotencyKey };
+}
+
+/** Renders the page that holds the refused form. Any other failure is left to the error handler. */
+async function sendRefusal(context, pageRoute, exchange, error) {
+  const refusal = toApiError(error);
+  if (!pageRoute || refusal.status >= 500) throw error;
+  const page = await pageRoute.handle(context, parseRouteInput(pageRoute, exchange));
+  exchange.response.status(refusal.status);
+  await sendStaffPage(context, exchange, page, refusal);
+}
+
+export function createStaffHandler(context, route) {
+  const isPost = route.method === 'post';
+  const parseBody = promisify(route.bodyParser ?? parseFormBody);
+  const rateLimits = (route.rateLimits ?? []).map((limit) => [limit.getKey, createRateLimit(context, limit)]);
+
+  async function runRoute(exchange) {
+    const { request, response, session } = exchange;
+    if (isPost) await parseBody(request, response);
+    if (isPost && session) requireCsrfToken(session, request);
+    const input = parseRouteInput(route, exchange);
+    for (const [getKey, consumeAttempt] of rateLimits) await consumeAttempt(getKey(input));
+
+    const result = await route.handle(context, input);
+    if (response.headersSent) return;
+    if (result.redirectTo) sendRedirect(context, response, result);
+    else await sendStaffPage(context, exchange, result);
+  }
+
+  return async (request, response) => {
+    if (isPost) requireSameOrigin(context, request);
+    const session = route.isPublic ? undefined : await readStaffSession(context, request);
+    if (!session && !route.isPublic) {
+      if (!isPost) return response.redirect(303, buildSignInUrl(request.originalUrl));
+      // The error page shows what was typed. An upload is never read without a session.
+      if (!route.bodyParser) await parseBody(request, response);
+      throw new ApiError('unauthenticated');
+    }
+    const exchange = { request, response, session };
+    await runRoute(exchange).catch((error) => sendRefusal(context, route.page, exchange, error));
+  };
+}

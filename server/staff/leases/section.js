@@ -1,0 +1,1 @@
+export const leaseSection = { label: 'Leases', path: '/leases', routes: [] };

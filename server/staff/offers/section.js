@@ -1,0 +1,1 @@
+export const offerSection = { label: 'Offers', path: '/offers', routes: [] };

@@ -1,0 +1,1 @@
+export const paymentReviewSection = { label: 'Payment reviews', path: '/payment-reviews', routes: [] };

@@ -1,0 +1,1 @@
+export const publicSectorSection = { label: 'Public sector', path: '/public-sector', routes: [] };

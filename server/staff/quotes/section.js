@@ -1,0 +1,1 @@
+export const quoteSection = { label: 'Quotes', path: '/quotes', routes: [] };

@@ -1,0 +1,60 @@
+import { html } from 'htm/preact';
+import { sendDocument, sendPage } from '../pages/sendPage.js';
+import { Notice } from './components/content.js';
+import { RequestContext } from './components/forms.js';
+import { Layout, STYLESHEET_LINK } from './components/Layout.js';
+import { clearCookie, readCookie, setCookie } from './cookies.js';
+import { sections } from './sections.js';
+
+const NOTICE_COOKIE = 'staff_notice';
+
+/** Ends a post. The next page shows `notice` once. */
+export function sendRedirect(context, response, { redirectTo, notice }) {
+  if (notice) setCookie(context, response, NOTICE_COOKIE, notice);
+  response.redirect(303, redirectTo);
+}
+
+function listNavigationItems(context, request) {
+  return Promise.all(
+    sections.map(async ({ label, path, countWaitingItems }) => ({
+      label,
+      href: `/staff${path}`,
+      isCurrent: `${request.path}/`.startsWith(`${path}/`),
+      waitingCount: await countWaitingItems?.(context),
+    })),
+  );
+}
+
+/**
+ * Sends `page`: `{ title, content, badge?, subtitle?, actions?, refreshSeconds? }`.
+ * With `refusal`, an ApiError, the page shows its message and the posted form keeps its values.
+ */
+export async function sendStaffPage(context, { request, response, session }, page, refusal) {
+  const notice = readCookie(request, NOTICE_COOKIE);
+  if (notice) clearCookie(context, response, NOTICE_COOKIE);
+  const content = html`
+    <${Notice} tone="danger">${refusal?.message}<//>
+    <${Notice} tone="success">${!refusal && notice}<//>
+    ${page.content}
+  `;
+  const requestState = {
+    path: request.baseUrl + request.path,
+    query: request.query,
+    csrfToken: session?.csrfToken,
+    refusedForm: refusal && { values: request.body ?? {}, issues: refusal.details?.issues ?? [] },
+  };
+  const provideRequest = (children) =>
+    html`<${RequestContext.Provider} value=${requestState}>${children}<//>`;
+  const { title, refreshSeconds } = page;
+  const head = [
+    STYLESHEET_LINK,
+    refreshSeconds && !refusal && html`<meta http-equiv="refresh" content=${refreshSeconds} />`,
+  ];
+  if (!session) return sendPage(response, { title, head, content: provideRequest(content) });
+
+  const navigationItems = await listNavigationItems(context, request);
+  const layout = html`<${Layout} staff=${session.staff} navigationItems=${navigationItems} page=${page}>
+    ${content}
+  <//>`;
+  sendDocument(response, { title, head, body: provideRequest(layout) });
+}

@@ -1,0 +1,1 @@
+export const serviceFormSection = { label: 'Returns and claims', path: '/forms', routes: [] };
