@@ -1,38 +1,38 @@
-import { readFile } from 'node:fs/promises';
-import { z } from 'zod';
-import { CommandError } from '../commands/runCommand.js';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { runInTransaction } from '../database/transaction.js';
-import { setOnHandStock, WAREHOUSE_ID } from '../stock/queries.js';
-import { catalogueSchema } from './catalogueSchema.js';
-import { upsertCategories, upsertProducts } from './queries.js';
+import { createProblemList, formatPath, quoteValue } from '../dataFiles/problems.js';
+import { parseJson, readDataFile } from '../dataFiles/readDataFile.js';
+import { applyPlan } from './applyPlan.js';
+import { MAX_FILE_BYTES } from './limits.js';
+import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
+import { planImport } from './planning/planImport.js';
+import { lockImports } from './queries.js';
+import { parseCatalogue } from './validation/parseCatalogue.js';
 
-function addRating(product) {
-  const ratingCount = product.reviews.length;
-  const ratingSum = product.reviews.reduce((sum, review) => sum + review.rating, 0);
-  return { ...product, ratingCount, ratingAvg: ratingCount && ratingSum / ratingCount };
+function formatJsonLocation(input, path) {
+  const sku = path[0] === 'products' && input.products?.[path[1]]?.sku;
+  return typeof sku === 'string' ? `${formatPath(path)} (SKU ${quoteValue(sku)})` : formatPath(path);
 }
 
-function listStockLevels({ sku, stock, depotStock }) {
-  return Object.entries({ ...depotStock, [WAREHOUSE_ID]: stock }).map(([locationId, quantity]) => ({
-    sku,
-    locationId,
-    quantity,
-  }));
-}
-
-/** Validates `catalogue`, a `{ categories, products }` object, and upserts it by SKU, all or nothing. */
-export async function importCatalogue({ pool }, catalogue) {
-  const result = catalogueSchema.safeParse(catalogue);
-  if (!result.success) throw new CommandError(z.prettifyError(result.error));
-  const { categories, products } = result.data;
-  await runInTransaction(pool, async (transaction) => {
-    await upsertCategories(transaction, categories);
-    await upsertProducts(transaction, products.map(addRating));
-    await setOnHandStock(transaction, products.flatMap(listStockLevels));
+/** Validates `input`, a `{ categories, products }` object, and upserts it by SKU, all or nothing. */
+export async function importCatalogue({ pool }, input, options = {}) {
+  const { baseDirectory, onProgress = () => {} } = options;
+  const problems = createProblemList((path) => formatJsonLocation(input, path));
+  const run = { baseDirectory, problems, onProgress };
+  const catalogue = parseCatalogue(input, problems);
+  const missingMediaFiles = await resolveMediaFiles(pool, catalogue, run);
+  return runInTransaction(pool, async (transaction) => {
+    await lockImports(transaction);
+    const plan = await planImport(transaction, catalogue, run);
+    await storeMediaFiles(transaction, missingMediaFiles, run);
+    await applyPlan(transaction, plan, onProgress);
+    return { productCount: plan.productCount };
   });
-  return { productCount: products.length };
 }
 
-export async function importCatalogueFile(context, filePath) {
-  return importCatalogue(context, JSON.parse(await readFile(filePath, 'utf8')));
+export async function importCatalogueFile(context, path) {
+  const filePath = path instanceof URL ? fileURLToPath(path) : path;
+  const input = parseJson(await readDataFile(filePath, MAX_FILE_BYTES));
+  return importCatalogue(context, input, { baseDirectory: dirname(filePath) });
 }

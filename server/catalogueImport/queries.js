@@ -1,32 +1,85 @@
 import { queryRows } from '../database/query.js';
+import { productSchema } from './validation/productSchema.js';
+
+const toColumnName = (field) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
+
+const PRODUCT_FIELDS = [...Object.keys(productSchema.shape), 'ratingAvg', 'ratingCount'].filter(
+  (field) => !['sku', 'stock', 'depotStock'].includes(field),
+);
+const PRODUCT_COLUMNS = PRODUCT_FIELDS.map(toColumnName).join(', ');
+const COLUMNS_BY_FIELD = new Map(
+  ['id', 'sku', ...PRODUCT_FIELDS].map((field) => [field, toColumnName(field)]),
+);
+
+function serializeProducts(products) {
+  return JSON.stringify(
+    products.map((product) => {
+      const row = {};
+      for (const field in product) row[COLUMNS_BY_FIELD.get(field)] = product[field];
+      return row;
+    }),
+  );
+}
+
+/** Runs catalogue and settings imports one at a time, so that each validates the state that it changes. */
+export async function lockImports(transaction) {
+  await queryRows(transaction, `SELECT pg_advisory_xact_lock(hashtext('imports'))`);
+}
+
+export function listStoredCategories(database) {
+  return queryRows(
+    database,
+    'SELECT id, name, parent_id AS "parentId", image_url AS "imageUrl", sort_index AS "sortIndex" FROM categories',
+  );
+}
+
+export function listProductCodes(database) {
+  return queryRows(database, 'SELECT id, sku, barcodes FROM products');
+}
+
+/** Returns `sku`, the stored values of `fields` (a Set), and `onHandQuantities` by location id. */
+export async function listProductValues(database, productIds, fields) {
+  const columns = PRODUCT_FIELDS.filter((field) => fields.has(field)).map(
+    (field) => `${toColumnName(field)} AS "${field}"`,
+  );
+  // Not prepared, because the column list depends on the file.
+  const { rows } = await database.query(
+    `SELECT ${['sku', ...columns].join(', ')}, (
+       SELECT coalesce(json_object_agg(location_id, on_hand_quantity), '{}') FROM stock_levels WHERE product_id = products.id
+     ) AS "onHandQuantities"
+     FROM products WHERE id = ANY($1)`,
+    [productIds],
+  );
+  return rows;
+}
 
 export async function upsertCategories(transaction, categories) {
   await queryRows(
     transaction,
     `INSERT INTO categories (id, name, parent_id, image_url, sort_index)
-     SELECT * FROM ROWS FROM (jsonb_to_recordset($1) AS (id text, name text, "parentId" text, "imageUrl" text)) WITH ORDINALITY
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, parent_id = excluded.parent_id, image_url = excluded.image_url`,
+     SELECT * FROM jsonb_to_recordset($1)
+       AS category (id text, name text, "parentId" text, "imageUrl" text, "sortIndex" integer)
+     ON CONFLICT (id) DO UPDATE SET (name, parent_id, image_url, sort_index) =
+       (excluded.name, excluded.parent_id, excluded.image_url, excluded.sort_index)`,
     [JSON.stringify(categories)],
   );
 }
 
-const PRODUCT_COLUMNS =
-  `sku type title description category_id brand part_number price_ex_vat_pence vat_rate barcodes
-  images dimensions_mm weight_kg power_type power_kw gas_kw duty_hours_per_day options configurable documents
-  compatible_with reviews faq_items rating_avg rating_count is_discontinued is_made_to_order lead_time_days`.split(
-    /\s+/,
-  );
-
-export async function upsertProducts(transaction, products) {
-  const rows = products.map((product) =>
-    Object.fromEntries(
-      Object.entries(product).map(([name, value]) => [name.replace(/[A-Z]/g, '_$&').toLowerCase(), value]),
-    ),
-  );
+export async function insertProducts(transaction, products) {
   await queryRows(
     transaction,
-    `INSERT INTO products (${PRODUCT_COLUMNS}) SELECT ${PRODUCT_COLUMNS} FROM jsonb_populate_recordset(NULL::products, $1)
-     ON CONFLICT (sku) DO UPDATE SET ${PRODUCT_COLUMNS.map((column) => `${column} = excluded.${column}`)}`,
-    [JSON.stringify(rows)],
+    `INSERT INTO products (id, sku, ${PRODUCT_COLUMNS})
+     SELECT id, sku, ${PRODUCT_COLUMNS} FROM jsonb_populate_recordset(NULL::products, $1)`,
+    [serializeProducts(products)],
+  );
+}
+
+/** Applies `patches`, each an `id` plus the fields to set. Other columns keep their values. */
+export async function updateProducts(transaction, patches) {
+  await queryRows(
+    transaction,
+    `UPDATE products SET (${PRODUCT_COLUMNS}) = (SELECT ${PRODUCT_COLUMNS} FROM jsonb_populate_record(products, patch))
+     FROM jsonb_array_elements($1) AS patch WHERE products.id = (patch ->> 'id')::uuid`,
+    [serializeProducts(patches)],
   );
 }

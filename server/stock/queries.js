@@ -43,14 +43,20 @@ export async function releaseStock(transaction, { orderId, hasLeftStock }) {
   );
 }
 
-/** Sets on-hand stock from `levels`, a list of `{ sku, locationId, quantity }`. Reservations are kept. */
+const INSERT_STOCK_LEVELS = `INSERT INTO stock_levels (product_id, location_id, on_hand_quantity)
+  SELECT * FROM json_to_recordset($1) AS level ("productId" uuid, "locationId" text, quantity integer)
+  ORDER BY 1, 2`;
+
+/** Creates the stock of new products from `levels`, a list of `{ productId, locationId, quantity }`. */
+export async function insertStockLevels(transaction, levels) {
+  await queryRows(transaction, INSERT_STOCK_LEVELS, [JSON.stringify(levels)]);
+}
+
+/** Like `insertStockLevels` for products that the caller has locked. Reserved quantities are kept. */
 export async function setOnHandStock(transaction, levels) {
   await queryRows(
     transaction,
-    `INSERT INTO stock_levels (product_id, location_id, on_hand_quantity)
-     SELECT products.id, "locationId", quantity
-     FROM jsonb_to_recordset($1) AS level (sku text, "locationId" text, quantity integer) JOIN products USING (sku)
-     ORDER BY 1, 2
+    `${INSERT_STOCK_LEVELS}
      ON CONFLICT (product_id, location_id) DO UPDATE SET on_hand_quantity = excluded.on_hand_quantity`,
     [JSON.stringify(levels)],
   );

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { quoteValue } from './problems.js';
+
+export const UNDECODABLE_TEXT_MESSAGE =
+  'the text is not valid UTF-8. Save the file with UTF-8 encoding (in Excel, as "CSV UTF-8" or .xlsx)';
+
+/** A decoder writes U+FFFD for invalid bytes. PostgreSQL cannot store NUL or an unpaired surrogate. */
+export function isDecodedText(text) {
+  return !/[\0\uFFFD]/.test(text) && text.isWellFormed();
+}
+
+export function createTextSchema(maxLength, minLength = 1) {
+  return z.string().trim().min(minLength).max(maxLength).refine(isDecodedText, UNDECODABLE_TEXT_MESSAGE);
+}
+
+/** Accepts null and empty text, and returns `emptyValue` for both. */
+export function createNullableTextSchema(maxLength, emptyValue = null) {
+  return createTextSchema(maxLength, 0)
+    .nullable()
+    .transform((text) => text || emptyValue);
+}
+
+export const codeSchema = createTextSchema(100);
+export const nameSchema = createTextSchema(300);
+export const paragraphSchema = createTextSchema(20_000);
+
+const BOUND_UNITS = { string: ' characters', array: ' items' };
+const TYPE_NAMES = { int: 'a whole number', string: 'text', array: 'a list', object: 'an object' };
+
+function describeRule(issue) {
+  const unit = BOUND_UNITS[issue.origin] ?? '';
+  switch (issue.code) {
+    case 'invalid_type':
+      return `must be ${TYPE_NAMES[issue.expected] ?? `a ${issue.expected}`}`;
+    case 'too_small':
+      if (unit && issue.minimum === 1) return 'must not be empty';
+      return `must be ${issue.inclusive ? 'at least' : 'greater than'} ${issue.minimum}${unit}`;
+    case 'too_big':
+      return `must be ${issue.inclusive ? 'at most' : 'less than'} ${issue.maximum}${unit}`;
+    case 'invalid_value':
+      return `must be one of ${issue.values.join(', ')}`;
+    default:
+      return issue.message;
+  }
+}
+
+function describeIssue(issue) {
+  const { code, keys, input } = issue;
+  if (code === 'unrecognized_keys') return `unknown field ${keys.map(quoteValue).join(', ')}`;
+  if (input === undefined) return 'is required';
+  const isContainer = typeof input === 'object' && input !== null;
+  return isContainer ? describeRule(issue) : `${describeRule(issue)}, received ${quoteValue(input)}`;
+}
+
+/** Returns `value` parsed by `schema`. Otherwise adds each issue to `problems` and returns undefined. */
+export function parseValue(schema, value, problems, path = []) {
+  const result = schema.safeParse(value, { reportInput: true });
+  for (const issue of result.error?.issues ?? []) {
+    problems.addProblem([...path, ...issue.path], describeIssue(issue));
+  }
+  return result.data;
+}
+
+/** Returns `checkUnique(path, value, key?)`, which adds a problem when it has received the key before. */
+export function createUniquenessCheck(problems, valueName) {
+  const pathsByKey = new Map();
+  return (path, value, key = value) => {
+    if (!pathsByKey.has(key)) return void pathsByKey.set(key, path);
+    const firstLocation = problems.formatLocation(pathsByKey.get(key));
+    problems.addProblem(path, `duplicate ${valueName} ${quoteValue(value)}, repeated from ${firstLocation}`);
+  };
+}
