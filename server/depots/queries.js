@@ -22,3 +22,25 @@ export async function upsertDepots(database, depots) {
     [JSON.stringify(depots)],
   );
 }
+
+/**
+ * Returns `[{ depotId, stockByProductId }]` for every depot, with the available quantities of `productIds`.
+ * The reservation of `replacesOrderId` counts as available when that order belongs to `userId`.
+ */
+export function listDepotStock(database, { productIds, replacesOrderId, userId }) {
+  return queryRows(
+    database,
+    `WITH released AS (
+       SELECT product_id, location_id, quantity FROM stock_reservations JOIN orders ON orders.id = order_id
+       WHERE order_id = $2 AND user_id = $3
+     ), available AS (
+       SELECT location_id, json_object_agg(
+         product_id, greatest(on_hand_quantity - reserved_quantity + coalesce(quantity, 0), 0)) AS quantities
+       FROM stock_levels LEFT JOIN released USING (product_id, location_id)
+       WHERE product_id = ANY($1) GROUP BY location_id
+     )
+     SELECT id AS "depotId", coalesce(quantities, '{}') AS "stockByProductId"
+     FROM depots LEFT JOIN available ON location_id = id ORDER BY name`,
+    [productIds, replacesOrderId, userId],
+  );
+}

@@ -1,0 +1,73 @@
+import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card.js';
+import { Chip } from '../../components/Chip.js';
+import { Notice } from '../../components/Notice.js';
+import { QueryState } from '../../components/QueryState.js';
+import { Divider, Row } from '../../components/Stack.js';
+import { updateFulfilmentChoice } from '../../stores/checkoutStore.js';
+import { createStyles } from '../../theme/theme.js';
+import { AddressChoice } from './AddressChoice.js';
+import { ChoiceSummary } from './ChoiceSummary.js';
+
+/** Edits the result of `useFulfilment`. `children`, such as the arrival date, follow the address or depot. */
+export function FulfilmentSection({ fulfilment, children }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { quote, isCollection, depot, deliveryAddress, deliverableAddresses } = fulfilment;
+  const openDepotPicker = () => navigation.navigate('DepotPicker', quote && { quoteId: quote.id });
+
+  return (
+    <Card>
+      <Row gap="sm" isWrapping>
+        <Chip
+          label="Delivery"
+          icon="cube-outline"
+          isSelected={!isCollection}
+          onPress={() => updateFulfilmentChoice({ depotId: null })}
+          style={styles.chip}
+        />
+        <Chip
+          label="Click and collect"
+          icon="storefront-outline"
+          isSelected={isCollection}
+          onPress={openDepotPicker}
+          style={styles.chip}
+        />
+      </Row>
+      <QueryState query={fulfilment.addressesQuery} offlineTitle="Your addresses need a connection">
+        {(addresses) => (
+          <>
+            {quote && !isCollection && !deliveryAddress && (
+              <Notice message={`This quote is priced for delivery to ${quote.postcode}.`} />
+            )}
+            {isCollection ? (
+              <ChoiceSummary
+                caption="Collect from"
+                title={depot?.name}
+                description={depot && formatAddress(depot)}
+                changeLabel="Change depot"
+                onChange={openDepotPicker}
+              />
+            ) : (
+              <AddressChoice
+                fulfilment={fulfilment}
+                field="deliveryAddress"
+                addresses={deliverableAddresses}
+              />
+            )}
+            {children}
+            {(isCollection || deliveryAddress) && (
+              <>
+                <Divider />
+                <AddressChoice fulfilment={fulfilment} field="billingAddress" addresses={addresses} />
+              </>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({ chip: { flexGrow: 1 } }));

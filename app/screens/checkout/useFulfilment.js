@@ -1,0 +1,45 @@
+import { useAddressesQuery } from '../../api/addresses.js';
+import { useDepotsQuery } from '../../api/depots.js';
+import { useCheckoutStore } from '../../stores/checkoutStore.js';
+
+function findChosenAddress(addresses, { id, knownIds }) {
+  const addedAddress = knownIds && addresses.find((address) => !knownIds.includes(address.id));
+  return addedAddress ?? addresses.find((address) => address.id === id);
+}
+
+/**
+ * Returns the chosen delivery address or depot, and the billing address, with the defaults preselected.
+ * For a `quote`, only addresses at its postcode can take the delivery.
+ * `request` holds the API's fulfilment fields, and is ready to send when `isComplete`.
+ */
+export function useFulfilment({ quote } = {}) {
+  const choice = useCheckoutStore((state) => state.choice);
+  const addressesQuery = useAddressesQuery();
+  const depot = useDepotsQuery().data?.find(({ id }) => id === choice.depotId);
+
+  const isCollection = Boolean(choice.depotId);
+  const addresses = addressesQuery.data ?? [];
+  const deliverableAddresses = addresses.filter(({ postcode }) => !quote || postcode === quote.postcode);
+  const deliveryAddress = isCollection
+    ? undefined
+    : (findChosenAddress(deliverableAddresses, choice.deliveryAddress) ?? deliverableAddresses[0]);
+  const billingAddress =
+    findChosenAddress(addresses, choice.billingAddress) ?? deliveryAddress ?? addresses[0];
+
+  return {
+    quote,
+    addressesQuery,
+    deliverableAddresses,
+    isCollection,
+    depot,
+    deliveryAddress,
+    billingAddress,
+    isComplete: Boolean((isCollection || deliveryAddress) && billingAddress),
+    request: {
+      fulfilment: isCollection ? 'collect' : 'delivery',
+      addressId: deliveryAddress?.id,
+      depotId: choice.depotId ?? undefined,
+      billingAddressId: billingAddress?.id,
+    },
+  };
+}
