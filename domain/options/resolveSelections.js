@@ -1,53 +1,137 @@
-import { isOptionRequired } from './selections.js';
+import {
+  formatCustomValue,
+  isCustomisation,
+  priceCustomValue,
+  validateCustomValue,
+} from './customisations.js';
+import { formatChoiceName, joinNames } from './messages.js';
+import { createChoiceSelection, isOptionRequired, listChoices } from './selections.js';
+
+function groupByOption(selections) {
+  const selectionsByOption = new Map();
+  for (const selection of selections) {
+    const group = selectionsByOption.get(selection.optionId);
+    if (group) group.push(selection);
+    else selectionsByOption.set(selection.optionId, [selection]);
+  }
+  return selectionsByOption;
+}
+
+/** The catalogue no longer has the names, so they come from the selection, as the customer saw them. */
+function describeUnknown({ optionId, choiceId, value, optionName, label }, option) {
+  const name = `${label ?? choiceId ?? value ?? 'Your choice'} (${option?.name ?? optionName ?? optionId})`;
+  return { code: 'unknown', optionId, choiceId, message: `${name} is no longer offered.` };
+}
+
+function describeMissing(option) {
+  const message = `${isCustomisation(option) ? 'Enter' : 'Choose'} ${option.name}.`;
+  return { code: 'missing', optionId: option.id, message };
+}
+
+function describeDuplicate(option, name) {
+  return { code: 'duplicate', optionId: option.id, message: `${name} can only be chosen once.` };
+}
+
+function resolveCustomisation(option, requested, { problems, selections }) {
+  if (requested.length > 1) return void problems.push(describeDuplicate(option, option.name));
+  const [selection = { value: '' }] = requested;
+  if (selection.choiceId !== undefined) return void problems.push(describeUnknown(selection, option));
+
+  const value = typeof selection.value === 'string' ? selection.value.trim() : selection.value;
+  if (value === '') {
+    if (isOptionRequired(option)) problems.push(describeMissing(option));
+    return;
+  }
+  const message = validateCustomValue(option, value);
+  if (message) return void problems.push({ code: 'invalid', optionId: option.id, message });
+  selections.push({
+    optionId: option.id,
+    value,
+    optionName: option.name,
+    label: formatCustomValue(option, value),
+    priceDeltaPence: priceCustomValue(option, value),
+  });
+}
+
+function resolveChoices(option, requested, { problems, selections, chosenById }) {
+  if (requested.length === 0) {
+    if (isOptionRequired(option)) problems.push(describeMissing(option));
+    return;
+  }
+  const isSelect = option.kind === 'select';
+  if (isSelect && requested.length > 1) problems.push(describeDuplicate(option, option.name));
+  for (const choice of option.choices) {
+    let requestCount = 0;
+    for (const { choiceId } of requested) if (choiceId === choice.id) requestCount += 1;
+    if (requestCount === 0) continue;
+    if (requestCount > 1 && !isSelect) problems.push(describeDuplicate(option, choice.label));
+    chosenById.set(choice.id, { option, choice });
+    selections.push(createChoiceSelection(option, choice));
+  }
+  for (const selection of requested) {
+    if (chosenById.get(selection.choiceId)?.option !== option)
+      problems.push(describeUnknown(selection, option));
+  }
+}
+
+function describeRule(code, { option, choice }, predicate) {
+  return { code, optionId: option.id, choiceId: choice.id, message: `${choice.label} ${predicate}.` };
+}
+
+function checkRules(product, { problems, chosenById }) {
+  for (const chosen of chosenById.values()) {
+    const { excludes, requiresAnyOf } = chosen.choice;
+    const excludedId = excludes?.find((choiceId) => chosenById.has(choiceId));
+    if (excludedId !== undefined) {
+      const name = formatChoiceName(chosenById.get(excludedId));
+      problems.push(describeRule('incompatible', chosen, `can't be combined with ${name}`));
+    }
+    if (requiresAnyOf?.length > 0 && !requiresAnyOf.some((choiceId) => chosenById.has(choiceId))) {
+      const required = listChoices(product).filter(({ choice }) => requiresAnyOf.includes(choice.id));
+      problems.push(
+        describeRule('requirement', chosen, `needs ${joinNames(required.map(formatChoiceName), 'or')}`),
+      );
+    }
+  }
+}
+
+function buildItem(product, { problems, selections, chosenById }) {
+  const deltaPence = selections.reduce((sum, selection) => sum + selection.priceDeltaPence, 0);
+  const item = {
+    problems,
+    selections,
+    unitExVatPence: product.priceExVatPence == null ? null : product.priceExVatPence + deltaPence,
+    sku: product.sku,
+    imageUrl: product.images[0] ?? null,
+    leadTimeDays: product.leadTimeDays ?? 0,
+    deliveryOnlyLabels: [],
+  };
+  for (const { choice } of chosenById.values()) {
+    if (choice.skuSuffix) item.sku += choice.skuSuffix;
+    if (choice.imageUrl) item.imageUrl = choice.imageUrl;
+    if (choice.leadTimeDays > item.leadTimeDays) item.leadTimeDays = choice.leadTimeDays;
+    if (choice.isDeliveryOnly) item.deliveryOnlyLabels.push(choice.label);
+  }
+  return item;
+}
 
 /**
- * Validates and prices `selections` for `product`.
+ * Validates and prices `selections` for `product`, exactly and without a search.
  * Returns the configured item, whose selections are labelled and in catalogue order.
- * It can be ordered exactly when `problems`, a list of `{ code, optionId, message }`, is empty.
+ * It can be ordered exactly when `problems`, a list of `{ code, optionId, choiceId?, message }`, is empty.
+ * A code is unknown, duplicate, missing, invalid, incompatible or requirement.
  */
 export function resolveSelections(product, selections) {
-  const problems = [];
-  const chosen = [];
-  for (const { optionId } of selections) {
-    if (!product.options.some((option) => option.id === optionId)) {
-      problems.push({ code: 'unknown', optionId, message: `The option "${optionId}" is no longer offered.` });
-    }
-  }
+  const resolution = { problems: [], selections: [], chosenById: new Map() };
+  const selectionsByOption = groupByOption(selections);
   for (const option of product.options) {
-    const addProblem = (code, message) => problems.push({ code, optionId: option.id, message });
-    const choiceIds = selections
-      .filter(({ optionId }) => optionId === option.id)
-      .map(({ choiceId }) => choiceId);
-    const choices = (option.choices ?? []).filter((choice) => choiceIds.includes(choice.id));
-    if (choiceIds.length === 0 && isOptionRequired(option)) addProblem('missing', `Choose ${option.name}.`);
-    if (choices.length !== choiceIds.length || (option.kind === 'select' && choices.length > 1)) {
-      addProblem('unknown', `Choose ${option.name} again.`);
-    }
-    chosen.push(...choices.map((choice) => ({ option, choice })));
+    const resolveOption = isCustomisation(option) ? resolveCustomisation : resolveChoices;
+    resolveOption(option, selectionsByOption.get(option.id) ?? [], resolution);
+    selectionsByOption.delete(option.id);
   }
-  for (const { option, choice } of chosen) {
-    const conflict = chosen.find((other) => choice.excludes?.includes(other.choice.id));
-    if (conflict) {
-      const message = `${choice.label} can't be combined with ${conflict.choice.label}.`;
-      problems.push({ code: 'incompatible', optionId: option.id, message });
-    }
+  for (const unknownSelections of selectionsByOption.values()) {
+    for (const selection of unknownSelections) resolution.problems.push(describeUnknown(selection));
   }
-
-  const choices = chosen.map(({ choice }) => choice);
-  const deltaPence = choices.reduce((sum, choice) => sum + choice.priceDeltaPence, 0);
-  return {
-    problems,
-    selections: chosen.map(({ option, choice }) => ({
-      optionId: option.id,
-      choiceId: choice.id,
-      optionName: option.name,
-      label: choice.label,
-      priceDeltaPence: choice.priceDeltaPence,
-    })),
-    unitExVatPence: product.priceExVatPence === null ? null : product.priceExVatPence + deltaPence,
-    sku: product.sku + choices.map((choice) => choice.skuSuffix ?? '').join(''),
-    imageUrl: choices.findLast((choice) => choice.imageUrl)?.imageUrl ?? product.images[0] ?? null,
-    leadTimeDays: Math.max(product.leadTimeDays ?? 0, ...choices.map((choice) => choice.leadTimeDays ?? 0)),
-    deliveryOnlyLabels: choices.filter((choice) => choice.isDeliveryOnly).map((choice) => choice.label),
-  };
+  checkRules(product, resolution);
+  return buildItem(product, resolution);
 }

@@ -1,15 +1,62 @@
-/** A selection is `{ optionId, choiceId }` for a select or add-on, or `{ optionId, value }` for a customisation. */
+/**
+ * A selection is `{ optionId, choiceId }` for a select or add-on, or `{ optionId, value }` for a customisation.
+ * A labelled selection adds `optionName`, `label` and `priceDeltaPence`.
+ */
 
 export function isOptionRequired(option) {
   return option.isRequired ?? option.kind === 'select';
 }
 
-export function getDefaultSelections(product) {
-  return product.options.flatMap((option) =>
-    (option.choices ?? [])
-      .filter((choice) => choice.isDefault)
-      .map((choice) => ({ optionId: option.id, choiceId: choice.id })),
+export function createChoiceSelection(option, choice) {
+  return {
+    optionId: option.id,
+    choiceId: choice.id,
+    optionName: option.name,
+    label: choice.label,
+    priceDeltaPence: choice.priceDeltaPence ?? 0,
+  };
+}
+
+/** Returns `{ option, choice }` for every choice of `product`, in catalogue order. */
+export function listChoices(product) {
+  return product.options.flatMap((option) => (option.choices ?? []).map((choice) => ({ option, choice })));
+}
+
+export function listSelectedChoices(product, selections) {
+  const optionIdsByChoiceId = new Map(selections.map(({ optionId, choiceId }) => [choiceId, optionId]));
+  return listChoices(product).filter(
+    ({ option, choice }) => optionIdsByChoiceId.get(choice.id) === option.id,
   );
+}
+
+export function getDefaultSelections(product) {
+  return listChoices(product)
+    .filter(({ choice }) => choice.isDefault)
+    .map(({ option, choice }) => createChoiceSelection(option, choice));
+}
+
+/** Removes the selection of `choiceId`, or without one every selection of the option. */
+export function removeSelection(selections, { optionId, choiceId }) {
+  return selections.filter(
+    (selection) =>
+      selection.optionId !== optionId || (choiceId !== undefined && selection.choiceId !== choiceId),
+  );
+}
+
+/** Adds `choice`, which in a select replaces the current one. */
+export function selectChoice(selections, option, choice) {
+  const choiceId = option.kind === 'addon' ? choice.id : undefined;
+  return [
+    ...removeSelection(selections, { optionId: option.id, choiceId }),
+    createChoiceSelection(option, choice),
+  ];
+}
+
+/** Sets a customisation. An empty string clears it. */
+export function setCustomValue(selections, option, value) {
+  const otherSelections = removeSelection(selections, { optionId: option.id });
+  if (value === '') return otherSelections;
+  return [...otherSelections, { optionId: option.id, value, optionName: option.name }];
 }
 
 /** Removes the labels and prices that `resolveSelections` adds. */
@@ -17,6 +64,16 @@ export function stripSelectionLabels(selections) {
   return selections.map(({ optionId, choiceId, value }) =>
     choiceId === undefined ? { optionId, value } : { optionId, choiceId },
   );
+}
+
+/** Returns `[{ optionName, labels }]`, one entry per option, with its labels joined for display. */
+export function groupSelectionLabels(selections) {
+  const groups = new Map();
+  for (const { optionId, optionName = optionId, choiceId, value, label = choiceId ?? value } of selections) {
+    const group = groups.get(optionId);
+    groups.set(optionId, { optionName, labels: group ? `${group.labels}, ${label}` : String(label) });
+  }
+  return [...groups.values()];
 }
 
 /** Returns the identity of a basket line: its product and its selections, whatever their order. */

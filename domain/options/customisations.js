@@ -1,0 +1,62 @@
+/** The rules of `text` and `number` options, whose selections hold a `value` in place of a choice. */
+
+// Absorbs the binary rounding of decimal steps such as 0.1.
+const STEP_TOLERANCE = 1e-9;
+
+export function isCustomisation(option) {
+  return option.kind === 'text' || option.kind === 'number';
+}
+
+export function formatCustomValue({ unit }, value) {
+  return unit ? `${value} ${unit}` : String(value);
+}
+
+export function describeNumberRange(option) {
+  const range = `${option.min} to ${formatCustomValue(option, option.max)}`;
+  return `${range}, in steps of ${formatCustomValue(option, option.step)}`;
+}
+
+function countSteps({ min, step }, value) {
+  return (value - min) / step;
+}
+
+function countStepsToMax(option) {
+  return Math.floor(countSteps(option, option.max) + STEP_TOLERANCE);
+}
+
+/** Returns the nearest valid number above (`direction` 1) or below (-1) `value`, or `min` without a value. */
+export function stepNumber(option, value, direction) {
+  if (typeof value !== 'number') return option.min;
+  const nextStepCount = direction * (Math.floor(direction * countSteps(option, value) + STEP_TOLERANCE) + 1);
+  const stepCount = Math.min(Math.max(nextStepCount, 0), countStepsToMax(option));
+  return Number((option.min + stepCount * option.step).toPrecision(12));
+}
+
+function validateNumber(option, value) {
+  const isInRange = typeof value === 'number' && value >= option.min && value <= option.max;
+  const stepCount = countSteps(option, value);
+  if (!isInRange || Math.abs(stepCount - Math.round(stepCount)) > STEP_TOLERANCE) {
+    return `${option.name} must be from ${describeNumberRange(option)}.`;
+  }
+}
+
+function validateText({ name, maxLength }, value) {
+  if (typeof value !== 'string' || /\p{Cc}/u.test(value)) return `${name} must be one line of text.`;
+  if ([...value].length > maxLength) return `${name} can have up to ${maxLength} characters.`;
+}
+
+/** Returns a message for the customer, or undefined when `value` is valid for `option`. */
+export function validateCustomValue(option, value) {
+  return option.kind === 'number' ? validateNumber(option, value) : validateText(option, value);
+}
+
+export function priceCustomValue(option, value) {
+  if (option.kind === 'text') return option.priceDeltaPence ?? 0;
+  return Math.round(countSteps(option, value)) * (option.pricePerStepPence ?? 0);
+}
+
+/** Returns the least that `option` can add to the unit price. */
+export function calculateLowestCustomPrice(option) {
+  if (option.kind === 'number') return Math.min(0, countStepsToMax(option) * (option.pricePerStepPence ?? 0));
+  return Math.min(option.isRequired ? Infinity : 0, priceCustomValue(option));
+}
