@@ -1,0 +1,41 @@
+/** A VAT breakdown is the `[{ vatRate, netPence, vatPence }]` of `calculateVatBreakdown`. */
+
+export const INVOICE_KIND_LABELS = { invoice: 'VAT invoice', creditNote: 'Credit note' };
+
+export function formatVatRate(vatRate) {
+  return `${Number((vatRate * 100).toFixed(2))}%`;
+}
+
+export function sumGrossPence(vatBreakdown) {
+  return vatBreakdown.reduce((sum, { netPence, vatPence }) => sum + netPence + vatPence, 0);
+}
+
+/** Returns the VAT breakdown of what is left of an order's invoice after its credit notes. */
+export function calculateUncreditedBreakdown([invoice, ...creditNotes]) {
+  const credits = creditNotes.flatMap((creditNote) => creditNote.vatBreakdown);
+  const subtractCredit = (rate, credit) => ({
+    vatRate: rate.vatRate,
+    netPence: rate.netPence - credit.netPence,
+    vatPence: rate.vatPence - credit.vatPence,
+  });
+  return (invoice?.vatBreakdown ?? [])
+    .map((rate) => credits.filter(({ vatRate }) => vatRate === rate.vatRate).reduce(subtractCredit, rate))
+    .filter((rate) => sumGrossPence([rate]) > 0);
+}
+
+/**
+ * Splits `amountPence`, which includes VAT and is at most the sum of `uncreditedBreakdown`, in proportion to it.
+ * The proportions come from what is left, so the last credit note takes every rounding remainder.
+ */
+export function allocateCredit(uncreditedBreakdown, amountPence) {
+  let unallocatedPence = amountPence;
+  return uncreditedBreakdown.flatMap((rate, index) => {
+    const ratePence = sumGrossPence([rate]);
+    const grossPence = Math.round(
+      (unallocatedPence * ratePence) / sumGrossPence(uncreditedBreakdown.slice(index)),
+    );
+    const vatPence = Math.round((grossPence * rate.vatPence) / ratePence);
+    unallocatedPence -= grossPence;
+    return grossPence > 0 ? [{ vatRate: rate.vatRate, netPence: grossPence - vatPence, vatPence }] : [];
+  });
+}

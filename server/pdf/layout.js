@@ -1,0 +1,81 @@
+import { createRequire } from 'node:module';
+
+const { resolve } = createRequire(import.meta.url);
+
+// The built-in PDF fonts cover only Western European letters.
+const REGULAR_FONT = resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
+const STRONG_FONT = resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf');
+
+const COLORS = { primary: '#7A1FD6', text: '#1E1A26', secondary: '#5A5566', border: '#DDD0EE' };
+
+const TEXT_STYLES = {
+  title: { font: STRONG_FONT, size: 22, color: COLORS.primary },
+  heading: { font: STRONG_FONT, size: 12, color: COLORS.text },
+  strong: { font: STRONG_FONT, size: 9.5, color: COLORS.text },
+  body: { font: REGULAR_FONT, size: 9.5, color: COLORS.text },
+  label: { font: STRONG_FONT, size: 8.5, color: COLORS.primary },
+  caption: { font: REGULAR_FONT, size: 8.5, color: COLORS.secondary },
+};
+
+export const CONTENT_LEFT = 48;
+export const CONTENT_WIDTH = 499;
+export const PAGE_OPTIONS = {
+  size: 'A4',
+  font: REGULAR_FONT,
+  margins: { top: 48, bottom: 68, left: CONTENT_LEFT, right: CONTENT_LEFT },
+};
+
+export function applyTextStyle(pdf, styleName) {
+  const { font, size, color } = TEXT_STYLES[styleName];
+  return pdf.font(font).fontSize(size).fillColor(color);
+}
+
+function listParagraphs(cell) {
+  return cell.paragraphs.filter(([, text]) => text);
+}
+
+function measureCell(pdf, cell) {
+  return listParagraphs(cell).reduce(
+    (height, [styleName, text]) =>
+      height + applyTextStyle(pdf, styleName).heightOfString(text, { width: cell.width }),
+    0,
+  );
+}
+
+/** A cell is `{ width, align?, paragraphs }`, and a paragraph is `[styleName, text]`. Empty text is skipped. */
+export function measureRow(pdf, cells) {
+  return Math.max(...cells.map((cell) => measureCell(pdf, cell)));
+}
+
+/** Draws `cells` side by side, ending at the right margin. The first cell may continue onto further pages. */
+export function drawRow(pdf, cells) {
+  const { y: top, page } = pdf;
+  let left = CONTENT_LEFT + CONTENT_WIDTH;
+  let bottom = top;
+  for (const cell of cells.toReversed()) {
+    left -= cell.width;
+    pdf.y = top;
+    for (const [styleName, text] of listParagraphs(cell)) {
+      applyTextStyle(pdf, styleName).text(text, left, pdf.y, { width: cell.width, align: cell.align });
+    }
+    bottom = Math.max(bottom, pdf.y);
+  }
+  if (pdf.page === page) pdf.y = bottom;
+}
+
+export function drawRule(pdf, spacing) {
+  const y = pdf.y + spacing;
+  pdf
+    .moveTo(CONTENT_LEFT, y)
+    .lineTo(CONTENT_LEFT + CONTENT_WIDTH, y)
+    .lineWidth(0.6)
+    .stroke(COLORS.border);
+  pdf.y = y + spacing;
+}
+
+/** Starts a new page unless `height` fits on this one. Returns whether it did. */
+export function reserveHeight(pdf, height) {
+  const isOverflowing = pdf.y + height > pdf.page.maxY();
+  if (isOverflowing) pdf.addPage();
+  return isOverflowing;
+}
