@@ -10,3 +10,9 @@ export function validateSpeechRate(speechRate) {
   const { min, max } = SPEECH_RATE_RANGE;
   if (!(speechRate >= min && speechRate <= max)) return `Choose a speaking speed from ${min} to ${max}.`;
 }
+
+export const ACCOUNT_DELETION_EFFECTS = [
+  'You are signed out everywhere at once, and your saved cards are removed.',
+  'Orders and refunds that are under way still go ahead. Once they finish, we erase your details, addresses, wishlist, quotes and claims.',
+  'We keep your invoices, as the law requires.',
+];

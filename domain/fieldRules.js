@@ -57,3 +57,11 @@ export function validatePoNumber(text) {
   const { length } = text.trim();
   if (length < 3 || length > 30) return 'Enter a purchase order number of 3 to 30 characters.';
 }
+
+export const publicSectorRules = {
+  organisationName: createTextRule({
+    requiredMessage: 'Enter the name of your organisation.',
+    maxLength: 120,
+  }),
+  reference: createTextRule({ requiredMessage: 'Enter something that we can check.', maxLength: 200 }),
+};

@@ -6,3 +6,4 @@ export const MAX_PRODUCT_OPTIONS = 60;
 export const MAX_PRODUCT_CHOICES = 600;
 export const MAX_UNPAID_ORDERS = 10;
 export const PAYMENT_WINDOW_MINUTES = 30;
+export const MAX_IMAGE_BYTES = 10 * 2 ** 20;

@@ -1,9 +1,10 @@
 import express, { Router } from 'express';
 import { authenticateRequest } from '../accounts/sessions.js';
 import { readIdempotencyKey } from '../idempotency/idempotencyKeys.js';
-import { ApiError, requireFound } from './errors/ApiError.js';
-import { createRateLimit } from './rateLimits.js';
-import { idSchema, parseInput } from './schemas.js';
+import { createErrorHandler } from './errorHandler.js';
+import { ApiError } from './errors/ApiError.js';
+import { createRateLimits } from './rateLimits.js';
+import { parseRouteInput } from './schemas.js';
 
 const parseJsonBody = express.json({ limit: '1mb' });
 
@@ -11,24 +12,16 @@ async function readRouteInput(context, route, request, response) {
   const user = route.access === 'public' ? undefined : await authenticateRequest(context, request);
   if (route.access === 'customer' && !user) throw new ApiError('unauthenticated');
 
-  const { params } = request;
-  for (const [name, value] of Object.entries(params)) {
-    if (/^id$|Id$/.test(name)) requireFound(idSchema.safeParse(value).success, { [name]: value });
-  }
-  const query = route.query && parseInput(route.query, request.query);
-  const body = route.body && parseInput(route.body, request.body ?? {});
+  const { params, query, body } = parseRouteInput(route, request);
   const idempotencyKey = route.requiresIdempotencyKey && readIdempotencyKey(request, user, { params, body });
   return { request, response, user, params, query, body, idempotencyKey };
 }
 
 function createRouteHandler(context, route) {
-  const rateLimits = (route.rateLimits ?? []).map((rateLimit) => ({
-    getKey: rateLimit.getKey,
-    consumeAttempt: createRateLimit(context, rateLimit),
-  }));
+  const enforceRateLimits = createRateLimits(context, route.rateLimits);
   return async (request, response) => {
     const input = await readRouteInput(context, route, request, response);
-    for (const { getKey, consumeAttempt } of rateLimits) await consumeAttempt(getKey(input));
+    await enforceRateLimits(input);
 
     response.status(route.status ?? 200).setHeader('Cache-Control', route.cacheControl ?? 'no-store');
     const result = await route.handle(context, input);
@@ -45,7 +38,8 @@ function createRouteHandler(context, route) {
  * - `handle(context, { user, params, query, body, idempotencyKey, request, response })`, which returns the
  *   JSON body, returns undefined for a 204, or writes `response` itself.
  * - Optionally `query` and `body` (zod schemas), `status`, `cacheControl`, `requiresIdempotencyKey`,
- *   `rateLimits` (`createRateLimit` options plus `getKey(input)`), and `bodyParser` in place of the JSON parser.
+ *   `rateLimits` (see `createRateLimits`), and `bodyParser` and `sendError` in place
+ *   of the JSON ones.
  */
 export function createRouter(context, routes) {
   const router = Router();
@@ -56,7 +50,8 @@ export function createRouter(context, routes) {
       );
     }
     const bodyParser = route.bodyParser ?? (route.body ? parseJsonBody : []);
-    router[route.method](route.path, bodyParser, createRouteHandler(context, route));
+    const errorHandler = route.sendError ? createErrorHandler(context.logger, route.sendError) : [];
+    router[route.method](route.path, bodyParser, createRouteHandler(context, route), errorHandler);
   }
   return router;
 }

@@ -26,3 +26,11 @@ export function createRateLimit({ pool, config }, { action, scope = 'default', l
     }
   };
 }
+
+/** Returns `enforceRateLimits(input)`. Each definition is the options of `createRateLimit` plus `getKey(input)`. */
+export function createRateLimits(context, definitions = []) {
+  const limits = definitions.map((definition) => [definition.getKey, createRateLimit(context, definition)]);
+  return async (input) => {
+    for (const [getKey, consumeAttempt] of limits) await consumeAttempt(getKey(input));
+  };
+}

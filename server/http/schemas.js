@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError } from './errors/ApiError.js';
+import { ApiError, requireFound } from './errors/ApiError.js';
 
 const MAX_REPORTED_ISSUES = 20;
 
@@ -33,4 +33,17 @@ export function parseInput(schema, input) {
   throw new ApiError('invalid_input', {
     issues: result.error.issues.slice(0, MAX_REPORTED_ISSUES).map(describeIssue),
   });
+}
+
+/** Returns the request's `{ params, query, body }`, validated by the schemas of `route`. */
+export function parseRouteInput(route, request) {
+  const { params } = request;
+  for (const [name, value] of Object.entries(params)) {
+    if (/^id$|Id$/.test(name)) params[name] = requireFound(idSchema.safeParse(value).data, { [name]: value });
+  }
+  return {
+    params,
+    query: route.query && parseInput(route.query, request.query),
+    body: route.body && parseInput(route.body, request.body ?? {}),
+  };
 }

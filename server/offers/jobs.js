@@ -1,3 +1,4 @@
+import { isOfferLive } from '@hobandhatch/domain/offers.js';
 import pMap from 'p-map';
 import { deletePendingPushes, deletePushDevice, listPendingDevices } from './pushQueries.js';
 import { findOffer } from './queries.js';
@@ -18,13 +19,11 @@ async function sendToDevice({ pool, providers }, offer, { token, platform }) {
 export const sendOfferPushJob = {
   name: 'send-offer-push',
   async run(context, { offerId }) {
-    const { pool, clock, jobQueue } = context;
+    const { pool, clock } = context;
     const offer = await findOffer(pool, offerId);
-    if (offer.startsAt > clock.now()) {
-      await jobQueue.enqueueJob(pool, sendOfferPushJob.name, { offerId }, { startAfter: offer.startsAt });
-      return;
-    }
-    const devices = offer.endsAt < clock.now() ? [] : await listPendingDevices(pool, offerId, clock.now());
+    const devices = isOfferLive(offer, clock.now())
+      ? await listPendingDevices(pool, offerId, clock.now())
+      : [];
     await pMap(devices, (device) => sendToDevice(context, offer, device), {
       concurrency: SEND_CONCURRENCY,
       stopOnError: false,

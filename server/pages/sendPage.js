@@ -30,3 +30,8 @@ export function sendPage(response, { title, head, content }) {
     </main>`;
   sendDocument(response, { title, head, body });
 }
+
+/** The `sendError` of a route that a browser opens. */
+export function sendErrorPage(response, { message }) {
+  sendPage(response, { title: "That didn't work", content: html`<p>${message}</p>` });
+}

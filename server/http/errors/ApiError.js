@@ -1,6 +1,7 @@
 import { accountErrors } from './accountErrors.js';
 import { basketErrors } from './basketErrors.js';
 import { catalogueErrors } from './catalogueErrors.js';
+import { offerErrors } from './offerErrors.js';
 import { orderErrors } from './orderErrors.js';
 import { paymentErrors } from './paymentErrors.js';
 import { purchaseErrors } from './purchaseErrors.js';
@@ -15,6 +16,7 @@ export const ERROR_CATALOGUE = {
   ...basketErrors,
   ...purchaseErrors,
   ...orderErrors,
+  ...offerErrors,
   ...paymentErrors,
   ...serviceFormErrors,
 };

@@ -1,0 +1,39 @@
+import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
+import { toUkTime } from '@hobandhatch/domain/ukTime.js';
+import { z } from 'zod';
+import { createRuleSchema } from '../../http/schemas.js';
+
+// Both fit a banner, and together they stay within the 4,096-byte payload of a push.
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_BODY_LENGTH = 300;
+
+const dateSchema = createRuleSchema((text) =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) && toUkTime(text).isValid ? undefined : 'Choose a date.',
+);
+
+export const offerSchema = z
+  .object({
+    title: createRuleSchema(
+      createTextRule({ requiredMessage: 'Enter a title.', maxLength: MAX_TITLE_LENGTH }),
+    ).trim(),
+    body: createRuleSchema(
+      createTextRule({ requiredMessage: 'Enter the text.', maxLength: MAX_BODY_LENGTH }),
+    ).trim(),
+    startDate: dateSchema,
+    endDate: dateSchema,
+    productSku: z.string().trim().default(''),
+    categoryId: z.string().default(''),
+  })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    message: "The last day can't be before the first day.",
+  })
+  .refine(({ productSku, categoryId }) => Boolean(productSku) !== Boolean(categoryId), {
+    path: ['productSku'],
+    message: 'Choose a category or enter a product SKU, but not both.',
+  })
+  .transform(({ startDate, endDate, ...offer }) => ({
+    ...offer,
+    startsAt: toUkTime(startDate).toJSDate(),
+    endsAt: toUkTime(endDate).endOf('day').toJSDate(),
+  }));
