@@ -35,8 +35,12 @@ export function calculateDelivery(deliverySettings, lines, postcode) {
   };
 }
 
-/** Returns the ISO arrival date: the longest lead time of `lines` plus `transitDays`, both in working days. */
+/**
+ * Returns the ISO arrival date: the longest lead time of `lines` plus `transitDays`, both in working days.
+ * Returns null when `transitDays` is null, as it is for a zone without a tariff.
+ */
 export function estimateArrivalDate({ cutoffHour, nonWorkingDates }, { lines, transitDays, now }) {
+  if (transitDays === null) return null;
   const isWorkingDay = (day) =>
     day.weekday <= LAST_WORKING_WEEKDAY && !nonWorkingDates.includes(day.toISODate());
   const orderTime = toUkTime(now);

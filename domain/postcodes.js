@@ -5,6 +5,8 @@ const POSTCODE_AREAS = new Set(
   TN TQ TR TS TW UB W WA WC WD WF WN WR WS WV YO ZE`.split(/\s+/),
 );
 
+const CHANNEL_ISLANDS_AREAS = ['GY', 'JE'];
+
 const POSTCODE_PATTERN = /^([A-Z]{1,2})(\d{1,2}|\d[A-Z])(\d[ABD-HJLNP-UW-Z]{2})$/;
 const POSTCODE_RANGE_PATTERN = /^([A-Z]{1,2})(?:(\d{1,2})(?:-(\d{1,2}))?)?$/;
 
@@ -20,4 +22,9 @@ export function parsePostcodeRange(text) {
   const [, area, first, last] = POSTCODE_RANGE_PATTERN.exec(text) ?? [];
   if (!POSTCODE_AREAS.has(area)) return null;
   return { area, firstDistrict: Number(first ?? 0), lastDistrict: Number(last ?? first ?? 99) };
+}
+
+/** The Channel Islands are outside the UK VAT area; the Isle of Man is inside it. */
+export function isOutsideVatArea(postcode) {
+  return CHANNEL_ISLANDS_AREAS.includes(parsePostcode(postcode)?.area);
 }

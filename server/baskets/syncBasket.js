@@ -32,7 +32,7 @@ async function lockCurrentBasket(transaction, user) {
 /** Adds current titles and labels. A line keeps the price that the customer saw, so that a change is marked. */
 async function presentBasket(context, user, basket) {
   if (basket.lines.length === 0) return basket;
-  const pricedBasket = await priceBasket(context, context.pool, user, {
+  const pricedBasket = await priceBasket(context, context.pool, user.id, {
     lines: basket.lines,
     fulfilment: 'delivery',
   });

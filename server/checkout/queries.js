@@ -39,3 +39,10 @@ export async function countUnpaidOrders(database, userId) {
   );
   return orderCount;
 }
+
+export async function updateEstimatedArrivalDate(transaction, orderId, arrivalDate) {
+  await queryRow(transaction, 'UPDATE orders SET estimated_arrival_date = $2 WHERE id = $1', [
+    orderId,
+    arrivalDate,
+  ]);
+}

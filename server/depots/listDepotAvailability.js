@@ -1,13 +1,12 @@
 import { priceLines } from '@hobandhatch/domain/basketPricing.js';
-import { listPricingProducts } from '../pricing/queries.js';
-import { WAREHOUSE_ID } from '../stock/queries.js';
+import { getPricingData } from '../pricing/queries.js';
 import { listDepotStock } from './queries.js';
 
 /** Returns `[{ depotId, canCollect, changes }]`: the changes that pricing would report for collection at each depot. */
 export async function listDepotAvailability({ pool }, user, { lines, replacesOrderId }) {
   const scope = { productIds: lines.map((line) => line.productId), replacesOrderId, userId: user?.id };
-  const [products, depots] = await Promise.all([
-    listPricingProducts(pool, { ...scope, locationId: WAREHOUSE_ID }),
+  const [{ products }, depots] = await Promise.all([
+    getPricingData(pool, { lines }),
     listDepotStock(pool, scope),
   ]);
   // Price does not decide availability, and the lines of a quote may have no catalogue price.

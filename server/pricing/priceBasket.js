@@ -1,63 +1,69 @@
 import { priceLines } from '@hobandhatch/domain/basketPricing.js';
-import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/delivery.js';
-import { calculateTotals } from '@hobandhatch/domain/money.js';
+import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
+import { estimateArrivalDate } from '@hobandhatch/domain/delivery.js';
 import { findAddress } from '../addresses/queries.js';
+import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { findDepot } from '../depots/queries.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { getSettings } from '../settings/queries.js';
-import { WAREHOUSE_ID } from '../stock/queries.js';
-import { listPricingProducts } from './queries.js';
+import { assertQuoteIsOpen } from '../quotes/decideQuote.js';
+import { quoteType } from '../quotes/quoteType.js';
+import { getPricingData } from './queries.js';
 
-async function findDestination(database, user, { fulfilment, addressId, depotId }) {
+async function getOrderableQuote({ clock }, database, userId, { quoteId, replacesOrderId }) {
+  const quote = await getRequest(database, quoteType, { id: quoteId, userId });
+  if (quote.order && quote.order.id !== replacesOrderId) {
+    throw new ApiError('quote_already_ordered', { orderId: quote.order.id, orderNumber: quote.order.number });
+  }
+  assertQuoteIsOpen(quote, clock.now());
+  return quote;
+}
+
+async function findDestination(database, userId, { fulfilment, addressId, depotId }) {
   if (fulfilment === 'collect' && depotId) {
     return { depot: requireFound(await findDepot(database, depotId), { depotId }) };
   }
   if (fulfilment === 'delivery' && addressId) {
-    return {
-      deliveryAddress: requireFound(user && (await findAddress(database, user.id, addressId)), { addressId }),
-    };
+    return { deliveryAddress: requireFound(await findAddress(database, userId, addressId), { addressId }) };
   }
   return {};
 }
 
-async function priceDelivery({ clock }, database, lines, postcode) {
-  const { delivery: deliverySettings } = await getSettings(database, ['delivery']);
-  const { transitDays, ...delivery } = calculateDelivery(deliverySettings, lines, postcode);
-  if (delivery.chargePence === null) {
-    if (postcode) throw new ApiError('delivery_by_quote', { postcode, ...delivery });
-    return delivery;
-  }
-  const estimatedArrivalDate = estimateArrivalDate(deliverySettings, {
-    lines,
-    transitDays,
-    now: clock.now(),
-  });
-  return { ...delivery, estimatedArrivalDate };
-}
-
 /**
- * Prices `basket` at current prices and stock for `user`, who is undefined for a guest.
+ * Prices the `lines` or the quote of `basket` at current stock for `userId`, which is undefined for a guest.
  * Returns `{ lines, changes, totals, delivery, deliveryAddress?, depot? }`. Unpriced lines are not in the totals.
  */
-export async function priceBasket(context, database, user, basket) {
-  const destination = await findDestination(database, user, basket);
-  const products = await listPricingProducts(database, {
-    productIds: basket.lines.map((line) => line.productId),
-    locationId: destination.depot?.id ?? WAREHOUSE_ID,
-    replacesOrderId: basket.replacesOrderId,
-    userId: user?.id,
+export async function priceBasket(context, database, userId, basket) {
+  const { fulfilment, replacesOrderId } = basket;
+  const quote = basket.quoteId ? await getOrderableQuote(context, database, userId, basket) : undefined;
+  const requestedLines =
+    quote?.lines.map((line) => ({ ...line, quotedUnitExVatPence: line.unitExVatPence })) ?? basket.lines;
+  const destination = await findDestination(database, userId, basket);
+  const { products, deliverySettings } = await getPricingData(database, {
+    lines: requestedLines,
+    depotId: destination.depot?.id,
+    replacesOrderId,
+    userId,
   });
-  const { lines, changes } = priceLines(basket.lines, products, basket.fulfilment);
-  const pricedLines = lines.filter((line) => line.unitExVatPence !== null);
-  const delivery =
-    basket.fulfilment === 'delivery'
-      ? await priceDelivery(context, database, pricedLines, destination.deliveryAddress?.postcode)
-      : null;
+
+  const { lines: currentLines, changes } = priceLines(requestedLines, products, fulfilment);
+  const postcode = destination.deliveryAddress?.postcode ?? quote?.postcode;
+  const { lines, totals, delivery } = calculateBasketTotals(deliverySettings, currentLines, {
+    fulfilment,
+    postcode,
+    quote,
+  });
+  if (postcode && delivery?.chargePence === null)
+    throw new ApiError('delivery_by_quote', { postcode, ...delivery });
+
+  const arrival = { lines, transitDays: delivery?.transitDays, now: context.clock.now() };
   return {
     lines,
     changes,
-    totals: calculateTotals(pricedLines, delivery?.chargePence ?? 0),
-    delivery,
+    totals,
+    delivery: delivery && {
+      ...delivery,
+      estimatedArrivalDate: estimateArrivalDate(deliverySettings, arrival),
+    },
     ...destination,
   };
 }

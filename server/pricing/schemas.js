@@ -39,8 +39,16 @@ export const lineSchema = z.object({
 
 export const linesSchema = z.array(lineSchema).max(MAX_BASKET_LINES);
 
-export const fulfilmentShape = {
-  fulfilment: z.enum(['delivery', 'collect']).default('delivery'),
-  addressId: idSchema.nullish(),
-  depotId: nameSchema.nullish(),
-};
+export const basketSchema = z
+  .object({
+    lines: linesSchema.nullish(),
+    quoteId: idSchema.nullish(),
+    fulfilment: z.enum(['delivery', 'collect']).default('delivery'),
+    addressId: idSchema.nullish(),
+    depotId: nameSchema.nullish(),
+    replacesOrderId: idSchema.nullish(),
+  })
+  .refine(({ lines, quoteId }) => Boolean(lines) !== Boolean(quoteId), {
+    path: ['lines'],
+    error: 'Exactly one of lines and quoteId is required.',
+  });

@@ -1,1 +1,25 @@
-export const uploadRoutes = [];
+import { insertUpload } from './queries.js';
+import { readPhoto } from './readPhoto.js';
+import { sendUpload } from './sendUpload.js';
+
+export const uploadRoutes = [
+  {
+    method: 'post',
+    path: '/uploads',
+    access: 'customer',
+    status: 201,
+    rateLimits: [{ action: 'photo upload', limit: 60, windowSeconds: 3600, getKey: ({ user }) => user.id }],
+    // The handler reads the body, so that nothing is buffered for a guest or past the rate limit.
+    async handle({ pool, clock }, { user, request, response }) {
+      const content = await readPhoto(request, response);
+      return insertUpload(pool, { userId: user.id, content, createdAt: clock.now() });
+    },
+  },
+  {
+    method: 'get',
+    path: '/uploads/:id',
+    access: 'customer',
+    handle: (context, { user, params, response }) =>
+      sendUpload(context, response, { userId: user.id, key: params.id }),
+  },
+];

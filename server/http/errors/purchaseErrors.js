@@ -1,3 +1,10 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatDate } from '@hobandhatch/domain/ukTime.js';
+
+function describeShortage({ sku, requiredQty, availableQty }) {
+  return `${sku} needs ${requiredQty} and has ${availableQty}`;
+}
+
 export const purchaseErrors = {
   purchase_order_not_allowed: { status: 403, message: 'Purchase orders are for public sector accounts.' },
   basket_changed: {
@@ -17,5 +24,34 @@ export const purchaseErrors = {
     status: 422,
     message: ({ postcode }) =>
       `We price delivery of this order to ${postcode} individually. Request a quote.`,
+  },
+  quote_postcode_required: { status: 400, message: 'Enter the postcode that we would deliver to.' },
+  quote_prices_incomplete: { status: 400, message: 'Enter a price for every line.' },
+  quote_expiry_in_past: { status: 422, message: 'Choose an expiry date of today or later.' },
+  lines_not_quotable: { status: 422, message: ({ changes }) => changes[0].message },
+  quote_expired: {
+    status: 409,
+    message: ({ expiresAt }) => `This quote expired on ${formatDate(expiresAt)}. Request a new one.`,
+  },
+  quote_not_open: {
+    status: 409,
+    message: ({ status }) =>
+      status === 'requested'
+        ? 'We haven’t priced this quote yet.'
+        : 'This quote was declined. Request a new one.',
+  },
+  quote_already_ordered: {
+    status: 409,
+    message: ({ orderNumber }) => `This quote is already on order ${orderNumber}.`,
+  },
+  lease_below_minimum: {
+    status: 422,
+    message: ({ minTotalPence }) =>
+      `Leasing is for orders of ${formatPence(minTotalPence)} or more, including VAT.`,
+  },
+  lease_stock_unavailable: {
+    status: 409,
+    message: ({ shortages }) =>
+      `There isn’t enough stock to approve this lease: ${shortages.map(describeShortage).join('; ')}.`,
   },
 };

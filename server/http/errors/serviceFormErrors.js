@@ -1,1 +1,16 @@
-export const serviceFormErrors = {};
+export const serviceFormErrors = {
+  photo_too_many_pixels: {
+    status: 413,
+    message: ({ limitPixels }) => `That photo is too large. The limit is ${limitPixels / 1e6} megapixels.`,
+  },
+  photo_unsupported: { status: 422, message: 'We couldn’t read that photo. Use a JPEG or PNG.' },
+  photos_missing: {
+    status: 422,
+    message: 'Some photos need uploading again. Retry or remove them, then send.',
+  },
+  form_not_open: { status: 422, message: ({ message }) => message },
+  form_quantity_exceeded: {
+    status: 422,
+    message: ({ orderedQty }) => `This order has only ${orderedQty} of that item.`,
+  },
+};

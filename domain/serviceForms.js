@@ -1,0 +1,41 @@
+import { createTextRule } from './fieldRules.js';
+import { MAX_FREE_TEXT_LENGTH } from './limits.js';
+
+export const MAX_FORM_PHOTOS = 5;
+export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
+export const MAX_PHOTO_PIXELS = 60_000_000;
+/** Photos are scaled down to this long edge, at which a rating plate is still legible. */
+export const PHOTO_LONG_EDGE_PIXELS = 2400;
+
+const SERVICE_FORM_TRANSITIONS = {
+  submitted: ['underReview', 'accepted', 'rejected'],
+  underReview: ['accepted', 'rejected'],
+  accepted: ['closed'],
+  rejected: ['closed'],
+  closed: [],
+};
+
+export const SERVICE_FORM_STATUS_LABELS = {
+  submitted: 'Submitted',
+  underReview: 'Under review',
+  accepted: 'Accepted',
+  rejected: 'Rejected',
+  closed: 'Closed',
+};
+
+export const SERVICE_FORM_KIND_LABELS = {
+  return: 'Return',
+  damage: 'Damage report',
+  warranty: 'Warranty claim',
+};
+
+export const SERVICE_FORM_KINDS = Object.keys(SERVICE_FORM_KIND_LABELS);
+
+export const serviceFormRules = {
+  reason: createTextRule({ requiredMessage: 'Choose a reason.', maxLength: 200 }),
+  description: createTextRule({ requiredMessage: 'Tell us what happened.', maxLength: MAX_FREE_TEXT_LENGTH }),
+};
+
+export function canTransitionServiceForm(form, nextStatus) {
+  return SERVICE_FORM_TRANSITIONS[form.status].includes(nextStatus);
+}

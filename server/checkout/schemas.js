@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { idSchema } from '../http/schemas.js';
+import { basketSchema } from '../pricing/schemas.js';
+
+/** What an order needs however it is paid for. */
+export const checkoutSchema = basketSchema
+  .safeExtend({ billingAddressId: idSchema.nullish(), expectedTotalPence: z.int().min(0) })
+  .refine(({ lines }) => lines?.length !== 0, { path: ['lines'], error: 'Your basket is empty.' })
+  .refine(({ fulfilment, addressId }) => fulfilment !== 'delivery' || addressId, {
+    path: ['addressId'],
+    error: 'Choose a delivery address.',
+  })
+  .refine(({ fulfilment, depotId }) => fulfilment !== 'collect' || depotId, {
+    path: ['depotId'],
+    error: 'Choose a depot to collect from.',
+  });

@@ -1,0 +1,29 @@
+import { hasExpiryPassed, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
+import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
+import { ApiError } from '../http/errors/ApiError.js';
+import { quoteType } from './quoteType.js';
+
+/** Throws unless the prices of `quote` hold at `now`. */
+export function assertQuoteIsOpen({ status, expiresAt }, now) {
+  const hasOpenStatus = OPEN_QUOTE_STATUSES.includes(status);
+  if (status === 'expired' || (hasOpenStatus && hasExpiryPassed(expiresAt, now))) {
+    throw new ApiError('quote_expired', { expiresAt });
+  }
+  if (!hasOpenStatus) throw new ApiError('quote_not_open', { status });
+}
+
+/** Accepts the customer's quote and returns it, locked. A repeat changes nothing. */
+export async function acceptQuote(context, transaction, { id, userId }) {
+  const quote = await getLockedRequest(transaction, quoteType, { id, userId });
+  assertQuoteIsOpen(quote, context.clock.now());
+  const status = 'accepted';
+  if (quote.status !== status) await changeRequestStatus(context, transaction, quoteType, quote, { status });
+  return { ...quote, status };
+}
+
+/** Declines a quote for its owner (`userId`) or for staff (`staffId`). A repeat changes nothing. */
+export async function declineQuote(context, transaction, { id, userId, staffId, note }) {
+  const quote = await getLockedRequest(transaction, quoteType, { id, userId, staffId });
+  if (quote.status === 'declined') return;
+  await changeRequestStatus(context, transaction, quoteType, quote, { status: 'declined', note, staffId });
+}

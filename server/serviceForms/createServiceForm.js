@@ -1,0 +1,29 @@
+import { getFormWindow } from '@hobandhatch/domain/serviceFormWindows.js';
+import { createRequest } from '../customerRequests/requestLifecycle.js';
+import { ApiError, requireFound } from '../http/errors/ApiError.js';
+import { findOrder } from '../orders/queries.js';
+import { attachUploads } from '../uploads/queries.js';
+import { insertServiceForm } from './queries.js';
+import { serviceFormType } from './serviceFormType.js';
+
+async function attachPhotos(transaction, userId, photoKeys) {
+  const attachedKeys = await attachUploads(transaction, userId, photoKeys);
+  const missingKeys = photoKeys.filter((key) => !attachedKeys.includes(key));
+  if (missingKeys.length > 0) throw new ApiError('photos_missing', { photoKeys: missingKeys });
+}
+
+export function createServiceForm(context, { user, body, idempotencyKey }) {
+  const { kind, orderId, lineId } = body;
+  return createRequest(context, serviceFormType, { user, idempotencyKey }, async (transaction, request) => {
+    const order = requireFound(await findOrder(transaction, user.id, orderId), { orderId });
+    const line = order.lines.find((orderLine) => orderLine.lineId === lineId);
+    requireFound(line, { lineId });
+    const formWindow = getFormWindow(kind, order, request.createdAt);
+    if (!formWindow.isOpen) throw new ApiError('form_not_open', formWindow);
+    const qty = body.qty ?? line.qty;
+    if (qty > line.qty) throw new ApiError('form_quantity_exceeded', { qty, orderedQty: line.qty });
+
+    await attachPhotos(transaction, user.id, body.photoKeys);
+    await insertServiceForm(transaction, { ...body, ...request, line, qty });
+  });
+}

@@ -1,0 +1,53 @@
+import { promisify } from 'node:util';
+import {
+  MAX_PHOTO_BYTES,
+  MAX_PHOTO_PIXELS,
+  PHOTO_LONG_EDGE_PIXELS,
+} from '@hobandhatch/domain/serviceForms.js';
+import multer from 'multer';
+import { ApiError } from '../http/errors/ApiError.js';
+
+const PHOTO_FORMATS = ['jpeg', 'png'];
+
+const parseMultipartBody = promisify(
+  multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } }).any(),
+);
+
+async function readFileContent(request, response) {
+  await parseMultipartBody(request, response).catch((error) => {
+    if (error.code === 'LIMIT_FILE_SIZE')
+      throw new ApiError('request_too_large', { limitBytes: MAX_PHOTO_BYTES });
+    throw new ApiError('malformed_request', { reason: error.message });
+  });
+  const [file] = request.files ?? [];
+  if (!file)
+    throw new ApiError('malformed_request', { reason: 'the body must be multipart/form-data with one file' });
+  return file.buffer;
+}
+
+function refusePhoto() {
+  throw new ApiError('photo_unsupported', { formats: PHOTO_FORMATS });
+}
+
+/**
+ * Returns the uploaded photo as an upright JPEG. Only its bytes count, never its name or declared type.
+ * Re-encoding proves that the whole image decodes, and drops its metadata, which can hold a location.
+ */
+export async function readPhoto(request, response) {
+  const content = await readFileContent(request, response);
+  if (content.length === 0) refusePhoto();
+  // Loaded on first use, because libvips adds to start-up time and memory.
+  const { default: sharp } = await import('sharp');
+  const image = sharp(content, { limitInputPixels: false, failOn: 'error', autoOrient: true });
+  const { format, width, height } = await image.metadata().catch(refusePhoto);
+  if (!PHOTO_FORMATS.includes(format)) refusePhoto();
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new ApiError('photo_too_many_pixels', { limitPixels: MAX_PHOTO_PIXELS, width, height });
+  }
+  return image
+    .resize(PHOTO_LONG_EDGE_PIXELS, PHOTO_LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(refusePhoto);
+}
