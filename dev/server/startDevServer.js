@@ -5,7 +5,7 @@ import { startOutbox } from './outbox.js';
 
 /** Starts the real server with the stand-ins handed in. Returns `{ url, context, paymentFake, outbox, stop }`. */
 export async function startDevServer({ config, clock, shouldRunJobs }) {
-  const paymentFake = await startPaymentFake(config);
+  const paymentFake = await startPaymentFake(config, clock);
   const outbox = await startOutbox(config);
   const providers = {
     payments: paymentFake.providers,

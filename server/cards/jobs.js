@@ -1,1 +1,40 @@
-export const cardJobs = [];
+import { canReplayRequest } from '@hobandhatch/domain/payments.js';
+import { addDuration } from '@hobandhatch/domain/ukTime.js';
+import { runInTransaction } from '../database/transaction.js';
+import { createSweepJob } from '../payments/sweeps.js';
+import { deleteSingleUseCards } from './queries.js';
+import { syncCardSetup } from './setups/confirmCardSetup.js';
+import { claimExpiredSetupIds, deleteCardSetup, findCardSetup } from './setups/queries.js';
+import { deleteCardTokensJob, enqueueTokenDeletions } from './tokens/deleteTokens.js';
+
+const SINGLE_USE_LIFETIME_HOURS = 1;
+
+const expireCardSetupsJob = createSweepJob({
+  name: 'expire-card-setups',
+  claimIds: claimExpiredSetupIds,
+  async processId(context, setupId) {
+    const setup = await findCardSetup(context.pool, setupId);
+    // An interrupted confirmation is finished first, so that no token stays at the provider without a card row.
+    if (setup.status === 'processing' && canReplayRequest(setup.createdAt, context.clock.now())) {
+      await syncCardSetup(context, setup);
+    }
+    await deleteCardSetup(context.pool, setupId);
+  },
+});
+
+/** Removes the cards that were added for one purchase and did not complete it. */
+const expireSingleUseCardsJob = {
+  name: 'expire-single-use-cards',
+  cron: '*/10 * * * *',
+  run: (context) =>
+    runInTransaction(context.pool, async (transaction) => {
+      const createdBefore = addDuration(context.clock.now(), { hours: -SINGLE_USE_LIFETIME_HOURS });
+      await enqueueTokenDeletions(
+        context,
+        transaction,
+        await deleteSingleUseCards(transaction, createdBefore),
+      );
+    }),
+};
+
+export const cardJobs = [deleteCardTokensJob, expireCardSetupsJob, expireSingleUseCardsJob];

@@ -1,1 +1,4 @@
-export const paymentJobs = [];
+import { expireOrdersJob } from './expireOrders.js';
+import { reconcilePaymentsJob } from './reconcileAttempt.js';
+
+export const paymentJobs = [reconcilePaymentsJob, expireOrdersJob];

@@ -1,47 +1,86 @@
-import { CURRENCY } from '@hobandhatch/domain/money.js';
+import { hash } from 'node:crypto';
+import { isCardExpired } from '@hobandhatch/domain/cards.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { findCard } from '../cards/queries.js';
+import { getAmountLimitMessage } from '@hobandhatch/domain/payments.js';
+import { lockCard } from '../cards/queries.js';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
 import { claimIdempotencyKey } from '../idempotency/idempotencyKeys.js';
-import { changeOrderStatus } from '../orders/changeOrderStatus.js';
 import { lockOrder } from '../orders/queries.js';
 import { getPaymentProvider } from './paymentProvider.js';
-import { findActiveAttempt, findAttempt, insertAttempt, updateAttemptResult } from './queries.js';
+import { findActiveAttempt, findAttempt, insertAttempt, WALLET_TOKEN_CONSTRAINT } from './queries.js';
+import { enqueueReconciliation } from './reconcileAttempt.js';
+import { checkReturnUrl } from './returnUrl.js';
+import { refreshAttempt } from './syncAttempt.js';
 
-/** Commits an attempt, charges the card outside any transaction, and returns the settled attempt. */
-export async function payOrder(context, { user, orderId, cardId, idempotencyKey }) {
-  const { pool, clock } = context;
-  const provider = getPaymentProvider(context, 'card');
-  const card = requireFound(await findCard(pool, user.id, cardId), { cardId });
-  const { attemptId, payableOrder } = await runInTransaction(pool, async (transaction) => {
+async function lockPayableOrder({ clock }, transaction, { user, orderId }) {
+  const order = await lockOrder(transaction, orderId);
+  requireFound(order?.userId === user.id, { orderId });
+  if (!isAwaitingOnlinePayment(order)) throw new ApiError('order_not_payable', { status: order.status });
+  if (order.paymentDeadline > clock.now()) return order;
+  if (await findActiveAttempt(transaction, orderId)) throw new ApiError('payment_in_progress');
+  throw new ApiError('order_not_payable', { status: order.status, hasExpired: true });
+}
+
+function checkAmountLimits(provider, method, amountPence) {
+  const { minAmountPence, maxAmountPence } = provider.clientOptions ?? {};
+  const limits = { method, minAmountPence, maxAmountPence };
+  if (getAmountLimitMessage(limits, amountPence)) {
+    throw new ApiError('amount_out_of_range', { ...limits, amountPence });
+  }
+}
+
+async function lockValidCard({ clock }, transaction, { user, cardId }) {
+  const card = requireFound(await lockCard(transaction, user.id, cardId), { cardId });
+  if (isCardExpired(card, clock.now())) throw new ApiError('card_expired', { cardId });
+  return card;
+}
+
+function createInvalidTokenError(method) {
+  return new ApiError('payment_declined', { reason: 'invalid_token', method });
+}
+
+function identifyWalletToken(provider, { method, token }) {
+  if (method !== 'applePay') return { token };
+  const tokenId = provider.getTokenId(token);
+  if (typeof tokenId !== 'string') throw createInvalidTokenError(method);
+  return { token, tokenHash: hash('sha256', tokenId) };
+}
+
+async function startAttempt(context, transaction, attemptId, paymentRequest) {
+  const { method, cardId, token, returnUrl } = paymentRequest;
+  const provider = getPaymentProvider(context, method);
+  const order = await lockPayableOrder(context, transaction, paymentRequest);
+  checkAmountLimits(provider, method, order.totals.total);
+  const attempt = await insertAttempt(transaction, {
+    id: attemptId,
+    order,
+    method,
+    card: cardId && (await lockValidCard(context, transaction, paymentRequest)),
+    wallet: token && identifyWalletToken(provider, paymentRequest),
+    returnUrl,
+    createdAt: context.clock.now(),
+  }).catch((error) => {
+    throw error.constraint === WALLET_TOKEN_CONSTRAINT ? createInvalidTokenError(method) : error;
+  });
+  if (!attempt) throw new ApiError('payment_in_progress');
+  return attempt;
+}
+
+/**
+ * Commits an attempt, calls the provider outside any transaction, and returns the attempt in its current state.
+ * A repeated `idempotencyKey` returns the first request's attempt, and calls no provider.
+ */
+export async function payOrder(context, { idempotencyKey, ...paymentRequest }) {
+  checkReturnUrl(context.config, paymentRequest.returnUrl);
+  const { attemptId, newAttempt } = await runInTransaction(context.pool, async (transaction) => {
     const { resourceId, isRepeat } = await claimIdempotencyKey(transaction, idempotencyKey);
     if (isRepeat) return { attemptId: resourceId };
-    const order = await lockOrder(transaction, orderId);
-    requireFound(order?.userId === user.id, { orderId });
-    if (!isAwaitingOnlinePayment(order) || order.paymentDeadline <= clock.now())
-      throw new ApiError('order_not_payable');
-    if (await findActiveAttempt(transaction, orderId)) throw new ApiError('payment_in_progress');
-    await insertAttempt(transaction, { id: resourceId, order, card, createdAt: clock.now() });
-    return { attemptId: resourceId, payableOrder: order };
+    return { newAttempt: await startAttempt(context, transaction, resourceId, paymentRequest) };
   });
+  if (!newAttempt) return findAttempt(context.pool, attemptId);
 
-  if (payableOrder) {
-    const payment = await provider.createPayment({
-      attemptId,
-      method: 'card',
-      orderId,
-      orderNumber: payableOrder.number,
-      amountPence: payableOrder.totals.total,
-      currency: CURRENCY,
-      cardToken: card.processorRef,
-    });
-    await runInTransaction(pool, async (transaction) => {
-      const order = await lockOrder(transaction, orderId);
-      await updateAttemptResult(transaction, attemptId, payment);
-      if (payment.status === 'succeeded')
-        await changeOrderStatus(context, transaction, order, { status: 'paid' });
-    });
-  }
-  return findAttempt(pool, attemptId);
+  const attempt = await refreshAttempt(context, newAttempt);
+  if (attempt.status === 'processing') await enqueueReconciliation(context);
+  return attempt;
 }

@@ -7,14 +7,18 @@
  * These return a payment, `{ status, providerRef, amountPence, currency, actionUrl?, declineReason? }`, whose
  * status is processing, requiresAction, approved (ready to capture), succeeded, declined or cancelled:
  * - createPayment({ attemptId, method, orderId, orderNumber, amountPence, currency, returnUrl, webhookUrl,
- *   cardToken?, applePayToken? }). `providerRef` may be absent from a decline.
+ *   cardToken?, applePayToken?, approvalToken?, requestedAt }). `providerRef` may be absent from a decline.
+ *   After a lost response the same request is replayed for up to 3 hours, so a token's age is judged at
+ *   `requestedAt`, the time of the first request. A provider that cannot use `approvalToken`, an approval that
+ *   the app has already obtained, ignores it and answers with an `actionUrl`.
  * - getPayment({ providerRef })
  * - capturePayment({ attemptId, providerRef })
  * - cancelPayment({ attemptId, providerRef }), which returns the actual state when it is too late to cancel.
+ * A requiresAction payment has `isApplicationOpen: true` while a credit application is in progress.
  *
  * - verifyWebhook({ headers, rawBody }) returns null for an invalid signature, else one of
- *   `{ type: 'payment', providerRef }`, `{ type: 'reversal', providerRef }`,
- *   `{ type: 'cardTokenDeleted', processorRef }` and `{ type: 'ignored' }`.
+ *   `{ type: 'payment', providerRef, attemptId? }`, `{ type: 'reversal', providerRef }`,
+ *   `{ type: 'cardTokenDeleted', processorRef }` and `{ type: 'ignored' }`. `rawBody` is a Buffer.
  * - refundPayment({ refundId, providerRef, providerRefundRef?, amountPence, currency }), where the provider has
  *   it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef }`. Given
  *   `providerRefundRef`, it reads that refund's current status.
@@ -27,6 +31,7 @@
  * - deleteCardToken({ processorRef })
  *
  * The Apple Pay provider adds getTokenId(applePayToken), a stable id by which the server refuses a replay.
+ * It returns undefined for a malformed token.
  *
  * Optional properties: `routes` (pages that the server mounts), and `clientOptions`, which the app receives,
  * such as `minAmountPence`, `maxAmountPence` and `merchantIdentifier`.

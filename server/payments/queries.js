@@ -1,35 +1,121 @@
-import { queryRow } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
+import { claimDueIds } from './sweeps.js';
 
-const ATTEMPT_COLUMNS = `id, order_id AS "orderId", method, status, amount_pence AS "amountPence",
-  decline_reason AS "declineReason"`;
+export const IS_UNRESOLVED = `payment_attempts.status IN ('processing', 'requiresAction')`;
+export const WALLET_TOKEN_CONSTRAINT = 'payment_attempts_one_per_wallet_token';
+
+const IS_ACTIVE = `status IN ('processing', 'requiresAction', 'succeeded')`;
+
+const ATTEMPT_COLUMNS = `id, order_id AS "orderId", (SELECT number FROM orders WHERE id = order_id) AS "orderNumber",
+  method, status, amount_pence AS "amountPence", card_brand AS "cardBrand", card_last4 AS "cardLast4",
+  card_token AS "cardToken", single_use_card_id AS "singleUseCardId", wallet_token AS "walletToken",
+  return_url AS "returnUrl", provider_ref AS "providerRef", action_url AS "actionUrl",
+  is_application_open AS "isApplicationOpen", decline_reason AS "declineReason", created_at AS "createdAt",
+  status_changed_at AS "statusChangedAt"`;
+
+const SELECT_ATTEMPTS = `SELECT ${ATTEMPT_COLUMNS} FROM payment_attempts`;
+
+export function findAttempt(database, attemptId) {
+  return queryRow(database, `${SELECT_ATTEMPTS} WHERE id = $1`, [attemptId]);
+}
 
 /** Returns the order's unresolved or succeeded attempt; the database allows at most one. */
 export function findActiveAttempt(database, orderId) {
+  return queryRow(database, `${SELECT_ATTEMPTS} WHERE order_id = $1 AND ${IS_ACTIVE}`, [orderId]);
+}
+
+export function findAttemptByProviderRef(database, providerRef) {
+  return queryRow(database, `${SELECT_ATTEMPTS} WHERE provider_ref = $1`, [providerRef]);
+}
+
+/** Also sets the order's payment method. Returns undefined when the order already has an active attempt. */
+export function insertAttempt(transaction, { id, order, method, card, wallet, returnUrl, createdAt }) {
+  return queryRow(
+    transaction,
+    `WITH attempt AS (
+       INSERT INTO payment_attempts (id, order_id, method, status, amount_pence, card_brand, card_last4, card_token,
+         single_use_card_id, wallet_token, wallet_token_hash, return_url, created_at, status_changed_at, next_check_at)
+       VALUES ($1, $2, $3, 'processing', $4, $5, $6, $7, $8, $9, $10, $11, $12, $12,
+         $12::timestamptz + interval '5 seconds')
+       ON CONFLICT (order_id) WHERE ${IS_ACTIVE} DO NOTHING RETURNING ${ATTEMPT_COLUMNS}
+     ), changed_order AS (
+       UPDATE orders SET payment_method = $3 WHERE id = $2 AND payment_method <> $3 AND EXISTS (SELECT FROM attempt)
+     )
+     SELECT * FROM attempt`,
+    [
+      id,
+      order.id,
+      method,
+      order.totals.total,
+      card?.brand,
+      card?.last4,
+      card?.processorRef,
+      card?.isSaved ? null : card?.id,
+      JSON.stringify(wallet?.token),
+      wallet?.tokenHash,
+      returnUrl,
+      createdAt,
+    ],
+  );
+}
+
+/**
+ * Stores `payment` on the attempt if its status is one of `expectedStatuses` and, with `expectsNoProviderRef`,
+ * no response was stored before. Returns the updated attempt, or undefined. A final status also closes the
+ * review of an unknown outcome.
+ */
+export function updateAttempt(database, attemptId, { payment, expectedStatuses, expectsNoProviderRef, now }) {
   return queryRow(
     database,
-    `SELECT ${ATTEMPT_COLUMNS} FROM payment_attempts
-     WHERE order_id = $1 AND status IN ('processing', 'requiresAction', 'succeeded')`,
-    [orderId],
+    `WITH attempt AS (
+       UPDATE payment_attempts SET status = $2, provider_ref = coalesce(provider_ref, $3), decline_reason = $4,
+         action_url = CASE WHEN $2 IN ('processing', 'requiresAction') THEN coalesce($5, action_url) END,
+         is_application_open = $6, wallet_token = NULL,
+         status_changed_at = CASE WHEN status = $2 THEN status_changed_at ELSE $7 END
+       WHERE id = $1 AND status = ANY ($8) AND (provider_ref IS NULL OR NOT $9) RETURNING ${ATTEMPT_COLUMNS}
+     ), closed_review AS (
+       UPDATE payment_reviews SET status = 'resolved', resolved_at = $7,
+         outcome = CASE WHEN $2 = 'succeeded' THEN 'paid' ELSE 'notPaid' END
+       WHERE attempt_id = $1 AND kind = 'unknownOutcome' AND status = 'open'
+         AND EXISTS (SELECT FROM attempt WHERE status NOT IN ('processing', 'requiresAction'))
+     )
+     SELECT * FROM attempt`,
+    [
+      attemptId,
+      payment.status,
+      payment.providerRef,
+      payment.status === 'declined' ? (payment.declineReason ?? 'declined') : null,
+      payment.actionUrl,
+      payment.status === 'requiresAction' && Boolean(payment.isApplicationOpen),
+      now,
+      expectedStatuses,
+      Boolean(expectsNoProviderRef),
+    ],
   );
 }
 
-export function findAttempt(database, attemptId) {
-  return queryRow(database, `SELECT ${ATTEMPT_COLUMNS} FROM payment_attempts WHERE id = $1`, [attemptId]);
-}
-
-export async function insertAttempt(transaction, { id, order, card, createdAt }) {
-  await queryRow(
+/** Returns whether this call recorded the capture; a repeat returns false. */
+export async function insertLateCapture(transaction, { attemptId, providerRef, createdAt }) {
+  const rows = await queryRows(
     transaction,
-    `INSERT INTO payment_attempts (id, order_id, method, status, amount_pence, card_brand, card_last4, created_at)
-     VALUES ($1, $2, 'card', 'processing', $3, $4, $5, $6)`,
-    [id, order.id, order.totals.total, card.brand, card.last4, createdAt],
+    `WITH attempt AS (UPDATE payment_attempts SET provider_ref = $2 WHERE id = $1 AND provider_ref IS NULL)
+     INSERT INTO late_captures (attempt_id, created_at) VALUES ($1, $3) ON CONFLICT DO NOTHING RETURNING attempt_id`,
+    [attemptId, providerRef, createdAt],
   );
+  return rows.length > 0;
 }
 
-export async function updateAttemptResult(transaction, attemptId, { status, providerRef, declineReason }) {
-  await queryRow(
-    transaction,
-    'UPDATE payment_attempts SET status = $2, provider_ref = $3, decline_reason = $4 WHERE id = $1',
-    [attemptId, status, providerRef, declineReason],
+export function claimDueAttemptIds(database, now) {
+  return claimDueIds(database, { table: 'payment_attempts', condition: IS_UNRESOLVED }, now);
+}
+
+export async function listExpiredOrderIds(database, now, limit) {
+  const rows = await queryRows(
+    database,
+    `SELECT id FROM orders WHERE status = 'pending' AND payment_deadline <= $1
+       AND NOT EXISTS (SELECT FROM payment_attempts WHERE order_id = orders.id AND ${IS_ACTIVE})
+     ORDER BY payment_deadline LIMIT $2`,
+    [now, limit],
   );
+  return rows.map((row) => row.id);
 }

@@ -1,1 +1,3 @@
-export const refundJobs = [];
+import { sendRefundsJob } from './sendRefund.js';
+
+export const refundJobs = [sendRefundsJob];

@@ -1,53 +1,48 @@
-import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
-import express from 'express';
-import { html } from 'htm/preact';
-import { createPageAssetRouter } from '../../server/pages/assets.js';
-import { sendPage } from '../../server/pages/sendPage.js';
+import { createPool } from '../../server/database/pool.js';
+import { createLogger } from '../../server/logger.js';
 import { bindServer, closeServer } from '../../server/startServer.js';
+import { createFakeApp } from './createFakeApp.js';
+import { createFakeProviders } from './providers.js';
+import { createSchema, listPreviousPorts, upsertPort } from './queries.js';
 
-/** Starts the fake's pages, and returns `{ url, providers, stop }` with a PaymentProvider per method. */
-export async function startPaymentFake({ host }) {
-  const setups = new Map();
-  const app = express().use('/assets', createPageAssetRouter()).use(express.urlencoded());
-  app.get('/setups/:id', (request, response) =>
-    sendPage(response, {
-      title: 'Test card',
-      content: html`<form method="post">
-        <label>Card number<input name="cardNumber" /></label><label>Expiry<input name="expiry" /></label>
-        <label>Security code<input name="securityCode" /></label><button>Continue</button>
-      </form>`,
-    }),
-  );
-  app.post('/setups/:id', (request, response) => {
-    const setup = setups.get(request.params.id);
-    const [expMonth, shortYear] = request.body.expiry.split('/').map(Number);
-    const last4 = request.body.cardNumber.slice(-4);
-    setup.card = {
-      processorRef: `${randomUUID()}-${last4}`,
-      brand: 'visa',
-      last4,
-      expMonth,
-      expYear: 2000 + shortYear,
-    };
-    response.redirect(303, setup.returnUrl ?? request.originalUrl);
-  });
-  const httpServer = createServer(app);
-  const url = await bindServer(httpServer, { host, port: 0 });
-  const card = {
-    async createCardSetup({ setupId, returnUrl }) {
-      setups.set(setupId, { returnUrl });
-      return { providerRef: setupId, actionUrl: `${url}/setups/${setupId}` };
+const POOL_SIZE = 3;
+
+/** Prefers a port that the fake had before, so that an `actionUrl` still works after a restart. */
+async function bindPreviousOrFreePort(httpServer, database, { host, port: apiPort }) {
+  let url;
+  for (const port of await listPreviousPorts(database, apiPort)) {
+    url ??= await bindServer(httpServer, { host, port }).catch(() => undefined);
+  }
+  return url ?? bindServer(httpServer, { host, port: 0 });
+}
+
+/**
+ * Starts the fake's pages on a port of their own. Its state is in the schema `payment_fake` of
+ * `config.databaseUrl`, so every fake on that database shares one ledger. Returns `providers`, with a
+ * PaymentProvider per method, and `database`, for the functions of queries.js.
+ */
+export async function startPaymentFake(config, clock = { now: () => new Date() }) {
+  const logger = createLogger(config.logLevel);
+  const databaseUrl = new URL(config.databaseUrl);
+  // A real provider's disk writes are not the shop's cost, so they stay out of the benchmarks.
+  databaseUrl.searchParams.set('options', '-c synchronous_commit=off');
+  const database = createPool({ databaseUrl: databaseUrl.href, databasePoolSize: POOL_SIZE }, logger);
+  await createSchema(database);
+
+  const httpServer = createServer();
+  const url = await bindPreviousOrFreePort(httpServer, database, config);
+  const fake = { database, url, clock, logger, areWebhooksEnabled: true };
+  httpServer.on('request', createFakeApp(fake));
+  await upsertPort(database, httpServer.address().port, config.port);
+  return {
+    url,
+    database,
+    providers: createFakeProviders(fake),
+    setWebhooksEnabled: (areWebhooksEnabled) => void Object.assign(fake, { areWebhooksEnabled }),
+    async stop() {
+      await closeServer(httpServer);
+      await database.end();
     },
-    confirmCardSetup: async ({ providerRef }) => setups.get(providerRef),
-    createPayment: async ({ attemptId, amountPence, currency, cardToken }) => ({
-      providerRef: attemptId,
-      amountPence,
-      currency,
-      ...(cardToken.endsWith('0002')
-        ? { status: 'declined', declineReason: 'declined' }
-        : { status: 'succeeded' }),
-    }),
   };
-  return { url, providers: { card }, stop: () => closeServer(httpServer) };
 }

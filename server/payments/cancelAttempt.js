@@ -1,0 +1,33 @@
+import { getPaymentProvider } from './paymentProvider.js';
+import { applyProviderTimeout } from './providerTimeout.js';
+import { findActiveAttempt, findAttempt } from './queries.js';
+import { settleAttempt } from './settleAttempt.js';
+
+/** Returns undefined when the provider gives no answer. */
+async function requestCancellation(context, { id: attemptId, method, providerRef }) {
+  try {
+    const provider = getPaymentProvider(context, method);
+    return await applyProviderTimeout(provider.cancelPayment({ attemptId, providerRef }));
+  } catch (error) {
+    context.logger.warn({ err: error, attemptId }, 'payment cancellation not confirmed');
+    return undefined;
+  }
+}
+
+/** Abandons a `requiresAction` attempt unless a capture starts first. Returns the attempt in its current state. */
+export async function cancelAttempt(context, attempt) {
+  if (attempt.status !== 'requiresAction') return attempt;
+  const payment = await requestCancellation(context, attempt);
+  const isStillOpen = !payment || ['requiresAction', 'approved'].includes(payment.status);
+  // Only our capture takes the money of the other methods. iwocaPay pays by itself, so it must confirm.
+  if (isStillOpen && attempt.method !== 'payLater') {
+    return settleAttempt(context, attempt, { status: 'cancelled' });
+  }
+  return payment ? settleAttempt(context, attempt, payment) : findAttempt(context.pool, attempt.id);
+}
+
+/** Abandons the order's `requiresAction` attempt, if any. It calls the provider, so hold no lock. */
+export async function cancelOrderAttempt(context, orderId) {
+  const attempt = await findActiveAttempt(context.pool, orderId);
+  if (attempt) await cancelAttempt(context, attempt);
+}

@@ -1,0 +1,59 @@
+/**
+ * A sweep is a job that runs every minute over the rows of a table whose `next_check_at` is due. The row is
+ * the durable record of the work, so a sweep that is killed or fails loses nothing and has no retry limit.
+ */
+import { randomUUID } from 'node:crypto';
+import pMap from 'p-map';
+import { queryRows } from '../database/query.js';
+
+const BATCH_SIZE = 50;
+const CONCURRENCY = 4;
+
+/**
+ * Postpones the due rows of `table` that match the SQL `condition`, and returns their ids. Postponing them
+ * keeps other server processes off them. A row is checked at every sweep for 4 hours, and then hourly.
+ */
+export async function claimDueIds(database, { table, condition = 'true' }, now) {
+  const rows = await queryRows(
+    database,
+    `UPDATE ${table} SET next_check_at = $1::timestamptz +
+       CASE WHEN created_at > $1::timestamptz - interval '4 hours' THEN interval '30 seconds' ELSE '1 hour' END
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM ${table} WHERE next_check_at <= $1 AND ${condition}
+       ORDER BY next_check_at LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
+     )) RETURNING id`,
+    [now],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Creates a job that calls `processId(context, id)` for each id from `claimIds(database, now)`. */
+export function createSweepJob({ name, claimIds, processId }) {
+  return {
+    name,
+    cron: '* * * * *',
+    async run(context) {
+      const now = context.clock.now();
+      const processOrLog = (id) =>
+        processId(context, id).catch((error) =>
+          context.logger.warn({ err: error, job: name, id }, 'sweep item failed'),
+        );
+      let ids;
+      do {
+        ids = await claimIds(context.pool, now);
+        await pMap(ids, processOrLog, { concurrency: CONCURRENCY });
+      } while (ids.length === BATCH_SIZE);
+    },
+  };
+}
+
+/** Runs the sweep `job` ahead of its schedule. */
+export function enqueueSweep({ jobQueue }, database, job, delaySeconds = 0) {
+  // Without a distinct key, concurrent transactions would wait for each other on the queue's unique index.
+  return jobQueue.enqueueJob(
+    database,
+    job.name,
+    {},
+    { singletonKey: randomUUID(), startAfter: delaySeconds },
+  );
+}

@@ -1,0 +1,75 @@
+import { CURRENCY } from '@hobandhatch/domain/money.js';
+import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+import { getPaymentProvider } from './paymentProvider.js';
+import { applyProviderTimeout } from './providerTimeout.js';
+import { findAttempt } from './queries.js';
+import { hasExpectedAmount, settleAttempt, updateUnresolvedAttempt } from './settleAttempt.js';
+
+function buildPaymentRequest({ publicUrl }, attempt) {
+  const { id, method, orderId, orderNumber, amountPence } = attempt;
+  return {
+    attemptId: id,
+    method,
+    orderId,
+    orderNumber,
+    amountPence,
+    currency: CURRENCY,
+    returnUrl: `${publicUrl}/payments/${id}/return`,
+    webhookUrl: `${publicUrl}/webhooks/${method}`,
+    requestedAt: attempt.createdAt,
+    cardToken: attempt.cardToken ?? undefined,
+    [method === 'applePay' ? 'applePayToken' : 'approvalToken']: attempt.walletToken ?? undefined,
+  };
+}
+
+/** A `processing` attempt may already have been sent, and without its idempotency key would be charged again. */
+function canSendCharge({ clock }, attempt) {
+  if (attempt.status === 'processing') return canReplayRequest(attempt.statusChangedAt, clock.now());
+  return attempt.status === 'requiresAction';
+}
+
+async function captureApprovedPayment(context, provider, attempt, payment) {
+  if (!hasExpectedAmount(attempt, payment)) {
+    context.logger.warn({ attemptId: attempt.id }, 'approved amount differs from the order total');
+    return settleAttempt(context, attempt, { ...payment, status: 'declined' });
+  }
+  if (!canSendCharge(context, attempt)) return attempt;
+
+  // Cancellation competes for this update. Concurrent captures all pass it, and share one idempotency key.
+  const claim = { ...payment, status: 'processing' };
+  const claimedAttempt = await updateUnresolvedAttempt(context, context.pool, attempt, claim);
+  if (!claimedAttempt) return findAttempt(context.pool, attempt.id);
+  const { id: attemptId, providerRef } = claimedAttempt;
+  return settleAttempt(context, claimedAttempt, await provider.capturePayment({ attemptId, providerRef }));
+}
+
+async function requestAndSettlePayment(context, attempt) {
+  const provider = getPaymentProvider(context, attempt.method);
+  const { providerRef } = attempt;
+  if (!providerRef && !canSendCharge(context, attempt)) return attempt;
+  const payment = providerRef
+    ? await provider.getPayment({ providerRef })
+    : await provider.createPayment(buildPaymentRequest(context.config, attempt));
+  return payment.status === 'approved'
+    ? captureApprovedPayment(context, provider, attempt, payment)
+    : settleAttempt(context, attempt, payment);
+}
+
+/**
+ * Brings the attempt up to date with its provider: creates or reads the payment, captures it if approved, and
+ * settles the result. Returns the current attempt, and throws when the outcome is unknown.
+ */
+export function syncAttempt(context, attempt) {
+  return applyProviderTimeout(requestAndSettlePayment(context, attempt));
+}
+
+/** Like `syncAttempt` for a waiting customer: an unknown outcome leaves the attempt unresolved, and is no error. */
+export async function refreshAttempt(context, attempt) {
+  if (!isAttemptUnresolved(attempt)) return attempt;
+  try {
+    return await syncAttempt(context, attempt);
+  } catch (error) {
+    context.logger.warn({ err: error, attemptId: attempt.id }, 'payment outcome unknown');
+    return findAttempt(context.pool, attempt.id);
+  }
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../http/errors/ApiError.js';
+import { findActiveAttempt } from '../payments/queries.js';
+import { enqueueSweep } from '../payments/sweeps.js';
+import { enqueueLateCaptureEmail } from './emails.js';
+import { insertRefund, listOrderRefunds } from './queries.js';
+import { sendRefundsJob } from './sendRefund.js';
+
+async function enqueueRefund(context, transaction, { id = randomUUID(), ...fields }) {
+  const refund = await insertRefund(transaction, { ...fields, id, createdAt: context.clock.now() });
+  await enqueueSweep(context, transaction, sendRefundsJob);
+  return refund;
+}
+
+/**
+ * Records a refund of the order's payment, which a job sends once `transaction` commits. `order` comes from
+ * `lockOrder`. Without `amountPence` it refunds all that remains. Returns the refund, which for a repeated `id` is
+ * the first one, or null when nothing was captured or nothing is left.
+ */
+export async function createRefund(context, transaction, { id, order, amountPence, reason, staffId }) {
+  const attempt = await findActiveAttempt(transaction, order.id);
+  if (attempt?.status !== 'succeeded') return null;
+  const refunds = (await listOrderRefunds(transaction, order.id)).filter((refund) => !refund.isLateCapture);
+  const firstRefund = refunds.find((refund) => refund.id === id);
+  if (firstRefund) return firstRefund;
+
+  const refundablePence = refunds.reduce((pence, refund) => pence - refund.amountPence, attempt.amountPence);
+  if (refundablePence === 0 || amountPence === 0) return null;
+  if (amountPence > refundablePence) {
+    throw new ApiError('refund_exceeds_capture', { amountPence, refundablePence });
+  }
+  return enqueueRefund(context, transaction, {
+    id,
+    attempt,
+    amountPence: amountPence ?? refundablePence,
+    reason,
+    staffId,
+  });
+}
+
+/** Refunds the whole of a capture that cannot pay its order, and tells the customer. */
+export async function refundLateCapture(context, transaction, { order, attempt }) {
+  const reason = 'The payment arrived after it had been cancelled.';
+  await enqueueRefund(context, transaction, { attempt, amountPence: attempt.amountPence, reason });
+  await enqueueLateCaptureEmail(context, transaction, { order, attempt });
+}

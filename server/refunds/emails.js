@@ -1,0 +1,41 @@
+import { formatCardName } from '@hobandhatch/domain/cards.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { enqueueEmail } from '../mail/jobs.js';
+import { findOrderCustomer } from './queries.js';
+
+function describeDestination({ method, cardBrand, cardLast4 }) {
+  if (method === 'card') return `your ${formatCardName({ brand: cardBrand, last4: cardLast4 })}`;
+  if (method === 'applePay') return 'the card that you used with Apple Pay';
+  return `your ${PAYMENT_METHOD_LABELS[method]} account`;
+}
+
+async function enqueueCustomerEmail(context, transaction, { orderId, subject, paragraphs }) {
+  const { name, email } = await findOrderCustomer(transaction, orderId);
+  const text = [`Hello ${name},`, ...paragraphs, 'Hob & Hatch'].join('\n\n');
+  await enqueueEmail(context, transaction, { to: email, subject, text });
+}
+
+export function enqueueRefundEmail(context, transaction, { refund, attempt }) {
+  const amount = formatPence(refund.amountPence);
+  return enqueueCustomerEmail(context, transaction, {
+    orderId: attempt.orderId,
+    subject: `Your refund of ${amount} for order ${attempt.orderNumber}`,
+    paragraphs: [
+      `We have refunded ${amount} to ${describeDestination(attempt)} for order ${attempt.orderNumber}.`,
+      'It can take a few working days to show on your statement.',
+    ],
+  });
+}
+
+export function enqueueLateCaptureEmail(context, transaction, { order, attempt }) {
+  const endedSubject = order.status === 'cancelled' ? 'the order' : 'that payment';
+  return enqueueCustomerEmail(context, transaction, {
+    orderId: order.id,
+    subject: `We are refunding a payment for order ${order.number}`,
+    paragraphs: [
+      `A payment of ${formatPence(attempt.amountPence)} for order ${order.number} reached us after ${endedSubject} had been cancelled, so we have not put it towards the order.`,
+      `We are refunding it in full to ${describeDestination(attempt)}, and will email you when that is done.`,
+    ],
+  });
+}

@@ -1,0 +1,65 @@
+import { CURRENCY } from '@hobandhatch/domain/money.js';
+import { canReplayRequest } from '@hobandhatch/domain/payments.js';
+import { runInTransaction } from '../database/transaction.js';
+import { applyProviderTimeout } from '../payments/providerTimeout.js';
+import { findAttempt } from '../payments/queries.js';
+import { insertReview } from '../payments/reviews/queries.js';
+import { createSweepJob } from '../payments/sweeps.js';
+import { enqueueRefundEmail } from './emails.js';
+import { claimDueRefundIds, findRefund, updateRefund } from './queries.js';
+
+/** Marks `refund` as paid back and emails the customer, once. */
+export async function completeRefund(context, transaction, { refund, attempt, providerRefundRef }) {
+  const changes = { status: 'succeeded', providerRefundRef, completedAt: context.clock.now() };
+  if (await updateRefund(transaction, refund, changes)) {
+    await enqueueRefundEmail(context, transaction, { refund, attempt });
+  }
+}
+
+function referRefundToStaff({ pool, clock }, refund, description) {
+  return runInTransaction(pool, async (transaction) => {
+    if (!(await updateRefund(transaction, refund, { status: 'underReview' }))) return;
+    await insertReview(transaction, {
+      kind: 'manualRefund',
+      attemptId: refund.attemptId,
+      refundId: refund.id,
+      description,
+      createdAt: clock.now(),
+    });
+  });
+}
+
+async function sendRefund(context, refundId) {
+  const { pool, providers, clock } = context;
+  const refund = await findRefund(pool, refundId);
+  if (refund.status !== 'processing') return undefined;
+  const attempt = await findAttempt(pool, refund.attemptId);
+  const provider = providers.payments[attempt.method];
+  if (!provider?.refundPayment || !attempt.providerRef) {
+    return referRefundToStaff(context, refund, 'This payment cannot be refunded automatically.');
+  }
+  if (!refund.providerRefundRef && !canReplayRequest(refund.createdAt, clock.now())) {
+    return referRefundToStaff(context, refund, 'After 3 hours the provider has not confirmed this refund.');
+  }
+
+  const { status, providerRefundRef } = await applyProviderTimeout(
+    provider.refundPayment({
+      refundId,
+      providerRef: attempt.providerRef,
+      providerRefundRef: refund.providerRefundRef ?? undefined,
+      amountPence: refund.amountPence,
+      currency: CURRENCY,
+    }),
+  );
+  if (status === 'failed') return referRefundToStaff(context, refund, 'The provider refused this refund.');
+  if (status === 'processing') return updateRefund(pool, refund, { status, providerRefundRef });
+  return runInTransaction(pool, (transaction) =>
+    completeRefund(context, transaction, { refund, attempt, providerRefundRef }),
+  );
+}
+
+export const sendRefundsJob = createSweepJob({
+  name: 'send-refunds',
+  claimIds: claimDueRefundIds,
+  processId: sendRefund,
+});
