@@ -1,4 +1,4 @@
-const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 1000;
 
 /** Calls `processBatch(batch, startIndex)` for each slice of `items` in turn. */
 export async function processInBatches(items, processBatch) {

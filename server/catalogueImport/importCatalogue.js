@@ -1,38 +1,52 @@
-import { dirname } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { basename, dirname } from 'node:path';
 import { runInTransaction } from '../database/transaction.js';
-import { createProblemList, formatPath, quoteValue } from '../dataFiles/problems.js';
-import { parseJson, readDataFile } from '../dataFiles/readDataFile.js';
+import { readDataFile } from '../dataFiles/readDataFile.js';
 import { applyPlan } from './applyPlan.js';
+import { createJsonSource, readFileSource } from './catalogueSources.js';
 import { MAX_FILE_BYTES } from './limits.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
+import { summarizePlan } from './planning/summarizePlan.js';
 import { lockImports } from './queries.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
-function formatJsonLocation(input, path) {
-  const sku = path[0] === 'products' && input.products?.[path[1]]?.sku;
-  return typeof sku === 'string' ? `${formatPath(path)} (SKU ${quoteValue(sku)})` : formatPath(path);
-}
-
-/** Validates `input`, a `{ categories, products }` object, and upserts it by SKU, all or nothing. */
-export async function importCatalogue({ pool }, input, options = {}) {
-  const { baseDirectory, onProgress = () => {} } = options;
-  const problems = createProblemList((path) => formatJsonLocation(input, path));
+/**
+ * Validates a catalogue source and upserts it by SKU, all or nothing. Returns the result of `summarizePlan`, or
+ * throws an InvalidFileError. The options are:
+ * - `baseDirectory`, which holds the images and documents. Without it only HTTPS URLs are accepted.
+ * - `isPreview`, which validates and compares but writes nothing.
+ * - `onProgress({ stage, completedCount?, totalCount? })`.
+ * - `onApplied(transaction, summary)`, which runs before the commit.
+ */
+export async function importSource({ pool }, { input, problems, notes }, options = {}) {
+  const { baseDirectory, isPreview, onProgress = () => {}, onApplied } = options;
   const run = { baseDirectory, problems, onProgress };
   const catalogue = parseCatalogue(input, problems);
-  const missingMediaFiles = await resolveMediaFiles(pool, catalogue, run);
+  const mediaFiles = await resolveMediaFiles(pool, catalogue, run);
+  const summarize = (plan) => summarizePlan(plan, { notes, newMediaCount: mediaFiles.length });
+  if (isPreview) return summarize(await planImport(pool, catalogue, run));
+
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
     const plan = await planImport(transaction, catalogue, run);
-    await storeMediaFiles(transaction, missingMediaFiles, run);
+    const summary = summarize(plan);
+    await storeMediaFiles(transaction, mediaFiles, run);
     await applyPlan(transaction, plan, onProgress);
-    return { productCount: plan.productCount };
+    await onApplied?.(transaction, summary);
+    return summary;
   });
 }
 
-export async function importCatalogueFile(context, path) {
-  const filePath = path instanceof URL ? fileURLToPath(path) : path;
-  const input = parseJson(await readDataFile(filePath, MAX_FILE_BYTES));
-  return importCatalogue(context, input, { baseDirectory: dirname(filePath) });
+/** Imports `catalogue`, a `{ categories, products }` object. */
+export function importCatalogue(context, catalogue, options) {
+  return importSource(context, createJsonSource(catalogue), options);
+}
+
+/** Imports a JSON, CSV or XLSX file, with the images and documents below its directory. */
+export async function importCatalogueFile(context, filePath, options) {
+  const source = await readFileSource(context.pool, {
+    fileName: basename(filePath),
+    bytes: await readDataFile(filePath, MAX_FILE_BYTES),
+  });
+  return importSource(context, source, { ...options, baseDirectory: dirname(filePath) });
 }

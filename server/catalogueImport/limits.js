@@ -1,3 +1,4 @@
+export const FILE_EXTENSIONS = ['.xlsx', '.csv', '.tsv', '.txt', '.json'];
 export const MAX_FILE_BYTES = 100 * 2 ** 20;
 export const MAX_ROWS = 200_000;
 export const MAX_PRICE_PENCE = 999_999_999;

@@ -83,3 +83,9 @@ export async function updateProducts(transaction, patches) {
     [serializeProducts(patches)],
   );
 }
+
+export async function analyzeCatalogueTables(transaction) {
+  await transaction.query(
+    'ANALYZE (SKIP_LOCKED) products (id, sku, type, category_id, compatible_with), stock_levels, categories',
+  );
+}

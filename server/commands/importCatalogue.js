@@ -1,10 +1,52 @@
+import { parseArgs } from 'node:util';
 import { importCatalogueFile } from '../catalogueImport/importCatalogue.js';
-import { CommandError } from './runCommand.js';
+import {
+  countFieldChanges,
+  formatCount,
+  formatProgress,
+  listSummaryCounts,
+  throttleProgress,
+} from '../catalogueImport/reports.js';
+import { resolveFileArgument } from './resolveFileArgument.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 
+const USAGE = 'npm run catalogue:import -- FILE [--preview]';
+const PROGRESS_INTERVAL_MS = 1000;
+
+function printList(lines, totalCount) {
+  for (const line of lines) console.log(line);
+  if (totalCount > lines.length) console.log(`  and ${formatCount(totalCount - lines.length)} more`);
+}
+
+function printDifferences(summary) {
+  printList(
+    summary.newCategories.map((path) => `+ Category ${path}`),
+    summary.newCategoryCount,
+  );
+  printList(
+    summary.newProducts.map(
+      ({ sku, title, category, price, stock }) =>
+        `+ ${sku}  ${title} (${category}), ${price}, stock ${stock}`,
+    ),
+    summary.newCount,
+  );
+  printList(
+    summary.changes.map(({ sku, label, before, after }) => `~ ${sku}  ${label}: ${before} → ${after}`),
+    countFieldChanges(summary),
+  );
+}
+
 await runDatabaseCommand(async (context) => {
-  const [filePath] = process.argv.slice(2);
-  if (!filePath) throw new CommandError('Usage: npm run catalogue:import -- FILE');
-  const { productCount } = await importCatalogueFile(context, filePath);
-  console.log(`Imported ${productCount} products.`);
+  const { values, positionals } = parseArgs({
+    options: { preview: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const summary = await importCatalogueFile(context, resolveFileArgument(positionals, USAGE), {
+    isPreview: values.preview,
+    onProgress: throttleProgress((progress) => console.error(formatProgress(progress)), PROGRESS_INTERVAL_MS),
+  });
+  if (values.preview) printDifferences(summary);
+  for (const [label, count] of listSummaryCounts(summary)) console.log(`${label}: ${count}`);
+  for (const note of summary.notes) console.log(`Note: ${note}`);
+  console.log(values.preview ? 'Preview only. Nothing was imported.' : 'Imported.');
 });

@@ -24,6 +24,14 @@ export const codeSchema = createTextSchema(100);
 export const nameSchema = createTextSchema(300);
 export const paragraphSchema = createTextSchema(20_000);
 
+/** An item without an id gets one from its index, so that a repeated import changes nothing. */
+export function createItemListSchema(idPrefix, shape) {
+  return z
+    .array(z.strictObject({ id: codeSchema.optional(), ...shape }))
+    .transform((items) => items.map((item, index) => ({ id: `${idPrefix}-${index + 1}`, ...item })))
+    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'must have distinct ids');
+}
+
 const BOUND_UNITS = { string: ' characters', array: ' items' };
 const TYPE_NAMES = { int: 'a whole number', string: 'text', array: 'a list', object: 'an object' };
 

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/limits.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { createMediaError, readImageFormat, resizeImage } from './images.js';
 import { hasMedia, insertMediaVariants, ORIGINAL_VARIANT } from './queries.js';
@@ -13,7 +14,7 @@ function checkPdfHeader(bytes) {
 
 const MEDIA_KINDS = {
   image: {
-    limitBytes: 10 * 2 ** 20,
+    limitBytes: MAX_IMAGE_BYTES,
     contentType: 'image/webp',
     checkHeader: readImageFormat,
     createVariants: resizeImage,

@@ -1,10 +1,42 @@
+import { isDeepStrictEqual } from 'node:util';
+import { refreshSearchIndex } from '../catalogue/searchIndex.js';
+import { lockImports } from '../catalogueImport/queries.js';
 import { runInTransaction } from '../database/transaction.js';
+import { createProblemList, formatPath } from '../dataFiles/problems.js';
+import { parseJson, readDataFile } from '../dataFiles/readDataFile.js';
+import { parseValue } from '../dataFiles/schemas.js';
 import { upsertDepots } from '../depots/queries.js';
-import { updateSettings } from './queries.js';
+import { checkSettings, REQUIRED_SECTIONS } from './checkSettings.js';
+import { deleteUnlistedDepots, getSettings, updateSettings } from './queries.js';
+import { settingsSchema } from './settingsSchema.js';
 
-export function importSettings({ pool }, { depots, ...settings }) {
+const MAX_FILE_BYTES = 2 ** 20;
+
+/**
+ * Validates `input` and replaces the sections that it has, all or nothing.
+ * Returns `{ sections, removedDepotIds }`, or throws an InvalidFileError.
+ */
+export async function importSettings({ pool }, input) {
+  const problems = createProblemList(formatPath);
+  const settings = parseValue(settingsSchema, input, problems);
+  problems.throwProblems();
+
   return runInTransaction(pool, async (transaction) => {
+    await lockImports(transaction);
+    const { depots, searchSynonyms } = settings;
+    const storedSettings = await getSettings(transaction, [...REQUIRED_SECTIONS, 'searchSynonyms']);
+    const removedDepots = depots ? await deleteUnlistedDepots(transaction, depots) : [];
+    checkSettings(settings, { storedSettings, removedDepots }, problems);
+
+    await upsertDepots(transaction, depots ?? []);
     await updateSettings(transaction, settings);
-    await upsertDepots(transaction, depots);
+    if (searchSynonyms && !isDeepStrictEqual(searchSynonyms, storedSettings.searchSynonyms)) {
+      await refreshSearchIndex(transaction);
+    }
+    return { sections: Object.keys(settings), removedDepotIds: removedDepots.map(({ id }) => id) };
   });
+}
+
+export async function importSettingsFile(context, filePath) {
+  return importSettings(context, parseJson(await readDataFile(filePath, MAX_FILE_BYTES)));
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { validateOptionRules } from '@hobandhatch/domain/options/validateOptionRules.js';
 import { WAREHOUSE_ID } from '../../stock/queries.js';
 import { processInBatches } from '../batches.js';
 import { listProductValues } from '../queries.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
-
-const validateOptionRules = () => [];
 
 /** A change to one of these can break a rule that involves the other, such as a negative unit price. */
 const OPTION_RULE_FIELDS = ['options', 'priceExVatPence'];
@@ -20,6 +19,7 @@ function addRating(fields) {
 function planNewProduct({ stock = 0, depotStock, ...fields }) {
   const id = randomUUID();
   return {
+    sku: fields.sku,
     row: addRating({ id, ...PRODUCT_DEFAULTS, ...fields }),
     stockLevels: Object.entries({ [WAREHOUSE_ID]: stock, ...depotStock }).map(([locationId, quantity]) => ({
       productId: id,

@@ -1,6 +1,5 @@
+import { normalizeBarcode } from '@hobandhatch/domain/barcodes.js';
 import { quoteValue } from '../../dataFiles/problems.js';
-
-const normalizeBarcode = (barcode) => barcode;
 
 /** Spreadsheets and typists change the case of a SKU, and drop the leading zeros of a numeric one. */
 function normalizeSku(sku) {

@@ -1,3 +1,4 @@
+import { DRAWING_PARTS } from '@hobandhatch/domain/options/drawingParts.js';
 import { z } from 'zod';
 import { codeSchema, createNullableTextSchema, nameSchema } from '../../dataFiles/schemas.js';
 import { MAX_PRICE_PENCE } from '../limits.js';
@@ -24,7 +25,7 @@ const choiceSchema = z.strictObject({
   powerKwDelta: z.number().optional(),
   gasKwDelta: z.number().optional(),
   widthDeltaMm: z.number().optional(),
-  drawingParts: z.array(z.string()).optional(),
+  drawingParts: z.array(z.enum(DRAWING_PARTS)).optional(),
 });
 
 const baseOptionSchema = z.strictObject({

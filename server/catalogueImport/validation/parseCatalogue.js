@@ -10,7 +10,7 @@ const catalogueSchema = z.strictObject({ categories: listSchema, products: listS
 /** Validates the shape of `input` and returns a parsed copy, `{ categories, products }`. */
 export function parseCatalogue(input, problems) {
   const lists = parseValue(catalogueSchema, input, problems);
-  problems.throwProblems();
+  if (!lists) problems.throwProblems();
   const rowCount = Math.max(lists.products.length, lists.categories.length);
   if (rowCount > MAX_ROWS) throw createFileError(TOO_MANY_ROWS_MESSAGE);
 

@@ -1,6 +1,8 @@
+import { MAX_BARCODE_LENGTH } from '@hobandhatch/domain/barcodes.js';
 import { z } from 'zod';
 import {
   codeSchema,
+  createItemListSchema,
   createNullableTextSchema,
   createTextSchema,
   nameSchema,
@@ -12,14 +14,6 @@ import { leadTimeSchema, MAX_REFERENCE_LENGTH, optionSchema } from './optionSche
 const quantitySchema = z.int().min(0).max(1_000_000_000);
 const measurementSchema = z.number().min(0).max(100_000);
 const referenceSchema = createTextSchema(MAX_REFERENCE_LENGTH);
-
-/** An item without an id gets one from its index, so that a repeated import changes nothing. */
-function createItemListSchema(idPrefix, shape) {
-  return z
-    .array(z.strictObject({ id: codeSchema.optional(), ...shape }))
-    .transform((items) => items.map((item, index) => ({ id: `${idPrefix}-${index + 1}`, ...item })))
-    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'must have distinct ids');
-}
 
 const timestampSchema = z
   .union([z.iso.date(), z.iso.datetime({ offset: true })], 'must be an ISO 8601 date such as 2026-03-31')
@@ -45,7 +39,7 @@ export const productSchema = z
       .multipleOf(0.0001),
     stock: quantitySchema,
     depotStock: z.record(z.string(), quantitySchema),
-    barcodes: z.array(codeSchema).max(50),
+    barcodes: z.array(createTextSchema(MAX_BARCODE_LENGTH)).max(50),
     images: z.array(referenceSchema).max(50),
     dimensionsMm: z
       .strictObject({ w: measurementSchema, h: measurementSchema, d: measurementSchema })

@@ -1,0 +1,50 @@
+/** Wording that the command and the back office share. */
+
+const STAGE_LABELS = {
+  checkingMedia: 'Checking images and documents',
+  checking: 'Comparing products',
+  storingMedia: 'Storing images and documents',
+  saving: 'Saving products',
+  finishing: 'Updating stock and search',
+};
+
+export const formatCount = (count) => count.toLocaleString('en-GB');
+
+export function formatProgress({ stage, completedCount, totalCount }) {
+  if (!totalCount) return STAGE_LABELS[stage];
+  return `${STAGE_LABELS[stage]}: ${formatCount(completedCount)} of ${formatCount(totalCount)}`;
+}
+
+/** Wraps `onProgress` so that it runs when a stage starts, and then at most once per `intervalMs`. */
+export function throttleProgress(onProgress, intervalMs) {
+  let lastReport;
+  return (progress) => {
+    const time = performance.now();
+    if (progress.stage === lastReport?.stage && time - lastReport.time < intervalMs) return undefined;
+    lastReport = { stage: progress.stage, time };
+    return onProgress(progress);
+  };
+}
+
+/** Returns `[label, text]` for the product counts of `summary`, and for each other count above zero. */
+export function listSummaryCounts(summary) {
+  const productCounts = [
+    ['New products', summary.newCount],
+    ['Changed products', summary.changedCount],
+    ['Unchanged products', summary.unchangedCount],
+  ];
+  const otherCounts = [
+    ['New categories', summary.newCategoryCount],
+    ['Changed categories', summary.changedCategoryCount],
+    ['New images and documents', summary.newMediaCount],
+    ...summary.fieldCounts.map(({ label, count }) => [`${label} changes`, count]),
+  ];
+  return [...productCounts, ...otherCounts.filter(([, count]) => count > 0)].map(([label, count]) => [
+    label,
+    formatCount(count),
+  ]);
+}
+
+export function countFieldChanges({ fieldCounts }) {
+  return fieldCounts.reduce((sum, { count }) => sum + count, 0);
+}

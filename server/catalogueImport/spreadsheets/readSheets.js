@@ -1,0 +1,59 @@
+/** Each reader returns a list of `{ name?, rows }`, where `rows[0]` is row 1 and a row is a list of cells. */
+import { CsvError, parse } from 'csv-parse/sync';
+import readExcelFile from 'read-excel-file/node';
+import { createFileError, InvalidFileError } from '../../dataFiles/problems.js';
+import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
+import { findHeaderIndex, HEADER_SEARCH_ROWS } from './headers.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_SHEET_ROWS = 2 ** 20;
+const CSV_OPTIONS = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  trim: true,
+  relax_column_count: true,
+  // An inch mark is common in unquoted titles: 12" pizza oven.
+  relax_quotes: true,
+};
+
+/** The delimiter is the one that splits a row into column headings. Counting characters fails on "£1,299.00". */
+function findDelimiter(bytes) {
+  const options = { ...CSV_OPTIONS, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
+  return DELIMITERS.find((delimiter) => findHeaderIndex(parse(bytes, { ...options, delimiter })) >= 0);
+}
+
+/** Returns a csv-parse `on_record` callback that stops at the row limit, so that the rest is not parsed. */
+function createRowLimit() {
+  let filledRowCount = 0;
+  return (row, { records }) => {
+    if (row.some(Boolean)) filledRowCount += 1;
+    if (filledRowCount > MAX_ROWS + HEADER_SEARCH_ROWS || records > MAX_SHEET_ROWS)
+      throw createFileError(TOO_MANY_ROWS_MESSAGE);
+    return row;
+  };
+}
+
+export function readCsvSheets(bytes) {
+  try {
+    return [
+      {
+        rows: parse(bytes, { ...CSV_OPTIONS, delimiter: findDelimiter(bytes), on_record: createRowLimit() }),
+      },
+    ];
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const location = `row ${error.records + 1}, column ${error.index + 1}`;
+    throw new InvalidFileError([
+      { location, message: `a quotation mark is not closed or is misplaced (${error.code})` },
+    ]);
+  }
+}
+
+export async function readWorkbookSheets(bytes) {
+  const sheets = await readExcelFile(bytes).catch((error) => {
+    throw createFileError(
+      `it is not an .xlsx workbook, or it is damaged or password-protected (${error.message})`,
+    );
+  });
+  return sheets.map(({ sheet, data }) => ({ name: sheets.length > 1 ? sheet : undefined, rows: data }));
+}

@@ -1,0 +1,42 @@
+import { quoteValue } from '../../dataFiles/problems.js';
+import { isEmptyCell } from './cells.js';
+import { findHeaderIndex, matchHeadings } from './headers.js';
+import { hasDecimalComma } from './numberCells.js';
+
+/** `column` is a heading, or the number of a column without one. */
+export function formatCellLocation({ name }, rowNumber, column) {
+  const parts = [
+    name && `sheet ${quoteValue(name)}`,
+    `row ${rowNumber}`,
+    column && `column ${quoteValue(column)}`,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/**
+ * Finds the product table in `sheet`, and adds the problems of its header.
+ * Returns `{ name, columns, rows: [{ rowNumber, cells }], hasDecimalCommas }`, or undefined without a header.
+ */
+export function readTable(sheet, depots, problems) {
+  const headerIndex = findHeaderIndex(sheet.rows);
+  if (headerIndex < 0) return undefined;
+  const headerRow = sheet.rows[headerIndex];
+  const columns = matchHeadings(headerRow, depots);
+  const addHeaderProblem = (heading, message) =>
+    problems.addLocatedProblem(formatCellLocation(sheet, headerIndex + 1, heading), message);
+  if (!columns.some(({ definition }) => definition?.field === 'sku')) {
+    addHeaderProblem(undefined, 'the header has no "SKU" column');
+  }
+  for (const { heading, problem } of columns) if (problem) addHeaderProblem(heading, problem);
+
+  // A printed price list repeats its header on each page.
+  const isHeader = (cells) => headerRow.every((cell, index) => cell === cells[index]);
+  const rows = sheet.rows
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .filter(({ cells }, index) => index > headerIndex && !cells.every(isEmptyCell) && !isHeader(cells));
+  const hasDecimalCommas = columns.some(
+    ({ definition }, index) =>
+      definition?.isNumeric && rows.some(({ cells }) => hasDecimalComma(cells[index])),
+  );
+  return { name: sheet.name, columns, rows, hasDecimalCommas };
+}
