@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { configureApiClient } from './api/client.js';
+import { startPurchaseSync } from './api/purchase/startPurchaseSync.js';
 import { startQueryClient } from './api/queryClient.js';
-import { startBasket } from './screens/basket/startBasket.js';
 import { hydrateStores } from './stores/createPersistedStore.js';
 import { restoreSession } from './stores/sessionStore.js';
 import { fontAssets } from './theme/typography.js';
@@ -10,7 +10,7 @@ async function restoreState({ apiUrl, tokenStore }) {
   await hydrateStores();
   await restoreSession(tokenStore);
   await startQueryClient(apiUrl);
-  startBasket();
+  startPurchaseSync();
 }
 
 /** Prepares everything that the first screen needs. It reads the device only and never waits for the API. */

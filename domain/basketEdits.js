@@ -41,7 +41,6 @@ const EDIT_REDUCERS = {
   remove: (lines, { lineKey }) => removeLine(lines, lineKey),
   restore: (lines, { line, index }) => upsertLine(lines, line, Math.max, index),
   merge: (lines, edit) => edit.lines.reduce((merged, line) => upsertLine(merged, line, Math.max), lines),
-  deduct: (lines, edit) => deductLines(lines, edit.lines),
   replace(lines, { lineKey, line }) {
     const index = findLineIndex(lines, lineKey);
     return upsertLine(removeLine(lines, lineKey), line, sumQuantities, index < 0 ? lines.length : index);

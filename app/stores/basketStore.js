@@ -3,6 +3,7 @@ import {
   applyBasketEdit,
   BASKET_EDIT_KINDS,
   countItems,
+  deductLines,
   findLineIndex,
 } from '@hobandhatch/domain/basketEdits.js';
 import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
@@ -109,11 +110,12 @@ export function acceptBasketPrices(pricedLines) {
 }
 
 /**
- * Removes the quantities of a placed `order` without waiting for the server, which makes the same deduction
- * under the same edit id. The order of a quote leaves the basket alone.
+ * Shows the basket without the quantities of a placed `order`, unless that came from a quote. The deduction that
+ * counts is the server's, so the version is reset: this copy is never accepted, and the server's replaces it.
  */
 export function removePurchasedLines(order) {
-  if (!order.quoteId) editBasket({ id: order.id, kind: 'deduct', lines: order.lines });
+  if (order.quoteId) return;
+  useBasketStore.setState(({ lines }) => ({ version: 0, lines: deductLines(lines, order.lines) }));
 }
 
 /** Hands the basket to the session's `user`, or to a guest, by the sign-in and sign-out rules. */

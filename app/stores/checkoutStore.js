@@ -1,13 +1,13 @@
 import { createPersistedStore } from './createPersistedStore.js';
 
 /** An address choice is `{ id?, knownIds? }`; with `knownIds`, an address added since takes precedence. */
-const DEFAULT_CHOICE = { depotId: null, deliveryAddress: {}, billingAddress: {} };
+const DEFAULT_CHOICE = { depotId: null, deliveryAddress: {}, billingAddress: {}, poNumber: '' };
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
 /**
  * What checkout must remember across a restart.
- * - `choice` is the chosen fulfilment: collection when it has a `depotId`, else delivery.
+ * - `choice` is the PO number and the fulfilment: collection when it has a `depotId`, else delivery.
  * - `drafts` maps a source, which is 'basket' or the id of a quote or order, to its unfinished purchase:
  *   `{ orderId?, orderFingerprint?, orderRequest?, payRequest? }`. A request is `{ key, fingerprint }`, stored
  *   before it is sent. A fingerprint is text that is equal exactly when two requests mean the same.
@@ -17,19 +17,21 @@ export const useCheckoutStore = createPersistedStore({
   initialState: { ownerId: null, choice: DEFAULT_CHOICE, drafts: {} },
   isValid: ({ choice, drafts }) =>
     [choice?.deliveryAddress, choice?.billingAddress, drafts].every(isObject) &&
+    typeof choice.poNumber === 'string' &&
     Object.values(drafts).every(isObject),
 });
 
-export function getSourceId({ orderId, quoteId }) {
-  return orderId ?? quoteId ?? 'basket';
+/** Returns the source that the checkout's route parameters name. */
+export function getSource({ orderId, quoteId }) {
+  return { sourceId: orderId ?? quoteId ?? 'basket', orderId };
 }
 
-export function updateFulfilmentChoice(changes) {
+export function updateCheckoutChoice(changes) {
   useCheckoutStore.setState(({ choice }) => ({ choice: { ...choice, ...changes } }));
 }
 
-export function resetFulfilmentChoice() {
-  updateFulfilmentChoice(DEFAULT_CHOICE);
+export function resetCheckoutChoice() {
+  updateCheckoutChoice(DEFAULT_CHOICE);
 }
 
 export function getDraft(sourceId) {
@@ -43,10 +45,15 @@ export function updateDraft(sourceId, changes) {
   }));
 }
 
+export function deleteDraft(sourceId) {
+  const { [sourceId]: deletedDraft, ...drafts } = useCheckoutStore.getState().drafts;
+  useCheckoutStore.setState({ drafts });
+}
+
 export function deleteOrderDrafts(orderId) {
-  useCheckoutStore.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(Object.entries(drafts).filter(([, draft]) => draft.orderId !== orderId)),
-  }));
+  for (const [sourceId, draft] of Object.entries(useCheckoutStore.getState().drafts)) {
+    if (draft.orderId === orderId) deleteDraft(sourceId);
+  }
 }
 
 /** Drafts survive an expired session for the same account only. */

@@ -7,7 +7,7 @@ import { claimUndeductedOrders, lockBasket, updateBasket } from './queries.js';
 
 const RETAINED_EDIT_ID_COUNT = 100;
 
-async function writeNextVersion(transaction, user, basket, { lines, editIds }) {
+async function writeNextVersion(transaction, user, basket, { lines, editIds = [] }) {
   const appliedEditIds = [...basket.appliedEditIds.slice(-RETAINED_EDIT_ID_COUNT), ...editIds];
   const nextBasket = { version: basket.version + 1, lines, appliedEditIds };
   await updateBasket(transaction, user.id, nextBasket);
@@ -25,7 +25,6 @@ async function lockCurrentBasket(transaction, user) {
   const purchasedLines = orders.flatMap((order) => order.lines);
   return writeNextVersion(transaction, user, basket, {
     lines: deductLines(basket.lines, purchasedLines),
-    editIds: orders.map((order) => order.id),
   });
 }
 

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button.js';
 import { RadioRow } from '../../components/RadioRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Stack } from '../../components/Stack.js';
-import { updateFulfilmentChoice } from '../../stores/checkoutStore.js';
+import { updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { ChoiceSummary } from './ChoiceSummary.js';
 
 const FIELD_TEXT = {
@@ -13,19 +13,20 @@ const FIELD_TEXT = {
   billingAddress: { caption: 'Invoice to', title: 'Billing address' },
 };
 
-/** Shows and changes `field` of `fulfilment`: its deliveryAddress or billingAddress. `addresses` are offered. */
-export function AddressChoice({ fulfilment, field, addresses }) {
+/** Shows and changes `field` of `fulfilment`: its deliveryAddress or billingAddress. */
+export function AddressChoice({ fulfilment, field }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { caption, title } = FIELD_TEXT[field];
+  const addresses = fulfilment.addressesQuery.data;
   const address = fulfilment[field];
 
   const chooseAddress = (addressChoice) => {
-    updateFulfilmentChoice({ [field]: addressChoice });
+    updateCheckoutChoice({ [field]: addressChoice });
     setIsSheetOpen(false);
   };
   const addAddress = () => {
-    chooseAddress({ id: address?.id, knownIds: fulfilment.addressesQuery.data.map(({ id }) => id) });
+    chooseAddress({ id: address?.id, knownIds: addresses.map(({ id }) => id) });
     navigation.navigate('AddressForm');
   };
   const addButton = (

@@ -1,20 +1,77 @@
+import { formatCardName } from '@hobandhatch/domain/cards.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
+import { getOrderStatusLabel, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
 import { useOrderQuery } from '../../api/orders.js';
+import { isOrderPlaced } from '../../api/purchase/draftOrder.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
-import { QueryState } from '../../components/QueryState.js';
+import { QueryScreen } from '../../components/QueryState.js';
 import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
+import { Row } from '../../components/Stack.js';
+import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { useUser } from '../../stores/sessionStore.js';
+import { createStyles } from '../../theme/theme.js';
+import { openDirections } from '../collection/openDirections.js';
+import { ItemsCard } from './CheckoutLayout.js';
+import { OrderDetailRows, OrderTotals } from './OrderDetails.js';
 
-export function ConfirmationScreen({ route }) {
+function describeOutcome(order, user) {
+  // A link can open this screen for any order, and only the server's status may confirm one.
+  if (!isOrderPlaced(order)) return { icon: 'alert', tone: 'warning', title: getOrderStatusLabel(order) };
+  if (order.status === 'pending') {
+    return { title: getOrderStatusLabel(order), message: "We'll check it and email you what happens next." };
+  }
+  return { title: 'Order confirmed', message: `We're emailing your confirmation to ${user?.email}.` };
+}
+
+function describePayment({ paymentMethod, latestPaymentAttempt: attempt }) {
+  return paymentMethod === 'card' && attempt?.cardLast4
+    ? formatCardName({ brand: attempt.cardBrand, last4: attempt.cardLast4 })
+    : PAYMENT_METHOD_LABELS[paymentMethod];
+}
+
+export function ConfirmationScreen({ navigation, route }) {
+  const styles = useStyles();
+  const user = useUser();
+  const { orderId } = route.params;
+  const footer = (
+    <Row gap="sm" isWrapping>
+      <Button
+        label="View order"
+        variant="outline"
+        onPress={() => navigation.popTo('Order', { orderId })}
+        style={styles.action}
+      />
+      <Button label="Keep shopping" onPress={() => navigateToTab('Home')} style={styles.action} />
+    </Row>
+  );
   return (
-    <Screen title="Thank you">
-      <QueryState query={useOrderQuery(route.params.orderId)}>
-        {(order) => (
-          <Receipt title="Order confirmed" amount={formatPence(order.totals.total)}>
-            <DetailRow label="Order number" value={order.number} />
+    <QueryScreen title="Your order" query={useOrderQuery(orderId)}>
+      {(order) => (
+        <Screen title={isOrderPlaced(order) ? 'Thank you' : 'Your order'} footer={footer}>
+          <Receipt {...describeOutcome(order, user)} amount={formatPence(order.totals.total)}>
+            <OrderDetailRows order={order} />
+            <DetailRow label="Payment" value={describePayment(order)} />
+            {Boolean(order.poNumber) && <DetailRow label="PO number" value={order.poNumber} />}
+            {order.depot && (
+              <Button
+                label="Get directions"
+                icon="navigate-outline"
+                variant="tinted"
+                onPress={() => openDirections(order.depot)}
+              />
+            )}
           </Receipt>
-        )}
-      </QueryState>
-    </Screen>
+          <ItemsCard lines={order.lines} />
+          <Card title="Summary">
+            <OrderTotals order={order} />
+          </Card>
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }
+
+const useStyles = createStyles(() => ({ action: { flexGrow: 1 } }));

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip.js';
 import { Notice } from '../../components/Notice.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Divider, Row } from '../../components/Stack.js';
-import { updateFulfilmentChoice } from '../../stores/checkoutStore.js';
+import { updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { createStyles } from '../../theme/theme.js';
 import { AddressChoice } from './AddressChoice.js';
 import { ChoiceSummary } from './ChoiceSummary.js';
@@ -14,7 +14,7 @@ import { ChoiceSummary } from './ChoiceSummary.js';
 export function FulfilmentSection({ fulfilment, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { quote, isCollection, depot, deliveryAddress, deliverableAddresses } = fulfilment;
+  const { quote, isCollection, depot, deliveryAddress } = fulfilment;
   const openDepotPicker = () => navigation.navigate('DepotPicker', quote && { quoteId: quote.id });
 
   return (
@@ -24,7 +24,7 @@ export function FulfilmentSection({ fulfilment, children }) {
           label="Delivery"
           icon="cube-outline"
           isSelected={!isCollection}
-          onPress={() => updateFulfilmentChoice({ depotId: null })}
+          onPress={() => updateCheckoutChoice({ depotId: null })}
           style={styles.chip}
         />
         <Chip
@@ -36,7 +36,7 @@ export function FulfilmentSection({ fulfilment, children }) {
         />
       </Row>
       <QueryState query={fulfilment.addressesQuery} offlineTitle="Your addresses need a connection">
-        {(addresses) => (
+        {() => (
           <>
             {quote && !isCollection && !deliveryAddress && (
               <Notice message={`This quote is priced for delivery to ${quote.postcode}.`} />
@@ -50,17 +50,13 @@ export function FulfilmentSection({ fulfilment, children }) {
                 onChange={openDepotPicker}
               />
             ) : (
-              <AddressChoice
-                fulfilment={fulfilment}
-                field="deliveryAddress"
-                addresses={deliverableAddresses}
-              />
+              <AddressChoice fulfilment={fulfilment} field="deliveryAddress" />
             )}
             {children}
             {(isCollection || deliveryAddress) && (
               <>
                 <Divider />
-                <AddressChoice fulfilment={fulfilment} field="billingAddress" addresses={addresses} />
+                <AddressChoice fulfilment={fulfilment} field="billingAddress" />
               </>
             )}
           </>

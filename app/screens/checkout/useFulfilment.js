@@ -9,7 +9,7 @@ function findChosenAddress(addresses, { id, knownIds }) {
 
 /**
  * Returns the chosen delivery address or depot, and the billing address, with the defaults preselected.
- * For a `quote`, only addresses at its postcode can take the delivery.
+ * For a `quote`, an address at its postcode comes before the default.
  * `request` holds the API's fulfilment fields, and is ready to send when `isComplete`.
  */
 export function useFulfilment({ quote } = {}) {
@@ -19,17 +19,16 @@ export function useFulfilment({ quote } = {}) {
 
   const isCollection = Boolean(choice.depotId);
   const addresses = addressesQuery.data ?? [];
-  const deliverableAddresses = addresses.filter(({ postcode }) => !quote || postcode === quote.postcode);
+  const defaultAddress = addresses.find(({ postcode }) => postcode === quote?.postcode) ?? addresses[0];
   const deliveryAddress = isCollection
     ? undefined
-    : (findChosenAddress(deliverableAddresses, choice.deliveryAddress) ?? deliverableAddresses[0]);
+    : (findChosenAddress(addresses, choice.deliveryAddress) ?? defaultAddress);
   const billingAddress =
     findChosenAddress(addresses, choice.billingAddress) ?? deliveryAddress ?? addresses[0];
 
   return {
     quote,
     addressesQuery,
-    deliverableAddresses,
     isCollection,
     depot,
     deliveryAddress,

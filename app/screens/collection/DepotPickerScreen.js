@@ -1,15 +1,21 @@
-import { useBasketLines } from '../../stores/basketStore.js';
-import { updateFulfilmentChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
+import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
+import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
 import { DepotBrowser } from './DepotBrowser.js';
 
-export function DepotPickerScreen({ navigation }) {
-  const lines = useBasketLines();
+/** Chooses the depot that the basket, or the quote `quoteId`, is collected from. */
+export function DepotPickerScreen({ navigation, route }) {
+  const { lines, replacesOrderId } = useCheckoutSource(route.params?.quoteId);
   const depotId = useCheckoutStore((state) => state.choice.depotId);
   const chooseDepot = (depot) => {
-    updateFulfilmentChoice({ depotId: depot.id });
+    updateCheckoutChoice({ depotId: depot.id });
     navigation.goBack();
   };
   return (
-    <DepotBrowser title="Choose a depot" basket={{ lines }} initialDepotId={depotId} onChoose={chooseDepot} />
+    <DepotBrowser
+      title="Choose a depot"
+      basket={{ lines, replacesOrderId }}
+      initialDepotId={depotId}
+      onChoose={chooseDepot}
+    />
   );
 }

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { LineItem } from '../../components/LineItem.js';
+import { QuantityStepper } from '../../components/QuantityStepper.js';
+import { Row } from '../../components/Stack.js';
+import { Touchable } from '../../components/Touchable.js';
+import { removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
+import { useEditOptions } from '../product/useEditOptions.js';
+import { LineChange } from './LineChange.js';
+
+function LineCard({ lineKey, line, currentLine, changes }) {
+  const editOptions = useEditOptions();
+  const editLine = () => editOptions({ ...line, lineKey });
+  return (
+    <Card role="group" aria-label={currentLine.title}>
+      <Touchable onPress={editLine}>
+        <LineItem line={currentLine} />
+      </Touchable>
+      {changes.map((change) => (
+        <LineChange
+          key={change.kind}
+          change={change}
+          line={line}
+          currentLine={currentLine}
+          onEditOptions={editLine}
+        />
+      ))}
+      <Row gap="xxs" isSpread isWrapping>
+        <QuantityStepper value={line.qty} onChange={(qty) => setBasketLineQuantity(line, qty)} />
+        <Row gap="xxs">
+          {line.selections.length > 0 && (
+            <Button label="Edit" aria-label="Edit options" variant="text" isCompact onPress={editLine} />
+          )}
+          <IconButton
+            isPlain
+            icon="trash-outline"
+            label="Remove"
+            color="secondary"
+            onPress={() => removeBasketLine(line)}
+          />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+/** A line from `markLineChanges`. Its props are rebuilt on every edit, so they are compared by value. */
+export const BasketLineCard = memo(
+  LineCard,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { Notice } from '../../components/Notice.js';
+import { Row } from '../../components/Stack.js';
+import { acceptBasketPrices, removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
+import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
+
+/** Marks one `change` of a line from `markLineChanges`, with the buttons that resolve it. */
+export function LineChange({ change, line, currentLine, onEditOptions }) {
+  const navigation = useNavigation();
+  const isCollection = useCheckoutStore((state) => Boolean(state.choice.depotId));
+  const removeFix = { label: 'Remove it', onPress: () => removeBasketLine(line) };
+  const reduceFix = {
+    label: `Reduce to ${change.maxQty}`,
+    onPress: () => setBasketLineQuantity(line, change.maxQty),
+  };
+  const depotFix = {
+    label: isCollection ? 'Choose another depot' : 'Check the depots',
+    onPress: () => navigation.navigate('DepotPicker'),
+  };
+  const deliveryFix = { label: 'Switch to delivery', onPress: () => updateCheckoutChoice({ depotId: null }) };
+  const fixesByKind = {
+    price: [{ label: 'Accept new price', onPress: () => acceptBasketPrices([currentLine]) }],
+    stock: [
+      change.maxQty > 0 ? reduceFix : removeFix,
+      !line.isMadeToOrder && depotFix,
+      isCollection && deliveryFix,
+    ],
+    // A selection change without `problems` is a delivery-only choice.
+    selection: [!change.problems && deliveryFix, { label: 'Choose again', onPress: onEditOptions }],
+    unavailable: [removeFix],
+  };
+  return (
+    <Notice tone="warning" message={change.message}>
+      <Row gap="sm" isWrapping>
+        {fixesByKind[change.kind].filter(Boolean).map((fix) => (
+          <Button key={fix.label} variant="outline" isCompact {...fix} />
+        ))}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,48 @@
+import { markLineChanges } from '@hobandhatch/domain/basketChanges.js';
+import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
+import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
+import { useBasketPriceQuery } from '../../api/checkout.js';
+import { useShopQuery } from '../../api/shop.js';
+import { useFulfilment } from '../checkout/useFulfilment.js';
+
+const UNKNOWN_TARIFF = { zones: [] };
+
+function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }, isTariffKnown) {
+  if (isCollection) return { deliveryLabel: depot ? `Collect from ${depot.name}` : 'Collection' };
+  const destination = deliveryAddress?.postcode ?? delivery.zoneName;
+  const unpricedText = isTariffKnown ? 'By quote' : 'At checkout';
+  return {
+    deliveryLabel: destination ? `Delivery to ${destination}` : 'Delivery',
+    deliveryText: delivery.chargePence === null ? unpricedText : undefined,
+  };
+}
+
+/**
+ * Returns the basket's `markedLines` and `summary`, the props of Totals. The totals are calculated on the device,
+ * so they follow an edit at once; the server supplies only the changes.
+ */
+export function useBasketReview({ lines, replacesOrderId }) {
+  const fulfilment = useFulfilment();
+  const deliverySettings = useShopQuery().data?.delivery;
+  const { fulfilment: method, depotId } = fulfilment.request;
+  const postcode = fulfilment.deliveryAddress?.postcode;
+  const excessLineCount = Math.max(lines.length - MAX_BASKET_LINES, 0);
+  const priceQuery = useBasketPriceQuery(
+    { lines, fulfilment: method, depotId, replacesOrderId },
+    { enabled: lines.length > 0 && excessLineCount === 0 },
+  );
+
+  const markedLines = markLineChanges(lines, priceQuery.data);
+  const basket = calculateBasketTotals(
+    deliverySettings ?? UNKNOWN_TARIFF,
+    markedLines.map(({ currentLine }) => currentLine),
+    { fulfilment: method, postcode },
+  );
+  return {
+    markedLines,
+    changedLines: markedLines.filter(({ changes }) => changes.length > 0),
+    excessLineCount,
+    postcode,
+    summary: { totals: basket.totals, ...describeDelivery(basket, fulfilment, Boolean(deliverySettings)) },
+  };
+}

@@ -1,0 +1,30 @@
+import { countItems } from '@hobandhatch/domain/basketEdits.js';
+import { Card } from '../../components/Card.js';
+import { LineItemList } from '../../components/LineItem.js';
+import { Screen } from '../../components/Screen.js';
+import { Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { createStyles } from '../../theme/theme.js';
+
+export function ItemsCard({ lines }) {
+  const itemCount = countItems(lines);
+  const countText = <Text color="secondary">{itemCount === 1 ? '1 item' : `${itemCount} items`}</Text>;
+  return (
+    <Card title="Your order" action={countText}>
+      <LineItemList lines={lines} />
+    </Card>
+  );
+}
+
+/** The checkout's sections and `lines` beside its `summary`. `isLocked` ignores touches while a payment is sent. */
+export function CheckoutLayout({ title, lines, summary, footer, isLocked, children }) {
+  const styles = useStyles();
+  return (
+    <Screen title={title} sidebar={<Card title="Summary">{summary}</Card>} footer={footer}>
+      <Stack style={isLocked && styles.locked}>{children}</Stack>
+      <ItemsCard lines={lines} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({ locked: { pointerEvents: 'box-only' } }));

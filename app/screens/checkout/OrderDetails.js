@@ -1,0 +1,25 @@
+import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+import { DetailRow } from '../../components/DetailRow.js';
+import { Totals } from '../../components/Totals.js';
+
+export function OrderDetailRows({ order }) {
+  const { number, depot, deliveryAddress, estimatedArrivalDate } = order;
+  return (
+    <>
+      <DetailRow label="Order number" value={number} />
+      {depot ? (
+        <DetailRow label="Collect from" value={`${depot.name} depot, ${depot.postcode}`} />
+      ) : (
+        <DetailRow label="Deliver to" value={formatAddress(deliveryAddress)} />
+      )}
+      {Boolean(estimatedArrivalDate) && (
+        <DetailRow label="Expected" value={formatWeekdayDate(estimatedArrivalDate)} />
+      )}
+    </>
+  );
+}
+
+export function OrderTotals({ order }) {
+  return <Totals totals={order.totals} deliveryLabel={order.depot ? 'Collection' : 'Delivery'} />;
+}

@@ -1,0 +1,45 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { Notice } from '../../components/Notice.js';
+import { Row } from '../../components/Stack.js';
+import { showPrompt } from '../../stores/feedbackStore.js';
+
+function describeUnresolvedOrder(order) {
+  return `The payment of ${formatPence(order.totals.total)} for order ${order.number} hasn't finished.`;
+}
+
+/** Resolves to whether a new purchase may start. It asks only when there are `unresolvedOrders`. */
+export async function confirmSecondPurchase(unresolvedOrders) {
+  if (unresolvedOrders.length === 0) return true;
+  return showPrompt({
+    icon: 'time-outline',
+    tone: 'warning',
+    title: 'Start a second purchase?',
+    message: `${unresolvedOrders.map(describeUnresolvedOrder).join(' ')} If you carry on, you could pay for both.`,
+    confirmLabel: 'Yes, this is a separate order',
+    cancelLabel: 'Not now',
+  });
+}
+
+export function UnresolvedOrders({ orders }) {
+  const navigation = useNavigation();
+  return orders.map((order) => (
+    <Notice
+      key={order.id}
+      tone="warning"
+      icon="time-outline"
+      title="A payment is in progress"
+      message={describeUnresolvedOrder(order)}
+    >
+      <Row>
+        <Button
+          label="Check that payment"
+          variant="outline"
+          isCompact
+          onPress={() => navigation.dispatch(StackActions.push('Checkout', { orderId: order.id }))}
+        />
+      </Row>
+    </Notice>
+  ));
+}

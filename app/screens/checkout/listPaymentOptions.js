@@ -1,0 +1,42 @@
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { ONLINE_PAYMENT_METHODS, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { getAmountLimitMessage } from '@hobandhatch/domain/payments.js';
+
+const DESCRIPTIONS = {
+  card: 'Credit or debit',
+  payLater: 'Pay later, for limited companies',
+  purchaseOrder: 'We invoice your organisation',
+  lease: 'Spread the cost over monthly payments',
+};
+
+function getLimitMessage(methodOptions, totalPence) {
+  if (methodOptions.method !== 'lease') return getAmountLimitMessage(methodOptions, totalPence);
+  if (totalPence < MIN_LEASE_TOTAL_PENCE)
+    return `For orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more`;
+}
+
+function buildMethodOption(methodOptions, totalPence) {
+  const { method } = methodOptions;
+  const limitMessage = totalPence === undefined ? undefined : getLimitMessage(methodOptions, totalPence);
+  return {
+    ...methodOptions,
+    id: method,
+    label: method === 'card' ? 'New card' : PAYMENT_METHOD_LABELS[method],
+    description: limitMessage ?? DESCRIPTIONS[method],
+    isDisabled: Boolean(limitMessage),
+  };
+}
+
+/** Returns the ways to pay `totalPence`, saved cards first, as `{ id, method, isDisabled, card? }`. */
+export function listPaymentOptions({ cards, methods, totalPence, hasAccountTerms }) {
+  const onlineMethods = ONLINE_PAYMENT_METHODS.flatMap((name) =>
+    methods.filter(({ method }) => method === name),
+  );
+  const accountMethods = hasAccountTerms ? [{ method: 'purchaseOrder' }, { method: 'lease' }] : [];
+  const usableCards = methods.some(({ method }) => method === 'card') ? cards : [];
+  return [
+    ...usableCards.map((card) => ({ id: card.id, method: 'card', card, isDisabled: card.isExpired })),
+    ...[...onlineMethods, ...accountMethods].map((method) => buildMethodOption(method, totalPence)),
+  ];
+}
