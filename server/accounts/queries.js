@@ -1,6 +1,6 @@
 import { queryRow } from '../database/query.js';
 
-const USER_COLUMNS = `users.id, email, name, company, is_public_sector AS "isPublicSector",
+export const USER_COLUMNS = `users.id, email, name, company, is_public_sector AS "isPublicSector",
   kwh_price_pence AS "kwhPricePence", voice_id AS "voiceId", speech_rate AS "speechRate",
   push_opt_in AS "pushOptIn", users.created_at AS "createdAt"`;
 
@@ -21,7 +21,7 @@ export function findUser(database, userId) {
 export function findUserWithPasswordHash(database, email) {
   return queryRow(
     database,
-    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
+    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1 AND deleted_at IS NULL`,
     [email],
   );
 }
@@ -45,32 +45,4 @@ export function updateUser(database, userId, changes) {
      WHERE id = $1 RETURNING ${USER_COLUMNS}`,
     [userId, changes],
   );
-}
-
-export async function insertSession(database, tokenHash, userId, expiresAt) {
-  await queryRow(database, 'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [
-    tokenHash,
-    userId,
-    expiresAt,
-  ]);
-}
-
-export function findSessionUser(database, tokenHash, now) {
-  return queryRow(
-    database,
-    `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt"
-     FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
-  );
-}
-
-export async function extendSession(database, tokenHash, expiresAt) {
-  await queryRow(database, 'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
-    tokenHash,
-    expiresAt,
-  ]);
-}
-
-export async function deleteSession(database, tokenHash) {
-  await queryRow(database, 'DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }

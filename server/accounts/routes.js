@@ -2,19 +2,20 @@ import { validateKwhPrice, validateSpeechRate } from '@hobandhatch/domain/accoun
 import { accountRules } from '@hobandhatch/domain/fieldRules.js';
 import { z } from 'zod';
 import { createOptionalRuleSchema, createRuleSchema } from '../http/schemas.js';
+import { deleteAccount } from './deleteAccount.js';
+import { accountPageRoutes } from './pageRoutes.js';
+import { changePassword, requestPasswordReset } from './passwords.js';
 import { updateUser } from './queries.js';
+import { PASSWORD_RESET_RATE_LIMITS, SIGN_IN_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './rateLimits.js';
 import { registerUser } from './registerUser.js';
-import { endSession } from './sessions.js';
-import { signInUser } from './signInUser.js';
+import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './schemas.js';
+import { createSession, endSession, readSessionTokenHash } from './sessions.js';
+import { confirmPassword, verifyCredentials } from './verifyCredentials.js';
 
-const emailSchema = createRuleSchema(accountRules.email).trim();
 const profileShape = {
   name: createRuleSchema(accountRules.name).trim(),
   company: createOptionalRuleSchema(accountRules.company),
 };
-
-const getClientAddress = ({ request }) => request.ip;
-const getEmail = ({ body }) => body.email.toLowerCase();
 
 export const accountRoutes = [
   {
@@ -24,22 +25,19 @@ export const accountRoutes = [
     status: 201,
     body: z.object({
       email: emailSchema,
-      password: createRuleSchema(accountRules.newPassword),
+      password: newPasswordSchema,
       ...profileShape,
     }),
-    rateLimits: [{ action: 'sign-up', limit: 30, windowSeconds: 3600, getKey: getClientAddress }],
+    rateLimits: SIGN_UP_RATE_LIMITS,
     handle: (context, { body }) => registerUser(context, body),
   },
   {
     method: 'post',
     path: '/auth/login',
     access: 'public',
-    body: z.object({ email: emailSchema, password: createRuleSchema(accountRules.currentPassword) }),
-    rateLimits: [
-      { action: 'sign-in', scope: 'address', limit: 100, windowSeconds: 900, getKey: getClientAddress },
-      { action: 'sign-in', scope: 'email', limit: 10, windowSeconds: 900, getKey: getEmail },
-    ],
-    handle: (context, { body }) => signInUser(context, body),
+    body: credentialsSchema,
+    rateLimits: SIGN_IN_RATE_LIMITS,
+    handle: async (context, { body }) => createSession(context, await verifyCredentials(context, body)),
   },
   {
     method: 'post',
@@ -63,4 +61,39 @@ export const accountRoutes = [
       .partial(),
     handle: ({ pool }, { user, body }) => updateUser(pool, user.id, body),
   },
+  {
+    method: 'post',
+    path: '/me/password',
+    access: 'customer',
+    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    rateLimits: SIGN_IN_RATE_LIMITS,
+    async handle(context, { user, body, request }) {
+      await confirmPassword(context, user, body.currentPassword);
+      await changePassword(context, {
+        user,
+        newPassword: body.newPassword,
+        keptTokenHash: readSessionTokenHash(request),
+      });
+    },
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    access: 'customer',
+    body: z.object({ password: currentPasswordSchema }),
+    rateLimits: SIGN_IN_RATE_LIMITS,
+    async handle(context, { user, body }) {
+      await confirmPassword(context, user, body.password);
+      await deleteAccount(context, user);
+    },
+  },
+  {
+    method: 'post',
+    path: '/auth/password-reset',
+    access: 'public',
+    body: z.object({ email: emailSchema }),
+    rateLimits: PASSWORD_RESET_RATE_LIMITS,
+    handle: (context, { body }) => requestPasswordReset(context, body.email),
+  },
+  ...accountPageRoutes,
 ];

@@ -1,7 +1,7 @@
 import { addDuration } from '@hobandhatch/domain/ukTime.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { generateToken, hashToken } from './credentials.js';
-import { deleteSession, extendSession, findSessionUser, insertSession } from './queries.js';
+import { deleteSession, extendSession, findSessionUser, insertSession } from './sessionQueries.js';
 
 const SESSION_DURATION = { days: 90 };
 // Sliding the expiry at most once an hour keeps writes out of most requests.

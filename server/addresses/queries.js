@@ -37,3 +37,36 @@ export function insertAddress(database, userId, { contactName, phone, line1, lin
     [userId, contactName, phone, line1, line2, town, postcode],
   );
 }
+
+/** Returns undefined when the account has no address `addressId`. */
+export function updateAddress(
+  database,
+  userId,
+  addressId,
+  { contactName, phone, line1, line2, town, postcode, isDefault = false },
+) {
+  return queryRow(
+    database,
+    `UPDATE addresses SET contact_name = $3, phone = $4, line1 = $5, line2 = $6, town = $7, postcode = $8,
+       is_default = is_default OR $9
+     WHERE user_id = $1 AND id = $2 RETURNING ${ADDRESS_COLUMNS}`,
+    [userId, addressId, contactName, phone, line1, line2, town, postcode, isDefault],
+  );
+}
+
+export function deleteAddress(database, userId, addressId) {
+  return queryRow(
+    database,
+    `DELETE FROM addresses WHERE user_id = $1 AND id = $2 RETURNING ${ADDRESS_COLUMNS}`,
+    [userId, addressId],
+  );
+}
+
+export async function promoteNewestAddress(database, userId) {
+  await queryRow(
+    database,
+    `UPDATE addresses SET is_default = true
+     WHERE id = (SELECT id FROM addresses WHERE user_id = $1 ORDER BY created_at DESC LIMIT 1)`,
+    [userId],
+  );
+}

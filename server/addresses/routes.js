@@ -2,7 +2,7 @@ import { addressRules } from '@hobandhatch/domain/fieldRules.js';
 import { parsePostcode } from '@hobandhatch/domain/postcodes.js';
 import { z } from 'zod';
 import { createOptionalRuleSchema, createRuleSchema } from '../http/schemas.js';
-import { createAddress } from './createAddress.js';
+import { removeAddress, saveAddress } from './addressBook.js';
 import { listAddresses } from './queries.js';
 
 const addressSchema = z.object({
@@ -28,6 +28,20 @@ export const addressRoutes = [
     access: 'customer',
     status: 201,
     body: addressSchema,
-    handle: (context, { user, body }) => createAddress(context, user.id, body),
+    handle: (context, { user, body }) => saveAddress(context, { userId: user.id, address: body }),
+  },
+  {
+    method: 'put',
+    path: '/addresses/:id',
+    access: 'customer',
+    body: addressSchema,
+    handle: (context, { user, params, body }) =>
+      saveAddress(context, { userId: user.id, addressId: params.id, address: body }),
+  },
+  {
+    method: 'delete',
+    path: '/addresses/:id',
+    access: 'customer',
+    handle: (context, { user, params }) => removeAddress(context, user.id, params.id),
   },
 ];

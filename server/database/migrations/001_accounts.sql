@@ -3,7 +3,7 @@ CREATE EXTENSION IF NOT EXISTS citext;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  email citext NOT NULL UNIQUE,
+  email citext NOT NULL,
   password_hash text NOT NULL,
   name text NOT NULL,
   company text,
@@ -12,7 +12,18 @@ CREATE TABLE users (
   voice_id text,
   speech_rate double precision NOT NULL DEFAULT 1,
   push_opt_in boolean NOT NULL DEFAULT false,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- A deleted account cannot sign in. Its personal data is erased once its orders and refunds are settled.
+  deleted_at timestamptz,
+  erased_at timestamptz
+);
+CREATE UNIQUE INDEX users_email ON users (email) WHERE deleted_at IS NULL;
+CREATE INDEX users_awaiting_erasure ON users (id) WHERE deleted_at IS NOT NULL AND erased_at IS NULL;
+
+CREATE TABLE password_resets (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  token_hash text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL
 );
 
 CREATE TABLE sessions (

@@ -1,0 +1,34 @@
+import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
+import { removeAllCards } from '../cards/removeCard.js';
+import { runInTransaction } from '../database/transaction.js';
+import { eraseUserLeases } from '../leases/queries.js';
+import { enqueueEmail } from '../mail/jobs.js';
+import { eraseUserQuotes } from '../quotes/queries.js';
+import { eraseUserServiceForms } from '../serviceForms/queries.js';
+import { eraseUserRows, listErasableUsers, markUserDeleted } from './erasureQueries.js';
+import { deleteUserSessions } from './sessionQueries.js';
+
+/** Closes the account at once. `eraseDeletedAccounts` removes its personal data later. */
+export function deleteAccount(context, user) {
+  return runInTransaction(context.pool, async (transaction) => {
+    await markUserDeleted(transaction, user.id, context.clock.now());
+    await deleteUserSessions(transaction, user.id);
+    await removeAllCards(context, transaction, user.id);
+    await enqueueEmail(context, transaction, {
+      to: user.email,
+      subject: 'Your Hob & Hatch account has been deleted',
+      text: ACCOUNT_DELETION_EFFECTS.join('\n\n'),
+    });
+  });
+}
+
+export async function eraseDeletedAccounts({ pool, clock }) {
+  for (const { id: userId } of await listErasableUsers(pool)) {
+    await runInTransaction(pool, async (transaction) => {
+      await eraseUserLeases(transaction, userId);
+      await eraseUserQuotes(transaction, userId);
+      await eraseUserServiceForms(transaction, userId);
+      await eraseUserRows(transaction, userId, clock.now());
+    });
+  }
+}
