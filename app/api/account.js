@@ -38,3 +38,15 @@ export function useProfileQuery() {
 export function useUpdateProfileMutation() {
   return useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: updateSessionUser });
 }
+
+export function useChangePasswordMutation() {
+  return useMutation({ mutationFn: (passwords) => api.post('/me/password', passwords) });
+}
+
+export function usePasswordResetMutation() {
+  return useMutation({ mutationFn: ({ email }) => api.post('/auth/password-reset', { email }) });
+}
+
+export function useDeleteAccountMutation() {
+  return useMutation({ mutationFn: ({ password }) => api.delete('/me', { data: { password } }) });
+}

@@ -9,9 +9,18 @@ export function useAddressesQuery() {
   return useAccountQuery({ queryKey: ADDRESSES_KEY, path: '/addresses', select: (list) => list.items });
 }
 
-export function useCreateAddressMutation() {
+/** Updates the address when it has an `id`, and creates it otherwise. */
+export function useSaveAddressMutation() {
   return useMutation({
-    mutationFn: (address) => api.post('/addresses', address),
+    mutationFn: (address) =>
+      address.id ? api.put(`/addresses/${address.id}`, address) : api.post('/addresses', address),
     onSuccess: () => invalidateAccountQueries(ADDRESSES_KEY),
+  });
+}
+
+export function useRemoveAddressMutation() {
+  return useMutation({
+    mutationFn: (addressId) => api.delete(`/addresses/${addressId}`),
+    onSettled: () => invalidateAccountQueries(ADDRESSES_KEY),
   });
 }

@@ -6,6 +6,7 @@ import { useEffect, useMemo } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { PromptHost } from '../components/PromptHost.js';
 import { ToastHost } from '../components/ToastHost.js';
+import { usePushNotifications } from '../hooks/usePushNotifications.js';
 import { useServices } from '../hooks/useServices.js';
 import { subscribeToAccountChange } from '../stores/sessionStore.js';
 import { useTheme } from '../theme/theme.js';
@@ -24,6 +25,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Hob & Hatch' };
 
 function TabNavigator() {
+  usePushNotifications();
   return (
     <Tabs.Navigator
       detachInactiveScreens
@@ -43,7 +45,7 @@ function promptSignInAfterExpiry({ endReason }) {
 }
 
 export function AppNavigator() {
-  const { apiUrl } = useServices();
+  const { apiUrl, pdf } = useServices();
   const { colors, isDark } = useTheme();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
   const theme = {
@@ -52,6 +54,8 @@ export function AppNavigator() {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   useEffect(() => subscribeToAccountChange(promptSignInAfterExpiry), []);
+  // Downloaded invoices and quotes belong to one account.
+  useEffect(() => subscribeToAccountChange(pdf.deleteFiles), [pdf]);
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>

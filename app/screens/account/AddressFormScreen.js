@@ -1,13 +1,8 @@
 import { addressRules } from '@hobandhatch/domain/fieldRules.js';
-import { useForm } from 'react-hook-form';
-import { useCreateAddressMutation } from '../../api/addresses.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { FormField } from '../../components/FormField.js';
-import { ErrorNotice } from '../../components/Notice.js';
-import { Screen } from '../../components/Screen.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useAddressesQuery, useSaveAddressMutation } from '../../api/addresses.js';
+import { QueryScreen } from '../../components/QueryState.js';
 import { useUser } from '../../stores/sessionStore.js';
+import { FormScreen } from './FormScreen.js';
 
 const ADDRESS_FIELDS = [
   { name: 'contactName', label: 'Contact name', autoComplete: 'name' },
@@ -22,44 +17,24 @@ const ADDRESS_FIELDS = [
   { name: 'line2', label: 'Address line 2 (optional)', autoComplete: 'address-line2' },
   { name: 'town', label: 'Town or city', textContentType: 'addressCity' },
   { name: 'postcode', label: 'Postcode', autoComplete: 'postal-code', autoCapitalize: 'characters' },
-];
+].map((field) => ({ rule: addressRules[field.name], autoCapitalize: 'words', ...field }));
 
-export function AddressFormScreen({ navigation }) {
-  const defaultValues = {
-    contactName: useUser().name,
-    phone: '',
-    line1: '',
-    line2: '',
-    town: '',
-    postcode: '',
-  };
-  const { control, handleSubmit, formState } = useForm({ defaultValues });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
-  const mutation = useCreateAddressMutation();
-  const submitForm = handleSubmit((address) =>
-    mutation.mutate(address, { onSuccess: () => leaveScreen(navigation.goBack) }),
-  );
+export function AddressFormScreen({ route }) {
+  const addressId = route.params?.addressId;
+  const title = addressId ? 'Edit address' : 'New address';
+  const user = useUser();
+  const mutation = useSaveAddressMutation();
   return (
-    <Screen
-      title="New address"
-      footer={
-        <>
-          <ErrorNotice error={mutation.error} />
-          <Button label="Save address" isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
-        </>
-      }
-    >
-      <Card>
-        {ADDRESS_FIELDS.map((field) => (
-          <FormField
-            key={field.name}
-            control={control}
-            rule={addressRules[field.name]}
-            autoCapitalize="words"
-            {...field}
-          />
-        ))}
-      </Card>
-    </Screen>
+    <QueryScreen title={title} query={useAddressesQuery()}>
+      {(addresses) => (
+        <FormScreen
+          title={title}
+          fields={ADDRESS_FIELDS}
+          defaultValues={addresses.find(({ id }) => id === addressId) ?? { contactName: user.name }}
+          mutation={mutation}
+          submitButton={{ label: 'Save address' }}
+        />
+      )}
+    </QueryScreen>
   );
 }

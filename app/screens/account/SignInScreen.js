@@ -1,4 +1,3 @@
-import { accountRules, MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/fieldRules.js';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSignInMutation, useSignUpMutation } from '../../api/account.js';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 import { setPendingAction, takePendingAction, useSessionStore } from '../../stores/sessionStore.js';
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD, PROFILE_FIELDS } from './accountFields.js';
 
 /** Signs in or creates an account, then returns to the previous screen and resumes its pending action. */
 export function SignInScreen({ navigation, route }) {
@@ -52,47 +52,24 @@ export function SignInScreen({ navigation, route }) {
         <Notice message="You've been signed out. Sign in again to carry on." />
       )}
       <Card>
-        {isSignUp && (
-          <>
-            <FormField
-              control={control}
-              name="name"
-              rule={accountRules.name}
-              label="Your name"
-              autoComplete="name"
-              autoCapitalize="words"
-            />
-            <FormField
-              control={control}
-              name="company"
-              rule={accountRules.company}
-              label="Business name (optional)"
-              autoComplete="organization"
-              autoCapitalize="words"
-            />
-          </>
-        )}
-        <FormField
-          control={control}
-          name="email"
-          rule={accountRules.email}
-          label="Email"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        {isSignUp &&
+          PROFILE_FIELDS.map((field) => <FormField key={field.name} control={control} {...field} />)}
+        <FormField control={control} {...EMAIL_FIELD} />
         <PasswordField
           control={control}
-          name="password"
-          rule={isSignUp ? accountRules.newPassword : accountRules.currentPassword}
-          label="Password"
-          hint={isSignUp ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
-          autoComplete={isSignUp ? 'new-password' : 'current-password'}
+          {...(isSignUp ? NEW_PASSWORD_FIELD : CURRENT_PASSWORD_FIELD)}
           onSubmitEditing={submitForm}
         />
         <ErrorNotice error={mutation.error} />
         <Button label={title} isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
+        {!isSignUp && (
+          <Button
+            label="Forgotten your password?"
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate('PasswordReset')}
+          />
+        )}
       </Card>
       <Button
         label={isSignUp ? 'I already have an account' : 'New here? Create an account'}

@@ -1,0 +1,61 @@
+import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { useEffect } from 'react';
+import { useOffersQuery } from '../../api/offers.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Pill } from '../../components/Pill.js';
+import { ProductImage } from '../../components/ProductImage.js';
+import { QueryState } from '../../components/QueryState.js';
+import { Screen } from '../../components/Screen.js';
+import { Spinner } from '../../components/Spinner.js';
+import { Heading, Text } from '../../components/Text.js';
+import { markOfferRead } from '../../stores/readOffersStore.js';
+import { createStyles } from '../../theme/theme.js';
+
+function OfferCard({ offer, navigation }) {
+  const styles = useStyles();
+  const { id, productId, categoryId } = offer;
+  useEffect(() => markOfferRead(id), [id]);
+  return (
+    <Card>
+      <ProductImage url={offer.imageUrl} size="full" style={styles.image} />
+      <Pill icon="time-outline" tone="warning" label={`Until ${formatDate(offer.endsAt)}`} />
+      <Heading variant="title">{offer.title}</Heading>
+      <Text>{offer.body}</Text>
+      {productId ? (
+        <Button label="View product" onPress={() => navigation.navigate('Product', { productId })} />
+      ) : (
+        <Button
+          label={`Shop ${offer.targetName}`}
+          onPress={() => navigation.navigate('Category', { categoryId })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function OfferScreen({ navigation, route }) {
+  const query = useOffersQuery();
+  const renderOffer = (offers) => {
+    const offer = offers.find(({ id }) => id === route.params.offerId);
+    if (offer) return <OfferCard offer={offer} navigation={navigation} />;
+    // A pushed offer can be newer than the cached list.
+    if (query.isFetching) return <Spinner size="large" />;
+    return (
+      <EmptyState
+        icon="pricetags-outline"
+        title="This offer isn't available"
+        message="It may have ended."
+        action={{ label: 'See current offers', onPress: () => navigation.replace('Offers') }}
+      />
+    );
+  };
+  return (
+    <Screen title="Offer">
+      <QueryState query={query}>{renderOffer}</QueryState>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({ image: { aspectRatio: 4 / 3 } }));
