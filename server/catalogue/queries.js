@@ -1,11 +1,12 @@
 import { queryRow, queryRows } from '../database/query.js';
 
-const SUMMARY_COLUMNS = `products.id, sku, type, title, brand, category_id AS "categoryId",
+export const SUMMARY_COLUMNS = `products.id, sku, type, title, brand, category_id AS "categoryId",
   price_ex_vat_pence AS "priceExVatPence", vat_rate AS "vatRate", images ->> 0 AS "imageUrl",
   coalesce(available_quantity, 0) AS stock, rating_avg AS "ratingAvg", rating_count AS "ratingCount", configurable,
-  is_discontinued AS "isDiscontinued", is_made_to_order AS "isMadeToOrder"`;
+  power_type AS "powerType", is_discontinued AS "isDiscontinued", is_made_to_order AS "isMadeToOrder"`;
 
-const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels ON product_id = products.id AND location_id = 'warehouse'`;
+export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
+  ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
 
 export function listCategories(database) {
   return queryRows(
@@ -14,24 +15,38 @@ export function listCategories(database) {
   );
 }
 
-export function listProducts(database, { categoryId }) {
-  return queryRows(
+export async function findProduct(database, productId) {
+  // One JSON value is faster for the driver to read than 30 typed columns.
+  const row = await queryRow(
     database,
-    `SELECT ${SUMMARY_COLUMNS} FROM ${PRODUCTS_WITH_STOCK}
-     WHERE $1::text IS NULL OR category_id IN (SELECT id FROM categories WHERE $1 IN (id, parent_id))
-     ORDER BY title LIMIT 100`,
-    [categoryId],
-  );
-}
-
-export function findProduct(database, productId) {
-  return queryRow(
-    database,
-    `SELECT ${SUMMARY_COLUMNS}, description, part_number AS "partNumber", barcodes, images,
-       dimensions_mm AS "dimensionsMm", weight_kg AS "weightKg", power_type AS "powerType", power_kw AS "powerKw",
-       gas_kw AS "gasKw", duty_hours_per_day AS "dutyHoursPerDay", options, documents,
-       compatible_with AS "compatibleWith", faq_items AS "faqItems", lead_time_days AS "leadTimeDays"
-     FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = $1`,
+    `SELECT to_json(product) AS product FROM (
+       SELECT ${SUMMARY_COLUMNS}, description, part_number AS "partNumber", barcodes, images,
+         dimensions_mm AS "dimensionsMm", weight_kg AS "weightKg", power_kw AS "powerKw", gas_kw AS "gasKw",
+         duty_hours_per_day AS "dutyHoursPerDay", options, documents, compatible_with AS "compatibleWith",
+         faq_items AS "faqItems", lead_time_days AS "leadTimeDays",
+         (SELECT coalesce(max(available_quantity), 0) FROM stock_levels
+          WHERE product_id = $1 AND location_id <> 'warehouse') AS "collectionStock"
+       FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = $1
+     ) AS product`,
     [productId],
   );
+  return row?.product;
+}
+
+/** Returns up to `limit + 1` reviews after the review `cursor`, newest first, or undefined for an unknown product. */
+export async function listReviews(database, productId, { limit, cursor }) {
+  const row = await queryRow(
+    database,
+    `SELECT to_json(ARRAY(
+       WITH numbered AS (
+         SELECT review, row_number() OVER (ORDER BY review ->> 'createdAt' DESC NULLS LAST, file_index) AS review_index
+         FROM jsonb_array_elements(reviews) WITH ORDINALITY AS element (review, file_index)
+       )
+       SELECT review || jsonb_build_object('productId', id) FROM numbered
+       WHERE $2::text IS NULL OR review_index > (SELECT max(review_index) FROM numbered WHERE review ->> 'id' = $2)
+       ORDER BY review_index LIMIT $3 + 1
+     )) AS reviews FROM products WHERE id = $1`,
+    [productId, cursor, limit],
+  );
+  return row?.reviews;
 }

@@ -1,0 +1,14 @@
+/** A cursor holds the sort values of the last product on a page, so it stays valid while the catalogue changes. */
+import { z } from 'zod';
+
+const CURSOR_PATTERN = /^(?<sortKey>-?\d{1,15}):(?<sku>.+)$/s;
+
+export function encodeCursor({ sortKey, sku }) {
+  return Buffer.from(`${sortKey}:${sku}`).toString('base64url');
+}
+
+export const cursorSchema = z
+  .string()
+  .transform((cursor) => Buffer.from(cursor, 'base64url').toString())
+  .pipe(z.string().regex(CURSOR_PATTERN, 'expected the nextCursor of an earlier page'))
+  .transform((text) => CURSOR_PATTERN.exec(text).groups);
