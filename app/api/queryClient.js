@@ -1,27 +1,35 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { subscribeToAccountChange } from '../stores/sessionStore.js';
+import { subscribeToAccountChange, useSessionStore } from '../stores/sessionStore.js';
+import { startCacheEviction } from './cacheLimits.js';
+import { startOfflineCache } from './offlineCache.js';
 
-/** The first element of every query key that holds one account's data. */
+/** The first element of every query key that holds one account's data. The second is the account's id. */
 export const ACCOUNT_QUERY_SCOPE = 'account';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Retrying is the customer's decision, and a write is never queued for later.
-    queries: { retry: false },
+    // cacheLimits.js evicts by count, because eviction by age would also empty the offline cache.
+    queries: { retry: false, gcTime: Infinity },
     mutations: { retry: false, networkMode: 'always' },
   },
 });
 
-/** Connects the query cache to the network state, the app state and the session. */
+function belongsToOtherAccount({ queryKey: [scope, userId] }) {
+  return scope === ACCOUNT_QUERY_SCOPE && (!userId || userId !== useSessionStore.getState().user?.id);
+}
+
+/** Connects the query cache to the network state, the app state, the restored session and the device's storage. */
 export async function startQueryClient(apiUrl) {
+  // By default the library polls a Google address to test reachability.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  subscribeToAccountChange(({ user }) => {
-    if (!user) queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_SCOPE] });
-  });
+  subscribeToAccountChange(() => queryClient.removeQueries({ predicate: belongsToOtherAccount }));
+  startCacheEviction(queryClient);
+  await startOfflineCache(queryClient, { isExcluded: belongsToOtherAccount });
 }

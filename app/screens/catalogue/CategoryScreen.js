@@ -1,25 +1,116 @@
-import { useProductsQuery } from '../../api/catalogue.js';
-import { Card } from '../../components/Card.js';
-import { Price } from '../../components/Price.js';
-import { QueryState } from '../../components/QueryState.js';
+import { useState } from 'react';
+import { useCategoriesQuery, useCategoryProductsQuery } from '../../api/catalogue.js';
+import { BasketButton } from '../../components/BasketButton.js';
+import { Chip } from '../../components/Chip.js';
+import { ChipRow } from '../../components/ChipRow.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
-import { StockPill } from '../../components/StockPill.js';
+import { Sheet } from '../../components/Sheet.js';
+import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { FilterForm } from './FilterForm.js';
+import { countActiveFilters, formatProductCount, listSubcategories, NO_FILTERS } from './filters.js';
+import { ProductList } from './ProductList.js';
+import { SortControl } from './SortControl.js';
 
-export function CategoryScreen({ navigation, route }) {
+function SubcategoryRow({ subcategories, selectedId, onChange }) {
+  if (subcategories.length === 0) return null;
   return (
-    <Screen title="Products">
-      <QueryState query={useProductsQuery(route.params)}>
-        {({ items }) =>
-          items.map((product) => (
-            <Card key={product.id} onPress={() => navigation.push('Product', { productId: product.id })}>
-              <Text variant="subheading">{product.title}</Text>
-              <Price exVatPence={product.priceExVatPence} vatRate={product.vatRate} />
-              <StockPill product={product} />
-            </Card>
-          ))
+    <ChipRow>
+      {[{ name: 'All' }, ...subcategories].map(({ id, name }) => (
+        <Chip
+          key={id ?? ''}
+          label={name}
+          isSelected={id === selectedId}
+          onPress={() => onChange({ subcategoryId: id })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function CategoryContent({ categoryId }) {
+  const { isTablet } = useLayout();
+  const { data: categories = [] } = useCategoriesQuery();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sort, setSort] = useState('relevance');
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const params = { categoryId, sort, ...filters };
+  const query = useCategoryProductsQuery(params);
+
+  const filterCount = countActiveFilters(filters);
+  const changeFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
+  const closeFilters = () => setIsFilterOpen(false);
+  const clearFilters = () => {
+    setFilters(NO_FILTERS);
+    closeFilters();
+  };
+
+  const controlStyle = !isTablet && { flexGrow: 1, flexShrink: 1 };
+  const toolbar = (
+    <Stack gap="sm">
+      <SubcategoryRow
+        subcategories={listSubcategories(categories, categoryId)}
+        selectedId={filters.subcategoryId}
+        onChange={changeFilters}
+      />
+      <Row gap="sm">
+        <Chip
+          label="Filter"
+          icon="options-outline"
+          count={filterCount || undefined}
+          onPress={() => setIsFilterOpen(true)}
+          style={controlStyle}
+        />
+        <SortControl sort={sort} onChange={setSort} style={controlStyle} />
+      </Row>
+    </Stack>
+  );
+  const empty = (
+    <EmptyState
+      icon="funnel-outline"
+      title="No products match"
+      message={
+        filterCount > 0 ? 'Try fewer filters, or a wider price range.' : 'Go back and try another category.'
+      }
+      action={filterCount > 0 && { label: 'Clear filters', onPress: clearFilters }}
+    />
+  );
+
+  return (
+    <Screen
+      title={categories.find((category) => category.id === categoryId)?.name ?? 'Products'}
+      actions={<BasketButton />}
+      toolbar={toolbar}
+      isWide
+      isScrollable={false}
+    >
+      <ProductList
+        query={query}
+        scrollResetKey={JSON.stringify(params)}
+        empty={empty}
+        header={
+          <Text variant="caption" color="secondary" aria-live="polite">
+            {formatProductCount(query.data?.totalCount ?? 0)}
+          </Text>
         }
-      </QueryState>
+      />
+      <Sheet isOpen={isFilterOpen} title="Filter" onClose={closeFilters}>
+        <FilterForm
+          categories={categories}
+          categoryId={categoryId}
+          filters={filters}
+          onChange={changeFilters}
+          onClear={clearFilters}
+          onClose={closeFilters}
+        />
+      </Sheet>
     </Screen>
   );
+}
+
+export function CategoryScreen({ route }) {
+  // A link can give the open screen another category, which must not inherit the filters.
+  return <CategoryContent key={route.params.categoryId} categoryId={route.params.categoryId} />;
 }
