@@ -8,6 +8,26 @@ const ORDER_TRANSITIONS = {
   cancelled: [],
 };
 
+/** The statuses that staff move an order forward to, in order. */
+export const FULFILMENT_STATUSES = ['processing', 'dispatched', 'readyToCollect', 'completed'];
+
+/** The filters of the order history, and the statuses in each. */
+export const ORDER_GROUPS = {
+  open: Object.keys(ORDER_TRANSITIONS).filter((status) => ORDER_TRANSITIONS[status].length > 0),
+  completed: ['completed'],
+  cancelled: ['cancelled'],
+};
+
+export const ORDER_STATUS_TONES = {
+  pending: 'warning',
+  paid: 'info',
+  processing: 'info',
+  dispatched: 'primary',
+  readyToCollect: 'primary',
+  completed: 'success',
+  cancelled: 'secondary',
+};
+
 export const ONLINE_PAYMENT_METHODS = ['card', 'applePay', 'paypal', 'payLater'];
 
 export const PAYMENT_METHOD_LABELS = {
@@ -32,6 +52,21 @@ const PENDING_LABELS = { purchaseOrder: 'Purchase order received', lease: 'Lease
 
 export function isAwaitingOnlinePayment(order) {
   return order.status === 'pending' && ONLINE_PAYMENT_METHODS.includes(order.paymentMethod);
+}
+
+/** Such an order moves only when its lease request is decided or withdrawn. */
+export function isAwaitingLeaseDecision(order) {
+  return order.status === 'pending' && order.paymentMethod === 'lease';
+}
+
+/** A customer may cancel until staff start on the order. */
+export function canCustomerCancelOrder(order) {
+  return ['pending', 'paid'].includes(order.status) && !isAwaitingLeaseDecision(order);
+}
+
+/** A lease order is never invoiced here, because the buyer is the finance company. */
+export function isInvoicingTransition(order, nextStatus) {
+  return nextStatus === (order.paymentMethod === 'purchaseOrder' ? 'processing' : 'paid');
 }
 
 export function canTransitionOrder(order, nextStatus) {

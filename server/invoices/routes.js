@@ -1,1 +1,16 @@
-export const invoiceRoutes = [];
+import { requireFound } from '../http/errors/ApiError.js';
+import { findInvoice } from './queries.js';
+import { sendInvoicePdf } from './sendInvoicePdf.js';
+
+export const invoiceRoutes = [
+  {
+    method: 'get',
+    path: '/invoices/:id/pdf',
+    access: 'customer',
+    async handle({ pool }, { user, params, response }) {
+      const invoice = await findInvoice(pool, params.id);
+      requireFound(invoice?.userId === user.id, params);
+      await sendInvoicePdf(response, invoice);
+    },
+  },
+];

@@ -1,25 +1,31 @@
-import { canTransitionOrder } from '@hobandhatch/domain/orderStatus.js';
+import { canTransitionOrder, isInvoicingTransition } from '@hobandhatch/domain/orderStatus.js';
 import { ApiError } from '../http/errors/ApiError.js';
-import { insertStatusEvent } from '../statusEvents/queries.js';
+import { issueInvoice } from '../invoices/issueInvoice.js';
+import { enqueueEmail } from '../mail/jobs.js';
 import { releaseStock } from '../stock/queries.js';
-import { updateOrderStatus } from './queries.js';
+import { buildStatusEmail } from './emails.js';
+import { recordOrderStatus } from './queries.js';
 
 const RESERVATION_ENDING_STATUSES = ['dispatched', 'completed', 'cancelled'];
 
-/** The only way to change an order's status. `order` comes from `lockOrder` in the same `transaction`. */
-export async function changeOrderStatus({ clock }, transaction, order, { status, note, staffId }) {
+/**
+ * The only way to change an order's status. `order` comes from `lockOrder` in the same `transaction`.
+ * `change` is `{ status, note?, staffId? }`; the customer sees the note.
+ */
+export async function changeOrderStatus(context, transaction, order, change) {
+  const { status, staffId } = change;
   if (!canTransitionOrder(order, status)) {
     throw new ApiError('invalid_status_change', { currentStatus: order.status, requestedStatus: status });
   }
-  await updateOrderStatus(transaction, order.id, status);
-  await insertStatusEvent(transaction, {
-    resourceId: order.id,
-    status,
-    note,
-    staffId,
-    createdAt: clock.now(),
+  const customer = await recordOrderStatus(transaction, order.id, {
+    ...change,
+    createdAt: context.clock.now(),
   });
   if (RESERVATION_ENDING_STATUSES.includes(status)) {
     await releaseStock(transaction, { orderId: order.id, hasLeftStock: status !== 'cancelled' });
   }
+  if (isInvoicingTransition(order, status))
+    await issueInvoice(context, transaction, { order, customer, staffId });
+  const email = buildStatusEmail(order, customer, change);
+  if (email) await enqueueEmail(context, transaction, email);
 }

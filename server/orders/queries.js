@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from '../database/query.js';
-import { buildEventsExpression } from '../statusEvents/queries.js';
+import { ORDER_INVOICES_EXPRESSION } from '../invoices/queries.js';
+import { buildEventsExpression, INSERT_STATUS_EVENT } from '../statusEvents/queries.js';
 
 const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", orders.status, lines, fulfilment,
   delivery_address ->> 'id' AS "addressId", depot ->> 'id' AS "depotId", delivery_address AS "deliveryAddress", depot,
@@ -9,8 +10,14 @@ const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", ord
 
 const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('orders.id')} AS events,
   (SELECT json_build_object('id', id, 'method', method, 'status', status, 'cardBrand', card_brand,
-     'cardLast4', card_last4, 'actionUrl', action_url, 'declineReason', decline_reason, 'createdAt', created_at)
-   FROM payment_attempts WHERE order_id = orders.id ORDER BY sequence_number DESC LIMIT 1) AS "latestPaymentAttempt"`;
+     'cardLast4', card_last4, 'actionUrl', action_url, 'declineReason', decline_reason, 'createdAt', created_at,
+     'isApplicationOpen', is_application_open)
+   FROM payment_attempts WHERE order_id = orders.id ORDER BY sequence_number DESC LIMIT 1) AS "latestPaymentAttempt",
+  (SELECT coalesce(json_agg(json_build_object('id', id, 'status', status, 'amountPence', amount_pence,
+     'reason', reason, 'createdAt', created_at, 'completedAt', completed_at) ORDER BY sequence_number), '[]')
+   FROM refunds WHERE order_id = orders.id) AS refunds,
+  (SELECT id FROM lease_requests WHERE order_id = orders.id) AS "leaseId",
+  ${ORDER_INVOICES_EXPRESSION} AS invoices`;
 
 /** Returns the order as the API presents it, when it belongs to `userId`. */
 export function findOrder(database, userId, orderId) {
@@ -27,16 +34,44 @@ export function lockOrder(transaction, orderId) {
   ]);
 }
 
-export function listOrders(database, userId, { cursor, limit }) {
+/** Returns the id of the account that owns the order, or undefined. */
+export async function findOrderUserId(database, orderId) {
+  const order = await queryRow(database, 'SELECT user_id AS "userId" FROM orders WHERE id = $1', [orderId]);
+  return order?.userId;
+}
+
+/** Newest first. `q` matches part of the order number, the PO number, or a line's title or SKU. */
+export function listOrders(database, userId, { statuses, q, cursor, limit }) {
   return queryRows(
     database,
     `SELECT ${ORDER_RESPONSE_COLUMNS} FROM orders
-     WHERE user_id = $1 AND ($2::uuid IS NULL OR (created_at, id) < (SELECT created_at, id FROM orders WHERE id = $2))
+     WHERE user_id = $1
+       AND (created_at, id) < (coalesce((SELECT created_at FROM orders WHERE user_id = $1 AND id = $2), 'infinity'), $2)
+       AND ($4::text[] IS NULL OR status = ANY($4))
+       AND ($5::text IS NULL OR EXISTS (
+         SELECT FROM jsonb_array_elements(lines) AS line
+         WHERE strpos(lower(concat_ws(' ', number, po_number, line ->> 'title', line ->> 'sku')), lower($5)) > 0
+       ))
      ORDER BY created_at DESC, id DESC LIMIT $3`,
-    [userId, cursor, limit + 1],
+    [userId, cursor, limit + 1, statuses, q],
   );
 }
 
-export async function updateOrderStatus(transaction, orderId, status) {
-  await queryRow(transaction, 'UPDATE orders SET status = $2 WHERE id = $1', [orderId, status]);
+/** Returns `[{ status, orderCount }]` for the statuses that the account's orders have. */
+export function countOrdersByStatus(database, userId) {
+  return queryRows(
+    database,
+    'SELECT status, count(*) AS "orderCount" FROM orders WHERE user_id = $1 GROUP BY status',
+    [userId],
+  );
+}
+
+/** Sets the status and records its event in one round trip. Returns the customer's `{ email, name, company }`. */
+export function recordOrderStatus(transaction, orderId, { status, note, staffId, createdAt }) {
+  return queryRow(
+    transaction,
+    `WITH event AS (${INSERT_STATUS_EVENT}), updated AS (UPDATE orders SET status = $2 WHERE id = $1 RETURNING user_id)
+     SELECT email, name, company FROM users JOIN updated ON id = user_id`,
+    [orderId, status, note, staffId, createdAt],
+  );
 }

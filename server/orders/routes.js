@@ -1,15 +1,38 @@
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
+import { ORDER_GROUPS } from '@hobandhatch/domain/orderStatus.js';
+import { z } from 'zod';
 import { requireFound } from '../http/errors/ApiError.js';
 import { buildPage, pageQuerySchema } from '../http/pagination.js';
-import { findOrder, listOrders } from './queries.js';
+import { cancelOrder } from './cancelOrder.js';
+import { countOrdersByStatus, findOrder, findOrderUserId, listOrders } from './queries.js';
 
 export const orderRoutes = [
   {
     method: 'get',
     path: '/orders',
     access: 'customer',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      group: z.enum(Object.keys(ORDER_GROUPS)).optional(),
+      q: z.string().trim().max(MAX_SEARCH_LENGTH).optional(),
+    }),
     handle: async ({ pool }, { user, query }) =>
-      buildPage(await listOrders(pool, user.id, query), query.limit),
+      buildPage(
+        await listOrders(pool, user.id, { ...query, statuses: ORDER_GROUPS[query.group] }),
+        query.limit,
+      ),
+  },
+  {
+    method: 'get',
+    path: '/order-counts',
+    access: 'customer',
+    async handle({ pool }, { user }) {
+      const rows = await countOrdersByStatus(pool, user.id);
+      const countGroup = (statuses) =>
+        rows.filter(({ status }) => statuses.includes(status)).reduce((sum, row) => sum + row.orderCount, 0);
+      return Object.fromEntries(
+        Object.entries(ORDER_GROUPS).map(([group, statuses]) => [group, countGroup(statuses)]),
+      );
+    },
   },
   {
     method: 'get',
@@ -17,5 +40,15 @@ export const orderRoutes = [
     access: 'customer',
     handle: async ({ pool }, { user, params }) =>
       requireFound(await findOrder(pool, user.id, params.id), params),
+  },
+  {
+    method: 'post',
+    path: '/orders/:id/cancel',
+    access: 'customer',
+    async handle(context, { user, params }) {
+      requireFound((await findOrderUserId(context.pool, params.id)) === user.id, params);
+      await cancelOrder(context, { orderId: params.id, reason: 'Cancelled in the app.' });
+      return findOrder(context.pool, user.id, params.id);
+    },
   },
 ];

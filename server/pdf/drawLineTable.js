@@ -1,5 +1,6 @@
 import { formatVatRate, sumGrossPence } from '@hobandhatch/domain/invoices.js';
 import { calculateVatBreakdown, formatPence } from '@hobandhatch/domain/money.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
 
 const DESCRIPTION_WIDTH = 255;
@@ -23,7 +24,10 @@ function buildLineRow({ title, sku, selections = [], qty, unitExVatPence, vatRat
   const description = [
     ['strong', title],
     ['caption', sku],
-    ...selections.map(({ optionName, label }) => ['caption', `${optionName}: ${label}`]),
+    ...groupSelectionLabels(selections).map(({ optionName, labels }) => [
+      'caption',
+      `${optionName}: ${labels}`,
+    ]),
   ];
   const numbers = [
     String(qty),

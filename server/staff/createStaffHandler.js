@@ -3,9 +3,9 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { z } from 'zod';
 import { toApiError } from '../http/errorHandler.js';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { createRateLimit } from '../http/rateLimits.js';
-import { idSchema, parseInput } from '../http/schemas.js';
+import { ApiError } from '../http/errors/ApiError.js';
+import { createRateLimits } from '../http/rateLimits.js';
+import { idSchema, parseInput, parseRouteInput } from '../http/schemas.js';
 import { buildSignInUrl } from './accounts/routes.js';
 import { readStaffSession } from './accounts/sessions.js';
 import { requireCsrfToken, requireSameOrigin } from './crossSiteProtection.js';
@@ -14,13 +14,8 @@ import { sendRedirect, sendStaffPage } from './sendStaffPage.js';
 const parseFormBody = express.urlencoded({ limit: '1mb' });
 const submissionSchema = z.object({ submissionId: idSchema });
 
-function parseRouteInput(route, { request, response, session }) {
-  const { params } = request;
-  for (const [name, value] of Object.entries(params)) {
-    if (/^id$|Id$/.test(name)) requireFound(idSchema.safeParse(value).success, { [name]: value });
-  }
-  const query = route.query && parseInput(route.query, request.query);
-  const body = route.body && parseInput(route.body, request.body ?? {});
+function readRouteInput(route, { request, response, session }) {
+  const { params, query, body } = parseRouteInput(route, request);
   const idempotencyKey = route.requiresIdempotencyKey && {
     userId: session.staff.id,
     route: route.path,
@@ -34,7 +29,7 @@ function parseRouteInput(route, { request, response, session }) {
 async function sendRefusal(context, pageRoute, exchange, error) {
   const refusal = toApiError(error);
   if (!pageRoute || refusal.status >= 500) throw error;
-  const page = await pageRoute.handle(context, parseRouteInput(pageRoute, exchange));
+  const page = await pageRoute.handle(context, readRouteInput(pageRoute, exchange));
   exchange.response.status(refusal.status);
   await sendStaffPage(context, exchange, page, refusal);
 }
@@ -42,14 +37,14 @@ async function sendRefusal(context, pageRoute, exchange, error) {
 export function createStaffHandler(context, route) {
   const isPost = route.method === 'post';
   const parseBody = promisify(route.bodyParser ?? parseFormBody);
-  const rateLimits = (route.rateLimits ?? []).map((limit) => [limit.getKey, createRateLimit(context, limit)]);
+  const enforceRateLimits = createRateLimits(context, route.rateLimits);
 
   async function runRoute(exchange) {
     const { request, response, session } = exchange;
     if (isPost) await parseBody(request, response);
     if (isPost && session) requireCsrfToken(session, request);
-    const input = parseRouteInput(route, exchange);
-    for (const [getKey, consumeAttempt] of rateLimits) await consumeAttempt(getKey(input));
+    const input = readRouteInput(route, exchange);
+    await enforceRateLimits(input);
 
     const result = await route.handle(context, input);
     if (response.headersSent) return;

@@ -1,5 +1,8 @@
 import { queryRows } from '../database/query.js';
 
+export const INSERT_STATUS_EVENT =
+  'INSERT INTO status_events (resource_id, status, note, staff_id, created_at) VALUES ($1, $2, $3, $4, $5)';
+
 /** Returns an SQL expression for the customer's timeline, oldest first, of the resource in `idColumn`. */
 export function buildEventsExpression(idColumn) {
   return `(SELECT json_agg(json_build_object('status', status_events.status, 'note', status_events.note,
@@ -8,11 +11,7 @@ export function buildEventsExpression(idColumn) {
 }
 
 export async function insertStatusEvent(database, { resourceId, status, note, staffId, createdAt }) {
-  await queryRows(
-    database,
-    'INSERT INTO status_events (resource_id, status, note, staff_id, created_at) VALUES ($1, $2, $3, $4, $5)',
-    [resourceId, status, note, staffId, createdAt],
-  );
+  await queryRows(database, INSERT_STATUS_EVENT, [resourceId, status, note, staffId, createdAt]);
 }
 
 /** Returns the resource's events, oldest first, with the name of the staff member who caused each. */

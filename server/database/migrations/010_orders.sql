@@ -27,7 +27,7 @@ CREATE TABLE orders (
 );
 CREATE INDEX ON orders (user_id, created_at DESC, id DESC);
 CREATE INDEX orders_awaiting_payment ON orders (user_id) WHERE status = 'pending' AND payment_deadline IS NOT NULL;
-CREATE INDEX ON orders (status, created_at);
+CREATE INDEX ON orders (status, created_at, id);
 CREATE UNIQUE INDEX orders_one_per_quote ON orders (quote_id) WHERE quote_id IS NOT NULL AND status <> 'cancelled';
 
 CREATE TABLE stock_reservations (

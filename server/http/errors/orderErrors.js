@@ -1,3 +1,5 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+
 export const orderErrors = {
   cross_site_request: {
     status: 403,
@@ -7,5 +9,17 @@ export const orderErrors = {
   invalid_status_change: {
     status: 409,
     message: 'This has moved on since you opened it. Refresh to see where it is now.',
+  },
+  order_not_cancellable: {
+    status: 409,
+    message: "We've already started on this order, so it can't be cancelled here. Contact us and we'll help.",
+  },
+  lease_undecided: {
+    status: 409,
+    message: 'This order is waiting on its lease request, which must be decided or withdrawn first.',
+  },
+  credit_exceeds_invoice: {
+    status: 422,
+    message: ({ remainingPence }) => `That is more than the ${formatPence(remainingPence)} left to credit.`,
   },
 };

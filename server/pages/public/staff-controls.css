@@ -82,7 +82,11 @@ textarea {
 }
 
 .chip {
-  padding: 11px 16px;
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
+  padding: 0 16px;
   border: 1px solid var(--border);
   border-radius: 24px;
   background: var(--surface);
@@ -103,6 +107,11 @@ textarea {
   border-color: var(--primary);
   background: var(--primary);
   color: var(--surface);
+}
+
+.chip .count {
+  background: var(--tint);
+  color: var(--primary);
 }
 
 summary {

@@ -1,5 +1,25 @@
 import { queryRow } from '../../database/query.js';
 
+/** Returns undefined when `email` already has a login. */
+export function insertStaffAccount(database, { email, name, passwordHash }) {
+  return queryRow(
+    database,
+    'INSERT INTO staff_accounts (email, name, password_hash) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING RETURNING id',
+    [email, name, passwordHash],
+  );
+}
+
+/** Also ends the account's sessions. Returns undefined when `email` has no login. */
+export function updateStaffLogin(database, { email, passwordHash, isDisabled }) {
+  return queryRow(
+    database,
+    `WITH account AS (UPDATE staff_accounts SET password_hash = $2, is_disabled = $3 WHERE email = $1 RETURNING id),
+     ended AS (DELETE FROM staff_sessions USING account WHERE staff_id = account.id)
+     SELECT id FROM account`,
+    [email, passwordHash, isDisabled],
+  );
+}
+
 export function findEnabledStaffAccount(database, email) {
   return queryRow(
     database,

@@ -1,20 +1,14 @@
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
+import { CountBadge } from './content.js';
 import { Form, RequestContext } from './forms.js';
-
-const MAX_SHOWN_COUNT = 999;
 
 export const STYLESHEET_LINK = html`<link rel="stylesheet" href="/assets/staff.css" />`;
 
 function NavigationLink({ label, href, isCurrent, waitingCount }) {
-  const countText = waitingCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : waitingCount;
-  return html`<a href=${href} aria-current=${isCurrent ? 'page' : undefined}>
-    ${label}
-    ${
-      waitingCount > 0 &&
-      html`<span class="count">${countText}<span class="visually-hidden">${' waiting'}</span></span>`
-    }
-  </a>`;
+  return html`<a href=${href} aria-current=${isCurrent ? 'page' : undefined}
+    >${label}<${CountBadge} count=${waitingCount}
+  /></a>`;
 }
 
 export function Layout({ staff, navigationItems, page, children }) {

@@ -2,6 +2,8 @@ import { getAddressLines } from '@hobandhatch/domain/addresses.js';
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
 
+const MAX_SHOWN_COUNT = 999;
+
 export function Card({ title, children }) {
   return html`<section class="card stack">${title && html`<h2>${title}</h2>`}${children}</section>`;
 }
@@ -17,6 +19,12 @@ export function Columns({ aside, children }) {
 /** `tone` is primary, secondary, success, warning, danger or info. */
 export function Pill({ tone = 'primary', children }) {
   return html`<span class="pill tone-${tone}">${children}</span>`;
+}
+
+export function CountBadge({ count }) {
+  if (!count) return null;
+  const text = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count;
+  return html`<span class="count">${text}<span class="visually-hidden">${' waiting'}</span></span>`;
 }
 
 /** Takes the tones of Pill. Renders nothing without `children`. */

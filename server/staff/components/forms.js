@@ -23,6 +23,15 @@ export function Form({ action, submitLabel, tone, isMultipart, children, ...attr
   </form>`;
 }
 
+/** A Form behind a disclosure, for an action that is rare or cannot be undone. A refusal leaves it open. */
+export function CollapsedForm({ summary, ...formProps }) {
+  const { path } = useContext(RequestContext);
+  return html`<details open=${formProps.action === path}>
+    <summary>${summary}</summary>
+    <${Form} ...${formProps} />
+  </details>`;
+}
+
 function Control({ type = 'text', options, value, ...attributes }) {
   if (options) {
     return html`<select ...${attributes}>

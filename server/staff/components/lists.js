@@ -1,6 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
+import { CountBadge } from './content.js';
 import { RequestContext } from './forms.js';
 
 /** A column is `{ heading, renderCell(row, rowIndex), isNumeric? }`. Without rows, `emptyText` shows instead. */
@@ -25,8 +26,8 @@ export function Table({ label, columns, rows, emptyText }) {
   </div>`;
 }
 
-/** Links that set the query parameter `name`. `labels` maps each value to its text. */
-export function StatusFilter({ name = 'status', labels, selectedValue }) {
+/** Links that set the query parameter `name`. `labels` maps each value to its text, and `counts` to a badge. */
+export function StatusFilter({ name = 'status', labels, counts, selectedValue }) {
   return html`<nav class="row" aria-label="Filter">
     ${Object.entries(labels).map(
       ([value, label]) =>
@@ -35,7 +36,7 @@ export function StatusFilter({ name = 'status', labels, selectedValue }) {
           href="?${new URLSearchParams({ [name]: value })}"
           aria-current=${value === selectedValue ? 'true' : undefined}
         >
-          ${label}
+          ${label}<${CountBadge} count=${counts?.[value]} />
         </a>`,
     )}
   </nav>`;

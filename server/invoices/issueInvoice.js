@@ -1,0 +1,14 @@
+import { getAddressLines } from '@hobandhatch/domain/addresses.js';
+import { calculateVatBreakdown } from '@hobandhatch/domain/money.js';
+import { insertInvoice } from './queries.js';
+
+/** The invoice gets its number when `transaction` commits. */
+export function issueInvoice({ clock }, transaction, { order, customer, staffId }) {
+  return insertInvoice(transaction, {
+    orderId: order.id,
+    buyer: { name: customer.company ?? customer.name, addressLines: getAddressLines(order.billingAddress) },
+    vatBreakdown: calculateVatBreakdown(order.lines, order.totals.delivery),
+    staffId,
+    issuedAt: clock.now(),
+  });
+}

@@ -1,0 +1,40 @@
+import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
+import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { sendPdf } from '../pdf/sendPdf.js';
+
+function describeInvoice({ issuedAt, paymentMethod, seller }) {
+  const isPaid = paymentMethod !== 'purchaseOrder';
+  return {
+    // The payment or the invoice precedes the supply, so its date is the tax point.
+    details: { 'Tax point': formatDate(issuedAt), 'Paid by': isPaid && PAYMENT_METHOD_LABELS[paymentMethod] },
+    totalLabel: isPaid ? 'Total paid' : 'Total due',
+    notes: [isPaid ? 'Paid in full. Thank you for your order.' : seller.paymentTerms],
+  };
+}
+
+function describeCreditNote({ originalInvoice, reason }) {
+  return {
+    details: { 'Original invoice': `${originalInvoice.number}, ${formatDate(originalInvoice.issuedAt)}` },
+    totalLabel: 'Total credited',
+    notes: [`Reason: ${reason}`],
+  };
+}
+
+/** Sends the invoice or credit note from `findInvoice`. */
+export function sendInvoicePdf(response, invoice) {
+  const { kind, issuedAt, orderNumber, poNumber, buyer } = invoice;
+  const { details, ...wording } = kind === 'invoice' ? describeInvoice(invoice) : describeCreditNote(invoice);
+  return sendPdf(response, {
+    ...invoice,
+    ...wording,
+    title: INVOICE_KIND_LABELS[kind],
+    details: {
+      'Issue date': formatDate(issuedAt),
+      ...details,
+      Order: orderNumber,
+      'Purchase order': poNumber,
+    },
+    parties: [{ heading: 'To', lines: [buyer.name, ...buyer.addressLines] }],
+  });
+}

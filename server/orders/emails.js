@@ -1,0 +1,92 @@
+import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
+import {
+  isAwaitingLeaseDecision,
+  isAwaitingOnlinePayment,
+  isInvoicingTransition,
+} from '@hobandhatch/domain/orderStatus.js';
+import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+
+const CLOSING = 'The order and its documents are in the Hob & Hatch app, under Account, then Orders.';
+
+function describeLine({ qty, title, sku, selections, unitExVatPence }) {
+  return [
+    `${qty} × ${title} (${sku}): ${formatPence(unitExVatPence * qty)} ex VAT`,
+    ...groupSelectionLabels(selections).map(({ optionName, labels }) => `    ${optionName}: ${labels}`),
+  ].join('\n');
+}
+
+function describePurchase({ lines, totals, depot, deliveryAddress }) {
+  return [
+    lines.map(describeLine).join('\n'),
+    `Delivery: ${formatPence(totals.delivery)}\nVAT: ${formatPence(totals.vat)}\nTotal: ${formatPence(totals.total)}`,
+    depot
+      ? `We'll email you when it is ready to collect from our ${depot.name} depot.`
+      : `We'll deliver it to ${formatAddress(deliveryAddress)}.`,
+  ];
+}
+
+/** Each builder returns the end of the subject line, followed by the paragraphs. */
+const STATUS_MESSAGE_BUILDERS = {
+  paid: (order) => [
+    'is confirmed',
+    `Thank you. We have received your payment of ${formatPence(order.totals.total)}.`,
+    ...describePurchase(order),
+    order.estimatedArrivalDate &&
+      `We expect it to arrive on ${formatWeekdayDate(order.estimatedArrivalDate)}.`,
+  ],
+  processing: (order) => [
+    'has been invoiced',
+    `We have accepted purchase order ${order.poNumber} and issued your VAT invoice.`,
+    ...describePurchase(order),
+  ],
+  dispatched: ({ deliveryAddress }) => [
+    'is on its way',
+    `We have dispatched your order to ${formatAddress(deliveryAddress)}.`,
+    'Please check it for damage as soon as it arrives.',
+  ],
+  readyToCollect: ({ depot, number }) => [
+    'is ready to collect',
+    `Your order is waiting at our ${depot.name} depot: ${formatAddress(depot)}. Quote ${number} at the counter.`,
+    depot.openingHours.join('\n'),
+  ],
+  completed: ({ depot }) => [
+    depot ? 'has been collected' : 'has been delivered',
+    'Thank you for your order. If anything is damaged, please report it from the order in the app straight away.',
+  ],
+  cancelled: () => [
+    'has been cancelled',
+    'Your order has been cancelled. We will refund anything that you paid us for it.',
+  ],
+};
+
+function buildEmail(order, customer, [subjectEnding, ...paragraphs]) {
+  return {
+    to: customer.email,
+    subject: `Order ${order.number} ${subjectEnding}`,
+    text: [`Hello ${customer.name},`, ...paragraphs, CLOSING].filter(Boolean).join('\n\n'),
+  };
+}
+
+function requiresEmail(order, { status, staffId }) {
+  // A lease decision has its own email.
+  if (isAwaitingLeaseDecision(order)) return false;
+  // An abandoned or replaced checkout was never confirmed to the customer.
+  if (status === 'cancelled') return Boolean(staffId) || !isAwaitingOnlinePayment(order);
+  return status !== 'processing' || isInvoicingTransition(order, status);
+}
+
+/** Returns the email for `change` to `order`, which still has its previous status, or null when none is due. */
+export function buildStatusEmail(order, customer, change) {
+  if (!requiresEmail(order, change)) return null;
+  return buildEmail(order, customer, [...STATUS_MESSAGE_BUILDERS[change.status](order), change.note]);
+}
+
+export function buildCreditEmail(order, customer, { amountPence, reason }) {
+  return buildEmail(order, customer, [
+    'has a credit note',
+    `We have credited ${formatPence(amountPence)} against your invoice.`,
+    reason,
+  ]);
+}

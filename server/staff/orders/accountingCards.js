@@ -1,0 +1,54 @@
+import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
+import { formatPence, formatPenceDelta } from '@hobandhatch/domain/money.js';
+import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { html } from 'htm/preact';
+import { Card, Pill } from '../components/content.js';
+import { Table } from '../components/lists.js';
+
+const REFUND_STATUS_CELLS = {
+  processing: html`<${Pill} tone="info">Sending<//>`,
+  underReview: html`<a href="/staff/payment-reviews">Needs review</a>`,
+  succeeded: html`<${Pill} tone="success">Refunded<//>`,
+};
+
+function renderAuthorship(time, staffName) {
+  return html`<div class="no-wrap">${formatDateTime(time)}</div>
+    <div class="secondary">${staffName ?? 'Automatic'}</div>`;
+}
+
+const INVOICE_COLUMNS = [
+  {
+    heading: 'Document',
+    renderCell: ({ id, kind, number, reason }) =>
+      html`<a href="/staff/invoices/${id}/pdf">${`${INVOICE_KIND_LABELS[kind]} ${number}`}</a>
+        <div class="secondary">${reason}</div>`,
+  },
+  { heading: 'Issued', renderCell: ({ issuedAt, staffName }) => renderAuthorship(issuedAt, staffName) },
+  {
+    heading: 'Inc VAT',
+    isNumeric: true,
+    renderCell: ({ kind, totalPence }) =>
+      kind === 'invoice' ? formatPence(totalPence) : formatPenceDelta(-totalPence),
+  },
+];
+
+const REFUND_COLUMNS = [
+  { heading: 'Status', renderCell: ({ status }) => REFUND_STATUS_CELLS[status] },
+  { heading: 'Requested', renderCell: ({ createdAt, staffName }) => renderAuthorship(createdAt, staffName) },
+  { heading: 'Amount', isNumeric: true, renderCell: ({ amountPence }) => formatPence(amountPence) },
+];
+
+function renderTableCard(title, columns, rows) {
+  return (
+    rows.length > 0 &&
+    html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`
+  );
+}
+
+export function InvoiceCard({ invoices }) {
+  return renderTableCard('Invoice and credit notes', INVOICE_COLUMNS, invoices);
+}
+
+export function RefundCard({ refunds }) {
+  return renderTableCard('Refunds', REFUND_COLUMNS, refunds);
+}

@@ -1,0 +1,108 @@
+import { calculateUncreditedBreakdown, formatVatRate, sumGrossPence } from '@hobandhatch/domain/invoices.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import {
+  canTransitionOrder,
+  FULFILMENT_STATUSES,
+  isAwaitingLeaseDecision,
+  isAwaitingOnlinePayment,
+  isInvoicingTransition,
+} from '@hobandhatch/domain/orderStatus.js';
+import { html } from 'htm/preact';
+import { Card, Notice } from '../components/content.js';
+import { CollapsedForm, Field, Form } from '../components/forms.js';
+
+const REASON_FIELD = html`<${Field}
+  name="reason"
+  type="textarea"
+  label="Reason"
+  hint="The customer sees this."
+  required
+/>`;
+
+function getActionLabel(order, status) {
+  return {
+    processing: isInvoicingTransition(order, status) ? 'Issue invoice' : 'Start preparing',
+    dispatched: 'Mark dispatched',
+    readyToCollect: 'Mark ready to collect',
+    completed: order.fulfilment === 'collect' ? 'Mark collected' : 'Mark delivered',
+  }[status];
+}
+
+export function NextStepCard({ order }) {
+  if (isAwaitingLeaseDecision(order)) {
+    return html`<${Notice} tone="warning">Do not pick this order yet. Decide its lease request first.<//>`;
+  }
+  if (isAwaitingOnlinePayment(order)) {
+    return html`<${Notice} tone="warning">Do not pick this order yet. It has not been paid.<//>`;
+  }
+  const statuses = FULFILMENT_STATUSES.filter((status) => canTransitionOrder(order, status));
+  if (statuses.length === 0) return null;
+  const renderButton = (status, index) =>
+    html`<button name="status" value=${status} class=${index > 0 ? 'tinted' : undefined}>
+      ${getActionLabel(order, status)}
+    </button>`;
+  const hint = statuses.includes('dispatched') ? 'For example, the carrier and tracking number.' : undefined;
+  return html`<${Card} title="Next step">
+    <${Form} action="/staff/orders/${order.id}/status">
+      <${Field} name="note" type="textarea" rows="2" label="Note to the customer (optional)" hint=${hint} />
+      <div class="row">${statuses.map(renderButton)}</div>
+    <//>
+  <//>`;
+}
+
+function RefundForm({ order, uncreditedBreakdown }) {
+  const isCreditOnly = order.paymentMethod === 'purchaseOrder';
+  const rateOptions = uncreditedBreakdown.map((rate) => ({
+    value: rate.vatRate,
+    label: `${formatVatRate(rate.vatRate)} (up to ${formatPence(sumGrossPence([rate]))})`,
+  }));
+  return html`<${CollapsedForm}
+    summary=${isCreditOnly ? 'Credit all or part' : 'Refund all or part'}
+    action="/staff/orders/${order.id}/refunds"
+    submitLabel=${isCreditOnly ? 'Issue credit note' : 'Send refund'}
+    tone="danger"
+  >
+    <${Field}
+      name="amount"
+      label="Amount inc VAT (£)"
+      inputmode="decimal"
+      autocomplete="off"
+      hint="Up to ${formatPence(sumGrossPence(uncreditedBreakdown))}."
+      required
+    />
+    ${
+      rateOptions.length > 1 &&
+      html`<${Field}
+        name="vatRate"
+        label="VAT rate of the items"
+        options=${[{ value: '', label: 'All rates, in proportion' }, ...rateOptions]}
+      />`
+    }
+    ${REASON_FIELD}
+  <//>`;
+}
+
+export function CorrectionCard({ order, invoices }) {
+  const uncreditedBreakdown = calculateUncreditedBreakdown(invoices);
+  const canRefund = uncreditedBreakdown.length > 0;
+  const canCancel = canTransitionOrder(order, 'cancelled') && !isAwaitingLeaseDecision(order);
+  if (!canRefund && !canCancel) return null;
+  const verb = order.paymentMethod === 'purchaseOrder' ? 'credit' : 'refund';
+  const cancelLabel = canRefund
+    ? `Cancel and ${verb} ${formatPence(sumGrossPence(uncreditedBreakdown))}`
+    : 'Cancel order';
+  return html`<${Card} title="Corrections">
+    ${canRefund && html`<${RefundForm} order=${order} uncreditedBreakdown=${uncreditedBreakdown} />`}
+    ${
+      canCancel &&
+      html`<${CollapsedForm}
+        summary="Cancel this order"
+        action="/staff/orders/${order.id}/cancel"
+        submitLabel=${cancelLabel}
+        tone="danger"
+      >
+        ${REASON_FIELD}
+      <//>`
+    }
+  <//>`;
+}

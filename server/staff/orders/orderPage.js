@@ -1,0 +1,78 @@
+import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
+import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { formatDate, formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { html } from 'htm/preact';
+import { findUser } from '../../accounts/queries.js';
+import { requireFound } from '../../http/errors/ApiError.js';
+import { listOrderInvoices } from '../../invoices/queries.js';
+import { findOrder, findOrderUserId } from '../../orders/queries.js';
+import { listOrderRefunds } from '../../refunds/queries.js';
+import { listStaffEvents } from '../../statusEvents/queries.js';
+import { Address, Card, Columns, DetailList, History } from '../components/content.js';
+import { LineTable } from '../components/lines.js';
+import { InvoiceCard, RefundCard } from './accountingCards.js';
+import { CorrectionCard, NextStepCard } from './actionCards.js';
+import { OrderStatusPill } from './OrderStatusPill.js';
+
+// Erasing an account blanks the addresses of its orders.
+const renderAddress = (address) => address?.line1 && html`<${Address} address=${address} />`;
+
+function FulfilmentCard({ order: { fulfilment, depot, deliveryAddress, estimatedArrivalDate } }) {
+  const details = {
+    'Pick from': fulfilment === 'collect' ? renderAddress(depot) : 'Warehouse',
+    'Deliver to': renderAddress(deliveryAddress),
+    'Estimated arrival': estimatedArrivalDate && formatDate(estimatedArrivalDate),
+  };
+  return html`<${Card} title=${fulfilment === 'collect' ? 'Collection' : 'Delivery'}
+    ><${DetailList} details=${details}
+  /><//>`;
+}
+
+function CustomerCard({ order, customer }) {
+  const details = {
+    Name: customer.name,
+    Business: customer.company,
+    Email: html`<a href="mailto:${encodeURIComponent(customer.email)}">${customer.email}</a>`,
+    Account: customer.isPublicSector && 'Public sector',
+    Billing: renderAddress(order.billingAddress),
+    Payment: describeOrderPayment(order),
+    'PO number': order.poNumber,
+    Quote: order.quoteId && html`<a href="/staff/quotes/${order.quoteId}">Open the quote</a>`,
+    Lease: order.leaseId && html`<a href="/staff/leases/${order.leaseId}">Open the lease request</a>`,
+  };
+  return html`<${Card} title="Customer"><${DetailList} details=${details} /><//>`;
+}
+
+export const orderPage = {
+  method: 'get',
+  path: '/orders/:id',
+  async handle({ pool }, { params }) {
+    const userId = requireFound(await findOrderUserId(pool, params.id), params);
+    const [order, customer, events, invoices, refunds] = await Promise.all([
+      findOrder(pool, userId, params.id),
+      findUser(pool, userId),
+      listStaffEvents(pool, params.id),
+      listOrderInvoices(pool, params.id),
+      listOrderRefunds(pool, params.id),
+    ]);
+    const aside = html`
+      <${NextStepCard} order=${order} />
+      <${CustomerCard} order=${order} customer=${customer} />
+      <${CorrectionCard} order=${order} invoices=${invoices} />
+    `;
+    return {
+      title: `Order ${order.number}`,
+      badge: html`<${OrderStatusPill} order=${order} />`,
+      subtitle: `Placed ${formatDateTime(order.createdAt)}`,
+      content: html`<${Columns} aside=${aside}>
+        <${Card} title="Items"><${LineTable} lines=${order.lines} totals=${order.totals} /><//>
+        <${FulfilmentCard} order=${order} />
+        <${InvoiceCard} invoices=${invoices} />
+        <${RefundCard} refunds=${refunds} />
+        <${Card} title="History">
+          <${History} events=${events} getLabel=${(status) => getOrderStatusLabel({ ...order, status })} />
+        <//>
+      <//>`,
+    };
+  },
+};

@@ -1,0 +1,53 @@
+import { queryRow, queryRows } from '../../database/query.js';
+
+const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "paymentMethod", po_number AS "poNumber",
+    depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode, total_pence AS "totalPence",
+    orders.created_at AS "createdAt", (SELECT coalesce(company, name) FROM users WHERE id = user_id) AS "customerName"
+  FROM orders`;
+
+const WORK_LIST_CONDITIONS = {
+  toPrepare: `status = 'paid'`,
+  toInvoice: `status = 'pending' AND payment_method = 'purchaseOrder'`,
+  processing: `status = 'processing'`,
+  readyToCollect: `status = 'readyToCollect'`,
+  dispatched: `status = 'dispatched'`,
+};
+
+const CURSOR_TIME = '(SELECT created_at FROM orders WHERE id = $1)';
+const OLDEST_FIRST_PAGE = `(created_at, id) > (coalesce(${CURSOR_TIME}, '-infinity'), $1)
+  ORDER BY created_at, id LIMIT $2`;
+const NEWEST_FIRST_PAGE = `(created_at, id) < (coalesce(${CURSOR_TIME}, 'infinity'), $1)
+  ORDER BY created_at DESC, id DESC LIMIT $2`;
+
+/** A work list is oldest first. Any other `list` is every order, newest first. */
+export function listOrderSummaries(database, { list, cursor, limit }) {
+  const condition = WORK_LIST_CONDITIONS[list];
+  const page = condition ? `${condition} AND ${OLDEST_FIRST_PAGE}` : NEWEST_FIRST_PAGE;
+  return queryRows(database, `${SUMMARY_SELECT} WHERE ${page}`, [cursor, limit + 1]);
+}
+
+/** Matches a whole order, invoice or credit note number, or part of a PO number, customer name or email address. */
+export async function searchOrderSummaries(database, { q, cursor, limit }) {
+  // Not prepared: the best plan depends on how selective `q` is.
+  const { rows } = await database.query(
+    `${SUMMARY_SELECT} WHERE id IN (
+       SELECT id FROM orders WHERE number IN ($3, 'HH-' || $3)
+       UNION ALL SELECT order_id FROM invoices WHERE number = $3
+       UNION ALL (SELECT id FROM orders WHERE po_number ILIKE $4 AND ${NEWEST_FIRST_PAGE})
+       UNION ALL (SELECT id FROM orders WHERE user_id IN (
+         SELECT id FROM users WHERE name || ' ' || coalesce(company, '') || ' ' || email::text ILIKE $4
+       ) AND ${NEWEST_FIRST_PAGE})
+     ) AND ${NEWEST_FIRST_PAGE}`,
+    [cursor, limit + 1, q.toUpperCase(), `%${q.replace(/[\\%_]/g, '\\$&')}%`],
+  );
+  return rows;
+}
+
+/** Returns the length of each work list, counting no further than 1,000. */
+export function countWorkLists(database) {
+  const columns = Object.entries(WORK_LIST_CONDITIONS).map(
+    ([list, condition]) =>
+      `(SELECT count(*) FROM (SELECT FROM orders WHERE ${condition} LIMIT 1000) AS list) AS "${list}"`,
+  );
+  return queryRow(database, `SELECT ${columns.join(', ')}`);
+}
