@@ -47,20 +47,22 @@ export function measureRow(pdf, cells) {
   return Math.max(...cells.map((cell) => measureCell(pdf, cell)));
 }
 
-/** Draws `cells` side by side, ending at the right margin. The first cell may continue onto further pages. */
+/** Draws `cells` side by side, ending at the right margin. One of them may continue onto further pages. */
 export function drawRow(pdf, cells) {
-  const { y: top, page } = pdf;
-  let left = CONTENT_LEFT + CONTENT_WIDTH;
-  let bottom = top;
-  for (const cell of cells.toReversed()) {
-    left -= cell.width;
-    pdf.y = top;
+  const getLastPageIndex = () => pdf.bufferedPageRange().count - 1;
+  const start = { pageIndex: getLastPageIndex(), y: pdf.y };
+  const bottomByPage = new Map();
+  let left = cells.reduce((x, cell) => x - cell.width, CONTENT_LEFT + CONTENT_WIDTH);
+  for (const cell of cells) {
+    pdf.switchToPage(start.pageIndex);
+    pdf.y = start.y;
     for (const [styleName, text] of listParagraphs(cell)) {
       applyTextStyle(pdf, styleName).text(text, left, pdf.y, { width: cell.width, align: cell.align });
     }
-    bottom = Math.max(bottom, pdf.y);
+    bottomByPage.set(pdf.page, Math.max(bottomByPage.get(pdf.page) ?? 0, pdf.y));
+    left += cell.width;
   }
-  if (pdf.page === page) pdf.y = bottom;
+  pdf.y = bottomByPage.get(pdf.switchToPage(getLastPageIndex()));
 }
 
 export function drawRule(pdf, spacing) {

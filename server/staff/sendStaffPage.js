@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
 import { sendDocument, sendPage } from '../pages/sendPage.js';
 import { Notice } from './components/content.js';
-import { RequestContext } from './components/forms.js';
+import { RefusedFormFallback, RequestContext } from './components/forms.js';
 import { Layout, STYLESHEET_LINK } from './components/Layout.js';
 import { clearCookie, readCookie, setCookie } from './cookies.js';
 import { sections } from './sections.js';
@@ -36,6 +36,7 @@ export async function sendStaffPage(context, { request, response, session }, pag
     <${Notice} tone="danger">${refusal?.message}<//>
     <${Notice} tone="success">${!refusal && notice}<//>
     ${page.content}
+    <${RefusedFormFallback} />
   `;
   const requestState = {
     path: request.baseUrl + request.path,

@@ -125,3 +125,21 @@ summary {
 details[open] > summary {
   margin-bottom: 0;
 }
+
+progress {
+  width: 100%;
+  height: 24px;
+  accent-color: var(--primary);
+}
+
+::file-selector-button {
+  margin-right: 12px;
+  padding: 8px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: var(--tint);
+  color: var(--primary);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}

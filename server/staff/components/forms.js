@@ -14,11 +14,13 @@ const RefusedFormContext = createContext();
 export function Form({ action, submitLabel, tone, isMultipart, children, ...attributes }) {
   const { path, csrfToken, refusedForm } = useContext(RequestContext);
   const [actionPath] = action.split('?');
+  const isRefused = Boolean(refusedForm) && actionPath === path;
+  if (isRefused) refusedForm.isRendered = true;
   const encoding = isMultipart ? 'multipart/form-data' : undefined;
   return html`<form method="post" action=${action} enctype=${encoding} ...${attributes}>
     <input type="hidden" name="csrfToken" value=${csrfToken} />
     <input type="hidden" name="submissionId" value=${randomUUID()} />
-    <${RefusedFormContext.Provider} value=${actionPath === path ? refusedForm : undefined}>${children}<//>
+    <${RefusedFormContext.Provider} value=${isRefused ? refusedForm : undefined}>${children}<//>
     ${submitLabel && html`<button class=${tone}>${submitLabel}</button>`}
   </form>`;
 }
@@ -79,4 +81,19 @@ export function Checkbox({ name, label, isChecked, ...attributes }) {
   return html`<label class="checkbox">
     <input type="checkbox" name=${name} checked=${checked} ...${attributes} />${label}
   </label>`;
+}
+
+/** Repeats the text of a posted form that cannot be shown again, so that none is lost. */
+export function PostedValues({ values = {} }) {
+  const { csrfToken, submissionId, password, status, ...fields } = values;
+  const texts = Object.values(fields).filter((value) => typeof value === 'string' && value.trim());
+  if (texts.length === 0) return null;
+  return html`<h2>What you entered</h2>
+    ${texts.map((text) => html`<p class="quoted">${text}</p>`)}`;
+}
+
+/** Follows the page's content. It has output when the item has moved on and no longer has the refused form. */
+export function RefusedFormFallback() {
+  const { refusedForm } = useContext(RequestContext);
+  return refusedForm && !refusedForm.isRendered && html`<${PostedValues} values=${refusedForm.values} />`;
 }

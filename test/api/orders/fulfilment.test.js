@@ -1,0 +1,147 @@
+import { RANGE_OPTIONS } from '../../support/factories.js';
+import { LEEDS_COLLECTION, LPG_WITH_CASTORS, placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
+import { setUpShop } from '../../support/setUpShop.js';
+import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
+
+const shop = setUpShop();
+let staff;
+beforeAll(async () => void (staff = await createStaffClient(shop)));
+
+async function listOrderEmails(order) {
+  await shop.drainJobs();
+  return shop.outbox.emails.filter((email) => email.subject.startsWith(`Order ${order.number}`));
+}
+
+async function listStaffOrderNumbers(query) {
+  const { text } = await staff.get('/staff/orders', query).expect(200);
+  return text.match(/HH-\d+(?=<\/a>)/g) ?? [];
+}
+
+test('a collection reduces the stock of its depot when collected, and emails each step', async () => {
+  const { product, order } = await placeTestOrder(shop, {
+    product: { options: RANGE_OPTIONS },
+    selections: LPG_WITH_CASTORS,
+    qty: 3,
+    checkout: LEEDS_COLLECTION,
+  });
+  const getDepotStock = async () => {
+    const { rows } = await shop.context.pool.query(
+      `SELECT on_hand_quantity AS "onHand", reserved_quantity AS reserved FROM stock_levels
+       WHERE product_id = $1 AND location_id = 'leeds'`,
+      [product.id],
+    );
+    return rows[0];
+  };
+  await advanceOrder(staff, order, ['processing', 'readyToCollect']);
+  expect(await getDepotStock()).toEqual({ onHand: 50, reserved: 3 });
+  await advanceOrder(staff, order, ['completed', 'completed']);
+  expect(await getDepotStock()).toEqual({ onHand: 47, reserved: 0 });
+
+  const emails = await listOrderEmails(order);
+  const getText = (subjectEnding) => emails.find((email) => email.subject.endsWith(subjectEnding)).text;
+  expect(emails).toHaveLength(3);
+  expect(getText('is confirmed')).toMatch(/Gas type: LPG\s+Extras: Castors[^]*Total: £4,086.00/);
+  expect(getText('is ready to collect')).toMatch(/LS10 1AB[^]*Monday to Friday/);
+  expect(getText('has been collected')).toContain('Thank you');
+});
+
+test('a delivery reduces the warehouse stock once, and passes the note on', async () => {
+  const { product, order, staffPath, getOrder } = await placeTestOrder(shop);
+  await staff.post(`${staffPath}/status`, { status: 'dispatched', note: 'Tracking 4471' }).expect(303);
+  await advanceOrder(staff, order, ['completed']);
+  expect((await shop.guest.get(`/products/${product.id}`)).body.stock).toBe(49);
+  expect((await getOrder()).events[2]).toEqual({
+    status: 'dispatched',
+    note: 'Tracking 4471',
+    createdAt: expect.any(String),
+  });
+  expect((await listOrderEmails(order)).filter((email) => email.text.includes('Tracking 4471'))).toHaveLength(
+    1,
+  );
+  expect((await staff.get(staffPath)).text).toMatch(/Dispatched<\/strong><div[^<]*· Demo Staff/);
+});
+
+test('cancelling an unpaid checkout sends no email', async () => {
+  const { order, cancelOrder } = await placeTestOrder(shop, { checkout: { paymentMethod: 'card' } });
+  await cancelOrder().expect(200);
+  expect(await listOrderEmails(order)).toEqual([]);
+});
+
+test.each([
+  ['an unpaid order', 'processing', { paymentMethod: 'card' }, 409],
+  ['an unpaid order', 'paid', { paymentMethod: 'card' }, 400],
+  ['a purchase order without an invoice', 'dispatched', PURCHASE_ORDER, 409],
+  ['a collection', 'dispatched', LEEDS_COLLECTION, 409],
+  ['a delivery', 'readyToCollect', {}, 409],
+])('staff cannot move %s to %s', async (description, status, checkout, expectedHttpStatus) => {
+  const { order, staffPath, getOrder } = await placeTestOrder(shop, { checkout });
+  await staff.post(`${staffPath}/status`, { status }).expect(expectedHttpStatus);
+  expect((await getOrder()).status).toBe(order.status);
+});
+
+test("the order page shows every selection, and the customer's text as text", async () => {
+  const { staffPath } = await placeTestOrder(shop, {
+    customer: { company: "<i>Łukasz's Café & Grill</i>" },
+    product: {
+      options: [
+        ...RANGE_OPTIONS,
+        { id: 'tag', name: 'Asset tag', kind: 'text', maxLength: 20, priceDeltaPence: 0 },
+      ],
+    },
+    selections: [...LPG_WITH_CASTORS, { optionId: 'tag', value: '<i>K1' }],
+  });
+  const { text } = await staff.get(staffPath).expect(200);
+  expect(text).toMatch(/Gas type: <strong>LPG.*Extras: <strong>Castors.*Asset tag: <strong>.?&lt;i>K1/);
+  expect(text).toContain("&lt;i>Łukasz's Café &amp; Grill");
+  expect(text).not.toContain('<i>');
+});
+
+test('an order is in exactly one work list at each step', async () => {
+  const { order } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
+  const findWorkLists = async () => {
+    const lists = ['toPrepare', 'toInvoice', 'processing', 'readyToCollect', 'dispatched'];
+    const numbers = await Promise.all(lists.map((list) => listStaffOrderNumbers({ list })));
+    return lists.filter((list, index) => numbers[index].includes(order.number));
+  };
+  expect(await findWorkLists()).toEqual(['toInvoice']);
+  for (const [status, expectedLists] of [
+    ['processing', ['processing']],
+    ['dispatched', ['dispatched']],
+    ['completed', []],
+  ]) {
+    await advanceOrder(staff, order, [status]);
+    expect(await findWorkLists()).toEqual(expectedLists);
+  }
+});
+
+test('staff find an order by its numbers or its customer', async () => {
+  const { customer, order, getOrder } = await placeTestOrder(shop, {
+    customer: { company: '100% Zebra Kitchen' },
+    checkout: { ...PURCHASE_ORDER, poNumber: 'SCH/2027/88' },
+  });
+  await advanceOrder(staff, order, ['processing']);
+  const [invoice] = (await getOrder()).invoices;
+  for (const q of [
+    order.number.toLowerCase(),
+    order.number.slice(3),
+    invoice.number,
+    'sch/2027',
+    'zebra',
+    '%',
+    customer.email,
+  ]) {
+    expect(await listStaffOrderNumbers({ q })).toEqual([order.number]);
+  }
+  expect(await listStaffOrderNumbers({ q: 'absent\\' })).toEqual([]);
+});
+
+test('work lists page from the oldest order, and the full list from the newest', async () => {
+  const { order: olderOrder } = await placeTestOrder(shop);
+  const { order: newerOrder } = await placeTestOrder(shop);
+  expect(await listStaffOrderNumbers({ cursor: olderOrder.id })).toEqual([newerOrder.number]);
+  const { text } = await staff.get('/staff/orders', { list: 'all', limit: 1 });
+  expect(text).toContain(`?list=all&amp;limit=1&amp;cursor=${newerOrder.id}`);
+  expect(await listStaffOrderNumbers({ list: 'all', limit: 1, cursor: newerOrder.id })).toEqual([
+    olderOrder.number,
+  ]);
+});
