@@ -48,3 +48,11 @@ export function hasActionTimedOut({ status, isApplicationOpen, createdAt }, now)
 export function canReplayRequest(sentAt, now) {
   return now < addDuration(sentAt, IDEMPOTENCY_KEY_LIFETIME);
 }
+
+/** Whether the provider has had all the time that it gets to resolve `attempt`, which staff must now settle. */
+export function requiresManualReview({ status, createdAt, statusChangedAt }, now) {
+  if (status === 'processing') return !canReplayRequest(statusChangedAt, now);
+  return (
+    status === 'requiresAction' && !canReplayRequest(addDuration(createdAt, OPEN_APPLICATION_TIMEOUT), now)
+  );
+}

@@ -3,6 +3,11 @@ import { applyProviderTimeout } from './providerTimeout.js';
 import { findActiveAttempt, findAttempt } from './queries.js';
 import { settleAttempt } from './settleAttempt.js';
 
+/** iwocaPay pays without a capture from this server, so only iwocaPay can confirm that its payment is cancelled. */
+export function isCapturedByProvider({ method }) {
+  return method === 'payLater';
+}
+
 /** Returns undefined when the provider gives no answer. */
 async function requestCancellation(context, { id: attemptId, method, providerRef }) {
   try {
@@ -19,8 +24,7 @@ export async function cancelAttempt(context, attempt) {
   if (attempt.status !== 'requiresAction') return attempt;
   const payment = await requestCancellation(context, attempt);
   const isStillOpen = !payment || ['requiresAction', 'approved'].includes(payment.status);
-  // Only our capture takes the money of the other methods. iwocaPay pays by itself, so it must confirm.
-  if (isStillOpen && attempt.method !== 'payLater') {
+  if (isStillOpen && !isCapturedByProvider(attempt)) {
     return settleAttempt(context, attempt, { status: 'cancelled' });
   }
   return payment ? settleAttempt(context, attempt, payment) : findAttempt(context.pool, attempt.id);

@@ -20,7 +20,7 @@ const EVENT_HANDLERS = {
   async payment(context, event) {
     const attempt = await findEventAttempt(context, event);
     if (!attempt || attempt.status === 'succeeded') return;
-    await requireProviderResult(context, syncAttempt(context, attempt));
+    if (!(await syncAttempt(context, attempt))) throw new ApiError('provider_unavailable');
   },
 
   async reversal(context, event) {

@@ -1,23 +1,29 @@
-import { canReplayRequest, hasActionTimedOut } from '@hobandhatch/domain/payments.js';
-import { cancelAttempt } from './cancelAttempt.js';
+import {
+  hasActionTimedOut,
+  isAttemptUnresolved,
+  requiresManualReview,
+} from '@hobandhatch/domain/payments.js';
+import { cancelAttempt, isCapturedByProvider } from './cancelAttempt.js';
 import { PROVIDER_TIMEOUT_SECONDS } from './providerTimeout.js';
 import { claimDueAttemptIds, findAttempt } from './queries.js';
 import { insertUnknownOutcomeReview } from './reviews/queries.js';
 import { createSweepJob, enqueueSweep } from './sweeps.js';
-import { refreshAttempt, syncAttempt } from './syncAttempt.js';
+import { syncAttempt } from './syncAttempt.js';
 
 async function reconcileAttempt(context, attemptId) {
   const storedAttempt = await findAttempt(context.pool, attemptId);
-  // Only iwocaPay knows whether an application is open, so without its answer the attempt does not time out.
-  const requiresAnswer = storedAttempt.method === 'payLater' && storedAttempt.status === 'requiresAction';
-  const attempt = await (requiresAnswer ? syncAttempt : refreshAttempt)(context, storedAttempt);
+  if (!isAttemptUnresolved(storedAttempt)) return;
+  const syncedAttempt = await syncAttempt(context, storedAttempt);
+  const attempt = syncedAttempt ?? storedAttempt;
 
   const now = context.clock.now();
-  if (hasActionTimedOut(attempt, now)) await cancelAttempt(context, attempt);
-  if (attempt.status === 'processing' && !canReplayRequest(attempt.statusChangedAt, now)) {
+  // Without the provider's answer, an application may be open that the attempt does not show yet.
+  const isTimeoutKnown = Boolean(syncedAttempt) || !isCapturedByProvider(attempt);
+  if (isTimeoutKnown && hasActionTimedOut(attempt, now)) await cancelAttempt(context, attempt);
+  if (requiresManualReview(attempt, now)) {
     await insertUnknownOutcomeReview(context.pool, {
       attemptId,
-      description: 'After 3 hours the provider has not said whether it took this payment.',
+      description: 'The provider has not said whether it took this payment.',
       createdAt: now,
     });
   }

@@ -57,19 +57,19 @@ async function requestAndSettlePayment(context, attempt) {
 
 /**
  * Brings the attempt up to date with its provider: creates or reads the payment, captures it if approved, and
- * settles the result. Returns the current attempt, and throws when the outcome is unknown.
+ * settles the result. Returns the current attempt, or undefined when the outcome is unknown.
  */
-export function syncAttempt(context, attempt) {
-  return applyProviderTimeout(requestAndSettlePayment(context, attempt));
-}
-
-/** Like `syncAttempt` for a waiting customer: an unknown outcome leaves the attempt unresolved, and is no error. */
-export async function refreshAttempt(context, attempt) {
-  if (!isAttemptUnresolved(attempt)) return attempt;
+export async function syncAttempt(context, attempt) {
   try {
-    return await syncAttempt(context, attempt);
+    return await applyProviderTimeout(requestAndSettlePayment(context, attempt));
   } catch (error) {
     context.logger.warn({ err: error, attemptId: attempt.id }, 'payment outcome unknown');
-    return findAttempt(context.pool, attempt.id);
+    return undefined;
   }
+}
+
+/** Returns the attempt in its current state, after asking the provider if it is unresolved. */
+export async function refreshAttempt(context, attempt) {
+  if (!isAttemptUnresolved(attempt)) return attempt;
+  return (await syncAttempt(context, attempt)) ?? findAttempt(context.pool, attempt.id);
 }

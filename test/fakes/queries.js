@@ -96,6 +96,12 @@ export function findPaymentByAttemptId(database, attemptId) {
   ]);
 }
 
+export function listOrderPayments(database, orderNumber) {
+  return queryRows(database, `SELECT ${PAYMENT_COLUMNS} FROM payment_fake.payments WHERE order_number = $1`, [
+    orderNumber,
+  ]);
+}
+
 /** Applies `changes` if the payment's status is one of `expectedStatuses`, and returns its current state. */
 export async function updatePayment(database, id, expectedStatuses, changes) {
   const payment = await queryRow(

@@ -65,9 +65,9 @@ export async function createPurchase(shop, { product: productFields, ...cardFiel
   };
 }
 
-/** Sends the shop a signed webhook about `payment`, a row of the fake, and returns the HTTP status. */
-export function sendPaymentWebhook(shop, { id, method, attemptId }, type = 'payment') {
-  return sendWebhook(`${shop.url}/webhooks/${method}`, { type, providerRef: id, attemptId });
+/** Sends `server` a signed webhook about a payment of the fake, and returns the HTTP status. */
+export function sendPaymentWebhook(server, { id, method, attemptId }, type = 'payment') {
+  return sendWebhook(`${server.url}/webhooks/${method}`, { type, providerRef: id, attemptId });
 }
 
 /** Advances the shop's clock by `duration`, and runs the scheduled payment jobs and then the queued jobs. */
