@@ -14,6 +14,7 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
   });
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');

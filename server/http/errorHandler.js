@@ -1,10 +1,5 @@
-import pg from 'pg';
+import { isTransientError, isUnstorableTextError } from '../database/errors.js';
 import { ApiError } from './errors/ApiError.js';
-
-// SQLSTATE codes for text that PostgreSQL cannot store: NUL characters and unpaired surrogates.
-const UNSTORABLE_TEXT_CODES = new Set(['22021', '22P02', '22P05']);
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_CODE_PATTERN = /^(08|40|53|57)/;
 
 /** Translates any thrown value into an entry of the error catalogue. */
 export function toApiError(error) {
@@ -15,13 +10,9 @@ export function toApiError(error) {
     return new ApiError('malformed_request', { reason: 'the body is not valid JSON' });
   if (error.expose || error instanceof URIError)
     return new ApiError('malformed_request', { reason: error.message });
-  if (error instanceof pg.DatabaseError) {
-    if (UNSTORABLE_TEXT_CODES.has(error.code)) {
-      return new ApiError('malformed_request', { reason: 'the text contains an unsupported character' });
-    }
-    if (TRANSIENT_CODE_PATTERN.test(error.code)) return new ApiError('service_unavailable');
-  }
-  return new ApiError(error.syscall ? 'service_unavailable' : 'internal_error');
+  if (isUnstorableTextError(error))
+    return new ApiError('malformed_request', { reason: 'the text contains an unsupported character' });
+  return new ApiError(isTransientError(error) ? 'service_unavailable' : 'internal_error');
 }
 
 function sendJsonError(response, { code, message, details }) {
