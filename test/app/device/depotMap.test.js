@@ -1,0 +1,32 @@
+import Mapbox from '@rnmapbox/maps';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createDepotMap } from '../../../app/device/createDepotMap.js';
+
+jest.mock('@rnmapbox/maps', () => ({
+  setAccessToken: jest.fn(),
+  setTelemetryEnabled: jest.fn(),
+  MapView: 'MapView',
+  Camera: 'Camera',
+  MarkerView: 'MarkerView',
+}));
+
+test('there is no map without an access token', () => {
+  expect(createDepotMap(undefined)).toBeNull();
+  expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+});
+
+test('each depot is a marker at its longitude and latitude, and telemetry is off', async () => {
+  const DepotMap = createDepotMap('pk.example');
+  const onSelectDepot = jest.fn();
+  render(
+    <DepotMap
+      depots={[{ id: 'leeds', name: 'Leeds', lat: 53.78, lng: -1.53 }]}
+      onSelectDepot={onSelectDepot}
+    />,
+  );
+  fireEvent.press(await screen.findByLabelText('Leeds on the map'));
+
+  expect(onSelectDepot).toHaveBeenCalledWith('leeds');
+  expect(screen.root.findByType('MarkerView').props.coordinate).toEqual([-1.53, 53.78]);
+  expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
