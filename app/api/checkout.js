@@ -2,17 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../hooks/useServices.js';
-import { deleteDraft, updateDraft } from '../stores/checkoutStore.js';
+import { deleteDraft } from '../stores/checkoutStore.js';
 import { getAccountQueryKey, useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
-import {
-  hasUnresolvedPayment,
-  isOrderPlaced,
-  obtainOrder,
-  readCheckoutOrders,
-} from './purchase/draftOrder.js';
+import { hasUnresolvedPayment, isOrderPlaced, readCheckoutOrders } from './purchase/draftOrder.js';
 import { PURCHASE_MUTATION_KEY, recoverDrafts } from './purchase/finishPurchase.js';
-import { cancelAttempt, completeAttempt, payOrder } from './purchase/payOrder.js';
+import { cancelAttempt, completeAttempt } from './purchase/payOrder.js';
+import { submitPurchase } from './purchase/submitPurchase.js';
 import { queryClient } from './queryClient.js';
 
 const POLL_INTERVAL_MS = 3000;
@@ -61,17 +57,6 @@ export function useCheckoutOrdersQuery(source, { shouldPoll = false } = {}) {
     gcTime: 0,
     refetchInterval: shouldPoll && getPollInterval,
     refetchOnWindowFocus: shouldPoll,
-  });
-}
-
-async function submitPurchase({ sourceId, checkout, draftOrder, ...payment }) {
-  const order = checkout ? await obtainOrder(sourceId, checkout, draftOrder) : draftOrder;
-  if (isOrderPlaced(order)) return { order };
-  if (!checkout) await updateDraft(sourceId, { orderId: order.id });
-  return payOrder({ ...payment, sourceId, order }).catch(async (error) => {
-    // The device's clock can miss the deadline. Without its fingerprint, the order is replaced on the next try.
-    if (error.code === 'order_not_payable') await updateDraft(sourceId, { orderFingerprint: null });
-    throw error;
   });
 }
 

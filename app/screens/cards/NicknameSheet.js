@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cardRules } from '@hobandhatch/domain/cards.js';
 import { useForm } from 'react-hook-form';
 import { useUpdateCardMutation } from '../../api/cards.js';
@@ -6,6 +5,7 @@ import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
+import { SheetTextInput } from '../../components/SheetTextInput.js';
 
 /** The form lives outside the sheet, so that typed text survives closing it. */
 export function NicknameSheet({ card, isOpen, onClose }) {
@@ -24,7 +24,7 @@ export function NicknameSheet({ card, isOpen, onClose }) {
         hint="Such as Kitchen or Head office. Leave it empty for none."
         autoCapitalize="sentences"
         returnKeyType="done"
-        Input={BottomSheetTextInput}
+        Input={SheetTextInput}
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={mutation.error} />
