@@ -43,7 +43,7 @@ await runDatabaseCommand(async (context) => {
   });
   const summary = await importCatalogueFile(context, resolveFileArgument(positionals, USAGE), {
     isPreview: values.preview,
-    onProgress: throttleProgress((progress) => console.error(formatProgress(progress)), PROGRESS_INTERVAL_MS),
+    onProgress: throttleProgress((progress) => console.log(formatProgress(progress)), PROGRESS_INTERVAL_MS),
   });
   if (values.preview) printDifferences(summary);
   for (const [label, count] of listSummaryCounts(summary)) console.log(`${label}: ${count}`);

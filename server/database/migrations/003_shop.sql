@@ -29,3 +29,5 @@ CREATE TABLE media_files (
   content bytea NOT NULL,
   PRIMARY KEY (content_hash, variant)
 );
+-- WebP and PDF content is already compressed.
+ALTER TABLE media_files ALTER content SET STORAGE EXTERNAL;

@@ -1,0 +1,82 @@
+import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { html } from 'htm/preact';
+import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogueImport/limits.js';
+import { formatCount } from '../../catalogueImport/reports.js';
+import { createDepotColumn } from '../../catalogueImport/spreadsheets/columns.js';
+import { listUploads } from '../../catalogueImport/uploads/queries.js';
+import { listDepots } from '../../depots/queries.js';
+import { buildPage, pageQuerySchema } from '../../http/pagination.js';
+import { Card, Columns, DetailList } from '../components/content.js';
+import { Field, Form } from '../components/forms.js';
+import { Pagination, Table } from '../components/lists.js';
+import { UploadStatus } from './statuses.js';
+
+const COLUMNS = [
+  {
+    heading: 'File',
+    renderCell: ({ id, fileName }) => html`<a href="/staff/catalogue/uploads/${id}">${fileName}</a>`,
+  },
+  { heading: 'Uploaded', renderCell: ({ createdAt }) => formatDateTime(createdAt) },
+  { heading: 'Status', renderCell: ({ status }) => html`<${UploadStatus} status=${status} />` },
+  {
+    heading: 'New',
+    isNumeric: true,
+    renderCell: ({ newCount }) => newCount !== null && formatCount(newCount),
+  },
+  {
+    heading: 'Changed',
+    isNumeric: true,
+    renderCell: ({ changedCount }) => changedCount !== null && formatCount(changedCount),
+  },
+];
+
+function ColumnGuide({ depots }) {
+  const details = {
+    'New products': 'SKU, Title, Category, Brand, Price ex VAT, Stock, Barcodes',
+    'Prices only': 'SKU, Price ex VAT',
+    'Stock only': 'SKU, Stock',
+    'Depot stock': depots.map((depot) => createDepotColumn(depot).headings[0]).join(', '),
+  };
+  return html`<${Card} title="Which columns?">
+    <${DetailList} details=${details} />
+    <p class="secondary">
+      A missing column or an empty cell changes nothing. Write POA for a quote-only price. The template shows
+      every column.
+    </p>
+    <a class="button tinted" href="/staff/catalogue/template.csv">Download the template</a>
+  <//>`;
+}
+
+export const uploadListPage = {
+  method: 'get',
+  path: '/catalogue',
+  query: pageQuerySchema,
+  async handle({ pool }, { query }) {
+    const { items, nextCursor } = buildPage(await listUploads(pool, query), query.limit);
+    const hint = `Excel, CSV or JSON, up to ${MAX_FILE_BYTES / 2 ** 20} MB and ${formatCount(MAX_ROWS)} rows. You'll see what changes before anything is imported.`;
+    const content = html`<${Columns} aside=${html`<${ColumnGuide} depots=${await listDepots(pool)} />`}>
+      <${Card} title="Import products, prices or stock">
+        <${Form} action="/staff/catalogue/uploads" submitLabel="Upload and preview" isMultipart>
+          <${Field}
+            name="file"
+            label="Catalogue file"
+            type="file"
+            accept=${FILE_EXTENSIONS.join()}
+            hint=${hint}
+            required
+          />
+        <//>
+      <//>
+      <${Card} title="Uploads">
+        <${Table}
+          label="Uploads"
+          columns=${COLUMNS}
+          rows=${items}
+          emptyText="No files have been uploaded yet."
+        />
+        <${Pagination} nextCursor=${nextCursor} />
+      <//>
+    <//>`;
+    return { title: 'Catalogue', content };
+  },
+};

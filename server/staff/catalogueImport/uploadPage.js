@@ -1,0 +1,80 @@
+import { html } from 'htm/preact';
+import { PREVIEW_LIFETIME_HOURS } from '../../catalogueImport/limits.js';
+import { formatProgress, listSummaryCounts } from '../../catalogueImport/reports.js';
+import { RUNNING_STATUSES } from '../../catalogueImport/uploads/changeUploadStatus.js';
+import { findUpload } from '../../catalogueImport/uploads/queries.js';
+import { requireFound } from '../../http/errors/ApiError.js';
+import { listStaffEvents } from '../../statusEvents/queries.js';
+import { Card, Columns, DetailList, History, Notice } from '../components/content.js';
+import { Form } from '../components/forms.js';
+import { Table } from '../components/lists.js';
+import { ImportSummary } from './ImportSummary.js';
+import { getEventLabel, UploadStatus } from './statuses.js';
+
+const REFRESH_SECONDS = 1;
+const PROBLEM_COLUMNS = [
+  { heading: 'Where', renderCell: ({ location }) => html`<strong>${location}</strong>` },
+  { heading: 'Problem', renderCell: ({ message }) => message },
+];
+const OUTCOMES = {
+  applied: { tone: 'success', text: 'The file was imported. Customers can see the changes now.' },
+  refused: {
+    tone: 'danger',
+    text: 'Nothing was imported. Correct these problems and upload the file again.',
+  },
+  failed: {
+    tone: 'danger',
+    text: 'The import stopped unexpectedly, and nothing was imported. Upload the file again.',
+  },
+  discarded: { tone: 'info', text: 'This file was discarded, and nothing was imported.' },
+};
+
+function ProgressCard({ upload: { status, progress } }) {
+  const label = progress ? formatProgress(progress) : 'Reading the file';
+  return html`<${Card} title=${status === 'checking' ? 'Checking the file' : 'Importing the file'}>
+    <progress aria-label=${label} value=${progress?.completedCount} max=${progress?.totalCount} />
+    <p>${label}</p>
+    <p class="secondary">You can leave this page. Customers can keep ordering.</p>
+  <//>`;
+}
+
+function DecisionCard({ upload: { id } }) {
+  return html`<${Card} title="Check the preview">
+    <p>Nothing has changed yet. The preview is kept for ${PREVIEW_LIFETIME_HOURS} hours.</p>
+    <div class="row">
+      <${Form} action="/staff/catalogue/uploads/${id}/apply" submitLabel="Import this file" />
+      <${Form} action="/staff/catalogue/uploads/${id}/discard" submitLabel="Discard" tone="tinted" />
+    </div>
+  <//>`;
+}
+
+function UploadDetails({ upload, events, isRunning }) {
+  const { status, summary, problems } = upload;
+  const aside = html`
+    ${summary && html`<${Card} title="Summary"><${DetailList} details=${Object.fromEntries(listSummaryCounts(summary))} /><//>`}
+    <${Card} title="History"><${History} events=${events} getLabel=${getEventLabel} /><//>
+  `;
+  return html`<${Columns} aside=${aside}>
+    <${Notice} tone=${OUTCOMES[status]?.tone}>${OUTCOMES[status]?.text}<//>
+    ${isRunning && html`<${ProgressCard} upload=${upload} />`}
+    ${status === 'ready' && html`<${DecisionCard} upload=${upload} />`}
+    ${problems && html`<${Card} title="Problems"><${Table} label="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} /><//>`}
+    ${summary && html`<${ImportSummary} summary=${summary} />`}
+  <//>`;
+}
+
+export const uploadPage = {
+  method: 'get',
+  path: '/catalogue/uploads/:id',
+  async handle({ pool }, { params }) {
+    const upload = requireFound(await findUpload(pool, params.id), params);
+    const events = await listStaffEvents(pool, upload.id);
+    const isRunning = RUNNING_STATUSES.includes(upload.status);
+    return {
+      title: upload.fileName,
+      badge: html`<${UploadStatus} status=${upload.status} />`,
+      refreshSeconds: isRunning ? REFRESH_SECONDS : undefined,
+      content: html`<${UploadDetails} upload=${upload} events=${events} isRunning=${isRunning} />`,
+    };
+  },
+};
