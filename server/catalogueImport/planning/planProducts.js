@@ -33,7 +33,7 @@ function planNewProduct({ stock = 0, depotStock, ...fields }) {
 function planProductUpdate({ sku, stock, depotStock, ...fields }, id, stored) {
   const fieldChanges = Object.entries(fields)
     .map(([field, after]) => ({ field, before: stored[field], after }))
-    .filter(({ before, after }) => !isDeepStrictEqual(before, after));
+    .filter(({ before, after }) => after !== undefined && !isDeepStrictEqual(before, after));
   const stockChanges = Object.entries({ [WAREHOUSE_ID]: stock, ...depotStock })
     .map(([locationId, after]) => ({
       field: 'stock',

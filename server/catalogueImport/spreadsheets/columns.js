@@ -1,3 +1,4 @@
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
 import {
   allowNoValue,
   createKeywordParser,
@@ -18,12 +19,9 @@ const parseType = createKeywordParser([
   ['product', 'Product', 'equipment'],
   ['spare', 'Spare', 'spares', 'spare part'],
 ]);
-const parsePowerType = createKeywordParser([
-  ['electric', 'Electric', 'electricity'],
-  ['gas', 'Gas'],
-  ['dualFuel', 'Dual fuel'],
-  ['none', 'None'],
-]);
+const parsePowerType = createKeywordParser(
+  Object.entries(POWER_TYPE_LABELS).map(([value, label]) => [value, label, value]),
+);
 
 /** `path` is a product field, or `[field, key]` for one entry of an object. The first heading is the documented one. */
 function defineColumn(path, parseCell, headings) {

@@ -1,4 +1,5 @@
 import { MAX_BARCODE_LENGTH } from '@hobandhatch/domain/barcodes.js';
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
 import { z } from 'zod';
 import {
   codeSchema,
@@ -45,7 +46,7 @@ export const productSchema = z
       .strictObject({ w: measurementSchema, h: measurementSchema, d: measurementSchema })
       .nullable(),
     weightKg: measurementSchema.nullable(),
-    powerType: z.enum(['electric', 'gas', 'dualFuel', 'none']).nullable(),
+    powerType: z.enum(Object.keys(POWER_TYPE_LABELS)).nullable(),
     powerKw: measurementSchema.nullable(),
     gasKw: measurementSchema.nullable(),
     dutyHoursPerDay: z.number().min(0).max(24).nullable(),
