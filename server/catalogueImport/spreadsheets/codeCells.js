@@ -8,6 +8,8 @@ const DATE_PATTERN = new RegExp(
 const SCIENTIFIC_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** The two ways of making a spreadsheet keep digits as text: '0123 and ="0123". */
 const TEXT_MARKER_PATTERN = /^'(\d+)$|^="(.*)"$/;
+/** 5.01235E+12 written out. The prefix 2 is for a retailer's own sequences, which start at round numbers. */
+const ROUNDED_BARCODE_PATTERN = /^[^2]\d*[1-9]0{6,}$/;
 const FIRST_IMPRECISE_NUMBER = 1e15;
 const SHORTEST_GTIN_LENGTH = 8;
 const UPC_LENGTH = 12;
@@ -51,9 +53,10 @@ function splitDigitGroups(code) {
 function restoreBarcode(code) {
   if (!/^\d{10,14}$/.test(code)) return code;
   // The check digit confirms a UPC-A that lost its leading zeros.
-  if (hasValidCheckDigit(code) && !/0{9}$/.test(code)) return code.padStart(UPC_LENGTH, '0');
-  if (/0{6}$/.test(code))
+  if (hasValidCheckDigit(code)) return code.padStart(UPC_LENGTH, '0');
+  if (ROUNDED_BARCODE_PATTERN.test(code)) {
     throw createDamageError(code, 'was rounded through scientific notation, so its last digits are lost');
+  }
   return code;
 }
 

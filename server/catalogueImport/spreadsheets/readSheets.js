@@ -6,6 +6,7 @@ import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
 import { findHeaderIndex, HEADER_SEARCH_ROWS } from './headers.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_BYTES = 2 ** 16;
 const MAX_SHEET_ROWS = 2 ** 20;
 const CSV_OPTIONS = {
   bom: true,
@@ -18,8 +19,9 @@ const CSV_OPTIONS = {
 
 /** The delimiter is the one that splits a row into column headings. Counting characters fails on "£1,299.00". */
 function findDelimiter(bytes) {
+  const sample = bytes.subarray(0, HEADER_SEARCH_BYTES);
   const options = { ...CSV_OPTIONS, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-  return DELIMITERS.find((delimiter) => findHeaderIndex(parse(bytes, { ...options, delimiter })) >= 0);
+  return DELIMITERS.find((delimiter) => findHeaderIndex(parse(sample, { ...options, delimiter })) >= 0);
 }
 
 /** Returns a csv-parse `on_record` callback that stops at the row limit, so that the rest is not parsed. */

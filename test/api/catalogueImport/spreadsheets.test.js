@@ -50,7 +50,7 @@ test.each(
     'a byte order mark': `\uFEFF${CLEAN_CSV}`,
     'spaces around cells': joinRows([HEADER, ...ROWS], ' , '),
     'a title and empty rows': joinRows([
-      ['"Spring" prices; trade, only'],
+      ['SKU list; "spring", trade only'],
       [],
       HEADER,
       ROWS[0],
