@@ -1,0 +1,47 @@
+main p {
+  margin: 0 0 12px;
+}
+
+.picture {
+  display: block;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  border-radius: 18px;
+  background: var(--background);
+  object-fit: contain;
+}
+
+main .price {
+  margin: 16px 0 0;
+  color: var(--primary);
+  font: 700 32px/1.1 'League Spartan', system-ui, sans-serif;
+}
+
+.price small {
+  color: var(--text-secondary);
+  font: 15px Poppins, system-ui, sans-serif;
+}
+
+dl div {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 10px 0;
+  border-top: 1px solid var(--border);
+}
+
+dt {
+  color: var(--text-secondary);
+}
+
+dd {
+  margin: 0;
+  font-weight: 600;
+  text-align: right;
+  overflow-wrap: anywhere;
+}
+
+.button {
+  width: 100%;
+  margin-top: 8px;
+}
