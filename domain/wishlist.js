@@ -1,6 +1,7 @@
 import { buildLine } from './basketPricing.js';
 import { resolveSavedSelections } from './options/savedSelections.js';
 import { getDefaultSelections } from './options/selections.js';
+import { getSaleState } from './saleState.js';
 
 export const MAX_WISHLIST_ITEMS = 200;
 
@@ -16,6 +17,7 @@ export function buildWishlistItem(product, { selections, configurationId = null,
     configurationId,
     line: buildLine(product, item, { qty: 1, configurationId }),
     problems: item.problems,
+    saleState: getSaleState(product),
     stock: product.stock,
     isDiscontinued: product.isDiscontinued,
   };

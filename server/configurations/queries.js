@@ -4,14 +4,20 @@ import { queryRow, queryRows } from '../database/query.js';
 const COLUMNS = 'id, product_id AS "productId", selections, share_code AS "shareCode"';
 
 /** Inserts the configuration unless one has its `identityHash`, and returns the stored one. */
-export async function insertConfiguration(database, { userId, productId, selections, identityHash, shareCode, createdAt }) {
+export async function insertConfiguration(
+  database,
+  { userId, productId, selections, identityHash, shareCode, createdAt },
+) {
   const inserted = await queryRow(
     database,
     `INSERT INTO configurations (user_id, product_id, selections, identity_hash, share_code, created_at)
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (identity_hash) DO NOTHING RETURNING ${COLUMNS}`,
     [userId, productId, JSON.stringify(selections), identityHash, shareCode, createdAt],
   );
-  return inserted ?? queryRow(database, `SELECT ${COLUMNS} FROM configurations WHERE identity_hash = $1`, [identityHash]);
+  return (
+    inserted ??
+    queryRow(database, `SELECT ${COLUMNS} FROM configurations WHERE identity_hash = $1`, [identityHash])
+  );
 }
 
 export function findConfiguration(database, shareCode) {

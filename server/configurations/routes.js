@@ -20,11 +20,20 @@ export const configurationRoutes = [
     status: 201,
     body: z.object({ productId: idSchema, selections: selectionsSchema }),
     rateLimits: [
-      { action: 'sharing', limit: 120, windowSeconds: 3600, getKey: ({ user, request }) => user?.id ?? request.ip },
+      {
+        action: 'sharing',
+        limit: 120,
+        windowSeconds: 3600,
+        getKey: ({ user, request }) => user?.id ?? request.ip,
+      },
     ],
     async handle(context, { user, body: { productId, selections } }) {
       const product = requireFound(await findProduct(context.pool, productId), { productId });
-      const configuration = await saveConfiguration(context, context.pool, { userId: user?.id, product, selections });
+      const configuration = await saveConfiguration(context, context.pool, {
+        userId: user?.id,
+        product,
+        selections,
+      });
       return priceConfiguration({ configuration, product });
     },
   },

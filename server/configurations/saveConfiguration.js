@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
-import { isUnfinishedProblem } from '@hobandhatch/domain/options/savedSelections.js';
+import { listBlockingProblems } from '@hobandhatch/domain/options/savedSelections.js';
 import { getLineKey } from '@hobandhatch/domain/options/selections.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { insertConfiguration } from './queries.js';
@@ -10,7 +10,7 @@ const SHARE_CODE_BYTES = 16;
 /** Saves `selections` of `product` for `userId`, which is absent for a guest. A repeat returns the same row. */
 export function saveConfiguration({ clock }, database, { userId = null, product, selections }) {
   const item = resolveSelections(product, selections);
-  const problems = item.problems.filter((problem) => !isUnfinishedProblem(problem));
+  const problems = listBlockingProblems(item.problems);
   if (problems.length > 0) throw new ApiError('invalid_selections', { problems });
 
   const configuration = { productId: product.id, selections: item.selections };

@@ -17,7 +17,11 @@ export const sharingRoutes = [
       const { data: productId } = idSchema.safeParse(params.productReference);
       const product = productId && (await findProduct(pool, productId));
       if (!product) return sendUnavailablePage(response);
-      sendItemPage(config, response, { path: `p/${productId}`, product, selections: getDefaultSelections(product) });
+      sendItemPage(config, response, {
+        path: `p/${productId}`,
+        product,
+        selections: getDefaultSelections(product),
+      });
     },
   },
   {

@@ -1,19 +1,20 @@
 import { addVat, formatPence } from '@hobandhatch/domain/money.js';
-import { isUnfinishedProblem, resolveSavedSelections } from '@hobandhatch/domain/options/savedSelections.js';
+import { listBlockingProblems, resolveSavedSelections } from '@hobandhatch/domain/options/savedSelections.js';
 import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
 import { html } from 'htm/preact';
 import { sendPage } from '../pages/sendPage.js';
 
 function renderPrice({ isDiscontinued, vatRate }, { unitExVatPence, problems }) {
   if (isDiscontinued) return html`<p class="notice">This item has been discontinued.</p>`;
-  const messages = problems.filter((problem) => !isUnfinishedProblem(problem)).map(({ message }) => message);
+  const messages = listBlockingProblems(problems).map(({ message }) => message);
   if (messages.length > 0) {
     return html`<p class="notice danger">${messages.join(' ')} Open the app to choose again.</p>`;
   }
   if (unitExVatPence === null) return html`<p class="price">Price on request</p>`;
   return html`<p class="price">${formatPence(unitExVatPence)} <small>ex VAT</small></p>
     <p class="secondary">
-      ${formatPence(addVat(unitExVatPence, vatRate))} inc VAT today${problems.length > 0 && ', with options still to choose'}
+      ${formatPence(addVat(unitExVatPence, vatRate))} inc VAT
+      today${problems.length > 0 && ', with options still to choose'}
     </p>`;
 }
 
@@ -21,7 +22,11 @@ function renderSelections(selections) {
   if (selections.length === 0) return null;
   return html`<dl>
     ${groupSelectionLabels(selections).map(
-      ({ optionName, labels }) => html`<div><dt>${optionName}</dt><dd>${labels}</dd></div>`,
+      ({ optionName, labels }) =>
+        html`<div>
+          <dt>${optionName}</dt>
+          <dd>${labels}</dd>
+        </div>`,
     )}
   </dl>`;
 }

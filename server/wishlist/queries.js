@@ -15,7 +15,9 @@ export function listWishlistEntries(database, userId) {
 }
 
 export async function countWishlistEntries(database, userId) {
-  const { count } = await queryRow(database, 'SELECT count(*)::int FROM wishlist_items WHERE user_id = $1', [userId]);
+  const { count } = await queryRow(database, 'SELECT count(*)::int FROM wishlist_items WHERE user_id = $1', [
+    userId,
+  ]);
   return count;
 }
 
@@ -31,7 +33,10 @@ export function upsertWishlistEntry(database, { userId, productId, configuration
 }
 
 export function deleteWishlistEntry(database, userId, id) {
-  return queryRow(database, 'DELETE FROM wishlist_items WHERE user_id = $1 AND id = $2 RETURNING id', [userId, id]);
+  return queryRow(database, 'DELETE FROM wishlist_items WHERE user_id = $1 AND id = $2 RETURNING id', [
+    userId,
+    id,
+  ]);
 }
 
 export function deleteUserWishlist(database, userId) {

@@ -14,12 +14,18 @@ main p {
 main .price {
   margin: 16px 0 0;
   color: var(--primary);
-  font: 700 32px/1.1 'League Spartan', system-ui, sans-serif;
+  font:
+    700 32px/1.1 'League Spartan',
+    system-ui,
+    sans-serif;
 }
 
 .price small {
   color: var(--text-secondary);
-  font: 15px Poppins, system-ui, sans-serif;
+  font:
+    15px Poppins,
+    system-ui,
+    sans-serif;
 }
 
 dl div {
