@@ -199,3 +199,18 @@ ul.selections:not(:empty) {
   background: var(--primary);
   content: '';
 }
+
+.photos {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
+  gap: 12px;
+}
+
+.photos img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  border-radius: 12px;
+  background: var(--background);
+  object-fit: contain;
+}

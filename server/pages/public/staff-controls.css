@@ -31,6 +31,11 @@ td .field {
   margin: 0;
 }
 
+td input[inputmode='decimal'] {
+  min-width: 120px;
+  text-align: right;
+}
+
 .field label {
   margin: 0;
 }
