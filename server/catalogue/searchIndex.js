@@ -1,6 +1,7 @@
+import { getSettings } from '../settings/queries.js';
 import {
-  getSynonymGroups,
   listProductTexts,
+  lockListings,
   optimizeSearchIndexes,
   refreshVocabulary,
   upsertListings,
@@ -29,8 +30,10 @@ function buildSearchEntry({ id, sku, partNumber, title, brand, barcodes }, listS
  * Call it after the last stock write of `transaction`: an order that sells out locks stock and then the listing.
  */
 export async function refreshSearchIndex(transaction, skus) {
-  const listSynonyms = createSynonymLookup(await getSynonymGroups(transaction));
+  const { searchSynonyms } = await getSettings(transaction, ['searchSynonyms']);
+  const listSynonyms = createSynonymLookup(searchSynonyms);
   const products = await listProductTexts(transaction, skus);
+  await lockListings(transaction);
   for (let offset = 0; offset < products.length; offset += BATCH_SIZE) {
     const batch = products.slice(offset, offset + BATCH_SIZE);
     await upsertListings(

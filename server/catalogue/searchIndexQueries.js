@@ -1,11 +1,8 @@
 /** These statements are not prepared, because their best plan depends on the size of the import. */
 
-/** The lock keeps the synonyms from changing until the listings built from them are committed. */
-export async function getSynonymGroups(transaction) {
-  const { rows } = await transaction.query(
-    `SELECT value FROM shop_settings WHERE section = 'searchSynonyms' FOR NO KEY UPDATE`,
-  );
-  return rows[0].value;
+/** Makes the availability trigger wait, so that a sell-out is neither overwritten nor deadlocked. Reads go on. */
+export async function lockListings(transaction) {
+  await transaction.query('LOCK TABLE product_listings IN SHARE ROW EXCLUSIVE MODE');
 }
 
 export async function listProductTexts(transaction, skus) {

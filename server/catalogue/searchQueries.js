@@ -45,16 +45,20 @@ export function createTextMatch(text, words) {
   };
 }
 
-/** `corrections[index]` lists the replacements for `words[index]`, and is empty to keep that word. */
+/** `corrections[index]` lists the replacements for `words[index]`, likeliest first, and is empty to keep that word. */
 export function createCorrectedMatch(words, corrections) {
-  const query = joinAlternatives(
-    corrections.map((replacements, index) =>
-      replacements.length > 0
-        ? replacements.flatMap(listWholeTerms)
-        : listPrefixTerms(words[index], index, words),
-    ),
-  );
-  return (bind) => ({ condition: `terms @@ ${bind(query)}::tsquery` });
+  const buildQuery = (maxReplacementCount) =>
+    joinAlternatives(
+      corrections.map((replacements, index) =>
+        replacements.length > 0
+          ? replacements.slice(0, maxReplacementCount).flatMap(listWholeTerms)
+          : listPrefixTerms(words[index], index, words),
+      ),
+    );
+  return (bind) => ({
+    condition: `terms @@ ${bind(buildQuery(Infinity))}::tsquery`,
+    tier: `(NOT terms @@ ${bind(buildQuery(1))}::tsquery)::integer`,
+  });
 }
 
 export function createDescriptionMatch(text) {
@@ -90,7 +94,8 @@ export function buildBarcodeCondition(barcode, bind) {
 
 /**
  * For a search without results, returns `{ isInDescriptions, corrections }`. A word that starts no known word is
- * replaced by the known words one edit away, or failing that by the most similar one. Numbers are never corrected.
+ * replaced by the known words one edit away (longest first, since an omitted letter is the commonest typo),
+ * or failing that by the most similar one. Numbers are never corrected.
  */
 export function findSearchFallbacks(database, text, words) {
   return queryRow(
@@ -100,7 +105,7 @@ export function findSearchFallbacks(database, text, words) {
          WHEN length(typed) < ${TRIGRAM_LENGTH} OR typed ~ '^[0-9]'
            OR (SELECT min(word) FROM search_words WHERE word >= typed) ^@ typed THEN '{}'
          ELSE coalesce(
-           (SELECT array_agg(word ORDER BY word <-> typed, word) FROM search_words
+           (SELECT array_agg(word ORDER BY length(word) DESC, word <-> typed, word) FROM search_words
             WHERE variants && (SELECT list_spelling_variants(typed))),
            ARRAY(SELECT word FROM search_words WHERE word % typed ORDER BY word <-> typed, word LIMIT 1))
        END ORDER BY word_index) AS corrections
