@@ -1,14 +1,11 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { formatDecimalPounds, parsePounds } from '@hobandhatch/domain/money.js';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { SheetTextInput } from '../../components/SheetTextInput.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Heading } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 
 const FIELD_LABELS = { minPricePence: 'From (£)', maxPricePence: 'Up to (£)' };
-// The sheet's input calls a keyboard API that only the native platforms have.
-const Input = Platform.select({ native: BottomSheetTextInput });
 
 const formatLimit = (pence) => (pence === undefined ? '' : formatDecimalPounds(pence).replace('.00', ''));
 
@@ -36,7 +33,7 @@ export function PriceRangeFields({ filters, onChange }) {
         {Object.entries(FIELD_LABELS).map(([name, label]) => (
           <TextField
             key={name}
-            Input={Input}
+            Input={SheetTextInput}
             label={label}
             placeholder="Any"
             inputMode="decimal"

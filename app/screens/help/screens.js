@@ -1,1 +1,3 @@
-export const helpScreens = {};
+import { HelpScreen } from './HelpScreen.js';
+
+export const helpScreens = { Help: { component: HelpScreen, path: 'help' } };

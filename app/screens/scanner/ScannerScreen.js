@@ -1,5 +1,44 @@
+import { validateBarcode } from '@hobandhatch/domain/barcodes.js';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { FormField } from '../../components/FormField.js';
 import { Screen } from '../../components/Screen.js';
+import { CameraDenied } from './CameraDenied.js';
+import { LookupResult } from './LookupResult.js';
+import { useBarcodeLookup } from './useBarcodeLookup.js';
+import { useCameraAccess } from './useCameraAccess.js';
+import { Viewfinder } from './Viewfinder.js';
+
+function CodeForm({ onSubmit }) {
+  const { control, handleSubmit } = useForm();
+  const submitCode = handleSubmit(({ code }) => onSubmit(code));
+  return (
+    <Card>
+      <FormField
+        control={control}
+        name="code"
+        rule={validateBarcode}
+        label="Barcode or product code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onSubmitEditing={submitCode}
+      />
+      <Button label="Find product" requiresConnection onPress={submitCode} />
+    </Card>
+  );
+}
 
 export function ScannerScreen() {
-  return <Screen title="Scan" isTab />;
+  const cameraAccess = useCameraAccess();
+  const { lookup, lookUpCode, handleScan, resetLookup } = useBarcodeLookup();
+  return (
+    <Screen title="Scan a barcode" isTab>
+      {cameraAccess && (cameraAccess === 'granted' ? <Viewfinder onScan={handleScan} /> : <CameraDenied />)}
+      <LookupResult lookup={lookup} onRetry={lookUpCode} onReset={resetLookup} />
+      <CodeForm onSubmit={lookUpCode} />
+    </Screen>
+  );
 }

@@ -1,0 +1,97 @@
+import { useProductQueries } from '../../api/catalogue.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
+import { Spinner } from '../../components/Spinner.js';
+import { Row } from '../../components/Stack.js';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
+import { navigateToTab } from '../../navigation/rootNavigation.js';
+import {
+  clearComparedProducts,
+  COMPARE_LIMITS,
+  removeComparedProduct,
+  useComparedItems,
+} from '../../stores/compareStore.js';
+import { useUser } from '../../stores/sessionStore.js';
+import { buildComparisonRows } from './buildComparisonRows.js';
+import { ComparisonTable } from './ComparisonTable.js';
+
+const FIND_PRODUCTS_ACTION = { label: 'Find products', onPress: () => navigateToTab('Search') };
+
+function UnloadedProduct({ item, query }) {
+  if (query.data) return null;
+  if (query.isFetching) return <Spinner />;
+  return (
+    <Notice
+      tone="warning"
+      title={`${item.title} didn't load`}
+      message={query.error?.message ?? 'It needs a connection.'}
+    >
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Try again"
+          variant="outline"
+          isCompact
+          requiresConnection
+          onPress={() => query.refetch()}
+        />
+        <Button label="Remove" variant="outline" isCompact onPress={() => removeComparedProduct(item.id)} />
+      </Row>
+    </Notice>
+  );
+}
+
+export function CompareScreen({ navigation }) {
+  const items = useComparedItems();
+  const queries = useProductQueries(items.map((item) => item.id));
+  const kwhPricePence = useUser()?.kwhPricePence;
+  const requireSignIn = useRequireSignIn();
+  const products = queries.flatMap((query) => query.data ?? []);
+  const hasEnoughItems = items.length >= COMPARE_LIMITS.min;
+
+  if (items.length === 0) {
+    return (
+      <Screen title="Compare">
+        <EmptyState
+          icon="git-compare-outline"
+          title="Nothing to compare yet"
+          message={`Press Compare on ${COMPARE_LIMITS.min} to ${COMPARE_LIMITS.max} products to see them side by side.`}
+          action={FIND_PRODUCTS_ACTION}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Compare" isWide={items.length > COMPARE_LIMITS.min}>
+      {!hasEnoughItems && (
+        <Notice message="Add another product to see how they differ.">
+          <Button {...FIND_PRODUCTS_ACTION} variant="outline" isCompact />
+        </Notice>
+      )}
+      {items.map((item, index) => (
+        <UnloadedProduct key={item.id} item={item} query={queries[index]} />
+      ))}
+      {products.length > 0 && (
+        <ComparisonTable
+          key={products.length}
+          products={products}
+          rows={buildComparisonRows(products, kwhPricePence)}
+        />
+      )}
+      {!kwhPricePence && (
+        <Card>
+          <MenuRow
+            icon="flash-outline"
+            label="Set your kWh price"
+            description="Compare what each one costs to run for a year."
+            onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
+          />
+        </Card>
+      )}
+      <Button label="Clear comparison" variant="text" onPress={clearComparedProducts} />
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Pill } from '../../components/Pill.js';
+import { ProductImage } from '../../components/ProductImage.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { removeComparedProduct } from '../../stores/compareStore.js';
+import { createStyles } from '../../theme/theme.js';
+
+// On a phone, part of the third column shows that the table scrolls.
+const VISIBLE_PHONE_COLUMNS = 2.25;
+const CARD_BORDERS_WIDTH = 2;
+
+function ProductHeader({ product }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View role="columnheader" style={styles.cell}>
+      <Touchable onPress={() => navigation.push('Product', { productId: product.id })} style={styles.product}>
+        <ProductImage url={product.imageUrl} size="card" style={styles.image} />
+        <Text variant="bodyStrong" numberOfLines={4}>
+          {product.title}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={`Remove ${product.title}`}
+        color="brand"
+        isPlain
+        onPress={() => removeComparedProduct(product.id)}
+        style={styles.removeButton}
+      />
+    </View>
+  );
+}
+
+function ComparisonRow({ row: { label, cells, isDifferent }, products, scrollOffset }) {
+  const styles = useStyles();
+  const pinnedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.max(0, scrollOffset.get()) }],
+  }));
+  return (
+    <View role="row" style={[styles.row, isDifferent && styles.differentRow]}>
+      <Animated.View role="rowheader" style={[styles.rowHeader, pinnedStyle]}>
+        <Text variant="overline" color="secondary">
+          {label}
+        </Text>
+        {isDifferent && <Pill label="Differs" icon="swap-horizontal" />}
+      </Animated.View>
+      <View style={styles.cells}>
+        {cells.map(({ value, detail }, index) => (
+          <View
+            key={products[index].id}
+            role="cell"
+            accessible
+            aria-label={[products[index].title, value, detail].filter(Boolean).join(', ')}
+            style={styles.cell}
+          >
+            <Text variant={isDifferent ? 'bodyStrong' : 'body'}>{value}</Text>
+            {Boolean(detail) && (
+              <Text variant="caption" color="secondary">
+                {detail}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Shows `products` side by side. The label of each row stays in view while the columns scroll. */
+export function ComparisonTable({ products, rows }) {
+  const styles = useStyles();
+  const { isTablet, contentWidth } = useLayout();
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const widthRatio = isTablet ? 1 : Math.max(1, products.length / VISIBLE_PHONE_COLUMNS);
+  return (
+    <Card style={styles.card}>
+      <Animated.ScrollView horizontal onScroll={trackScroll}>
+        <View
+          role="table"
+          aria-label="Comparison"
+          style={[styles.table, { width: (contentWidth - CARD_BORDERS_WIDTH) * widthRatio }]}
+        >
+          <View role="row" style={[styles.cells, styles.headerRow]}>
+            {products.map((product) => (
+              <ProductHeader key={product.id} product={product} />
+            ))}
+          </View>
+          {rows.map((row) => (
+            <ComparisonRow key={row.label} row={row} products={products} scrollOffset={scrollOffset} />
+          ))}
+        </View>
+      </Animated.ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: { padding: 0, overflow: 'hidden' },
+  table: { overflow: 'hidden' },
+  headerRow: { paddingVertical: spacing.md },
+  row: { gap: spacing.xs, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  differentRow: { backgroundColor: colors.background },
+  rowHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  cells: { flexDirection: 'row' },
+  cell: { flex: 1, paddingHorizontal: spacing.md },
+  product: { gap: spacing.sm },
+  image: { width: '100%', height: 140 },
+  removeButton: { position: 'absolute', top: -spacing.xs, right: spacing.sm },
+}));

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useOffersQuery } from '../../api/offers.js';
+import { Icon } from '../../components/Icon.js';
+import { ProductImage } from '../../components/ProductImage.js';
+import { Row, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { spacing } from '../../theme/metrics.js';
+import { createStyles, useTheme } from '../../theme/theme.js';
+import { HomeSection, Rail } from './HomeSection.js';
+
+const MAX_BANNER_COUNT = 6;
+const PALETTES = [
+  { fill: 'accent', title: 'onAccent', link: 'onAccent' },
+  { fill: 'brand', title: 'onBrand', link: 'onBrand' },
+  { fill: 'infoFill', title: 'text', link: 'info' },
+];
+
+function OfferBanner({ offer, palette, width }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
+      style={[styles.banner, { width, backgroundColor: colors[palette.fill] }]}
+    >
+      <Stack gap="sm" isFlexible style={styles.copy}>
+        <Text variant="heading" color={palette.title} numberOfLines={3}>
+          {offer.title}
+        </Text>
+        <Text variant="caption" color={palette.title} numberOfLines={2}>
+          {offer.body}
+        </Text>
+        <Row gap="xs">
+          <Text variant="bodyStrong" color={palette.link}>
+            See the offer
+          </Text>
+          <Icon name="arrow-forward" size={16} color={palette.link} />
+        </Row>
+      </Stack>
+      {Boolean(offer.imageUrl) && (
+        <View style={styles.artwork}>
+          <View style={styles.disc} />
+          <ProductImage url={offer.imageUrl} size="card" style={styles.image} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function OfferBanners() {
+  const navigation = useNavigation();
+  const { isTablet, contentWidth } = useLayout();
+  const { data: offers = [] } = useOffersQuery();
+  if (offers.length === 0) return null;
+
+  const visibleCount = Math.min(offers.length, isTablet ? 2 : 1);
+  const nextBannerReveal = offers.length > visibleCount ? spacing.lg : 0;
+  const width = (contentWidth - nextBannerReveal + spacing.md) / visibleCount - spacing.md;
+  return (
+    <HomeSection
+      title="Latest offers"
+      link={{
+        label: 'See all',
+        'aria-label': 'See all offers',
+        onPress: () => navigation.navigate('Offers'),
+      }}
+    >
+      <Rail itemWidth={width}>
+        {offers.slice(0, MAX_BANNER_COUNT).map((offer, index) => (
+          <OfferBanner
+            key={offer.id}
+            offer={offer}
+            palette={PALETTES[index % PALETTES.length]}
+            width={width}
+          />
+        ))}
+      </Rail>
+    </HomeSection>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  banner: { flexDirection: 'row', minHeight: 164, overflow: 'hidden', borderRadius: radii.card },
+  copy: { justifyContent: 'center', padding: spacing.lg },
+  artwork: { width: '40%', maxWidth: 200, justifyContent: 'center' },
+  disc: {
+    position: 'absolute',
+    left: -spacing.sm,
+    width: 280,
+    height: 280,
+    borderRadius: radii.pill,
+    backgroundColor: colors.imageBackground,
+    opacity: 0.35,
+  },
+  image: { flex: 1, backgroundColor: colors.transparent },
+}));

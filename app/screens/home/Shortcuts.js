@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { IconDisc } from '../../components/Icon.js';
+import { CountBadge } from '../../components/IconButton.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useComparedItems } from '../../stores/compareStore.js';
+import { createStyles } from '../../theme/theme.js';
+
+const SHORTCUTS = [
+  { label: 'Scan', icon: 'scan-outline', tone: 'primary', routeName: 'Scan' },
+  { label: 'Reorder', icon: 'repeat-outline', tone: 'success', routeName: 'Orders' },
+  { label: 'Quotes', icon: 'document-text-outline', tone: 'warning', routeName: 'Quotes' },
+  { label: 'Compare', icon: 'git-compare-outline', tone: 'info', routeName: 'Compare' },
+];
+
+export function Shortcuts() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isTablet } = useLayout();
+  const comparedCount = useComparedItems().length;
+  return (
+    <Card style={styles.card}>
+      {SHORTCUTS.map(({ label, icon, tone, routeName }) => (
+        <Touchable
+          key={label}
+          onPress={() => navigation.navigate(routeName)}
+          style={[styles.shortcut, isTablet && styles.wideShortcut]}
+        >
+          <View>
+            <IconDisc name={icon} tone={tone} size={46} />
+            {routeName === 'Compare' && <CountBadge count={comparedCount} />}
+          </View>
+          <Text variant={isTablet ? 'subheading' : 'captionStrong'} maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  shortcut: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  wideShortcut: { flexDirection: 'row', gap: spacing.md },
+}));
