@@ -1,7 +1,9 @@
 import { createTextRule } from './fieldRules.js';
+import { formatPence } from './money.js';
 
 /** Applies to `totals.total`, which includes delivery and VAT. */
 export const MIN_LEASE_TOTAL_PENCE = 100_000;
+export const MIN_LEASE_TOTAL_MESSAGE = `Leasing is for orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more, including VAT.`;
 export const LEASE_TERMS_MONTHS = [24, 36, 48, 60];
 
 const LEASE_TRANSITIONS = {
@@ -11,11 +13,11 @@ const LEASE_TRANSITIONS = {
   withdrawn: [],
 };
 
-export const LEASE_STATUS_LABELS = {
-  submitted: 'Submitted',
-  approved: 'Approved',
-  declined: 'Declined',
-  withdrawn: 'Withdrawn',
+export const LEASE_STATUSES = {
+  submitted: { label: 'Submitted', tone: 'info' },
+  approved: { label: 'Approved', tone: 'success' },
+  declined: { label: 'Declined', tone: 'danger' },
+  withdrawn: { label: 'Withdrawn', tone: 'secondary' },
 };
 
 export const leaseRules = {

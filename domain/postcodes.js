@@ -20,7 +20,7 @@ export function parsePostcode(text) {
 /** Parses an area ("IV"), a district ("PO30") or a district range ("PA20-80"). Returns null otherwise. */
 export function parsePostcodeRange(text) {
   const [, area, first, last] = POSTCODE_RANGE_PATTERN.exec(text) ?? [];
-  if (!POSTCODE_AREAS.has(area)) return null;
+  if (!POSTCODE_AREAS.has(area) || Number(first) > Number(last)) return null;
   return { area, firstDistrict: Number(first ?? 0), lastDistrict: Number(last ?? first ?? 99) };
 }
 

@@ -11,12 +11,12 @@ const QUOTE_TRANSITIONS = {
   expired: ['priced'],
 };
 
-export const QUOTE_STATUS_LABELS = {
-  requested: 'Requested',
-  priced: 'Priced',
-  accepted: 'Accepted',
-  declined: 'Declined',
-  expired: 'Expired',
+export const QUOTE_STATUSES = {
+  requested: { label: 'Requested', tone: 'info' },
+  priced: { label: 'Priced', tone: 'primary' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  declined: { label: 'Declined', tone: 'secondary' },
+  expired: { label: 'Expired', tone: 'warning' },
 };
 
 /** The statuses in which a quote can be checked out, until it expires. */

@@ -2,7 +2,6 @@ import { createTextRule } from './fieldRules.js';
 import { MAX_FREE_TEXT_LENGTH } from './limits.js';
 
 export const MAX_FORM_PHOTOS = 5;
-export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
 export const MAX_PHOTO_PIXELS = 60_000_000;
 /** Photos are scaled down to this long edge, at which a rating plate is still legible. */
 export const PHOTO_LONG_EDGE_PIXELS = 2400;
@@ -15,12 +14,12 @@ const SERVICE_FORM_TRANSITIONS = {
   closed: [],
 };
 
-export const SERVICE_FORM_STATUS_LABELS = {
-  submitted: 'Submitted',
-  underReview: 'Under review',
-  accepted: 'Accepted',
-  rejected: 'Rejected',
-  closed: 'Closed',
+export const SERVICE_FORM_STATUSES = {
+  submitted: { label: 'Submitted', tone: 'info' },
+  underReview: { label: 'Under review', tone: 'warning' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+  closed: { label: 'Closed', tone: 'secondary' },
 };
 
 export const SERVICE_FORM_KIND_LABELS = {

@@ -9,7 +9,7 @@ export function createReadRoutes(path, type) {
       method: 'get',
       path,
       access: 'customer',
-      query: pageQuerySchema.extend({ status: z.enum(Object.keys(type.statusLabels)).optional() }),
+      query: pageQuerySchema.extend({ status: z.enum(Object.keys(type.statuses)).optional() }),
       handle: async ({ pool }, { user, query }) =>
         buildPage(await type.queries.listUserRequests(pool, user.id, query), query.limit),
     },

@@ -1,6 +1,6 @@
 /**
  * The life cycle of a customer request, which is a quote, a lease request or a service form.
- * A request type is `{ queries, statusLabels, initialStatus, canTransition(request, status), buildEmail(request) }`,
+ * A request type is `{ queries, statuses, initialStatus, canTransition(request, status), buildEmail(request) }`,
  * where `queries` come from `createRequestQueries` and `buildEmail` returns `{ subject, text }`.
  */
 import { findUser } from '../accounts/queries.js';

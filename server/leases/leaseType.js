@@ -1,4 +1,4 @@
-import { canTransitionLease, LEASE_STATUS_LABELS } from '@hobandhatch/domain/leases.js';
+import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/leases.js';
 import { leaseQueries } from './queries.js';
 
 function buildEmail({ status, number, businessName, termMonths, orderNumber }) {
@@ -18,7 +18,7 @@ function buildEmail({ status, number, businessName, termMonths, orderNumber }) {
 
 export const leaseType = {
   queries: leaseQueries,
-  statusLabels: LEASE_STATUS_LABELS,
+  statuses: LEASE_STATUSES,
   initialStatus: 'submitted',
   canTransition: canTransitionLease,
   buildEmail,

@@ -1,5 +1,5 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { canTransitionQuote, QUOTE_STATUS_LABELS } from '@hobandhatch/domain/quotes.js';
+import { canTransitionQuote, QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { quoteQueries } from './queries.js';
 
@@ -20,7 +20,7 @@ function buildEmail({ status, number, totals, expiresAt }) {
 
 export const quoteType = {
   queries: quoteQueries,
-  statusLabels: QUOTE_STATUS_LABELS,
+  statuses: QUOTE_STATUSES,
   initialStatus: 'requested',
   canTransition: canTransitionQuote,
   buildEmail,

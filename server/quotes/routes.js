@@ -10,6 +10,7 @@ import { createQuote } from './createQuote.js';
 import { acceptQuote, declineQuote } from './decideQuote.js';
 import { expireQuotes } from './expireQuotes.js';
 import { quoteType } from './quoteType.js';
+import { sendQuotePdf } from './sendQuotePdf.js';
 
 const quoteRequestSchema = z.object({
   lines: linesSchema.min(1),
@@ -56,4 +57,13 @@ export const quoteRoutes = [
   ...createReadRoutes('/quotes', quoteType).map(addExpiryCheck),
   createDecisionRoute('/quotes/:id/accept', acceptQuote),
   createDecisionRoute('/quotes/:id/decline', declineQuote),
+  {
+    method: 'get',
+    path: '/quotes/:id/pdf',
+    access: 'customer',
+    async handle({ pool }, { user, params, response }) {
+      const quote = await getRequest(pool, quoteType, { id: params.id, userId: user.id });
+      await sendQuotePdf(pool, response, { quote, user });
+    },
+  },
 ];

@@ -1,7 +1,7 @@
 import {
   canTransitionServiceForm,
   SERVICE_FORM_KIND_LABELS,
-  SERVICE_FORM_STATUS_LABELS,
+  SERVICE_FORM_STATUSES,
 } from '@hobandhatch/domain/serviceForms.js';
 import { serviceFormQueries } from './queries.js';
 
@@ -19,7 +19,7 @@ function buildEmail({ status, kind, number, line, orderNumber }) {
 
 export const serviceFormType = {
   queries: serviceFormQueries,
-  statusLabels: SERVICE_FORM_STATUS_LABELS,
+  statuses: SERVICE_FORM_STATUSES,
   initialStatus: 'submitted',
   canTransition: canTransitionServiceForm,
   buildEmail,

@@ -1,28 +1,17 @@
 import { promisify } from 'node:util';
-import {
-  MAX_PHOTO_BYTES,
-  MAX_PHOTO_PIXELS,
-  PHOTO_LONG_EDGE_PIXELS,
-} from '@hobandhatch/domain/serviceForms.js';
-import multer from 'multer';
+import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/limits.js';
+import { MAX_PHOTO_PIXELS, PHOTO_LONG_EDGE_PIXELS } from '@hobandhatch/domain/serviceForms.js';
+import { createUploadParser } from '../http/createUploadParser.js';
 import { ApiError } from '../http/errors/ApiError.js';
 
 const PHOTO_FORMATS = ['jpeg', 'png'];
 
-const parseMultipartBody = promisify(
-  multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } }).any(),
-);
+const parseUpload = promisify(createUploadParser({ limitBytes: MAX_IMAGE_BYTES }));
 
 async function readFileContent(request, response) {
-  await parseMultipartBody(request, response).catch((error) => {
-    if (error.code === 'LIMIT_FILE_SIZE')
-      throw new ApiError('request_too_large', { limitBytes: MAX_PHOTO_BYTES });
-    throw new ApiError('malformed_request', { reason: error.message });
-  });
-  const [file] = request.files ?? [];
-  if (!file)
-    throw new ApiError('malformed_request', { reason: 'the body must be multipart/form-data with one file' });
-  return file.buffer;
+  await parseUpload(request, response);
+  if (request.file) return request.file.buffer;
+  throw new ApiError('malformed_request', { reason: 'the body must be multipart with a file named "file"' });
 }
 
 function refusePhoto() {

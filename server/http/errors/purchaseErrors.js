@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { MIN_LEASE_TOTAL_MESSAGE } from '@hobandhatch/domain/leases.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 
 function describeShortage({ sku, requiredQty, availableQty }) {
@@ -28,6 +28,7 @@ export const purchaseErrors = {
   quote_postcode_required: { status: 400, message: 'Enter the postcode that we would deliver to.' },
   quote_prices_incomplete: { status: 400, message: 'Enter a price for every line.' },
   quote_expiry_in_past: { status: 422, message: 'Choose an expiry date of today or later.' },
+  seller_not_configured: { status: 409, message: 'Import the shop settings before pricing a quote.' },
   lines_not_quotable: { status: 422, message: ({ changes }) => changes[0].message },
   quote_expired: {
     status: 409,
@@ -44,11 +45,7 @@ export const purchaseErrors = {
     status: 409,
     message: ({ orderNumber }) => `This quote is already on order ${orderNumber}.`,
   },
-  lease_below_minimum: {
-    status: 422,
-    message: ({ minTotalPence }) =>
-      `Leasing is for orders of ${formatPence(minTotalPence)} or more, including VAT.`,
-  },
+  lease_below_minimum: { status: 422, message: MIN_LEASE_TOTAL_MESSAGE },
   lease_stock_unavailable: {
     status: 409,
     message: ({ shortages }) =>

@@ -1,1 +1,57 @@
-export const leaseSection = { label: 'Leases', path: '/leases', routes: [] };
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { html } from 'htm/preact';
+import { decideLease } from '../../leases/decideLease.js';
+import { leaseType } from '../../leases/leaseType.js';
+import { findOrder } from '../../orders/queries.js';
+import { Address, Card, DetailList } from '../components/content.js';
+import { LineTable } from '../components/lines.js';
+import { createRequestPage } from '../customerRequests/createRequestPage.js';
+import { createRequestSection } from '../customerRequests/createRequestSection.js';
+import { createDecisionRoute, DecisionCard } from '../customerRequests/decisions.js';
+import { OrderCard } from '../customerRequests/OrderCard.js';
+
+const DECISIONS = { approved: 'Approve and reserve stock', declined: 'Decline and cancel the order' };
+
+const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool }, lease) => {
+  const order = await findOrder(pool, lease.userId, lease.orderId);
+  const application = {
+    Business: lease.businessName,
+    'Company number': lease.companyNumber,
+    'Years trading': lease.yearsTrading,
+    Term: `${lease.termMonths} months`,
+  };
+  const orderDetails = {
+    'Billing address': html`<${Address} address=${order.billingAddress} />`,
+    Prices: lease.quoteId && html`<a href="/staff/quotes/${lease.quoteId}">From a quote</a>`,
+  };
+  return {
+    title: 'Lease request',
+    content: html`
+      <${Card} title="Application"><${DetailList} details=${application} /><//>
+      <${Card} title="Equipment"><${LineTable} lines=${order.lines} totals=${order.totals} /><//>
+      <${OrderCard} order=${order} details=${orderDetails} />
+    `,
+    aside: html`<${DecisionCard}
+      action="/staff/leases/${lease.id}/decision"
+      type=${leaseType}
+      request=${lease}
+      decisions=${DECISIONS}
+    />`,
+  };
+});
+
+export const leaseSection = createRequestSection({
+  label: 'Leases',
+  path: '/leases',
+  type: leaseType,
+  waitingStatuses: ['submitted'],
+  columns: [
+    { heading: 'Business', renderCell: (lease) => lease.businessName },
+    { heading: 'Term', isNumeric: true, renderCell: (lease) => `${lease.termMonths} months` },
+    { heading: 'Total', isNumeric: true, renderCell: (lease) => formatPence(lease.totalPence) },
+  ],
+  routes: [
+    leasePage,
+    createDecisionRoute({ page: leasePage, statuses: Object.keys(DECISIONS), decide: decideLease }),
+  ],
+});

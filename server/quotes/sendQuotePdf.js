@@ -1,0 +1,31 @@
+import { isOutsideVatArea } from '@hobandhatch/domain/postcodes.js';
+import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { ApiError } from '../http/errors/ApiError.js';
+import { sendPdf } from '../pdf/sendPdf.js';
+import { getSettings } from '../settings/queries.js';
+
+export async function sendQuotePdf(database, response, { quote, user }) {
+  const { number, status, lines, totals, postcode, expiresAt, events } = quote;
+  if (!totals || status === 'declined') throw new ApiError('quote_not_open', { status });
+  const { seller } = await getSettings(database, ['seller']);
+  const pricing = events.findLast((event) => event.status === 'priced');
+  await sendPdf(response, {
+    title: 'Quote',
+    number,
+    seller,
+    issuedAt: pricing.createdAt,
+    details: { 'Quote date': formatDate(pricing.createdAt), 'Valid until': formatDate(expiresAt) },
+    parties: [
+      { heading: 'Prepared for', lines: [user.company, user.name, user.email].filter(Boolean) },
+      { heading: 'Delivery postcode', lines: [postcode] },
+    ],
+    lines,
+    deliveryPence: totals.delivery,
+    notes: [
+      pricing.note,
+      isOutsideVatArea(postcode) &&
+        'Zero-rated as an export. VAT applies if the goods are collected instead.',
+      'Subject to stock when ordered. This is not a VAT invoice.',
+    ].filter(Boolean),
+  });
+}
