@@ -1,3 +1,5 @@
+import { removePurchasedLines } from '../stores/basketStore.js';
+import { resetCheckoutChoice } from '../stores/checkoutStore.js';
 import { useIdempotentMutation } from './accountQueries.js';
 import {
   cacheRequest,
@@ -16,8 +18,14 @@ export function useLeaseQuery(leaseId) {
   return useRequestQuery(PATH, leaseId);
 }
 
+function finishLeaseRequest(lease) {
+  cacheRequest(PATH, lease);
+  resetCheckoutChoice();
+  removePurchasedLines({ id: lease.orderId, lines: lease.lines, quoteId: lease.quoteId });
+}
+
 export function useCreateLeaseMutation() {
-  return useIdempotentMutation({ path: PATH, onSuccess: (lease) => cacheRequest(PATH, lease) });
+  return useIdempotentMutation({ path: PATH, onSuccess: finishLeaseRequest });
 }
 
 export function useWithdrawLeaseMutation(leaseId) {

@@ -23,9 +23,13 @@ export function useFormWindowsQuery(order) {
 }
 
 /** The caller supplies `idempotencyKey`, which is stored with the draft and so survives a restart. */
-export function useCreateServiceFormMutation() {
+export function useCreateServiceFormMutation(options) {
   return useMutation({
-    mutationFn: ({ idempotencyKey, ...form }) => api.post(PATH, form, { idempotencyKey }),
-    onSuccess: (form) => cacheRequest(PATH, form),
+    ...options,
+    async mutationFn({ idempotencyKey, ...body }) {
+      const form = await api.post(PATH, body, { idempotencyKey });
+      cacheRequest(PATH, form);
+      return form;
+    },
   });
 }

@@ -3,6 +3,7 @@ export const FORM_KINDS = {
   return: {
     icon: 'return-down-back-outline',
     actionLabel: 'Return an item',
+    sendLabel: 'Send return request',
     reasons: [
       'No longer needed',
       'Ordered the wrong item',
@@ -16,6 +17,7 @@ export const FORM_KINDS = {
   damage: {
     icon: 'alert-circle-outline',
     actionLabel: 'Report damage',
+    sendLabel: 'Send damage report',
     reasons: [
       'Dented or scratched',
       'Broken glass or parts',
@@ -29,6 +31,7 @@ export const FORM_KINDS = {
   warranty: {
     icon: 'shield-checkmark-outline',
     actionLabel: 'Make a warranty claim',
+    sendLabel: 'Send warranty claim',
     reasons: ['Won’t turn on', 'Not heating or cooling', 'Leaking', 'Shows an error code', 'Another fault'],
     descriptionHint: 'Include the serial number, any error code and when the fault began.',
     photoHint: 'Show the fault and the rating plate.',

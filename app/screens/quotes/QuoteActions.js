@@ -1,0 +1,106 @@
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
+import { canTransitionQuote, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
+import { useNavigation } from '@react-navigation/native';
+import { getQuotePdfPath, useAcceptQuoteMutation, useDeclineQuoteMutation } from '../../api/quotes.js';
+import { Button } from '../../components/Button.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { Divider } from '../../components/Stack.js';
+import { showError, showPrompt } from '../../stores/feedbackStore.js';
+import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
+import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
+import { useRequestQuote } from './useRequestQuote.js';
+
+const CANCEL_PROMPT = {
+  title: 'Cancel this request?',
+  message: 'We won’t price it.',
+  confirmLabel: 'Cancel request',
+};
+const DECLINE_PROMPT = {
+  title: 'Decline this quote?',
+  message: 'You won’t be able to order at these prices.',
+  confirmLabel: 'Decline quote',
+};
+
+function DeclineButton({ quote }) {
+  const mutation = useDeclineQuoteMutation(quote.id);
+  const prompt = quote.status === 'requested' ? CANCEL_PROMPT : DECLINE_PROMPT;
+  const declineQuote = async () => {
+    if (!(await showPrompt({ ...prompt, icon: 'close', tone: 'danger', cancelLabel: 'Keep it' }))) return;
+    await mutation.mutateAsync().catch((error) => showError('That didn’t work', error));
+  };
+  return (
+    <Button
+      label={prompt.confirmLabel}
+      variant="text"
+      isCompact
+      isBusy={mutation.isPending}
+      requiresConnection
+      onPress={declineQuote}
+    />
+  );
+}
+
+function AcceptButton({ quote }) {
+  const navigation = useNavigation();
+  const mutation = useAcceptQuoteMutation(quote.id);
+  const acceptQuote = () =>
+    mutation.mutate(undefined, {
+      onSuccess: () => navigation.navigate('Checkout', { quoteId: quote.id }),
+      onError: (error) => showError('We couldn’t accept this quote', error),
+    });
+  const label = quote.status === 'accepted' ? 'Check out' : 'Accept and check out';
+  return <Button label={label} isBusy={mutation.isPending} requiresConnection onPress={acceptQuote} />;
+}
+
+/** What the customer can do next with `quote`. */
+export function QuoteActions({ quote }) {
+  const navigation = useNavigation();
+  const requestQuote = useRequestQuote();
+  const { order, lines, postcode } = quote;
+  if (order) {
+    const [label, screenName] = isAwaitingOnlinePayment(order)
+      ? ['Finish paying', 'Checkout']
+      : ['View order', 'Order'];
+    return <Button label={label} onPress={() => navigation.navigate(screenName, { orderId: order.id })} />;
+  }
+  if (!canTransitionQuote(quote, 'declined')) {
+    return (
+      <Button
+        label="Request a new quote"
+        requiresConnection
+        onPress={() => requestQuote(lines, { postcode })}
+      />
+    );
+  }
+  return (
+    <>
+      {OPEN_QUOTE_STATUSES.includes(quote.status) && <AcceptButton quote={quote} />}
+      <DeclineButton quote={quote} />
+    </>
+  );
+}
+
+function LeaseLink({ quoteId }) {
+  const openLeaseForm = useOpenLeaseForm(useCheckoutSource(quoteId));
+  return <MenuRow icon="calendar-outline" label="Lease it instead" onPress={openLeaseForm} />;
+}
+
+/** The PDF of a priced `quote`, and its lease option. */
+export function QuoteLinks({ quote: { id, number, status, order, totalPence } }) {
+  const navigation = useNavigation();
+  const isOrderable = OPEN_QUOTE_STATUSES.includes(status) && (!order || isAwaitingOnlinePayment(order));
+  return (
+    <>
+      <Divider />
+      <MenuRow
+        icon="document-text-outline"
+        label="View or share the PDF"
+        onPress={() =>
+          navigation.navigate('Document', { title: `Quote ${number}`, url: getQuotePdfPath(id) })
+        }
+      />
+      {isOrderable && totalPence >= MIN_LEASE_TOTAL_PENCE && <LeaseLink quoteId={id} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { SERVICE_FORM_KIND_LABELS, serviceFormRules } from '@hobandhatch/domain/serviceForms.js';
+import { useController, useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card.js';
+import { FormField } from '../../components/FormField.js';
+import { Icon } from '../../components/Icon.js';
+import { ProductImage } from '../../components/ProductImage.js';
+import { QuantityStepper } from '../../components/QuantityStepper.js';
+import { SelectionList } from '../../components/SelectionList.js';
+import { Row } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { ChoiceField } from '../customerRequests/ChoiceField.js';
+import { FORM_KINDS } from './formKinds.js';
+
+const THUMBNAIL_SIZE = { width: 48, height: 48 };
+
+export function KindSection({ control, order, formWindows }) {
+  const choices = formWindows.map(({ kind, isOpen, message }) => ({
+    value: kind,
+    label: SERVICE_FORM_KIND_LABELS[kind],
+    description: message,
+    isDisabled: !isOpen,
+    leading: <Icon name={FORM_KINDS[kind].icon} size={24} color={isOpen ? 'primary' : 'secondary'} />,
+  }));
+  return (
+    <Card title="How can we help?">
+      <Text color="secondary">{`Order ${order.number}`}</Text>
+      <ChoiceField
+        control={control}
+        name="kind"
+        label="Kind of form"
+        choices={choices}
+        requiredMessage="Choose what you need."
+      />
+    </Card>
+  );
+}
+
+export function ItemSection({ control, order }) {
+  const lineId = useWatch({ control, name: 'lineId' });
+  const { field: quantityField } = useController({ control, name: 'qty' });
+  const orderedQty = order.lines.find((line) => line.lineId === lineId)?.qty;
+  const choices = order.lines.map((line) => ({
+    value: line.lineId,
+    label: line.title,
+    description: line.sku,
+    leading: <ProductImage url={line.imageUrl} style={THUMBNAIL_SIZE} />,
+    children: <SelectionList selections={line.selections} />,
+  }));
+  return (
+    <Card title="Which item?">
+      <ChoiceField
+        control={control}
+        name="lineId"
+        label="Item"
+        choices={choices}
+        requiredMessage="Choose an item."
+        onSelect={() => quantityField.onChange(1)}
+      />
+      {orderedQty > 1 && (
+        <Row isSpread isWrapping>
+          <Text variant="bodyStrong">{`How many of the ${orderedQty}?`}</Text>
+          <QuantityStepper value={quantityField.value} max={orderedQty} onChange={quantityField.onChange} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function ReasonSection({ control, kind }) {
+  const { reasons, descriptionHint } = FORM_KINDS[kind];
+  const choices = reasons.map((reason) => ({ value: reason, label: reason }));
+  return (
+    <Card title="What happened?">
+      <ChoiceField
+        control={control}
+        name="reason"
+        label="Reason"
+        choices={choices}
+        requiredMessage={serviceFormRules.reason('')}
+      />
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        hint={descriptionHint}
+        rule={serviceFormRules.description}
+        multiline
+      />
+    </Card>
+  );
+}

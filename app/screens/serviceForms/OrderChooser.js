@@ -1,0 +1,40 @@
+import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { isOrderEligibleForForms } from '@hobandhatch/domain/serviceFormWindows.js';
+import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { useNavigation } from '@react-navigation/native';
+import { useOrdersQuery } from '../../api/orders.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { PagedList } from '../../components/PagedList.js';
+import { Screen } from '../../components/Screen.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { RequestCard } from '../customerRequests/RequestCard.js';
+
+export function OrderChooser({ onSelectOrder }) {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Which order?" isWide isScrollable={false}>
+      <PagedList
+        query={useOrdersQuery({})}
+        getItems={(orders) => orders.filter(isOrderEligibleForForms)}
+        columnCount={useLayout().isTablet ? 2 : 1}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title="No confirmed orders"
+            message="If you bought from us another way, get in touch and we’ll help."
+            action={{ label: 'Contact us', onPress: () => navigation.navigate('Help') }}
+          />
+        }
+        renderItem={({ item: order }) => (
+          <RequestCard
+            title={order.number}
+            status={{ label: getOrderStatusLabel(order) }}
+            caption={formatDate(order.createdAt)}
+            lines={order.lines}
+            onPress={() => onSelectOrder(order)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useOrderQuery } from '../../api/orders.js';
+import { useFormWindowsQuery } from '../../api/serviceForms.js';
+import { QueryScreen } from '../../components/QueryState.js';
+import { OrderChooser } from './OrderChooser.js';
+import { ServiceFormEditor } from './ServiceFormEditor.js';
+
+const TITLE = 'Return or claim';
+
+function FormWindowsLoader({ order, initialKind }) {
+  return (
+    <QueryScreen title={TITLE} query={useFormWindowsQuery(order)}>
+      {(formWindows) => (
+        <ServiceFormEditor title={TITLE} order={order} formWindows={formWindows} initialKind={initialKind} />
+      )}
+    </QueryScreen>
+  );
+}
+
+function OrderLoader({ orderId, initialKind }) {
+  return (
+    <QueryScreen title={TITLE} query={useOrderQuery(orderId)}>
+      {(order) => <FormWindowsLoader order={order} initialKind={initialKind} />}
+    </QueryScreen>
+  );
+}
+
+export function ServiceFormNewScreen({ navigation, route }) {
+  const { orderId, kind } = route.params ?? {};
+  if (orderId) return <OrderLoader key={orderId} orderId={orderId} initialKind={kind} />;
+  return <OrderChooser onSelectOrder={(order) => navigation.setParams({ orderId: order.id })} />;
+}
