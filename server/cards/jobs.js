@@ -15,7 +15,7 @@ const expireCardSetupsJob = createSweepJob({
   async processId(context, setupId) {
     const setup = await findCardSetup(context.pool, setupId);
     // An interrupted confirmation is finished first, so that no token stays at the provider without a card row.
-    if (setup.status === 'processing' && canReplayRequest(setup.createdAt, context.clock.now())) {
+    if (setup?.status === 'processing' && canReplayRequest(setup.createdAt, context.clock.now())) {
       await syncCardSetup(context, setup);
     }
     await deleteCardSetup(context.pool, setupId);

@@ -3,9 +3,8 @@ import { isCardExpired } from '@hobandhatch/domain/cards.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments.js';
 import { lockCard } from '../cards/queries.js';
-import { runInTransaction } from '../database/transaction.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { claimIdempotencyKey } from '../idempotency/idempotencyKeys.js';
+import { createResourceOnce } from '../idempotency/createResourceOnce.js';
 import { lockOrder } from '../orders/queries.js';
 import { getPaymentProvider } from './paymentProvider.js';
 import { findActiveAttempt, findAttempt, insertAttempt, WALLET_TOKEN_CONSTRAINT } from './queries.js';
@@ -73,10 +72,9 @@ async function startAttempt(context, transaction, attemptId, paymentRequest) {
  */
 export async function payOrder(context, { idempotencyKey, ...paymentRequest }) {
   checkReturnUrl(context.config, paymentRequest.returnUrl);
-  const { attemptId, newAttempt } = await runInTransaction(context.pool, async (transaction) => {
-    const { resourceId, isRepeat } = await claimIdempotencyKey(transaction, idempotencyKey);
-    if (isRepeat) return { attemptId: resourceId };
-    return { newAttempt: await startAttempt(context, transaction, resourceId, paymentRequest) };
+  let newAttempt;
+  const attemptId = await createResourceOnce(context.pool, idempotencyKey, async (transaction, id) => {
+    newAttempt = await startAttempt(context, transaction, id, paymentRequest);
   });
   if (!newAttempt) return findAttempt(context.pool, attemptId);
 

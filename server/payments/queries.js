@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../database/query.js';
-import { claimDueIds } from './sweeps.js';
+import { claimDueIds } from './sweepQueries.js';
 
 export const IS_UNRESOLVED = `payment_attempts.status IN ('processing', 'requiresAction')`;
 export const WALLET_TOKEN_CONSTRAINT = 'payment_attempts_one_per_wallet_token';

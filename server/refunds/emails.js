@@ -1,8 +1,9 @@
 import { formatCardName } from '@hobandhatch/domain/cards.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { findUser } from '../accounts/queries.js';
 import { enqueueEmail } from '../mail/jobs.js';
-import { findOrderCustomer } from './queries.js';
+import { findOrderUserId } from '../orders/queries.js';
 
 function describeDestination({ method, cardBrand, cardLast4 }) {
   if (method === 'card') return `your ${formatCardName({ brand: cardBrand, last4: cardLast4 })}`;
@@ -11,7 +12,7 @@ function describeDestination({ method, cardBrand, cardLast4 }) {
 }
 
 async function enqueueCustomerEmail(context, transaction, { orderId, subject, paragraphs }) {
-  const { name, email } = await findOrderCustomer(transaction, orderId);
+  const { name, email } = await findUser(transaction, await findOrderUserId(transaction, orderId));
   const text = [`Hello ${name},`, ...paragraphs, 'Hob & Hatch'].join('\n\n');
   await enqueueEmail(context, transaction, { to: email, subject, text });
 }

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../database/query.js';
-import { claimDueIds } from '../payments/sweeps.js';
+import { claimDueIds } from '../payments/sweepQueries.js';
 
 const REFUND_COLUMNS = `id, order_id AS "orderId", status, amount_pence AS "amountPence", reason,
   EXISTS (SELECT FROM late_captures WHERE late_captures.attempt_id = refunds.attempt_id) AS "isLateCapture",
@@ -45,12 +45,4 @@ export async function updateRefund(database, refund, { status, providerRefundRef
 
 export function claimDueRefundIds(database, now) {
   return claimDueIds(database, { table: 'refunds', condition: `status = 'processing'` }, now);
-}
-
-export function findOrderCustomer(database, orderId) {
-  return queryRow(
-    database,
-    'SELECT users.name, users.email FROM orders JOIN users ON users.id = orders.user_id WHERE orders.id = $1',
-    [orderId],
-  );
 }

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../database/query.js';
-import { claimDueIds } from '../../payments/sweeps.js';
+import { claimDueIds } from '../../payments/sweepQueries.js';
 
 export async function findCustomerRef(database, userId) {
   const row = await queryRow(database, 'SELECT customer_ref FROM payment_customers WHERE user_id = $1', [

@@ -1,6 +1,6 @@
 import { queryRow, queryRows } from '../../database/query.js';
 import { IS_UNRESOLVED } from '../../payments/queries.js';
-import { claimDueIds } from '../../payments/sweeps.js';
+import { claimDueIds } from '../../payments/sweepQueries.js';
 
 export async function insertTokenDeletions(transaction, processorRefs, createdAt) {
   await queryRows(

@@ -9,6 +9,7 @@ import {
   interceptProviderCall,
   setUpPaymentShop,
   spyOnProvider,
+  startAction,
 } from './support.js';
 
 const shop = setUpPaymentShop();
@@ -114,14 +115,8 @@ describe('paying with a saved card', () => {
 });
 
 describe('3-D Secure', () => {
-  async function startChallenge(body) {
-    const purchase = await createPurchase(shop, { cardNumber: TEST_CARDS.challenge });
-    const response = await purchase.payOrder({ cardId: purchase.card.id, ...body }).expect(202);
-    return { ...purchase, actionUrl: response.body.actionUrl };
-  }
-
   test('nothing is captured until the challenge is passed', async () => {
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     const { body } = await purchase.confirmPayment().expect(202);
     expect(body).toMatchObject({ status: 'requiresAction', actionUrl: purchase.actionUrl });
     expectRefusal(await purchase.payOrder(), 409, 'payment_in_progress');
@@ -135,7 +130,7 @@ describe('3-D Secure', () => {
 
   test('the browser return settles the attempt and redirects to the app', async () => {
     const returnUrl = 'hobandhatch://payment-return';
-    const purchase = await startChallenge({ returnUrl });
+    const purchase = await startAction(shop, 'card', { returnUrl });
     const { headers } = await submitDecision(purchase.actionUrl, 'approve');
     await supertest(headers.location).get('').expect(303).expect('Location', returnUrl);
     await expectPaidOnce(purchase);
@@ -143,7 +138,7 @@ describe('3-D Secure', () => {
 
   test('a retry after a failed challenge has a new attempt, key and challenge', async () => {
     const createPayment = spyOnProvider(shop, 'card', 'createPayment');
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     await submitDecision(purchase.actionUrl, 'reject');
     expect((await purchase.confirmPayment().expect(402)).body.error.details.reason).toBe(
       'authentication_failed',
@@ -162,7 +157,7 @@ describe('3-D Secure', () => {
   });
 
   test('an abandoned challenge cannot be completed later', async () => {
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     spyOnProvider(shop, 'card', 'cancelPayment').mockRejectedValue(new Error('HTTP 503'));
     await purchase.cancelPayment().expect(200, { status: 'cancelled' });
     await submitDecision(purchase.actionUrl, 'approve');
@@ -172,7 +167,7 @@ describe('3-D Secure', () => {
   });
 
   test('a cancellation that arrives during the capture loses', async () => {
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     await submitDecision(purchase.actionUrl, 'approve');
     let cancelResponse;
     interceptProviderCall(shop, 'card', 'capturePayment', async (callOriginal) => {
@@ -185,7 +180,7 @@ describe('3-D Secure', () => {
   });
 
   test('a cancellation that the provider answers after a capture has started loses', async () => {
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     await submitDecision(purchase.actionUrl, 'approve');
     spyOnProvider(shop, 'card', 'capturePayment').mockRejectedValueOnce(new Error('timeout'));
     interceptProviderCall(shop, 'card', 'cancelPayment', async () => {
@@ -198,7 +193,7 @@ describe('3-D Secure', () => {
   });
 
   test('a capture that starts after the cancellation is not sent', async () => {
-    const purchase = await startChallenge();
+    const purchase = await startAction(shop, 'card');
     await submitDecision(purchase.actionUrl, 'approve');
     const capturePayment = spyOnProvider(shop, 'card', 'capturePayment');
     interceptProviderCall(shop, 'card', 'getPayment', async (callOriginal) => {

@@ -1,0 +1,46 @@
+import { fillFields, pressButton } from '../e2e/support/app.js';
+import { expect, test } from '../e2e/support/fixtures.js';
+import { openBackOffice } from '../e2e/support/staff.js';
+import { TEST_CARDS } from '../support/factories.js';
+import { createPurchase, sendPaymentWebhook } from '../support/payments.js';
+import { captureScreen } from './captureScreen.js';
+
+test("the payment fake's pages", async ({ page, shop }) => {
+  const { customer, payOrder } = await createPurchase(shop);
+  await page.goto((await customer.post('/cards/setup', { shouldSaveCard: true })).body.actionUrl);
+  await captureScreen(page, 'fake-card');
+  await fillFields(page, { 'Card number': '1234', Expiry: '01/20' });
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('This date has passed.')).toBeVisible();
+  await captureScreen(page, 'fake-card-errors');
+  await fillFields(page, { 'Card number': TEST_CARDS.challenge, Expiry: '1239', 'Security code': '123' });
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Visa ending 3220')).toBeVisible();
+  await captureScreen(page, 'fake-challenge');
+
+  await page.goto((await payOrder({ method: 'payLater' })).body.actionUrl);
+  await captureScreen(page, 'fake-pay-later');
+  await pressButton(page, 'Approve');
+  await expect(page.getByRole('heading', { name: 'Go back to the app' })).toBeVisible();
+  await captureScreen(page, 'payment-return-page');
+});
+
+test('payment reviews', async ({ page, shop }) => {
+  const reversedPurchase = await createPurchase(shop);
+  await reversedPurchase.payOrder();
+  await sendPaymentWebhook(shop, await reversedPurchase.getFakePayment(), 'reversal');
+  const { customer, order, payOrder } = await createPurchase(shop);
+  await payOrder({ method: 'payLater', token: 'approval' });
+  await customer.post(`/orders/${order.id}/cancel`);
+
+  const staffPage = await openBackOffice(page, shop, '/staff/payment-reviews');
+  const reviewLink = staffPage.getByRole('row', { name: order.number }).getByRole('link');
+  await expect.poll(() => staffPage.reload().then(() => reviewLink.count())).toBe(1);
+  await captureScreen(staffPage, 'staff-payment-reviews');
+  await reviewLink.click();
+  await fillFields(staffPage, { Note: 'Refunded from the iwocaPay dashboard.' });
+  await captureScreen(staffPage, 'staff-payment-review');
+  await pressButton(staffPage, 'Resolve');
+  await expect(staffPage.getByText('Review resolved.')).toBeVisible();
+  await captureScreen(staffPage, 'staff-payment-review-resolved');
+});
