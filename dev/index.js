@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from '../app/App.js';
 import { applePay } from './standIns/applePay.js';
+import { configureBarcodeDecoder } from './standIns/barcodeDecoder.js';
 import { createPushServiceFake } from './standIns/createPushServiceFake.js';
 import { DepotMap } from './standIns/DepotMap.js';
 import { pdf } from './standIns/pdf.js';
@@ -13,6 +14,7 @@ import { tokenStore } from './standIns/tokenStore.js';
 const apiUrl = globalThis.HOB_AND_HATCH_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const outboxUrl = globalThis.HOB_AND_HATCH_OUTBOX_URL ?? process.env.EXPO_PUBLIC_OUTBOX_URL;
 
+configureBarcodeDecoder();
 const pushService = createPushServiceFake(outboxUrl);
 const services = { apiUrl, applePay, DepotMap, pdf, pushService, shareLink, speech, tokenStore };
 

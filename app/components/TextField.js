@@ -6,7 +6,7 @@ import { Text } from './Text.js';
 
 /**
  * A labelled input with its `hint` or `error` below and an optional `suffix` element inside.
- * In a Sheet, pass BottomSheetTextInput as `Input`, so that the sheet rises with the keyboard.
+ * In a Sheet, pass SheetTextInput as `Input`, so that the sheet rises with the keyboard.
  */
 export function TextField({
   label,

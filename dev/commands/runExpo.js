@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { text } from 'node:stream/consumers';
 import { CommandError } from '../../server/commands/runCommand.js';
 
 const { resolve: resolveModule } = createRequire(import.meta.url);
@@ -17,15 +18,19 @@ function copyBarcodeDecoder() {
   );
 }
 
-/** Runs the Expo CLI in the workspace `project`, "app" or "dev", until it or this process exits. */
+/**
+ * Runs the Expo CLI in the workspace `project`, "app" or "dev", until it or this process exits.
+ * With `isQuiet`, its standard output is returned and not printed.
+ */
 export async function runExpo(project, args, { environment, isQuiet } = {}) {
   if (project === 'dev') await copyBarcodeDecoder();
   const child = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: new URL(`../../${project}`, import.meta.url),
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
-    stdio: isQuiet ? ['ignore', 'ignore', 'inherit'] : 'inherit',
+    stdio: isQuiet ? ['ignore', 'pipe', 'inherit'] : 'inherit',
   });
   process.once('exit', () => child.kill());
-  const [exitCode] = await once(child, 'exit');
+  const [[exitCode], output] = await Promise.all([once(child, 'exit'), child.stdout && text(child.stdout)]);
   if (exitCode) throw new CommandError(`expo ${args[0]} exited with status ${exitCode}.`);
+  return output;
 }

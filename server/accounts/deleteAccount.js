@@ -1,10 +1,12 @@
 import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
 import { removeAllCards } from '../cards/removeCard.js';
+import { deleteUserConfigurations } from '../configurations/queries.js';
 import { runInTransaction } from '../database/transaction.js';
 import { eraseUserLeases } from '../leases/queries.js';
 import { enqueueEmail } from '../mail/jobs.js';
 import { eraseUserQuotes } from '../quotes/queries.js';
 import { eraseUserServiceForms } from '../serviceForms/queries.js';
+import { deleteUserWishlist } from '../wishlist/queries.js';
 import { eraseUserRows, listErasableUsers, markUserDeleted } from './erasureQueries.js';
 import { deleteUserSessions } from './sessionQueries.js';
 
@@ -28,6 +30,8 @@ export async function eraseDeletedAccounts({ pool, clock }) {
       await eraseUserLeases(transaction, userId);
       await eraseUserQuotes(transaction, userId);
       await eraseUserServiceForms(transaction, userId);
+      await deleteUserWishlist(transaction, userId);
+      await deleteUserConfigurations(transaction, userId);
       await eraseUserRows(transaction, userId, clock.now());
     });
   }

@@ -4,8 +4,6 @@ import { queryRows } from '../database/query.js';
 const ERASURE_STATEMENTS = [
   'DELETE FROM addresses WHERE user_id = $1',
   'DELETE FROM baskets WHERE user_id = $1',
-  'DELETE FROM wishlist_items WHERE user_id = $1',
-  'UPDATE configurations SET user_id = NULL WHERE user_id = $1',
   'DELETE FROM payment_customers WHERE user_id = $1',
   'DELETE FROM password_resets WHERE user_id = $1',
   'DELETE FROM idempotency_keys WHERE user_id = $1',
