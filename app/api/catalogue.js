@@ -28,7 +28,8 @@ const PAGING_OPTIONS = {
 function useProductListQuery(path, params, options) {
   return useInfiniteQuery({
     queryKey: [PRODUCT_LIST_SCOPE, path, params],
-    queryFn: ({ pageParam, signal }) => fetchList(path, { ...params, cursor: pageParam }, signal),
+    queryFn: ({ pageParam, signal }) =>
+      fetchList(path, { counts: !pageParam, ...params, cursor: pageParam }, signal),
     ...PAGING_OPTIONS,
     ...options,
   });
@@ -65,7 +66,7 @@ export function useSearchQuery(params, { enabled }) {
 }
 
 export function useTopRatedQuery() {
-  const params = { type: 'product', inStock: true, sort: 'rating', limit: PAGE_SIZES.rail };
+  const params = { type: 'product', inStock: true, sort: 'rating', counts: false, limit: PAGE_SIZES.rail };
   return useProductListQuery('/products', params, PERSISTED);
 }
 

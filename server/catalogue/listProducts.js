@@ -8,28 +8,26 @@ import {
 } from './searchQueries.js';
 import { splitWords } from './searchTerms.js';
 
-function buildCounts(typeFacet, type) {
-  const typeCounts = { product: 0, spare: 0 };
-  for (const { value, count } of typeFacet) typeCounts[value] = count;
-  return { typeCounts, totalCount: type ? typeCounts[type] : typeCounts.product + typeCounts.spare };
-}
+const countProducts = (typeCounts, type) => typeCounts[type] ?? typeCounts.product + typeCounts.spare;
 
 /** Returns the response for `request`, a parsed product list query, within the optional `match`. */
 export async function listProducts(database, request, match) {
-  const { items: rows, ...facets } = await queryListing(database, request, match);
+  const { items: rows, typeCounts, ...facets } = await queryListing(database, request, match);
   const pageRows = rows.slice(0, request.limit);
   return {
     items: pageRows.map(({ sortKey, ...summary }) => summary),
     nextCursor: rows.length > request.limit ? encodeCursor(pageRows.at(-1)) : undefined,
-    ...(facets.type && buildCounts(facets.type, request.type)),
+    totalCount: typeCounts && countProducts(typeCounts, request.type),
+    typeCounts,
     facets: request.facets ? facets : undefined,
   };
 }
 
-const hasMatches = ({ typeCounts }) => typeCounts.product + typeCounts.spare > 0;
+const hasMatches = ({ typeCounts }) => countProducts(typeCounts) > 0;
 
 /** Searches codes, titles and brands. Only without a match there does it try descriptions, or else other spellings. */
-export async function searchProducts(database, request) {
+export async function searchProducts(database, query) {
+  const request = { ...query, counts: true };
   const words = splitWords(request.q);
   const list = await listProducts(database, request, createTextMatch(request.q, words));
   if (hasMatches(list) || words.length === 0) return list;

@@ -19,86 +19,109 @@ export const SORT_ORDERS = Object.keys(SORT_KEYS);
 
 /** Maps each facet, which is named after its filter, to its column. */
 const FACET_COLUMNS = {
-  type: 'type',
   categoryId: 'category_id',
   brand: 'brand',
   powerType: 'power_type',
   inStock: 'is_in_stock',
 };
 
-const joinConditions = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
+const joinConditions = (conditions) => Object.values(conditions).filter(Boolean).join(' AND ') || 'true';
 
-function buildCategoryCondition(categoryId, bind) {
-  return `category_id = ANY(ARRAY(
-    WITH RECURSIVE subtree (id) AS (
-      SELECT ${bind(categoryId)}::text UNION SELECT child.id FROM categories AS child JOIN subtree ON parent_id = subtree.id
-    ) TABLE subtree))`;
+/** Defines `name`, the ids of `categoryId` and its descendants. */
+function buildSubtreeExpression(name, categoryId, bind) {
+  return `${name} (id) AS (
+    SELECT ${bind(categoryId)} UNION ALL SELECT unnest(ARRAY(SELECT id FROM categories WHERE parent_id = ${name}.id)) FROM ${name}
+  )`;
 }
 
-/** The filters that narrow a list without changing what its facets range over. */
+/** Defines `scope`, the products that the filters narrow and that the counts range over. */
+function buildScopeExpression({ categoryId, barcode, sort, facets }, match, conditions, bind) {
+  const { condition, tier } = match?.(bind) ?? {};
+  const scopeConditions = [
+    condition,
+    categoryId && 'category_id = ANY(ARRAY(TABLE category_tree))',
+    barcode && buildBarcodeCondition(barcode, bind),
+  ];
+  const isFiltered = facets || Object.values({ ...conditions, type: null }).some(Boolean);
+  // A match is evaluated once. A category is cheaper to read again from its covering index.
+  return `scope AS ${match || barcode ? '' : 'NOT'} MATERIALIZED (
+    SELECT ${SORT_KEYS[sort](tier)} AS sort_key, product_id, type, sku
+      ${isFiltered ? `, price_ex_vat_pence, ${Object.values(FACET_COLUMNS)}` : ''}
+    FROM product_listings WHERE ${joinConditions(scopeConditions)}
+  )`;
+}
+
 function buildFilterConditions(filters, bind) {
   const { type, subcategoryId, brand, powerType, inStock, minPricePence, maxPricePence } = filters;
   return {
     type: type && `type = ${bind(type)}`,
-    categoryId: subcategoryId && buildCategoryCondition(subcategoryId, bind),
-    brand: brand && `brand = ANY(${bind(brand)})`,
-    powerType: powerType && `power_type = ANY(${bind(powerType)})`,
+    categoryId: subcategoryId && 'category_id = ANY(ARRAY(TABLE subcategory_tree))',
+    brand: brand && `brand = ANY(${bind(brand, 'text[]')})`,
+    powerType: powerType && `power_type = ANY(${bind(powerType, 'text[]')})`,
     inStock: inStock && 'is_in_stock',
-    minPrice: minPricePence !== undefined && `price_ex_vat_pence >= ${bind(minPricePence)}::bigint`,
-    maxPrice: maxPricePence !== undefined && `price_ex_vat_pence <= ${bind(maxPricePence)}::bigint`,
+    minPrice: minPricePence !== undefined && `price_ex_vat_pence >= ${bind(minPricePence, 'bigint')}`,
+    maxPrice: maxPricePence !== undefined && `price_ex_vat_pence <= ${bind(maxPricePence, 'bigint')}`,
   };
+}
+
+function buildItemsColumn({ categoryId, cursor, limit }, conditions, bind) {
+  const afterCursor = cursor && `(sort_key, sku) > (${bind(cursor.sortKey, 'bigint')}, ${bind(cursor.sku)})`;
+  // OFFSET 0 stops the planner from walking a catalogue-wide sort index in search of one category's products.
+  // LIMIT 1000 is never reached. It bounds the estimated cost, which would otherwise switch on JIT compilation.
+  return `to_json(ARRAY(
+    SELECT (
+      SELECT to_json(summary) FROM (
+        SELECT ${SUMMARY_COLUMNS}, sort_key AS "sortKey" FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = page.id
+      ) AS summary
+    ) FROM (
+      SELECT * FROM (
+        SELECT sort_key, product_id AS id, sku FROM scope
+        WHERE ${joinConditions({ ...conditions, afterCursor })} ${categoryId ? 'OFFSET 0' : ''}
+      ) AS filtered ORDER BY sort_key, sku LIMIT ${bind(limit + 1, 'bigint')}
+    ) AS page ORDER BY sort_key, sku LIMIT 1000
+  )) AS items`;
+}
+
+function buildTypeCountsColumn(conditions) {
+  return `(SELECT json_build_object(
+    'product', count(*) - count(*) FILTER (WHERE type = 'spare'), 'spare', count(*) FILTER (WHERE type = 'spare')
+  ) FROM scope WHERE ${joinConditions({ ...conditions, type: null })}) AS "typeCounts"`;
 }
 
 /** A facet ignores its own filter, so each count says what choosing that value would give. */
 function buildFacetColumn(name, conditions) {
   return `(SELECT coalesce(json_agg(facet ORDER BY value) FILTER (WHERE value IS NOT NULL), '[]') FROM (
     SELECT ${FACET_COLUMNS[name]} AS value, count(*) FROM scope
-    WHERE ${joinConditions(Object.values({ ...conditions, [name]: null }))} GROUP BY 1
+    WHERE ${joinConditions({ ...conditions, [name]: null })} GROUP BY 1
   ) AS facet) AS "${name}"`;
 }
 
-function buildItemsColumn({ categoryId, cursor, limit }, conditions, bind) {
-  const afterCursor = cursor && `(sort_key, sku) > (${bind(cursor.sortKey)}::bigint, ${bind(cursor.sku)})`;
-  // OFFSET 0 stops the planner from walking a catalogue-wide sort index in search of one category's products.
-  const fence = categoryId ? 'OFFSET 0' : '';
-  return `(SELECT coalesce(json_agg(summary ORDER BY page.sort_key, page.sku), '[]') FROM (
-    SELECT * FROM (
-      SELECT product_id AS id, sort_key, sku FROM scope
-      WHERE ${joinConditions([...Object.values(conditions), afterCursor])} ${fence}
-    ) AS filtered ORDER BY sort_key, sku LIMIT ${bind(limit + 1)}
-  ) AS page CROSS JOIN LATERAL (
-    SELECT ${SUMMARY_COLUMNS}, sort_key AS "sortKey" FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = page.id LIMIT 1
-  ) AS summary) AS items`;
-}
-
 function buildListingStatement(request, match, bind) {
-  const { categoryId, barcode, sort, cursor, facets } = request;
-  const { condition, tier } = match?.(bind) ?? {};
+  const { categoryId, subcategoryId, counts, facets } = request;
   const conditions = buildFilterConditions(request, bind);
-  const countedNames = cursor && !match ? [] : ['type'];
-  const facetNames = facets ? Object.keys(FACET_COLUMNS) : countedNames;
-  const scopeConditions = [
-    condition,
-    categoryId && buildCategoryCondition(categoryId, bind),
-    barcode && buildBarcodeCondition(barcode, bind),
+  const expressions = [
+    categoryId && buildSubtreeExpression('category_tree', categoryId, bind),
+    subcategoryId && buildSubtreeExpression('subcategory_tree', subcategoryId, bind),
+    buildScopeExpression(request, match, conditions, bind),
   ];
-  const isFiltered = facets || Object.values({ ...conditions, type: null }).some(Boolean);
-  // A text match is evaluated once. A category is cheaper to read again from its covering index.
-  return `WITH scope AS ${match || barcode ? '' : 'NOT'} MATERIALIZED (
-      SELECT product_id, sku, ${SORT_KEYS[sort](tier && 'tier')} AS sort_key,
-        ${isFiltered ? `${Object.values(FACET_COLUMNS)}, price_ex_vat_pence` : 'type'}
-      FROM product_listings, LATERAL (SELECT ${tier ?? 0} AS tier) AS ranking WHERE ${joinConditions(scopeConditions)}
-    )
-    SELECT ${[buildItemsColumn(request, conditions, bind), ...facetNames.map((name) => buildFacetColumn(name, conditions))]}`;
+  const columns = [
+    buildItemsColumn(request, conditions, bind),
+    counts && buildTypeCountsColumn(conditions),
+    ...(facets ? Object.keys(FACET_COLUMNS) : []).map((name) => buildFacetColumn(name, conditions)),
+  ];
+  return `WITH RECURSIVE ${expressions.filter(Boolean)} SELECT ${columns.filter(Boolean)}`;
 }
 
 /**
- * Returns `{ items, …facets }` for `request`, a parsed product list query, and an optional `match` from
- * searchQueries.js. `items` holds up to `limit + 1` summaries, each with its `sortKey`.
+ * Returns `{ items, typeCounts?, …facets }` for `request`, a parsed product list query, and an optional `match`
+ * from searchQueries.js. `items` holds up to `limit + 1` summaries, each with its `sortKey`.
  */
 export async function queryListing(database, request, match) {
   const values = [];
-  const text = buildListingStatement(request, match, (value) => `$${values.push(value)}`);
+  // The subquery hides the value from the planner, so it keeps one generic plan. Planning each request for its
+  // own values takes longer than running it.
+  const bind = (value, type = 'text') => `(SELECT $${values.push(value)}::${type})::${type}`;
+  const text = buildListingStatement(request, match, bind);
   if (preparedTexts.size < MAX_PREPARED_STATEMENTS) preparedTexts.add(text);
   if (preparedTexts.has(text)) return queryRow(database, text, values);
   return (await database.query(text, values)).rows[0];

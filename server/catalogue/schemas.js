@@ -26,6 +26,7 @@ export const listingQuerySchema = pageQuerySchema.extend({
   inStock: z.stringbool().optional(),
   sort: z.enum(SORT_ORDERS).default('relevance'),
   cursor: cursorSchema.optional(),
+  counts: z.stringbool().default(true),
   facets: z.stringbool().optional(),
 });
 

@@ -3,7 +3,7 @@ import { queryRow } from '../database/query.js';
 import { buildBarcodeTerm, compactCode, listWordForms, quoteTerm } from './searchTerms.js';
 
 const TRIGRAM_LENGTH = 3;
-const FULL_TEXT = `to_tsvector('english', title || ' ' || description)`;
+const MAX_DESCRIPTION_MATCHES = 1000;
 
 const joinAlternatives = (alternativesByWord) =>
   alternativesByWord.map((alternatives) => `(${alternatives.join(' | ')})`).join(' & ') || null;
@@ -26,20 +26,26 @@ function buildPartialCodePattern(code) {
 
 const buildExactCodePattern = (code) => (code ? `% ${code} %` : null);
 
+/** An array of the products that carry `barcode`, which is NULL when none does. */
+function buildBarcodeIds(barcode, bind) {
+  const query = bind(quoteTerm(buildBarcodeTerm(barcode)), 'tsquery');
+  return `(SELECT array_agg(product_id) FROM product_listings WHERE terms @@ ${query})::uuid[]`;
+}
+
 /** Tiers: an exact code or barcode, part of a code, a whole title, whole words, the starts of words. */
 export function createTextMatch(text, words) {
   const code = compactCode(text);
   return (bind) => {
-    const hasBarcode = `terms @@ ${bind(quoteTerm(buildBarcodeTerm(text)))}::tsquery`;
+    const hasBarcode = `product_id = ANY(${buildBarcodeIds(text, bind)})`;
     const hasPartialCode = `codes LIKE ${bind(buildPartialCodePattern(code))}`;
     return {
-      condition: `(terms @@ ${bind(joinAlternatives(words.map(listPrefixTerms)))}::tsquery
+      condition: `(terms @@ ${bind(joinAlternatives(words.map(listPrefixTerms)), 'tsquery')}
         OR ${hasPartialCode} OR ${hasBarcode})`,
       tier: `CASE
         WHEN ${hasBarcode} THEN 0
         WHEN ${hasPartialCode} THEN (codes NOT LIKE ${bind(buildExactCodePattern(code))})::integer
-        WHEN terms @@ ${bind(joinAlternatives(words.map(listWholeTerms)))}::tsquery
-          THEN 2 + (title_word_count <> ${bind(words.length)})::integer
+        WHEN terms @@ ${bind(joinAlternatives(words.map(listWholeTerms)), 'tsquery')}
+          THEN 2 + (title_word_count <> ${bind(words.length, 'integer')})::integer
         ELSE 4 END`,
     };
   };
@@ -56,37 +62,39 @@ export function createCorrectedMatch(words, corrections) {
       ),
     );
   return (bind) => ({
-    condition: `terms @@ ${bind(buildQuery(Infinity))}::tsquery`,
-    tier: `(NOT terms @@ ${bind(buildQuery(1))}::tsquery)::integer`,
+    condition: `terms @@ ${bind(buildQuery(Infinity), 'tsquery')}`,
+    tier: `(NOT terms @@ ${bind(buildQuery(1), 'tsquery')})::integer`,
   });
 }
 
+function buildDescriptionQuery(textExpression) {
+  return `SELECT id FROM products
+    WHERE to_tsvector('english', title || ' ' || description) @@ plainto_tsquery('english', ${textExpression})
+    LIMIT ${MAX_DESCRIPTION_MATCHES}`;
+}
+
 export function createDescriptionMatch(text) {
-  return (bind) => ({
-    condition: `product_id = ANY(ARRAY(
-      SELECT id FROM products WHERE ${FULL_TEXT} @@ plainto_tsquery('english', ${bind(text)})))`,
-  });
+  return (bind) => ({ condition: `product_id = ANY(ARRAY(${buildDescriptionQuery(bind(text))}))` });
 }
 
 export function createSparesMatch(productId) {
   return (bind) => ({
     condition: `product_id = ANY(ARRAY(SELECT id FROM products
-      WHERE compatible_with && ARRAY(SELECT sku FROM products WHERE id = ${bind(productId)})))`,
+      WHERE compatible_with && ARRAY(SELECT sku FROM products WHERE id = ${bind(productId, 'uuid')})))`,
   });
 }
 
 export function createModelsMatch(spareId) {
   return (bind) => ({
     condition: `product_id = ANY(ARRAY(SELECT id FROM products
-      WHERE sku = ANY(ARRAY(SELECT unnest(compatible_with) FROM products WHERE id = ${bind(spareId)}))))`,
+      WHERE sku = ANY(ARRAY(SELECT unnest(compatible_with) FROM products WHERE id = ${bind(spareId, 'uuid')}))))`,
   });
 }
 
 /** Selects the products that carry `barcode`, or when there are none, the product with that SKU. */
 export function buildBarcodeCondition(barcode, bind) {
   return `product_id = ANY(coalesce(
-    (SELECT array_agg(product_id) FROM product_listings
-     WHERE terms @@ ${bind(quoteTerm(buildBarcodeTerm(barcode)))}::tsquery),
+    ${buildBarcodeIds(barcode, bind)},
     (SELECT array_agg(product_id) FROM product_listings
      WHERE codes LIKE ${bind(buildExactCodePattern(compactCode(barcode)))}
        AND upper(sku) = upper(${bind(barcode.trim())} COLLATE "C"))))`;
@@ -100,7 +108,7 @@ export function buildBarcodeCondition(barcode, bind) {
 export function findSearchFallbacks(database, text, words) {
   return queryRow(
     database,
-    `SELECT (SELECT count(*) > 0 FROM products WHERE ${FULL_TEXT} @@ plainto_tsquery('english', $1)) AS "isInDescriptions",
+    `SELECT ARRAY(${buildDescriptionQuery('(SELECT $1::text)')}) <> '{}' AS "isInDescriptions",
        json_agg(CASE
          WHEN length(typed) < ${TRIGRAM_LENGTH} OR typed ~ '^[0-9]'
            OR (SELECT min(word) FROM search_words WHERE word >= typed) ^@ typed THEN '{}'
@@ -109,7 +117,7 @@ export function findSearchFallbacks(database, text, words) {
             WHERE variants && (SELECT list_spelling_variants(typed))),
            ARRAY(SELECT word FROM search_words WHERE word % typed ORDER BY word <-> typed, word LIMIT 1))
        END ORDER BY word_index) AS corrections
-     FROM unnest($2::text[]) WITH ORDINALITY AS query (typed, word_index)`,
+     FROM unnest((SELECT $2::text[])) WITH ORDINALITY AS query (typed, word_index)`,
     [text, words],
   );
 }
