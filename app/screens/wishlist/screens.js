@@ -1,1 +1,5 @@
-export const wishlistScreens = {};
+import { WishlistScreen } from './WishlistScreen.js';
+
+export const wishlistScreens = {
+  Wishlist: { component: WishlistScreen, path: 'wishlist', requiresSignIn: true },
+};

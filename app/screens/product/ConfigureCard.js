@@ -1,0 +1,54 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
+import { listSteps } from '@hobandhatch/domain/options/steps.js';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card.js';
+import { Icon, IconDisc } from '../../components/Icon.js';
+import { Pill } from '../../components/Pill.js';
+import { SelectionList } from '../../components/SelectionList.js';
+import { Row, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { useDraft } from '../../stores/draftStore.js';
+
+export function useConfigureAction(product) {
+  const navigation = useNavigation();
+  return {
+    label: 'Configure',
+    onPress: () => navigation.navigate('Configurator', { productId: product.id }),
+  };
+}
+
+function describeDraft({ unitExVatPence }) {
+  return unitExVatPence === null
+    ? 'Your choices are saved.'
+    : `${formatPence(unitExVatPence)} ex VAT so far.`;
+}
+
+/** Introduces the configurator's steps, or the draft that the customer left there. */
+export function ConfigureCard({ product, onPress }) {
+  const draft = useDraft(product.id);
+  const draftItem = draft && resolveSelections(product, draft.selections);
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <IconDisc name="construct-outline" />
+        <Stack gap="xxs" isFlexible>
+          <Text variant="heading">{draft ? 'Carry on where you left off' : 'Build it step by step'}</Text>
+          <Text color="secondary">
+            {draft ? describeDraft(draftItem) : 'We check that it all fits together.'}
+          </Text>
+        </Stack>
+        <Icon name="chevron-forward" color="secondary" />
+      </Row>
+      {draft ? (
+        <SelectionList selections={draftItem.selections} />
+      ) : (
+        <Row gap="sm" isWrapping>
+          {listSteps(product).map(({ title }, index) => (
+            <Pill key={index} label={title} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

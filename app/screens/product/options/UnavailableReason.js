@@ -1,0 +1,45 @@
+import { explainUnavailability } from '@hobandhatch/domain/options/availability.js';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon.js';
+import { Text } from '../../../components/Text.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { createStyles } from '../../../theme/theme.js';
+
+/** Says which selections rule out `choice`, and offers the switch. `isNamed` adds the choice's label. */
+export function UnavailableReason({ editor, option, choice, isNamed, style }) {
+  const styles = useStyles();
+  const { product, selections } = editor;
+  const { message } = useMemo(
+    () => explainUnavailability(product, selections, choice.id),
+    [product, selections, choice],
+  );
+  return (
+    <View style={[styles.panel, style]}>
+      <Text variant="caption" color="secondary">
+        {isNamed && <Text variant="captionStrong">{choice.label}: </Text>}
+        {message}
+      </Text>
+      <Touchable
+        aria-label={`Switch to this: ${choice.label}`}
+        onPress={() => editor.setSwitchTarget({ option, choice })}
+        style={styles.action}
+      >
+        <Icon name="swap-horizontal" size={16} color="primary" />
+        <Text variant="bodyStrong" color="primary">
+          Switch to this
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  panel: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.sm },
+}));

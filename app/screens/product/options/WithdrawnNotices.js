@@ -1,0 +1,27 @@
+import { Button } from '../../../components/Button.js';
+import { Notice } from '../../../components/Notice.js';
+import { Stack } from '../../../components/Stack.js';
+import { useProblemScroll } from './useProblemScroll.js';
+
+const isWithdrawal = ({ code }) => code === 'unknown';
+
+/** Names each selection that the catalogue no longer has. It blocks the order until the customer decides. */
+export function WithdrawnNotices({ editor }) {
+  const noticesRef = useProblemScroll(editor, isWithdrawal);
+  const withdrawals = editor.item.problems.filter(isWithdrawal);
+  if (withdrawals.length === 0) return null;
+  return (
+    <Stack ref={noticesRef} collapsable={false}>
+      {withdrawals.map((problem, index) => (
+        <Notice key={index} tone="warning" title={problem.message} message="Choose again before you order.">
+          <Button
+            label="Continue without it"
+            variant="outline"
+            isCompact
+            onPress={() => editor.removeSelection(problem)}
+          />
+        </Notice>
+      ))}
+    </Stack>
+  );
+}

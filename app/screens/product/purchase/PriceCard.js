@@ -1,0 +1,81 @@
+import { Card } from '../../../components/Card.js';
+import { Icon } from '../../../components/Icon.js';
+import { Notice } from '../../../components/Notice.js';
+import { Price } from '../../../components/Price.js';
+import { QuantityStepper } from '../../../components/QuantityStepper.js';
+import { Row, Stack } from '../../../components/Stack.js';
+import { StockPill } from '../../../components/StockPill.js';
+import { Text } from '../../../components/Text.js';
+
+const SALE_NOTICES = {
+  discontinued: {
+    tone: 'secondary',
+    message: 'We no longer sell this. Its manuals and spares are still here.',
+  },
+  quoteOnly: { message: 'We price this for each kitchen. Request a quote, with no obligation.' },
+  outOfStock: {
+    tone: 'warning',
+    message: 'Save it to your wishlist, or request a quote and we’ll tell you when we can supply it.',
+  },
+  collectionOnly: {
+    icon: 'storefront-outline',
+    message: 'There are none for delivery, but you can collect it from a depot.',
+  },
+};
+
+function listSupplyNotes({ product, line, saleState }, { deliveryOnlyLabels }) {
+  if (saleState === 'discontinued') return [];
+  const { leadTimeDays, qty } = line;
+  return [
+    leadTimeDays > 0 && {
+      icon: 'time-outline',
+      text: `Lead time ${leadTimeDays} working ${leadTimeDays === 1 ? 'day' : 'days'}`,
+    },
+    (product.isMadeToOrder || deliveryOnlyLabels.length > 0) && {
+      icon: 'cube-outline',
+      text: 'Delivery only',
+    },
+    saleState === 'available' &&
+      !product.isMadeToOrder &&
+      qty > product.stock && {
+        icon: 'warning-outline',
+        color: 'warning',
+        text: `We can deliver ${product.stock} now`,
+      },
+  ].filter(Boolean);
+}
+
+/** The unit price as configured, the quantity, and when and how the item can be supplied. */
+export function PriceCard({ editor, purchase, isStartingPrice }) {
+  const { product, line, saleState } = purchase;
+  const isSold = saleState !== 'discontinued';
+  return (
+    <Card>
+      {isSold && (
+        <Row isSpread isWrapping>
+          <Stack testID="unit-price" gap="xxs">
+            {isStartingPrice && line.unitExVatPence !== null && (
+              <Text variant="caption" color="secondary">
+                Starting price
+              </Text>
+            )}
+            <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant="display" />
+          </Stack>
+          {!isStartingPrice && <QuantityStepper value={line.qty} onChange={purchase.setQty} />}
+        </Row>
+      )}
+      <Row isWrapping>
+        <StockPill product={product} />
+        {listSupplyNotes(purchase, editor.item).map(({ icon, text, color = 'secondary' }) => (
+          <Row key={icon} gap="xs">
+            <Icon name={icon} size={16} color={color} />
+            <Text variant="caption" color={color}>
+              {text}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      {SALE_NOTICES[saleState] && <Notice {...SALE_NOTICES[saleState]} />}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { listBlockingProblems } from '@hobandhatch/domain/options/savedSelections.js';
+import { useNavigation } from '@react-navigation/native';
+import { useWishlistMutation } from '../../api/wishlist.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Notice } from '../../components/Notice.js';
+import { Price } from '../../components/Price.js';
+import { ProductImage } from '../../components/ProductImage.js';
+import { SelectionList } from '../../components/SelectionList.js';
+import { Row, Stack } from '../../components/Stack.js';
+import { StockPill } from '../../components/StockPill.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { addBasketLine } from '../../stores/basketStore.js';
+import { showToast } from '../../stores/feedbackStore.js';
+import { createStyles } from '../../theme/theme.js';
+import { confirmAddition } from '../product/purchase/usePurchase.js';
+import { useEditOptions } from '../product/useEditOptions.js';
+
+function getMainAction({ line, problems, saleState }, openItem) {
+  if (saleState === 'available' && problems.length === 0) {
+    return { label: 'Add to basket', onPress: () => addBasketLine(line) && confirmAddition() };
+  }
+  return {
+    label: saleState === 'available' ? 'Choose options' : 'View product',
+    variant: 'tinted',
+    onPress: openItem,
+  };
+}
+
+export function WishlistCard({ item }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const editOptions = useEditOptions();
+  const isOnline = useIsOnline();
+  const mutation = useWishlistMutation();
+  const { productId, line, problems, isDiscontinued } = item;
+  const outdatedMessages = listBlockingProblems(problems).map(({ message }) => message);
+  const isOutdated = outdatedMessages.length > 0;
+
+  const openItem = () =>
+    item.configurationId || line.selections.length > 0
+      ? editOptions(line)
+      : navigation.navigate('Product', { productId });
+  const removeItem = () => {
+    mutation.mutate({ item, isSaved: false });
+    const undoAction = { label: 'Undo', onPress: () => mutation.mutate({ item, isSaved: true }) };
+    // The server refuses to save a withdrawn choice again.
+    showToast('Removed from your wishlist', isOutdated ? undefined : undoAction);
+  };
+
+  return (
+    <Card testID="wishlist-item" style={styles.fill}>
+      <Touchable onPress={openItem} style={[styles.fill, styles.summary]}>
+        <ProductImage url={line.imageUrl} style={styles.image} />
+        <Stack gap="xs" isFlexible>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {line.title}
+          </Text>
+          <SelectionList selections={line.selections} />
+          {!isDiscontinued && !isOutdated && (
+            <Price exVatPence={line.unitExVatPence} vatRate={line.vatRate} />
+          )}
+          <StockPill product={{ ...item, isMadeToOrder: line.isMadeToOrder }} />
+        </Stack>
+      </Touchable>
+      {isOutdated && <Notice tone="warning" message={outdatedMessages.join(' ')} />}
+      <Row gap="sm">
+        <Button {...getMainAction(item, openItem)} isCompact style={styles.action} />
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${line.title}`}
+          isDisabled={!isOnline}
+          onPress={removeItem}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  fill: { flexGrow: 1 },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  image: { width: 88, height: 88 },
+  action: { flex: 1 },
+}));
