@@ -9,7 +9,7 @@ const preparedTexts = new Set();
 
 // Every key ascends, so one cursor comparison serves all. Quote-only products come last in both price orders.
 const SORT_KEYS = {
-  relevance: (tier) => (tier ? `${tier} * 100000 + default_rank` : 'default_rank'),
+  relevance: (buildTier) => (buildTier ? `${buildTier()} * 100000 + default_rank` : 'default_rank'),
   priceAsc: () => 'coalesce(price_ex_vat_pence, 2147483648)',
   priceDesc: () => 'coalesce(-price_ex_vat_pence, 1)',
   rating: () => 'rating_rank',
@@ -36,7 +36,7 @@ function buildSubtreeExpression(name, categoryId, bind) {
 
 /** Defines `scope`, the products that the filters narrow and that the counts range over. */
 function buildScopeExpression({ categoryId, barcode, sort, facets }, match, conditions, bind) {
-  const { condition, tier } = match?.(bind) ?? {};
+  const { condition, buildTier } = match?.(bind) ?? {};
   const scopeConditions = [
     condition,
     categoryId && 'category_id = ANY(ARRAY(TABLE category_tree))',
@@ -45,7 +45,7 @@ function buildScopeExpression({ categoryId, barcode, sort, facets }, match, cond
   const isFiltered = facets || Object.values({ ...conditions, type: null }).some(Boolean);
   // A match is evaluated once. A category is cheaper to read again from its covering index.
   return `scope AS ${match || barcode ? '' : 'NOT'} MATERIALIZED (
-    SELECT ${SORT_KEYS[sort](tier)} AS sort_key, product_id, type, sku
+    SELECT ${SORT_KEYS[sort](buildTier)} AS sort_key, product_id, type, sku
       ${isFiltered ? `, price_ex_vat_pence, ${Object.values(FACET_COLUMNS)}` : ''}
     FROM product_listings WHERE ${joinConditions(scopeConditions)}
   )`;

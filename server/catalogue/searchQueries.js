@@ -1,4 +1,4 @@
-/** A match is `(bind) => ({ condition, tier? })`: SQL over product_listings, where a lower tier ranks first. */
+/** A match is `(bind) => ({ condition, buildTier? })`: SQL over product_listings, where a lower tier ranks first. */
 import { queryRow } from '../database/query.js';
 import { buildBarcodeTerm, compactCode, listWordForms, quoteTerm } from './searchTerms.js';
 
@@ -41,7 +41,7 @@ export function createTextMatch(text, words) {
     return {
       condition: `(terms @@ ${bind(joinAlternatives(words.map(listPrefixTerms)), 'tsquery')}
         OR ${hasPartialCode} OR ${hasBarcode})`,
-      tier: `CASE
+      buildTier: () => `CASE
         WHEN ${hasBarcode} THEN 0
         WHEN ${hasPartialCode} THEN (codes NOT LIKE ${bind(buildExactCodePattern(code))})::integer
         WHEN terms @@ ${bind(joinAlternatives(words.map(listWholeTerms)), 'tsquery')}
@@ -63,7 +63,7 @@ export function createCorrectedMatch(words, corrections) {
     );
   return (bind) => ({
     condition: `terms @@ ${bind(buildQuery(Infinity), 'tsquery')}`,
-    tier: `(NOT terms @@ ${bind(buildQuery(1), 'tsquery')})::integer`,
+    buildTier: () => `(NOT terms @@ ${bind(buildQuery(1), 'tsquery')})::integer`,
   });
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct } from '../support/factories.js';
@@ -80,6 +81,34 @@ describe('category list', () => {
     const { nextCursor } = await getBody('/products', query);
     await addProduct(1);
     expect(joinSkus(await getBody('/products', { ...query, cursor: nextCursor }))).toBe('P4');
+  });
+
+  test('answers every combination of parameters with a matching count', () => {
+    const values = {
+      q: ['model', 'modle', '!'],
+      barcode: ['C'],
+      type: ['product'],
+      categoryId: ['cooking'],
+      subcategoryId: ['ovens'],
+      brand: ['Alder'],
+      powerType: ['electric'],
+      minPricePence: [0],
+      maxPricePence: [25_000],
+      inStock: [true],
+      sort: ['priceAsc', 'priceDesc', 'rating'],
+      facets: [true],
+    };
+    const arbitraries = Object.entries(values).map(([name, choices]) => [
+      name,
+      fc.constantFrom(undefined, ...choices),
+    ]);
+    return fc.assert(
+      fc.asyncProperty(fc.record(Object.fromEntries(arbitraries)), async (query) => {
+        const { items, totalCount } = await getBody('/products', query);
+        expect(items).toHaveLength(totalCount);
+      }),
+      { seed: 5, numRuns: 150 },
+    );
   });
 
   test('counts each facet under the other filters', async () => {
