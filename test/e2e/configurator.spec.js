@@ -86,7 +86,7 @@ test('a shared configuration goes from a guest to a paid order with the same cho
   await pressButton(page, 'Review');
   await expectRunningTotal(page, '£3,560.00');
   const link = await shareItem(page);
-  await createProduct(shop, { sku, priceExVatPence: 110_000 });
+  await createProduct(shop, { ...SUITE, sku, priceExVatPence: 110_000 });
 
   const guestPage = await openOtherDevice(browser, shop);
   await guestPage.goto(link.href);

@@ -49,7 +49,11 @@ test('a withdrawn choice is named, and blocks the basket until the customer deci
   shop,
 }) => {
   const { customer, product } = await createSavedDishwasher(shop);
-  await createProduct(shop, { sku: product.sku, options: withdrawChoice(DISHWASHER.options, 'pump') });
+  await createProduct(shop, {
+    ...DISHWASHER,
+    sku: product.sku,
+    options: withdrawChoice(DISHWASHER.options, 'pump'),
+  });
   await openAsCustomer(page, customer, '/wishlist');
   await expect(getItem(page)).toContainText('Drain pump (Extras) is no longer offered.');
   await pressButton(page, 'Choose options');
