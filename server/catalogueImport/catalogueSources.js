@@ -25,7 +25,9 @@ export async function readFileSource(database, { fileName, bytes }) {
   if (bytes.length === 0) throw createFileError('it is empty');
   if (extension === '.json') return createJsonSource(parseJson(bytes));
 
-  const { readCsvSheets, readWorkbookSheets } = await import('./spreadsheets/readSheets.js');
+  const { readSheets } = await (extension === '.xlsx'
+    ? import('./spreadsheets/readWorkbook.js')
+    : import('./spreadsheets/readCsv.js'));
   const shop = { depots: await listDepots(database), storedCategories: await listStoredCategories(database) };
-  return convertSheets(extension === '.xlsx' ? await readWorkbookSheets(bytes) : readCsvSheets(bytes), shop);
+  return convertSheets(await readSheets(bytes), shop);
 }

@@ -20,9 +20,13 @@ export async function readDataFile(filePath, limitBytes) {
 }
 
 export function parseJson(bytes) {
+  const text = new TextDecoder().decode(bytes);
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
-    throw createFileError(`it is not valid JSON (${error.message})`);
+    const cause = error.message
+      .replace(/position (\d+).*/, (match, offset) => `line ${text.slice(0, offset).split('\n').length}`)
+      .replace(/[\s\0]+/g, ' ');
+    throw createFileError(`it is not valid JSON (${cause})`);
   }
 }

@@ -3,7 +3,14 @@ import { createCellError } from './cells.js';
 
 const MAX_SLUG_LENGTH = 80;
 
-const normalizeName = (name) => name.toLowerCase().replaceAll('&', 'and').replace(/\s+/g, '');
+/** Ignores case, spacing and punctuation, except between digits: "GN 1/2" is not "GN 12". */
+function normalizeName(name) {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('&', 'and')
+    .replace(/\s|(?<!\d)\p{P}|\p{P}(?!\d)/gu, '');
+}
 
 /** Returns "Cooking > Fryers" for the category `id`. */
 export function formatCategoryPath(id, categoriesById) {

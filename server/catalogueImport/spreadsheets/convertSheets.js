@@ -8,8 +8,8 @@ import { HEADER_SEARCH_ROWS } from './headers.js';
 import { readProductRow } from './readProductRow.js';
 import { formatCellLocation, readTable } from './readTable.js';
 
-/** An empty cell in these columns is reported, because a formula error in a workbook is also read as empty. */
-const REPORTED_EMPTY_FIELDS = ['priceExVatPence', 'vatRate', 'stock', 'depotStock'];
+/** The fields whose empty cells are pointed out, with what an empty cell gives a new product. */
+const REPORTED_DEFAULTS = { priceExVatPence: 'POA', vatRate: '20%', stock: '0', depotStock: '0' };
 
 function formatFieldLocation({ table, rowNumber }, field, key) {
   const isMatch = (definition) => definition?.field === field && (!definition.key || definition.key === key);
@@ -24,10 +24,10 @@ function listTableNotes({ name, columns, rows }) {
   return columns.flatMap(({ heading, definition, isSkipped }, index) => {
     const column = heading && `Column ${quoteValue(heading)}${name ? ` of sheet ${quoteValue(name)}` : ''}`;
     if (isSkipped) return `${column} is not imported.`;
-    if (!REPORTED_EMPTY_FIELDS.includes(definition?.field)) return [];
+    if (!REPORTED_DEFAULTS[definition?.field]) return [];
     const rowNumbers = rows.filter(({ cells }) => isEmptyCell(cells[index])).map((row) => row.rowNumber);
     if (rowNumbers.length === 0) return [];
-    return `${column} has no value in ${rowNumbers.length > 1 ? 'rows' : 'row'} ${formatExamples(rowNumbers)}. An existing product keeps its value.`;
+    return `${column} has no value in ${rowNumbers.length > 1 ? 'rows' : 'row'} ${formatExamples(rowNumbers)}. An existing product keeps its value, and a new one gets ${REPORTED_DEFAULTS[definition.field]}.`;
   });
 }
 

@@ -7,7 +7,7 @@ export const HEADER_SEARCH_ROWS = 50;
 
 /** A retailer's own columns, which the shop has no use for and which are no misspelling of one that it reads. */
 const INTERNAL_HEADING_PATTERN =
-  /^(notes?|comments?|supplier(name|code)?|cost(price)?|margin|bin(location)?|lastupdated)$/;
+  /^(notes?|comments?|remarks?|supplier(name|code)?|cost(price)?|margin|bin(location)?|lastupdated)$/;
 const GROSS_PRICE_PATTERN = /^(price)?inc(l|luding)?vat(price)?$|^grossprice$/;
 const UNQUALIFIED_PRICE_PATTERN = /^(unit|sell|selling|list)?price(gbp)?$/;
 

@@ -3,6 +3,16 @@ import { isEmptyCell } from './cells.js';
 import { findHeaderIndex, matchHeadings } from './headers.js';
 import { hasDecimalComma } from './numberCells.js';
 
+const TOTAL_LABEL_PATTERN = /^\s*(grand |sub-?)?totals?:?\s*$/i;
+
+/** A total row has its label, and otherwise only numbers. */
+function isTotalRow(cells) {
+  return (
+    TOTAL_LABEL_PATTERN.test(cells.find((cell) => !isEmptyCell(cell))) &&
+    cells.filter((cell) => /\p{L}/u.test(cell ?? '')).length === 1
+  );
+}
+
 /** `column` is a heading, or the number of a column without one. */
 export function formatCellLocation({ name }, rowNumber, column) {
   const parts = [
@@ -31,9 +41,10 @@ export function readTable(sheet, depots, problems) {
 
   // A printed price list repeats its header on each page.
   const isHeader = (cells) => headerRow.every((cell, index) => cell === cells[index]);
+  const isProductRow = (cells) => !cells.every(isEmptyCell) && !isHeader(cells) && !isTotalRow(cells);
   const rows = sheet.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .filter(({ cells }, index) => index > headerIndex && !cells.every(isEmptyCell) && !isHeader(cells));
+    .filter(({ cells }, index) => index > headerIndex && isProductRow(cells));
   const hasDecimalCommas = columns.some(
     ({ definition }, index) =>
       definition?.isNumeric && rows.some(({ cells }) => hasDecimalComma(cells[index])),

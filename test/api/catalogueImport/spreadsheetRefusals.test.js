@@ -1,5 +1,6 @@
 import { truncate } from 'node:fs/promises';
 import fc from 'fast-check';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { importCatalogueFile } from '../../../server/catalogueImport/importCatalogue.js';
 import { COLUMNS } from '../../../server/catalogueImport/spreadsheets/columns.js';
 import { InvalidFileError } from '../../../server/dataFiles/problems.js';
@@ -85,6 +86,25 @@ test.each([
     importFile(workbook, 'range.xlsx'),
     `sheet "Ovens", row 3, column "${heading}"`,
     expectedCause,
+  );
+});
+
+test('refuses a formula error in a workbook instead of reading an empty cell', async () => {
+  const parts = unzipSync(
+    await buildWorkbook({
+      Prices: [
+        ['SKU', 'Price ex VAT'],
+        ['A-1', 5],
+      ],
+    }),
+  );
+  const errorCell = '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>';
+  const sheetXml = strFromU8(parts['xl/worksheets/sheet1.xml']).replace(/<c r="B2".*?<\/c>/, errorCell);
+  const workbook = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': Uint8Array.from(Buffer.from(sheetXml)) });
+  await expectProblem(
+    importFile(workbook, 'range.xlsx'),
+    'row 2, column "Price ex VAT"',
+    '"#N/A" is a spreadsheet error',
   );
 });
 

@@ -60,6 +60,7 @@ test.each(
       [],
     ]),
     'a repeated header': joinRows([HEADER, ROWS[0], HEADER, ROWS[1]]),
+    'a total row': `${CLEAN_CSV}\nTotal,,,,£1299.10,1200,`,
     'formatted numbers': CLEAN_CSV.replace('1299.10,1200', '"£1,299.10","1,200"').replace('POA', 'p.o.a.'),
     'a barcode that lost its leading zero': CLEAN_CSV.replace('036602301467', '36602301467'),
     'barcodes marked as text or grouped': CLEAN_CSV.replace('036602301467', '="036602301467"').replace(
@@ -67,7 +68,7 @@ test.each(
       '2 000000 000015',
     ),
     'a barcode with a number format': CLEAN_CSV.replace('2000000000015', '"2,000,000,000,015.00"'),
-    'a bare category name in another case': CLEAN_CSV.replace('Cooking > Ovens', 'OVENS'),
+    'a bare category name in another case': CLEAN_CSV.replace('Cooking > Ovens', 'OVENS.'),
   }),
 )('reads a file with %s like the clean one', async (name, content) => {
   expect(await importFile(content)).toMatchObject({

@@ -1,6 +1,4 @@
-/** Each reader returns a list of `{ name?, rows }`, where `rows[0]` is row 1 and a row is a list of cells. */
 import { CsvError, parse } from 'csv-parse/sync';
-import readExcelFile from 'read-excel-file/node';
 import { createFileError, InvalidFileError } from '../../dataFiles/problems.js';
 import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
 import { findHeaderIndex, HEADER_SEARCH_ROWS } from './headers.js';
@@ -35,7 +33,8 @@ function createRowLimit() {
   };
 }
 
-export function readCsvSheets(bytes) {
+/** Returns `[{ rows }]`. Empty rows are kept, so that `rows[0]` is row 1 as a spreadsheet numbers it. */
+export function readSheets(bytes) {
   try {
     return [
       {
@@ -49,13 +48,4 @@ export function readCsvSheets(bytes) {
       { location, message: `a quotation mark is not closed or is misplaced (${error.code})` },
     ]);
   }
-}
-
-export async function readWorkbookSheets(bytes) {
-  const sheets = await readExcelFile(bytes).catch((error) => {
-    throw createFileError(
-      `it is not an .xlsx workbook, or it is damaged or password-protected (${error.message})`,
-    );
-  });
-  return sheets.map(({ sheet, data }) => ({ name: sheets.length > 1 ? sheet : undefined, rows: data }));
 }
