@@ -116,9 +116,16 @@ export async function resolveMediaFiles(database, catalogue, options) {
   return [...missingFilesByUrl.values()];
 }
 
+/** Images are resized in parallel, but a pg client must be given one query at a time. */
+function serializeQueries(transaction) {
+  let lastQuery = Promise.resolve();
+  return { query: (statement) => (lastQuery = lastQuery.then(() => transaction.query(statement))) };
+}
+
 export async function storeMediaFiles(transaction, files, options) {
+  const database = serializeQueries(transaction);
   await processFiles(files, { ...options, stage: 'storingMedia' }, async (file, bytes) => {
-    const url = await storeMedia(transaction, file.kind, bytes);
+    const url = await storeMedia(database, file.kind, bytes);
     if (url !== file.url) throw createMediaError('The file changed during the import.');
   });
   options.problems.throwProblems();

@@ -5,8 +5,8 @@ export const IMAGE_SIZES = { thumbnail: 200, card: 520, full: 1200 };
 
 const IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'svg'];
 const MAX_MEGAPIXELS = 60;
-// A higher effort takes several times as long and saves about a tenth of the bytes.
-const WEBP_OPTIONS = { quality: 82, effort: 1 };
+// A higher effort or alphaQuality takes several times as long to encode, for a similar file.
+const WEBP_OPTIONS = { quality: 82, alphaQuality: 80, effort: 1 };
 
 export function createMediaError(message) {
   return new ApiError('invalid_input', { issues: [{ parameter: 'file', message }] });
