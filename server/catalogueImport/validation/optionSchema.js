@@ -26,6 +26,10 @@ const choiceSchema = z.strictObject({
   gasKwDelta: z.number().optional(),
   widthDeltaMm: z.number().optional(),
   drawingParts: z.array(z.enum(DRAWING_PARTS)).optional(),
+  drawingColor: z
+    .string()
+    .regex(/^#[\da-f]{6}$/i, 'must be a colour such as #1F3A5F')
+    .optional(),
 });
 
 const baseOptionSchema = z.strictObject({
