@@ -1,38 +1,31 @@
-import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { importCatalogueFile } from '../../server/catalogueImport/importCatalogue.js';
 import { seedAccounts } from './accounts.js';
+import { seedOffers } from './offers.js';
 import { seedSettings } from './seedSettings.js';
 
-const gasRange = {
-  sku: 'BRN-R6G',
-  title: 'Brannock six-burner gas range',
-  categoryId: 'cooking',
-  priceExVatPence: 288_000,
-  stock: 40,
-  weightKg: 120,
-  options: [
-    {
-      id: 'gas',
-      name: 'Gas type',
-      kind: 'select',
-      choices: [
-        { id: 'natural', label: 'Natural gas', skuSuffix: '-N' },
-        { id: 'lpg', label: 'LPG', priceDeltaPence: 6000, skuSuffix: '-P' },
-      ],
-    },
-    {
-      id: 'extras',
-      name: 'Extras',
-      kind: 'addon',
-      choices: [{ id: 'castors', label: 'Castors', priceDeltaPence: 7500 }],
-    },
-  ],
-};
+async function seedCatalogue(context) {
+  // Imported on demand, so that starting with a seeded database loads no font, image or PDF library.
+  const { writeCatalogue } = await import('./writeCatalogue.js');
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'hob-and-hatch-demo-'));
+  try {
+    await importCatalogueFile(context, await writeCatalogue(outputDirectory, context.clock.now()));
+  } finally {
+    await rm(outputDirectory, { recursive: true, force: true });
+  }
+}
 
-/** Loads the demo settings, logins and catalogue, unless the database already has accounts. */
+/**
+ * Loads the demo settings, catalogue, offers and logins, unless the database already has accounts.
+ * The logins come last, so an interrupted seed runs again at the next start.
+ */
 export async function seedDemoShop(context) {
   const { rowCount } = await context.pool.query('SELECT FROM users LIMIT 1');
   if (rowCount > 0) return;
   await seedSettings(context);
-  await importCatalogue(context, { categories: [{ id: 'cooking', name: 'Cooking' }], products: [gasRange] });
+  await seedCatalogue(context);
+  await seedOffers(context);
   await seedAccounts(context);
 }

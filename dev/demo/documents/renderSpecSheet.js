@@ -1,0 +1,64 @@
+import sharp from 'sharp';
+import { MARGIN, renderDocument, writeHeading, writeParagraph, writeTable } from './pageLayout.js';
+
+const PICTURE_POINTS = 190;
+const PICTURE_PIXELS = 400;
+
+function formatDimensions({ w, d, h }) {
+  return w > 0 ? `${w} W × ${d} D × ${h} H mm` : `${d} D × ${h} H mm; the width depends on the modules`;
+}
+
+function listSpecifications({
+  sku,
+  partNumber,
+  barcodes,
+  dimensionsMm,
+  weightKg,
+  powerKw,
+  gasKw,
+  compatibleWith,
+}) {
+  return [
+    ['Product code', sku],
+    ['Part number', partNumber],
+    ['Barcode', barcodes.join(', ')],
+    dimensionsMm && ['Dimensions', formatDimensions(dimensionsMm)],
+    ['Weight', `${weightKg} kg`],
+    powerKw && ['Electrical load', `${powerKw} kW`],
+    gasKw && ['Gas input', `${gasKw} kW`],
+    compatibleWith && ['Fits', compatibleWith.join(', ')],
+  ].filter(Boolean);
+}
+
+function describeOption({ kind, choices, min, max, unit, maxLength }) {
+  if (kind === 'number') return `${min} to ${max} ${unit}`;
+  if (kind === 'text') return `Up to ${maxLength} characters`;
+  return choices.map((choice) => choice.label).join('; ');
+}
+
+/** Returns the PDF spec sheet of `product`, illustrated with the image `pictureBytes` and headed in its brand's `color`. */
+export async function renderSpecSheet(product, pictureBytes, color) {
+  const picture = await sharp(pictureBytes)
+    .resize(PICTURE_PIXELS)
+    .flatten({ background: '#F6F2FB' })
+    .jpeg({ quality: 88 })
+    .toBuffer();
+  return renderDocument(
+    { masthead: product.brand, kind: 'Spec sheet', title: product.title, color },
+    (document) => {
+      const top = document.y + 14;
+      document.image(picture, MARGIN, top, { width: PICTURE_POINTS });
+      writeParagraph(document, product.description, MARGIN + PICTURE_POINTS + 22, top + 4);
+      document.y = top + PICTURE_POINTS;
+      writeHeading(document, 'Specification', color);
+      writeTable(document, listSpecifications(product), 130);
+      if (product.options.length === 0) return;
+      writeHeading(document, 'Options', color);
+      writeTable(
+        document,
+        product.options.map((option) => [option.name, describeOption(option)]),
+        130,
+      );
+    },
+  );
+}
