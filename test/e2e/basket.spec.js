@@ -15,7 +15,7 @@ import { expect, test } from './support/fixtures.js';
 const LPG = [{ optionId: 'gas', choiceId: 'lpg' }];
 
 async function addToBasket(page, product) {
-  await page.goto(`/products/${product.id}`);
+  await page.goto(`/p/${product.id}`);
   await pressButton(page, 'Add to basket');
   await pressButton(page, 'Open basket');
 }

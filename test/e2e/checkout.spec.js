@@ -1,9 +1,12 @@
 import { readSuccessBody } from '../support/apiClient.js';
 import { listBasketQuantities } from '../support/baskets.js';
+import { createPricedQuote } from '../support/customerRequests.js';
 import { buildRequestLine, createOrder, createProduct, TEST_CARDS } from '../support/factories.js';
 import { addCard, runPaymentJobsAfter } from '../support/payments.js';
+import { createStaffClient } from '../support/staffClient.js';
 import { fillFields, pressButton } from './support/app.js';
 import {
+  chooseDepot,
   chooseRadio,
   expectNoCharge,
   expectOneCharge,
@@ -176,4 +179,30 @@ test('paying a pending order removes only its quantity from the basket', async (
   await page.goto('/basket');
   await expect(page.getByTestId('quantity')).toHaveText('2');
   expect(await listBasketQuantities(customer)).toEqual([2]);
+});
+
+test('a quote is declined, changed to collection and paid, and the basket is left alone', async ({
+  page,
+  shop,
+}) => {
+  const { customer, product } = await openFilledBasket(page, shop, {
+    cardNumber: TEST_CARDS.declined,
+    product: { depotStock: { leeds: 1 } },
+  });
+  const quote = await createPricedQuote(await createStaffClient(shop), customer, [buildRequestLine(product)]);
+  await readSuccessBody(customer.post(`/quotes/${quote.id}/accept`));
+  await page.goto(`/checkout?quoteId=${quote.id}`);
+  await pressButton(page, 'Pay £1,128.00');
+  await expectText(page, 'Your card was declined.');
+
+  await chooseDepot(page, 'Leeds');
+  await chooseRadio(page, 'New card');
+  await submitCardPage(await openProviderPage(page, 'Pay £1,080.00'));
+  await waitForConfirmation(page);
+  expect((await listOrders(customer))[0]).toMatchObject({
+    status: 'paid',
+    quoteId: quote.id,
+    depotId: 'leeds',
+  });
+  expect(await listBasketQuantities(customer)).toEqual([1]);
 });

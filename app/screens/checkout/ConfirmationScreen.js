@@ -1,6 +1,6 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { getOrderStatusLabel, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
+import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
 import { useOrderQuery } from '../../api/orders.js';
 import { isOrderPlaced } from '../../api/purchase/draftOrder.js';
 import { Button } from '../../components/Button.js';
@@ -26,12 +26,6 @@ function describeOutcome(order, user) {
   return { title: 'Order confirmed', message: `We're emailing your confirmation to ${user?.email}.` };
 }
 
-function describePayment({ paymentMethod, latestPaymentAttempt: attempt }) {
-  return paymentMethod === 'card' && attempt?.cardLast4
-    ? formatCardName({ brand: attempt.cardBrand, last4: attempt.cardLast4 })
-    : PAYMENT_METHOD_LABELS[paymentMethod];
-}
-
 export function ConfirmationScreen({ navigation, route }) {
   const styles = useStyles();
   const user = useUser();
@@ -53,7 +47,7 @@ export function ConfirmationScreen({ navigation, route }) {
         <Screen title={isOrderPlaced(order) ? 'Thank you' : 'Your order'} footer={footer}>
           <Receipt {...describeOutcome(order, user)} amount={formatPence(order.totals.total)}>
             <OrderDetailRows order={order} />
-            <DetailRow label="Payment" value={describePayment(order)} />
+            <DetailRow label="Payment" value={describeOrderPayment(order)} />
             {Boolean(order.poNumber) && <DetailRow label="PO number" value={order.poNumber} />}
             {order.depot && (
               <Button

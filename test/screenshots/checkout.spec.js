@@ -1,0 +1,124 @@
+import { getDefaultSelections } from '../../domain/options/selections.js';
+import { toUkTime } from '../../domain/ukTime.js';
+import { getScreen, openAsCustomer, pressButton } from '../e2e/support/app.js';
+import {
+  chooseRadio,
+  expectText,
+  openProviderPage,
+  placePurchaseOrder,
+  pressPay,
+} from '../e2e/support/checkout.js';
+import { expect, test } from '../e2e/support/fixtures.js';
+import { readSuccessBody } from '../support/apiClient.js';
+import { fillBasket } from '../support/baskets.js';
+import { buildRequestLine, createCustomer, TEST_CARDS } from '../support/factories.js';
+import { addCard } from '../support/payments.js';
+import { captureScreen } from './captureScreen.js';
+
+async function buildDemoLine(shop, sku, selections = []) {
+  const { items } = await readSuccessBody(shop.guest.get('/products', { q: sku }));
+  const product = await readSuccessBody(shop.guest.get(`/products/${items[0].id}`));
+  return buildRequestLine(product, 1, [...getDefaultSelections(product), ...selections]);
+}
+
+async function createShopper(shop, profile) {
+  const customer = await createCustomer(shop, { email: `chef${Date.now() % 1e6}@example.test`, ...profile });
+  const basket = await fillBasket(customer, [
+    await buildDemoLine(shop, 'ASH-R6G', [{ optionId: 'gas', choiceId: 'lpg' }]),
+    await buildDemoLine(shop, 'KES-F8'),
+  ]);
+  return { customer, basket };
+}
+
+async function captureText(page, text, name) {
+  await expectText(page, text);
+  await captureScreen(page, name);
+}
+
+async function captureSheet(page, name) {
+  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
+  await captureScreen(page, name);
+}
+
+test('basket and depots', async ({ page, shop }) => {
+  await page.goto('/basket');
+  await captureText(page, 'Your basket is empty', 'basket-empty');
+  const { customer, basket } = await createShopper(shop);
+  await openAsCustomer(page, customer, '/basket');
+  await captureText(page, 'Delivery to LS1 4AP', 'basket');
+  await page.getByRole('button', { name: /Request a quote/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'basket-summary');
+  await page.goto('/depots/choose');
+  await captureText(page, /stock/, 'depot-picker');
+
+  const [firstLine, secondLine] = basket.lines;
+  const lines = [
+    { ...firstLine, unitExVatPence: firstLine.unitExVatPence - 2000 },
+    { ...secondLine, qty: 99 },
+  ];
+  await readSuccessBody(customer.put('/basket', { version: basket.version, lines }));
+  await page.goto('/basket');
+  await captureText(page, 'Your basket has changed', 'basket-changes');
+});
+
+test('checkout', async ({ page, shop, context }) => {
+  const { customer } = await createShopper(shop, { isPublicSector: true });
+  await addCard(customer, { cardNumber: TEST_CARDS.mastercard });
+  await addCard(customer, { cardNumber: TEST_CARDS.declined });
+  await openAsCustomer(page, customer, '/checkout');
+  await captureText(page, /^Expected/, 'checkout');
+  await pressButton(page, 'Change delivery address');
+  await captureSheet(page, 'checkout-addresses');
+  await pressButton(page, 'Close');
+  await placePurchaseOrder(page, 'P');
+  await captureText(page, '3 to 30 characters', 'checkout-purchase-order');
+  await chooseRadio(page, 'Visa ending 0002');
+  await pressPay(page);
+  await captureText(page, 'was declined', 'checkout-declined');
+
+  await chooseRadio(page, 'iwocaPay');
+  const popup = await openProviderPage(page);
+  await captureText(page, 'Continue on the secure page', 'payment-page-open');
+  await pressButton(popup, 'Decide later');
+  await captureText(page, 'application is open', 'payment-application-open');
+  await pressButton(page, 'Withdraw and pay another way');
+  await chooseRadio(page, 'Mastercard');
+  await context.setOffline(true);
+  await getScreen(page).getByTestId('total').scrollIntoViewIfNeeded();
+  await captureText(page, "You're offline", 'checkout-offline');
+  await context.setOffline(false);
+  await pressPay(page);
+  await captureText(page, 'Order confirmed', 'confirmation');
+});
+
+test('first checkout', async ({ page, shop }) => {
+  await openAsCustomer(page, (await createShopper(shop, { address: null })).customer, '/checkout');
+  await captureText(page, 'Save this card', 'checkout-first');
+  await openAsCustomer(
+    page,
+    (await createShopper(shop, { address: { postcode: 'JE2 3AB' } })).customer,
+    '/checkout',
+  );
+  await captureText(page, 'Delivery by quote', 'checkout-quote-zone');
+});
+
+test('saved cards', async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  await openAsCustomer(page, customer, '/account/cards');
+  await captureText(page, 'No saved cards', 'cards-empty');
+
+  const today = toUkTime(new Date());
+  const lastMonth = today.minus({ months: 1 });
+  const { id } = await addCard(customer);
+  await readSuccessBody(customer.patch(`/cards/${id}`, { nickname: 'Kitchen account' }));
+  await addCard(customer, { cardNumber: TEST_CARDS.mastercard, expiry: today.toFormat('MM/yy') });
+  shop.clock.setTime(lastMonth.toJSDate());
+  await addCard(customer, { cardNumber: TEST_CARDS.declined, expiry: lastMonth.toFormat('MM/yy') });
+  shop.clock.resetTime();
+  await page.reload();
+  await captureText(page, 'Kitchen account', 'cards');
+  await chooseRadio(page, /Expired/);
+  await captureScreen(page, 'cards-expired');
+  await pressButton(page, 'Rename');
+  await captureSheet(page, 'cards-nickname');
+});
