@@ -90,3 +90,11 @@ export function buildCreditEmail(order, customer, { amountPence, reason }) {
     reason,
   ]);
 }
+
+export function buildPurchaseOrderEmail(order, customer) {
+  return buildEmail(order, customer, [
+    'has been received',
+    `Thank you. We have your purchase order ${order.poNumber}, and will issue your VAT invoice once we have checked it.`,
+    ...describePurchase(order),
+  ]);
+}

@@ -28,7 +28,8 @@ function readRouteInput(route, { request, response, session }) {
 /** Renders the page that holds the refused form. Any other failure is left to the error handler. */
 async function sendRefusal(context, pageRoute, exchange, error) {
   const refusal = toApiError(error);
-  if (!pageRoute || refusal.status >= 500) throw error;
+  // Values that came without a valid CSRF token must not be put into a valid form.
+  if (!pageRoute || refusal.status >= 500 || refusal.code === 'form_expired') throw error;
   const page = await pageRoute.handle(context, readRouteInput(pageRoute, exchange));
   exchange.response.status(refusal.status);
   await sendStaffPage(context, exchange, page, refusal);

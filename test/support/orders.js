@@ -5,6 +5,7 @@ import {
   createOrder,
   createPaidOrder,
   createProduct,
+  RANGE_OPTIONS,
 } from './factories.js';
 
 export const LEEDS_COLLECTION = { fulfilment: 'collect', depotId: 'leeds' };
@@ -31,4 +32,11 @@ export async function placeTestOrder(shop, { qty, selections, checkout = {}, ...
     getOrder: () => readSuccessBody(customer.get(`/orders/${order.id}`)),
     cancelOrder: () => customer.post(`/orders/${order.id}/cancel`),
   };
+}
+
+/** Imports a product that has RANGE_OPTIONS again, without its castors. */
+export function withdrawCastors(shop, { sku, title, priceExVatPence }) {
+  const [gasOption, extrasOption] = RANGE_OPTIONS;
+  const options = [gasOption, { ...extrasOption, choices: [{ id: 'plinth', label: 'Plinth' }] }];
+  return createProduct(shop, { sku, title, priceExVatPence, options });
 }

@@ -5,7 +5,10 @@ export const orderErrors = {
     status: 403,
     message: 'That form was sent from another site, so nothing was changed.',
   },
-  form_expired: { status: 403, message: 'That form had expired, so nothing was changed. Send it again.' },
+  form_expired: {
+    status: 403,
+    message: 'That form had expired, so nothing was changed. Open the page again.',
+  },
   invalid_status_change: {
     status: 409,
     message: 'This has moved on since you opened it. Refresh to see where it is now.',
