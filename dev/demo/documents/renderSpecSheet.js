@@ -3,6 +3,7 @@ import { MARGIN, renderDocument, writeHeading, writeParagraph, writeTable } from
 
 const PICTURE_POINTS = 190;
 const PICTURE_PIXELS = 400;
+const RETAILER_OPTION_IDS = ['placement', 'removal', 'warranty', 'asset-tag'];
 
 function formatDimensions({ w, d, h }) {
   return w > 0 ? `${w} W × ${d} D × ${h} H mm` : `${d} D × ${h} H mm; the width depends on the modules`;
@@ -30,9 +31,8 @@ function listSpecifications({
   ].filter(Boolean);
 }
 
-function describeOption({ kind, choices, min, max, unit, maxLength }) {
+function describeOption({ kind, choices, min, max, unit }) {
   if (kind === 'number') return `${min} to ${max} ${unit}`;
-  if (kind === 'text') return `Up to ${maxLength} characters`;
   return choices.map((choice) => choice.label).join('; ');
 }
 
@@ -52,11 +52,12 @@ export async function renderSpecSheet(product, pictureBytes, color) {
       document.y = top + PICTURE_POINTS;
       writeHeading(document, 'Specification', color);
       writeTable(document, listSpecifications(product), 130);
-      if (product.options.length === 0) return;
+      const options = product.options.filter(({ id }) => !RETAILER_OPTION_IDS.includes(id));
+      if (options.length === 0) return;
       writeHeading(document, 'Options', color);
       writeTable(
         document,
-        product.options.map((option) => [option.name, describeOption(option)]),
+        options.map((option) => [option.name, describeOption(option)]),
         130,
       );
     },

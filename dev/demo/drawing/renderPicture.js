@@ -7,7 +7,7 @@ import { renderText } from './text.js';
 const PICTURE_SIZE = 800;
 const EDGE_WIDTH = 1.3;
 const DIMENSION_COLOR = '#5B12A8';
-const TINT_CHANNELS = [132, 104, 178];
+const TINT_CHANNELS = [104, 74, 160];
 
 /** Stacks translucent rectangles under the model, which rasterises much faster than a blur filter. */
 function drawShadow(points) {
@@ -67,7 +67,7 @@ function drawDimension(start, extent, offset, unit) {
 
 function tintColor(color) {
   return mapChannels(color, (_, index, [red, green, blue]) => {
-    const lightness = (red + green + blue) / (3 * 235);
+    const lightness = (red + green + blue) / (3 * 255);
     return TINT_CHANNELS[index] + (255 - TINT_CHANNELS[index]) * lightness;
   });
 }
@@ -79,7 +79,7 @@ export function renderDimensionDrawing(shapes, { w, h, d }) {
   const unit = Math.max(max[0] - min[0], max[1] - min[1]) / 100;
   const tintedMarkup = (renderGradients(markup) + markup).replace(/#[0-9a-f]{6}\b/gi, tintColor);
   const dimensions = [
-    drawDimension([0, 0, 0], [0, h, 0], [-17 * unit, 0, 0], unit),
+    drawDimension([0, 0, 0], [0, h, 0], [-20 * unit, 0, 0], unit),
     drawDimension([w, 0, 0], [0, 0, d], [17 * unit, 0, 0], unit),
     drawDimension([0, 0, 0], [w, 0, 0], [0, 0, -24 * unit], unit),
   ];

@@ -36,9 +36,9 @@ export function drawEspressoMachine({ w, h, d, brand, groupCount, color = brand.
   const [headBottom, headHeight] = [h * 0.6, h * 0.3];
   const groups = divideRange(groupCount, 90, w - 90);
   const gauge = [
-    renderCircle([w / 2, 150], 28, '#FFFFFF'),
-    renderRing([w / 2, 150], 28, DARK_STEEL, 6),
-    renderStroke(`M${w / 2} 150l12 -15`, RED, 4),
+    renderCircle([w * 0.44, 150], 28, '#FFFFFF'),
+    renderRing([w * 0.44, 150], 28, DARK_STEEL, 6),
+    renderStroke(`M${w * 0.44} 150l12 -15`, RED, 4),
   ];
   const fascia = [
     renderRect([22, 26, w - 44, headHeight - 46], getGradient('front', IRON), 12),
@@ -74,7 +74,7 @@ export function drawEspressoMachine({ w, h, d, brand, groupCount, color = brand.
     }),
     [62, w - 62].map((x) => drawKnob([x, headBottom + headHeight * 0.5, 70], 20)),
     divideRange(groupCount * 2, 50, w - 70).map((x) =>
-      drawLathe([x, h * 0.9, d * 0.5], [42, 40, 34, 22], h * 0.1, { color: WHITE }),
+      drawLathe([x, h * 0.9, d * 0.5], [42, 42, 41, 40, 38, 36, 33, 29, 23], h * 0.1, { color: WHITE }),
     ),
   ];
 }

@@ -24,6 +24,7 @@ import { drawBox, drawCylinder, drawDecal, drawPrism, drawTube, translateShapes 
 import { drawBurger, drawFriedEgg, renderFoodPan } from './food.js';
 
 const ZONE_PITCH = 320;
+const OIL_COLOR = '#E0A526';
 
 function listZones({ w, d }) {
   const [columnCount, rowCount] = [w, d].map((length) => Math.max(1, Math.floor(length / ZONE_PITCH + 0.3)));
@@ -174,11 +175,11 @@ export function drawFryerBasket({ w, h, d, handleColor }) {
   ];
 }
 
-function drawTanks({ w, d, brand, tankCount = 1, basketCount = 2, liquidColor = '#E0A526' }) {
+function drawTanks({ w, d, brand, tankCount = 1, basketCount = 2 }) {
   const tankWidth = (w - 30) / tankCount - 20;
   const basket = { w: (w - 60) / basketCount - 34, h: 75, d: d * 0.52, handleColor: brand.color };
   const wells = divideRange(tankCount, 15, w - 15).map((x) =>
-    renderWell([x - tankWidth / 2, 70, tankWidth, d - 95], 14, liquidColor),
+    renderWell([x - tankWidth / 2, 70, tankWidth, d - 95], 14, OIL_COLOR),
   );
   return [
     drawDecal('top', [0, 0, d], wells),

@@ -164,7 +164,7 @@ export function drawSolenoidValve({ color }) {
 
 export function drawFanMotor({ bladeCount, color }) {
   const blades = divideRange(bladeCount, 0, 2 * Math.PI).map((angle) => {
-    const outline = listCirclePoints(24, [0, 0], 1).map(([along, across]) => {
+    const outline = listCirclePoints(56, [0, 0], 1).map(([along, across]) => {
       const [radius, sweep] = [62 + along * 48, angle + (across * 2.5) / bladeCount + along * 0.25];
       return [radius * Math.cos(sweep), 115 + radius * Math.sin(sweep)];
     });

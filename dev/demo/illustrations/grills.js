@@ -75,11 +75,11 @@ export function drawContactGrill({ w, h, d, brand, lidCount = 1 }) {
           }),
         ),
         drawBox([range[0], 100, d - 45], [lidWidth, 85, 45]),
+        drawPrism('side', lidOutline(16, 48), range),
         drawPrism('side', lidOutline(0, 16), range, IRON),
         divideRange(11, ...range).map((ribX) =>
           drawTube([ribX, h + 62, 140], [{ y: 85 - h, z: d - 188 }], 6, { color: '#565C66' }),
         ),
-        drawPrism('side', lidOutline(16, 48), range),
         drawTube(
           [range[0] - 4, h + 106, 135],
           [{ y: 62, z: -85 }, { x: lidWidth + 8 }, { y: -140, z: 195 }],

@@ -78,7 +78,7 @@ export function drawCombiOven(parameters) {
   const [doorWidth, doorHeight] = [w - panelWidth - 40, h - 150];
   const doorFront = [
     renderRect([14, 14, doorWidth - 28, doorHeight - 28], getGradient('front', GLASS), 14),
-    renderOvenWindow([55, 60, doorWidth - 150, doorHeight - 120], trayCount),
+    renderOvenWindow([95, 60, doorWidth - 150, doorHeight - 120], trayCount),
   ];
   return addStand(parameters, [
     drawCabinet(parameters, [
@@ -90,7 +90,7 @@ export function drawCombiOven(parameters) {
     [0.2, 0.38].map((fraction) => drawCylinder([w * fraction, h, d * 0.8], 32, 50, { isOpen: true })),
     drawKnob([panelWidth / 2 + 10, h - 70 - panelWidth * 1.75, 0], panelWidth * 0.17, brand.color),
     drawBox([panelWidth + 24, 124, -28], [doorWidth, doorHeight, 28], { radius: 14, front: doorFront }),
-    drawHandle([w - 62, 124 + doorHeight * 0.3, -28], { y: doorHeight * 0.4 }, 26),
+    drawHandle([panelWidth + 84, 124 + doorHeight * 0.3, -28], { y: doorHeight * 0.4 }, 26),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { AMBER, DARK_STEEL, GREEN, IRON, RED, STEEL } from '../drawing/colors.js';
+import { AMBER, GREEN, IRON, RED } from '../drawing/colors.js';
 import { renderBadge, renderButtons, renderDisplay, renderVents } from '../drawing/decals.js';
 import { divideRange } from '../drawing/geometry.js';
 import { drawCastors, drawFeet, drawHandle, drawKnobRow, drawLegs } from '../drawing/parts.js';
@@ -41,7 +41,7 @@ function drawFloorModule(parameters) {
     drawBox([0, BASE_HEIGHT, 0], [w, bodyHeight - 30, d], {
       color,
       front: renderVents([30, bodyHeight - 80, w - 60, 36], [Math.round(w / 130), 2]),
-      side: renderVents([d * 0.55, 70, d * 0.35, 90], [2, 5], DARK_STEEL),
+      side: renderVents([d * 0.55, 70, d * 0.35, 90], [2, 5], '#4D535D'),
     }),
     drawDoors(parameters),
     drawBox([0, WORKTOP_HEIGHT - FASCIA_HEIGHT, -26], [w, FASCIA_HEIGHT - 30, 26], { color }),
@@ -72,13 +72,12 @@ function drawPotRack(w, d) {
 }
 
 /** Draws `modules`, each the parameters of a range, side by side on one base. */
-export function drawSuite({ modules, base = 'legs', hasPotRack, hasSplashback, ...parameters }) {
+export function drawSuite({ modules, base = 'legs', hasPotRack, ...parameters }) {
   const { d } = parameters;
   const sumWidths = (list) => list.reduce((sum, module) => sum + module.w, 0);
   const w = sumWidths(modules);
   return [
     BASES[base]({ w, d }, BASE_HEIGHT),
-    hasSplashback && drawBox([0, WORKTOP_HEIGHT, d - 12], [w, 560, 12]),
     modules.map((module, index) =>
       translateShapes(
         [sumWidths(modules.slice(0, index)), 0, 0],
@@ -111,6 +110,6 @@ export function drawCountertopUnit(parameters) {
       Math.min(26, height * 0.26),
       brand.color,
     ),
-    drawCookingTop(footHeight + height, { color: STEEL, ...parameters }),
+    drawCookingTop(footHeight + height, parameters),
   ];
 }

@@ -48,14 +48,24 @@ const limitedSinglePhaseSupply = {
   constraintMessage: `A module over ${MAX_SINGLE_PHASE_MODULE_KW} kW needs a three-phase supply.`,
 };
 
-const enamel = { priceDeltaPence: 92_000, leadTimeDays: 35 };
+function createEnamelFinish(id, label, skuSuffix, color) {
+  return {
+    id,
+    label,
+    skuSuffix,
+    priceDeltaPence: 92_000,
+    leadTimeDays: 35,
+    drawingColor: color,
+    picture: { color },
+  };
+}
 
 const finish = {
   id: 'finish',
   name: 'Finish',
   kind: 'select',
   choices: [
-    { id: 'navy', label: 'Navy enamel', isDefault: true },
+    { id: 'navy', label: 'Navy enamel', isDefault: true, drawingColor: '#27406E' },
     {
       id: 'steel',
       label: 'Brushed steel',
@@ -63,16 +73,13 @@ const finish = {
       skuSuffix: '-SS',
       picture: { color: '#BEC4CD' },
     },
-    { id: 'claret', label: 'Claret enamel', ...enamel, skuSuffix: '-CL', picture: { color: '#7E2233' } },
-    { id: 'green', label: 'Racing green enamel', ...enamel, skuSuffix: '-RG', picture: { color: '#1F5340' } },
+    createEnamelFinish('claret', 'Claret enamel', '-CL', '#7E2233'),
+    createEnamelFinish('green', 'Racing green enamel', '-RG', '#1F5340'),
   ],
 };
 
-// Only the finish changes this suite's picture, because one picture cannot follow two options.
-const layout = { ...suiteLayout, choices: suiteLayout.choices.map(({ picture, ...choice }) => choice) };
-
 export const electricSuiteOptions = assignSteps({
-  Layout: [layout],
+  Layout: [suiteLayout],
   'Power and water': [createSupplyOption([limitedSinglePhaseSupply, threePhaseSupply]), waterSupply],
   Hob: [{ id: 'hob', name: 'Hob module', kind: 'select', choices: hobs }],
   Grill: [{ id: 'grill', name: 'Grill module', kind: 'select', choices: grills }],

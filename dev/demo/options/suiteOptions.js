@@ -12,7 +12,6 @@ export const suiteLayout = {
       label: 'Against a wall',
       description: 'One run, with services from behind.',
       skuSuffix: '-W',
-      picture: { hasSplashback: true, hasPotRack: false },
     },
     {
       id: 'island',
@@ -20,7 +19,6 @@ export const suiteLayout = {
       description: 'Finished on every side, with services from the floor.',
       priceDeltaPence: 78_000,
       skuSuffix: '-I',
-      picture: { hasSplashback: false, hasPotRack: false },
     },
   ],
 };
