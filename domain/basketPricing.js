@@ -22,7 +22,7 @@ export function buildLine(product, configuredItem, { qty, configurationId = null
 }
 
 /** Returns a Map from product id to the quantity summed over `lines`. */
-function sumQuantitiesByProduct(lines) {
+export function sumQuantitiesByProduct(lines) {
   const quantities = new Map();
   for (const { productId, qty } of lines) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
   return quantities;
