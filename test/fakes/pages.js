@@ -20,7 +20,7 @@ function sendFakePage(response, title, content) {
   sendPage(response, {
     title,
     head: html`<link rel="stylesheet" href="/fake.css" />`,
-    content: html`<p class="notice">This is a test page. No money moves.</p>
+    content: html`<p class="notice">Test page: no money moves.</p>
       ${content}`,
   });
 }

@@ -29,7 +29,7 @@ const KINDS = {
       'In the provider’s dashboard, settle the difference or refund the whole payment. Then record it here.',
   },
   manualRefund: {
-    label: 'Refund to send',
+    label: 'Manual refund',
     instruction:
       'Check with the provider that it has not already gone, and send it. Recording it here emails the customer.',
   },
