@@ -2,18 +2,24 @@ import { calculateSubtotal } from './money.js';
 import { parsePostcode, parsePostcodeRange } from './postcodes.js';
 import { toUkTime } from './ukTime.js';
 
-const LAST_WORKING_WEEKDAY = 5;
+const WEEKEND_DAY_INDEXES = [0, 6];
+
+function containsPostcode(rangeText, { area, district }) {
+  // The prefix test skips the parsing of nearly every range.
+  const range = rangeText.startsWith(area) ? parsePostcodeRange(rangeText) : null;
+  return range?.area === area && district >= range.firstDistrict && district <= range.lastDistrict;
+}
 
 /** Returns the zone that lists `postcode`, else the default zone, which is the one with no postcodes. */
 function findDeliveryZone(zones, postcode) {
   const destination = postcode && parsePostcode(postcode);
-  const containsDestination = ({ area, firstDistrict, lastDistrict }) =>
-    area === destination.area &&
-    destination.district >= firstDistrict &&
-    destination.district <= lastDistrict;
   const listedZone =
-    destination && zones.find((zone) => zone.postcodes.map(parsePostcodeRange).some(containsDestination));
+    destination && zones.find((zone) => zone.postcodes.some((range) => containsPostcode(range, destination)));
   return listedZone || zones.find((zone) => zone.postcodes.length === 0);
+}
+
+function formatUtcDate(day) {
+  return day.toISOString().split('T')[0];
 }
 
 /**
@@ -42,17 +48,17 @@ export function calculateDelivery(deliverySettings, lines, postcode) {
 export function estimateArrivalDate({ cutoffHour, nonWorkingDates }, { lines, transitDays, now }) {
   if (transitDays === null) return null;
   const isWorkingDay = (day) =>
-    day.weekday <= LAST_WORKING_WEEKDAY && !nonWorkingDates.includes(day.toISODate());
+    !WEEKEND_DAY_INDEXES.includes(day.getUTCDay()) && !nonWorkingDates.includes(formatUtcDate(day));
   const orderTime = toUkTime(now);
-  const missesTodaysDispatch = !isWorkingDay(orderTime) || orderTime.hour >= cutoffHour;
+  // Every basket price runs this loop, and a UTC Date steps through days much faster than Luxon.
+  const day = new Date(orderTime.toISODate());
+  const missesTodaysDispatch = !isWorkingDay(day) || orderTime.hour >= cutoffHour;
   const leadTimeDays = Math.max(0, ...lines.map((line) => line.leadTimeDays ?? 0));
 
-  // Calendar arithmetic in UTC avoids a time zone lookup per day.
-  let day = orderTime.setZone('utc', { keepLocalTime: true });
   let remainingDays = leadTimeDays + transitDays + (missesTodaysDispatch ? 1 : 0);
   while (remainingDays > 0) {
-    day = day.plus({ days: 1 });
+    day.setUTCDate(day.getUTCDate() + 1);
     if (isWorkingDay(day)) remainingDays -= 1;
   }
-  return day.toISODate();
+  return formatUtcDate(day);
 }

@@ -93,8 +93,8 @@ export async function placeOrder(context, transaction, { orderId, userId, checko
     paymentDeadline: isPaidOnline ? addDuration(createdAt, { minutes: PAYMENT_WINDOW_MINUTES }) : null,
     createdAt,
   };
-  await insertOrder(transaction, order);
+  const { number } = await insertOrder(transaction, order);
   await insertStatusEvent(transaction, { resourceId: orderId, status: 'pending', createdAt });
   if (!isLease) await reserveOrderStock(transaction, order);
-  return order;
+  return { ...order, number };
 }

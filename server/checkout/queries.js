@@ -1,13 +1,15 @@
 import { queryRow } from '../database/query.js';
 
-export async function insertOrder(transaction, order) {
+/** Returns `{ number }`. */
+export function insertOrder(transaction, order) {
   const { totals } = order;
-  await queryRow(
+  return queryRow(
     transaction,
     `INSERT INTO orders (id, user_id, status, lines, fulfilment, delivery_address, depot, billing_address,
        payment_method, po_number, quote_id, subtotal_pence, delivery_pence, vat_pence, total_pence,
        estimated_arrival_date, payment_deadline, created_at)
-     VALUES ($1, $2, 'pending', $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)`,
+     VALUES ($1, $2, 'pending', $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
+     RETURNING number`,
     [
       order.id,
       order.userId,

@@ -7,6 +7,7 @@ import { WAREHOUSE_ID } from '../stock/queries.js';
  * The reservation of `replacesOrderId` counts as available when that order belongs to `userId` and awaits payment.
  */
 export function getPricingData(database, { lines, depotId, replacesOrderId, userId }) {
+  // Subqueries hide the values from the planner. It would otherwise plan every call, which costs more than running it.
   return queryRow(
     database,
     `SELECT
@@ -17,11 +18,11 @@ export function getPricingData(database, { lines, depotId, replacesOrderId, user
            is_made_to_order AS "isMadeToOrder", lead_time_days AS "leadTimeDays",
            greatest(on_hand_quantity - reserved_quantity + coalesce((
              SELECT quantity FROM stock_reservations JOIN orders ON orders.id = order_id
-             WHERE order_id = $3 AND user_id = $4 AND status = 'pending' AND payment_deadline IS NOT NULL
-               AND product_id = products.id AND location_id = $2
+             WHERE order_id = (SELECT $3::uuid) AND user_id = (SELECT $4::uuid) AND status = 'pending'
+               AND payment_deadline IS NOT NULL AND product_id = products.id AND location_id = $2
            ), 0), 0) AS stock
          FROM products LEFT JOIN stock_levels ON product_id = products.id AND location_id = $2
-         WHERE products.id = ANY($1)
+         WHERE products.id = ANY((SELECT $1::uuid[])::uuid[])
        ) AS product) AS products`,
     [lines.map((line) => line.productId), depotId ?? WAREHOUSE_ID, replacesOrderId, userId],
   );
