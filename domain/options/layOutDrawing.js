@@ -43,7 +43,8 @@ export function layOutModule(choice) {
 }
 
 /**
- * Lays out the front view of a modular or made-to-measure product in millimetres, or returns null for any other.
+ * Lays out the front view of a modular or made-to-measure product in millimetres.
+ * Returns null for any other product, and while there is nothing to draw.
  * `modules` run left to right in catalogue order, and with both end panels they add up to `widthMm`.
  * `vacantWidthMm` is room to mark at the right while a module has still to be chosen.
  */
@@ -76,6 +77,8 @@ export function layOutDrawing(product, selections) {
     });
   }
 
+  if (units.length === 0) return null;
+
   const endPanelWidthMm = hasBaseUnit ? 0 : baseWidthMm / 2;
   let nextOffsetMm = endPanelWidthMm;
   const modules = units.map((unit) => {
@@ -89,10 +92,11 @@ export function layOutDrawing(product, selections) {
   return {
     modules,
     endPanelWidthMm,
-    widthMm: modules.length > 0 ? nextOffsetMm + endPanelWidthMm : 0,
-    vacantWidthMm: modules.length === 0 || product.options.some(awaitsModule) ? VACANT_WIDTH_MM : 0,
+    widthMm: nextOffsetMm + endPanelWidthMm,
+    vacantWidthMm: product.options.some(awaitsModule) ? VACANT_WIDTH_MM : 0,
     heightMm: h || DEFAULT_HEIGHT_MM,
     depthMm: d || DEFAULT_DEPTH_MM,
     fittings: new Set(listParts(chosen)),
+    finishColor: chosen.findLast(({ choice }) => choice.drawingColor)?.choice.drawingColor,
   };
 }

@@ -52,8 +52,8 @@ function ChoiceCard({ product, control, choice, isSelected, reason, onPress }) {
           <ModuleThumbnail choice={choice} style={pictureStyle} />
         )}
         <Stack gap="xxs" isFlexible>
-          <Row isSpread isWrapping style={styles.title}>
-            <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'}>
+          <Row gap="xs" isWrapping>
+            <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={styles.label}>
               {choice.label}
             </Text>
             <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={isDisabled} />
@@ -124,7 +124,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     minHeight: sizes.field,
     padding: spacing.md,
   },
-  title: { rowGap: 0 },
+  // The price moves below the label only when the label would be narrower than this.
+  label: { flexGrow: 1, flexBasis: 110 },
   picture: { width: sizes.field, height: sizes.field, borderRadius: radii.md },
   faded: { opacity: 0.45 },
   reason: { paddingTop: 0 },

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { Divider, Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
+import { createStyles } from '../../theme/theme.js';
 import { PriceDelta } from '../product/options/PriceDelta.js';
 import { ActionRow, QuoteButton, ShareButton, WishlistButton } from '../product/purchase/ItemActions.js';
 import { PriceCard } from '../product/purchase/PriceCard.js';
@@ -12,11 +13,12 @@ import { ProductSummary } from '../product/ProductSummary.js';
 import { SpecificationCard } from '../product/SpecificationCard.js';
 
 function StepSummary({ editor: { product, item }, step, onEdit }) {
+  const styles = useStyles();
   const selections = filterByStep(item.selections, step);
   const problems = filterByStep(item.problems, step);
   return (
     <Stack gap="xs">
-      <Row isSpread>
+      <Row isSpread style={styles.heading}>
         <Heading level={3} variant="overline" color="secondary">
           {step.title}
         </Heading>
@@ -68,3 +70,8 @@ export function ReviewStep({ editor, purchase, steps, onEditStep }) {
     </>
   );
 }
+
+// The margins take back the padding of the button's touch target.
+const useStyles = createStyles(({ spacing }) => ({
+  heading: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+}));

@@ -59,7 +59,12 @@ export function useConfigurator(product, preset, scrollRef) {
     if (!preset) deleteDraft(product.id);
     navigateToTab('Basket');
   };
-  const purchase = usePurchase(editor, { preset, onProblems: openFirstProblem, onAdded: finishDraft });
+  const purchase = usePurchase(editor, {
+    preset,
+    isDraftSaved: !preset,
+    onProblems: openFirstProblem,
+    onAdded: finishDraft,
+  });
   const nextLabel = returnsToReview || stepIndex + 1 === reviewIndex ? 'Review' : 'Next';
 
   return {

@@ -8,13 +8,13 @@ import { ModuleTop } from './ModuleTop.js';
 
 const MIN_END_PANEL_WIDTH = 24;
 
-function Module({ module, layout: { heightMm, depthMm, fittings } }) {
+function Module({ module, layout: { heightMm, depthMm, fittings, finishColor = colors.steel } }) {
   const depth = depthMm * DEPTH_RATIO;
   const size = { width: module.widthMm, height: Math.max(0, heightMm - LEG_HEIGHT - WORKTOP_THICKNESS) };
   return (
     <G transform={`translate(${module.offsetMm} ${-heightMm - depth})`}>
       <ModuleTop kind={module.top} width={module.widthMm} depth={depth} />
-      <G transform={`translate(0 ${depth + WORKTOP_THICKNESS})`}>
+      <G transform={`translate(0 ${depth + WORKTOP_THICKNESS})`} fill={finishColor}>
         {module.front === 'bench' ? (
           <BenchFrame {...size} fittings={fittings} />
         ) : (
@@ -95,8 +95,14 @@ function Vacancy({ layout: { widthMm, vacantWidthMm, heightMm }, pointMm }) {
 /** Draws a `layOutDrawing` result in millimetres. `pointMm` is the length of one screen point. */
 export function Elevation({ layout, pointMm }) {
   return (
-    <G stroke={colors.outline} strokeWidth={0.7 * pointMm} strokeLinecap="round" strokeLinejoin="round">
-      {layout.modules.length > 0 && <Equipment layout={layout} />}
+    <G
+      fill={colors.steel}
+      stroke={colors.outline}
+      strokeWidth={0.7 * pointMm}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Equipment layout={layout} />
       {layout.vacantWidthMm > 0 && <Vacancy layout={layout} pointMm={pointMm} />}
     </G>
   );

@@ -1,7 +1,7 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { drawingColors as colors } from '../../../theme/drawingColors.js';
 import { LEG_HEIGHT, listCentres, WORKTOP_THICKNESS } from './geometry.js';
-import { SteelPanel } from './ModuleFront.js';
+import { Panel } from './ModuleFront.js';
 
 const SHELF_HEIGHT = 430;
 const POST_WIDTH = 40;
@@ -50,7 +50,7 @@ function Pans({ width }) {
 function Salamander({ left, width }) {
   return (
     <G transform={`translate(${left} ${-FITTING_HEIGHTS.salamander})`}>
-      <SteelPanel width={width} height={FITTING_HEIGHTS.salamander - SHELF_HEIGHT} rx={14} />
+      <Panel width={width} height={FITTING_HEIGHTS.salamander - SHELF_HEIGHT} rx={14} />
       <Rect x={width * 0.08} y={50} width={width * 0.84} height={130} rx={12} fill={colors.iron} />
       <Path d={`M${width * 0.15} 85H${width * 0.85}`} stroke={colors.heat} strokeWidth={20} />
     </G>
@@ -65,12 +65,7 @@ export function OverheadFittings({ fittings, width }) {
   return (
     <>
       {fittings.has('splashback') && (
-        <SteelPanel
-          y={-FITTING_HEIGHTS.splashback}
-          width={width}
-          height={FITTING_HEIGHTS.splashback}
-          rx={10}
-        />
+        <Panel y={-FITTING_HEIGHTS.splashback} width={width} height={FITTING_HEIGHTS.splashback} rx={10} />
       )}
       {(hasShelf || salamanderWidth > 0) && <Shelf left={hasShelf ? 0 : freeWidth} right={width} />}
       {hasShelf && freeWidth >= 400 && <Pans width={freeWidth} />}
@@ -145,7 +140,7 @@ export function BenchFrame({ fittings, width, height }) {
       ))}
       {fittings.has('drawers') && (
         <G transform={`translate(${(width - drawerWidth) / 2} 0)`}>
-          <SteelPanel width={drawerWidth} height={150} rx={8} />
+          <Panel width={drawerWidth} height={150} rx={8} />
           <Path
             d={`M${drawerWidth * 0.3} 70H${drawerWidth * 0.7}`}
             stroke={colors.ironLight}

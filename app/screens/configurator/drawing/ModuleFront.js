@@ -7,27 +7,32 @@ import { listCentres } from './geometry.js';
 const FRAME = 26;
 const FASCIA_HEIGHT = 150;
 
-/** Brushed steel: a plate with a diagonal sheen. */
-export function SteelPanel({ x = 0, y = 0, width, height, rx }) {
+/** A plate with a diagonal sheen, in the fill of its group. */
+export function Panel({ x = 0, y = 0, width, height, rx }) {
   const sheen = `M${x + width * 0.35} ${y}h${width * 0.3}l${-width * 0.25} ${height}h${-width * 0.3}z`;
   return (
     <>
-      <Rect x={x} y={y} width={width} height={height} rx={rx} fill={colors.steel} stroke="none" />
-      <Path d={sheen} fill={colors.steelHighlight} fillOpacity={0.32} stroke="none" />
+      <Rect x={x} y={y} width={width} height={height} rx={rx} stroke="none" />
+      <Path d={sheen} fill={colors.steelHighlight} fillOpacity={0.2} stroke="none" />
       <Rect x={x} y={y} width={width} height={height} rx={rx} fill="none" />
     </>
   );
 }
 
 function Handle({ path }) {
-  return <Path d={path} stroke={colors.ironLight} strokeWidth={20} />;
+  return (
+    <>
+      <Path d={path} stroke={colors.ironLight} strokeWidth={26} />
+      <Path d={path} stroke={colors.steelLight} strokeWidth={12} />
+    </>
+  );
 }
 
 function Oven({ width, height }) {
   const racks = [0.5, 0.66].map((ratio) => `M${width * 0.22} ${height * ratio}H${width * 0.78}`);
   return (
     <>
-      <SteelPanel width={width} height={height} rx={14} />
+      <Panel width={width} height={height} rx={14} />
       <Handle path={`M${width * 0.1} ${height * 0.15}H${width * 0.9}`} />
       <Rect
         x={width * 0.16}
@@ -45,7 +50,7 @@ function Oven({ width, height }) {
 function Drawers({ width, height }) {
   return [0, height / 2].map((y) => (
     <G key={y}>
-      <SteelPanel y={y} width={width} height={height / 2} rx={14} />
+      <Panel y={y} width={width} height={height / 2} rx={14} />
       <Handle path={`M${width * 0.3} ${y + height * 0.14}H${width * 0.7}`} />
     </G>
   ));
@@ -56,7 +61,7 @@ function Doors({ width, height }) {
   const doorWidth = width / centres.length;
   return centres.map((x, index) => (
     <G key={x}>
-      <SteelPanel x={x - doorWidth / 2} width={doorWidth} height={height} rx={14} />
+      <Panel x={x - doorWidth / 2} width={doorWidth} height={height} rx={14} />
       <Handle
         path={`M${x + doorWidth * (index % 2 === 0 ? 0.34 : -0.34)} ${height * 0.14}v${height * 0.3}`}
       />
@@ -104,7 +109,7 @@ export function ModuleFront({ kind, width, height, hasControls }) {
   const hasRoom = innerSize.width > 0 && innerSize.height > 0;
   return (
     <>
-      <SteelPanel width={width} height={height} />
+      <Panel width={width} height={height} />
       {hasRoom && <Fascia width={width} hasControls={hasControls} />}
       {hasRoom && Front && (
         <G transform={`translate(${FRAME} ${FASCIA_HEIGHT + FRAME})`}>

@@ -38,7 +38,6 @@ function ModuleDimension({ left, width, text, isActive }) {
 }
 
 function describeDrawing({ modules }) {
-  if (modules.length === 0) return 'Scale drawing, empty so far';
   return `Scale drawing, left to right: ${modules.map(({ label, widthMm }) => `${label}, ${widthMm} mm`).join('; ')}`;
 }
 
@@ -49,7 +48,7 @@ export function ScaleDrawing({ layout, height, activeOptions }) {
   const sceneWidthMm = layout.widthMm + layout.vacantWidthMm;
   const sceneHeightMm = layout.heightMm + layout.depthMm * DEPTH_RATIO + getOverheadHeight(layout.fittings);
   const availableHeight = height - RULER_HEIGHT - spacing.md;
-  const scale = Math.min((width - 2 * spacing.lg) / sceneWidthMm, availableHeight / sceneHeightMm);
+  const scale = Math.min((width - 2 * spacing.md) / sceneWidthMm, availableHeight / sceneHeightMm);
   const floorY = spacing.md + (availableHeight + sceneHeightMm * scale) / 2;
   return (
     <View

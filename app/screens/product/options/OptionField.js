@@ -12,28 +12,33 @@ import { useProblemScroll } from './useProblemScroll.js';
 
 const COMPACT_CHOICES = { select: SelectChoices, addon: AddonChoices };
 
-function OptionHeading({ option, isMissing }) {
+function HelpText({ option }) {
+  if (!option.helpText) return null;
+  return (
+    <Text variant="caption" color="secondary">
+      {option.helpText}
+    </Text>
+  );
+}
+
+function OptionHeading({ option, title, isMissing }) {
   const styles = useStyles();
   return (
     <Stack gap="xxs">
       <Row gap="sm" isSpread style={styles.heading}>
         <Text variant="bodyStrong">
-          {option.name}
+          {title}
           {!isOptionRequired(option) && <Text color="secondary"> (optional)</Text>}
         </Text>
         {isMissing && <Pill label="Required" tone="warning" />}
       </Row>
-      {Boolean(option.helpText) && (
-        <Text variant="caption" color="secondary">
-          {option.helpText}
-        </Text>
-      )}
+      <HelpText option={option} />
     </Stack>
   );
 }
 
 /** One option with its problems. `Choices` replaces the picker or checkboxes of a select or add-on. */
-export function OptionField({ editor, option, Choices = COMPACT_CHOICES[option.kind] }) {
+export function OptionField({ editor, option, title = option.name, Choices = COMPACT_CHOICES[option.kind] }) {
   // WithdrawnNotices shows the withdrawn choices.
   const ownsProblem = ({ code, optionId }) => optionId === option.id && code !== 'unknown';
   const fieldRef = useProblemScroll(editor, ownsProblem);
@@ -44,19 +49,20 @@ export function OptionField({ editor, option, Choices = COMPACT_CHOICES[option.k
 
   if (isCustomisation(option)) {
     return (
-      <Stack ref={fieldRef} collapsable={false}>
+      <Stack ref={fieldRef} collapsable={false} gap="xxs">
         <CustomisationField
           editor={editor}
           option={option}
           problem={shownProblems[0]}
           isReported={isReported}
         />
+        <HelpText option={option} />
       </Stack>
     );
   }
   return (
     <Stack ref={fieldRef} collapsable={false} gap="sm">
-      <OptionHeading option={option} isMissing={isMissing} />
+      <OptionHeading option={option} title={title} isMissing={isMissing} />
       {isReported && isMissing && <Notice tone="danger" message={shownProblems[0].message} />}
       <Choices editor={editor} option={option} isInvalid={isReported && problems.length > 0} />
       {!isMissing &&

@@ -21,12 +21,12 @@ function ChangeRow({ option, from, to }) {
       <Text variant="caption" color="secondary">
         {option.name}
       </Text>
-      <Row gap="sm" isWrapping>
-        {from && (
-          <Text color="secondary" style={styles.previous}>
-            {from.label}
-          </Text>
-        )}
+      {from && (
+        <Text color="secondary" style={styles.previous}>
+          {from.label}
+        </Text>
+      )}
+      <Row gap="sm">
         <Icon name={from ? 'arrow-forward' : 'add'} size={16} color="primary" />
         <Text variant="bodyStrong" color={mustChooseAgain ? 'warning' : 'text'}>
           {to?.label ?? (mustChooseAgain ? 'You choose again' : 'Removed')}
@@ -82,7 +82,7 @@ export function SwitchSheet({ editor }) {
   if (!product.options.includes(switchTarget?.option)) return null;
   const closeSheet = () => editor.setSwitchTarget(null);
   return (
-    <Sheet isOpen title={`Switch to ${switchTarget.choice.label}?`} onClose={closeSheet}>
+    <Sheet isOpen title={`Switch to “${switchTarget.choice.label}”?`} onClose={closeSheet}>
       <SwitchPreview editor={editor} {...switchTarget} onClose={closeSheet} />
     </Sheet>
   );

@@ -1,0 +1,51 @@
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Platform, Text } from 'react-native';
+import { ScaleDrawing } from '../../app/screens/configurator/drawing/ScaleDrawing.js';
+import { OptionField } from '../../app/screens/product/options/OptionField.js';
+import { useOptionEditor } from '../../app/screens/product/options/useOptionEditor.js';
+import { DRAWING_PARTS } from '../../domain/options/drawingParts.js';
+import { layOutDrawing } from '../../domain/options/layOutDrawing.js';
+import { DISHWASHER, selectChoices, SUITE } from '../support/optionProducts.js';
+
+const product = { ...DISHWASHER, sku: 'DW', images: [] };
+
+function BoilerField({ supplyId }) {
+  const [selections, setSelections] = useState(selectChoices(product, supplyId, 'standard'));
+  const editor = useOptionEditor({ product, selections, setSelections });
+  return (
+    <>
+      <OptionField editor={editor} option={product.options[1]} />
+      <Text testID="switch-target">{editor.switchTarget?.choice.id}</Text>
+    </>
+  );
+}
+
+function pickFastBoiler(supplyId) {
+  render(<BoilerField supplyId={supplyId} />);
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByLabelText('Rinse boiler, Standard boiler'));
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'fast');
+  return screen.UNSAFE_getByType(Picker).props.selectedValue;
+}
+
+test('the picker selects an available choice', () => {
+  expect(pickFastBoiler('three-phase')).toBe('fast');
+});
+
+test('a picker that stops on an unavailable choice keeps its value, explains and offers the switch', () => {
+  expect(pickFastBoiler('plug')).toBe('standard');
+  expect(screen.getByText(/Not available with 13 A plug/)).toBeOnTheScreen();
+  expect(screen.getByTestId('switch-target')).toHaveTextContent('fast');
+});
+
+test('the native SVG components accept every drawing part', () => {
+  const consoleError = jest.spyOn(console, 'error');
+  const choices = DRAWING_PARTS.map((id) => ({ id, label: id, widthDeltaMm: 400, drawingParts: [id] }));
+  const suite = { ...SUITE, options: [{ id: 'parts', name: 'Parts', kind: 'addon', choices }] };
+  const layout = layOutDrawing(suite, selectChoices(suite, ...DRAWING_PARTS));
+  render(<ScaleDrawing layout={layout} height={200} activeOptions={[]} />);
+  fireEvent(screen.getByLabelText(/^Scale drawing/), 'layout', { nativeEvent: { layout: { width: 360 } } });
+  expect(screen.getAllByTestId('drawn-module')).toHaveLength(layout.modules.length);
+  expect(consoleError).not.toHaveBeenCalled();
+});
