@@ -1,22 +1,81 @@
-import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
-import { useOrdersQuery } from '../../api/orders.js';
-import { Card } from '../../components/Card.js';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useOrderCountsQuery, useOrdersQuery } from '../../api/orders.js';
+import { Chip } from '../../components/Chip.js';
+import { ChipRow } from '../../components/ChipRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { LineItemList } from '../../components/LineItem.js';
 import { PagedList } from '../../components/PagedList.js';
-import { Pill } from '../../components/Pill.js';
 import { Screen } from '../../components/Screen.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { SearchField } from '../search/SearchField.js';
+import { OrderCard } from './OrderCard.js';
 
-export function OrdersScreen() {
+const SEARCH_DEBOUNCE_MS = 250;
+const GROUP_LABELS = { open: 'In progress', completed: 'Completed', cancelled: 'Cancelled' };
+
+const NO_ORDERS_STATE = {
+  icon: 'receipt-outline',
+  title: 'No orders yet',
+  message: 'Your orders and their VAT invoices will appear here.',
+  action: { label: 'Browse equipment', onPress: () => navigateToTab('Home') },
+};
+
+function GroupChips({ group, onSelectGroup }) {
+  const counts = useOrderCountsQuery().data;
   return (
-    <Screen title="Orders" isScrollable={false}>
+    <ChipRow>
+      <Chip label="All" isSelected={!group} onPress={() => onSelectGroup(undefined)} />
+      {Object.entries(GROUP_LABELS).map(([value, label]) => (
+        <Chip
+          key={value}
+          label={label}
+          count={counts?.[value]}
+          isSelected={group === value}
+          onPress={() => onSelectGroup(value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+export function OrdersScreen({ navigation }) {
+  const { isTablet } = useLayout();
+  const [group, setGroup] = useState();
+  const [searchText, setSearchText] = useState('');
+  const [q] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const query = useOrdersQuery({ group, q });
+  const hasNoOrders = !group && !q && query.data?.length === 0;
+
+  const clearFilters = () => {
+    setGroup(undefined);
+    setSearchText('');
+  };
+  const noMatchState = {
+    icon: 'search-outline',
+    title: 'No orders match',
+    action: { label: 'Show all orders', onPress: clearFilters },
+  };
+  const filters = (
+    <>
+      <GroupChips group={group} onSelectGroup={setGroup} />
+      <SearchField
+        label="Search your orders"
+        placeholder="Item, order or PO number"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    </>
+  );
+  return (
+    <Screen title="Orders" isWide isScrollable={false} toolbar={!hasNoOrders && filters}>
       <PagedList
-        query={useOrdersQuery()}
-        empty={<EmptyState icon="receipt-outline" title="No orders yet" />}
+        query={query}
+        columnCount={isTablet ? 2 : 1}
+        scrollResetKey={`${group} ${q}`}
+        empty={<EmptyState {...(hasNoOrders ? NO_ORDERS_STATE : noMatchState)} />}
         renderItem={({ item: order }) => (
-          <Card title={order.number} action={<Pill label={getOrderStatusLabel(order)} />}>
-            <LineItemList lines={order.lines} />
-          </Card>
+          <OrderCard order={order} onPress={() => navigation.navigate('Order', { orderId: order.id })} />
         )}
       />
     </Screen>

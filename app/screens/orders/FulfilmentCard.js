@@ -1,0 +1,27 @@
+import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { openDirections } from '../collection/openDirections.js';
+
+export function FulfilmentCard({ order: { depot, deliveryAddress } }) {
+  return (
+    <Card title={depot ? 'Collection' : 'Delivery'}>
+      <Stack gap="xxs">
+        <Text variant="bodyStrong">{depot ? `${depot.name} depot` : deliveryAddress.contactName}</Text>
+        <Text>{formatAddress(depot ?? deliveryAddress)}</Text>
+        <Text color="secondary">{depot ? depot.openingHours.join('\n') : deliveryAddress.phone}</Text>
+      </Stack>
+      {depot && (
+        <Button
+          label="Get directions"
+          icon="navigate-outline"
+          variant="tinted"
+          isCompact
+          onPress={() => openDirections(depot)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatPence } from '@hobandhatch/domain/money.js';
+import {
+  canCustomerCancelOrder,
+  isAwaitingLeaseDecision,
+  isAwaitingOnlinePayment,
+  ORDER_GROUPS,
+} from '@hobandhatch/domain/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+import { useNavigation } from '@react-navigation/native';
+import { useCancelOrderMutation } from '../../api/orders.js';
+import { Button } from '../../components/Button.js';
+import { showError, showPrompt, showToast } from '../../stores/feedbackStore.js';
+
+function getPaymentLabel({ totals, latestPaymentAttempt: attempt }) {
+  if (!isAttemptUnresolved(attempt)) return `Continue to pay ${formatPence(totals.total)}`;
+  if (attempt.status === 'processing') return 'Check payment';
+  return attempt.isApplicationOpen ? 'View application' : 'Finish payment';
+}
+
+export function MainOrderAction({ order }) {
+  const { navigate } = useNavigation();
+  const { id: orderId, leaseId } = order;
+  if (isAwaitingOnlinePayment(order)) {
+    return (
+      <Button
+        label={getPaymentLabel(order)}
+        requiresConnection
+        onPress={() => navigate('Checkout', { orderId })}
+      />
+    );
+  }
+  if (isAwaitingLeaseDecision(order)) {
+    return <Button label="View or withdraw request" onPress={() => navigate('Lease', { leaseId })} />;
+  }
+  return (
+    <Button
+      label="Reorder"
+      icon="repeat-outline"
+      variant={ORDER_GROUPS.open.includes(order.status) ? 'tinted' : 'primary'}
+      requiresConnection
+      onPress={() => navigate('Reorder', { orderId })}
+    />
+  );
+}
+
+export function CancelOrderButton({ order, onCancelled }) {
+  const mutation = useCancelOrderMutation(order.id);
+  if (!canCustomerCancelOrder(order)) return null;
+
+  const cancelOrder = async () => {
+    const isConfirmed = await showPrompt({
+      icon: 'close-circle-outline',
+      tone: 'danger',
+      title: 'Cancel this order?',
+      message:
+        order.status === 'paid'
+          ? "We'll refund you in full, the way you paid."
+          : "This can't be undone, but you can reorder the items.",
+      confirmLabel: 'Cancel order',
+      cancelLabel: 'Keep order',
+    });
+    if (!isConfirmed) return;
+    try {
+      await mutation.mutateAsync();
+    } catch (error) {
+      showError("We couldn't cancel your order", error);
+      return;
+    }
+    showToast('Order cancelled');
+    onCancelled();
+  };
+  return (
+    <Button
+      label="Cancel order"
+      variant="danger"
+      isBusy={mutation.isPending}
+      requiresConnection
+      onPress={cancelOrder}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { LineItemList } from '../../components/LineItem.js';
+import { Screen } from '../../components/Screen.js';
+import { StatusTimeline } from '../../components/StatusTimeline.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { ServiceFormActions } from '../serviceForms/ServiceFormActions.js';
+import { FulfilmentCard } from './FulfilmentCard.js';
+import { CancelOrderButton, MainOrderAction } from './OrderActions.js';
+import { OrderQueryScreen } from './OrderQueryScreen.js';
+import { PaymentCard } from './PaymentCard.js';
+import { StatusCard } from './StatusCard.js';
+
+function OrderDetail({ order }) {
+  const navigation = useNavigation();
+  const { isTablet } = useLayout();
+  const scrollRef = useRef(null);
+  const paymentCard = <PaymentCard order={order} />;
+  const fulfilmentCard = <FulfilmentCard order={order} />;
+  const isReadyToCollect = order.status === 'readyToCollect';
+  return (
+    <Screen
+      title={order.number}
+      actions={<IconButton icon="help-outline" label="Help" onPress={() => navigation.navigate('Help')} />}
+      scrollRef={scrollRef}
+      sidebar={isTablet && paymentCard}
+      footer={<MainOrderAction order={order} />}
+    >
+      <StatusCard order={order} />
+      {isReadyToCollect && fulfilmentCard}
+      <Card title="Items">
+        <LineItemList lines={order.lines} />
+      </Card>
+      {!isTablet && paymentCard}
+      {!isReadyToCollect && order.status !== 'cancelled' && fulfilmentCard}
+      <ServiceFormActions order={order} />
+      <Card title="History">
+        <StatusTimeline
+          events={order.events}
+          getLabel={(status) => getOrderStatusLabel({ ...order, status })}
+        />
+      </Card>
+      <CancelOrderButton order={order} onCancelled={() => scrollRef.current?.scrollTo({ y: 0 })} />
+    </Screen>
+  );
+}
+
+export function OrderScreen({ route }) {
+  return (
+    <OrderQueryScreen title="Order" orderId={route.params.orderId}>
+      {(order) => <OrderDetail order={order} />}
+    </OrderQueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/ukTime.js';
+
+export const STATUS_ICONS = {
+  pending: 'time-outline',
+  paid: 'card-outline',
+  processing: 'cube-outline',
+  dispatched: 'paper-plane-outline',
+  readyToCollect: 'storefront-outline',
+  completed: 'checkmark-done-outline',
+  cancelled: 'close-circle-outline',
+};
+
+export function getStatusAppearance(order) {
+  return {
+    label: getOrderStatusLabel(order),
+    icon: STATUS_ICONS[order.status],
+    tone: ORDER_STATUS_TONES[order.status],
+  };
+}
+
+function describePending({ paymentMethod, paymentDeadline, latestPaymentAttempt: attempt }) {
+  if (paymentMethod === 'purchaseOrder') return "We'll check your purchase order, then issue your invoice.";
+  if (paymentMethod === 'lease') return "We'll start on this order once your lease is approved.";
+  if (!isAttemptUnresolved(attempt))
+    return `We're holding your items until ${toUkTime(paymentDeadline).toFormat('HH:mm')}.`;
+  if (attempt.status === 'processing') return "We're confirming your payment. There's no need to pay again.";
+  return attempt.isApplicationOpen
+    ? "Your iwocaPay application is open. We're holding your items while iwocaPay decides."
+    : "Your payment still needs your approval. You haven't been charged.";
+}
+
+function describeNextStep({ status, depot, estimatedArrivalDate }) {
+  if (depot) return "We'll email you when it's ready to collect.";
+  if (estimatedArrivalDate) return `Expected on ${formatWeekdayDate(estimatedArrivalDate)}.`;
+  return status === 'dispatched' ? "It's on its way to you." : "We'll email you when it's on its way.";
+}
+
+function describeCancellation({ refunds, invoices }) {
+  if (refunds.length > 0) return 'Your payment goes back the way you paid.';
+  return invoices.length > 0 ? 'Your invoice has been credited in full.' : "We haven't charged you.";
+}
+
+const STATUS_DESCRIBERS = {
+  pending: describePending,
+  paid: describeNextStep,
+  processing: describeNextStep,
+  dispatched: describeNextStep,
+  readyToCollect: ({ number, depot }) => `Give the number ${number} at our ${depot.name} depot.`,
+  completed: ({ depot, events }) =>
+    `${depot ? 'Collected' : 'Delivered'} on ${formatDate(events.at(-1).createdAt)}.`,
+  cancelled: describeCancellation,
+};
+
+export function describeOrderStatus(order) {
+  return STATUS_DESCRIBERS[order.status](order);
+}
