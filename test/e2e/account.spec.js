@@ -1,3 +1,4 @@
+import { createApiClient } from '../support/apiClient.js';
 import { createCustomer } from '../support/factories.js';
 import { fillFields, getScreen, openAsCustomer, openTab, pressButton, submitSignIn } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
@@ -13,9 +14,10 @@ test('the customer stays signed in across a restart, until they sign out', async
   await expect(getScreen(page).getByText(customer.email)).toBeVisible();
 
   await page.reload();
+  const deviceToken = await page.evaluate(() => localStorage.getItem('hobandhatch.token'));
   await pressButton(page, 'Sign out');
   await expect(page.getByRole('button', { name: 'Create an account' })).toBeVisible();
-  await customer.get('/me').expect(401);
+  await createApiClient(shop.url, deviceToken).get('/me').expect(401);
 });
 
 test('a forgotten password is reset through the emailed link', async ({ page, shop }) => {

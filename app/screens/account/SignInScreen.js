@@ -13,11 +13,17 @@ import { Heading, Text } from '../../components/Text.js';
 import { setPendingAction, takePendingAction, useSessionStore } from '../../stores/sessionStore.js';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD, PROFILE_FIELDS } from './accountFields.js';
 
+// The form library would focus errors in the order of registration, where the sign-up fields come last.
+const FIELD_ORDER = ['name', 'company', 'email', 'password'];
+
 /** Signs in or creates an account, then returns to the previous screen and resumes its pending action. */
 export function SignInScreen({ navigation, route }) {
   const [isSignUp, setIsSignUp] = useState(route.params?.mode === 'signUp');
   const hasSessionExpired = useSessionStore((state) => state.endReason === 'expired');
-  const { control, handleSubmit, clearErrors } = useForm({ shouldUnregister: true });
+  const { control, handleSubmit, clearErrors, setFocus } = useForm({
+    shouldUnregister: true,
+    shouldFocusError: false,
+  });
   const signInMutation = useSignInMutation();
   const signUpMutation = useSignUpMutation();
   const mutation = isSignUp ? signUpMutation : signInMutation;
@@ -31,7 +37,10 @@ export function SignInScreen({ navigation, route }) {
     navigation.goBack();
     pendingAction?.();
   };
-  const submitForm = handleSubmit((values) => mutation.mutate(values, { onSuccess: resumePendingAction }));
+  const submitForm = handleSubmit(
+    (values) => mutation.mutate(values, { onSuccess: resumePendingAction }),
+    (errors) => setFocus(FIELD_ORDER.find((name) => errors[name])),
+  );
   const toggleMode = () => {
     clearErrors();
     setIsSignUp(!isSignUp);
