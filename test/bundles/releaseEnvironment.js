@@ -1,0 +1,5 @@
+export const RELEASE_ENVIRONMENT = {
+  EXPO_PUBLIC_API_URL: 'https://shop.example',
+  EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.example',
+  APPLE_PAY_MERCHANT_ID: 'merchant.example.shop',
+};
