@@ -1,11 +1,16 @@
 import { registerShutdown, runCommand } from './commands/runCommand.js';
 import { loadConfig } from './config.js';
 import { createContext } from './createContext.js';
+import { createLogger } from './logger.js';
+import { createProviders } from './providers/createProviders.js';
 import { startServer } from './startServer.js';
 
 await runCommand(async () => {
-  const context = createContext({ config: loadConfig(process.env) });
-  const server = await startServer(context);
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const providers = await createProviders(process.env, logger);
+  const server = await startServer(createContext({ config, providers, logger }));
   registerShutdown(server.stop);
-  context.logger.info({ url: server.url }, 'server listening');
+  if (!providers.mailSender) logger.warn('SMTP_URL is not set, so emails stay queued');
+  logger.info({ url: server.url, paymentMethods: Object.keys(providers.payments) }, 'server listening');
 });

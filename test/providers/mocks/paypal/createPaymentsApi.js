@@ -1,0 +1,47 @@
+import { parsePounds } from '../../../../domain/money.js';
+import { buildErrorResponse, buildReadResponse, generateId, requireRequestId } from './responses.js';
+
+export function createPaymentsApi(orders) {
+  const refunds = new Map();
+  const refundedPenceByCapture = new Map();
+
+  const listCaptures = () =>
+    [...orders.values()].flatMap(({ id, purchase_units: [unit] }) =>
+      (unit.payments?.captures ?? []).map((capture) => ({
+        ...capture,
+        invoice_id: unit.invoice_id,
+        supplementary_data: { related_ids: { order_id: id } },
+      })),
+    );
+  const findCapture = (captureId) => listCaptures().find(({ id }) => id === captureId);
+
+  function refundCapture({ params, body }) {
+    const { id, amount } = findCapture(params.capture_id);
+    const refundedPence = (refundedPenceByCapture.get(id) ?? 0) + parsePounds(body.amount.value);
+    if (refundedPence > parsePounds(amount.value)) return buildErrorResponse(422, 'REFUND_AMOUNT_EXCEEDED');
+    const refund = { id: generateId(), status: 'COMPLETED', amount: body.amount };
+    refunds.set(refund.id, refund);
+    refundedPenceByCapture.set(id, refundedPence);
+    return [201, refund];
+  }
+
+  return {
+    routes: {
+      'GET /v2/payments/captures/:capture_id': ({ params }) =>
+        buildReadResponse(findCapture(params.capture_id)),
+      'POST /v2/payments/captures/:capture_id/refund': requireRequestId(refundCapture),
+      'GET /v2/payments/refunds/:refund_id': ({ params }) => buildReadResponse(refunds.get(params.refund_id)),
+    },
+    findOrderCapture: (orderId) =>
+      listCaptures().find((capture) => capture.supplementary_data.related_ids.order_id === orderId),
+    listCharges: (orderNumber) =>
+      listCaptures()
+        .filter(
+          (capture) => capture.status === 'COMPLETED' && capture.invoice_id.startsWith(`${orderNumber}-`),
+        )
+        .map(({ id, amount }) => ({
+          amountPence: parsePounds(amount.value),
+          refundedPence: refundedPenceByCapture.get(id) ?? 0,
+        })),
+  };
+}
