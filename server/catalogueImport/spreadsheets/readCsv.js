@@ -15,11 +15,19 @@ const CSV_OPTIONS = {
   relax_quotes: true,
 };
 
-/** The delimiter is the one that splits a row into column headings. Counting characters fails on "£1,299.00". */
-function findDelimiter(bytes) {
+/**
+ * Returns the `delimiter` that splits a row into column headings, and the `titleRecords` above that row.
+ * Counting characters instead would be misled by titles and by "£1,299.00".
+ */
+function findLayout(bytes) {
   const sample = bytes.subarray(0, HEADER_SEARCH_BYTES);
-  const options = { ...CSV_OPTIONS, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-  return DELIMITERS.find((delimiter) => findHeaderIndex(parse(sample, { ...options, delimiter })) >= 0);
+  const options = { ...CSV_OPTIONS, to: HEADER_SEARCH_ROWS, skip_records_with_error: true, info: true };
+  for (const delimiter of DELIMITERS) {
+    const records = parse(sample, { ...options, delimiter });
+    const headerIndex = findHeaderIndex(records.map(({ record }) => record));
+    if (headerIndex >= 0) return { delimiter, titleRecords: records.slice(0, headerIndex) };
+  }
+  return { titleRecords: [] };
 }
 
 /** Returns a csv-parse `on_record` callback that stops at the row limit, so that the rest is not parsed. */
@@ -35,15 +43,20 @@ function createRowLimit() {
 
 /** Returns `[{ rows }]`. Empty rows are kept, so that `rows[0]` is row 1 as a spreadsheet numbers it. */
 export function readSheets(bytes) {
+  const { delimiter, titleRecords } = findLayout(bytes);
+  // csv-parse builds an Error for each row whose length differs from the first row's, so it starts at the header.
+  const headerLine = (titleRecords.at(-1)?.info.lines ?? 0) + 1;
   try {
-    return [
-      {
-        rows: parse(bytes, { ...CSV_OPTIONS, delimiter: findDelimiter(bytes), on_record: createRowLimit() }),
-      },
-    ];
+    const rows = parse(bytes, {
+      ...CSV_OPTIONS,
+      delimiter,
+      from_line: headerLine,
+      on_record: createRowLimit(),
+    });
+    return [{ rows: [...titleRecords.map(({ record }) => record), ...rows] }];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const location = `row ${error.records + 1}, column ${error.index + 1}`;
+    const location = `row ${titleRecords.length + error.records + 1}, column ${error.index + 1}`;
     throw new InvalidFileError([
       { location, message: `a quotation mark is not closed or is misplaced (${error.code})` },
     ]);

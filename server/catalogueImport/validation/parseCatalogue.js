@@ -20,9 +20,10 @@ export function parseCatalogue(input, problems) {
     if (category) checkCategoryId(['categories', index, 'id'], category.id);
     return category;
   });
+  const compiledProductSchema = z.compile(productSchema, { strict: true });
   const checkSku = createUniquenessCheck(problems, 'SKU');
   const products = lists.products.map((value, index) => {
-    const product = parseValue(productSchema, value, problems, ['products', index]);
+    const product = parseValue(compiledProductSchema, value, problems, ['products', index]);
     if (product) checkSku(['products', index, 'sku'], product.sku, product.sku.toUpperCase());
     return product;
   });

@@ -43,7 +43,7 @@ test.each([
   ['Category', 'Parts', '"Fryers > Parts" or "Ovens > Parts"'],
   ['Images', 'missing.jpg', 'does not exist'],
 ])('names the row, column and cause when %s is %s', async (heading, cell, expectedCause) => {
-  const csv = `Price list\n\nSKU,Description,${heading}\nA-1,"Two\nlines",\n\nA-2,,${cell}`;
+  const csv = `"Price\r\nlist"\r\n\nSKU,Description,${heading}\nA-1,"Two\nlines",\n\nA-2,,${cell}`;
   await expectProblem(importFile(csv), `row 6, column "${heading}"`, expectedCause);
   expect((await findProductBySku(shop, 'A-1')).description).toBe('');
 });
