@@ -3,13 +3,15 @@ import { fileURLToPath } from 'node:url';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs `npm run script -- ...commandArguments` with only `environment`. Returns `{ exitCode, stdout, stderr }`. */
-export function runScript(script, commandArguments, { environment, input = '' }) {
-  const { PATH, HOME, USER } = process.env;
-  const options = {
-    cwd: PROJECT_DIRECTORY,
-    env: { PATH, HOME, USER, npm_config_update_notifier: 'false', ...environment },
-  };
+/** Adds only what npm and pg need to `variables`, so that a developer's provider settings never reach a test. */
+export function buildEnvironment(variables) {
+  const inherited = Object.entries(process.env).filter(([name]) => /^(PATH|HOME|USER|PG[A-Z]+)$/.test(name));
+  return { ...Object.fromEntries(inherited), npm_config_update_notifier: 'false', ...variables };
+}
+
+/** Runs `npm run script -- ...commandArguments`. Returns `{ exitCode, stdout, stderr }`. */
+export function runScript(script, commandArguments, variables) {
+  const options = { cwd: PROJECT_DIRECTORY, env: buildEnvironment(variables) };
   return new Promise((resolve) => {
     const child = execFile(
       'npm',
@@ -17,6 +19,5 @@ export function runScript(script, commandArguments, { environment, input = '' })
       options,
       (error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
     );
-    child.stdin.end(input);
   });
 }

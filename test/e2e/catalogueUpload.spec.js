@@ -1,0 +1,28 @@
+import { createProduct } from '../support/factories.js';
+import { getScreen, pressButton } from './support/app.js';
+import { uploadCatalogue, waitForUploadText } from './support/catalogueUpload.js';
+import { expect, test } from './support/fixtures.js';
+import { openBackOffice } from './support/staff.js';
+
+test('staff correct, preview and import a price list, and the app shows the new price', async ({
+  page,
+  shop,
+}) => {
+  const product = await createProduct(shop);
+  const staffPage = await openBackOffice(page, shop);
+
+  await uploadCatalogue(staffPage, 'prices.csv', ['SKU;Price ex VAT', `${product.sku};1.299`]);
+  await waitForUploadText(staffPage, 'Nothing was imported');
+  await expect(staffPage.getByRole('row', { name: /row 2, column "Price ex VAT"/ })).toContainText(
+    'ambiguous',
+  );
+
+  await uploadCatalogue(staffPage, 'prices.csv', ['SKU;Price ex VAT', `${product.sku};£1,299.00`]);
+  await waitForUploadText(staffPage, 'Check the preview');
+  await expect(staffPage.getByRole('row', { name: product.sku })).toContainText(/£1,000\.00.*£1,299\.00/);
+  await pressButton(staffPage, 'Import this file');
+  await waitForUploadText(staffPage, 'The file was imported');
+
+  await page.goto(`/p/${product.id}`);
+  await expect(getScreen(page).getByText('£1,299.00').first()).toBeVisible();
+});

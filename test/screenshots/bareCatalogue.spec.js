@@ -1,0 +1,64 @@
+/** A retailer's first spreadsheet: no images, dimensions or offers, long titles, and quote-only prices. */
+import { writeFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { dropDatabase } from '../../dev/server/databases.js';
+import { importCatalogueFile } from '../../server/catalogueImport/importCatalogue.js';
+import { importSettingsFile } from '../../server/settings/importSettings.js';
+import { getScreen, pressButton } from '../e2e/support/app.js';
+import { test as demoShopTest } from '../e2e/support/fixtures.js';
+import { readSuccessBody } from '../support/apiClient.js';
+import { createTestDatabase } from '../support/testDatabases.js';
+import { startTestShop } from '../support/testShop.js';
+import { captureScreen } from './captureScreen.js';
+
+const SETTINGS_PATH = fileURLToPath(new URL('../../docs/settings.example.json', import.meta.url));
+const buildTitle = (size) =>
+  `Heavy duty freestanding twin tank fryer, 2 x ${size} litres, with built-in oil filtration, four baskets, programmable controls, automatic basket lifts, stainless steel doors and castors, three phase supply`;
+const CSV_LINES = [
+  'SKU,Title,Category,Brand,Price ex VAT,Stock',
+  `HDF-2X18/F+BL.3PH-CASTORS,"${buildTitle(18)}",Fryers,Testwell Commercial Kitchen Engineering,12499.99,3`,
+  `HDF-2X25/F,"${buildTitle(25)}",Fryers,,POA,0`,
+  'FB-1,Fryer basket,Fryers,,9999999.99,0',
+  'FL-1,Fryer lid,Fryers,,POA,12',
+  'CR-1,Cold room,"Refrigeration, cold rooms and ice machines",,POA,0',
+  'WW-1,Glasswasher,Warewashing,,850,2',
+];
+
+const test = demoShopTest.extend({
+  shop: [
+    async ({}, provide) => {
+      const databaseUrl = await createTestDatabase((context) => importSettingsFile(context, SETTINGS_PATH));
+      const shop = await startTestShop({
+        environment: { DATABASE_URL: databaseUrl, WEB_APP_ORIGINS: process.env.WEB_APP_URL },
+      });
+      await provide(shop);
+      await shop.stop();
+      await dropDatabase(databaseUrl);
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test('bare catalogue', async ({ page, shop }, testInfo) => {
+  await writeFile(testInfo.outputPath('range.csv'), CSV_LINES.join('\n'));
+  await importCatalogueFile(shop.context, testInfo.outputPath('range.csv'));
+  const {
+    items: [priced, quoteOnly],
+  } = await readSuccessBody(shop.guest.get('/products', { q: 'heavy duty', sort: 'priceAsc' }));
+  async function capturePath(name, path, expectedText) {
+    await page.goto(path);
+    await getScreen(page).getByText(expectedText).first().waitFor();
+    await captureScreen(page, `bare-${name}`);
+  }
+
+  await capturePath('home', '/', 'Warewashing');
+  await capturePath('category', '/categories/fryers', 'Fryer basket');
+  await capturePath('search', '/search?q=fryer', 'Fryer basket');
+  await capturePath('product', `/p/${priced.id}`, 'Add to basket');
+  await pressButton(page, 'Add to compare');
+  await pressButton(page, 'Add to basket');
+  await capturePath('quote-only', `/p/${quoteOnly.id}`, 'Request a quote');
+  await pressButton(page, 'Add to compare');
+  await capturePath('compare', '/compare', buildTitle(25));
+  await capturePath('basket', '/basket', buildTitle(18));
+});

@@ -1,0 +1,35 @@
+import { pressButton } from '../e2e/support/app.js';
+import { uploadCatalogue, waitForUploadText } from '../e2e/support/catalogueUpload.js';
+import { test } from '../e2e/support/fixtures.js';
+import { openBackOffice } from '../e2e/support/staff.js';
+import { createProduct } from '../support/factories.js';
+import { captureScreen } from './captureScreen.js';
+
+test('catalogue upload', async ({ page, shop }) => {
+  for (const sku of ['UP-FRY-8', 'UP-FRY-16']) await createProduct(shop, { sku });
+  const staffPage = await openBackOffice(page, shop, '/staff/catalogue');
+  await captureScreen(staffPage, 'staff-catalogue-empty');
+
+  await uploadCatalogue(staffPage, 'Supplier list.csv', [
+    'SKU,Price ex VAT,Barcodes',
+    'UP-FRY-8,#N/A,5.01E+12',
+    'UP-FRY-16,1050,',
+    'UP-FRY-16,1100,',
+  ]);
+  await waitForUploadText(staffPage, 'Nothing was imported');
+  await captureScreen(staffPage, 'staff-catalogue-refused');
+
+  await uploadCatalogue(staffPage, 'Spring prices.csv', [
+    'SKU,Title,Category,Price ex VAT,Stock Leeds,Supplier',
+    'UP-FRY-8,,,104.50,2,Example Ltd',
+    'UP-FRY-16,,,1100,0,Example Ltd',
+    'UP-WAF-2,Double waffle maker,Cooking > Waffle makers,389,6,Example Ltd',
+  ]);
+  await waitForUploadText(staffPage, 'Check the preview');
+  await captureScreen(staffPage, 'staff-catalogue-preview');
+  await pressButton(staffPage, 'Import this file');
+  await waitForUploadText(staffPage, 'The file was imported');
+  await captureScreen(staffPage, 'staff-catalogue-imported');
+  await staffPage.goto(`${shop.url}/staff/catalogue`);
+  await captureScreen(staffPage, 'staff-catalogue');
+});
