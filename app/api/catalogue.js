@@ -1,11 +1,21 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQueries, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  noop,
+  useInfiniteQuery,
+  useMutation,
+  useQueries,
+  useQuery,
+} from '@tanstack/react-query';
 import { compareNewestFirst } from './cacheLimits.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 
 const PRODUCT_LIST_SCOPE = 'productList';
 const PERSISTED = { meta: { isPersisted: true } };
-const PAGE_SIZES = { category: 24, search: 10, rail: 10, reviews: 3, moreReviews: 20 };
+const PAGE_SIZE = 24;
+const SHORT_PAGE_SIZE = 10;
+const PREVIEW_PAGE_SIZE = 3;
+const PREFETCH_INTERVAL_MS = 60 * 60 * 1000;
 
 function fetchList(path, params, signal) {
   // Arrays become repeated parameters: brand=A&brand=B.
@@ -18,21 +28,25 @@ function mergePages({ pages }) {
   return { ...pages[0], items: [...itemsById.values()] };
 }
 
-const PAGING_OPTIONS = {
-  initialPageParam: null,
-  getNextPageParam: (page) => page.nextCursor,
-  select: mergePages,
-};
+/**
+ * Options for the list at `path`. `params.limit` sizes the first page only, which alone has counts.
+ * `data` is the first page's response, with the `items` of every loaded page.
+ */
+function getListQueryOptions(scope, path, params) {
+  return {
+    queryKey: [scope, path, params],
+    queryFn({ pageParam: cursor, signal }) {
+      const laterPageParams = cursor && { cursor, limit: PAGE_SIZE, counts: false };
+      return fetchList(path, { limit: PAGE_SIZE, ...params, ...laterPageParams }, signal);
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
+  };
+}
 
-/** `data` is the first page's response, with the `items` of every loaded page. */
 function useProductListQuery(path, params, options) {
-  return useInfiniteQuery({
-    queryKey: [PRODUCT_LIST_SCOPE, path, params],
-    queryFn: ({ pageParam, signal }) =>
-      fetchList(path, { counts: !pageParam, ...params, cursor: pageParam }, signal),
-    ...PAGING_OPTIONS,
-    ...options,
-  });
+  return useInfiniteQuery({ ...getListQueryOptions(PRODUCT_LIST_SCOPE, path, params), ...options });
 }
 
 export function useCategoriesQuery() {
@@ -45,7 +59,20 @@ export function useCategoriesQuery() {
 }
 
 export function useCategoryProductsQuery(params) {
-  return useProductListQuery('/products', { ...params, limit: PAGE_SIZES.category }, PERSISTED);
+  return useProductListQuery('/products', params, PERSISTED);
+}
+
+/** Caches the first page that `useCategoryProductsQuery(params)` shows. That hook reports any failure. */
+export function prefetchCategoryProducts(params) {
+  const options = getListQueryOptions(PRODUCT_LIST_SCOPE, '/products', params);
+  return queryClient
+    .infiniteQuery({
+      ...options,
+      ...PERSISTED,
+      pages: 1,
+      staleTime: PREFETCH_INTERVAL_MS,
+    })
+    .catch(noop);
 }
 
 export function useFacetsQuery(params) {
@@ -60,33 +87,26 @@ export function useFacetsQuery(params) {
 export function useSearchQuery(params, { enabled }) {
   return useProductListQuery(
     '/products',
-    { ...params, limit: PAGE_SIZES.search },
+    { ...params, limit: SHORT_PAGE_SIZE },
     { enabled, placeholderData: keepPreviousData },
   );
 }
 
 export function useTopRatedQuery() {
-  const params = { type: 'product', inStock: true, sort: 'rating', counts: false, limit: PAGE_SIZES.rail };
+  // The default order weighs a rating by its number of reviews.
+  const params = { type: 'product', inStock: true, counts: false, limit: SHORT_PAGE_SIZE };
   return useProductListQuery('/products', params, PERSISTED);
 }
 
 /** Lists the spares for a model, or the models that a spare fits. */
 export function useCompatibleProductsQuery({ id, type }) {
   const path = `/products/${id}/${type === 'spare' ? 'models' : 'spares'}`;
-  return useProductListQuery(path, { limit: PAGE_SIZES.rail }, PERSISTED);
+  return useProductListQuery(path, { limit: PREVIEW_PAGE_SIZE }, PERSISTED);
 }
 
 export function useReviewsQuery({ id, ratingCount }) {
-  return useInfiniteQuery({
-    queryKey: ['reviews', id],
-    queryFn({ pageParam: cursor, signal }) {
-      const limit = cursor ? PAGE_SIZES.moreReviews : PAGE_SIZES.reviews;
-      return fetchList(`/products/${id}/reviews`, { cursor, limit }, signal);
-    },
-    enabled: ratingCount > 0,
-    ...PAGING_OPTIONS,
-    ...PERSISTED,
-  });
+  const options = getListQueryOptions('reviews', `/products/${id}/reviews`, { limit: PREVIEW_PAGE_SIZE });
+  return useInfiniteQuery({ ...options, ...PERSISTED, enabled: ratingCount > 0 });
 }
 
 export function useBarcodeLookupMutation() {

@@ -10,7 +10,13 @@ import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { FilterForm } from './FilterForm.js';
-import { countActiveFilters, formatProductCount, listSubcategories, NO_FILTERS } from './filters.js';
+import {
+  countActiveFilters,
+  DEFAULT_SORT,
+  formatProductCount,
+  listSubcategories,
+  NO_FILTERS,
+} from './filters.js';
 import { ProductList } from './ProductList.js';
 import { SortControl } from './SortControl.js';
 
@@ -34,7 +40,7 @@ function CategoryContent({ categoryId }) {
   const { isTablet } = useLayout();
   const { data: categories = [] } = useCategoriesQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const [sort, setSort] = useState('relevance');
+  const [sort, setSort] = useState(DEFAULT_SORT);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const params = { categoryId, sort, ...filters };
   const query = useCategoryProductsQuery(params);

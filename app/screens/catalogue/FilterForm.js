@@ -3,7 +3,7 @@ import { useFacetsQuery } from '../../api/catalogue.js';
 import { Button } from '../../components/Button.js';
 import { Checkbox } from '../../components/Checkbox.js';
 import { QueryState } from '../../components/QueryState.js';
-import { Row } from '../../components/Stack.js';
+import { Row, Stack } from '../../components/Stack.js';
 import { FacetChips } from './FacetChips.js';
 import {
   countActiveFilters,
@@ -43,7 +43,7 @@ export function FilterForm({ categories, categoryId, filters, onChange, onClear,
   return (
     <QueryState query={query} offlineTitle="Filters need a connection">
       {({ facets, totalCount }) => (
-        <>
+        <Stack gap="lg">
           <SubcategoryChips
             categories={categories}
             categoryId={categoryId}
@@ -72,7 +72,7 @@ export function FilterForm({ categories, categoryId, filters, onChange, onClear,
             />
             <Button label={`Show ${formatProductCount(totalCount)}`} onPress={onClose} style={{ flex: 1 }} />
           </Row>
-        </>
+        </Stack>
       )}
     </QueryState>
   );

@@ -1,6 +1,8 @@
 /** Filters are held under the names of the GET /products parameters. An unset filter is undefined or empty. */
 export const NO_FILTERS = { brand: [], powerType: [] };
 
+export const DEFAULT_SORT = 'relevance';
+
 export function countActiveFilters({
   subcategoryId,
   brand,

@@ -15,7 +15,8 @@ function describePrice({ priceExVatPence, vatRate }) {
 }
 
 function describeDimensions({ dimensionsMm }) {
-  return { value: dimensionsMm ? formatDimensions(dimensionsMm) : NOT_GIVEN };
+  // A narrow column may wrap only between two measurements.
+  return { value: dimensionsMm ? formatDimensions(dimensionsMm).replace(/ (?!×)/g, '\u00A0') : NOT_GIVEN };
 }
 
 function describePower({ powerKw, gasKw, powerType }) {

@@ -2,33 +2,37 @@ import { useState } from 'react';
 import { useShopQuery } from '../../api/shop.js';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
+import { ChipRow } from '../../components/ChipRow.js';
 import { DisclosureList, FaqList } from '../../components/Disclosure.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
-import { Row } from '../../components/Stack.js';
+import { Heading } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { spacing } from '../../theme/metrics.js';
 import { ContactCard } from './ContactCard.js';
 
-function FaqCard({ faqItems }) {
+function FaqSection({ faqItems }) {
   const topics = [...new Set(faqItems.map((item) => item.topic))];
   const [chosenTopic, setChosenTopic] = useState(null);
   const selectedTopic = topics.includes(chosenTopic) ? chosenTopic : topics[0];
   return (
-    <Card title="Frequently asked questions">
-      <Row gap="sm" isWrapping>
+    <>
+      <Heading style={{ paddingTop: spacing.sm }}>Frequently asked questions</Heading>
+      <ChipRow>
         {topics.map((topic) => (
           <Chip
             key={topic}
             label={topic}
             isSelected={topic === selectedTopic}
             onPress={() => setChosenTopic(topic)}
-            style={{ maxWidth: '100%' }}
           />
         ))}
-      </Row>
-      <FaqList faqItems={faqItems.filter((item) => item.topic === selectedTopic)} />
-    </Card>
+      </ChipRow>
+      <Card style={{ paddingVertical: spacing.xs }}>
+        <FaqList faqItems={faqItems.filter((item) => item.topic === selectedTopic)} />
+      </Card>
+    </>
   );
 }
 
@@ -38,7 +42,7 @@ function HelpContent({ shop: { contact, faqItems, policies } }) {
   return (
     <Screen title="Help" sidebar={isTablet && contactCard}>
       {!isTablet && contactCard}
-      {faqItems.length > 0 && <FaqCard faqItems={faqItems} />}
+      {faqItems.length > 0 && <FaqSection faqItems={faqItems} />}
       {policies.length > 0 && (
         <Card title="Customer service">
           <DisclosureList items={policies} />

@@ -13,6 +13,7 @@ import { HomeHeader } from './HomeHeader.js';
 import { HomeSection, Rail } from './HomeSection.js';
 import { OfferBanners } from './OfferBanners.js';
 import { Shortcuts } from './Shortcuts.js';
+import { useOfflinePrefetch } from './useOfflinePrefetch.js';
 
 const PRODUCT_TILE_WIDTH = 208;
 
@@ -62,6 +63,7 @@ function ServiceLinks({ navigation }) {
 export function HomeScreen({ navigation }) {
   // Picks up settings, such as the voice, that another device changed.
   useProfileQuery();
+  useOfflinePrefetch();
   return (
     <Screen header={<HomeHeader />} isTab isWide>
       <Shortcuts />

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +39,7 @@ function FullScreenGallery({ onClose, ...pagerProps }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
+      <StatusBar style="dark" />
       <View style={[styles.fullScreen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Stack isFlexible style={styles.fullScreenContent}>
           <ImagePager {...pagerProps} />

@@ -21,7 +21,7 @@ export function CameraDenied() {
       <EmptyState
         icon="camera-outline"
         title="Camera access is off"
-        message="The scanner needs your camera to read barcodes. Allow it in your settings, or type the code below."
+        message="The scanner needs your camera to read barcodes. Allow it in your settings, or type the code instead."
         action={{ label: 'Open settings', variant: 'tinted', onPress: openSystemSettings }}
       />
     </Card>

@@ -34,11 +34,15 @@ function CodeForm({ onSubmit }) {
 export function ScannerScreen() {
   const cameraAccess = useCameraAccess();
   const { lookup, lookUpCode, handleScan, resetLookup } = useBarcodeLookup();
-  return (
-    <Screen title="Scan a barcode" isTab>
-      {cameraAccess && (cameraAccess === 'granted' ? <Viewfinder onScan={handleScan} /> : <CameraDenied />)}
+  const sidebar = (
+    <>
       <LookupResult lookup={lookup} onRetry={lookUpCode} onReset={resetLookup} />
       <CodeForm onSubmit={lookUpCode} />
+    </>
+  );
+  return (
+    <Screen title="Scan a barcode" isTab sidebar={sidebar}>
+      {cameraAccess && (cameraAccess === 'granted' ? <Viewfinder onScan={handleScan} /> : <CameraDenied />)}
     </Screen>
   );
 }

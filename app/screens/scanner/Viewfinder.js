@@ -14,7 +14,7 @@ function ActiveCamera({ onScan }) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed)
-    return <Notice tone="warning" message="The camera didn't start. You can type the code below." />;
+    return <Notice tone="warning" message="The camera didn't start. You can type the code instead." />;
   return (
     <View style={styles.frame}>
       <CameraView
@@ -51,7 +51,7 @@ export function Viewfinder({ onScan }) {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   frame: {
     width: '100%',
-    aspectRatio: 1.15,
+    aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -78,7 +78,7 @@ export function SearchScreen({ route }) {
           icon="cloud-offline-outline"
           tone="secondary"
           title="Search needs a connection"
-          message="You can still open the categories and products that you have looked at."
+          message="You can still browse the categories, and the products that you have opened before."
         />
       )}
       {isSearching ? (
