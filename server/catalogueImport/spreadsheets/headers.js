@@ -23,13 +23,18 @@ function listRowFields(row) {
   return row.map((cell) => FIXED_COLUMNS.get(normalizeKeyword(String(cell)))?.field).filter(Boolean);
 }
 
-/** Returns the index of the header row, or -1. A header that lacks only its SKU column is still found. */
-export function findHeaderIndex(rows) {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => row.filter((cell) => !isEmptyCell(cell)));
-  const skuRowIndex = candidates.findIndex((row) => row.length > 1 && listRowFields(row).includes('sku'));
-  return skuRowIndex >= 0
-    ? skuRowIndex
-    : candidates.findIndex((row) => row.length > 1 && listRowFields(row).length > 0);
+/**
+ * Returns `{ index, score }` for the row that is most like a header. The score is 0 when no row is.
+ * A SKU heading outweighs all others, but a header without one is still found, so that it can be reported.
+ */
+export function findHeader(rows) {
+  const scores = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => {
+    const cells = row.filter((cell) => !isEmptyCell(cell));
+    const fields = cells.length > 1 ? listRowFields(cells) : [];
+    return fields.includes('sku') ? Infinity : fields.length;
+  });
+  const score = Math.max(0, ...scores);
+  return { index: scores.indexOf(score), score };
 }
 
 function describeUnknownHeading(keyword, depots) {

@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { createFileError, InvalidFileError } from '../../dataFiles/problems.js';
 import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
-import { findHeaderIndex, HEADER_SEARCH_ROWS } from './headers.js';
+import { findHeader, HEADER_SEARCH_ROWS } from './headers.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_BYTES = 2 ** 16;
@@ -22,12 +22,12 @@ const CSV_OPTIONS = {
 function findLayout(bytes) {
   const sample = bytes.subarray(0, HEADER_SEARCH_BYTES);
   const options = { ...CSV_OPTIONS, to: HEADER_SEARCH_ROWS, skip_records_with_error: true, info: true };
-  for (const delimiter of DELIMITERS) {
+  const layouts = DELIMITERS.map((delimiter) => {
     const records = parse(sample, { ...options, delimiter });
-    const headerIndex = findHeaderIndex(records.map(({ record }) => record));
-    if (headerIndex >= 0) return { delimiter, titleRecords: records.slice(0, headerIndex) };
-  }
-  return { titleRecords: [] };
+    const { index, score } = findHeader(records.map(({ record }) => record));
+    return { delimiter, titleRecords: records.slice(0, index), score };
+  });
+  return layouts.reduce((best, layout) => (layout.score > best.score ? layout : best));
 }
 
 /** Returns a csv-parse `on_record` callback that stops at the row limit, so that the rest is not parsed. */

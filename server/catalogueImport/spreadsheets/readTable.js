@@ -1,6 +1,6 @@
 import { quoteValue } from '../../dataFiles/problems.js';
 import { isEmptyCell } from './cells.js';
-import { findHeaderIndex, matchHeadings } from './headers.js';
+import { findHeader, matchHeadings } from './headers.js';
 import { hasDecimalComma } from './numberCells.js';
 
 const TOTAL_LABEL_PATTERN = /^\s*(grand |sub-?)?totals?:?\s*$/i;
@@ -28,14 +28,15 @@ export function formatCellLocation({ name }, rowNumber, column) {
  * Returns `{ name, columns, rows: [{ rowNumber, cells }], hasDecimalCommas }`, or undefined without a header.
  */
 export function readTable(sheet, depots, problems) {
-  const headerIndex = findHeaderIndex(sheet.rows);
-  if (headerIndex < 0) return undefined;
+  const { index: headerIndex, score } = findHeader(sheet.rows);
+  if (score === 0) return undefined;
   const headerRow = sheet.rows[headerIndex];
   const columns = matchHeadings(headerRow, depots);
   const addHeaderProblem = (heading, message) =>
     problems.addLocatedProblem(formatCellLocation(sheet, headerIndex + 1, heading), message);
   if (!columns.some(({ definition }) => definition?.field === 'sku')) {
-    addHeaderProblem(undefined, 'the header has no "SKU" column');
+    const hint = sheet.name ? '. Start the name of the sheet with # to skip it' : '';
+    addHeaderProblem(undefined, `the header has no "SKU" column${hint}`);
   }
   for (const { heading, problem } of columns) if (problem) addHeaderProblem(heading, problem);
 

@@ -5,7 +5,7 @@ import { RUNNING_STATUSES } from '../../catalogueImport/uploads/changeUploadStat
 import { findUpload } from '../../catalogueImport/uploads/queries.js';
 import { requireFound } from '../../http/errors/ApiError.js';
 import { listStaffEvents } from '../../statusEvents/queries.js';
-import { Card, Columns, DetailList, History, Notice } from '../components/content.js';
+import { Card, Columns, History, Notice } from '../components/content.js';
 import { Form } from '../components/forms.js';
 import { Table } from '../components/lists.js';
 import { ImportSummary } from './ImportSummary.js';
@@ -15,6 +15,10 @@ const REFRESH_SECONDS = 1;
 const PROBLEM_COLUMNS = [
   { heading: 'Where', renderCell: ({ location }) => html`<strong>${location}</strong>` },
   { heading: 'Problem', renderCell: ({ message }) => message },
+];
+const COUNT_COLUMNS = [
+  { heading: 'In this file', renderCell: ([label]) => label },
+  { heading: 'Count', isNumeric: true, renderCell: ([, count]) => count },
 ];
 const OUTCOMES = {
   applied: { tone: 'success', text: 'The file was imported. Customers can see the changes now.' },
@@ -51,7 +55,7 @@ function DecisionCard({ upload: { id } }) {
 function UploadDetails({ upload, events, isRunning }) {
   const { status, summary, problems } = upload;
   const aside = html`
-    ${summary && html`<${Card} title="Summary"><${DetailList} details=${Object.fromEntries(listSummaryCounts(summary))} /><//>`}
+    ${summary && html`<${Card} title="Summary"><${Table} label="Summary" columns=${COUNT_COLUMNS} rows=${listSummaryCounts(summary)} /><//>`}
     <${Card} title="History"><${History} events=${events} getLabel=${getEventLabel} /><//>
   `;
   return html`<${Columns} aside=${aside}>

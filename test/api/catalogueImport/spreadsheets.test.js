@@ -59,6 +59,7 @@ test.each(
       ROWS[1],
       [],
     ]),
+    'a title that resembles a header': joinRows([['Stock, March'], HEADER, ...ROWS], ';'),
     'a repeated header': joinRows([HEADER, ROWS[0], HEADER, ROWS[1]]),
     'a total row': `${CLEAN_CSV}\nTotal,,,,£1299.10,1200,`,
     'formatted numbers': CLEAN_CSV.replace('1299.10,1200', '"£1,299.10","1,200"').replace('POA', 'p.o.a.'),

@@ -3,7 +3,7 @@ import { createProduct } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { createStaffClient } from '../../support/staffClient.js';
 
-const shop = setUpShop();
+const shop = setUpShop({ environment: { LOG_LEVEL: 'silent' } });
 let staff;
 beforeAll(async () => void (staff = await createStaffClient(shop)));
 
@@ -82,6 +82,22 @@ test('a preview that is discarded, or a day old, cannot be imported', async () =
     expect(await readPage(path)).toContain('This file was discarded');
   }
   expect(await readPrice(sku)).toBe(100_000);
+});
+
+test('a database failure in the last step imports nothing and is shown', async () => {
+  const { sku } = await createProduct(shop);
+  const path = await uploadFile(`SKU,Price ex VAT,Stock\n${sku},5,13`);
+  await shop.context.pool.query('ALTER TABLE stock_levels ADD CHECK (on_hand_quantity <> 13)');
+  await decideUpload(path, 'apply');
+  expect(await readPage(path)).toContain('The import stopped unexpectedly');
+  expect(await readPrice(sku)).toBe(100_000);
+});
+
+test('refuses a file over 100 MB', async () => {
+  const request = staff
+    .postMultipart('/staff/catalogue/uploads')
+    .attach('file', Buffer.alloc(100 * 2 ** 20 + 1), 'large.csv');
+  expect((await request.expect(413)).text).toContain('The limit is 100 MB');
 });
 
 test('asks for a file when none was chosen, and serves the template', async () => {
