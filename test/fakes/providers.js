@@ -5,7 +5,6 @@ import {
   findPayment,
   findPaymentByAttemptId,
   findSetup,
-  findTokenisedCard,
   insertPayment,
   updatePayment,
   updateSetup,
@@ -21,11 +20,8 @@ function getWalletCharge(token) {
   return charge && charge.status !== 'requiresAction' ? charge : { status: 'succeeded' };
 }
 
-async function decideCharge(database, { method, cardToken, applePayToken, approvalToken }) {
-  if (method === 'card') {
-    const card = await findTokenisedCard(database, cardToken);
-    return card?.charge ?? { status: 'declined', declineReason: 'card_unusable' };
-  }
+function getChargeWithoutCard({ method, applePayToken, approvalToken }) {
+  if (method === 'card') return { status: 'declined', declineReason: 'card_unusable' };
   const token = applePayToken ?? approvalToken;
   return token ? getWalletCharge(token) : { status: 'requiresAction' };
 }
@@ -48,9 +44,8 @@ function createPaymentOperations({ database, url }) {
 
   return {
     async createPayment(request) {
-      const charge = await decideCharge(database, request);
-      const newPayment = await insertPayment(database, request, charge);
-      if (newPayment && charge.isResponseLost) throw new Error('createPayment timed out');
+      const newPayment = await insertPayment(database, request, getChargeWithoutCard(request));
+      if (newPayment?.isResponseLost) throw new Error('createPayment timed out');
       return presentPayment(newPayment ?? (await findPaymentByAttemptId(database, request.attemptId)));
     },
     getPayment: async ({ providerRef }) => presentPayment(await findPayment(database, providerRef)),

@@ -50,15 +50,6 @@ export async function updateSetup(database, id, { expectedStatus, status, card }
   );
 }
 
-export async function findTokenisedCard(database, token) {
-  const row = await queryRow(
-    database,
-    `SELECT card FROM payment_fake.setups WHERE token = $1 AND status = 'tokenised'`,
-    [token],
-  );
-  return row?.card;
-}
-
 export async function deleteToken(database, token) {
   await queryRows(database, `UPDATE payment_fake.setups SET status = 'deleted' WHERE token = $1`, [token]);
 }
@@ -74,15 +65,25 @@ export async function listCustomerTokens(database, token) {
   return rows.map((row) => row.token);
 }
 
-/** Returns undefined when `attemptId` already has a payment. */
-export function insertPayment(database, request, { status, declineReason }) {
-  const { attemptId, orderNumber, method, amountPence, currency, returnUrl, webhookUrl } = request;
+/**
+ * Creates the payment from the `charge` of the card with `request.cardToken`, or else from `defaultCharge`.
+ * Returns undefined when `request.attemptId` already has a payment.
+ */
+export function insertPayment(database, request, defaultCharge) {
+  const { attemptId, orderNumber, method, amountPence, currency, returnUrl, webhookUrl, cardToken } = request;
   return queryRow(
     database,
-    `INSERT INTO payment_fake.payments
+    `WITH outcome AS (
+       SELECT coalesce(
+         (SELECT card -> 'charge' FROM payment_fake.setups WHERE token = $8 AND status = 'tokenised'), $9
+       ) AS charge
+     )
+     INSERT INTO payment_fake.payments
        (attempt_id, order_number, method, amount_pence, currency, return_url, webhook_url, status, decline_reason)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING RETURNING ${PAYMENT_COLUMNS}`,
-    [attemptId, orderNumber, method, amountPence, currency, returnUrl, webhookUrl, status, declineReason],
+     SELECT $1, $2, $3, $4, $5, $6, $7, charge ->> 'status', charge ->> 'declineReason' FROM outcome
+     ON CONFLICT DO NOTHING
+     RETURNING ${PAYMENT_COLUMNS}, (SELECT charge -> 'isResponseLost' FROM outcome) AS "isResponseLost"`,
+    [attemptId, orderNumber, method, amountPence, currency, returnUrl, webhookUrl, cardToken, defaultCharge],
   );
 }
 

@@ -36,7 +36,7 @@ export const TEST_CARD_DEFINITIONS = [
   },
 ];
 
-export function findTestCard(cardNumber) {
+function findTestCard(cardNumber) {
   return TEST_CARD_DEFINITIONS.find((definition) => definition.number === cardNumber);
 }
 

@@ -63,6 +63,7 @@ test('removing the default promotes the newest valid card', async () => {
   shop.clock.advanceTime({ months: 1 });
 
   await customer.delete(`/cards/${cards[0].id}`).expect(204);
+  await shop.drainJobs();
   expect(await listDefaultCardIds(customer)).toEqual([cards[2].id]);
   expectRefusal(await customer.patch(`/cards/${cards[3].id}`, { isDefault: true }), 422, 'card_expired');
 });
