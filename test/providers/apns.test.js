@@ -1,11 +1,10 @@
 import { verify } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import http2 from 'node:http2';
 import { json } from 'node:stream/consumers';
 import { jest } from '@jest/globals';
 import { buildProviders } from './support/buildProviders.js';
-import { createKeyStore } from './support/certificates.js';
+import { createKeyStore, createLoopbackCertificate } from './support/certificates.js';
 
 const PUSH = { token: 'a1b2c3', title: 'Fryer sale', body: 'Save £100', data: { offerId: 'offer-1' } };
 
@@ -21,15 +20,16 @@ async function handleRequest(request, response) {
 }
 
 beforeAll(async () => {
-  const tls = keyStore.createCertificate({ name: 'APNs mock', extensions: ['subjectAltName=IP:127.0.0.1'] });
-  const cert = readFileSync(tls.certificatePath);
-  server = http2.createSecureServer({ cert, key: readFileSync(tls.keyPath) }, handleRequest);
+  const { tlsOptions } = createLoopbackCertificate(keyStore);
+  server = http2.createSecureServer(tlsOptions, handleRequest);
   server.on('session', (session) => sessions.push(session));
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   // Node reads NODE_EXTRA_CA_CERTS only at start-up, so the mock's certificate is trusted here.
   const { connect } = http2;
-  jest.spyOn(http2, 'connect').mockImplementation((url, options) => connect(url, { ...options, ca: cert }));
+  jest
+    .spyOn(http2, 'connect')
+    .mockImplementation((url, options) => connect(url, { ...options, ca: tlsOptions.cert }));
 });
 
 afterAll(async () => {

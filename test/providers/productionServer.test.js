@@ -12,6 +12,7 @@ import {
   TEST_CARDS,
 } from '../support/factories.js';
 import { startSmtpMock } from './mocks/startSmtpMock.js';
+import { createLoopbackCertificate } from './support/certificates.js';
 import { setUpAdapters } from './support/setUpAdapters.js';
 import { startProductionShop } from './support/startProductionShop.js';
 
@@ -38,10 +39,13 @@ async function waitUntil(checkCondition) {
 }
 
 beforeAll(async () => {
-  smtp = await startSmtpMock();
+  const { certificatePath, tlsOptions } = createLoopbackCertificate(mocks.keyStore);
+  smtp = await startSmtpMock(tlsOptions);
   shop = await startProductionShop({
     ...mocks.environment,
     ...smtp.environment,
+    SMTP_URL: smtp.environment.SMTP_URL.replace('//', '//shop:secret-p%40ss@'),
+    NODE_EXTRA_CA_CERTS: certificatePath,
     IWOCAPAY_MAX_AMOUNT_PENCE: '1500000',
   });
 });
@@ -84,6 +88,7 @@ test('saves a card, pays after a challenge, refunds, emails the customer and del
     smtp.messages.some((message) => message.includes(customer.email) && subjectPattern.test(message));
   await waitUntil(() => hasEmail(/^Subject:.*refund/im) && hasEmail(/^Subject:.*confirmed/im));
   await waitUntil(() => mocks.paypal.listRequests(/^DELETE/).length > 0);
+  expect(smtp.commands).toContain(`AUTH PLAIN ${btoa('\0shop\0secret-p@ss')}`);
   const { total } = order.totals;
   expect(mocks.paypal.listCharges(order.number)).toEqual([{ amountPence: total, refundedPence: total }]);
 });

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
+import { createServer as createTlsServer } from 'node:tls';
 
 function serveConnection(socket, mock) {
   const sendReply = (reply) => socket.write(`${reply}\r\n`);
@@ -18,18 +19,22 @@ function serveConnection(socket, mock) {
   if (mock.greeting) sendReply(mock.greeting);
 }
 
-/** An SMTP server without TLS. A test may change `greeting`, and `replies`, which maps a command to its reply. */
-export async function startSmtpMock() {
-  const server = createServer();
+/**
+ * An SMTP server, which uses TLS if `tlsOptions` are given.
+ * A test may change `greeting`, and `replies`, which maps a command to its reply.
+ */
+export async function startSmtpMock(tlsOptions) {
+  const server = tlsOptions ? createTlsServer(tlsOptions) : createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const mock = {
     environment: {
-      SMTP_URL: `smtp://127.0.0.1:${server.address().port}`,
+      SMTP_URL: `${tlsOptions ? 'smtps' : 'smtp'}://127.0.0.1:${server.address().port}`,
       MAIL_FROM: 'Hob & Hatch <orders@example.test>',
     },
     greeting: '220 localhost',
     replies: {
       EHLO: '250-localhost\r\n250 AUTH PLAIN',
+      AUTH: '235 Authenticated',
       STARTTLS: '502 Not implemented',
       DATA: '354 Continue',
     },
@@ -37,6 +42,6 @@ export async function startSmtpMock() {
     messages: [],
     stop: () => once(server.close(), 'close'),
   };
-  server.on('connection', (socket) => serveConnection(socket, mock));
+  server.on(tlsOptions ? 'secureConnection' : 'connection', (socket) => serveConnection(socket, mock));
   return mock;
 }

@@ -1,7 +1,7 @@
 /** Keys, certificates and CMS signatures come from OpenSSL, so that pkijs is not checked against itself. */
 import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync, randomInt, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -50,4 +50,13 @@ export function createKeyStore() {
     createCertificate,
     deleteFiles: () => rmSync(directory, { recursive: true }),
   };
+}
+
+/** Returns `{ certificatePath, tlsOptions }` for a TLS server on 127.0.0.1. */
+export function createLoopbackCertificate({ createCertificate }) {
+  const { certificatePath, keyPath } = createCertificate({
+    name: 'Mock',
+    extensions: ['subjectAltName=IP:127.0.0.1'],
+  });
+  return { certificatePath, tlsOptions: { cert: readFileSync(certificatePath), key: readFileSync(keyPath) } };
 }

@@ -8,7 +8,10 @@ import { startTestShop } from '../../support/testShop.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../../server/index.js', import.meta.url));
 
-/** Runs the production entry with `environment` on a new database. Returns a shop for the factories, with `logLines`. */
+/**
+ * Runs the production entry with `environment` on a new database. PUBLIC_URL, if set, becomes the server's own URL.
+ * Returns a shop for the factories, with the server's `logLines`.
+ */
 export async function startProductionShop(environment) {
   const { context, stop: stopTestShop } = await startTestShop();
   const port = await getPort({ host: '127.0.0.1' });
