@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../hooks/useServices.js';
 import { deleteDraft } from '../stores/checkoutStore.js';
@@ -78,6 +78,8 @@ export function usePurchase(source) {
         ? queryClient.setQueryData(queryKey, { order: result.order, unpaidOrders: [] })
         : queryClient.resetQueries({ queryKey }),
   });
+  // A purchase from a checkout screen that has been closed may still be running.
+  const backgroundStep = useIsMutating({ mutationKey: PURCHASE_MUTATION_KEY }) ? 'submitting' : null;
   const ordersQuery = useCheckoutOrdersQuery(source, { shouldPoll: !mutation.isPending });
   const order = ordersQuery.data?.order;
 
@@ -93,7 +95,7 @@ export function usePurchase(source) {
     ordersQuery,
     order,
     mutation,
-    step: mutation.isPending ? step : null,
+    step: mutation.isPending ? step : backgroundStep,
     /** `purchase` holds the fields of a payment and, unless an existing order is being paid, `checkout`. */
     submit: (purchase) =>
       runOperation(() =>

@@ -1,7 +1,6 @@
 import { createPersistedStore } from './createPersistedStore.js';
 
-/** An address choice is `{ id?, knownIds? }`; with `knownIds`, an address added since takes precedence. */
-const DEFAULT_CHOICE = { depotId: null, deliveryAddress: {}, billingAddress: {}, poNumber: '' };
+const DEFAULT_CHOICE = { depotId: null, addressId: null, billingAddressId: null, poNumber: '' };
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
@@ -16,9 +15,7 @@ export const useCheckoutStore = createPersistedStore({
   name: 'checkout',
   initialState: { ownerId: null, choice: DEFAULT_CHOICE, drafts: {} },
   isValid: ({ choice, drafts }) =>
-    [choice?.deliveryAddress, choice?.billingAddress, drafts].every(isObject) &&
-    typeof choice.poNumber === 'string' &&
-    Object.values(drafts).every(isObject),
+    isObject(drafts) && typeof choice?.poNumber === 'string' && Object.values(drafts).every(isObject),
 });
 
 /** Returns the source that the checkout's route parameters name. */

@@ -111,8 +111,11 @@ test('an addition whose response is lost is applied once', async ({ page, shop }
   await dropNextResponse(page, 'PUT', `${shop.url}/basket`);
   await addToBasket(page, product);
   await page.reload();
-  await pressButton(page, 'Increase quantity');
+  await expect(page.getByTestId('quantity')).toHaveText('2');
+  await addToBasket(page, product);
   await expect.poll(() => listBasketQuantities(customer)).toEqual([3]);
+  await page.reload();
+  await expect(page.getByTestId('quantity')).toHaveText('3');
 });
 
 test('two devices agree after conflicting edits and after a purchase', async ({

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
 import { createProduct, RANGE_OPTIONS } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
 import { fillFields, getScreen, openTab, pressButton } from './support/app.js';
-import { expectText, openProviderPage, submitCardPage, waitForConfirmation } from './support/checkout.js';
+import {
+  expectText,
+  openProviderPage,
+  submitAddressForm,
+  submitCardPage,
+  waitForConfirmation,
+} from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
-import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
 
 test('a new customer browses, picks options, signs up, saves a card, pays and sees the order @tablet', async ({
   page,
@@ -36,19 +42,16 @@ test('a new customer browses, picks options, signs up, saves a card, pays and se
   });
   await pressButton(page, 'Create account');
   await pressButton(page, 'Add a delivery address');
-  await fillFields(page, {
-    Phone: '0113 496 0000',
-    'Address line 1': '1 Test Street',
-    'Town or city': 'Leeds',
-    Postcode: 'ls14ap',
-  });
-  await pressButton(page, 'Save address');
+  await submitAddressForm(page, { line1: '1 Test Street', town: 'Leeds', postcode: 'ls14ap' });
   await expectText(page, '1 Test Street, Leeds, LS1 4AP');
 
   await page.getByRole('checkbox', { name: 'Save this card' }).check();
   await submitCardPage(await openProviderPage(page, 'Pay £1,362.00'));
   const number = await waitForConfirmation(page);
   expect(await listOrderCharges(shop, { number })).toMatchObject([{ amountPence: 136_200 }]);
+
+  await pressButton(page, 'View order');
+  await expect(page.getByRole('heading', { name: number })).toBeVisible();
 
   await page.goto('/basket');
   await expectText(page, 'Your basket is empty');

@@ -52,6 +52,7 @@ function CheckoutBar({ totalPence, ...buttonProps }) {
 
 function FilledBasket({ navigation, source }) {
   const { markedLines, changedLines, excessLineCount, postcode, summary } = useBasketReview(source);
+  const { isTablet } = useLayout();
   const requireSignIn = useRequireSignIn();
   const requestQuote = useRequestQuote();
   const openLeaseForm = useOpenLeaseForm(source);
@@ -59,11 +60,19 @@ function FilledBasket({ navigation, source }) {
   useCardsQuery();
   usePaymentMethodsQuery();
 
+  const checkoutBar = (
+    <CheckoutBar
+      totalPence={summary.totals.total}
+      isDisabled={changedLines.length > 0 || excessLineCount > 0}
+      onPress={() => requireSignIn(() => navigation.navigate('Checkout'))}
+    />
+  );
   const sidebar = (
     <>
       <Card title="Summary">
         <Totals {...summary} />
       </Card>
+      {isTablet && checkoutBar}
       <Card>
         <MenuRow
           icon="document-text-outline"
@@ -82,15 +91,8 @@ function FilledBasket({ navigation, source }) {
       </Card>
     </>
   );
-  const footer = (
-    <CheckoutBar
-      totalPence={summary.totals.total}
-      isDisabled={changedLines.length > 0 || excessLineCount > 0}
-      onPress={() => requireSignIn(() => navigation.navigate('Checkout'))}
-    />
-  );
   return (
-    <Screen title="Basket" isTab sidebar={sidebar} footer={footer}>
+    <Screen title="Basket" isTab sidebar={sidebar} footer={!isTablet && checkoutBar}>
       <UnresolvedOrders orders={source.unresolvedOrders} />
       <BasketNotices changedLines={changedLines} excessLineCount={excessLineCount} />
       {markedLines.map((markedLine) => (

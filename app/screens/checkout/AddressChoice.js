@@ -1,5 +1,4 @@
 import { formatAddress } from '@hobandhatch/domain/addresses.js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { RadioRow } from '../../components/RadioRow.js';
@@ -8,26 +7,25 @@ import { Stack } from '../../components/Stack.js';
 import { updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { ChoiceSummary } from './ChoiceSummary.js';
 
-const FIELD_TEXT = {
-  deliveryAddress: { caption: 'Deliver to', title: 'Delivery address' },
-  billingAddress: { caption: 'Invoice to', title: 'Billing address' },
+const FIELDS = {
+  deliveryAddress: { idField: 'addressId', caption: 'Deliver to', title: 'Delivery address' },
+  billingAddress: { idField: 'billingAddressId', caption: 'Invoice to', title: 'Billing address' },
 };
 
 /** Shows and changes `field` of `fulfilment`: its deliveryAddress or billingAddress. */
-export function AddressChoice({ fulfilment, field }) {
-  const navigation = useNavigation();
+export function AddressChoice({ fulfilment, field, onAddAddress }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { caption, title } = FIELD_TEXT[field];
+  const { idField, caption, title } = FIELDS[field];
   const addresses = fulfilment.addressesQuery.data;
   const address = fulfilment[field];
 
-  const chooseAddress = (addressChoice) => {
-    updateCheckoutChoice({ [field]: addressChoice });
+  const chooseAddress = ({ id }) => {
+    updateCheckoutChoice({ [idField]: id });
     setIsSheetOpen(false);
   };
   const addAddress = () => {
-    chooseAddress({ id: address?.id, knownIds: addresses.map(({ id }) => id) });
-    navigation.navigate('AddressForm');
+    setIsSheetOpen(false);
+    onAddAddress(idField);
   };
   const addButton = (
     <Button label={`Add a ${title.toLowerCase()}`} icon="add" variant="tinted" onPress={addAddress} />
@@ -52,7 +50,7 @@ export function AddressChoice({ fulfilment, field }) {
               label={formatAddress(option)}
               description={`${option.contactName}, ${option.phone}`}
               isSelected={option === address}
-              onPress={() => chooseAddress({ id: option.id })}
+              onPress={() => chooseAddress(option)}
             />
           ))}
         </Stack>

@@ -4,6 +4,7 @@ import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { createStyles } from '../../theme/theme.js';
 
 export function ItemsCard({ lines }) {
@@ -16,13 +17,22 @@ export function ItemsCard({ lines }) {
   );
 }
 
-/** The checkout's sections and `lines` beside its `summary`. `isLocked` ignores touches while a payment is sent. */
+/** The checkout's sections beside its `summary` and `lines`. `isLocked` ignores touches while a payment is sent. */
 export function CheckoutLayout({ title, lines, summary, footer, isLocked, children }) {
   const styles = useStyles();
+  const { isTablet } = useLayout();
+  const items = <ItemsCard lines={lines} />;
+  const sidebar = (
+    <>
+      {!isTablet && items}
+      <Card title="Summary">{summary}</Card>
+      {isTablet && footer}
+      {isTablet && items}
+    </>
+  );
   return (
-    <Screen title={title} sidebar={<Card title="Summary">{summary}</Card>} footer={footer}>
+    <Screen title={title} sidebar={sidebar} footer={!isTablet && footer}>
       <Stack style={isLocked && styles.locked}>{children}</Stack>
-      <ItemsCard lines={lines} />
     </Screen>
   );
 }

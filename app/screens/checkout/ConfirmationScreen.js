@@ -44,7 +44,15 @@ export function ConfirmationScreen({ navigation, route }) {
   return (
     <QueryScreen title="Your order" query={useOrderQuery(orderId)}>
       {(order) => (
-        <Screen title={isOrderPlaced(order) ? 'Thank you' : 'Your order'} footer={footer}>
+        <Screen
+          title={isOrderPlaced(order) ? 'Thank you' : 'Your order'}
+          sidebar={
+            <Card title="Summary">
+              <OrderTotals order={order} />
+            </Card>
+          }
+          footer={footer}
+        >
           <Receipt {...describeOutcome(order, user)} amount={formatPence(order.totals.total)}>
             <OrderDetailRows order={order} />
             <DetailRow label="Payment" value={describeOrderPayment(order)} />
@@ -59,9 +67,6 @@ export function ConfirmationScreen({ navigation, route }) {
             )}
           </Receipt>
           <ItemsCard lines={order.lines} />
-          <Card title="Summary">
-            <OrderTotals order={order} />
-          </Card>
         </Screen>
       )}
     </QueryScreen>

@@ -9,12 +9,14 @@ import { updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { createStyles } from '../../theme/theme.js';
 import { AddressChoice } from './AddressChoice.js';
 import { ChoiceSummary } from './ChoiceSummary.js';
+import { useAddAddress } from './useAddAddress.js';
 
 /** Edits the result of `useFulfilment`. `children`, such as the arrival date, follow the address or depot. */
 export function FulfilmentSection({ fulfilment, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { quote, isCollection, depot, deliveryAddress } = fulfilment;
+  const addAddress = useAddAddress(fulfilment.addressesQuery.data);
   const openDepotPicker = () => navigation.navigate('DepotPicker', quote && { quoteId: quote.id });
 
   return (
@@ -50,13 +52,13 @@ export function FulfilmentSection({ fulfilment, children }) {
                 onChange={openDepotPicker}
               />
             ) : (
-              <AddressChoice fulfilment={fulfilment} field="deliveryAddress" />
+              <AddressChoice fulfilment={fulfilment} field="deliveryAddress" onAddAddress={addAddress} />
             )}
             {children}
             {(isCollection || deliveryAddress) && (
               <>
                 <Divider />
-                <AddressChoice fulfilment={fulfilment} field="billingAddress" />
+                <AddressChoice fulfilment={fulfilment} field="billingAddress" onAddAddress={addAddress} />
               </>
             )}
           </>

@@ -4,6 +4,7 @@ import { getDeclineMessage } from '@hobandhatch/domain/payments.js';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 
+const BUTTON_ICONS = { card: 'lock-closed-outline', applePay: 'logo-apple', paypal: 'logo-paypal' };
 const CANCELLED_NOTICE = { message: "Payment cancelled. You haven't been charged." };
 
 /** Returns the props of the Notice that explains why the last try did not end in a purchase, if there was one. */
@@ -36,7 +37,7 @@ export function PayFooter({ purchase, payment, totalPence, isReady = true, onPre
       {notice && <Notice {...notice} />}
       <Button
         label={getButtonLabel(method, totalPence)}
-        icon={method === 'card' ? 'lock-closed-outline' : undefined}
+        icon={BUTTON_ICONS[method]}
         isBusy={isBusy}
         isDisabled={!isBusy && !(isReady && payment && purchase.ordersQuery.data)}
         requiresConnection

@@ -2,11 +2,6 @@ import { useAddressesQuery } from '../../api/addresses.js';
 import { useDepotsQuery } from '../../api/depots.js';
 import { useCheckoutStore } from '../../stores/checkoutStore.js';
 
-function findChosenAddress(addresses, { id, knownIds }) {
-  const addedAddress = knownIds && addresses.find((address) => !knownIds.includes(address.id));
-  return addedAddress ?? addresses.find((address) => address.id === id);
-}
-
 /**
  * Returns the chosen delivery address or depot, and the billing address, with the defaults preselected.
  * For a `quote`, an address at its postcode comes before the default.
@@ -19,12 +14,10 @@ export function useFulfilment({ quote } = {}) {
 
   const isCollection = Boolean(choice.depotId);
   const addresses = addressesQuery.data ?? [];
+  const findAddress = (addressId) => addresses.find(({ id }) => id === addressId);
   const defaultAddress = addresses.find(({ postcode }) => postcode === quote?.postcode) ?? addresses[0];
-  const deliveryAddress = isCollection
-    ? undefined
-    : (findChosenAddress(addresses, choice.deliveryAddress) ?? defaultAddress);
-  const billingAddress =
-    findChosenAddress(addresses, choice.billingAddress) ?? deliveryAddress ?? addresses[0];
+  const deliveryAddress = isCollection ? undefined : (findAddress(choice.addressId) ?? defaultAddress);
+  const billingAddress = findAddress(choice.billingAddressId) ?? deliveryAddress ?? addresses[0];
 
   return {
     quote,

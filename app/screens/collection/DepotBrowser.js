@@ -91,7 +91,7 @@ export function DepotBrowser({ title, basket, initialDepotId, onChoose }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   mapFrame: {
-    height: 240,
+    height: 288,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -51,6 +51,16 @@ export async function chooseDepot(page, name) {
   await pressButton(getGroup(page, name), 'Collect here');
 }
 
+export async function submitAddressForm(page, { line1, town, postcode }) {
+  await fillFields(page, {
+    Phone: '0113 496 0000',
+    'Address line 1': line1,
+    'Town or city': town,
+    Postcode: postcode,
+  });
+  await pressButton(page, 'Save address');
+}
+
 export function pressPay(page) {
   return pressButton(page, /^Pay £/);
 }
