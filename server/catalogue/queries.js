@@ -8,10 +8,20 @@ export const SUMMARY_COLUMNS = `products.id, sku, type, title, brand, category_i
 export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
   ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
 
+/** A category without a picture borrows that of a product in it, or else of its nearest descendant with one. */
 export function listCategories(database) {
   return queryRows(
     database,
-    'SELECT id, name, parent_id AS "parentId", image_url AS "imageUrl" FROM categories ORDER BY sort_index, name',
+    `WITH RECURSIVE picture (id, parent_id, url, distance) AS (
+       SELECT id, parent_id, coalesce(image_url, (
+         SELECT images ->> 0 FROM products WHERE category_id = categories.id AND images <> '[]' ORDER BY type, sku LIMIT 1
+       )), 0 FROM categories
+       UNION ALL
+       SELECT parent.id, parent.parent_id, url, distance + 1 FROM picture JOIN categories AS parent ON parent.id = picture.parent_id
+     )
+     SELECT id, name, parent_id AS "parentId", url AS "imageUrl" FROM categories
+     JOIN (SELECT DISTINCT ON (id) id, url FROM picture ORDER BY id, url IS NULL, distance, url) AS nearest USING (id)
+     ORDER BY sort_index, name`,
   );
 }
 

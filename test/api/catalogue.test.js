@@ -155,6 +155,18 @@ describe('category list', () => {
   });
 });
 
+test('a category without a picture borrows that of a product below it', async () => {
+  const imageUrl = 'https://images.example.test/oven.png';
+  await importCatalogue(shop.context, { products: [{ ...PRODUCTS[4], images: [imageUrl] }] });
+  const { items } = await getBody('/categories');
+  expect(Object.fromEntries(items.map((item) => [item.id, item.imageUrl]))).toMatchObject({
+    cooking: imageUrl,
+    ovens: imageUrl,
+    pizza: imageUrl,
+    fryers: null,
+  });
+});
+
 describe('product detail', () => {
   test('gives warehouse stock and the largest depot stock', async () => {
     const product = await createProduct(shop, { stock: 0, depotStock: { leeds: 2, bristol: 5 } });

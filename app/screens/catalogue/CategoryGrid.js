@@ -28,13 +28,17 @@ function CategoryTiles({ categories }) {
   if (categories.length === 0) {
     return <EmptyState icon="grid-outline" title="No products yet" message="Please look again later." />;
   }
+  const hasPictures = categories.some((category) => category.imageUrl);
   const width = `${100 / calculateColumnCount(categories.length, contentWidth / Math.max(1, fontScale))}%`;
   return (
     <View style={styles.grid}>
       {categories.map(({ id, name, imageUrl }) => (
         <View key={id} style={[styles.cell, { width }]}>
-          <Card onPress={() => navigation.navigate('Category', { categoryId: id })} style={styles.tile}>
-            <ProductImage url={imageUrl} size="card" style={styles.image} />
+          <Card
+            onPress={() => navigation.navigate('Category', { categoryId: id })}
+            style={hasPictures ? styles.tile : styles.textTile}
+          >
+            {hasPictures && <ProductImage url={imageUrl} size="card" style={styles.image} />}
             <Text variant="bodyStrong" isCentered>
               {name}
             </Text>
@@ -58,5 +62,6 @@ const useStyles = createStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
   cell: { padding: spacing.md / 2 },
   tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+  textTile: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
   image: { height: 116 },
 }));

@@ -65,7 +65,7 @@ export function CompareScreen({ navigation }) {
     );
   }
   return (
-    <Screen title="Compare" isWide={items.length > COMPARE_LIMITS.min}>
+    <Screen title="Compare" isWide>
       {!hasEnoughItems && (
         <Notice message="Add another product to see how they differ.">
           <Button {...FIND_PRODUCTS_ACTION} variant="outline" isCompact />

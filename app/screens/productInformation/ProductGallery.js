@@ -55,7 +55,7 @@ export function ProductGallery({ images, title }) {
   const styles = useStyles();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [selection, setSelection] = useState(null);
-  if (images.length === 0) return <ProductImage size="full" style={styles.frame} />;
+  if (images.length === 0) return <ProductImage size="full" style={styles.emptyFrame} />;
 
   // A chosen option can put its own picture first, and the gallery then returns to the start.
   const [firstUrl] = images;
@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.imageBackground,
   },
+  emptyFrame: { height: 120, borderRadius: radii.card },
   cornerButton: { position: 'absolute', top: spacing.md, right: spacing.md },
   thumbnails: { justifyContent: 'center' },
   thumbnailFrame: {

@@ -29,6 +29,7 @@ CREATE INDEX ON product_listings (rating_rank, sku);
 CREATE INDEX ON product_listings (default_rank, sku);
 
 CREATE INDEX ON categories (parent_id);
+CREATE INDEX products_with_pictures ON products (category_id, type, sku) WHERE images <> '[]';
 CREATE INDEX products_compatible_with ON products USING gin (compatible_with);
 CREATE INDEX products_full_text ON products USING gin (to_tsvector('english', title || ' ' || description));
 

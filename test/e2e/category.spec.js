@@ -1,0 +1,67 @@
+import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
+import { fillFields, pressButton } from './support/app.js';
+import { getHeading, getProductCards } from './support/catalogue.js';
+import { expect, test } from './support/fixtures.js';
+
+const PRODUCTS = Array.from({ length: 120 }, (_, index) => ({
+  sku: `SMK-${100 + index}`,
+  title: `Smoker ${100 + index}`,
+  categoryId: index < 20 ? 'cold-smokers' : 'hot-smokers',
+  brand: index % 2 === 0 ? 'Alder' : 'Birch',
+  powerType: index % 4 === 0 ? 'gas' : 'electric',
+  priceExVatPence: (100 + index) * 100,
+  stock: index % 8 === 0 ? 0 : 9,
+}));
+
+test.beforeEach(async ({ page, shop }) => {
+  const categories = [
+    { id: 'smokers', name: 'Smokers' },
+    { id: 'cold-smokers', name: 'Cold smokers', parentId: 'smokers' },
+    { id: 'hot-smokers', name: 'Hot smokers', parentId: 'smokers' },
+  ];
+  await importCatalogue(shop.context, { categories, products: PRODUCTS });
+  await page.goto('/');
+  await pressButton(page, 'Smokers');
+});
+
+test('the filter sheet counts and narrows, and an empty result can be cleared @tablet', async ({ page }) => {
+  const sheet = page.getByRole('dialog');
+  await pressButton(page, 'Filter');
+  for (const name of ['Cold smokers (20)', 'Alder (10)', 'Gas (5)']) await pressButton(sheet, name);
+  await sheet.getByRole('checkbox', { name: 'In stock only (2)' }).click();
+  await fillFields(sheet, { 'From (£)': '110' });
+  await pressButton(sheet, 'Show 1 product');
+  await expect(getProductCards(page)).toHaveText([/Smoker 112/]);
+
+  await pressButton(page, 'Filter (5)');
+  await fillFields(sheet, { 'Up to (£)': '105' });
+  await expect(sheet.getByRole('alert')).toHaveText('This is below the lowest price.');
+  await pressButton(sheet, 'Close');
+  await expect(getHeading(page, 'No products match')).toBeVisible();
+  await pressButton(page, 'Clear filters');
+  await expect(page.getByText('120 products')).toBeVisible();
+
+  await pressButton(page, 'Sort by: Relevance');
+  await page.getByRole('radio', { name: 'Highest price' }).click();
+  await expect(page.getByText('Smoker 219')).toBeInViewport();
+});
+
+test('endless scrolling shows every product once, with few rows mounted @tablet', async ({ page }) => {
+  const seenSkus = new Set();
+  await getProductCards(page).first().hover();
+  while (seenSkus.size < PRODUCTS.length) {
+    const mountedSkus = await page.getByText(/^SMK-/).allTextContents();
+    expect(new Set(mountedSkus).size).toBe(mountedSkus.length);
+    expect(mountedSkus.length).toBeLessThan(PRODUCTS.length / 2);
+    for (const sku of mountedSkus) seenSkus.add(sku);
+    await page.mouse.wheel(0, 200);
+    await page.evaluate(() => new Promise(requestIdleCallback));
+  }
+  expect([...seenSkus].sort()).toEqual(PRODUCTS.map((product) => product.sku));
+});
+
+test("a product opens with the list's data before its own arrives", async ({ page }) => {
+  await page.route(/\/products\/[\w-]+$/, () => {});
+  await pressButton(page, /Smoker 101/);
+  await expect(getHeading(page, 'Smoker 101')).toBeVisible();
+});

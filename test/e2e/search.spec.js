@@ -1,0 +1,59 @@
+import { createProduct } from '../support/factories.js';
+import { getScreen, pressButton } from './support/app.js';
+import { getHeading, getProductCards } from './support/catalogue.js';
+import { expect, test } from './support/fixtures.js';
+
+test.beforeEach(async ({ page, shop }) => {
+  await createProduct(shop, { sku: 'QZ-FRY-1', title: 'Quazar fryer', priceExVatPence: 45_000 });
+  await createProduct(shop, { sku: 'QZ-UC-2', title: 'Quazar undercounter refrigerator' });
+  await createProduct(shop, { sku: 'QZ-SP-3', title: 'Quazar door seal', type: 'spare' });
+  await page.goto('/');
+  await pressButton(page, 'Search products and spares');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
+test('typeahead starts at two characters and counts products and spares @tablet', async ({ page }) => {
+  await page.keyboard.type('q');
+  await expect(getHeading(page, 'Browse by category')).toBeVisible();
+  await page.keyboard.type('z');
+  await expect(page.getByRole('button', { name: 'Products (2)', pressed: true })).toBeVisible();
+  await expect(getProductCards(page).first()).toHaveText(
+    /Quazar fryer.*£450\.00 ex\sVAT£540\.00 inc\sVATIn stock/,
+  );
+  await pressButton(page, 'Spares (1)');
+  await pressButton(page, /Quazar door seal/);
+  await expect(getHeading(page, 'Quazar door seal')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('searchbox')).toHaveValue('qz');
+});
+
+test('search explains a correction, a match on the other side, no match and no connection', async ({
+  page,
+  context,
+}) => {
+  const searchBox = page.getByRole('searchbox');
+  await searchBox.fill('quazar under counter fridge');
+  await expect(getProductCards(page)).toHaveText([/undercounter refrigerator/]);
+  await searchBox.fill('quazar fryr');
+  await expect(getScreen(page).getByText('Showing results for “quazar fryer”')).toBeVisible();
+  await searchBox.fill('qzsp3');
+  await pressButton(page, 'Show 1 matching spare');
+  await expect(getProductCards(page)).toHaveText([/door seal/]);
+  await searchBox.fill('🍟&%');
+  await expect(getHeading(page, 'Nothing found for “🍟&%”')).toBeVisible();
+  await context.setOffline(true);
+  await expect(getHeading(page, 'Search needs a connection')).toBeVisible();
+});
+
+test('a late response never replaces a newer one', async ({ page }) => {
+  let heldRoute;
+  await page.route(/\/products\?.*q=qz(&|$)/, (route) => void (heldRoute = route));
+  await page.keyboard.type('qz');
+  await expect.poll(() => heldRoute).toBeDefined();
+  await page.keyboard.type('-uc');
+  await expect(getProductCards(page)).toHaveText([/refrigerator/]);
+
+  await heldRoute.fulfill({ response: await heldRoute.fetch() });
+  await page.evaluate(() => new Promise(requestIdleCallback));
+  await expect(getProductCards(page)).toHaveText([/refrigerator/]);
+});
