@@ -23,8 +23,12 @@ function listOtherDrafts(productId) {
   return useDraftStore.getState().drafts.filter((draft) => draft.productId !== productId);
 }
 
+export function findDraft(productId, { drafts } = useDraftStore.getState()) {
+  return drafts.find((draft) => draft.productId === productId);
+}
+
 export function useDraft(productId) {
-  return useDraftStore((state) => state.drafts.find((draft) => draft.productId === productId));
+  return useDraftStore((state) => findDraft(productId, state));
 }
 
 export function saveDraft(draft) {

@@ -52,6 +52,11 @@ export function selectChoice(selections, option, choice) {
   ];
 }
 
+export function toggleChoice(selections, option, choice) {
+  const remaining = removeSelection(selections, { optionId: option.id, choiceId: choice.id });
+  return remaining.length < selections.length ? remaining : selectChoice(selections, option, choice);
+}
+
 /** Sets a customisation. An empty string clears it. */
 export function setCustomValue(selections, option, value) {
   const otherSelections = removeSelection(selections, { optionId: option.id });

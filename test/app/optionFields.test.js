@@ -12,8 +12,8 @@ import { DISHWASHER, selectChoices, SUITE } from '../support/optionProducts.js';
 const product = { ...DISHWASHER, sku: 'DW', images: [] };
 
 function BoilerField({ supplyId }) {
-  const [selections, setSelections] = useState(selectChoices(product, supplyId, 'standard'));
-  const editor = useOptionEditor({ product, selections, setSelections });
+  const [selections, updateSelections] = useState(selectChoices(product, supplyId, 'standard'));
+  const editor = useOptionEditor({ product, selections, updateSelections });
   return (
     <>
       <OptionField editor={editor} option={product.options[1]} />

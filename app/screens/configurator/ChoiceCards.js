@@ -32,7 +32,7 @@ function describeFigures({ widthDeltaMm, powerKwDelta, gasKwDelta, isDeliveryOnl
     .join(' · ');
 }
 
-function ChoiceCard({ product, control, choice, isSelected, reason, onPress }) {
+function ChoiceCard({ product, control, choice, imageUrl, isSelected, reason, onPress }) {
   const styles = useStyles();
   const isDisabled = Boolean(reason);
   const uncheckedIcon = isDisabled ? 'ban-outline' : control.uncheckedIcon;
@@ -46,8 +46,8 @@ function ChoiceCard({ product, control, choice, isSelected, reason, onPress }) {
         onPress={onPress}
         style={styles.body}
       >
-        {choice.imageUrl ? (
-          <ProductImage url={choice.imageUrl} style={pictureStyle} />
+        {imageUrl ? (
+          <ProductImage url={imageUrl} style={pictureStyle} />
         ) : (
           <ModuleThumbnail choice={choice} style={pictureStyle} />
         )}
@@ -76,18 +76,22 @@ function ChoiceCard({ product, control, choice, isSelected, reason, onPress }) {
 }
 
 /** The choices of a select or add-on as cards. A tap on a selected card deselects it. */
-export function ChoiceCards({ editor, option }) {
+export function ChoiceCards({ field }) {
+  const { product, option, selectedChoices, unavailableChoices, actions } = field;
   const styles = useStyles();
   const control = CONTROLS[option.kind];
-  const cardProps = { product: editor.product, control };
+  // Among alternatives with pictures, the one without is the product as its own picture shows it.
+  const standardImageUrl =
+    option.kind === 'select' && option.choices.some((choice) => choice.imageUrl) && product.images[0];
+  const cardProps = { product, control };
   return (
     <Stack role={control.groupRole} aria-label={option.name} gap="sm">
       {option.kind === 'select' && !isOptionRequired(option) && (
         <ChoiceCard
           {...cardProps}
           choice={{ label: 'None' }}
-          isSelected={!editor.selections.some(({ optionId }) => optionId === option.id)}
-          onPress={() => editor.removeSelection({ optionId: option.id })}
+          isSelected={selectedChoices.length === 0}
+          onPress={() => actions.removeSelection({ optionId: option.id })}
         />
       )}
       {option.choices.map((choice) => (
@@ -95,13 +99,14 @@ export function ChoiceCards({ editor, option }) {
           key={choice.id}
           {...cardProps}
           choice={choice}
-          isSelected={editor.isSelected(choice)}
+          imageUrl={choice.imageUrl ?? standardImageUrl}
+          isSelected={selectedChoices.includes(choice)}
           reason={
-            !editor.isAvailable(choice) && (
-              <UnavailableReason editor={editor} option={option} choice={choice} style={styles.reason} />
+            unavailableChoices.includes(choice) && (
+              <UnavailableReason field={field} choice={choice} style={styles.reason} />
             )
           }
-          onPress={() => editor.toggleChoice(option, choice)}
+          onPress={() => actions.toggleChoice(option, choice)}
         />
       ))}
     </Stack>

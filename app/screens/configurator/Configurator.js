@@ -10,7 +10,7 @@ import { WithdrawnNotices } from '../product/options/WithdrawnNotices.js';
 import { PurchaseBar } from '../product/purchase/PurchaseBar.js';
 import { ChoiceCards } from './ChoiceCards.js';
 import { PhoneLayout, TabletLayout } from './ConfiguratorLayout.js';
-import { ReviewStep } from './ReviewStep.js';
+import { ReviewActions, ReviewStep } from './ReviewStep.js';
 import { StepRail } from './StepRail.js';
 import { useConfigurator } from './useConfigurator.js';
 
@@ -54,6 +54,7 @@ export function Configurator({ product, preset }) {
         <IconButton icon="refresh-outline" label="Start again" onPress={configurator.confirmRestart} />
       }
       rail={<StepRail steps={steps} onOpenStep={openStep} />}
+      reviewActions={isReview && <ReviewActions editor={editor} purchase={purchase} />}
       footer={<PurchaseBar purchase={purchase} action={configurator.mainAction} />}
     >
       <StepHeading {...configurator} />
@@ -61,7 +62,6 @@ export function Configurator({ product, preset }) {
       {isReview ? (
         <ReviewStep
           editor={editor}
-          purchase={purchase}
           steps={steps.slice(0, -1)}
           onEditStep={(index) => openStep(index, { isFromReview: true })}
         />

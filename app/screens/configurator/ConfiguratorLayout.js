@@ -10,7 +10,7 @@ import { PreviewCard } from './PreviewCard.js';
 const MIN_PINNED_WINDOW_HEIGHT = 760;
 
 /** The preview stays above the scrolling choices, where that leaves room for them and for a keyboard. */
-export function PhoneLayout({ editor, options, rail, children, ...screenProps }) {
+export function PhoneLayout({ editor, options, rail, reviewActions, children, ...screenProps }) {
   const { height, fontScale } = useWindowDimensions();
   const isPinned =
     height / fontScale >= MIN_PINNED_WINDOW_HEIGHT && options.length > 0 && !options.some(isCustomisation);
@@ -27,12 +27,13 @@ export function PhoneLayout({ editor, options, rail, children, ...screenProps })
     >
       {!isPinned && preview}
       {children}
+      {reviewActions}
     </Screen>
   );
 }
 
 /** The preview and summary stay beside the scrolling choices. */
-export function TabletLayout({ editor, options, rail, scrollRef, children, ...screenProps }) {
+export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, children, ...screenProps }) {
   const styles = useStyles();
   const paneProps = {
     tabIndex: 0,
@@ -45,9 +46,11 @@ export function TabletLayout({ editor, options, rail, scrollRef, children, ...sc
       <View style={styles.panes}>
         <ScrollView {...paneProps}>
           <PreviewCard editor={editor} activeOptions={options} />
-          <Card title={editor.product.title}>
-            <SelectionList selections={editor.item.selections} />
-          </Card>
+          {reviewActions || (
+            <Card title={editor.product.title}>
+              <SelectionList selections={editor.item.selections} />
+            </Card>
+          )}
         </ScrollView>
         <ScrollView {...paneProps} ref={scrollRef}>
           {children}

@@ -48,18 +48,23 @@ function StepSummary({ editor: { product, item }, step, onEdit }) {
   );
 }
 
-export function ReviewStep({ editor, purchase, steps, onEditStep }) {
+export function ReviewStep({ editor, steps, onEditStep }) {
+  return (
+    <Card>
+      <ProductSummary product={editor.product} sku={editor.item.sku} />
+      {steps.map((step, index) => (
+        <Fragment key={index}>
+          <Divider />
+          <StepSummary editor={editor} step={step} onEdit={() => onEditStep(index)} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+export function ReviewActions({ editor, purchase }) {
   return (
     <>
-      <Card>
-        <ProductSummary product={editor.product} sku={editor.item.sku} />
-        {steps.map((step, index) => (
-          <Fragment key={index}>
-            <Divider />
-            <StepSummary editor={editor} step={step} onEdit={() => onEditStep(index)} />
-          </Fragment>
-        ))}
-      </Card>
       <PriceCard editor={editor} purchase={purchase} />
       <ActionRow>
         <WishlistButton purchase={purchase} />

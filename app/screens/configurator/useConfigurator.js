@@ -1,7 +1,6 @@
 import { filterByStep, listSteps } from '@hobandhatch/domain/options/steps.js';
 import { useMemo, useState } from 'react';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
-import { deleteDraft } from '../../stores/draftStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { useOptionEditor } from '../product/options/useOptionEditor.js';
 import { usePurchase } from '../product/purchase/usePurchase.js';
@@ -22,8 +21,8 @@ export function useConfigurator(product, preset, scrollRef) {
   const optionSteps = useMemo(() => listSteps(product), [product]);
   const reviewIndex = optionSteps.length;
   const progress = useConfiguratorProgress(product, preset, reviewIndex);
-  const { selections, setSelections, stepIndex } = progress;
-  const editor = useOptionEditor({ product, selections, setSelections, scrollRef });
+  const { selections, updateSelections, stepIndex } = progress;
+  const editor = useOptionEditor({ product, selections, updateSelections, scrollRef });
   const [returnsToReview, setReturnsToReview] = useState(false);
 
   const getStatus = (step, index) => {
@@ -40,7 +39,7 @@ export function useConfigurator(product, preset, scrollRef) {
     progress.setStepIndex(index);
     setReturnsToReview(isFromReview);
     scrollRef.current.scrollTo({ y: 0, animated: false });
-    editor.reportProblems(problems);
+    editor.actions.reportProblems(problems);
   };
   const openFirstProblem = (problems) => {
     const index = optionSteps.findIndex((step) => filterByStep([problems[0]], step).length > 0);
@@ -52,11 +51,11 @@ export function useConfigurator(product, preset, scrollRef) {
     const problems = filterByStep(editor.item.problems, steps[stepIndex]).filter(
       ({ code }) => code !== 'requirement' && code !== 'incompatible',
     );
-    if (problems.length > 0) editor.reportProblems(problems);
+    if (problems.length > 0) editor.actions.reportProblems(problems);
     else openStep(returnsToReview ? reviewIndex : stepIndex + 1);
   };
   const finishDraft = () => {
-    if (!preset) deleteDraft(product.id);
+    progress.discardDraft();
     navigateToTab('Basket');
   };
   const purchase = usePurchase(editor, {

@@ -1,5 +1,5 @@
 import { getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { BasketButton } from '../../components/BasketButton.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
@@ -67,20 +67,24 @@ export function ProductPage({ product, preset, isPlaceholder }) {
   const scrollRef = useRef(null);
   const defaultSelections = useMemo(() => getDefaultSelections(product), [product]);
   const [editedSelections, setSelections] = useState(preset?.selections);
+  const updateSelections = useCallback(
+    (update) => setSelections((current) => update(current ?? defaultSelections)),
+    [defaultSelections],
+  );
   const editor = useOptionEditor({
     product,
     selections: editedSelections ?? defaultSelections,
-    setSelections,
+    updateSelections,
     scrollRef,
   });
-  const purchase = usePurchase(editor, { preset, onProblems: editor.reportProblems });
+  const purchase = usePurchase(editor, { preset, onProblems: editor.actions.reportProblems });
   const configureAction = useConfigureAction(product);
   const { imageUrl } = editor.item;
-  const images = useMemo(
-    () => [...new Set([imageUrl, ...product.images])].filter(Boolean),
-    [imageUrl, product],
-  );
-  // An option change must not render the description and reviews again.
+  // These stay out of the render that follows each change of option.
+  const gallery = useMemo(() => {
+    const images = [...new Set([imageUrl, ...product.images])].filter(Boolean);
+    return <ProductGallery images={images} title={product.title} />;
+  }, [imageUrl, product]);
   const information = useMemo(() => <ProductInformation product={product} />, [product]);
 
   const needsConfigurator = product.configurable && !product.isDiscontinued;
@@ -121,11 +125,7 @@ export function ProductPage({ product, preset, isPlaceholder }) {
       }
       footer={<PurchaseBar purchase={purchase} action={needsConfigurator ? configureAction : mainAction} />}
     >
-      <ProductLayout
-        gallery={<ProductGallery images={images} title={product.title} />}
-        buyingPanel={buyingPanel}
-        information={information}
-      />
+      <ProductLayout gallery={gallery} buyingPanel={buyingPanel} information={information} />
       <SwitchSheet editor={editor} />
     </Screen>
   );

@@ -3,28 +3,25 @@ import { Stack } from '../../../components/Stack.js';
 import { PriceDelta } from './PriceDelta.js';
 import { UnavailableReason } from './UnavailableReason.js';
 
-export function AddonChoices({ editor, option }) {
+export function AddonChoices({ field }) {
+  const { product, option, selectedChoices, unavailableChoices, actions } = field;
   return (
     <Stack role="group" aria-label={option.name} gap="xs">
       {option.choices.map((choice) => {
-        const isAvailable = editor.isAvailable(choice);
+        const isAvailable = !unavailableChoices.includes(choice);
         return (
           <Stack key={choice.id} gap="xs">
             <Checkbox
               label={choice.label}
               description={choice.description}
               trailing={
-                <PriceDelta
-                  product={editor.product}
-                  deltaPence={choice.priceDeltaPence}
-                  isMuted={!isAvailable}
-                />
+                <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={!isAvailable} />
               }
-              isChecked={editor.isSelected(choice)}
+              isChecked={selectedChoices.includes(choice)}
               isDisabled={!isAvailable}
-              onChange={() => editor.toggleChoice(option, choice)}
+              onChange={() => actions.toggleChoice(option, choice)}
             />
-            {!isAvailable && <UnavailableReason editor={editor} option={option} choice={choice} />}
+            {!isAvailable && <UnavailableReason field={field} choice={choice} />}
           </Stack>
         );
       })}

@@ -1,5 +1,5 @@
 import { describeNumberRange, stepNumber } from '@hobandhatch/domain/options/customisations.js';
-import { isOptionRequired, setCustomValue } from '@hobandhatch/domain/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
@@ -78,10 +78,16 @@ function TextValueInput({ product, option, value, price, onChange, ...fieldProps
 }
 
 /** A `text` or `number` option. Its `problem` waits while the customer types, unless it stopped an action. */
-export function CustomisationField({ editor, option, problem, isReported }) {
+export function CustomisationField({
+  product,
+  option,
+  value,
+  priceDeltaPence,
+  problem,
+  isReported,
+  actions,
+}) {
   const [isTyping, setIsTyping] = useState(false);
-  const { product, selections, item } = editor;
-  const findSelection = (list) => list.find(({ optionId }) => optionId === option.id);
   const Input = option.kind === 'number' ? NumberInput : TextValueInput;
   const notes = [option.unit, !isOptionRequired(option) && 'optional'].filter(Boolean);
   return (
@@ -89,12 +95,12 @@ export function CustomisationField({ editor, option, problem, isReported }) {
       product={product}
       option={option}
       label={notes.length > 0 ? `${option.name} (${notes.join(', ')})` : option.name}
-      value={findSelection(selections)?.value ?? ''}
-      price={<PriceDelta product={product} deltaPence={findSelection(item.selections)?.priceDeltaPence} />}
+      value={value}
+      price={<PriceDelta product={product} deltaPence={priceDeltaPence} />}
       error={isTyping && !isReported ? undefined : problem?.message}
       onFocus={() => setIsTyping(true)}
       onBlur={() => setIsTyping(false)}
-      onChange={(value) => editor.setSelections(setCustomValue(selections, option, value))}
+      onChange={(nextValue) => actions.setCustomValue(option, nextValue)}
     />
   );
 }

@@ -8,25 +8,25 @@ import { UnavailableReason } from './UnavailableReason.js';
 
 const MAX_UNFOLDED_REASONS = 2;
 
-function buildPickerItem(editor, choice) {
-  const isEnabled = editor.isAvailable(choice);
-  const note = isEnabled ? formatPriceDelta(editor.product, choice.priceDeltaPence) : 'not available';
+function buildPickerItem({ product, unavailableChoices }, choice) {
+  const isEnabled = !unavailableChoices.includes(choice);
+  const note = isEnabled ? formatPriceDelta(product, choice.priceDeltaPence) : 'not available';
   return { value: choice.id, label: note ? `${choice.label} (${note})` : choice.label, isEnabled };
 }
 
 /** A picker, with the reason for each unavailable choice below it, since no platform's picker has room for one. */
-export function SelectChoices({ editor, option, isInvalid }) {
+export function SelectChoices({ field }) {
+  const { product, option, selectedChoices, unavailableChoices, actions } = field;
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const selectedChoice = option.choices.find(editor.isSelected);
-  const unavailableChoices = option.choices.filter((choice) => !editor.isAvailable(choice));
+  const [selectedChoice] = selectedChoices;
   const emptyLabel = isOptionRequired(option) ? 'Choose…' : 'None';
 
   const changeChoice = (choiceId) => {
     const choice = option.choices.find(({ id }) => id === choiceId);
-    if (!choice) editor.removeSelection({ optionId: option.id });
+    if (!choice) actions.removeSelection({ optionId: option.id });
     // The iOS wheel stops on any item, and turns back when its value does not change.
-    else if (!editor.isAvailable(choice)) editor.setSwitchTarget({ option, choice });
-    else if (choice !== selectedChoice) editor.toggleChoice(option, choice);
+    else if (unavailableChoices.includes(choice)) actions.setSwitchTarget({ option, choice });
+    else if (choice !== selectedChoice) actions.toggleChoice(option, choice);
   };
 
   return (
@@ -35,12 +35,12 @@ export function SelectChoices({ editor, option, isInvalid }) {
         label={option.name}
         items={[
           { value: '', label: emptyLabel, isEnabled: true },
-          ...option.choices.map((choice) => buildPickerItem(editor, choice)),
+          ...option.choices.map((choice) => buildPickerItem(field, choice)),
         ]}
         value={selectedChoice?.id ?? ''}
         valueLabel={selectedChoice?.label ?? emptyLabel}
-        trailing={<PriceDelta product={editor.product} deltaPence={selectedChoice?.priceDeltaPence} />}
-        isInvalid={isInvalid}
+        trailing={<PriceDelta product={product} deltaPence={selectedChoice?.priceDeltaPence} />}
+        isInvalid={field.isReported && field.problems.length > 0}
         onChange={changeChoice}
       />
       {Boolean(selectedChoice?.description) && (
@@ -50,7 +50,7 @@ export function SelectChoices({ editor, option, isInvalid }) {
       )}
       {isUnfolded || unavailableChoices.length <= MAX_UNFOLDED_REASONS ? (
         unavailableChoices.map((choice) => (
-          <UnavailableReason key={choice.id} editor={editor} option={option} choice={choice} isNamed />
+          <UnavailableReason key={choice.id} field={field} choice={choice} isNamed />
         ))
       ) : (
         <Button

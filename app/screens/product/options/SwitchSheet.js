@@ -1,7 +1,7 @@
 import { explainUnavailability } from '@hobandhatch/domain/options/availability.js';
 import { planSwitch } from '@hobandhatch/domain/options/planSwitch.js';
 import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
-import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
+import { isOptionRequired, listSelectedChoices } from '@hobandhatch/domain/options/selections.js';
 import { useMemo } from 'react';
 import { Button } from '../../../components/Button.js';
 import { DetailRow } from '../../../components/DetailRow.js';
@@ -42,12 +42,15 @@ function SwitchPreview({ editor, option, choice, onClose }) {
   const plan = useMemo(() => planSwitch(product, selections, choice.id), [product, selections, choice]);
   if (!plan) return <Notice tone="warning" message="No combination of options allows this at the moment." />;
 
-  const replacedChoice = option.kind === 'select' ? option.choices.find(editor.isSelected) : undefined;
+  const replacedChoice =
+    option.kind === 'select'
+      ? listSelectedChoices(product, selections).find((entry) => entry.option === option)?.choice
+      : undefined;
   const requirements = resolveSelections(product, plan.selections).problems.filter(
     ({ code }) => code === 'requirement',
   );
   const applySwitch = () => {
-    editor.setSelections(plan.selections);
+    editor.actions.setSelections(plan.selections);
     onClose();
   };
   return (
@@ -62,7 +65,7 @@ function SwitchPreview({ editor, option, choice, onClose }) {
           <>
             <Divider />
             <DetailRow
-              label="Price difference ex VAT"
+              label="Difference ex VAT"
               value={formatPriceDelta(product, plan.priceDifferencePence) ?? 'None'}
             />
           </>
@@ -80,7 +83,7 @@ export function SwitchSheet({ editor }) {
   const { product, switchTarget } = editor;
   // A refetch can replace the option while its sheet is open.
   if (!product.options.includes(switchTarget?.option)) return null;
-  const closeSheet = () => editor.setSwitchTarget(null);
+  const closeSheet = () => editor.actions.setSwitchTarget(null);
   return (
     <Sheet isOpen title={`Switch to “${switchTarget.choice.label}”?`} onClose={closeSheet}>
       <SwitchPreview editor={editor} {...switchTarget} onClose={closeSheet} />

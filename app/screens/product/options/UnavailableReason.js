@@ -7,12 +7,12 @@ import { Touchable } from '../../../components/Touchable.js';
 import { createStyles } from '../../../theme/theme.js';
 
 /** Says which selections rule out `choice`, and offers the switch. `isNamed` adds the choice's label. */
-export function UnavailableReason({ editor, option, choice, isNamed, style }) {
+export function UnavailableReason({ field, choice, isNamed, style }) {
   const styles = useStyles();
-  const { product, selections } = editor;
+  const { product, option, allSelections, actions } = field;
   const { message } = useMemo(
-    () => explainUnavailability(product, selections, choice.id),
-    [product, selections, choice],
+    () => explainUnavailability(product, allSelections, choice.id),
+    [product, allSelections, choice],
   );
   return (
     <View style={[styles.panel, style]}>
@@ -22,7 +22,7 @@ export function UnavailableReason({ editor, option, choice, isNamed, style }) {
       </Text>
       <Touchable
         aria-label={`Switch to this: ${choice.label}`}
-        onPress={() => editor.setSwitchTarget({ option, choice })}
+        onPress={() => actions.setSwitchTarget({ option, choice })}
         style={styles.action}
       >
         <Icon name="swap-horizontal" size={16} color="primary" />

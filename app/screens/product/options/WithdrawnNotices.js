@@ -18,7 +18,7 @@ export function WithdrawnNotices({ editor }) {
             label="Continue without it"
             variant="outline"
             isCompact
-            onPress={() => editor.removeSelection(problem)}
+            onPress={() => editor.actions.removeSelection(problem)}
           />
         </Notice>
       ))}
