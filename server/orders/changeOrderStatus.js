@@ -17,7 +17,7 @@ export async function changeOrderStatus(context, transaction, order, change) {
   if (!canTransitionOrder(order, status)) {
     throw new ApiError('invalid_status_change', { currentStatus: order.status, requestedStatus: status });
   }
-  const customer = await recordOrderStatus(transaction, order.id, {
+  const { estimatedArrivalDate, ...customer } = await recordOrderStatus(transaction, order.id, {
     ...change,
     createdAt: context.clock.now(),
   });
@@ -26,6 +26,6 @@ export async function changeOrderStatus(context, transaction, order, change) {
   }
   if (isInvoicingTransition(order, status))
     await issueInvoice(context, transaction, { order, customer, staffId });
-  const email = buildStatusEmail(order, customer, change);
+  const email = buildStatusEmail({ ...order, estimatedArrivalDate }, customer, change);
   if (email) await enqueueEmail(context, transaction, email);
 }

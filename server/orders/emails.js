@@ -17,13 +17,14 @@ function describeLine({ qty, title, sku, selections, unitExVatPence }) {
   ].join('\n');
 }
 
-function describePurchase({ lines, totals, depot, deliveryAddress }) {
+function describePurchase({ lines, totals, depot, deliveryAddress, estimatedArrivalDate }) {
   return [
     lines.map(describeLine).join('\n'),
     `Delivery: ${formatPence(totals.delivery)}\nVAT: ${formatPence(totals.vat)}\nTotal: ${formatPence(totals.total)}`,
     depot
       ? `We'll email you when it is ready to collect from our ${depot.name} depot.`
       : `We'll deliver it to ${formatAddress(deliveryAddress)}.`,
+    estimatedArrivalDate && `We expect it to arrive on ${formatWeekdayDate(estimatedArrivalDate)}.`,
   ];
 }
 
@@ -33,8 +34,6 @@ const STATUS_MESSAGE_BUILDERS = {
     'is confirmed',
     `Thank you. We have received your payment of ${formatPence(order.totals.total)}.`,
     ...describePurchase(order),
-    order.estimatedArrivalDate &&
-      `We expect it to arrive on ${formatWeekdayDate(order.estimatedArrivalDate)}.`,
   ],
   processing: (order) => [
     'has been invoiced',
@@ -48,7 +47,7 @@ const STATUS_MESSAGE_BUILDERS = {
   ],
   readyToCollect: ({ depot, number }) => [
     'is ready to collect',
-    `Your order is waiting at our ${depot.name} depot: ${formatAddress(depot)}. Quote ${number} at the counter.`,
+    `Your order is waiting at our ${depot.name} depot: ${formatAddress(depot)}. Give the number ${number} at the counter.`,
     depot.openingHours.join('\n'),
   ],
   completed: ({ depot }) => [

@@ -66,12 +66,21 @@ export function countOrdersByStatus(database, userId) {
   );
 }
 
-/** Sets the status and records its event in one round trip. Returns the customer's `{ email, name, company }`. */
+/**
+ * Sets the status, records its event and clears an arrival estimate that can no longer be met, in one round trip.
+ * Returns the resulting `estimatedArrivalDate`, and the customer's `email`, `name` and `company`.
+ */
 export function recordOrderStatus(transaction, orderId, { status, note, staffId, createdAt }) {
   return queryRow(
     transaction,
-    `WITH event AS (${INSERT_STATUS_EVENT}), updated AS (UPDATE orders SET status = $2 WHERE id = $1 RETURNING user_id)
-     SELECT email, name, company FROM users JOIN updated ON id = user_id`,
+    `WITH event AS (${INSERT_STATUS_EVENT}),
+     updated AS (
+       UPDATE orders SET status = $2, estimated_arrival_date = CASE
+         WHEN estimated_arrival_date > ($5 AT TIME ZONE 'Europe/London')::date THEN estimated_arrival_date END
+       WHERE id = $1 RETURNING user_id, estimated_arrival_date
+     )
+     SELECT email, name, company, estimated_arrival_date AS "estimatedArrivalDate"
+     FROM users JOIN updated ON id = user_id`,
     [orderId, status, note, staffId, createdAt],
   );
 }

@@ -1,20 +1,15 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { runScript } from '../support/commands.js';
 import { setUpShop } from '../support/setUpShop.js';
 import { createStaffClient } from '../support/staffClient.js';
-
-const COMMAND_PATH = fileURLToPath(new URL('../../server/commands/createStaffAccount.js', import.meta.url));
 
 const shop = setUpShop();
 
 /** Runs staff:create and returns the login that it printed. */
 async function runStaffCommand(email, ...options) {
-  const env = { DATABASE_URL: shop.context.config.databaseUrl };
-  const { stdout } = await promisify(execFile)(process.execPath, [COMMAND_PATH, email, ...options], {
-    env: { ...process.env, ...env },
-  });
+  const environment = { DATABASE_URL: shop.context.config.databaseUrl };
+  const { exitCode, stdout, stderr } = await runScript('staff:create', [email, ...options], { environment });
+  if (exitCode !== 0) throw new Error(stderr);
   return { email, password: /shown once\): (\S+)/.exec(stdout)?.[1] };
 }
 
@@ -48,8 +43,5 @@ test.each([
   [['picker', '--name', 'Test Picker'], 'EMAIL must be an email address'],
   [['absent@example.test', '--reset'], 'has no staff login'],
 ])('the arguments %j are refused', async (commandArguments, expectedMessage) => {
-  await expect(runStaffCommand(...commandArguments)).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining(expectedMessage),
-  });
+  await expect(runStaffCommand(...commandArguments)).rejects.toThrow(expectedMessage);
 });

@@ -23,6 +23,10 @@
   box-shadow: inset 0 0 0 1px;
 }
 
+form .row > button {
+  flex-grow: 1;
+}
+
 .field {
   margin-bottom: 16px;
 }

@@ -8,11 +8,12 @@ import { listOrderInvoices } from '../../invoices/queries.js';
 import { findOrder, findOrderUserId } from '../../orders/queries.js';
 import { listOrderRefunds } from '../../refunds/queries.js';
 import { listStaffEvents } from '../../statusEvents/queries.js';
-import { Address, Card, Columns, DetailList, History } from '../components/content.js';
+import { Address, Card, Columns, DetailList, History, Notice } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { InvoiceCard, RefundCard } from './accountingCards.js';
 import { CorrectionCard, NextStepCard } from './actionCards.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
+import { findOpenReversalReview } from './queries.js';
 
 // Erasing an account blanks the addresses of its orders.
 const renderAddress = (address) => address?.line1 && html`<${Address} address=${address} />`;
@@ -43,19 +44,26 @@ function CustomerCard({ order, customer }) {
   return html`<${Card} title="Customer"><${DetailList} details=${details} /><//>`;
 }
 
+function ReversalNotice({ review }) {
+  const link = html`<a href="/staff/payment-reviews/${review.id}">Open the review</a>`;
+  return html`<${Notice} tone="danger">The payment has been reversed, so hold this order. ${link}<//>`;
+}
+
 export const orderPage = {
   method: 'get',
   path: '/orders/:id',
   async handle({ pool }, { params }) {
     const userId = requireFound(await findOrderUserId(pool, params.id), params);
-    const [order, customer, events, invoices, refunds] = await Promise.all([
+    const [order, customer, events, invoices, refunds, reversalReview] = await Promise.all([
       findOrder(pool, userId, params.id),
       findUser(pool, userId),
       listStaffEvents(pool, params.id),
       listOrderInvoices(pool, params.id),
       listOrderRefunds(pool, params.id),
+      findOpenReversalReview(pool, params.id),
     ]);
     const aside = html`
+      ${reversalReview && html`<${ReversalNotice} review=${reversalReview} />`}
       <${NextStepCard} order=${order} />
       <${CustomerCard} order=${order} customer=${customer} />
       <${CorrectionCard} order=${order} invoices=${invoices} />

@@ -51,3 +51,12 @@ export function countWorkLists(database) {
   );
   return queryRow(database, `SELECT ${columns.join(', ')}`);
 }
+
+export function findOpenReversalReview(database, orderId) {
+  return queryRow(
+    database,
+    `SELECT payment_reviews.id FROM payment_reviews JOIN payment_attempts ON payment_attempts.id = attempt_id
+     WHERE order_id = $1 AND kind = 'reversal' AND payment_reviews.status = 'open'`,
+    [orderId],
+  );
+}

@@ -1,11 +1,5 @@
-import { readSuccessBody } from '../../support/apiClient.js';
-import {
-  buildCheckout,
-  buildRequestLine,
-  createCustomer,
-  createProduct,
-  TEST_CARDS,
-} from '../../support/factories.js';
+import { requestLease } from '../../support/customerRequests.js';
+import { buildRequestLine, createCustomer, createProduct, TEST_CARDS } from '../../support/factories.js';
 import { placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
 import { createPurchase, listOrderCharges } from '../../support/payments.js';
 import { readPdfText } from '../../support/pdf.js';
@@ -74,15 +68,7 @@ test('nobody can cancel while the outcome of a payment is unknown', async () => 
 
 test('an order that awaits a lease decision can be neither cancelled nor advanced', async () => {
   const customer = await createCustomer(shop);
-  const checkout = await buildCheckout(customer, [buildRequestLine(await createProduct(shop))]);
-  const lease = await readSuccessBody(
-    customer.post('/lease-requests', {
-      ...checkout,
-      termMonths: 36,
-      businessName: 'Test Café',
-      yearsTrading: 3,
-    }),
-  );
+  const lease = await requestLease(customer, [buildRequestLine(await createProduct(shop))]);
   const [order] = (await customer.get('/orders')).body.items;
   expect(order.leaseId).toBe(lease.id);
   await customer.post(`/orders/${order.id}/cancel`).expect(409, /lease_undecided/);

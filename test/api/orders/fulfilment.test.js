@@ -1,5 +1,6 @@
 import { RANGE_OPTIONS } from '../../support/factories.js';
 import { LEEDS_COLLECTION, LPG_WITH_CASTORS, placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
+import { createPurchase, sendPaymentWebhook } from '../../support/payments.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
 
@@ -59,6 +60,22 @@ test('a delivery reduces the warehouse stock once, and passes the note on', asyn
     1,
   );
   expect((await staff.get(staffPath)).text).toMatch(/Dispatched<\/strong><div[^<]*· Demo Staff/);
+});
+
+test('an arrival estimate is dropped once it can no longer be met', async () => {
+  const { order, getOrder } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
+  await advanceOrder(staff, order, ['processing']);
+  expect((await getOrder()).estimatedArrivalDate).toMatch(order.estimatedArrivalDate);
+  shop.clock.setTime(`${order.estimatedArrivalDate}T09:00:00Z`);
+  await advanceOrder(staff, order, ['dispatched']);
+  expect((await getOrder()).estimatedArrivalDate).toBeNull();
+});
+
+test('the order page warns the picker of a reversed payment', async () => {
+  const { order, payOrder, getFakePayment } = await createPurchase(shop);
+  await payOrder().expect(200);
+  await sendPaymentWebhook(shop, await getFakePayment(), 'reversal');
+  await staff.get(`/staff/orders/${order.id}`).expect(200, /has been reversed, so hold this order/);
 });
 
 test('cancelling an unpaid checkout sends no email', async () => {
