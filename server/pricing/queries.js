@@ -18,8 +18,9 @@ export function getPricingData(database, { lines, depotId, replacesOrderId, user
            is_made_to_order AS "isMadeToOrder", lead_time_days AS "leadTimeDays",
            greatest(on_hand_quantity - reserved_quantity + coalesce((
              SELECT quantity FROM stock_reservations JOIN orders ON orders.id = order_id
-             WHERE order_id = (SELECT $3::uuid) AND user_id = (SELECT $4::uuid) AND status = 'pending'
-               AND payment_deadline IS NOT NULL AND product_id = products.id AND location_id = $2
+             WHERE (SELECT $3::uuid IS NOT NULL) AND order_id = (SELECT $3) AND user_id = (SELECT $4::uuid)
+               AND status = 'pending' AND payment_deadline IS NOT NULL
+               AND product_id = products.id AND location_id = $2
            ), 0), 0) AS stock
          FROM products LEFT JOIN stock_levels ON product_id = products.id AND location_id = $2
          WHERE products.id = ANY((SELECT $1::uuid[])::uuid[])

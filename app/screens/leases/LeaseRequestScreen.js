@@ -60,7 +60,10 @@ function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
   const checkout = { ...(quote ? { quoteId: quote.id } : { lines }), ...fulfilment.request, replacesOrderId };
   const isSending = mutation.isPending || mutation.isSuccess;
   const priceQuery = useBasketPriceQuery(checkout, { enabled: !isSending });
-  const basket = priceQuery.isSuccess && !priceQuery.isPlaceholderData ? priceQuery.data : null;
+  // A request whose response was lost may hold the quote, which then fails to price. It must stay retryable.
+  const isOutcomeUnknown = mutation.isError && !mutation.error.isRefusal;
+  const basket =
+    (priceQuery.isSuccess || isOutcomeUnknown) && !priceQuery.isPlaceholderData ? priceQuery.data : null;
   const isLeasable = basket?.changes.length === 0 && basket.totals.total >= MIN_LEASE_TOTAL_PENCE;
 
   const { control, handleSubmit, formState } = useForm({

@@ -1,13 +1,11 @@
-import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
 import { isOrderEligibleForForms } from '@hobandhatch/domain/serviceFormWindows.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useOrdersQuery } from '../../api/orders.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { RequestCard } from '../customerRequests/RequestCard.js';
+import { OrderCard } from '../orders/OrderCard.js';
 
 export function OrderChooser({ onSelectOrder }) {
   const navigation = useNavigation();
@@ -25,15 +23,7 @@ export function OrderChooser({ onSelectOrder }) {
             action={{ label: 'Contact us', onPress: () => navigation.navigate('Help') }}
           />
         }
-        renderItem={({ item: order }) => (
-          <RequestCard
-            title={order.number}
-            status={{ label: getOrderStatusLabel(order) }}
-            caption={formatDate(order.createdAt)}
-            lines={order.lines}
-            onPress={() => onSelectOrder(order)}
-          />
-        )}
+        renderItem={({ item: order }) => <OrderCard order={order} onPress={() => onSelectOrder(order)} />}
       />
     </Screen>
   );

@@ -1,0 +1,80 @@
+import { listBasketQuantities } from '../support/baskets.js';
+import { createPricedQuote, getAvailableStock } from '../support/customerRequests.js';
+import { buildRequestLine, createCustomer, createProduct, TEST_CARDS } from '../support/factories.js';
+import { createStaffClient } from '../support/staffClient.js';
+import { fillFields, openAsCustomer, pressButton } from './support/app.js';
+import {
+  chooseRadio,
+  dropNextResponse,
+  expectText,
+  listOrders,
+  openCheckout,
+  openFilledBasket,
+  pressPay,
+} from './support/checkout.js';
+import { openRequestAsStaff, saveDecision } from './support/customerRequests.js';
+import { expect, test } from './support/fixtures.js';
+
+async function sendLeaseRequest(page) {
+  await chooseRadio(page, '48 months');
+  await fillFields(page, { 'Business name': "Łukasz's Café & Grill", 'Years trading': '0' });
+  await pressButton(page, 'Send lease request');
+}
+
+test('a basket is leased with one request, which staff approve @tablet', async ({ page, shop }) => {
+  const { customer, product } = await openFilledBasket(page, shop);
+  await pressButton(page, /^Lease this basket/);
+  await pressButton(page, 'Send lease request');
+  await expectText(page, 'Enter the name of your business.');
+  await dropNextResponse(page, 'POST', `${shop.url}/lease-requests`);
+  await sendLeaseRequest(page);
+  await expectText(page, "We couldn't reach");
+  await pressButton(page, 'Send lease request');
+  await expectText(page, 'Lease requested');
+  expect(await listBasketQuantities(customer)).toEqual([]);
+
+  const staffPage = await openRequestAsStaff(page, shop, '/staff/leases');
+  for (const text of ["Łukasz's Café & Grill", '48 months', '£1,200.00']) await expectText(staffPage, text);
+  await saveDecision(staffPage, 'approved', '£31 a month.');
+
+  await page.reload();
+  for (const text of ['Lease approved', '£31 a month.']) await expectText(page, text);
+  await expect(page.getByRole('button', { name: 'Withdraw request' })).toHaveCount(0);
+  expect(await listOrders(customer)).toMatchObject([{ status: 'processing', paymentMethod: 'lease' }]);
+  expect(await getAvailableStock(shop, product)).toBe(49);
+});
+
+test('a lease from checkout replaces the order that a card was declined for', async ({ page, shop }) => {
+  const { customer } = await openCheckout(page, shop, {
+    cardNumber: TEST_CARDS.declined,
+    customer: { isPublicSector: true },
+    product: { stock: 1 },
+  });
+  await pressPay(page);
+  await expectText(page, 'declined');
+  await chooseRadio(page, 'Lease');
+  await pressButton(page, 'Continue to lease request');
+  await sendLeaseRequest(page);
+  await expectText(page, 'Lease requested');
+  expect(await listOrders(customer)).toMatchObject([{ paymentMethod: 'lease' }, { status: 'cancelled' }]);
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Basket', exact: true })).toBeVisible();
+  await expectText(page, 'Your basket is empty');
+});
+
+test('a lease request on a quote can be retried, and withdrawn', async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  const quote = await createPricedQuote(await createStaffClient(shop), customer, [
+    buildRequestLine(await createProduct(shop)),
+  ]);
+  await openAsCustomer(page, customer, `/quotes/${quote.id}`);
+  await pressButton(page, 'Lease it instead');
+  await dropNextResponse(page, 'POST', `${shop.url}/lease-requests`);
+  await sendLeaseRequest(page);
+  await expectText(page, 'This quote is already on order');
+  await pressButton(page, 'Send lease request');
+  await pressButton(page, 'Withdraw request');
+  await pressButton(page, 'Withdraw');
+  await expectText(page, 'Request withdrawn');
+  expect(await listOrders(customer)).toMatchObject([{ status: 'cancelled', totals: quote.totals }]);
+});

@@ -1,0 +1,130 @@
+import { getDefaultSelections } from '../../domain/options/selections.js';
+import { fillFields, openAsCustomer, pressButton } from '../e2e/support/app.js';
+import { chooseRadio, expectText } from '../e2e/support/checkout.js';
+import {
+  choosePhotos,
+  createPngFile,
+  openRequestAsStaff,
+  saveDecision,
+} from '../e2e/support/customerRequests.js';
+import { test } from '../e2e/support/fixtures.js';
+import { fillBasket } from '../support/baskets.js';
+import { createCompletedOrder, HEIC_BYTES, requestQuote } from '../support/customerRequests.js';
+import { buildRequestLine, createCustomer } from '../support/factories.js';
+import { createStaffClient } from '../support/staffClient.js';
+import { captureScreen } from './captureScreen.js';
+
+async function captureAtText(page, name, text) {
+  await page.getByRole('main').getByText(text).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+async function buildDemoLine(shop, sku, qty, selections = []) {
+  const [summary] = (await shop.guest.get('/products', { q: sku })).body.items;
+  const product = (await shop.guest.get(`/products/${summary.id}`)).body;
+  return buildRequestLine(product, qty, [...getDefaultSelections(product), ...selections]);
+}
+
+/** Returns a customer whose basket holds `lines`. */
+async function createShopper(shop) {
+  const lines = [
+    await buildDemoLine(shop, 'ASH-R6G', 1, [{ optionId: 'gas', choiceId: 'lpg' }]),
+    await buildDemoLine(shop, 'KES-F2X8', 2),
+  ];
+  const customer = await createCustomer(shop, { company: "Łukasz's Café & Grill" });
+  await fillBasket(customer, lines);
+  return { customer, lines };
+}
+
+test('quotes', async ({ page, shop }) => {
+  const { customer, lines } = await createShopper(shop);
+  await openAsCustomer(page, customer, '/quotes');
+  await captureAtText(page, 'quotes-empty', 'No quotes yet');
+  await page.goto('/basket');
+  await pressButton(page, /^Request a quote/);
+  await fillFields(page, { 'Note (optional)': 'The kitchen is up six steps. Can you deliver before 9?' });
+  await captureScreen(page, 'quote-request');
+  await pressButton(page, 'Send request');
+  await captureAtText(page, 'quote-requested', 'Quote requested');
+
+  await requestQuote(customer, lines.slice(1));
+  const staffPage = await openRequestAsStaff(page, shop, '/staff/quotes');
+  await captureAtText(staffPage, 'staff-quote', 'List price');
+  await fillFields(staffPage, {
+    'Unit price of line 1': '2750',
+    'Note to the customer': 'Includes a two-person delivery.',
+  });
+  await pressButton(staffPage, 'Send quote');
+  await captureAtText(staffPage, 'staff-quote-priced', 'Quote sent');
+  await staffPage.getByRole('link', { name: 'Back to the list' }).click();
+  await captureAtText(staffPage, 'staff-quotes', 'Not priced');
+
+  await page.goto('/quotes');
+  await captureAtText(page, 'quotes', 'Valid until');
+  await pressButton(page, /Valid until/);
+  await captureAtText(page, 'quote-priced', 'Your quote is ready');
+  await captureAtText(page, 'quote-totals', 'Lease it instead');
+});
+
+test('leases', async ({ page, shop }) => {
+  const { customer } = await createShopper(shop);
+  await openAsCustomer(page, customer, '/leases');
+  await captureAtText(page, 'leases-empty', 'No lease requests yet');
+  await page.goto('/basket');
+  await pressButton(page, /^Lease this basket/);
+  await pressButton(page, 'Send lease request');
+  await captureAtText(page, 'lease-request', 'Enter a whole number');
+  await fillFields(page, { 'Years trading': '4' });
+  await pressButton(page, 'Send lease request');
+  await captureAtText(page, 'lease', 'Lease requested');
+
+  const staffPage = await openRequestAsStaff(page, shop, '/staff/leases');
+  await captureAtText(staffPage, 'staff-lease', 'Application');
+  await saveDecision(staffPage, 'declined', 'The finance company needs filed accounts.');
+  await page.reload();
+  await captureAtText(page, 'lease-declined', 'Lease declined');
+  await page.goto('/leases');
+  await captureAtText(page, 'leases', '36 months');
+});
+
+test('returns and claims', async ({ page, shop }) => {
+  const { customer, lines } = await createShopper(shop);
+  const order = await createCompletedOrder({ shop, customer, staff: await createStaffClient(shop) }, lines);
+  shop.clock.advanceTime({ days: 3 });
+  await openAsCustomer(page, customer, '/forms');
+  await captureAtText(page, 'forms-empty', 'No returns or claims');
+  await pressButton(page, 'New return or claim');
+  await captureAtText(page, 'form-order', order.number);
+  await page.goto(`/orders/${order.id}`);
+  await captureAtText(page, 'form-actions', 'Make a warranty claim');
+  await pressButton(page, /Make a warranty claim/);
+  await captureAtText(page, 'form-new', 'How can we help?');
+  await chooseRadio(page, 'Twin-tank');
+  await chooseRadio(page, 'Leaking');
+  await fillFields(page, {
+    Description: 'Oil drips from the left drain tap when it is hot. Serial 22-0418.',
+  });
+  await captureAtText(page, 'form-reason', 'What happened?');
+  await choosePhotos(page, [
+    await createPngFile(),
+    { name: 'tap.jpg', mimeType: 'image/jpeg', buffer: HEIC_BYTES },
+  ]);
+  await expectText(page, /^Uploaded$/);
+  await page.route(`${shop.url}/uploads`, () => {});
+  await choosePhotos(page, await createPngFile());
+  await captureAtText(page, 'form-photos', 'Uploading');
+  for (const position of [3, 2]) await pressButton(page, `Remove photo ${position}`);
+  await page.goto('/forms');
+  await captureAtText(page, 'forms-draft', 'No returns or claims');
+  await pressButton(page, /Continue your draft/);
+  await pressButton(page, 'Send warranty claim');
+  await captureAtText(page, 'form-sent', 'We have your form');
+
+  const staffPage = await openRequestAsStaff(page, shop, '/staff/forms');
+  await captureAtText(staffPage, 'staff-form', 'Oil drips');
+  await saveDecision(staffPage, 'accepted', 'An engineer will call you to arrange a visit.');
+  await page.reload();
+  await captureAtText(page, 'form-accepted', 'Oil drips');
+  await page.goto('/forms');
+  await captureAtText(page, 'forms', 'Warranty claim');
+});
