@@ -1,0 +1,46 @@
+/** A child process for tests that run under a React Native preset, where the server cannot load. */
+import { once } from 'node:events';
+import { seedDemoShop } from '../../../dev/demo/seedDemoShop.js';
+import { dropDatabase } from '../../../dev/server/databases.js';
+import { createAccountResources } from '../../api/access/ownershipCases.js';
+import { readSuccessBody } from '../../support/apiClient.js';
+import { fillBasket } from '../../support/baskets.js';
+import { createProduct, RANGE_OPTIONS } from '../../support/factories.js';
+import { LPG_WITH_CASTORS } from '../../support/orders.js';
+import { createStaffClient } from '../../support/staffClient.js';
+import { createTestDatabase } from '../../support/testDatabases.js';
+import { startTestShop } from '../../support/testShop.js';
+
+process.env.TEMPLATE_DATABASE_URL = await createTestDatabase(seedDemoShop);
+const shop = await startTestShop();
+await dropDatabase(process.env.TEMPLATE_DATABASE_URL);
+
+const findFirstId = async (path, query) => (await readSuccessBody(shop.guest.get(path, query))).items[0].id;
+
+try {
+  const product = await createProduct(shop, { title: 'Test fryer', depotStock: { leeds: 5 } });
+  const range = await createProduct(shop, { title: 'Test range', options: RANGE_OPTIONS });
+  const { customer, lines, ids } = await createAccountResources({
+    shop,
+    staff: await createStaffClient(shop),
+    product,
+  });
+  await fillBasket(customer, lines);
+  const { shareCode } = await readSuccessBody(
+    customer.post('/configurations', { productId: range.id, selections: LPG_WITH_CASTORS }),
+  );
+  process.send({
+    apiUrl: shop.url,
+    session: { token: customer.token, user: customer.user },
+    ids: {
+      ...ids,
+      shareCode,
+      offer: await findFirstId('/offers'),
+      gasRange: await findFirstId('/products', { q: 'ASH-R6G' }),
+      suite: await findFirstId('/products', { q: 'ASH-S900' }),
+    },
+  });
+  await once(process, 'disconnect');
+} finally {
+  await shop.stop();
+}
