@@ -64,7 +64,10 @@ function createServices({ apiUrl, session }) {
     tokenStore: { getToken: async () => session.token },
     applePay: { checkAvailability: async () => true },
     DepotMap: null,
-    pdf: { downloadFile: async () => ({ status: 200, fileUri: 'file:///a.pdf' }), Viewer: () => <Text>PDF viewer</Text> },
+    pdf: {
+      downloadFile: async () => ({ status: 200, fileUri: 'file:///a.pdf' }),
+      Viewer: () => <Text>PDF viewer</Text>,
+    },
     pushService: { onReceive: () => () => {} },
     speech: { getVoices: async () => [], stopSpeaking: async () => {} },
   };
@@ -76,7 +79,10 @@ let fixtures;
 beforeAll(async () => {
   serverProcess = fork(require.resolve('./support/serveDemoShop.js'), { execArgv: [] });
   [fixtures] = await once(serverProcess, 'message');
-  await AsyncStorage.setItem('hobandhatch.session', JSON.stringify({ state: { user: fixtures.session.user }, version: 1 }));
+  await AsyncStorage.setItem(
+    'hobandhatch.session',
+    JSON.stringify({ state: { user: fixtures.session.user }, version: 1 }),
+  );
   configure({ asyncUtilTimeout: 30_000 });
   render(<App services={createServices(fixtures)} />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findByRole('tab', { name: 'Home' });
@@ -89,13 +95,16 @@ afterAll(async () => {
   await once(serverProcess, 'exit');
 });
 
-test.each(Object.keys({ ...tabScreens, ...stackScreens }))('%s renders with data from the server', async (name) => {
-  const [expectedText, getParams] = SCREEN_CASES[name];
-  const params = getParams?.(fixtures.ids);
-  await act(async () => navigateToTab(name in tabScreens ? name : 'Account', params));
-  if (name in stackScreens) await act(async () => navigationRef.navigate(name, params));
+test.each(Object.keys({ ...tabScreens, ...stackScreens }))(
+  '%s renders with data from the server',
+  async (name) => {
+    const [expectedText, getParams] = SCREEN_CASES[name];
+    const params = getParams?.(fixtures.ids);
+    await act(async () => navigateToTab(name in tabScreens ? name : 'Account', params));
+    if (name in stackScreens) await act(async () => navigationRef.navigate(name, params));
 
-  expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
-  expect(navigationRef.getCurrentRoute().name).toBe(name);
-  expect(screen.queryByText(/Something went wrong|That didn't load/)).toBeNull();
-});
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+    expect(navigationRef.getCurrentRoute().name).toBe(name);
+    expect(screen.queryByText(/Something went wrong|That didn't load/)).toBeNull();
+  },
+);
