@@ -8,7 +8,7 @@ const shop = setUpShop();
 /** Runs staff:create and returns the login that it printed. */
 async function runStaffCommand(email, ...options) {
   const environment = { DATABASE_URL: shop.context.config.databaseUrl };
-  const { exitCode, stdout, stderr } = await runScript('staff:create', [email, ...options], { environment });
+  const { exitCode, stdout, stderr } = await runScript('staff:create', [email, ...options], environment);
   if (exitCode !== 0) throw new Error(stderr);
   return { email, password: /shown once\): (\S+)/.exec(stdout)?.[1] };
 }
