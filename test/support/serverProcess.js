@@ -1,4 +1,4 @@
-/** Runs a server in a child process, for tests that kill it. */
+/** Runs a server in a child process, for the benchmarks and for tests that kill it. */
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
@@ -11,22 +11,16 @@ export async function serveParentProcess(addFaults) {
   process.on('disconnect', () => process.exit());
   const server = await startDevServer({ config: loadDevConfig(process.env) });
   registerShutdown(server.stop);
-  addFaults(server.paymentFake.providers);
+  addFaults?.(server.paymentFake.providers);
   process.send({ url: server.url });
 }
 
-/** Starts the module at `entryUrl` on the database of `shop`. Returns `{ url, child, killProcess }` once it serves. */
-export async function startServerProcess(entryUrl, shop, environment) {
+/** Forks the module at `entryUrl`, which sends `{ url }` once it serves. Returns `{ url, child, killProcess }`. */
+export async function forkServer(entryUrl, environment, forkOptions) {
   const child = fork(fileURLToPath(entryUrl), {
     execArgv: [],
-    env: {
-      LOG_LEVEL: 'silent',
-      ...process.env,
-      DATABASE_URL: shop.context.config.databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      ...environment,
-    },
+    env: { LOG_LEVEL: 'silent', ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
+    ...forkOptions,
   });
   const exit = once(child, 'exit');
   const [message] = await Promise.race([once(child, 'message'), exit]);
@@ -39,4 +33,9 @@ export async function startServerProcess(entryUrl, shop, environment) {
       await exit;
     },
   };
+}
+
+/** Like `forkServer`, on the database of the test shop `shop`. */
+export function startServerProcess(entryUrl, shop, environment) {
+  return forkServer(entryUrl, { DATABASE_URL: shop.context.config.databaseUrl, ...environment });
 }

@@ -7,9 +7,9 @@ import { bindServer, closeServer } from '../../server/startServer.js';
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../build/web', import.meta.url));
 
 /** Exports the dev entry and serves it on loopback. SKIP_WEB_EXPORT=1 reuses the last export. */
-export async function startWebApp() {
+export async function startWebApp(exportFlags = []) {
   if (!process.env.SKIP_WEB_EXPORT) {
-    await runExpo('dev', ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+    await runExpo('dev', ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, ...exportFlags], {
       isQuiet: true,
     });
   }
