@@ -1,21 +1,17 @@
 /** Follows docs/deployment.md on the production entry, from an empty database to the first invoice. */
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import supertest from 'supertest';
 import { testLogins } from '../../dev/demo/accounts.js';
 import { dropDatabase, prepareDatabase } from '../../dev/server/databases.js';
-import { createApiClient, readSuccessBody } from '../support/apiClient.js';
+import { readSuccessBody } from '../support/apiClient.js';
 import { setUpDirectory } from '../support/catalogueFiles.js';
-import { buildEnvironment, runScript } from '../support/commands.js';
+import { runScript } from '../support/commands.js';
 import { buildRequestLine, createCustomer, createOrder } from '../support/factories.js';
 import { readPdfText } from '../support/pdf.js';
+import { startProductionServer } from '../support/productionServer.js';
 import { advanceOrder, signInStaff } from '../support/staffClient.js';
 import { generateDatabaseUrl } from '../support/testDatabases.js';
 import { buildWorkbook } from '../support/workbooks.js';
 
-const ENTRY_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 const TEST_TIMEOUT_MS = 180_000;
 const STAFF_EMAIL = 'manager@example.test';
 const RANGE = [
@@ -27,10 +23,10 @@ const RANGE = [
 
 const environment = { DATABASE_URL: generateDatabaseUrl(), PORT: '0' };
 const directory = setUpDirectory();
-let stopServer;
+let shop;
 
 afterAll(async () => {
-  await stopServer?.();
+  await shop?.stop();
   await dropDatabase(environment.DATABASE_URL);
 });
 
@@ -45,18 +41,6 @@ async function expectRefusal(script, filePath, expectedMessage) {
     exitCode: 1,
     stderr: expect.stringContaining(expectedMessage),
   });
-}
-
-async function startProductionServer() {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
-    env: buildEnvironment(environment),
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  stopServer = () => child.kill() && exit;
-  const [line] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
-  const { url } = JSON.parse(line);
-  return { url, guest: createApiClient(url) };
 }
 
 async function expectNoDemoData({ url, guest }) {
@@ -85,7 +69,7 @@ async function loadRetailerData({ guest }) {
   await runCommand('catalogue:import', stockPath);
 }
 
-async function createPublicSectorBuyer(shop, staff) {
+async function createPublicSectorBuyer(staff) {
   const buyer = await createCustomer(shop);
   const request = await readSuccessBody(
     buyer.post('/public-sector-requests', { organisationName: 'Test School', reference: '100000' }),
@@ -98,7 +82,7 @@ test(
   'a retailer goes live on its own data and invoices a purchase order',
   async () => {
     await prepareDatabase(environment.DATABASE_URL, () => runCommand('migrate'));
-    const shop = await startProductionServer();
+    shop = await startProductionServer(environment);
     await expectNoDemoData(shop);
     const [password] = (await runCommand('staff:create', STAFF_EMAIL, '--name', 'Test Manager')).match(
       /\S+(?=\s*$)/,
@@ -111,7 +95,7 @@ test(
       { sku: 'FRY-1', priceExVatPence: 129_900 },
       { sku: 'SUITE-1', priceExVatPence: null },
     ]);
-    const buyer = await createPublicSectorBuyer(shop, staff);
+    const buyer = await createPublicSectorBuyer(staff);
     const order = await createOrder(buyer, [buildRequestLine(items[0], 2)], {
       fulfilment: 'collect',
       depotId: 'leeds',
