@@ -1,38 +1,64 @@
-import { allocateCredit, calculateUncreditedBreakdown, sumGrossPence } from '@hobandhatch/domain/invoices.js';
+import {
+  allocateCredit,
+  calculateUncreditedBreakdown,
+  listChargedLines,
+  listCreditableLines,
+  sumGrossPence,
+} from '@hobandhatch/domain/invoices.js';
+import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { insertCreditNote, listOrderInvoices } from './queries.js';
 
-function buildPartialCreditLines(invoice, vatBreakdown) {
-  const title = `Part credit of invoice ${invoice.number}`;
-  return vatBreakdown.map(({ vatRate, netPence }) => ({ title, qty: 1, unitExVatPence: netPence, vatRate }));
+function assertCreditable(amountPence, remainingPence) {
+  if (amountPence > remainingPence)
+    throw new ApiError('credit_exceeds_invoice', { amountPence, remainingPence });
+}
+
+/** Credits whole units of the line where the amount equals their price, and otherwise part of its price. */
+function buildLineCredit(invoices, { lineId, amountPence }) {
+  const { remainingPence = 0, ...line } =
+    listCreditableLines(invoices).find((creditableLine) => creditableLine.lineId === lineId) ?? {};
+  assertCreditable(amountPence, remainingPence);
+  const rates = calculateUncreditedBreakdown(invoices).filter(({ vatRate }) => vatRate === line.vatRate);
+  const vatBreakdown = allocateCredit(rates, amountPence);
+  const [{ netPence }] = vatBreakdown;
+  const qty = netPence / line.unitExVatPence;
+  const creditedPart = Number.isInteger(qty)
+    ? { qty }
+    : { title: `Part credit for ${line.title}`, qty: 1, unitExVatPence: netPence };
+  return { vatBreakdown, lines: [{ ...line, ...creditedPart }] };
+}
+
+function buildOrderCredit(invoices, { amountPence }) {
+  const [invoice] = invoices;
+  const vatBreakdown = allocateCredit(calculateUncreditedBreakdown(invoices), amountPence);
+  const chargedLines = listChargedLines(invoice);
+  if (amountPence === invoice.totalPence) return { vatBreakdown, lines: chargedLines };
+  const lines = vatBreakdown.map(({ vatRate, netPence }) => ({
+    title: `Part credit for ${summariseLines(chargedLines.filter((line) => line.vatRate === vatRate))}`,
+    qty: 1,
+    unitExVatPence: netPence,
+    vatRate,
+  }));
+  return { vatBreakdown, lines };
 }
 
 /**
  * Credits `amountPence`, which includes VAT, against the invoice of the locked `order`. Without an amount it
- * credits whatever is left. With `vatRate` it credits only that rate; otherwise every rate in proportion.
+ * credits whatever is left. With `lineId` it credits that line; otherwise every VAT rate in proportion.
  */
-export async function issueCreditNote(
-  { clock },
-  transaction,
-  { order, amountPence, vatRate, reason, staffId },
-) {
+export async function issueCreditNote({ clock }, transaction, { order, lineId, reason, staffId, ...credit }) {
   const invoices = await listOrderInvoices(transaction, order.id);
-  const uncreditedBreakdown = calculateUncreditedBreakdown(invoices).filter(
-    (rate) => vatRate === undefined || rate.vatRate === vatRate,
-  );
-  const remainingPence = sumGrossPence(uncreditedBreakdown);
-  const totalPence = amountPence ?? remainingPence;
-  if (totalPence > remainingPence)
-    throw new ApiError('credit_exceeds_invoice', { amountPence, vatRate, remainingPence });
-  if (totalPence === 0) return;
+  const remainingPence = sumGrossPence(calculateUncreditedBreakdown(invoices));
+  const { amountPence = remainingPence } = credit;
+  assertCreditable(amountPence, remainingPence);
+  if (amountPence === 0) return;
 
-  const [invoice] = invoices;
-  const vatBreakdown = allocateCredit(uncreditedBreakdown, totalPence);
+  const buildCredit = lineId ? buildLineCredit : buildOrderCredit;
   await insertCreditNote(transaction, {
-    invoiceId: invoice.id,
-    lines: totalPence < invoice.totalPence ? buildPartialCreditLines(invoice, vatBreakdown) : undefined,
-    vatBreakdown,
-    totalPence,
+    ...buildCredit(invoices, { lineId, amountPence }),
+    invoiceId: invoices[0].id,
+    totalPence: amountPence,
     reason,
     staffId,
     issuedAt: clock.now(),

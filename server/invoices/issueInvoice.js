@@ -4,9 +4,18 @@ import { insertInvoice } from './queries.js';
 
 /** The invoice gets its number when `transaction` commits. */
 export function issueInvoice({ clock }, transaction, { order, customer, staffId }) {
+  const { billingAddress, deliveryAddress, depot } = order;
   return insertInvoice(transaction, {
     orderId: order.id,
-    buyer: { name: customer.company ?? customer.name, addressLines: getAddressLines(order.billingAddress) },
+    buyer: {
+      name: customer.company ?? customer.name,
+      addressLines: getAddressLines(billingAddress),
+      fulfilment: order.fulfilment,
+      destinationLines: [
+        depot ? `${depot.name} depot` : deliveryAddress.contactName,
+        ...getAddressLines(depot ?? deliveryAddress),
+      ],
+    },
     vatBreakdown: calculateVatBreakdown(order.lines, order.totals.delivery),
     staffId,
     issuedAt: clock.now(),

@@ -20,7 +20,7 @@ export async function insertInvoice(transaction, { orderId, buyer, vatBreakdown,
   );
 }
 
-/** Copies the parties of invoice `invoiceId`. Without `lines`, it also copies its lines and delivery. */
+/** Copies the parties of invoice `invoiceId`. A credited delivery charge is one of `lines`. */
 export async function insertCreditNote(transaction, creditNote) {
   const { invoiceId, lines, vatBreakdown, totalPence, reason, staffId, issuedAt } = creditNote;
   await queryRow(
@@ -28,7 +28,7 @@ export async function insertCreditNote(transaction, creditNote) {
     `INSERT INTO invoices (kind, order_id, order_number, po_number, payment_method, seller, buyer,
        lines, delivery_pence, vat_breakdown, total_pence, reason, staff_id, issued_at)
      SELECT 'creditNote', order_id, order_number, po_number, payment_method, seller, buyer,
-       coalesce($2, lines), CASE WHEN $2 IS NULL THEN delivery_pence ELSE 0 END, $3, $4, $5, $6, $7
+       $2, 0, $3, $4, $5, $6, $7
      FROM invoices WHERE id = $1`,
     [invoiceId, JSON.stringify(lines), JSON.stringify(vatBreakdown), totalPence, reason, staffId, issuedAt],
   );
@@ -38,8 +38,8 @@ export async function insertCreditNote(transaction, creditNote) {
 export function listOrderInvoices(database, orderId) {
   return queryRows(
     database,
-    `SELECT invoices.id, kind, number, vat_breakdown AS "vatBreakdown", total_pence AS "totalPence", reason,
-       staff_accounts.name AS "staffName", issued_at AS "issuedAt"
+    `SELECT invoices.id, kind, number, lines, delivery_pence AS "deliveryPence", vat_breakdown AS "vatBreakdown",
+       total_pence AS "totalPence", reason, staff_accounts.name AS "staffName", issued_at AS "issuedAt"
      FROM invoices LEFT JOIN staff_accounts ON staff_accounts.id = staff_id
      WHERE order_id = $1 ORDER BY ${ISSUE_ORDER}`,
     [orderId],

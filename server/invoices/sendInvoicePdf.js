@@ -35,6 +35,12 @@ export function sendInvoicePdf(response, invoice) {
       Order: orderNumber,
       'Purchase order': poNumber,
     },
-    parties: [{ heading: 'To', lines: [buyer.name, ...buyer.addressLines] }],
+    parties: [
+      { heading: 'Customer', lines: [buyer.name, ...buyer.addressLines] },
+      {
+        heading: buyer.fulfilment === 'collect' ? 'Collection from' : 'Delivery to',
+        lines: buyer.destinationLines,
+      },
+    ],
   });
 }

@@ -1,14 +1,21 @@
 import { isAwaitingLeaseDecision } from '@hobandhatch/domain/orderStatus.js';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
+import { listStaffEvents } from '../statusEvents/queries.js';
 import { changeOrderStatus } from './changeOrderStatus.js';
 import { lockOrder } from './queries.js';
+
+/** The same status with a new note is not a repeat, because ignoring it would discard the note. */
+async function isRepeatedChange(transaction, order, { status, note }) {
+  if (order.status !== status) return false;
+  return !note || note === (await listStaffEvents(transaction, order.id)).at(-1).note;
+}
 
 /** Moves an order to one of FULFILMENT_STATUSES for staff. A repeat does nothing. */
 export function advanceOrder(context, { orderId, ...change }) {
   return runInTransaction(context.pool, async (transaction) => {
     const order = requireFound(await lockOrder(transaction, orderId), { orderId });
-    if (order.status === change.status) return;
+    if (await isRepeatedChange(transaction, order, change)) return;
     // Approving the lease request is what reserves the stock.
     if (isAwaitingLeaseDecision(order)) throw new ApiError('lease_undecided');
     await changeOrderStatus(context, transaction, order, change);

@@ -1,25 +1,42 @@
+import { calculateUncreditedBreakdown } from '@hobandhatch/domain/invoices.js';
+import { canTransitionOrder } from '@hobandhatch/domain/orderStatus.js';
 import { findUser } from '../accounts/queries.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
 import { createResourceOnce } from '../idempotency/createResourceOnce.js';
 import { issueCreditNote } from '../invoices/issueCreditNote.js';
+import { listOrderInvoices } from '../invoices/queries.js';
 import { enqueueEmail } from '../mail/jobs.js';
 import { createRefund } from '../refunds/createRefund.js';
 import { buildCreditEmail } from './emails.js';
 import { lockOrder } from './queries.js';
 
+/** An order that was credited in full before it left would keep its stock and still be picked. */
+async function assertNoCancellationIsDue(transaction, order) {
+  if (!canTransitionOrder(order, 'cancelled')) return;
+  if (calculateUncreditedBreakdown(await listOrderInvoices(transaction, order.id)).length === 0) {
+    throw new ApiError('full_credit_needs_cancellation', { status: order.status });
+  }
+}
+
 /**
- * Issues a credit note for `credit`, a `{ amountPence, vatRate?, reason, staffId }`, and refunds that amount.
- * A purchase order is paid outside the shop, so it gets the credit note alone.
+ * Issues a credit note for `credit`, a `{ amountPence, lineId?, reason, staffId }`, and refunds that amount under
+ * the optional refund `id`. A purchase order is paid outside the shop, so it gets the credit note alone.
  */
-export function refundOrder(context, { orderId, idempotencyKey, ...credit }) {
-  return createResourceOnce(context.pool, idempotencyKey, async (transaction, id) => {
-    const order = requireFound(await lockOrder(transaction, orderId), { orderId });
-    await issueCreditNote(context, transaction, { order, ...credit });
-    if (order.paymentMethod === 'purchaseOrder') {
-      const customer = await findUser(transaction, order.userId);
-      await enqueueEmail(context, transaction, buildCreditEmail(order, customer, credit));
-    } else if (!(await createRefund(context, transaction, { id, order, ...credit }))) {
-      throw new ApiError('credit_exceeds_invoice', { amountPence: credit.amountPence, remainingPence: 0 });
-    }
-  });
+export async function creditOrder(context, transaction, { id, orderId, ...credit }) {
+  const order = requireFound(await lockOrder(transaction, orderId), { orderId });
+  await issueCreditNote(context, transaction, { order, ...credit });
+  await assertNoCancellationIsDue(transaction, order);
+  if (order.paymentMethod === 'purchaseOrder') {
+    const customer = await findUser(transaction, order.userId);
+    await enqueueEmail(context, transaction, buildCreditEmail(order, customer, credit));
+  } else if (!(await createRefund(context, transaction, { id, order, ...credit }))) {
+    throw new ApiError('credit_exceeds_invoice', { amountPence: credit.amountPence, remainingPence: 0 });
+  }
+}
+
+/** Runs `creditOrder` once per `idempotencyKey`. */
+export function refundOrder(context, { idempotencyKey, ...credit }) {
+  return createResourceOnce(context.pool, idempotencyKey, (transaction, id) =>
+    creditOrder(context, transaction, { id, ...credit }),
+  );
 }

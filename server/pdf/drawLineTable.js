@@ -1,4 +1,4 @@
-import { formatVatRate, sumGrossPence } from '@hobandhatch/domain/invoices.js';
+import { formatVatRate, listChargedLines, sumGrossPence } from '@hobandhatch/domain/invoices.js';
 import { calculateVatBreakdown, formatPence } from '@hobandhatch/domain/money.js';
 import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
@@ -75,14 +75,8 @@ function drawTotals(pdf, vatBreakdown, totalLabel) {
 export function drawLineTable(pdf, content) {
   const { lines, deliveryPence, totalLabel = 'Total inc VAT' } = content;
   const vatBreakdown = content.vatBreakdown ?? calculateVatBreakdown(lines, deliveryPence);
-  const deliveryLine = {
-    title: 'Delivery',
-    qty: 1,
-    unitExVatPence: deliveryPence,
-    vatRate: vatBreakdown[0].vatRate,
-  };
   drawColumnHeadings(pdf);
-  for (const line of deliveryPence > 0 ? [...lines, deliveryLine] : lines) {
+  for (const line of listChargedLines(content)) {
     const row = buildLineRow(line);
     if (reserveHeight(pdf, Math.min(measureRow(pdf, row), MAX_UNBROKEN_ROW_HEIGHT))) drawColumnHeadings(pdf);
     drawRow(pdf, row);

@@ -79,7 +79,7 @@ test('staff invoice a purchase order, and the customer opens the invoice', async
 test('staff correct a refused part refund, and the customer sees it', async ({ page, shop }) => {
   const { customer, order, staffPath } = await placeTestOrder(shop);
   const staffPage = await openBackOffice(page, shop, staffPath);
-  await staffPage.getByText('Refund all or part').click();
+  await staffPage.getByText('Refund an amount').click();
   await fillFields(staffPage, { 'Amount inc VAT (£)': '6000', Reason: 'Dented side panel' });
   await pressButton(staffPage, 'Send refund');
   await expect(staffPage.getByRole('alert')).toContainText('more than the £1,200.00 left');

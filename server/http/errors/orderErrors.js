@@ -21,6 +21,10 @@ export const orderErrors = {
     status: 409,
     message: 'This order is waiting on its lease request, which must be decided or withdrawn first.',
   },
+  full_credit_needs_cancellation: {
+    status: 422,
+    message: "This order hasn't left yet. To give all of it back, cancel it, so that it isn't sent.",
+  },
   credit_exceeds_invoice: {
     status: 422,
     message: ({ remainingPence }) => `That is more than the ${formatPence(remainingPence)} left to credit.`,

@@ -1,4 +1,8 @@
-import { calculateUncreditedBreakdown, formatVatRate, sumGrossPence } from '@hobandhatch/domain/invoices.js';
+import {
+  calculateUncreditedBreakdown,
+  listCreditableLines,
+  sumGrossPence,
+} from '@hobandhatch/domain/invoices.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import {
   canTransitionOrder,
@@ -50,59 +54,55 @@ export function NextStepCard({ order }) {
   <//>`;
 }
 
-function RefundForm({ order, uncreditedBreakdown }) {
+function buildLineOption({ lineId, qty, title, sku, remainingPence }) {
+  const name = sku ? `${qty} × ${sku} ${title}` : title;
+  return { value: lineId, label: `${name}: up to ${formatPence(remainingPence)}` };
+}
+
+function RefundForm({ order, invoices, remainingPence }) {
   const isCreditOnly = order.paymentMethod === 'purchaseOrder';
-  const rateOptions = uncreditedBreakdown.map((rate) => ({
-    value: rate.vatRate,
-    label: `${formatVatRate(rate.vatRate)} (up to ${formatPence(sumGrossPence([rate]))})`,
-  }));
+  const options = [
+    { value: '', label: 'The whole order' },
+    ...listCreditableLines(invoices).map(buildLineOption),
+  ];
   return html`<${CollapsedForm}
-    summary=${isCreditOnly ? 'Credit all or part' : 'Refund all or part'}
+    summary=${isCreditOnly ? 'Credit an amount' : 'Refund an amount'}
     action="/staff/orders/${order.id}/refunds"
     submitLabel=${isCreditOnly ? 'Issue credit note' : 'Send refund'}
     tone="danger"
   >
+    <${Field} name="lineId" label="For" hint="Sets the credit note’s item and VAT rate." options=${options} />
     <${Field}
       name="amount"
       label="Amount inc VAT (£)"
       inputmode="decimal"
       autocomplete="off"
-      hint="Up to ${formatPence(sumGrossPence(uncreditedBreakdown))}."
+      hint="${formatPence(remainingPence)} of the order is left."
       required
     />
-    ${
-      rateOptions.length > 1 &&
-      html`<${Field}
-        name="vatRate"
-        label="VAT rate of the items"
-        options=${[{ value: '', label: 'All rates, in proportion' }, ...rateOptions]}
-      />`
-    }
+    ${REASON_FIELD}
+  <//>`;
+}
+
+function CancellationForm({ order, remainingPence }) {
+  const verb = order.paymentMethod === 'purchaseOrder' ? 'credit' : 'refund';
+  return html`<${CollapsedForm}
+    summary="Cancel this order"
+    action="/staff/orders/${order.id}/cancel"
+    submitLabel=${remainingPence > 0 ? `Cancel and ${verb} ${formatPence(remainingPence)}` : 'Cancel order'}
+    tone="danger"
+  >
     ${REASON_FIELD}
   <//>`;
 }
 
 export function CorrectionCard({ order, invoices }) {
-  const uncreditedBreakdown = calculateUncreditedBreakdown(invoices);
-  const canRefund = uncreditedBreakdown.length > 0;
+  const remainingPence = sumGrossPence(calculateUncreditedBreakdown(invoices));
+  const canRefund = remainingPence > 0;
   const canCancel = canTransitionOrder(order, 'cancelled') && !isAwaitingLeaseDecision(order);
   if (!canRefund && !canCancel) return null;
-  const verb = order.paymentMethod === 'purchaseOrder' ? 'credit' : 'refund';
-  const cancelLabel = canRefund
-    ? `Cancel and ${verb} ${formatPence(sumGrossPence(uncreditedBreakdown))}`
-    : 'Cancel order';
   return html`<${Card} title="Corrections">
-    ${canRefund && html`<${RefundForm} order=${order} uncreditedBreakdown=${uncreditedBreakdown} />`}
-    ${
-      canCancel &&
-      html`<${CollapsedForm}
-        summary="Cancel this order"
-        action="/staff/orders/${order.id}/cancel"
-        submitLabel=${cancelLabel}
-        tone="danger"
-      >
-        ${REASON_FIELD}
-      <//>`
-    }
+    ${canRefund && html`<${RefundForm} order=${order} invoices=${invoices} remainingPence=${remainingPence} />`}
+    ${canCancel && html`<${CancellationForm} order=${order} remainingPence=${remainingPence} />`}
   <//>`;
 }

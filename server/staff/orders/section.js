@@ -1,33 +1,18 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
-import { formatPence, parsePounds } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
 import { FULFILMENT_STATUSES } from '@hobandhatch/domain/orderStatus.js';
 import { z } from 'zod';
 import { requireFound } from '../../http/errors/ApiError.js';
-import { createOptionalRuleSchema, createRuleSchema } from '../../http/schemas.js';
 import { findInvoice } from '../../invoices/queries.js';
 import { sendInvoicePdf } from '../../invoices/sendInvoicePdf.js';
 import { advanceOrder } from '../../orders/advanceOrder.js';
 import { cancelOrder } from '../../orders/cancelOrder.js';
 import { refundOrder } from '../../orders/refundOrder.js';
+import { amountSchema, createRequiredNoteSchema, noteSchema } from '../schemas.js';
 import { orderListPage } from './orderListPage.js';
 import { orderPage } from './orderPage.js';
 import { countWorkLists } from './queries.js';
 
-const noteSchema = createOptionalRuleSchema(createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH }));
-const reasonSchema = createRuleSchema(
-  createTextRule({ requiredMessage: 'Enter a reason.', maxLength: MAX_FREE_TEXT_LENGTH }),
-).trim();
-
-function validateAmount(text) {
-  if (!parsePounds(text)) return 'Enter an amount in pounds, like 49.99.';
-}
-
-const refundSchema = z.object({
-  amount: createRuleSchema(validateAmount).transform(parsePounds),
-  vatRate: z.preprocess((text) => text || undefined, z.coerce.number().min(0).max(1).optional()).optional(),
-  reason: reasonSchema,
-});
+const reasonSchema = createRequiredNoteSchema('Enter a reason.');
 
 const redirectToOrder = ({ id }, notice) => ({ redirectTo: `/staff/orders/${id}`, notice });
 
@@ -50,7 +35,7 @@ const actionRoutes = [
   },
   {
     path: '/orders/:id/refunds',
-    body: refundSchema,
+    body: z.object({ lineId: z.string().optional(), amount: amountSchema, reason: reasonSchema }),
     requiresIdempotencyKey: true,
     async handle(context, { staff, params, body: { amount, ...credit }, idempotencyKey }) {
       await refundOrder(context, {
