@@ -4,6 +4,7 @@ import { addDuration } from './ukTime.js';
 
 const ACTION_TIMEOUT = { minutes: 30 };
 const OPEN_APPLICATION_TIMEOUT = { hours: 72 };
+const PENDING_REFUND_TIMEOUT = { days: 14 };
 const IDEMPOTENCY_KEY_LIFETIME = { hours: 3 };
 
 const DECLINE_CAUSES = {
@@ -16,9 +17,17 @@ const DECLINE_CAUSES = {
   application_declined: 'iwocaPay declined your application.',
 };
 
+/** Returns "card payment", "PayPal payment" and so on, for use inside a sentence. */
+export function describePayment(method) {
+  return `${method === 'card' ? 'card' : PAYMENT_METHOD_LABELS[method]} payment`;
+}
+
 export function getDeclineMessage(reason, method = 'card') {
+  if (reason === 'provider_unavailable') {
+    return `We can't take ${describePayment(method)}s right now. You haven't been charged. Try again, or pay another way.`;
+  }
   const isCard = method === 'card';
-  const subject = isCard ? 'card' : `${PAYMENT_METHOD_LABELS[method]} payment`;
+  const subject = isCard ? 'card' : describePayment(method);
   const cause = DECLINE_CAUSES[reason] ?? `Your ${subject} was declined.`;
   return `${cause} ${isCard ? 'Try another card or another way to pay.' : 'Try another way to pay.'}`;
 }
@@ -55,4 +64,9 @@ export function requiresManualReview({ status, createdAt, statusChangedAt }, now
   return (
     status === 'requiresAction' && !canReplayRequest(addDuration(createdAt, OPEN_APPLICATION_TIMEOUT), now)
   );
+}
+
+/** A refund that the provider has not acknowledged times out with its idempotency key, and a pending one later. */
+export function hasRefundTimedOut({ providerRefundRef, createdAt }, now) {
+  return addDuration(createdAt, providerRefundRef ? PENDING_REFUND_TIMEOUT : IDEMPOTENCY_KEY_LIFETIME) <= now;
 }

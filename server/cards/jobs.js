@@ -4,7 +4,7 @@ import { runInTransaction } from '../database/transaction.js';
 import { createSweepJob } from '../payments/sweeps.js';
 import { deleteSingleUseCards } from './queries.js';
 import { syncCardSetup } from './setups/confirmCardSetup.js';
-import { claimExpiredSetupIds, deleteCardSetup, findCardSetup } from './setups/queries.js';
+import { claimExpiredSetupIds, deleteCardSetup, findCardSetup, updateCardSetup } from './setups/queries.js';
 import { deleteCardTokensJob, enqueueTokenDeletions } from './tokens/deleteTokens.js';
 
 const SINGLE_USE_LIFETIME_HOURS = 1;
@@ -14,8 +14,11 @@ const expireCardSetupsJob = createSweepJob({
   claimIds: claimExpiredSetupIds,
   async processId(context, setupId) {
     const setup = await findCardSetup(context.pool, setupId);
-    // An interrupted confirmation is finished first, so that no token stays at the provider without a card row.
-    if (setup?.status === 'processing' && canReplayRequest(setup.createdAt, context.clock.now())) {
+    // An interrupted confirmation is replayed only to learn its token and delete it. Saving the card this late
+    // could bring back one that the customer has since removed.
+    const mayHaveToken = ['processing', 'cancelled'].includes(setup?.status);
+    if (mayHaveToken && canReplayRequest(setup.createdAt, context.clock.now())) {
+      await updateCardSetup(context.pool, setupId, { status: 'cancelled' });
       await syncCardSetup(context, setup);
     }
     await deleteCardSetup(context.pool, setupId);

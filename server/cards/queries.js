@@ -20,8 +20,8 @@ export function lockCard(database, userId, cardId) {
   ]);
 }
 
-export function findCardByProcessorRef(database, processorRef) {
-  return queryRow(database, 'SELECT id, user_id AS "userId" FROM cards WHERE processor_ref = $1', [
+export function listCardsWithToken(database, processorRef) {
+  return queryRows(database, 'SELECT id, user_id AS "userId" FROM cards WHERE processor_ref = $1', [
     processorRef,
   ]);
 }
@@ -62,12 +62,11 @@ export function deleteCard(transaction, userId, cardId) {
   ]);
 }
 
-/** Deletes the account's cards, set-ups and customer reference, and returns the cards. */
+/** Deletes the account's cards and customer reference, and returns the cards. */
 export function deleteAccountCards(transaction, userId) {
   return queryRows(
     transaction,
-    `WITH setups AS (DELETE FROM card_setups WHERE user_id = $1),
-       customer AS (DELETE FROM payment_customers WHERE user_id = $1)
+    `WITH customer AS (DELETE FROM payment_customers WHERE user_id = $1)
      DELETE FROM cards WHERE user_id = $1 RETURNING ${CARD_COLUMNS}`,
     [userId],
   );

@@ -2,6 +2,7 @@ import { isCardExpired } from '@hobandhatch/domain/cards.js';
 import { lockUser } from '../accounts/queries.js';
 import { runInTransaction } from '../database/transaction.js';
 import { deleteAccountCards, deleteCard, listSavedCards, setDefaultCard } from './queries.js';
+import { cancelAccountSetups } from './setups/queries.js';
 import { enqueueTokenDeletions } from './tokens/deleteTokens.js';
 
 /** Deletes the card and its token, and promotes no other card. Returns the card, or undefined when it is absent. */
@@ -28,5 +29,6 @@ export function removeCard(context, userId, cardId) {
 /** Removes every card of an account that is being deleted. */
 export async function removeAllCards(context, transaction, userId) {
   await lockUser(transaction, userId);
+  await cancelAccountSetups(transaction, userId);
   await enqueueTokenDeletions(context, transaction, await deleteAccountCards(transaction, userId));
 }

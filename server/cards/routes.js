@@ -2,6 +2,7 @@ import { cardRules, isCardExpired } from '@hobandhatch/domain/cards.js';
 import { z } from 'zod';
 import { requireFound } from '../http/errors/ApiError.js';
 import { createOptionalRuleSchema, idSchema } from '../http/schemas.js';
+import { sendErrorPage } from '../pages/sendPage.js';
 import { returnUrlSchema, sendBrowserToApp } from '../payments/returnUrl.js';
 import { listSavedCards } from './queries.js';
 import { removeCard } from './removeCard.js';
@@ -53,6 +54,7 @@ export const cardRoutes = [
     method: 'get',
     path: '/cards/setup/:setupId/return',
     access: 'public',
+    sendError: sendErrorPage,
     async handle({ pool }, { params, response }) {
       sendBrowserToApp(response, (await findCardSetup(pool, params.setupId))?.returnUrl);
     },

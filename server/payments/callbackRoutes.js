@@ -1,6 +1,7 @@
 import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
 import express from 'express';
 import { requireFound } from '../http/errors/ApiError.js';
+import { sendErrorPage } from '../pages/sendPage.js';
 import { handleWebhook } from './handleWebhook.js';
 import { findAttempt } from './queries.js';
 import { sendBrowserToApp } from './returnUrl.js';
@@ -12,6 +13,7 @@ export const callbackRoutes = [
     method: 'get',
     path: '/payments/:attemptId/return',
     access: 'public',
+    sendError: sendErrorPage,
     rateLimits: [
       { action: 'payment return', limit: 30, windowSeconds: 600, getKey: ({ params }) => params.attemptId },
     ],

@@ -2,7 +2,8 @@ import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
 import { runInTransaction } from '../database/transaction.js';
 import { changeOrderStatus } from '../orders/changeOrderStatus.js';
 import { lockOrder } from '../orders/queries.js';
-import { findActiveAttempt, listExpiredOrderIds } from './queries.js';
+import { enqueueExpiryEmail } from './emails.js';
+import { findActiveAttempt, findLatestAttempt, listExpiredOrderIds } from './queries.js';
 
 const MAX_ORDERS_PER_RUN = 2000;
 
@@ -14,6 +15,10 @@ function expireOrder(context, orderId) {
       status: 'cancelled',
       note: "Payment wasn't completed in time.",
     });
+    // An attempt that outlasted the deadline ended while the customer was away.
+    const attempt = await findLatestAttempt(transaction, orderId);
+    if (attempt?.statusChangedAt > order.paymentDeadline)
+      await enqueueExpiryEmail(context, transaction, attempt);
   });
 }
 

@@ -1,42 +1,42 @@
-import { findCardByProcessorRef } from '../cards/queries.js';
+import { listCardsWithToken } from '../cards/queries.js';
 import { removeCard } from '../cards/removeCard.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { idSchema } from '../http/schemas.js';
+import { recordProviderRefund } from '../refunds/recordProviderRefund.js';
 import { requireProviderResult } from './providerTimeout.js';
-import { findAttempt, findAttemptByProviderRef } from './queries.js';
-import { insertReview } from './reviews/queries.js';
-import { syncAttempt } from './syncAttempt.js';
+import { findAttemptByProviderRef, setMissingProviderRef } from './queries.js';
+import { recordReversal } from './settleAttempt.js';
+import { refreshAttempt, syncAttempt } from './syncAttempt.js';
 
 /** `attemptId` identifies an attempt whose `providerRef` was lost with the provider's response. */
 async function findEventAttempt({ pool }, { providerRef, attemptId }) {
   const attempt = await findAttemptByProviderRef(pool, providerRef);
   if (attempt || !idSchema.safeParse(attemptId).success) return attempt;
-  const namedAttempt = await findAttempt(pool, attemptId);
-  return namedAttempt?.providerRef === null ? { ...namedAttempt, providerRef } : undefined;
+  await setMissingProviderRef(pool, attemptId, providerRef);
+  return findAttemptByProviderRef(pool, providerRef);
 }
 
 const EVENT_HANDLERS = {
   // The event only names the payment. Its state is read from the provider, so the order of events is irrelevant.
   async payment(context, event) {
     const attempt = await findEventAttempt(context, event);
-    if (!attempt || attempt.status === 'succeeded') return;
-    if (!(await syncAttempt(context, attempt))) throw new ApiError('provider_unavailable');
+    if (attempt && !(await syncAttempt(context, attempt))) throw new ApiError('provider_unavailable');
+  },
+
+  async refund(context, event) {
+    const attempt = await findEventAttempt(context, event);
+    if (attempt) await recordProviderRefund(context, await refreshAttempt(context, attempt), event);
   },
 
   async reversal(context, event) {
     const attempt = await findEventAttempt(context, event);
-    if (!attempt) return;
-    await insertReview(context.pool, {
-      kind: 'reversal',
-      attemptId: attempt.id,
-      description: 'The provider has taken this payment back, for example after a chargeback.',
-      createdAt: context.clock.now(),
-    });
+    if (attempt) await recordReversal(context, attempt);
   },
 
   async cardTokenDeleted(context, { processorRef }) {
-    const card = await findCardByProcessorRef(context.pool, processorRef);
-    if (card) await removeCard(context, card.userId, card.id);
+    for (const card of await listCardsWithToken(context.pool, processorRef)) {
+      await removeCard(context, card.userId, card.id);
+    }
   },
 };
 

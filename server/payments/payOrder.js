@@ -78,7 +78,7 @@ export async function payOrder(context, { idempotencyKey, ...paymentRequest }) {
   });
   if (!newAttempt) return findAttempt(context.pool, attemptId);
 
-  const attempt = await refreshAttempt(context, newAttempt);
+  const attempt = await refreshAttempt(context, { ...newAttempt, isNew: true });
   if (attempt.status === 'processing') await enqueueReconciliation(context);
   return attempt;
 }

@@ -1,7 +1,8 @@
 /**
  * The PaymentProvider interface. `context.providers.payments` holds one per configured method.
  *
- * A decline is a returned value; an unknown outcome is a thrown error. Every call is safe to repeat: the
+ * A decline is a returned value; an unknown outcome is a thrown error. The error has `isUnprocessed: true` when
+ * the provider certainly did not act on this request, as with a wrong secret. Every call is safe to repeat: the
  * provider's idempotency key is `attemptId`, `refundId` or `setupId` plus the operation.
  *
  * These return a payment, `{ status, providerRef, amountPence, currency, actionUrl?, declineReason? }`, whose
@@ -18,6 +19,7 @@
  *
  * - verifyWebhook({ headers, rawBody }) returns null for an invalid signature, else one of
  *   `{ type: 'payment', providerRef, attemptId? }`, `{ type: 'reversal', providerRef }`,
+ *   `{ type: 'refund', providerRef, providerRefundRef, amountPence, refundId? }` (a completed refund),
  *   `{ type: 'cardTokenDeleted', processorRef }` and `{ type: 'ignored' }`. `rawBody` is a Buffer.
  * - refundPayment({ refundId, providerRef, providerRefundRef?, amountPence, currency }), where the provider has
  *   it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef }`. Given
@@ -33,11 +35,12 @@
  * The Apple Pay provider adds getTokenId(applePayToken), a stable id by which the server refuses a replay.
  * It returns undefined for a malformed token.
  *
- * Optional properties: `routes` (pages that the server mounts), and `clientOptions`, which the app receives,
- * such as `minAmountPence`, `maxAmountPence` and `merchantIdentifier`.
+ * Optional properties: `routes` (pages that the server mounts); `clientOptions`, which the app receives, such as
+ * `minAmountPence`, `maxAmountPence` and `merchantIdentifier`; and `checkConfiguration()`, which throws unless
+ * the provider accepts the settings.
  *
  * `declineReason` is one of declined, insufficient_funds, expired_card, incorrect_security_code,
- * authentication_failed, card_unusable, invalid_token and application_declined.
+ * authentication_failed, card_unusable, invalid_token, application_declined and provider_unavailable.
  */
 import { ApiError } from '../http/errors/ApiError.js';
 

@@ -24,6 +24,12 @@ export function findActiveAttempt(database, orderId) {
   return queryRow(database, `${SELECT_ATTEMPTS} WHERE order_id = $1 AND ${IS_ACTIVE}`, [orderId]);
 }
 
+export function findLatestAttempt(database, orderId) {
+  return queryRow(database, `${SELECT_ATTEMPTS} WHERE order_id = $1 ORDER BY sequence_number DESC LIMIT 1`, [
+    orderId,
+  ]);
+}
+
 export function findAttemptByProviderRef(database, providerRef) {
   return queryRow(database, `${SELECT_ATTEMPTS} WHERE provider_ref = $1`, [providerRef]);
 }
@@ -94,13 +100,32 @@ export function updateAttempt(database, attemptId, { payment, expectedStatuses, 
   );
 }
 
+export async function setMissingProviderRef(database, attemptId, providerRef) {
+  await queryRows(
+    database,
+    'UPDATE payment_attempts SET provider_ref = $2 WHERE id = $1 AND provider_ref IS NULL',
+    [attemptId, providerRef],
+  );
+}
+
+/** Returns the new count, or undefined when the count has already reached 0 or the attempt has a response. */
+export async function addToRequestCount(database, attemptId, difference) {
+  const row = await queryRow(
+    database,
+    `UPDATE payment_attempts SET request_count = request_count + $2
+     WHERE id = $1 AND status = 'processing' AND provider_ref IS NULL AND request_count > 0
+     RETURNING request_count AS "requestCount"`,
+    [attemptId, difference],
+  );
+  return row?.requestCount;
+}
+
 /** Returns whether this call recorded the capture; a repeat returns false. */
-export async function insertLateCapture(transaction, { attemptId, providerRef, createdAt }) {
+export async function insertLateCapture(transaction, attemptId, createdAt) {
   const rows = await queryRows(
     transaction,
-    `WITH attempt AS (UPDATE payment_attempts SET provider_ref = $2 WHERE id = $1 AND provider_ref IS NULL)
-     INSERT INTO late_captures (attempt_id, created_at) VALUES ($1, $3) ON CONFLICT DO NOTHING RETURNING attempt_id`,
-    [attemptId, providerRef, createdAt],
+    'INSERT INTO late_captures (attempt_id, created_at) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING attempt_id',
+    [attemptId, createdAt],
   );
   return rows.length > 0;
 }

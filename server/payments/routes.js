@@ -2,11 +2,11 @@ import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
 import { idSchema } from '../http/schemas.js';
-import { findOrder } from '../orders/queries.js';
+import { findOrder, findOrderUserId } from '../orders/queries.js';
 import { callbackRoutes } from './callbackRoutes.js';
 import { cancelAttempt } from './cancelAttempt.js';
 import { payOrder } from './payOrder.js';
-import { findAttempt } from './queries.js';
+import { findLatestAttempt } from './queries.js';
 import { returnUrlSchema } from './returnUrl.js';
 import { refreshAttempt } from './syncAttempt.js';
 
@@ -58,9 +58,9 @@ function createLatestAttemptRoute(path, operation) {
     rateLimits: [CHECK_RATE_LIMIT],
     async handle(context, input) {
       const { user, params } = input;
-      const order = requireFound(await findOrder(context.pool, user.id, params.id), params);
-      if (!order.latestPaymentAttempt) throw new ApiError('payment_not_started');
-      const attempt = await findAttempt(context.pool, order.latestPaymentAttempt.id);
+      requireFound((await findOrderUserId(context.pool, params.id)) === user.id, params);
+      const attempt = await findLatestAttempt(context.pool, params.id);
+      if (!attempt) throw new ApiError('payment_not_started');
       return buildAttemptResponse(context, input, await operation(context, attempt));
     },
   };

@@ -6,7 +6,7 @@ import { runInTransaction } from '../database/transaction.js';
 import { changeOrderStatus } from '../orders/changeOrderStatus.js';
 import { lockOrder } from '../orders/queries.js';
 import { refundLateCapture } from '../refunds/createRefund.js';
-import { findAttempt, insertLateCapture, updateAttempt } from './queries.js';
+import { findAttempt, insertLateCapture, setMissingProviderRef, updateAttempt } from './queries.js';
 import { insertReview } from './reviews/queries.js';
 
 export function hasExpectedAmount(attempt, payment) {
@@ -23,10 +23,10 @@ async function recordLateCapture(context, transaction, { order, attempt, payment
   const endedAttempt =
     (await updateUnresolvedAttempt(context, transaction, attempt, { ...payment, status: 'cancelled' })) ??
     (await findAttempt(transaction, attempt.id));
+  await setMissingProviderRef(transaction, attempt.id, payment.providerRef);
   if (endedAttempt.status === 'succeeded') return endedAttempt;
 
-  const capture = { attemptId: attempt.id, providerRef: payment.providerRef, createdAt: context.clock.now() };
-  if (await insertLateCapture(transaction, capture)) {
+  if (await insertLateCapture(transaction, attempt.id, context.clock.now())) {
     await refundLateCapture(context, transaction, { order, attempt });
   }
   return endedAttempt;
@@ -56,10 +56,23 @@ async function recordAmountMismatch(context, transaction, attempt, payment) {
   return heldAttempt;
 }
 
+/** Leaves the order and its attempt as they are, because the goods may already have left. */
+export function recordReversal({ pool, clock }, attempt) {
+  return insertReview(pool, {
+    kind: 'reversal',
+    attemptId: attempt.id,
+    description: 'The provider has taken this payment back, for example after a chargeback.',
+    createdAt: clock.now(),
+  });
+}
+
 function recordPayment(context, attempt, payment) {
   if (payment.status === 'succeeded') {
     const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
     return runInTransaction(context.pool, (transaction) => record(context, transaction, attempt, payment));
+  }
+  if (attempt.status === 'succeeded' && ['declined', 'cancelled'].includes(payment.status)) {
+    return recordReversal(context, attempt);
   }
   if (payment.status === 'approved' || !isAttemptUnresolved(attempt)) return undefined;
   // Any other response is stale if the attempt has changed since it was read: a capture may have started.

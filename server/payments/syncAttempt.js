@@ -1,26 +1,9 @@
-import { CURRENCY } from '@hobandhatch/domain/money.js';
 import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
 import { getPaymentProvider } from './paymentProvider.js';
 import { applyProviderTimeout } from './providerTimeout.js';
 import { findAttempt } from './queries.js';
+import { sendPaymentRequest } from './sendPaymentRequest.js';
 import { hasExpectedAmount, settleAttempt, updateUnresolvedAttempt } from './settleAttempt.js';
-
-function buildPaymentRequest({ publicUrl }, attempt) {
-  const { id, method, orderId, orderNumber, amountPence } = attempt;
-  return {
-    attemptId: id,
-    method,
-    orderId,
-    orderNumber,
-    amountPence,
-    currency: CURRENCY,
-    returnUrl: `${publicUrl}/payments/${id}/return`,
-    webhookUrl: `${publicUrl}/webhooks/${method}`,
-    requestedAt: attempt.createdAt,
-    cardToken: attempt.cardToken ?? undefined,
-    [method === 'applePay' ? 'applePayToken' : 'approvalToken']: attempt.walletToken ?? undefined,
-  };
-}
 
 /** A `processing` attempt may already have been sent, and without its idempotency key would be charged again. */
 function canSendCharge({ clock }, attempt) {
@@ -49,7 +32,7 @@ async function requestAndSettlePayment(context, attempt) {
   if (!providerRef && !canSendCharge(context, attempt)) return attempt;
   const payment = providerRef
     ? await provider.getPayment({ providerRef })
-    : await provider.createPayment(buildPaymentRequest(context.config, attempt));
+    : await sendPaymentRequest(context, provider, attempt);
   return payment.status === 'approved'
     ? captureApprovedPayment(context, provider, attempt, payment)
     : settleAttempt(context, attempt, payment);

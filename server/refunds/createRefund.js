@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/errors/ApiError.js';
+import { enqueueLateCaptureEmail } from '../payments/emails.js';
 import { findActiveAttempt } from '../payments/queries.js';
 import { enqueueSweep } from '../payments/sweeps.js';
-import { enqueueLateCaptureEmail } from './emails.js';
-import { insertRefund, listOrderRefunds } from './queries.js';
+import { insertRefund, listAttemptRefunds } from './queries.js';
 import { sendRefundsJob } from './sendRefund.js';
+
+export function calculateRefundablePence(attempt, refunds) {
+  return refunds.reduce((pence, refund) => pence - refund.amountPence, attempt.amountPence);
+}
 
 async function enqueueRefund(context, transaction, { id = randomUUID(), ...fields }) {
   const refund = await insertRefund(transaction, { ...fields, id, createdAt: context.clock.now() });
@@ -20,11 +24,11 @@ async function enqueueRefund(context, transaction, { id = randomUUID(), ...field
 export async function createRefund(context, transaction, { id, order, amountPence, reason, staffId }) {
   const attempt = await findActiveAttempt(transaction, order.id);
   if (attempt?.status !== 'succeeded') return null;
-  const refunds = (await listOrderRefunds(transaction, order.id)).filter((refund) => !refund.isLateCapture);
+  const refunds = await listAttemptRefunds(transaction, attempt.id);
   const firstRefund = refunds.find((refund) => refund.id === id);
   if (firstRefund) return firstRefund;
 
-  const refundablePence = refunds.reduce((pence, refund) => pence - refund.amountPence, attempt.amountPence);
+  const refundablePence = calculateRefundablePence(attempt, refunds);
   if (refundablePence === 0 || amountPence === 0) return null;
   if (amountPence > refundablePence) {
     throw new ApiError('refund_exceeds_capture', { amountPence, refundablePence });

@@ -5,6 +5,9 @@ const REFUND_COLUMNS = `id, order_id AS "orderId", status, amount_pence AS "amou
   EXISTS (SELECT FROM late_captures WHERE late_captures.attempt_id = refunds.attempt_id) AS "isLateCapture",
   created_at AS "createdAt", completed_at AS "completedAt"`;
 
+const SELECT_REFUNDS = `SELECT ${REFUND_COLUMNS}, attempt_id AS "attemptId", provider_ref AS "providerRefundRef"
+  FROM refunds`;
+
 export function listOrderRefunds(database, orderId) {
   return queryRows(
     database,
@@ -15,12 +18,11 @@ export function listOrderRefunds(database, orderId) {
 }
 
 export function findRefund(database, refundId) {
-  return queryRow(
-    database,
-    `SELECT ${REFUND_COLUMNS}, attempt_id AS "attemptId", provider_ref AS "providerRefundRef"
-     FROM refunds WHERE id = $1`,
-    [refundId],
-  );
+  return queryRow(database, `${SELECT_REFUNDS} WHERE id = $1`, [refundId]);
+}
+
+export function listAttemptRefunds(database, attemptId) {
+  return queryRows(database, `${SELECT_REFUNDS} WHERE attempt_id = $1 ORDER BY sequence_number`, [attemptId]);
 }
 
 export function insertRefund(transaction, { id, attempt, amountPence, reason, staffId, createdAt }) {
@@ -32,13 +34,36 @@ export function insertRefund(transaction, { id, attempt, amountPence, reason, st
   );
 }
 
-/** Updates `refund` unless its status has changed since it was read. Returns whether it did. */
-export async function updateRefund(database, refund, { status, providerRefundRef, completedAt }) {
+export async function setProviderRefundRef(database, refundId, providerRefundRef) {
+  await queryRows(database, 'UPDATE refunds SET provider_ref = $2 WHERE id = $1 AND provider_ref IS NULL', [
+    refundId,
+    providerRefundRef,
+  ]);
+}
+
+/** Returns whether the refund was still `processing`. */
+export async function markRefundUnderReview(database, refundId) {
   const rows = await queryRows(
     database,
-    `UPDATE refunds SET status = $3, provider_ref = coalesce(provider_ref, $4), completed_at = $5
-     WHERE id = $1 AND status = $2 RETURNING id`,
-    [refund.id, refund.status, status, providerRefundRef, completedAt],
+    `UPDATE refunds SET status = 'underReview' WHERE id = $1 AND status = 'processing' RETURNING id`,
+    [refundId],
+  );
+  return rows.length > 0;
+}
+
+/** Also closes the refund's review. Returns false when the refund had already succeeded. */
+export async function markRefundSucceeded(database, refundId, { providerRefundRef, completedAt }) {
+  const rows = await queryRows(
+    database,
+    `WITH refund AS (
+       UPDATE refunds SET status = 'succeeded', provider_ref = $2, completed_at = $3
+       WHERE id = $1 AND status <> 'succeeded' RETURNING id
+     ), closed_review AS (
+       UPDATE payment_reviews SET status = 'resolved', outcome = 'refunded', resolved_at = $3
+       WHERE refund_id = (SELECT id FROM refund) AND status = 'open'
+     )
+     SELECT id FROM refund`,
+    [refundId, providerRefundRef, completedAt],
   );
   return rows.length > 0;
 }

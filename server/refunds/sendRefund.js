@@ -1,24 +1,30 @@
 import { CURRENCY } from '@hobandhatch/domain/money.js';
-import { canReplayRequest } from '@hobandhatch/domain/payments.js';
+import { hasRefundTimedOut } from '@hobandhatch/domain/payments.js';
 import { runInTransaction } from '../database/transaction.js';
+import { enqueueRefundEmail } from '../payments/emails.js';
 import { applyProviderTimeout } from '../payments/providerTimeout.js';
 import { findAttempt } from '../payments/queries.js';
 import { insertReview } from '../payments/reviews/queries.js';
 import { createSweepJob } from '../payments/sweeps.js';
-import { enqueueRefundEmail } from './emails.js';
-import { claimDueRefundIds, findRefund, updateRefund } from './queries.js';
+import {
+  claimDueRefundIds,
+  findRefund,
+  markRefundSucceeded,
+  markRefundUnderReview,
+  setProviderRefundRef,
+} from './queries.js';
 
 /** Marks `refund` as paid back and emails the customer, once. */
 export async function completeRefund(context, transaction, { refund, attempt, providerRefundRef }) {
-  const changes = { status: 'succeeded', providerRefundRef, completedAt: context.clock.now() };
-  if (await updateRefund(transaction, refund, changes)) {
+  const completion = { providerRefundRef, completedAt: context.clock.now() };
+  if (await markRefundSucceeded(transaction, refund.id, completion)) {
     await enqueueRefundEmail(context, transaction, { refund, attempt });
   }
 }
 
 function referRefundToStaff({ pool, clock }, refund, description) {
   return runInTransaction(pool, async (transaction) => {
-    if (!(await updateRefund(transaction, refund, { status: 'underReview' }))) return;
+    if (!(await markRefundUnderReview(transaction, refund.id))) return;
     await insertReview(transaction, {
       kind: 'manualRefund',
       attemptId: refund.attemptId,
@@ -38,8 +44,8 @@ async function sendRefund(context, refundId) {
   if (!provider?.refundPayment || !attempt.providerRef) {
     return referRefundToStaff(context, refund, 'This payment cannot be refunded automatically.');
   }
-  if (!refund.providerRefundRef && !canReplayRequest(refund.createdAt, clock.now())) {
-    return referRefundToStaff(context, refund, 'After 3 hours the provider has not confirmed this refund.');
+  if (hasRefundTimedOut(refund, clock.now())) {
+    return referRefundToStaff(context, refund, 'The provider has not confirmed this refund in time.');
   }
 
   const { status, providerRefundRef } = await applyProviderTimeout(
@@ -52,7 +58,7 @@ async function sendRefund(context, refundId) {
     }),
   );
   if (status === 'failed') return referRefundToStaff(context, refund, 'The provider refused this refund.');
-  if (status === 'processing') return updateRefund(pool, refund, { status, providerRefundRef });
+  if (status === 'processing') return setProviderRefundRef(pool, refundId, providerRefundRef);
   return runInTransaction(pool, (transaction) =>
     completeRefund(context, transaction, { refund, attempt, providerRefundRef }),
   );

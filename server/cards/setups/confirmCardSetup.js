@@ -1,3 +1,4 @@
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
 import { lockUser } from '../../accounts/queries.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { ApiError, requireFound } from '../../http/errors/ApiError.js';
@@ -21,8 +22,8 @@ async function storeCard(context, transaction, { id: setupId, userId }, card) {
   await lockUser(transaction, userId);
   const setup = await findCardSetup(transaction, setupId);
   if (setup?.status === 'succeeded') return;
-  // During the provider call, the set-up expired or the account was deleted.
-  if (!setup) return enqueueTokenDeletions(context, transaction, [card]);
+  // The set-up has expired or been declined, or the account has been deleted.
+  if (!isAttemptUnresolved(setup)) return enqueueTokenDeletions(context, transaction, [card]);
 
   const { id: cardId, previousProcessorRef } = await upsertCard(transaction, userId, {
     card,
@@ -54,7 +55,7 @@ export async function syncCardSetup(context, setup) {
 export async function confirmCardSetup(context, userId, setupId) {
   const setup = await findCardSetup(context.pool, setupId);
   requireFound(setup?.userId === userId, { setupId });
-  if (['requiresAction', 'processing'].includes(setup.status)) await syncCardSetup(context, setup);
+  if (isAttemptUnresolved(setup)) await syncCardSetup(context, setup);
 
   const { status, cardId, declineReason } = requireFound(await findCardSetup(context.pool, setupId), {
     setupId,

@@ -1,6 +1,8 @@
 import { queryRow, queryRows } from '../../database/query.js';
 import { claimDueIds } from '../../payments/sweepQueries.js';
 
+const IS_UNRESOLVED = `status IN ('requiresAction', 'processing')`;
+
 export async function findCustomerRef(database, userId) {
   const row = await queryRow(database, 'SELECT customer_ref FROM payment_customers WHERE user_id = $1', [
     userId,
@@ -44,13 +46,21 @@ export function findCardSetup(database, setupId) {
   );
 }
 
-/** Changes nothing once the set-up has succeeded or been declined. */
+/** Changes nothing once the set-up has been resolved. */
 export async function updateCardSetup(database, setupId, { status, cardId, declineReason }) {
   await queryRows(
     database,
     `UPDATE card_setups SET status = $2, card_id = $3, decline_reason = $4
-     WHERE id = $1 AND status IN ('requiresAction', 'processing')`,
+     WHERE id = $1 AND ${IS_UNRESOLVED}`,
     [setupId, status, cardId, declineReason],
+  );
+}
+
+export async function cancelAccountSetups(transaction, userId) {
+  await queryRows(
+    transaction,
+    `UPDATE card_setups SET status = 'cancelled' WHERE user_id = $1 AND ${IS_UNRESOLVED}`,
+    [userId],
   );
 }
 

@@ -1,7 +1,7 @@
 import { getPaymentProvider } from '../../payments/paymentProvider.js';
 import { applyProviderTimeout } from '../../payments/providerTimeout.js';
 import { createSweepJob, enqueueSweep } from '../../payments/sweeps.js';
-import { findCardByProcessorRef } from '../queries.js';
+import { listCardsWithToken } from '../queries.js';
 import {
   claimDueTokenDeletionIds,
   deleteTokenDeletion,
@@ -12,7 +12,7 @@ import {
 async function deleteToken(context, deletionId) {
   const { processorRef } = await findTokenDeletion(context.pool, deletionId);
   // A provider may issue the same token when a card is added again.
-  if (!(await findCardByProcessorRef(context.pool, processorRef))) {
+  if ((await listCardsWithToken(context.pool, processorRef)).length === 0) {
     await applyProviderTimeout(getPaymentProvider(context, 'card').deleteCardToken({ processorRef }));
   }
   await deleteTokenDeletion(context.pool, deletionId);

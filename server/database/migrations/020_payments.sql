@@ -26,12 +26,12 @@ CREATE INDEX cards_single_use ON cards (created_at) WHERE NOT is_saved;
 CREATE UNIQUE INDEX cards_one_default ON cards (user_id) WHERE is_default;
 CREATE UNIQUE INDEX cards_no_duplicate ON cards (user_id, brand, last4, exp_month, exp_year) WHERE is_saved;
 
--- 'processing' means that the provider may have issued a token that no card row holds yet.
+-- With 'processing' or 'cancelled', the provider may have issued a token that no card row holds.
 CREATE TABLE card_setups (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users,
   provider_ref text NOT NULL,
-  status text NOT NULL CHECK (status IN ('requiresAction', 'processing', 'succeeded', 'declined')),
+  status text NOT NULL CHECK (status IN ('requiresAction', 'processing', 'succeeded', 'declined', 'cancelled')),
   should_save_card boolean NOT NULL,
   replaces_card_id uuid,
   return_url text,
@@ -67,6 +67,8 @@ CREATE TABLE payment_attempts (
   wallet_token jsonb,
   wallet_token_hash text,
   return_url text,
+  -- The requests to create the payment that the provider may have processed.
+  request_count integer NOT NULL DEFAULT 1,
   provider_ref text,
   action_url text,
   is_application_open boolean NOT NULL DEFAULT false,
@@ -105,11 +107,12 @@ CREATE TABLE refunds (
   completed_at timestamptz
 );
 CREATE INDEX ON refunds (order_id);
+CREATE INDEX ON refunds (attempt_id);
 CREATE INDEX refunds_processing ON refunds (next_check_at) WHERE status = 'processing';
 
 CREATE TABLE payment_reviews (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  kind text NOT NULL CHECK (kind IN ('unknownOutcome', 'amountMismatch', 'manualRefund', 'reversal')),
+  kind text NOT NULL CHECK (kind IN ('unknownOutcome', 'amountMismatch', 'manualRefund', 'externalRefund', 'reversal')),
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
   attempt_id uuid NOT NULL REFERENCES payment_attempts,
   refund_id uuid UNIQUE REFERENCES refunds,
@@ -124,4 +127,4 @@ CREATE INDEX ON payment_reviews (attempt_id);
 CREATE INDEX ON payment_reviews (status, created_at, id);
 -- A repeated webhook must not reopen a review that staff have resolved.
 CREATE UNIQUE INDEX payment_reviews_one_per_cause ON payment_reviews (attempt_id, kind)
-  WHERE kind IN ('amountMismatch', 'reversal') OR (kind = 'unknownOutcome' AND status = 'open');
+  WHERE refund_id IS NULL AND (kind <> 'unknownOutcome' OR status = 'open');

@@ -12,7 +12,8 @@ const ATTEMPT_STATUS_BY_OUTCOME = { paid: 'succeeded', notPaid: 'cancelled' };
 /** Returns the outcomes with which staff can resolve `review`. */
 export function listReviewOutcomes({ kind, hasUnresolvedAttempt }) {
   if (kind === 'manualRefund') return ['refunded'];
-  return hasUnresolvedAttempt && kind !== 'reversal' ? ['paid', 'notPaid'] : ['acknowledged'];
+  const isAttemptInDoubt = hasUnresolvedAttempt && ['unknownOutcome', 'amountMismatch'].includes(kind);
+  return isAttemptInDoubt ? ['paid', 'notPaid'] : ['acknowledged'];
 }
 
 /** Records what staff found in the provider's own records, and settles the attempt or refund accordingly. */

@@ -33,6 +33,11 @@ const KINDS = {
     instruction:
       'Check with the provider that it has not already gone, and send it. Recording it here emails the customer.',
   },
+  externalRefund: {
+    label: 'Outside refund',
+    instruction:
+      'Check in the provider’s dashboard that it was meant, and cancel the order if it should not be sent. Do not refund this amount again.',
+  },
   reversal: {
     label: 'Reversed payment',
     instruction: 'Answer the case in the provider’s dashboard, and hold the order if it has not left.',

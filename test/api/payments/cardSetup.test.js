@@ -1,4 +1,6 @@
 import supertest from 'supertest';
+import { removeAllCards } from '../../../server/cards/removeCard.js';
+import { runInTransaction } from '../../../server/database/transaction.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { createCustomer, TEST_CARDS } from '../../support/factories.js';
@@ -73,17 +75,43 @@ test('a card whose challenge is unanswered or failed is not saved, and the order
   await expectUnpaid(purchase);
 });
 
-test('a job finishes a confirmation whose response was lost', async () => {
-  const customer = await createCustomer(shop);
-  const { actionUrl, confirmSetup } = await startSetup(customer);
-  await submitCardForm(actionUrl);
-  loseProviderResponse(shop, 'card', 'confirmCardSetup');
-  expectRefusal(await confirmSetup(), 503, 'provider_unavailable');
+describe('a confirmation whose response was lost', () => {
+  let customer, card, confirmSetup;
+  beforeEach(async () => {
+    customer = await createCustomer(shop);
+    card = await addCard(customer);
+    const setup = await startSetup(customer);
+    confirmSetup = setup.confirmSetup;
+    await submitCardForm(setup.actionUrl);
+    loseProviderResponse(shop, 'card', 'confirmCardSetup');
+    expectRefusal(await confirmSetup(), 503, 'provider_unavailable');
+  });
 
-  shop.clock.advanceTime({ minutes: 61 });
-  await shop.runJob('expire-card-setups');
-  expect(await listCards(customer)).toMatchObject([{ last4: '4242' }]);
-  await confirmSetup().expect(404);
+  async function listTokensAfterExpiry() {
+    shop.clock.advanceTime({ minutes: 61 });
+    await shop.runJob('expire-card-setups');
+    await shop.drainJobs();
+    return listCustomerTokens(shop.paymentFake.database, card.processorRef);
+  }
+
+  test('can be repeated, and the card keeps its token', async () => {
+    const { processorRef } = await readSuccessBody(confirmSetup());
+    expect(await listTokensAfterExpiry()).toEqual([processorRef]);
+  });
+
+  test('does not bring back a card that was removed in the meantime', async () => {
+    await customer.delete(`/cards/${card.id}`).expect(204);
+    expect(await listTokensAfterExpiry()).toEqual([]);
+    expect(await listCards(customer)).toEqual([]);
+    await confirmSetup().expect(404);
+  });
+
+  test('leaves no token of a deleted account', async () => {
+    await runInTransaction(shop.context.pool, (transaction) =>
+      removeAllCards(shop.context, transaction, customer.user.id),
+    );
+    expect(await listTokensAfterExpiry()).toEqual([]);
+  });
 });
 
 test("later set-ups send the provider's customer reference", async () => {

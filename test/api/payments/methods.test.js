@@ -13,6 +13,7 @@ import {
   expectPaidOnce,
   expectRefusal,
   expectUnpaid,
+  listEmails,
   listReviews,
   setUpPaymentShop,
   spyOnProvider,
@@ -126,6 +127,28 @@ describe('iwocaPay', () => {
     await runPaymentJobsAfter(shop, { hours: 72 });
     await submitDecision(purchase.actionUrl, 'approve');
     await expectUnpaid(purchase, 'cancelled');
+    expect(listEmails(shop, purchase.customer, /cancelled/)).toHaveLength(1);
+  });
+
+  test('the customer is emailed when an application is declined after they have left', async () => {
+    const purchase = await startAction(shop, 'payLater');
+    await submitDecision(purchase.actionUrl, 'hold');
+    await runPaymentJobsAfter(shop, { days: 1 });
+    await submitDecision(purchase.actionUrl, 'reject');
+    await runPaymentJobsAfter(shop, { hours: 1 });
+    await expectUnpaid(purchase, 'cancelled');
+    expect(listEmails(shop, purchase.customer, /cancelled/)).toMatchObject([
+      { text: expect.stringContaining("Your iwocaPay payment didn't go through") },
+    ]);
+  });
+
+  test('a decline that the customer saw at checkout expires its order without an email', async () => {
+    const purchase = await startAction(shop, 'payLater');
+    await submitDecision(purchase.actionUrl, 'reject');
+    await purchase.confirmPayment().expect(402);
+    await runPaymentJobsAfter(shop, { minutes: 31 });
+    await expectUnpaid(purchase, 'cancelled');
+    expect(listEmails(shop, purchase.customer, /cancelled/)).toEqual([]);
   });
 
   test('is cancelled only when iwocaPay confirms it, and is paid when it is too late', async () => {

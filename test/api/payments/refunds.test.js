@@ -7,6 +7,7 @@ import { listOrderRefunds } from '../../../server/refunds/queries.js';
 import { updatePayment } from '../../fakes/queries.js';
 import { TEST_CARDS } from '../../support/factories.js';
 import { createPurchase, runPaymentJobsAfter, sendPaymentWebhook } from '../../support/payments.js';
+import { createStaffClient } from '../../support/staffClient.js';
 import {
   createPaidPurchase,
   expectRefunded,
@@ -52,6 +53,22 @@ describe('createRefund', () => {
     ]);
     await expectRefunded(purchase);
   });
+});
+
+test('concurrent refunds and cancellations by staff and the customer return the payment exactly once', async () => {
+  const [purchase, staff] = await Promise.all([createPaidPurchase(shop), createStaffClient(shop)]);
+  const { id } = purchase.order;
+  const refundByStaff = () =>
+    staff.post(`/staff/orders/${id}/refunds`, { amount: '700.00', reason: 'Dent.' });
+  await Promise.all([
+    refundByStaff(),
+    refundByStaff(),
+    staff.post(`/staff/orders/${id}/cancel`, { reason: 'Discontinued.' }).expect(303),
+    purchase.customer.post(`/orders/${id}/cancel`).expect(200),
+  ]);
+  await Promise.all([shop.runJob('send-refunds'), shop.runJob('send-refunds')]);
+  await expectRefunded(purchase);
+  expect((await listRefunds(purchase)).filter((refund) => refund.status !== 'succeeded')).toEqual([]);
 });
 
 describe('the refund job', () => {

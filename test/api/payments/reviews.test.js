@@ -64,6 +64,15 @@ describe('an outcome that is unknown after 3 hours', () => {
     await staff.get(`/staff/payment-reviews/${review.id}`).expect(200, /Demo Staff<\/div>.*&lt;b>Seen/);
   });
 
+  test('that staff settle as paid is refunded automatically once a webhook has named its payment', async () => {
+    const purchase = await createUnknownPayment();
+    await resolveReview(purchase.review, 'paid').expect(303);
+    await sendPaymentWebhook(shop, await purchase.getFakePayment());
+    await purchase.customer.post(`/orders/${purchase.order.id}/cancel`).expect(200);
+    await shop.drainJobs();
+    await expectRefunded(purchase);
+  });
+
   test('that staff wrongly settle as not paid is refunded when its webhook arrives', async () => {
     const purchase = await createUnknownPayment();
     await resolveReview(purchase.review, 'notPaid').expect(303);
@@ -145,6 +154,16 @@ test.each([
     expect(listEmails(shop, purchase.customer, /^Your refund/)).toHaveLength(1);
   },
 );
+
+test('a refund that is still pending after 14 days goes to the queue', async () => {
+  const purchase = await createPaidPurchase(shop);
+  const pendingRefund = { status: 'processing', providerRefundRef: 'refund-1' };
+  spyOnProvider(shop, 'card', 'refundPayment').mockResolvedValue(pendingRefund);
+  await purchase.customer.post(`/orders/${purchase.order.id}/cancel`).expect(200);
+  await shop.drainJobs();
+  await runPaymentJobsAfter(shop, { days: 14 });
+  await getOpenReview(purchase, 'manualRefund');
+});
 
 test('a reversal is reviewed once, however often its webhook arrives', async () => {
   const purchase = await createPaidPurchase(shop);

@@ -138,8 +138,10 @@ test("a removed card's token outlives its unresolved attempt, and a failed delet
   expect(await listTokens(card)).toEqual([]);
 });
 
-test('a token that the provider has deleted removes its card', async () => {
+test('a token that the provider has deleted removes every card that holds it', async () => {
   const customer = await createCustomer(shop);
+  const card = await addCard(customer, { shouldSaveCard: false });
+  spyOnProvider(shop, 'card', 'confirmCardSetup').mockResolvedValueOnce({ status: 'succeeded', card });
   const { processorRef } = await addCard(customer);
   expect(await sendWebhook(`${shop.url}/webhooks/card`, { type: 'cardTokenDeleted', processorRef })).toBe(
     200,

@@ -1,6 +1,7 @@
 import { formatCardName } from '@hobandhatch/domain/cards.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
+import { describePayment } from '@hobandhatch/domain/payments.js';
 import { findUser } from '../accounts/queries.js';
 import { enqueueEmail } from '../mail/jobs.js';
 import { findOrderUserId } from '../orders/queries.js';
@@ -37,6 +38,17 @@ export function enqueueLateCaptureEmail(context, transaction, { order, attempt }
     paragraphs: [
       `A payment of ${formatPence(attempt.amountPence)} for order ${order.number} reached us after ${endedSubject} had been cancelled, so we have not put it towards the order.`,
       `We are refunding it in full to ${describeDestination(attempt)}, and will email you when that is done.`,
+    ],
+  });
+}
+
+export function enqueueExpiryEmail(context, transaction, { method, orderId, orderNumber }) {
+  return enqueueCustomerEmail(context, transaction, {
+    orderId,
+    subject: `Order ${orderNumber} has been cancelled`,
+    paragraphs: [
+      `Your ${describePayment(method)} didn't go through, so we have cancelled order ${orderNumber}. You haven't been charged.`,
+      'If you still need these items, please order them again in the app.',
     ],
   });
 }
