@@ -32,6 +32,7 @@ const paypalSchema = z
     clientId: variables.PAYPAL_CLIENT_ID,
     clientSecret: variables.PAYPAL_CLIENT_SECRET,
     webhookId: variables.PAYPAL_WEBHOOK_ID,
+    webhookUrls: variables.PAYPAL_METHODS.map((method) => `${variables.PUBLIC_URL}/webhooks/${method}`),
     methods: variables.PAYPAL_METHODS,
     apiUrl: variables.PAYPAL_API_URL,
     sdkUrl: variables.PAYPAL_SDK_URL ?? getDefaultSdkUrl(variables.PAYPAL_API_URL),

@@ -61,10 +61,9 @@ test('a cancellation that iwocaPay does not confirm is not reported as cancelled
   expect((await provider.cancelPayment(payment)).status).toBe('requiresAction');
 });
 
-test('an order that iwocaPay refuses to create is a decline, and is logged', async () => {
+test('an order that iwocaPay refuses to create is an error that gives its reason', async () => {
   iwocaPay.addFault({ pathPattern: /^POST/, response: [400, { errors: [{ detail: 'Amount too high' }] }] });
-  expect((await provider.createPayment(buildPaymentRequest('payLater'))).status).toBe('declined');
-  expect(adapters.warnings).toEqual([expect.stringContaining('Amount too high')]);
+  await expect(provider.createPayment(buildPaymentRequest('payLater'))).rejects.toThrow('Amount too high');
 });
 
 test('a signed webhook of another type is ignored', async () => {

@@ -92,9 +92,20 @@ test('the reported amount is the captured one, not the requested one', async () 
 });
 
 test.each([
+  [422, 'NOT_ENABLED_FOR_CARD_PROCESSING'],
+  [422, 'PAYEE_ACCOUNT_RESTRICTED'],
+  [403, 'PERMISSION_DENIED'],
+])("%i %s is a fault of the retailer's account, not of the card", async (status, issue) => {
+  const { request, payment, reference } = await startActionPayment(driver);
+  driver.decidePayment(payment, 'approve');
+  paypal.addFault({ pathPattern: /^POST .*orders/, response: buildErrorResponse(status, issue) });
+  await expect(provider.createPayment(request)).rejects.toMatchObject({ isUnprocessed: true, issue });
+  expect((await provider.capturePayment(reference)).declineReason).toBe('provider_unavailable');
+});
+
+test.each([
   [422, 'CARD_EXPIRED', 'expired_card'],
-  [422, 'NOT_ENABLED_FOR_CARD_PROCESSING', 'declined'],
-  [403, 'PERMISSION_DENIED', 'declined'],
+  [422, 'TRANSACTION_REFUSED', 'declined'],
 ])('%i %s is a decline, and is logged', async (status, issue, declineReason) => {
   paypal.addFault({ pathPattern: CREATE_PATTERN, response: buildErrorResponse(status, issue) });
   const payment = await provider.createPayment(await prepareRequest(driver));

@@ -3,6 +3,8 @@ import { CURRENCY, formatDecimalPounds, parsePounds } from '@hobandhatch/domain/
 import { z } from 'zod';
 import { fetchJson, parseJson } from '../json.js';
 
+const BASE_PATH = '/api/lending/edge/ecommerce';
+
 // APPROVED means that credit has been granted. The customer has not yet used it to pay.
 const STATE_BY_ORDER_STATUS = {
   CREATED: { status: 'requiresAction', isApplicationOpen: false },
@@ -18,18 +20,19 @@ const statusEventSchema = z.object({
 
 /** Returns `{ status, body }`, and throws unless the status is one of `expectedStatuses`. */
 async function sendRequest({ apiUrl, accessToken, timeoutMs }, { method, path, data, expectedStatuses }) {
-  const response = await fetchJson(`${apiUrl}/api/lending/edge/ecommerce${path}`, {
+  const response = await fetchJson(apiUrl + path, {
     method,
     headers: { Authorization: `Bearer ${accessToken}` },
     body: data && JSON.stringify({ data }),
     timeoutMs,
   });
   if (expectedStatuses.includes(response.status)) return response;
-  throw new Error(`iwocaPay ${method} ${path} returned HTTP ${response.status}`);
+  const detail = response.body?.errors?.[0]?.detail ?? 'no detail';
+  throw new Error(`iwocaPay ${method} ${path} returned HTTP ${response.status} (${detail})`);
 }
 
 function buildOrderPath(providerRef) {
-  return `/order/${encodeURIComponent(providerRef)}/`;
+  return `${BASE_PATH}/order/${encodeURIComponent(providerRef)}/`;
 }
 
 /**
@@ -40,9 +43,9 @@ async function createPayment(
   seller,
   { attemptId, orderNumber, amountPence, currency, returnUrl, webhookUrl },
 ) {
-  const { status, body } = await sendRequest(seller, {
+  const { body } = await sendRequest(seller, {
     method: 'POST',
-    path: `/seller/${encodeURIComponent(seller.sellerId)}/order/`,
+    path: `${BASE_PATH}/seller/${encodeURIComponent(seller.sellerId)}/order/`,
     data: {
       amount: Number(formatDecimalPounds(amountPence)),
       reference: `${orderNumber}-${randomBytes(4).toString('hex')}`,
@@ -50,15 +53,8 @@ async function createPayment(
       redirect_url: returnUrl,
       webhook_url: webhookUrl,
     },
-    expectedStatuses: [201, 400],
+    expectedStatuses: [201],
   });
-  if (status === 400) {
-    seller.logger.warn(
-      { attemptId, detail: body?.errors?.[0]?.detail },
-      'iwocaPay refused to create an order',
-    );
-    return { status: 'declined', declineReason: 'declined', amountPence, currency };
-  }
   const { id: providerRef, order_url: actionUrl } = body.data;
   return { ...STATE_BY_ORDER_STATUS.CREATED, providerRef, actionUrl, amountPence, currency };
 }
@@ -75,9 +71,9 @@ async function cancelPayment(seller, { providerRef }) {
   const { isApplicationOpen, ...payment } = await getPayment(seller, { providerRef });
   if (payment.status !== 'requiresAction') return payment;
   const path = buildOrderPath(providerRef);
-  const { status } = await sendRequest(seller, { method: 'DELETE', path, expectedStatuses: [204, 400] });
+  const { status } = await sendRequest(seller, { method: 'DELETE', path, expectedStatuses: [200, 204, 400] });
   // 400 means that the order has reached a final state since it was read, and may be paid.
-  return status === 204 ? { ...payment, status: 'cancelled' } : getPayment(seller, { providerRef });
+  return status === 400 ? getPayment(seller, { providerRef }) : { ...payment, status: 'cancelled' };
 }
 
 async function verifyWebhook({ accessToken }, { headers, rawBody }) {
@@ -89,6 +85,11 @@ async function verifyWebhook({ accessToken }, { headers, rawBody }) {
   return event ? { type: 'payment', providerRef: event.data.order_id } : { type: 'ignored' };
 }
 
+async function checkConfiguration(seller) {
+  const path = `/api/iwocapay/ecommerce/seller/${encodeURIComponent(seller.sellerId)}/connection_check/`;
+  await sendRequest(seller, { method: 'GET', path, expectedStatuses: [200] });
+}
+
 /** iwocaPay has no refund call, and pays without a capture. */
 export function createIwocaPayProvider({ minAmountPence, maxAmountPence, ...seller }) {
   return {
@@ -98,5 +99,6 @@ export function createIwocaPayProvider({ minAmountPence, maxAmountPence, ...sell
     capturePayment: (request) => getPayment(seller, request),
     cancelPayment: (request) => cancelPayment(seller, request),
     verifyWebhook: (webhook) => verifyWebhook(seller, webhook),
+    checkConfiguration: () => checkConfiguration(seller),
   };
 }

@@ -1,5 +1,11 @@
 import { createTransport } from 'nodemailer';
 
+/** The text of a server's reply can repeat the login or the recipient. */
+function throwRedactedError(error) {
+  const detail = error.response ? `reply code ${error.responseCode}` : error.message;
+  throw new Error(`SMTP ${error.command} failed with ${error.code}: ${detail}`);
+}
+
 export function createSmtpSender({ url, from, timeoutMs }) {
   const transport = createTransport({
     url,
@@ -12,11 +18,10 @@ export function createSmtpSender({ url, from, timeoutMs }) {
   return {
     async sendMail({ to, subject, text }) {
       // As an object, `to` is one recipient. As a string it would be parsed as a list.
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text }).catch((error) => {
-        // The text of a server's reply can repeat the login or the recipient.
-        const detail = error.response ? `reply code ${error.responseCode}` : error.message;
-        throw new Error(`SMTP ${error.command} failed with ${error.code}: ${detail}`);
-      });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .catch(throwRedactedError);
     },
+    checkConfiguration: () => transport.verify().catch(throwRedactedError),
   };
 }

@@ -30,13 +30,15 @@ function createAccessTokenCache(options) {
   return async (rejectedValue) => {
     if (token && token.value !== rejectedValue && Date.now() < token.expiresAtMs) return token.value;
     pendingRequest ??= requestAccessToken(options).finally(() => (pendingRequest = undefined));
-    token = await pendingRequest;
+    token = await pendingRequest.catch((error) => {
+      throw Object.assign(error, { isUnprocessed: true });
+    });
     return token.value;
   };
 }
 
 export function createPayPalClient(options) {
-  const { apiUrl, webhookId, timeoutMs, logger } = options;
+  const { apiUrl, webhookId, webhookUrls, timeoutMs, logger } = options;
   const getAccessToken = createAccessTokenCache(options);
 
   function sendWithToken(accessToken, { method = 'GET', path, requestId, body }) {
@@ -54,6 +56,7 @@ export function createPayPalClient(options) {
 
   return {
     webhookId,
+    webhookUrls,
 
     /**
      * Sends `{ method?, path, requestId?, body? }` and returns the response body, or throws a PayPalError.

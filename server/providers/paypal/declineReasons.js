@@ -18,8 +18,9 @@ const REASON_BY_RESPONSE_CODE = {
 
 export const AUTHENTICATION_DECLINE = { status: 'declined', declineReason: 'authentication_failed' };
 
-export function getRefusalDecline({ issue }) {
-  return { status: 'declined', declineReason: REASON_BY_ISSUE[issue] ?? 'declined' };
+export function getRefusalDecline({ issue, isUnprocessed }) {
+  const defaultReason = isUnprocessed ? 'provider_unavailable' : 'declined';
+  return { status: 'declined', declineReason: REASON_BY_ISSUE[issue] ?? defaultReason };
 }
 
 /** A capture reports `response_code`. The verification of a new card reports only `cvv_code`. */

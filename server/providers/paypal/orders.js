@@ -1,3 +1,4 @@
+import { checkWebhook } from './checkWebhook.js';
 import { getRefusalDecline } from './declineReasons.js';
 import { parseOrder } from './parseOrder.js';
 import { handleRefusal } from './PayPalError.js';
@@ -72,5 +73,6 @@ export function createOrderOperations(client) {
     cancelPayment: (request) => cancelPayment(client, request),
     refundPayment: (request) => refundPayment(client, request),
     verifyWebhook: (webhook) => verifyWebhook(client, webhook),
+    checkConfiguration: () => checkWebhook(client),
   };
 }

@@ -15,7 +15,7 @@ async function createRefund(client, request) {
       method: 'POST',
       path: `/v2/payments/captures/${encodeURIComponent(capture.id)}/refund`,
       requestId: `${request.refundId}-refund`,
-      body: { amount: formatAmount(request) },
+      body: { amount: formatAmount(request), custom_id: request.refundId },
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { parsePounds } from '@hobandhatch/domain/money.js';
 import { z } from 'zod';
 import { parseJson } from '../json.js';
 import { handleRefusal } from './PayPalError.js';
@@ -20,32 +21,45 @@ function buildCaptureEvent(capture, fields) {
   return providerRef ? { ...fields, providerRef } : IGNORED_EVENT;
 }
 
-/** The resource of a reversal is a refund, which identifies its capture only by a link. */
-async function readReversalEvent(client, refund) {
-  const [, captureId] = /\/captures\/(\w+)$/.exec(findLinkUrl(refund, 'up')) ?? [];
-  const capture = captureId
-    ? await client.sendRequest('get capture', { path: `/v2/payments/captures/${captureId}` })
-    : refund;
-  return buildCaptureEvent(capture, { type: 'reversal' });
+function readCaptureEvent(client, capture) {
+  return buildCaptureEvent(capture, { type: 'payment', attemptId: capture.custom_id });
 }
 
-function readEvent(client, { event_type: eventType, resource }) {
-  switch (eventType) {
-    case 'CHECKOUT.ORDER.APPROVED':
-      return { type: 'payment', providerRef: resource.id, attemptId: resource.purchase_units?.[0].custom_id };
-    case 'PAYMENT.CAPTURE.COMPLETED':
-    case 'PAYMENT.CAPTURE.PENDING':
-    case 'PAYMENT.CAPTURE.DECLINED':
-    case 'PAYMENT.CAPTURE.DENIED':
-      return buildCaptureEvent(resource, { type: 'payment', attemptId: resource.custom_id });
-    case 'PAYMENT.CAPTURE.REVERSED':
-      return readReversalEvent(client, resource);
-    case 'VAULT.PAYMENT-TOKEN.DELETED':
-      return { type: 'cardTokenDeleted', processorRef: resource.id };
-    default:
-      return IGNORED_EVENT;
-  }
+/** A refund, which is also the resource of a reversal, identifies its capture only by a link. */
+async function fetchRefundedCapture(client, refund) {
+  const [, captureId] = /\/captures\/(\w+)$/.exec(findLinkUrl(refund, 'up')) ?? [];
+  return captureId
+    ? client.sendRequest('get capture', { path: `/v2/payments/captures/${captureId}` })
+    : refund;
 }
+
+async function readRefundEvent(client, refund) {
+  if (refund.status !== 'COMPLETED') return IGNORED_EVENT;
+  return buildCaptureEvent(await fetchRefundedCapture(client, refund), {
+    type: 'refund',
+    providerRefundRef: refund.id,
+    refundId: refund.custom_id,
+    amountPence: parsePounds(refund.amount.value),
+  });
+}
+
+const EVENT_READERS = {
+  'CHECKOUT.ORDER.APPROVED': (client, order) => ({
+    type: 'payment',
+    providerRef: order.id,
+    attemptId: order.purchase_units?.[0].custom_id,
+  }),
+  'PAYMENT.CAPTURE.COMPLETED': readCaptureEvent,
+  'PAYMENT.CAPTURE.PENDING': readCaptureEvent,
+  'PAYMENT.CAPTURE.DECLINED': readCaptureEvent,
+  'PAYMENT.CAPTURE.DENIED': readCaptureEvent,
+  'PAYMENT.CAPTURE.REFUNDED': readRefundEvent,
+  'PAYMENT.CAPTURE.REVERSED': async (client, refund) =>
+    buildCaptureEvent(await fetchRefundedCapture(client, refund), { type: 'reversal' }),
+  'VAULT.PAYMENT-TOKEN.DELETED': (client, token) => ({ type: 'cardTokenDeleted', processorRef: token.id }),
+};
+
+export const EVENT_TYPES = Object.keys(EVENT_READERS);
 
 export async function verifyWebhook(client, { headers, rawBody }) {
   const event = eventSchema.safeParse(parseJson(rawBody)).data;
@@ -67,5 +81,6 @@ export async function verifyWebhook(client, { headers, rawBody }) {
       body: `${fieldsJson.slice(0, -1)},"webhook_event":${rawBody}}`,
     })
     .catch(handleRefusal(() => undefined));
-  return verification?.verification_status === 'SUCCESS' ? readEvent(client, event) : null;
+  if (verification?.verification_status !== 'SUCCESS') return null;
+  return EVENT_READERS[event.event_type]?.(client, event.resource) ?? IGNORED_EVENT;
 }

@@ -36,6 +36,7 @@ function createRoutes({ orders, sellerId, accessToken }) {
       200,
       { data: orders.get(params.id) },
     ]),
+    [`GET /api/iwocapay/ecommerce/seller/${sellerId}/connection_check/`]: requireAccessToken(() => [200]),
     [`DELETE ${BASE_PATH}/order/:id/`]: requireAccessToken(cancelOrder),
   };
 }

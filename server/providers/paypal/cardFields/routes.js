@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
 import { findCardSetup } from '../../../cards/setups/queries.js';
 import { sendErrorPage } from '../../../pages/sendPage.js';
 import { ASSET_PATH, sendCardFieldsPage, sendExpiredPage } from './pages.js';
@@ -52,7 +53,7 @@ export function createCardFieldsRoutes({ clientId, sdkUrl }) {
       const setup = await findCardSetup(pool, params.setupId);
       if (!setup) return sendExpiredPage(response.status(404));
       const returnPath = `/cards/setup/${setup.id}/return`;
-      if (['succeeded', 'declined'].includes(setup.status)) return response.redirect(303, returnPath);
+      if (!isAttemptUnresolved(setup)) return response.redirect(303, returnPath);
       response.set(buildSecurityHeaders(sdkUrl, setup));
       sendCardFieldsPage(response, { clientId, sdkUrl, setup, returnPath });
     },

@@ -14,12 +14,16 @@ export function createPaymentsApi(orders) {
       })),
     );
   const findCapture = (captureId) => listCaptures().find(({ id }) => id === captureId);
+  const findOrderCapture = (orderId) =>
+    listCaptures().find((capture) => capture.supplementary_data.related_ids.order_id === orderId);
+  const getLatestRefund = () => [...refunds.values()].at(-1);
 
   function refundCapture({ params, body }) {
     const { id, amount } = findCapture(params.capture_id);
     const refundedPence = (refundedPenceByCapture.get(id) ?? 0) + parsePounds(body.amount.value);
     if (refundedPence > parsePounds(amount.value)) return buildErrorResponse(422, 'REFUND_AMOUNT_EXCEEDED');
-    const refund = { id: generateId(), status: 'COMPLETED', amount: body.amount };
+    const links = [{ rel: 'up', href: `https://paypal.test/v2/payments/captures/${id}` }];
+    const refund = { id: generateId(), status: 'COMPLETED', ...body, links };
     refunds.set(refund.id, refund);
     refundedPenceByCapture.set(id, refundedPence);
     return [201, refund];
@@ -32,8 +36,15 @@ export function createPaymentsApi(orders) {
       'POST /v2/payments/captures/:capture_id/refund': requireRequestId(refundCapture),
       'GET /v2/payments/refunds/:refund_id': ({ params }) => buildReadResponse(refunds.get(params.refund_id)),
     },
-    findOrderCapture: (orderId) =>
-      listCaptures().find((capture) => capture.supplementary_data.related_ids.order_id === orderId),
+    findOrderCapture,
+    getLatestRefund,
+    /** Such a refund inherits the capture's `custom_id`. */
+    refundInDashboard(orderId, value) {
+      const capture = findOrderCapture(orderId);
+      const body = { amount: { ...capture.amount, value }, custom_id: capture.custom_id };
+      refundCapture({ params: { capture_id: capture.id }, body });
+      return getLatestRefund();
+    },
     listCharges: (orderNumber) =>
       listCaptures()
         .filter(

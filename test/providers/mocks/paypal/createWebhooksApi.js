@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { generateId } from './responses.js';
+import { buildReadResponse, generateId } from './responses.js';
 
 function signEvent(webhookId, transmissionId, eventText) {
   return `s${hash('sha256', `${webhookId}|${transmissionId}|${eventText}`)}`;
@@ -13,8 +13,13 @@ function verifySignature({ body, rawBody }) {
 }
 
 export function createWebhooksApi(webhookId) {
+  const webhook = { id: webhookId, url: 'https://shop.test/webhooks/paypal', event_types: [{ name: '*' }] };
   return {
-    routes: { 'POST /v1/notifications/verify-webhook-signature': verifySignature },
+    routes: {
+      'POST /v1/notifications/verify-webhook-signature': verifySignature,
+      'GET /v1/notifications/webhooks/:webhook_id': ({ params }) =>
+        buildReadResponse(params.webhook_id === webhookId && webhook),
+    },
     buildWebhook(eventType, resource) {
       const event = { id: generateId(), event_type: eventType, summary: 'A payment in £', resource };
       const eventText = JSON.stringify(event, null, 1);

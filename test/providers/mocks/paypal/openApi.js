@@ -77,6 +77,11 @@ export function listSchemaViolations(request, [status, responseBody]) {
   return [
     ...listParameterViolations(document, parameters, request),
     ...listBodyViolations(document, requestBody, request.body, 'request'),
-    ...listBodyViolations(document, responses[status], responseBody, `response ${status}`),
+    ...listBodyViolations(
+      document,
+      responses[status] ?? responses.default,
+      responseBody,
+      `response ${status}`,
+    ),
   ].map((violation) => `${request.method} ${path}: ${violation}`);
 }
