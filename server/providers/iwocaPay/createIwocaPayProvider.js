@@ -39,10 +39,7 @@ function buildOrderPath(providerRef) {
  * iwocaPay has no idempotency key, so a replay creates another order, under another reference. That is safe:
  * an order is paid only at its `order_url`, and the customer receives only the one that the attempt stores.
  */
-async function createPayment(
-  seller,
-  { attemptId, orderNumber, amountPence, currency, returnUrl, webhookUrl },
-) {
+async function createPayment(seller, { orderNumber, amountPence, currency, returnUrl, webhookUrl }) {
   const { body } = await sendRequest(seller, {
     method: 'POST',
     path: `${BASE_PATH}/seller/${encodeURIComponent(seller.sellerId)}/order/`,
