@@ -33,8 +33,8 @@ export function listStoredCategories(database) {
   );
 }
 
-export function listProductCodes(database) {
-  return queryRows(database, 'SELECT id, sku, barcodes FROM products');
+export function listStoredProducts(database) {
+  return queryRows(database, 'SELECT id, sku, brand, to_json(barcodes) AS barcodes FROM products');
 }
 
 /** Returns `sku`, the stored values of `fields` (a Set), and `onHandQuantities` by location id. */

@@ -4,13 +4,26 @@ import { quoteValue } from './problems.js';
 export const UNDECODABLE_TEXT_MESSAGE =
   'the text is not valid UTF-8. Save the file with UTF-8 encoding (in Excel, as "CSV UTF-8" or .xlsx)';
 
-/** A decoder writes U+FFFD for invalid bytes. PostgreSQL cannot store NUL or an unpaired surrogate. */
+export const CONTROL_CHARACTER_MESSAGE = 'the text has a hidden control character. Type it again';
+
+/** A decoder writes U+FFFD for invalid bytes. PostgreSQL cannot store an unpaired surrogate. */
 export function isDecodedText(text) {
-  return !/[\0\uFFFD]/.test(text) && text.isWellFormed();
+  return !text.includes('\uFFFD') && text.isWellFormed();
+}
+
+/** Allows the control characters that are white space, such as tabs and line breaks. */
+export function isPrintableText(text) {
+  return !/[^\P{Cc}\s]/u.test(text);
 }
 
 export function createTextSchema(maxLength, minLength = 1) {
-  return z.string().trim().min(minLength).max(maxLength).refine(isDecodedText, UNDECODABLE_TEXT_MESSAGE);
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(isDecodedText, UNDECODABLE_TEXT_MESSAGE)
+    .refine(isPrintableText, CONTROL_CHARACTER_MESSAGE);
 }
 
 /** Accepts null and empty text, and returns `emptyValue` for both. */

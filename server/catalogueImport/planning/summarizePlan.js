@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { formatExamples, truncateText } from '../../dataFiles/problems.js';
 import { formatCategoryPath } from '../spreadsheets/categoryNames.js';
@@ -52,7 +53,7 @@ function isLargePriceChange({ field, before, after }) {
 }
 
 /** Points out values that are valid but unusual. */
-function listPlanNotes({ newProducts, changedProducts, unknownCompatibleSkus }) {
+function listPlanNotes({ newProducts, changedProducts, unknownCompatibleSkus, brandReplacements }) {
   const pricedProducts = [
     ...newProducts.map(({ row }) => row),
     ...changedProducts.map(({ sku, patch }) => ({ sku, priceExVatPence: patch?.priceExVatPence })),
@@ -66,9 +67,17 @@ function listPlanNotes({ newProducts, changedProducts, unknownCompatibleSkus }) 
       changedProducts.filter(({ changes }) => changes.some(isLargePriceChange)),
     ),
     'Spares are listed as fitting these SKUs, which are not in the catalogue': unknownCompatibleSkus,
+    'A brand has one spelling, so the import reads': brandReplacements,
   })
-    .filter(([, skus]) => skus.length > 0)
-    .map(([note, skus]) => `${note}: ${formatExamples(skus)}.`);
+    .filter(([, examples]) => examples.length > 0)
+    .map(([note, examples]) => `${note}: ${formatExamples(examples)}.`);
+}
+
+/** Identifies the products that a plan creates and the fields that it changes. Stock moves all day and is left out. */
+function hashChanges({ newProducts, changedProducts }) {
+  const newSkus = newProducts.map(({ sku }) => sku);
+  const patchedFields = changedProducts.flatMap(({ sku, patch }) => (patch ? [sku, Object.keys(patch)] : []));
+  return hash('sha256', JSON.stringify([newSkus, patchedFields]));
 }
 
 /** Describes a plan for staff, as JSON of bounded size: complete counts, and the first items of each list. */
@@ -92,6 +101,7 @@ export function summarizePlan(plan, { notes, newMediaCount }) {
       stock: stockLevels.reduce((sum, { quantity }) => sum + quantity, 0),
     })),
     ...summarizeChanges(plan),
+    changeHash: hashChanges(plan),
     notes: [...notes.slice(0, MAX_LISTED_ITEMS), ...listPlanNotes(plan)],
   };
 }

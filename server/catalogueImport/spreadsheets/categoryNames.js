@@ -1,16 +1,8 @@
 import { quoteValue } from '../../dataFiles/problems.js';
+import { normalizeName } from '../normalizeName.js';
 import { createCellError } from './cells.js';
 
 const MAX_SLUG_LENGTH = 80;
-
-/** Ignores case, spacing and punctuation, except between digits: "GN 1/2" is not "GN 12". */
-function normalizeName(name) {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replaceAll('&', 'and')
-    .replace(/\s|(?<!\d)\p{P}|\p{P}(?!\d)/gu, '');
-}
 
 /** Returns "Cooking > Fryers" for the category `id`. */
 export function formatCategoryPath(id, categoriesById) {

@@ -1,9 +1,15 @@
 /** A cell is text, or in a workbook also a number, a boolean or a Date. Parsers never receive an empty cell. */
 import { quoteValue } from '../../dataFiles/problems.js';
-import { isDecodedText, UNDECODABLE_TEXT_MESSAGE } from '../../dataFiles/schemas.js';
+import {
+  CONTROL_CHARACTER_MESSAGE,
+  isDecodedText,
+  isPrintableText,
+  UNDECODABLE_TEXT_MESSAGE,
+} from '../../dataFiles/schemas.js';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!|NAME\?|#{2,})$/;
 const NO_VALUE_PATTERN = /^([-–—]|n\/a)$/i;
+export const SCIENTIFIC_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 
 export class CellError extends Error {}
 
@@ -30,6 +36,8 @@ export function parseText(cell) {
   }
   const text = String(cell).trim();
   if (!isDecodedText(text)) throw new CellError(`${UNDECODABLE_TEXT_MESSAGE}, received ${quoteValue(text)}`);
+  if (!isPrintableText(text))
+    throw new CellError(`${CONTROL_CHARACTER_MESSAGE}, received ${quoteValue(text)}`);
   if (FORMULA_ERROR_PATTERN.test(text)) throw createCellError(text, 'is a spreadsheet error, not a value');
   return text;
 }
@@ -41,8 +49,11 @@ export function parseLine(cell) {
     .normalize();
 }
 
+/** Excel for Windows saves a pasted line break as CR CR LF. */
 export function parseParagraphs(cell) {
-  return parseText(cell).replace(/\r\n?/g, '\n').normalize();
+  return parseText(cell)
+    .replace(/\r{1,2}\n|[\r\v]/g, '\n')
+    .normalize();
 }
 
 /** Extends `parseCell` so that a dash or "n/a" clears the field to `emptyValue`. */

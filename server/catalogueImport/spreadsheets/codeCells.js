@@ -1,11 +1,10 @@
-import { createCellError, parseLine, parseText, splitList } from './cells.js';
+import { createCellError, parseLine, parseText, SCIENTIFIC_PATTERN, splitList } from './cells.js';
 
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)';
 /** What a spreadsheet writes for a code such as 2/50 or 1-2. Case matters: MAR-10 is a code. */
 const DATE_PATTERN = new RegExp(
   `^(${MONTH}-\\d\\d|\\d\\d?-${MONTH}(-\\d{2,4})?|[0-3]\\d/[01]\\d/(19|20)\\d\\d|\\d{4}-\\d\\d-\\d\\d[ T]00:00:00)$`,
 );
-const SCIENTIFIC_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** The two ways of making a spreadsheet keep digits as text: '0123 and ="0123". */
 const TEXT_MARKER_PATTERN = /^'(\d+)$|^="(.*)"$/;
 /** 5.01235E+12 written out. The prefix 2 is for a retailer's own sequences, which start at round numbers. */

@@ -9,7 +9,13 @@ import {
   parseReferences,
 } from './cells.js';
 import { parseBarcodes, parseCode, parseCodes } from './codeCells.js';
-import { createMeasurementParser, parsePrice, parseVatRate, parseWholeNumber } from './numberCells.js';
+import {
+  createMeasurementParser,
+  parsePrice,
+  parseQuantity,
+  parseVatRate,
+  parseWholeNumber,
+} from './numberCells.js';
 
 const parseBoolean = createKeywordParser([
   [true, 'Yes', 'y', 'true', '1'],
@@ -52,7 +58,7 @@ export const COLUMNS = [
   defineColumn('brand', allowNoValue(parseLine), ['Brand', 'Manufacturer', 'Make']),
   defineNumberColumn('priceExVatPence', parsePrice, [...PRICE_HEADINGS, 'Net price']),
   defineNumberColumn('vatRate', parseVatRate, ['VAT rate', 'Tax rate']),
-  defineNumberColumn('stock', parseWholeNumber, [
+  defineNumberColumn('stock', parseQuantity, [
     'Stock',
     'Warehouse stock',
     'Stock warehouse',
@@ -83,7 +89,7 @@ export const COLUMNS = [
 
 export function createDepotColumn({ id, name }) {
   const headings = [name, id].flatMap((depot) => [`Stock ${depot}`, `Stock at ${depot}`, `${depot} stock`]);
-  return defineNumberColumn(['depotStock', id], parseWholeNumber, headings);
+  return defineNumberColumn(['depotStock', id], parseQuantity, headings);
 }
 
 const FIELD_LABELS = {

@@ -1,5 +1,5 @@
 import { createFileError, createProblemList, formatExamples, quoteValue } from '../../dataFiles/problems.js';
-import { isDecodedText, UNDECODABLE_TEXT_MESSAGE } from '../../dataFiles/schemas.js';
+import { isDecodedText, isPrintableText, UNDECODABLE_TEXT_MESSAGE } from '../../dataFiles/schemas.js';
 import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
 import { createCategoryResolver } from './categoryNames.js';
 import { CellError, isEmptyCell } from './cells.js';
@@ -34,9 +34,9 @@ function listTableNotes({ name, columns, rows }) {
 function readTables(sheets, depots, problems) {
   const tables = sheets.map((sheet) => !sheet.name?.startsWith('#') && readTable(sheet, depots, problems));
   if (!tables.some(Boolean)) {
-    const isDecoded = isDecodedText(String(sheets[0]?.rows.slice(0, HEADER_SEARCH_ROWS)));
+    const text = String(sheets[0]?.rows.slice(0, HEADER_SEARCH_ROWS));
     const cause = `its first ${HEADER_SEARCH_ROWS} rows have no header with "SKU" and at least one other column`;
-    throw createFileError(isDecoded ? cause : UNDECODABLE_TEXT_MESSAGE);
+    throw createFileError(isDecodedText(text) && isPrintableText(text) ? cause : UNDECODABLE_TEXT_MESSAGE);
   }
   problems.throwProblems();
   const notes = tables.flatMap((table, index) =>

@@ -3,13 +3,21 @@ import { CellError, isEmptyCell } from './cells.js';
 
 const DIMENSION_KEYS = ['w', 'd', 'h'];
 
-/** Returns `{ column, message }` when a cell has no heading, which usually means that the cells have shifted. */
+/**
+ * Returns `{ column, message }` when the cells may have shifted. A row may omit its last text cells, but one that
+ * lacks a number may have its stock under the price heading.
+ */
 function checkAlignment({ columns }, cells) {
+  const counts = `the row has ${cells.length} cells and the header has ${columns.length}`;
   if (cells.length > columns.length) {
     return {
       column: columns.length + 1,
-      message: `the row has ${cells.length} cells and the header has ${columns.length}. Put quotation marks around a value that contains the separator, as in "1,299.00"`,
+      message: `${counts}. Put quotation marks around a value that contains the separator, as in "1,299.00"`,
     };
+  }
+  const missingColumn = columns.slice(cells.length).find(({ definition }) => definition?.isNumeric);
+  if (missingColumn) {
+    return { column: missingColumn.heading, message: `${counts}. Add a separator for each empty cell` };
   }
   const index = cells.findIndex((cell, cellIndex) => !columns[cellIndex].heading && !isEmptyCell(cell));
   if (index >= 0)

@@ -154,7 +154,7 @@ describe('a refusal names the cause and imports nothing', () => {
     [{ vatRate: 20 }, 'must be a fraction such as 0.2, received 20'],
     [{ stock: '5' }, 'stock (SKU "BAD-1"): must be a number, received "5"'],
     [{ title: undefined }, 'title (SKU "BAD-1"): is required'],
-    [{ title: 'Range\0' }, 'not valid UTF-8'],
+    [{ title: 'Range\0' }, 'control character'],
     [{ categoryId: 'rnages' }, 'unknown category "rnages"'],
     [{ depotStock: { york: 1 } }, 'unknown depot "york"'],
     [{ depotStock: { warehouse: 1 } }, 'unknown depot "warehouse"'],

@@ -69,6 +69,10 @@ test.each(
       '2 000000 000015',
     ),
     'a barcode with a number format': CLEAN_CSV.replace('2000000000015', '"2,000,000,000,015.00"'),
+    'a brand in another case': CLEAN_CSV.replace('Brannock', 'BRANNOCK.'),
+    "Excel's separator line": `sep=;\r\n${joinRows([HEADER, ...ROWS], ';', '\r\n')}`,
+    'the Accounting format': CLEAN_CSV.replace('1299.10', '" £1,299.10 "').replace('POA,0', ' POA , -   '),
+    'the table name and padding of Numbers': `Table 1\n${joinRows([HEADER, ...ROWS, Array(7)].map((row) => [...row, '', '']))}`,
     'a bare category name in another case': CLEAN_CSV.replace('Cooking > Ovens', 'OVENS.'),
   }),
 )('reads a file with %s like the clean one', async (name, content) => {
@@ -144,6 +148,8 @@ test.each([
     { barcodes: ['2000000000022', '2000000000039', 'AB 12'] },
   ],
   ['Description', '"One.\r\n\r\nTwo ""quoted""."', { description: 'One.\n\nTwo "quoted".' }],
+  ['Description', '"One.\r\r\nTwo."', { description: 'One.\nTwo.' }],
+  ['Stock,Brand,Barcodes', '7', { stock: 7 }],
   ['Category,Subcategory', 'Cooking,Ovens', { categoryId: 'ovens' }],
   [
     'Images',
@@ -164,6 +170,19 @@ test.each([
   const { sku } = await createProduct(shop);
   await importFile(`SKU,${headings}\n${sku},${cells}`);
   expect(await findProductBySku(shop, sku)).toMatchObject(expectedFields);
+});
+
+test('keeps one spelling of a brand, until a file respells all of its products', async () => {
+  const listBrands = () =>
+    Promise.all(['BR-1', 'BR-2'].map(async (sku) => (await findProductBySku(shop, sku)).brand));
+  const { notes } = await importFile(
+    'SKU,Title,Category,Brand\nBR-1,Urn,Urns,MARL & CO\nBR-2,Urn,Urns,Marl and Co.',
+  );
+  expect(notes).toEqual([expect.stringContaining('"Marl and Co." as "MARL & CO"')]);
+  expect(await listBrands()).toEqual(['MARL & CO', 'MARL & CO']);
+
+  await importFile('SKU,Brand\nBR-1,Marl & Co\nBR-2,Marl & Co');
+  expect(await listBrands()).toEqual(['Marl & Co', 'Marl & Co']);
 });
 
 test('imports the template', async () => {
