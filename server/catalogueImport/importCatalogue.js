@@ -16,10 +16,11 @@ import { parseCatalogue } from './validation/parseCatalogue.js';
  * - `baseDirectory`, which holds the images and documents. Without it only HTTPS URLs are accepted.
  * - `isPreview`, which validates and compares but writes nothing.
  * - `onProgress({ stage, completedCount?, totalCount? })`.
+ * - `shouldApply(summary)`, which returns false to write nothing.
  * - `onApplied(transaction, summary)`, which runs before the commit.
  */
 export async function importSource({ pool }, { input, problems, notes }, options = {}) {
-  const { baseDirectory, isPreview, onProgress = () => {}, onApplied } = options;
+  const { baseDirectory, isPreview, onProgress = () => {}, shouldApply = () => true, onApplied } = options;
   const run = { baseDirectory, problems, onProgress };
   const catalogue = parseCatalogue(input, problems);
   const mediaFiles = await resolveMediaFiles(pool, catalogue, run);
@@ -30,6 +31,7 @@ export async function importSource({ pool }, { input, problems, notes }, options
     await lockImports(transaction);
     const plan = await planImport(transaction, catalogue, run);
     const summary = summarize(plan);
+    if (!shouldApply(summary)) return summary;
     await storeMediaFiles(transaction, mediaFiles, run);
     await applyPlan(transaction, plan, onProgress);
     await onApplied?.(transaction, summary);

@@ -60,11 +60,12 @@ export function listReadyUploads(database, createdBefore) {
   ]);
 }
 
-/** Returns false, and changes nothing, unless the upload's status is `expectedStatus`. */
+/** Returns false, and changes nothing, unless the status is `expectedStatus`. An approved preview is kept. */
 export async function updateUploadStatus(database, { id, expectedStatus, status, summary, problems }) {
   const row = await queryRow(
     database,
-    `UPDATE catalogue_uploads SET status = $3, summary = $4, problems = $5, progress = NULL
+    `UPDATE catalogue_uploads
+     SET status = $3, summary = CASE $3 WHEN 'applying' THEN summary ELSE $4 END, problems = $5, progress = NULL
      WHERE id = $1 AND status = $2 RETURNING id`,
     [id, expectedStatus, status, JSON.stringify(summary), JSON.stringify(problems)],
   );

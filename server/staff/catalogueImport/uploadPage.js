@@ -11,7 +11,6 @@ import { Table } from '../components/lists.js';
 import { ImportSummary } from './ImportSummary.js';
 import { getEventLabel, UploadStatus } from './statuses.js';
 
-const REFRESH_SECONDS = 1;
 const PROBLEM_COLUMNS = [
   { heading: 'Where', renderCell: ({ location }) => html`<strong>${location}</strong>` },
   { heading: 'Problem', renderCell: ({ message }) => message },
@@ -36,9 +35,12 @@ const OUTCOMES = {
 function ProgressCard({ upload: { status, progress } }) {
   const label = progress ? formatProgress(progress) : 'Reading the file';
   return html`<${Card} title=${status === 'checking' ? 'Checking the file' : 'Importing the file'}>
-    <progress aria-label=${label} value=${progress?.completedCount} max=${progress?.totalCount} />
-    <p>${label}</p>
+    <div id="upload-progress" class="stack">
+      <progress aria-label=${label} value=${progress?.completedCount} max=${progress?.totalCount} />
+      <p>${label}</p>
+    </div>
     <p class="secondary">You can leave this page. Customers can keep ordering.</p>
+    <script type="module" src="/assets/upload-progress.js"></script>
   <//>`;
 }
 
@@ -52,7 +54,7 @@ function DecisionCard({ upload: { id } }) {
   <//>`;
 }
 
-function UploadDetails({ upload, events, isRunning }) {
+function UploadDetails({ upload, events }) {
   const { status, summary, problems } = upload;
   const aside = html`
     ${summary && html`<${Card} title="Summary"><${Table} label="Summary" columns=${COUNT_COLUMNS} rows=${listSummaryCounts(summary)} /><//>`}
@@ -60,7 +62,7 @@ function UploadDetails({ upload, events, isRunning }) {
   `;
   return html`<${Columns} aside=${aside}>
     <${Notice} tone=${OUTCOMES[status]?.tone}>${OUTCOMES[status]?.text}<//>
-    ${isRunning && html`<${ProgressCard} upload=${upload} />`}
+    ${RUNNING_STATUSES.includes(status) && html`<${ProgressCard} upload=${upload} />`}
     ${status === 'ready' && html`<${DecisionCard} upload=${upload} />`}
     ${problems && html`<${Card} title="Problems"><${Table} label="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} /><//>`}
     ${summary && html`<${ImportSummary} summary=${summary} />`}
@@ -73,12 +75,10 @@ export const uploadPage = {
   async handle({ pool }, { params }) {
     const upload = requireFound(await findUpload(pool, params.id), params);
     const events = await listStaffEvents(pool, upload.id);
-    const isRunning = RUNNING_STATUSES.includes(upload.status);
     return {
       title: upload.fileName,
       badge: html`<${UploadStatus} status=${upload.status} />`,
-      refreshSeconds: isRunning ? REFRESH_SECONDS : undefined,
-      content: html`<${UploadDetails} upload=${upload} events=${events} isRunning=${isRunning} />`,
+      content: html`<${UploadDetails} upload=${upload} events=${events} />`,
     };
   },
 };

@@ -2,7 +2,7 @@ import { pressButton } from './app.js';
 
 const JOB_TIMEOUT_MS = 60_000;
 
-/** Waits for `text` on the upload page, which reloads itself while its job runs. */
+/** Waits for `text` on the upload page, which reloads itself when its job ends. */
 export function waitForUploadText(staffPage, text) {
   return staffPage.getByText(text).waitFor({ timeout: JOB_TIMEOUT_MS });
 }
