@@ -20,7 +20,7 @@ test("a card is saved through PayPal's hosted fields, after mistakes and refusal
   expect(headers['cache-control']).toBe('no-store');
 
   await pressButton(page, 'Continue');
-  await expect(page.getByRole('alert')).toHaveCount(3);
+  await expect(page.getByRole('alert')).toHaveCount(4);
   await submitCardFields(page, TEST_CARDS.declined);
   await expect(page.getByRole('alert')).toContainText("We couldn't verify this card");
   await submitCardFields(page, TEST_CARDS.challenge);

@@ -13,7 +13,7 @@ import {
   sendSetupChallengePage,
 } from './pages.js';
 import { findPayment, findSetup, listCharges, updatePayment, updateSetup } from './queries.js';
-import { parseCardForm } from './testCards.js';
+import { buildTestCardValues, parseCardForm } from './testCards.js';
 import { sendWebhook } from './webhooks.js';
 
 /** The change that each decision makes. iwocaPay pays on approval; the others wait for a capture. */
@@ -41,14 +41,13 @@ function readDecision(request, method) {
 }
 
 function sendBrowserBack(response, { returnUrl }) {
-  if (returnUrl) response.redirect(303, returnUrl);
-  else sendMessagePage(response, 'Finished', 'You can close this page.');
+  response.redirect(303, returnUrl);
 }
 
 async function submitCard({ database, clock, url }, setup, request, response) {
   const values = cardFormSchema.parse(request.body ?? {});
   const { card, errors } = parseCardForm(values, clock.now());
-  if (errors) return sendCardPage(response.status(400), { values, errors });
+  if (errors) return sendCardPage(response.status(400), setup, { values, errors });
   const hasChallenge = card.charge.status === 'requiresAction';
   const status = hasChallenge ? 'awaitingChallenge' : 'approved';
   await updateSetup(database, setup.id, { expectedStatus: 'awaitingCard', status, card });
@@ -60,7 +59,8 @@ function addSetupRoutes(app, fake) {
   const loadSetup = async ({ params }) => requireFound(await findSetup(fake.database, params.id));
   app.get('/setups/:id', async (request, response) => {
     const setup = await loadSetup(request);
-    if (setup.status === 'awaitingCard') return sendCardPage(response);
+    const values = buildTestCardValues(request.query.testCard);
+    if (setup.status === 'awaitingCard') return sendCardPage(response, setup, { values });
     if (setup.status === 'awaitingChallenge') return sendSetupChallengePage(response, setup);
     sendBrowserBack(response, setup);
   });

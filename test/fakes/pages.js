@@ -25,18 +25,20 @@ function sendFakePage(response, title, content) {
   });
 }
 
-function renderTestCards() {
+function renderTestCard({ number, description }) {
+  return html`<strong>${number.replace(/\d{4}(?=\d)/g, '$& ')}</strong> <span>${description}</span>`;
+}
+
+function renderTestCards(instruction, renderRow) {
   return html`<h2>Test cards</h2>
-    <dl class="test-cards">
-      ${TEST_CARD_DEFINITIONS.map(
-        ({ number, description }) =>
-          html`<div>
-            <dt>${number.replace(/\d{4}(?=\d)/g, '$& ')}</dt>
-            <dd>${description}</dd>
-          </div>`,
-      )}
-    </dl>
-    <p class="secondary">Use any future date and any three digits.</p>`;
+    <p class="secondary">${instruction}</p>
+    <ul class="test-cards">
+      ${TEST_CARD_DEFINITIONS.map((card) => html`<li>${renderRow(card)}</li>`)}
+    </ul>`;
+}
+
+function renderCancelLink(returnUrl) {
+  return html`<a class="cancel" href=${returnUrl}>Cancel and go back</a>`;
 }
 
 function renderCardField({ name, label, placeholder }, value, error) {
@@ -56,7 +58,7 @@ function renderCardField({ name, label, placeholder }, value, error) {
   </div>`;
 }
 
-function sendDecisionPage(response, method, details) {
+function sendDecisionPage(response, { method, returnUrl }, details) {
   const { title, prompt } = DECISION_PAGES[method];
   const content = html`<p>${prompt}</p>
     <dl>
@@ -72,29 +74,40 @@ function sendDecisionPage(response, method, details) {
       <button name="decision" value="approve">Approve</button>
       <button name="decision" value="reject" class="tinted">Reject</button>
       ${method === 'payLater' && html`<button name="decision" value="hold" class="tinted">Decide later</button>`}
-    </form>`;
+    </form>
+    ${renderCancelLink(returnUrl)}`;
   sendFakePage(response, title, content);
 }
 
 export function sendIndexPage(response) {
-  sendFakePage(response, 'Payment fake', renderTestCards());
+  const renderRow = (card) => html`<div>${renderTestCard(card)}</div>`;
+  sendFakePage(
+    response,
+    'Payment fake',
+    renderTestCards('Use any future date and any three digits.', renderRow),
+  );
 }
 
-export function sendCardPage(response, { values = {}, errors = {} } = {}) {
+export function sendCardPage(response, { returnUrl }, { values = {}, errors = {} }) {
+  const renderRow = (card) =>
+    html`<a href=${`?testCard=${card.number.slice(-4)}`}>${renderTestCard(card)}</a>`;
   const content = html`<form method="post">
       ${CARD_FIELDS.map((field) => renderCardField(field, values[field.name], errors[field.name]))}
       <button>Continue</button>
     </form>
-    ${renderTestCards()}`;
+    ${renderCancelLink(returnUrl)} ${renderTestCards('Choose one to fill in the form.', renderRow)}`;
   sendFakePage(response, 'Add a card', content);
 }
 
-export function sendSetupChallengePage(response, { card }) {
-  sendDecisionPage(response, 'card', { Card: formatCardName(card) });
+export function sendSetupChallengePage(response, { card, returnUrl }) {
+  sendDecisionPage(response, { method: 'card', returnUrl }, { Card: formatCardName(card) });
 }
 
-export function sendPaymentPage(response, { method, orderNumber, amountPence }) {
-  sendDecisionPage(response, method, { Order: orderNumber, Amount: formatPence(amountPence) });
+export function sendPaymentPage(response, payment) {
+  sendDecisionPage(response, payment, {
+    Order: payment.orderNumber,
+    Amount: formatPence(payment.amountPence),
+  });
 }
 
 export function sendMessagePage(response, title, message) {

@@ -40,6 +40,12 @@ function findTestCard(cardNumber) {
   return TEST_CARD_DEFINITIONS.find((definition) => definition.number === cardNumber);
 }
 
+/** Returns the card form's values for the test card that ends in `last4`, or undefined. */
+export function buildTestCardValues(last4) {
+  const definition = TEST_CARD_DEFINITIONS.find(({ number }) => number.slice(-4) === last4);
+  return definition && { cardNumber: definition.number, expiry: '12/39', securityCode: '123' };
+}
+
 function parseExpiry(text) {
   const match = /^(0?[1-9]|1[0-2])\s*\/?\s*(?:20)?(\d\d)$/.exec(text.trim());
   return match && { expMonth: Number(match[1]), expYear: 2000 + Number(match[2]) };

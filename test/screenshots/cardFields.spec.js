@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { pressButton } from '../e2e/support/app.js';
 import { failNextSdkLoad, submitCardFields, test } from '../e2e/support/cardFields.js';
 import { expect } from '../e2e/support/fixtures.js';
@@ -17,4 +18,6 @@ test("the page for PayPal's card fields", async ({ page, cardSetup }) => {
   await submitCardFields(page, TEST_CARDS.declined);
   await expect(page.getByText("We couldn't verify this card")).toBeVisible();
   await captureScreen(page, 'card-fields-refused');
+  await page.goto(cardSetup.actionUrl.replace(cardSetup.setupId, randomUUID()));
+  await captureScreen(page, 'card-fields-expired');
 });

@@ -2,21 +2,28 @@ import { fillFields, pressButton } from '../e2e/support/app.js';
 import { expect, test } from '../e2e/support/fixtures.js';
 import { openBackOffice } from '../e2e/support/staff.js';
 import { TEST_CARDS } from '../support/factories.js';
-import { createPurchase, sendPaymentWebhook } from '../support/payments.js';
+import { createPurchase, sendPaymentWebhook, sendRefundWebhook } from '../support/payments.js';
 import { captureScreen } from './captureScreen.js';
 
 test("the payment fake's pages", async ({ page, shop }) => {
-  const { customer, payOrder } = await createPurchase(shop);
+  const { customer, payOrder, cancelPayment } = await createPurchase(shop);
   await page.goto((await customer.post('/cards/setup', { shouldSaveCard: true })).body.actionUrl);
   await captureScreen(page, 'fake-card');
   await fillFields(page, { 'Card number': '1234', Expiry: '01/20' });
   await pressButton(page, 'Continue');
   await expect(page.getByText('This date has passed.')).toBeVisible();
   await captureScreen(page, 'fake-card-errors');
-  await fillFields(page, { 'Card number': TEST_CARDS.challenge, Expiry: '1239', 'Security code': '123' });
+  await page.getByRole('link', { name: '3-D Secure check' }).click();
+  await expect(page.getByLabel('Card number')).toHaveValue(TEST_CARDS.challenge);
   await pressButton(page, 'Continue');
   await expect(page.getByText('Visa ending 3220')).toBeVisible();
   await captureScreen(page, 'fake-challenge');
+
+  await page.goto((await payOrder({ method: 'paypal' })).body.actionUrl);
+  await captureScreen(page, 'fake-paypal');
+  await page.getByRole('link', { name: 'Cancel and go back' }).click();
+  await expect(page.getByRole('heading', { name: 'Go back to the app' })).toBeVisible();
+  await cancelPayment();
 
   await page.goto((await payOrder({ method: 'payLater' })).body.actionUrl);
   await captureScreen(page, 'fake-pay-later');
@@ -29,6 +36,12 @@ test('payment reviews', async ({ page, shop }) => {
   const reversedPurchase = await createPurchase(shop);
   await reversedPurchase.payOrder();
   await sendPaymentWebhook(shop, await reversedPurchase.getFakePayment(), 'reversal');
+  const refundedPurchase = await createPurchase(shop);
+  await refundedPurchase.payOrder();
+  await sendRefundWebhook(shop, await refundedPurchase.getFakePayment(), {
+    providerRefundRef: 'refund-1',
+    amountPence: 20_000,
+  });
   const { customer, order, payOrder } = await createPurchase(shop);
   await payOrder({ method: 'payLater', token: 'approval' });
   await customer.post(`/orders/${order.id}/cancel`);
@@ -37,6 +50,10 @@ test('payment reviews', async ({ page, shop }) => {
   const reviewLink = staffPage.getByRole('row', { name: order.number }).getByRole('link');
   await expect.poll(() => staffPage.reload().then(() => reviewLink.count())).toBe(1);
   await captureScreen(staffPage, 'staff-payment-reviews');
+  await staffPage.getByRole('row', { name: refundedPurchase.order.number }).getByRole('link').click();
+  await expect(staffPage.getByRole('heading', { name: 'Outside refund' })).toBeVisible();
+  await captureScreen(staffPage, 'staff-payment-review-outside-refund');
+  await staffPage.goBack();
   await reviewLink.click();
   await fillFields(staffPage, { Note: 'Refunded from the iwocaPay dashboard.' });
   await captureScreen(staffPage, 'staff-payment-review');

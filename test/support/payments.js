@@ -70,6 +70,11 @@ export function sendPaymentWebhook(server, { id, method, attemptId }, type = 'pa
   return sendWebhook(`${server.url}/webhooks/${method}`, { type, providerRef: id, attemptId });
 }
 
+/** Like `sendPaymentWebhook`, about `refund`, a `{ providerRefundRef, amountPence, refundId? }` of the payment. */
+export function sendRefundWebhook(server, { id, method }, refund) {
+  return sendWebhook(`${server.url}/webhooks/${method}`, { ...refund, type: 'refund', providerRef: id });
+}
+
 /** Advances the shop's clock by `duration`, and runs the scheduled payment jobs and then the queued jobs. */
 export async function runPaymentJobsAfter(shop, duration) {
   shop.clock.advanceTime(duration);

@@ -31,7 +31,7 @@ const KINDS = {
   manualRefund: {
     label: 'Manual refund',
     instruction:
-      'Check with the provider that it has not already gone, and send it. Recording it here emails the customer.',
+      'Check with the provider that the money has not already gone back, by refund or chargeback, and send it. Recording it here emails the customer.',
   },
   externalRefund: {
     label: 'Outside refund',

@@ -1,8 +1,7 @@
 /** Refunds that the provider reports by webhook. */
 import { randomUUID } from 'node:crypto';
 import { addRefund } from '../../fakes/queries.js';
-import { sendWebhook } from '../../fakes/webhooks.js';
-import { runPaymentJobsAfter } from '../../support/payments.js';
+import { runPaymentJobsAfter, sendRefundWebhook } from '../../support/payments.js';
 import { createStaffClient } from '../../support/staffClient.js';
 import {
   createPaidPurchase,
@@ -17,9 +16,8 @@ const shop = setUpPaymentShop();
 let staff;
 beforeAll(async () => void (staff = await createStaffClient(shop)));
 
-async function sendRefundWebhook(purchase, fields) {
-  const event = { type: 'refund', providerRef: (await purchase.getFakePayment()).id, ...fields };
-  expect(await sendWebhook(`${shop.url}/webhooks/card`, event)).toBe(200);
+async function reportRefund(purchase, refund) {
+  expect(await sendRefundWebhook(shop, await purchase.getFakePayment(), refund)).toBe(200);
 }
 
 /** Returns the fields of the refund's webhook. */
@@ -47,7 +45,7 @@ async function createManualRefund() {
 test('a dashboard refund is credited and reviewed once, and cannot be refunded again', async () => {
   const purchase = await createPaidPurchase(shop);
   const event = await refundInDashboard(purchase, 20_000);
-  await Promise.all([sendRefundWebhook(purchase, event), sendRefundWebhook(purchase, event)]);
+  await Promise.all([reportRefund(purchase, event), reportRefund(purchase, event)]);
   expect(await purchase.getOrder()).toMatchObject({
     refunds: [{ amountPence: 20_000, status: 'succeeded' }],
     invoices: [{ totalPence: 120_000 }, { totalPence: 20_000 }],
@@ -66,8 +64,8 @@ test("a dashboard refund beside the shop's own full refund is reviewed, and not 
   const purchase = await createPaidPurchase(shop);
   const event = await refundInDashboard(purchase, 20_000);
   await purchase.customer.post(`/orders/${purchase.order.id}/cancel`).expect(200);
-  await sendRefundWebhook(purchase, event);
-  await sendRefundWebhook(purchase, event);
+  await reportRefund(purchase, event);
+  await reportRefund(purchase, event);
   expect((await purchase.getOrder()).refunds).toMatchObject([{ amountPence: 120_000 }]);
   expect(await listReviews(shop, purchase.order)).toMatchObject([{ kind: 'externalRefund' }]);
 });
@@ -83,8 +81,8 @@ describe('a manual refund', () => {
       const resolution = { outcome: 'refunded', note: 'Sent.' };
       await staff.post(`/staff/payment-reviews/${purchase.review.id}/resolve`, resolution).expect(303);
     }
-    await sendRefundWebhook(purchase, event);
-    await sendRefundWebhook(purchase, event);
+    await reportRefund(purchase, event);
+    await reportRefund(purchase, event);
 
     await shop.drainJobs();
     expect((await purchase.getOrder()).refunds).toMatchObject([{ amountPence: 5000, status: 'succeeded' }]);
@@ -95,8 +93,8 @@ describe('a manual refund', () => {
   test('that staff send although the automatic one went through shows as a second refund', async () => {
     const purchase = await createManualRefund();
     const [{ id: refundId }] = (await purchase.getOrder()).refunds;
-    await sendRefundWebhook(purchase, await refundInDashboard(purchase, 5000));
-    await sendRefundWebhook(purchase, { refundId, providerRefundRef: randomUUID(), amountPence: 5000 });
+    await reportRefund(purchase, await refundInDashboard(purchase, 5000));
+    await reportRefund(purchase, { refundId, providerRefundRef: randomUUID(), amountPence: 5000 });
     expect((await purchase.getOrder()).refunds).toHaveLength(2);
     expect(await listReviews(shop, purchase.order)).toMatchObject([
       { kind: 'manualRefund', status: 'resolved' },

@@ -14,7 +14,7 @@ const FAILURE_STATE_BY_CARD = { [TEST_CARDS.declined]: 'failed', [TEST_CARDS.cha
 export const test = baseTest.extend({
   async cardSetup({ page }, provide) {
     const paypal = await startPayPalMock();
-    const shop = await startProductionShop({ ...paypal.environment, PUBLIC_URL: 'https://shop.test' });
+    const shop = await startProductionShop(paypal.environment);
     await page.route(SDK_URL, (route) => route.fulfill({ path: STAND_IN_PATH }));
     await page.exposeFunction('submitHostedCard', (setupToken, cardNumber) => {
       if (cardNumber in FAILURE_STATE_BY_CARD) return FAILURE_STATE_BY_CARD[cardNumber];
@@ -35,6 +35,11 @@ export function failNextSdkLoad(page) {
 }
 
 export async function submitCardFields(page, cardNumber) {
-  await fillFields(page, { 'Card number': cardNumber, Expiry: '12/39', 'Security code': '123' });
+  await fillFields(page, {
+    'Name on card': 'Test Customer',
+    'Card number': cardNumber,
+    Expiry: '12/39',
+    'Security code': '123',
+  });
   await pressButton(page, 'Continue');
 }

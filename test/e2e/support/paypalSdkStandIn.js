@@ -2,7 +2,7 @@
  * Runs in the browser in place of PayPal's Web SDK v6, and follows the types in @paypal/paypal-js 12.
  * The test provides `submitHostedCard(setupToken, cardNumber)`, which returns the submission's state.
  */
-const VALUE_PATTERNS = { number: /^\d{16}$/, expiry: /^\d\d\/\d\d$/, cvv: /^\d{3,4}$/ };
+const VALUE_PATTERNS = { name: /\S/, number: /^\d{16}$/, expiry: /^\d\d\/\d\d$/, cvv: /^\d{3,4}$/ };
 
 function createSession() {
   const inputs = {};

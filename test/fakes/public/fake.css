@@ -28,34 +28,48 @@ button.tinted {
   font-size: 13px;
 }
 
+.cancel {
+  display: block;
+  margin-top: 8px;
+  padding: 11px 0;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+}
+
 h2 {
-  margin: 28px 0 0;
+  margin: 16px 0 0;
 }
 
-dl div {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  column-gap: 12px;
-  padding: 8px 0;
-  border-bottom: 1px solid var(--border);
-}
-
+h2 + p,
 dd {
   margin: 0;
 }
 
+dl div,
+.test-cards li > * {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: 12px;
+  min-height: 44px;
+  padding: 4px 0;
+  border-bottom: 1px solid var(--border);
+  text-decoration: none;
+}
+
+a:active {
+  opacity: 0.6;
+}
+
 .test-cards {
-  margin: 4px 0 12px;
+  margin: 4px 0 0;
+  padding: 0;
   font-size: 13px;
+  list-style: none;
 }
 
-.test-cards dt {
-  font-weight: 600;
-  user-select: all;
-}
-
-.test-cards + p {
-  margin: 0;
-  font-size: 13px;
+.test-cards span {
+  color: var(--text);
 }

@@ -5,8 +5,9 @@ import { sendPage } from '../../../pages/sendPage.js';
 export const ASSET_PATH = '/assets/card-fields';
 
 const FIELDS = [
+  { type: 'name', label: 'Name on card', placeholder: '', error: 'Enter the name on your card.' },
   { type: 'number', label: 'Card number', placeholder: '', error: 'Enter the long number on your card.' },
-  { type: 'expiry', label: 'Expiry', placeholder: 'MM/YY', error: 'Enter a valid expiry date.' },
+  { type: 'expiry', label: 'Expiry', placeholder: 'MM/YY', error: 'Enter a valid date.' },
   { type: 'cvv', label: 'Security code', placeholder: '', error: 'Enter the 3 or 4 digits.' },
 ];
 

@@ -12,6 +12,7 @@ form {
   gap: 16px 12px;
 }
 
+[data-type='name'],
 [data-type='number'],
 form button {
   grid-column: 1 / -1;
@@ -24,11 +25,16 @@ form button {
 .field-frame {
   height: 52px;
   margin-top: 4px;
+  border-radius: 14px;
 }
 
 .field-frame:empty {
-  border-radius: 14px;
   background: var(--tint);
+}
+
+.field-frame:has(+ .field-error:not([hidden])) {
+  outline: 2px solid var(--danger);
+  outline-offset: -2px;
 }
 
 .field-error {
