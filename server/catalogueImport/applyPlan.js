@@ -49,5 +49,6 @@ export async function applyPlan(transaction, plan, onProgress) {
   );
   // A trigger updates the listing of a product whose only change is its stock.
   const skus = [...newProducts, ...patchedProducts].map(({ sku }) => sku);
-  if (skus.length > 0) await refreshSearchIndex(transaction, skus);
+  if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
+  else if (skus.length > 0) await refreshSearchIndex(transaction, skus);
 }

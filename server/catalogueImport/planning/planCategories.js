@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { quoteValue } from '../../dataFiles/problems.js';
 
 const MAX_CATEGORY_DEPTH = 5;
@@ -22,7 +21,7 @@ function listSortIndexes(categories, storedById) {
   return categories.map(({ id }) => storedById.get(id)?.sortIndex ?? (lastIndex += 1)).sort((a, b) => a - b);
 }
 
-/** Returns `{ categoriesById, newCategories, changedCategories }` for the state after the import. */
+/** Compares `categories` with the stored ones. `categoriesById` in the result is the state after the import. */
 export function planCategories(categories, storedCategories, problems) {
   const storedById = new Map(storedCategories.map((category) => [category.id, category]));
   const sortIndexes = listSortIndexes(categories, storedById);
@@ -39,12 +38,15 @@ export function planCategories(categories, storedCategories, problems) {
     const message = checkAncestors(category, categoriesById);
     if (message) problems.addProblem(['categories', index, 'parentId'], message);
   });
+  const listChanged = (fields) =>
+    mergedCategories.filter((category) => {
+      const stored = storedById.get(category.id);
+      return stored && fields.some((field) => category[field] !== stored[field]);
+    });
   return {
     categoriesById,
     newCategories: mergedCategories.filter(({ id }) => !storedById.has(id)),
-    changedCategories: mergedCategories.filter(
-      (category) =>
-        storedById.has(category.id) && !isDeepStrictEqual(category, { ...storedById.get(category.id) }),
-    ),
+    changedCategories: listChanged(['name', 'parentId', 'imageUrl', 'sortIndex']),
+    hasCategoryPathChange: listChanged(['name', 'parentId']).length > 0,
   };
 }

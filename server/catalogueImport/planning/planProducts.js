@@ -9,11 +9,14 @@ import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 /** A change to one of these can break a rule that involves the other, such as a negative unit price. */
 const OPTION_RULE_FIELDS = ['options', 'priceExVatPence'];
 
-function addRating(fields) {
-  if (!fields.reviews) return fields;
-  const ratingCount = fields.reviews.length;
-  const ratingSum = fields.reviews.reduce((sum, review) => sum + review.rating, 0);
-  return { ...fields, ratingCount, ratingAvg: ratingCount && ratingSum / ratingCount };
+function calculateRating(reviews) {
+  const ratingSum = reviews.reduce((sum, review) => sum + review.rating, 0);
+  return { ratingCount: reviews.length, ratingAvg: reviews.length && ratingSum / reviews.length };
+}
+
+/** Adds the rating of its `reviews`, if it has that field, to `row` in place. */
+function addRating(row) {
+  return row.reviews ? Object.assign(row, calculateRating(row.reviews)) : row;
 }
 
 function planNewProduct({ stock = 0, depotStock, ...fields }) {
