@@ -56,7 +56,10 @@ test('staff grant and end public sector status, and a retry creates one request'
 
   const path = `/staff/public-sector/${first.body.id}`;
   await staff.post(`${path}/status`, { status: 'approved' }).expect(303);
-  expect((await customer.get('/me')).body.isPublicSector).toBe(true);
+  expect((await customer.get('/me')).body).toMatchObject({
+    isPublicSector: true,
+    company: details.organisationName,
+  });
   await staff.post(`${path}/status`, { status: 'declined' }).expect(409);
   await staff.post(`${path}/status`, { status: 'revoked' }).expect(303);
   expect((await customer.get('/me')).body.isPublicSector).toBe(false);
