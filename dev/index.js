@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../app/App.js';
 import { applePay } from './standIns/applePay.js';
 import { configureBarcodeDecoder } from './standIns/barcodeDecoder.js';
@@ -14,6 +15,8 @@ import { tokenStore } from './standIns/tokenStore.js';
 const apiUrl = globalThis.HOB_AND_HATCH_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const outboxUrl = globalThis.HOB_AND_HATCH_OUTBOX_URL ?? process.env.EXPO_PUBLIC_OUTBOX_URL;
 
+// Detaches inactive tabs as iOS and Android do, which also removes them from the focus order.
+enableScreens();
 configureBarcodeDecoder();
 const pushService = createPushServiceFake(outboxUrl);
 const services = { apiUrl, applePay, DepotMap, pdf, pushService, shareLink, speech, tokenStore };

@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { PromptHost } from '../components/PromptHost.js';
 import { ToastHost } from '../components/ToastHost.js';
 import { usePushNotifications } from '../hooks/usePushNotifications.js';
@@ -15,9 +14,6 @@ import { navigationRef } from './rootNavigation.js';
 import { ScreenGuard } from './ScreenGuard.js';
 import { stackScreens, tabScreens } from './screenRegistry.js';
 import { TabBar } from './TabBar.js';
-
-// Detaches inactive tabs on every platform, which also removes them from the focus order.
-enableScreens();
 
 const RootStack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();

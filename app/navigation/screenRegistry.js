@@ -6,6 +6,7 @@ import { checkoutScreens } from '../screens/checkout/screens.js';
 import { DocumentScreen } from '../screens/documents/DocumentScreen.js';
 import { helpScreens } from '../screens/help/screens.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { leaseScreens } from '../screens/leases/screens.js';
 import { offerScreens } from '../screens/offers/screens.js';
 import { orderScreens } from '../screens/orders/screens.js';
 import { productScreens } from '../screens/product/screens.js';
@@ -31,6 +32,7 @@ export const stackScreens = {
   ...checkoutScreens,
   ...orderScreens,
   ...quoteScreens,
+  ...leaseScreens,
   ...serviceFormScreens,
   ...offerScreens,
   ...accountScreens,

@@ -8,6 +8,7 @@ import { startDevServer } from './startDevServer.js';
 /** Prepares the demo shop, serves it until the process is signalled, and prints its addresses and logins. */
 export async function runDevServer() {
   const config = loadDevConfig({ ...process.env, HOST: DEV_HOST });
+  console.log('Preparing the database. The first start also draws the demo shop, which takes a moment.');
   await setUpDatabase(config, seedDemoShop);
   const server = await startDevServer({ config });
   registerShutdown(server.stop);

@@ -1,19 +1,17 @@
 /** A child process for tests that run under a React Native preset, where the server cannot load. */
 import { once } from 'node:events';
-import { seedDemoShop } from '../../../dev/demo/seedDemoShop.js';
-import { dropDatabase } from '../../../dev/server/databases.js';
 import { createAccountResources } from '../../api/access/ownershipCases.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { fillBasket } from '../../support/baskets.js';
+import { createDemoTemplate } from '../../support/demoDatabase.js';
 import { createProduct, RANGE_OPTIONS } from '../../support/factories.js';
 import { LPG_WITH_CASTORS } from '../../support/orders.js';
 import { createStaffClient } from '../../support/staffClient.js';
-import { createTestDatabase } from '../../support/testDatabases.js';
 import { startTestShop } from '../../support/testShop.js';
 
-process.env.TEMPLATE_DATABASE_URL = await createTestDatabase(seedDemoShop);
+const dropTemplate = await createDemoTemplate();
 const shop = await startTestShop();
-await dropDatabase(process.env.TEMPLATE_DATABASE_URL);
+await dropTemplate();
 
 const findFirstId = async (path, query) => (await readSuccessBody(shop.guest.get(path, query))).items[0].id;
 
