@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useProfileQuery, useSignOutMutation } from '../../api/account.js';
+import { useQuotesQuery } from '../../api/quotes.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -86,13 +87,14 @@ export function AccountScreen({ navigation }) {
   const user = useUser();
   const hasColumns = useLayout().isTablet && Boolean(user);
   const signOutMutation = useSignOutMutation();
+  const pricedQuoteCount = useQuotesQuery('priced').data?.length;
   useProfileQuery();
 
   return (
     <Screen title="Account" isTab isWide={hasColumns}>
       {user ? <ProfileCard user={user} navigation={navigation} /> : <WelcomeCard navigation={navigation} />}
       <Stack style={hasColumns && styles.columns}>
-        {buildMenuColumns(user).map((sections) => (
+        {buildMenuColumns(user, pricedQuoteCount).map((sections) => (
           <Stack key={sections[0].title} isFlexible={hasColumns}>
             {sections.map((section) => (
               <MenuSection key={section.title} section={section} navigation={navigation} />

@@ -7,16 +7,23 @@ const SHOP_SECTION = {
   ],
 };
 
-const BUYING_SECTION = {
-  title: 'Buying',
-  rows: [
-    { screen: 'Orders', icon: 'receipt-outline', label: 'Orders' },
-    { screen: 'Wishlist', icon: 'heart-outline', label: 'Wishlist' },
-    { screen: 'Quotes', icon: 'document-text-outline', label: 'Quotes' },
-    { screen: 'Leases', icon: 'calendar-outline', label: 'Lease requests' },
-    { screen: 'ServiceForms', icon: 'construct-outline', label: 'Returns and claims' },
-  ],
-};
+function buildBuyingSection(pricedQuoteCount) {
+  return {
+    title: 'Buying',
+    rows: [
+      { screen: 'Orders', icon: 'receipt-outline', label: 'Orders' },
+      { screen: 'Wishlist', icon: 'heart-outline', label: 'Wishlist' },
+      {
+        screen: 'Quotes',
+        icon: 'document-text-outline',
+        label: 'Quotes',
+        value: pricedQuoteCount > 0 && `${pricedQuoteCount} ready`,
+      },
+      { screen: 'Leases', icon: 'calendar-outline', label: 'Lease requests' },
+      { screen: 'ServiceForms', icon: 'construct-outline', label: 'Returns and claims' },
+    ],
+  };
+}
 
 const CHECKOUT_SECTION = {
   title: 'Payment and delivery',
@@ -51,10 +58,10 @@ function buildSettingsSection({ kwhPricePence, pushOptIn }) {
 }
 
 /** Returns the menu's sections, grouped into the columns that a tablet shows side by side. */
-export function buildMenuColumns(user) {
+export function buildMenuColumns(user, pricedQuoteCount) {
   if (!user) return [[SHOP_SECTION]];
   return [
-    [BUYING_SECTION, CHECKOUT_SECTION],
+    [buildBuyingSection(pricedQuoteCount), CHECKOUT_SECTION],
     [buildSettingsSection(user), SHOP_SECTION],
   ];
 }
