@@ -6,16 +6,22 @@ import { sendPdf } from '../pdf/sendPdf.js';
 function describeInvoice({ issuedAt, paymentMethod, seller }) {
   const isPaid = paymentMethod !== 'purchaseOrder';
   return {
-    // The payment or the invoice precedes the supply, so its date is the tax point.
-    details: { 'Tax point': formatDate(issuedAt), 'Paid by': isPaid && PAYMENT_METHOD_LABELS[paymentMethod] },
+    details: {
+      // The payment or the invoice precedes the supply, so its date is the tax point.
+      'Issue date and tax point': formatDate(issuedAt),
+      'Paid by': isPaid && PAYMENT_METHOD_LABELS[paymentMethod],
+    },
     totalLabel: isPaid ? 'Total paid' : 'Total due',
     notes: [isPaid ? 'Paid in full. Thank you for your order.' : seller.paymentTerms],
   };
 }
 
-function describeCreditNote({ originalInvoice, reason }) {
+function describeCreditNote({ issuedAt, originalInvoice, reason }) {
   return {
-    details: { 'Original invoice': `${originalInvoice.number}, ${formatDate(originalInvoice.issuedAt)}` },
+    details: {
+      'Issue date': formatDate(issuedAt),
+      'Original invoice': `${originalInvoice.number}, ${formatDate(originalInvoice.issuedAt)}`,
+    },
     totalLabel: 'Total credited',
     notes: [`Reason: ${reason}`],
   };
@@ -23,18 +29,13 @@ function describeCreditNote({ originalInvoice, reason }) {
 
 /** Sends the invoice or credit note from `findInvoice`. */
 export function sendInvoicePdf(response, invoice) {
-  const { kind, issuedAt, orderNumber, poNumber, buyer } = invoice;
+  const { kind, orderNumber, poNumber, buyer } = invoice;
   const { details, ...wording } = kind === 'invoice' ? describeInvoice(invoice) : describeCreditNote(invoice);
   return sendPdf(response, {
     ...invoice,
     ...wording,
     title: INVOICE_KIND_LABELS[kind],
-    details: {
-      'Issue date': formatDate(issuedAt),
-      ...details,
-      Order: orderNumber,
-      'Purchase order': poNumber,
-    },
+    details: { ...details, Order: orderNumber, 'Purchase order': poNumber },
     parties: [
       { heading: 'Customer', lines: [buyer.name, ...buyer.addressLines] },
       {

@@ -1,34 +1,11 @@
-import { createRequire } from 'node:module';
-
-const { resolve } = createRequire(import.meta.url);
-
-// The built-in PDF fonts cover only Western European letters.
-const REGULAR_FONT = resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
-const STRONG_FONT = resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf');
-
-const COLORS = { primary: '#7A1FD6', text: '#1E1A26', secondary: '#5A5566', border: '#DDD0EE' };
-
-const TEXT_STYLES = {
-  title: { font: STRONG_FONT, size: 22, color: COLORS.primary },
-  heading: { font: STRONG_FONT, size: 12, color: COLORS.text },
-  strong: { font: STRONG_FONT, size: 9.5, color: COLORS.text },
-  body: { font: REGULAR_FONT, size: 9.5, color: COLORS.text },
-  label: { font: STRONG_FONT, size: 8.5, color: COLORS.primary },
-  caption: { font: REGULAR_FONT, size: 8.5, color: COLORS.secondary },
-};
+import { applyTextStyle, COLORS, drawText } from './text.js';
 
 export const CONTENT_LEFT = 48;
 export const CONTENT_WIDTH = 499;
 export const PAGE_OPTIONS = {
   size: 'A4',
-  font: REGULAR_FONT,
   margins: { top: 48, bottom: 68, left: CONTENT_LEFT, right: CONTENT_LEFT },
 };
-
-export function applyTextStyle(pdf, styleName) {
-  const { font, size, color } = TEXT_STYLES[styleName];
-  return pdf.font(font).fontSize(size).fillColor(color);
-}
 
 function listParagraphs(cell) {
   return cell.paragraphs.filter(([, text]) => text);
@@ -56,9 +33,7 @@ export function drawRow(pdf, cells) {
   for (const cell of cells) {
     pdf.switchToPage(start.pageIndex);
     pdf.y = start.y;
-    for (const [styleName, text] of listParagraphs(cell)) {
-      applyTextStyle(pdf, styleName).text(text, left, pdf.y, { width: cell.width, align: cell.align });
-    }
+    for (const paragraph of listParagraphs(cell)) drawText(pdf, paragraph, { ...cell, left });
     bottomByPage.set(pdf.page, Math.max(bottomByPage.get(pdf.page) ?? 0, pdf.y));
     left += cell.width;
   }

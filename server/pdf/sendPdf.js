@@ -1,7 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-import { drawDocument } from './drawDocument.js';
-import { PAGE_OPTIONS } from './layout.js';
-
 /**
  * Sends an invoice, credit note or quote. `content` has:
  * - `title`, `number`, `issuedAt` and `seller`, the section of the shop settings;
@@ -10,21 +6,8 @@ import { PAGE_OPTIONS } from './layout.js';
  * - optionally `vatBreakdown`, which is otherwise calculated from the lines, and `totalLabel`.
  */
 export async function sendPdf(response, content) {
-  // Loaded on first use, because pdfkit would add to every start-up's time and memory.
-  const { default: PDFDocument } = await import('pdfkit');
-  const pdf = new PDFDocument({
-    ...PAGE_OPTIONS,
-    bufferPages: true,
-    lang: 'en-GB',
-    displayTitle: true,
-    info: {
-      Title: `${content.title} ${content.number}`,
-      Author: content.seller.name,
-      CreationDate: new Date(content.issuedAt),
-    },
-  });
-  drawDocument(pdf, content);
-  pdf.end();
-  const bytes = await buffer(pdf);
+  // Loaded on first use, because PDFKit and the fonts would add to every start-up's time and memory.
+  const { renderPdf } = await import('./renderPdf.js');
+  const bytes = await renderPdf(content);
   response.type('pdf').set('Content-Disposition', `inline; filename="${content.number}.pdf"`).send(bytes);
 }

@@ -35,8 +35,7 @@ test('a paid order has a full VAT invoice, dated in UK time', async () => {
   const text = await readPdfText(customer.get(invoice.url));
   for (const expected of [
     `VAT invoice ${invoice.number}`,
-    'Issue date 1 Jul 2027',
-    'Tax point 1 Jul 2027',
+    'Issue date and tax point 1 Jul 2027',
     `Order ${order.number}`,
     'Hob & Hatch Demo Ltd Unit 4, Example Trade Park Leeds LS10 1AB VAT number GB',
     'Delivery to Test Chef 1 Test Street Leeds BT1 1AA',
@@ -47,6 +46,17 @@ test('a paid order has a full VAT invoice, dated in UK time', async () => {
   ]) {
     expect(text).toContain(expected);
   }
+});
+
+test('a collection invoice prints a Chinese business name and the depot', async () => {
+  const company = '金龍酒家 Golden Dragon';
+  const { customer, order } = await placeTestOrder(shop, {
+    customer: { company },
+    checkout: LEEDS_COLLECTION,
+  });
+  const text = await readPdfText(customer.get(order.invoices[0].url));
+  expect(text).toContain(`Customer ${company} 1 Test Street`);
+  expect(text).toContain('Collection from Leeds depot');
 });
 
 test('10 × £31.86, collected, is £382.32 in the basket, the charge and the invoice', async () => {
