@@ -1,4 +1,5 @@
-/** Names the first of `lines` and counts the rest: "2 × Fryer and 3 more". */
+/** Names the first of `lines` and counts the rest: "2 × Fryer and 3 more items". */
 export function summariseLines([{ qty, title }, ...otherLines]) {
-  return `${qty} × ${title}${otherLines.length > 0 ? ` and ${otherLines.length} more` : ''}`;
+  if (otherLines.length === 0) return `${qty} × ${title}`;
+  return `${qty} × ${title} and ${otherLines.length} more ${otherLines.length === 1 ? 'item' : 'items'}`;
 }

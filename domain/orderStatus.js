@@ -44,7 +44,6 @@ const STATUS_LABELS = {
   processing: 'Being prepared',
   dispatched: 'Dispatched',
   readyToCollect: 'Ready to collect',
-  completed: 'Completed',
   cancelled: 'Cancelled',
 };
 
@@ -79,6 +78,13 @@ export function canTransitionOrder(order, nextStatus) {
   return ORDER_TRANSITIONS[order.status].includes(nextStatus) && (guards[nextStatus] ?? true);
 }
 
-export function getOrderStatusLabel({ status, paymentMethod }) {
+export function getOrderStatusLabel({ status, paymentMethod, fulfilment }) {
+  if (status === 'completed') return fulfilment === 'collect' ? 'Collected' : 'Delivered';
   return STATUS_LABELS[status] ?? PENDING_LABELS[paymentMethod] ?? 'Awaiting payment';
+}
+
+/** Words the event in the history of `order` that set `status`. */
+export function getOrderEventLabel(order, status) {
+  const orderAtEvent = { ...order, status };
+  return isAwaitingOnlinePayment(orderAtEvent) ? 'Order placed' : getOrderStatusLabel(orderAtEvent);
 }

@@ -17,14 +17,32 @@ function describeLine({ qty, title, sku, selections, unitExVatPence }) {
   ].join('\n');
 }
 
-function describePurchase({ lines, totals, depot, deliveryAddress, estimatedArrivalDate }) {
+function describeTotals({ subtotal, delivery, vat, total }) {
+  return Object.entries({ 'Subtotal ex VAT': subtotal, Delivery: delivery, VAT: vat, Total: total })
+    .map(([label, pence]) => `${label}: ${formatPence(pence)}`)
+    .join('\n');
+}
+
+function describeArrival({ estimatedArrivalDate }) {
+  return estimatedArrivalDate && `We expect it to arrive on ${formatWeekdayDate(estimatedArrivalDate)}.`;
+}
+
+function describeCancellationRefund({ status, paymentMethod }) {
+  if (status === 'pending') return "We haven't charged you.";
+  if (paymentMethod === 'purchaseOrder') return 'We have credited your invoice in full.';
+  if (paymentMethod === 'lease') return 'Please contact us about your lease agreement.';
+  return "We are refunding you the way you paid, and we'll email you once the refund has been sent.";
+}
+
+function describePurchase(order) {
+  const { lines, totals, depot, deliveryAddress } = order;
   return [
     lines.map(describeLine).join('\n'),
-    `Delivery: ${formatPence(totals.delivery)}\nVAT: ${formatPence(totals.vat)}\nTotal: ${formatPence(totals.total)}`,
+    describeTotals(totals),
     depot
       ? `We'll email you when it is ready to collect from our ${depot.name} depot.`
       : `We'll deliver it to ${formatAddress(deliveryAddress)}.`,
-    estimatedArrivalDate && `We expect it to arrive on ${formatWeekdayDate(estimatedArrivalDate)}.`,
+    describeArrival(order),
   ];
 }
 
@@ -40,9 +58,10 @@ const STATUS_MESSAGE_BUILDERS = {
     `We have accepted purchase order ${order.poNumber} and issued your VAT invoice.`,
     ...describePurchase(order),
   ],
-  dispatched: ({ deliveryAddress }) => [
+  dispatched: (order) => [
     'is on its way',
-    `We have dispatched your order to ${formatAddress(deliveryAddress)}.`,
+    `We have dispatched your order to ${formatAddress(order.deliveryAddress)}.`,
+    describeArrival(order),
     'Please check it for damage as soon as it arrives.',
   ],
   readyToCollect: ({ depot, number }) => [
@@ -54,9 +73,9 @@ const STATUS_MESSAGE_BUILDERS = {
     depot ? 'has been collected' : 'has been delivered',
     'Thank you for your order. If anything is damaged, please report it from the order in the app straight away.',
   ],
-  cancelled: () => [
+  cancelled: (order) => [
     'has been cancelled',
-    'Your order has been cancelled. We will refund anything that you paid us for it.',
+    `Your order has been cancelled. ${describeCancellationRefund(order)}`,
   ],
 };
 

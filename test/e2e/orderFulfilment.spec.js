@@ -47,10 +47,10 @@ test('staff pick a collection, and the customer follows it to completion @tablet
   await submitStaffAction(staffPage, 'Mark collected');
   await page.reload();
   await expect(getScreen(page).getByRole('listitem')).toHaveText([
-    /^Awaiting payment/,
+    /^Order placed/,
     /^Paid/,
     /^Ready to collect.*Use the side entrance/,
-    /^Completed/,
+    /^Collected/,
   ]);
 });
 

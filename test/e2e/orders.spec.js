@@ -1,3 +1,4 @@
+import { toUkTime } from '../../domain/ukTime.js';
 import { buildRequestLine, createCustomer, createPaidOrder, createProduct } from '../support/factories.js';
 import { placeTestOrder } from '../support/orders.js';
 import { createPurchase, listOrderCharges, submitDecision } from '../support/payments.js';
@@ -53,6 +54,22 @@ test('a cancellation that comes too late is explained', async ({ page, shop }) =
   await pressButton(page, 'OK');
   await expect(page.getByRole('heading', { name: 'Being prepared' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
+});
+
+test('an ordered item opens its product', async ({ page, shop }) => {
+  const { customer, order, product } = await placeTestOrder(shop);
+  await openAsCustomer(page, customer, `/orders/${order.id}`);
+  await page.getByRole('link', { name: product.title }).click();
+  await expect(page.getByRole('heading', { name: product.title })).toBeVisible();
+});
+
+test('an arrival estimate is no longer shown once its day has passed', async ({ page, shop }) => {
+  const { customer, order } = await placeTestOrder(shop);
+  await openAsCustomer(page, customer, `/orders/${order.id}`);
+  await expect(page.getByText(/^Expected on/)).toBeVisible();
+  await page.clock.setSystemTime(toUkTime(order.estimatedArrivalDate).plus({ days: 1 }).toJSDate());
+  await page.reload();
+  await expect(page.getByText("We'll email you when it's on its way.")).toBeVisible();
 });
 
 test('a pending order is paid from its screen', async ({ page, shop }) => {

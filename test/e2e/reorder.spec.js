@@ -24,6 +24,12 @@ async function startReorder(page, shop, changeCatalogue) {
   return { getBasketLines: async () => (await customer.get('/basket')).body.lines };
 }
 
+async function addWithoutWithdrawnChoice(page) {
+  await pressButton(page, /without/);
+  await pressButton(page, 'Add to basket');
+  await pressButton(page, 'Back');
+}
+
 test("reordering keeps the same choices at today's price @tablet", async ({ page, shop }) => {
   const { getBasketLines } = await startReorder(page, shop, ({ sku, title }) =>
     createProduct(shop, { sku, title, options: RANGE_OPTIONS, priceExVatPence: 110_000 }),
@@ -61,12 +67,33 @@ test('choosing again keeps the choices that are still offered', async ({ page, s
   const { getBasketLines } = await startReorder(page, shop, (range) => withdrawCastors(shop, range));
   await pressButton(page, 'Choose again');
   await expect(page.getByRole('combobox', { name: 'Gas type' })).toHaveValue('lpg');
-  await pressButton(page, /without/);
-  await pressButton(page, 'Add to basket');
-  await pressButton(page, 'Back');
+  await addWithoutWithdrawnChoice(page);
   await expect(getScreen(page).getByText('In your basket with your new choices.')).toBeVisible();
   await pressButton(page, 'Add to basket');
   await expect
     .poll(getBasketLines)
     .toMatchObject([{ qty: 1, selections: [{ choiceId: 'lpg' }] }, { qty: 2 }]);
+});
+
+test('choosing again for one line does not count for another line of the same product', async ({
+  page,
+  shop,
+}) => {
+  const customer = await createCustomer(shop);
+  const range = await createProduct(shop, { options: RANGE_OPTIONS });
+  const order = await createPaidOrder(customer, [
+    buildRequestLine(range, 1, LPG_WITH_CASTORS.with(0, { optionId: 'gas', choiceId: 'natural' })),
+    buildRequestLine(range, 1, LPG_WITH_CASTORS),
+  ]);
+  await withdrawCastors(shop, range);
+  await openAsCustomer(page, customer, `/orders/${order.id}/reorder`);
+  const getItem = (hasText) => page.getByRole('group', { name: range.title }).filter({ hasText });
+
+  await pressButton(getItem('Natural gas'), 'Choose again');
+  await expect(page.getByRole('combobox', { name: 'Gas type' })).toHaveValue('natural');
+  await pressButton(page, 'Back');
+  await pressButton(getItem('LPG'), 'Choose again');
+  await addWithoutWithdrawnChoice(page);
+  await expect(getItem('LPG')).toContainText('In your basket with your new choices.');
+  await expect(getItem('Natural gas')).toContainText('no longer offered');
 });

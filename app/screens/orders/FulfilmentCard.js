@@ -1,7 +1,7 @@
 import { formatAddress } from '@hobandhatch/domain/addresses.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Stack } from '../../components/Stack.js';
+import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { openDirections } from '../collection/openDirections.js';
 
@@ -14,13 +14,15 @@ export function FulfilmentCard({ order: { depot, deliveryAddress } }) {
         <Text color="secondary">{depot ? depot.openingHours.join('\n') : deliveryAddress.phone}</Text>
       </Stack>
       {depot && (
-        <Button
-          label="Get directions"
-          icon="navigate-outline"
-          variant="tinted"
-          isCompact
-          onPress={() => openDirections(depot)}
-        />
+        <Row>
+          <Button
+            label="Get directions"
+            icon="navigate-outline"
+            variant="tinted"
+            isCompact
+            onPress={() => openDirections(depot)}
+          />
+        </Row>
       )}
     </Card>
   );

@@ -1,14 +1,14 @@
-import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { getOrderEventLabel } from '@hobandhatch/domain/orderStatus.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
-import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';
 import { StatusTimeline } from '../../components/StatusTimeline.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { ServiceFormActions } from '../serviceForms/ServiceFormActions.js';
 import { FulfilmentCard } from './FulfilmentCard.js';
+import { ItemsCard } from './ItemsCard.js';
 import { CancelOrderButton, MainOrderAction } from './OrderActions.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
 import { PaymentCard } from './PaymentCard.js';
@@ -20,6 +20,9 @@ function OrderDetail({ order }) {
   const scrollRef = useRef(null);
   const paymentCard = <PaymentCard order={order} />;
   const fulfilmentCard = <FulfilmentCard order={order} />;
+  const cancelButton = (
+    <CancelOrderButton order={order} onCancelled={() => scrollRef.current?.scrollTo({ y: 0 })} />
+  );
   const isReadyToCollect = order.status === 'readyToCollect';
   return (
     <Screen
@@ -27,23 +30,23 @@ function OrderDetail({ order }) {
       actions={<IconButton icon="help-outline" label="Help" onPress={() => navigation.navigate('Help')} />}
       scrollRef={scrollRef}
       sidebar={isTablet && paymentCard}
-      footer={<MainOrderAction order={order} />}
+      footer={
+        <>
+          <MainOrderAction order={order} />
+          {isTablet && cancelButton}
+        </>
+      }
     >
       <StatusCard order={order} />
       {isReadyToCollect && fulfilmentCard}
-      <Card title="Items">
-        <LineItemList lines={order.lines} />
-      </Card>
+      <ItemsCard lines={order.lines} />
       {!isTablet && paymentCard}
       {!isReadyToCollect && order.status !== 'cancelled' && fulfilmentCard}
       <ServiceFormActions order={order} />
       <Card title="History">
-        <StatusTimeline
-          events={order.events}
-          getLabel={(status) => getOrderStatusLabel({ ...order, status })}
-        />
+        <StatusTimeline events={order.events} getLabel={(status) => getOrderEventLabel(order, status)} />
       </Card>
-      <CancelOrderButton order={order} onCancelled={() => scrollRef.current?.scrollTo({ y: 0 })} />
+      {!isTablet && cancelButton}
     </Screen>
   );
 }

@@ -54,6 +54,7 @@ export function OrdersScreen({ navigation }) {
   const noMatchState = {
     icon: 'search-outline',
     title: 'No orders match',
+    message: 'Try another status, or search by item, order number or PO number.',
     action: { label: 'Show all orders', onPress: clearFilters },
   };
   const filters = (

@@ -14,7 +14,7 @@ function RefundNotice({ refund: { status, amountPence, completedAt } }) {
   if (status !== 'succeeded') {
     return <Notice title={`Refunding ${amount}`} message="We'll email you once it has been sent." />;
   }
-  const message = `Sent on ${formatDate(completedAt)}. It can take a few days to show on your statement.`;
+  const message = `Sent on ${formatDate(completedAt)}. Allow a few working days for it to show on your statement.`;
   return <Notice tone="success" title={`Refunded ${amount}`} message={message} />;
 }
 
@@ -24,6 +24,7 @@ export function PaymentCard({ order }) {
   return (
     <Card title="Payment">
       <OrderTotals order={order} />
+      <DetailRow label="Ordered" value={formatDate(order.createdAt)} />
       <DetailRow label="Method" value={describeOrderPayment(order)} />
       {Boolean(poNumber) && <DetailRow label="PO number" value={poNumber} />}
       {refunds.map((refund) => (

@@ -1,10 +1,13 @@
-import { calculateSubtotal, formatPence } from '@hobandhatch/domain/money.js';
+import { calculateTotals, formatPence } from '@hobandhatch/domain/money.js';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
+import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
 import { ReorderItemCard } from './ReorderItemCard.js';
@@ -12,19 +15,31 @@ import { useReorder } from './useReorder.js';
 
 const TITLE = 'Reorder';
 
+function ReorderTotals({ lines }) {
+  const { subtotal, total } = calculateTotals(lines, 0);
+  return (
+    <Stack gap="xs">
+      <DetailRow label="Subtotal ex VAT" value={formatPence(subtotal)} />
+      <DetailRow label="Inc VAT" value={formatPence(total)} />
+    </Stack>
+  );
+}
+
 function ReorderForm({ order, pricedBasket }) {
+  const { isTablet } = useLayout();
   const { items, selectedLines, addSelectedItems } = useReorder(order, pricedBasket);
+  const totals = <ReorderTotals lines={selectedLines} />;
   const footer =
     selectedLines.length === 0 ? (
       <Button label="Go to basket" variant="tinted" onPress={() => navigateToTab('Basket')} />
     ) : (
       <>
-        <DetailRow label="Subtotal ex VAT" value={formatPence(calculateSubtotal(selectedLines))} />
+        {!isTablet && totals}
         <Button label="Add to basket" onPress={addSelectedItems} />
       </>
     );
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={TITLE} sidebar={isTablet && <Card title="Summary">{totals}</Card>} footer={footer}>
       <Text color="secondary">{`The items from ${order.number}, with the same options, at today's prices.`}</Text>
       {items.map((item) => (
         <ReorderItemCard key={item.lineId} item={item} />

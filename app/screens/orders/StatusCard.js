@@ -20,7 +20,13 @@ export function StatusCard({ order }) {
           <Text color="secondary">{describeOrderStatus(order)}</Text>
         </Stack>
       </Row>
-      {Boolean(note) && <Notice tone="primary" message={note} />}
+      {Boolean(note) && (
+        <Notice tone="primary">
+          <Text color="primary" selectable>
+            {note}
+          </Text>
+        </Notice>
+      )}
       {status === 'pending' && attempt?.status === 'declined' && (
         <Notice tone="danger" message={getDeclineMessage(attempt.declineReason, attempt.method)} />
       )}

@@ -33,7 +33,8 @@ function describePending({ paymentMethod, paymentDeadline, latestPaymentAttempt:
 
 function describeNextStep({ status, depot, estimatedArrivalDate }) {
   if (depot) return "We'll email you when it's ready to collect.";
-  if (estimatedArrivalDate) return `Expected on ${formatWeekdayDate(estimatedArrivalDate)}.`;
+  const isEstimateCurrent = estimatedArrivalDate && toUkTime(estimatedArrivalDate).endOf('day') > Date.now();
+  if (isEstimateCurrent) return `Expected on ${formatWeekdayDate(estimatedArrivalDate)}.`;
   return status === 'dispatched' ? "It's on its way to you." : "We'll email you when it's on its way.";
 }
 

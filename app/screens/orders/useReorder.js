@@ -1,8 +1,9 @@
 import { sumQuantitiesByProduct } from '@hobandhatch/domain/basketPricing.js';
 import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
-import { addBasketLine, useBasketLines } from '../../stores/basketStore.js';
+import { addBasketLine, useBasketStore } from '../../stores/basketStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { useEditOptions } from '../product/useEditOptions.js';
 
@@ -17,23 +18,44 @@ function confirmOmission(items) {
   });
 }
 
+function getBasketQuantity(productId) {
+  return sumQuantitiesByProduct(useBasketStore.getState().lines).get(productId) ?? 0;
+}
+
+/** `chooseOptions(line)` opens the line's options. It counts as replaced if the customer adds it before returning. */
+function useLineReplacement() {
+  const editOptions = useEditOptions();
+  const [replacedLineIds, setReplacedLineIds] = useState([]);
+  const openedLineRef = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      const openedLine = openedLineRef.current;
+      openedLineRef.current = null;
+      if (openedLine && getBasketQuantity(openedLine.productId) > openedLine.basketQty) {
+        setReplacedLineIds((lineIds) => [...lineIds, openedLine.lineId]);
+      }
+    }, []),
+  );
+  const chooseOptions = (line) => {
+    openedLineRef.current = { ...line, basketQty: getBasketQuantity(line.productId) };
+    editOptions(line);
+  };
+  return { replacedLineIds, chooseOptions };
+}
+
 /**
  * Pairs each line of `order` with its line in `pricedBasket`, and holds what the customer decides about it.
- * An item without a price today is never added as it was. It `isReplaced` once they have chosen its options again.
+ * An item without a price today is never added as it was.
  */
 export function useReorder(order, pricedBasket) {
-  const editOptions = useEditOptions();
-  const basketQuantities = sumQuantitiesByProduct(useBasketLines());
+  const { replacedLineIds, chooseOptions } = useLineReplacement();
   const [editsByLineId, setEditsByLineId] = useState({});
 
   const items = order.lines.map((orderedLine, index) => {
-    const { lineId, productId } = orderedLine;
-    const { qty = orderedLine.qty, isSelected = true, basketQtyBeforeEdit } = editsByLineId[lineId] ?? {};
+    const { lineId } = orderedLine;
+    const { qty = orderedLine.qty, isSelected = true } = editsByLineId[lineId] ?? {};
     const line = { ...pricedBasket.lines[index], qty };
     const isAvailable = line.unitExVatPence !== null;
-    const basketQty = basketQuantities.get(productId) ?? 0;
-    const updateItem = (edit) =>
-      setEditsByLineId((edits) => ({ ...edits, [lineId]: { ...edits[lineId], ...edit } }));
     return {
       lineId,
       line: isAvailable ? line : { ...orderedLine, unitExVatPence: null },
@@ -41,12 +63,10 @@ export function useReorder(order, pricedBasket) {
       change: pricedBasket.changes.find(({ lineIndex, kind }) => lineIndex === index && kind !== 'stock'),
       isAvailable,
       isSelected: isAvailable && isSelected,
-      isReplaced: basketQty > basketQtyBeforeEdit,
-      updateItem,
-      chooseOptions() {
-        updateItem({ basketQtyBeforeEdit: basketQty });
-        editOptions(orderedLine);
-      },
+      isReplaced: replacedLineIds.includes(lineId),
+      updateItem: (edit) =>
+        setEditsByLineId((edits) => ({ ...edits, [lineId]: { ...edits[lineId], ...edit } })),
+      chooseOptions: () => chooseOptions(orderedLine),
     };
   });
   const selectedItems = items.filter((item) => item.isSelected);

@@ -1,78 +1,3 @@
-.table,
-.empty {
-  position: relative;
-  border: 1px solid var(--border);
-  border-radius: 24px;
-  background: var(--surface);
-  overflow-x: auto;
-}
-
-.empty {
-  padding: 56px 24px;
-  color: var(--text-secondary);
-  text-align: center;
-}
-
-.card :is(.table, .empty) {
-  margin-inline: -20px;
-  border-width: 0 0 1px;
-  border-radius: 0;
-}
-
-.card :is(.table, .empty):last-child {
-  border-width: 0;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  padding: 12px 10px;
-  text-align: left;
-  vertical-align: baseline;
-}
-
-:is(th, td):first-child {
-  padding-left: 20px;
-}
-
-:is(th, td):last-child {
-  padding-right: 20px;
-}
-
-th {
-  color: var(--text-secondary);
-  font-size: 12px;
-  font-weight: 600;
-  letter-spacing: 0.04em;
-  text-transform: uppercase;
-  white-space: nowrap;
-}
-
-td {
-  border-top: 1px solid var(--border);
-}
-
-/* The padding enlarges the touch target without moving the text. */
-td > a:not(.button) {
-  display: inline-block;
-  margin: -12px -10px;
-  padding: 12px 10px;
-  font-weight: 600;
-}
-
-.numeric {
-  text-align: right;
-}
-
-.numeric,
-.no-wrap {
-  white-space: nowrap;
-}
-
 .pill {
   display: inline-block;
   padding: 4px 12px;
@@ -114,7 +39,7 @@ td > a:not(.button) {
 
 dl {
   display: grid;
-  grid-template-columns: fit-content(45%) minmax(0, 1fr);
+  grid-template-columns: minmax(min-content, min(160px, 30%)) minmax(0, 1fr);
   gap: 8px 20px;
 }
 
@@ -126,9 +51,28 @@ dd {
   margin: 0;
 }
 
+@container (max-width: 350px) {
+  dl {
+    display: block;
+  }
+
+  dt {
+    font-size: 12px;
+  }
+
+  dd:not(:last-child) {
+    margin-bottom: 10px;
+  }
+}
+
 .totals {
   align-self: flex-end;
   width: min(300px, 100%);
+}
+
+.totals dl {
+  display: grid;
+  grid-template-columns: auto auto;
 }
 
 .totals dd {

@@ -137,6 +137,10 @@
   gap: 16px;
 }
 
+.columns > .stack {
+  container-type: inline-size;
+}
+
 .visually-hidden {
   position: absolute;
   width: 1px;
@@ -189,5 +193,9 @@
   .back-link,
   .card:has(form) {
     display: none;
+  }
+
+  tr {
+    break-inside: avoid;
   }
 }

@@ -1,3 +1,4 @@
 @import 'staff-layout.css';
 @import 'staff-controls.css';
 @import 'staff-content.css';
+@import 'staff-tables.css';

@@ -1,4 +1,5 @@
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
+import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/money.js';
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
@@ -16,12 +17,19 @@ function renderAuthorship(time, staffName) {
     <div class="secondary">${staffName ?? 'Automatic'}</div>`;
 }
 
+function renderCreditDetails({ lines, reason }) {
+  return html`<div>${summariseLines(lines)}</div>
+    <div class="secondary">${reason}</div>`;
+}
+
 const INVOICE_COLUMNS = [
   {
     heading: 'Document',
-    renderCell: ({ id, kind, number, reason }) =>
-      html`<a href="/staff/invoices/${id}/pdf">${`${INVOICE_KIND_LABELS[kind]} ${number}`}</a>
-        <div class="secondary">${reason}</div>`,
+    renderCell: (invoice) =>
+      html`<a href="/staff/invoices/${invoice.id}/pdf"
+          >${`${INVOICE_KIND_LABELS[invoice.kind]} ${invoice.number}`}</a
+        >
+        ${invoice.kind === 'creditNote' && renderCreditDetails(invoice)}`,
   },
   { heading: 'Issued', renderCell: ({ issuedAt, staffName }) => renderAuthorship(issuedAt, staffName) },
   {

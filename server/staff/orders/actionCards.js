@@ -8,11 +8,10 @@ import {
   canTransitionOrder,
   FULFILMENT_STATUSES,
   isAwaitingLeaseDecision,
-  isAwaitingOnlinePayment,
   isInvoicingTransition,
 } from '@hobandhatch/domain/orderStatus.js';
 import { html } from 'htm/preact';
-import { Card, Notice } from '../components/content.js';
+import { Card } from '../components/content.js';
 import { CollapsedForm, Field, Form } from '../components/forms.js';
 
 const REASON_FIELD = html`<${Field}
@@ -33,14 +32,8 @@ function getActionLabel(order, status) {
 }
 
 export function NextStepCard({ order }) {
-  if (isAwaitingLeaseDecision(order)) {
-    return html`<${Notice} tone="warning">Do not pick this order yet. Decide its lease request first.<//>`;
-  }
-  if (isAwaitingOnlinePayment(order)) {
-    return html`<${Notice} tone="warning">Do not pick this order yet. It has not been paid.<//>`;
-  }
   const statuses = FULFILMENT_STATUSES.filter((status) => canTransitionOrder(order, status));
-  if (statuses.length === 0) return null;
+  if (statuses.length === 0 || isAwaitingLeaseDecision(order)) return null;
   const renderButton = (status, index) =>
     html`<button name="status" value=${status} class=${index > 0 ? 'tinted' : undefined}>
       ${getActionLabel(order, status)}

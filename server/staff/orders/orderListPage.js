@@ -1,4 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
+import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
@@ -19,7 +20,7 @@ const LIST_LABELS = {
 
 const renderCaption = (text) => text && html`<div class="secondary">${text}</div>`;
 
-const COLUMNS = [
+const LEADING_COLUMNS = [
   {
     heading: 'Order',
     renderCell: ({ id, number, createdAt }) =>
@@ -37,9 +38,22 @@ const COLUMNS = [
       renderCaption(depotName ?? postcode),
     ],
   },
-  { heading: 'Status', renderCell: (order) => html`<${OrderStatusPill} order=${order} />` },
-  { heading: 'Total', isNumeric: true, renderCell: ({ totalPence }) => formatPence(totalPence) },
 ];
+const STATUS_COLUMN = {
+  heading: 'Status',
+  renderCell: (order) => html`<${OrderStatusPill} order=${order} />`,
+};
+const ITEMS_COLUMN = { heading: 'Items', renderCell: ({ lines }) => summariseLines(lines) };
+const TOTAL_COLUMN = {
+  heading: 'Total',
+  isNumeric: true,
+  renderCell: ({ totalPence }) => formatPence(totalPence),
+};
+
+/** Every order in a work list has the same status, so its items show instead. */
+function listColumns({ q, list }) {
+  return [...LEADING_COLUMNS, q || list === 'all' ? STATUS_COLUMN : ITEMS_COLUMN, TOTAL_COLUMN];
+}
 
 export const orderListPage = {
   method: 'get',
@@ -72,7 +86,7 @@ export const orderListPage = {
           counts=${counts}
           selectedValue=${q ? null : list}
         />
-        <${Table} label="Orders" columns=${COLUMNS} rows=${items} emptyText=${emptyText} />
+        <${Table} label="Orders" columns=${listColumns(query)} rows=${items} emptyText=${emptyText} />
         <${Pagination} nextCursor=${nextCursor} />
       `,
     };

@@ -1,5 +1,6 @@
 import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
-import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { getOrderEventLabel } from '@hobandhatch/domain/orderStatus.js';
+import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
 import { findUser } from '../../accounts/queries.js';
@@ -8,12 +9,13 @@ import { listOrderInvoices } from '../../invoices/queries.js';
 import { findOrder, findOrderUserId } from '../../orders/queries.js';
 import { listOrderRefunds } from '../../refunds/queries.js';
 import { listStaffEvents } from '../../statusEvents/queries.js';
-import { Address, Card, Columns, DetailList, History, Notice } from '../components/content.js';
+import { Address, Card, Columns, DetailList, History } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { InvoiceCard, RefundCard } from './accountingCards.js';
 import { CorrectionCard, NextStepCard } from './actionCards.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
-import { findOpenReversalReview } from './queries.js';
+import { PickingWarning } from './PickingWarning.js';
+import { findHoldingReview, listOrderServiceForms } from './queries.js';
 
 // Erasing an account blanks the addresses of its orders.
 const renderAddress = (address) => address?.line1 && html`<${Address} address=${address} />`;
@@ -44,9 +46,11 @@ function CustomerCard({ order, customer }) {
   return html`<${Card} title="Customer"><${DetailList} details=${details} /><//>`;
 }
 
-function ReversalNotice({ review }) {
-  const link = html`<a href="/staff/payment-reviews/${review.id}">Open the review</a>`;
-  return html`<${Notice} tone="danger">The payment has been reversed, so hold this order. ${link}<//>`;
+function ServiceFormCard({ serviceForms }) {
+  if (serviceForms.length === 0) return null;
+  const renderLink = ({ id, kind, number }) =>
+    html`<a class="chip" href="/staff/forms/${id}">${`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}</a>`;
+  return html`<${Card} title="Returns and claims"><div class="row">${serviceForms.map(renderLink)}</div><//>`;
 }
 
 export const orderPage = {
@@ -54,16 +58,16 @@ export const orderPage = {
   path: '/orders/:id',
   async handle({ pool }, { params }) {
     const userId = requireFound(await findOrderUserId(pool, params.id), params);
-    const [order, customer, events, invoices, refunds, reversalReview] = await Promise.all([
+    const [order, customer, events, invoices, refunds, review, serviceForms] = await Promise.all([
       findOrder(pool, userId, params.id),
       findUser(pool, userId),
       listStaffEvents(pool, params.id),
       listOrderInvoices(pool, params.id),
       listOrderRefunds(pool, params.id),
-      findOpenReversalReview(pool, params.id),
+      findHoldingReview(pool, params.id),
+      listOrderServiceForms(pool, params.id),
     ]);
     const aside = html`
-      ${reversalReview && html`<${ReversalNotice} review=${reversalReview} />`}
       <${NextStepCard} order=${order} />
       <${CustomerCard} order=${order} customer=${customer} />
       <${CorrectionCard} order=${order} invoices=${invoices} />
@@ -73,12 +77,14 @@ export const orderPage = {
       badge: html`<${OrderStatusPill} order=${order} />`,
       subtitle: `Placed ${formatDateTime(order.createdAt)}`,
       content: html`<${Columns} aside=${aside}>
+        <${PickingWarning} order=${order} invoices=${invoices} review=${review} />
         <${Card} title="Items"><${LineTable} lines=${order.lines} totals=${order.totals} /><//>
         <${FulfilmentCard} order=${order} />
+        <${ServiceFormCard} serviceForms=${serviceForms} />
         <${InvoiceCard} invoices=${invoices} />
         <${RefundCard} refunds=${refunds} />
         <${Card} title="History">
-          <${History} events=${events} getLabel=${(status) => getOrderStatusLabel({ ...order, status })} />
+          <${History} events=${events} getLabel=${(status) => getOrderEventLabel(order, status)} />
         <//>
       <//>`,
     };

@@ -1,8 +1,9 @@
 import { queryRow, queryRows } from '../../database/query.js';
 
 const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "paymentMethod", po_number AS "poNumber",
-    depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode, total_pence AS "totalPence",
-    orders.created_at AS "createdAt", (SELECT coalesce(company, name) FROM users WHERE id = user_id) AS "customerName"
+    lines, fulfilment, depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode,
+    total_pence AS "totalPence", orders.created_at AS "createdAt",
+    (SELECT coalesce(company, name) FROM users WHERE id = user_id) AS "customerName"
   FROM orders`;
 
 const WORK_LIST_CONDITIONS = {
@@ -52,11 +53,20 @@ export function countWorkLists(database) {
   return queryRow(database, `SELECT ${columns.join(', ')}`);
 }
 
-export function findOpenReversalReview(database, orderId) {
+/** Finds an open payment review that says money has gone back to the customer outside the shop. */
+export function findHoldingReview(database, orderId) {
   return queryRow(
     database,
     `SELECT payment_reviews.id FROM payment_reviews JOIN payment_attempts ON payment_attempts.id = attempt_id
-     WHERE order_id = $1 AND kind = 'reversal' AND payment_reviews.status = 'open'`,
+     WHERE order_id = $1 AND kind IN ('reversal', 'externalRefund') AND payment_reviews.status = 'open'`,
+    [orderId],
+  );
+}
+
+export function listOrderServiceForms(database, orderId) {
+  return queryRows(
+    database,
+    'SELECT id, number, kind FROM service_forms WHERE order_id = $1 ORDER BY created_at',
     [orderId],
   );
 }

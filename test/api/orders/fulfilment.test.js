@@ -62,6 +62,15 @@ test('a delivery reduces the warehouse stock once, and passes the note on', asyn
   expect((await staff.get(staffPath)).text).toMatch(/Dispatched<\/strong><div[^<]*· Demo Staff/);
 });
 
+test('a repeated status form changes nothing, and one with another note is refused with that note', async () => {
+  const { staffPath, getOrder } = await placeTestOrder(shop);
+  const postDispatch = (note) => staff.post(`${staffPath}/status`, { status: 'dispatched', note });
+  await postDispatch('Tracking 4471').expect(303);
+  await postDispatch('Tracking 4471').expect(303);
+  await postDispatch('Tracking 9000').expect(409, /Tracking 9000/);
+  expect((await getOrder()).events.map((event) => event.note)).toEqual([null, null, 'Tracking 4471']);
+});
+
 test('an arrival estimate is dropped once it can no longer be met', async () => {
   const { order, getOrder } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
   await advanceOrder(staff, order, ['processing']);
@@ -75,8 +84,34 @@ test('the order page warns the picker of a reversed payment', async () => {
   const { order, payOrder, getFakePayment } = await createPurchase(shop);
   await payOrder().expect(200);
   await sendPaymentWebhook(shop, await getFakePayment(), 'reversal');
-  await staff.get(`/staff/orders/${order.id}`).expect(200, /has been reversed, so hold this order/);
+  await staff
+    .get(`/staff/orders/${order.id}`)
+    .expect(200, /has gone back to the customer, so hold this order/);
 });
+
+test('the order page warns the picker of a part refund until the order has left', async () => {
+  const { order, staffPath } = await placeTestOrder(shop, { qty: 2 });
+  await staff.post(`${staffPath}/refunds`, { amount: '1200', reason: 'One is enough' }).expect(303);
+  await staff.get(staffPath).expect(200, /Part of this order has been credited/);
+  await advanceOrder(staff, order, ['dispatched']);
+  expect((await staff.get(staffPath)).text).not.toContain('Part of this order has been credited');
+});
+
+test.each([
+  ['a paid order', {}, [], 'We are refunding you'],
+  ['an unpaid order', { paymentMethod: 'card' }, [], "We haven't charged you"],
+  ['an invoiced purchase order', PURCHASE_ORDER, ['processing'], 'We have credited your invoice'],
+])(
+  'when staff cancel %s, the email says what happens to the money',
+  async (description, checkout, statuses, expectedText) => {
+    const { order, staffPath } = await placeTestOrder(shop, { checkout });
+    await advanceOrder(staff, order, statuses);
+    await staff.post(`${staffPath}/cancel`, { reason: 'Damaged in the warehouse' }).expect(303);
+    const { text } = (await listOrderEmails(order)).find(({ subject }) => subject.endsWith('cancelled'));
+    expect(text).toContain(expectedText);
+    expect(text).toContain('Damaged in the warehouse');
+  },
+);
 
 test('cancelling an unpaid checkout sends no email', async () => {
   const { order, cancelOrder } = await placeTestOrder(shop, { checkout: { paymentMethod: 'card' } });

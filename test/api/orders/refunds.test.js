@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { calculateSubtotal } from '../../../domain/money.js';
+import { listOrderInvoices } from '../../../server/invoices/queries.js';
 import { buildRequestLine, createCustomer, createPaidOrder, createProduct } from '../../support/factories.js';
-import { LEEDS_COLLECTION, placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
+import { placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
 import { listOrderCharges } from '../../support/payments.js';
 import { readPdfText } from '../../support/pdf.js';
 import { setUpShop } from '../../support/setUpShop.js';
@@ -30,23 +32,38 @@ test('a retried refund form creates one refund and one credit note', async () =>
   expect(text).toContain('VAT at 20% on £100.00 £20.00 Total credited £120.00 Reason: Dented panel');
 });
 
-test('part refunds and a cancellation credit exactly the net and VAT of the invoice', async () => {
-  const { order, cancelOrder } = await placeTestOrder(shop, {
-    product: { priceExVatPence: 166 },
-    qty: 36,
-    checkout: LEEDS_COLLECTION,
-  });
-  for (const amount of ['0.03', '0.03', '19.95']) await postRefund(order, { amount }).expect(303);
-  await cancelOrder().expect(200);
+test('part refunds and a cancellation credit exactly the net and VAT of each rate', async () => {
+  const customer = await createCustomer(shop, { address: { postcode: 'BT1 1AA' } });
+  const lines = [];
+  for (const [priceExVatPence, vatRate] of [
+    [166, 0.2],
+    [1002, 0.2],
+    [333, 0.05],
+    [799, 0],
+  ]) {
+    lines.push(buildRequestLine(await createProduct(shop, { priceExVatPence, vatRate }), 36));
+  }
+  const order = await createPaidOrder(customer, lines);
+  for (const lineId of ['', 'delivery', ...order.lines.map((line) => line.lineId)]) {
+    for (const amount of ['0.01', '0.03', '12.02']) await postRefund(order, { lineId, amount }).expect(303);
+  }
+  await customer.post(`/orders/${order.id}/cancel`).expect(200);
   await shop.drainJobs();
 
-  const { rows } = await shop.context.pool.query(
-    `SELECT sum((vat_breakdown -> 0 -> 'netPence')::int) AS net, sum((vat_breakdown -> 0 -> 'vatPence')::int) AS vat
-     FROM invoices WHERE order_id = $1 AND kind = 'creditNote'`,
-    [order.id],
-  );
-  expect(rows).toEqual([{ net: 5976, vat: 1195 }]);
-  expect(await listOrderCharges(shop, order)).toMatchObject([{ amountPence: 7171, refundedPence: 7171 }]);
+  const [invoice, ...creditNotes] = await listOrderInvoices(shop.context.pool, order.id);
+  const sumField = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+  for (const { lines: creditedLines, vatBreakdown, totalPence } of creditNotes) {
+    expect(calculateSubtotal(creditedLines) + sumField(vatBreakdown, 'vatPence')).toBe(totalPence);
+  }
+  const credits = creditNotes.flatMap((creditNote) => creditNote.vatBreakdown);
+  for (const { vatRate, netPence, vatPence } of invoice.vatBreakdown) {
+    const rateCredits = credits.filter((credit) => credit.vatRate === vatRate);
+    expect([sumField(rateCredits, 'netPence'), sumField(rateCredits, 'vatPence')]).toEqual([
+      netPence,
+      vatPence,
+    ]);
+  }
+  expect(await listOrderCharges(shop, order)).toMatchObject([{ refundedPence: order.totals.total }]);
 });
 
 describe('a refund for one line', () => {

@@ -1,0 +1,25 @@
+import {
+  canTransitionOrder,
+  isAwaitingLeaseDecision,
+  isAwaitingOnlinePayment,
+} from '@hobandhatch/domain/orderStatus.js';
+import { html } from 'htm/preact';
+import { Notice } from '../components/content.js';
+
+function describeWarning(order, invoices) {
+  if (isAwaitingLeaseDecision(order)) return 'Do not pick this order yet. Decide its lease request first.';
+  if (isAwaitingOnlinePayment(order)) return 'Do not pick this order yet. It has not been paid.';
+  const isPartlyCredited = invoices.some(({ kind }) => kind === 'creditNote');
+  if (isPartlyCredited && canTransitionOrder(order, 'cancelled')) {
+    return 'Part of this order has been credited. Read its credit notes before you pick it.';
+  }
+}
+
+/** Says why the order must not simply be picked. `review` comes from `findHoldingReview`. */
+export function PickingWarning({ order, invoices, review }) {
+  if (!review) return html`<${Notice} tone="warning">${describeWarning(order, invoices)}<//>`;
+  const link = html`<a href="/staff/payment-reviews/${review.id}">Open the review</a>`;
+  return html`<${Notice} tone="danger">
+    Money from this payment has gone back to the customer, so hold this order. ${link}
+  <//>`;
+}
