@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout.js';
 import { createStyles } from '../theme/theme.js';
@@ -29,7 +30,7 @@ export function ScreenHeader({ title, isTab, actions }) {
         {title}
       </Heading>
       <Row gap="sm" style={[styles.side, styles.actions]}>
-        {actions}
+        {actions || <View style={styles.spacer} />}
       </Row>
     </Row>
   );
@@ -39,6 +40,8 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   header: { alignSelf: 'center', width: '100%', maxWidth: sizes.wideContent, minHeight: 68 },
   side: { flexGrow: 1, minWidth: sizes.touchTarget },
   actions: { justifyContent: 'flex-end' },
+  // As wide as the back button, which centres the title.
+  spacer: { width: sizes.touchTarget },
   // League Spartan sits high in its line box.
   title: { paddingTop: spacing.xs },
 }));
