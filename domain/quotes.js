@@ -36,3 +36,8 @@ export function canTransitionQuote(quote, nextStatus) {
 export function hasExpiryPassed(expiresAt, now) {
   return expiresAt < toUkTime(now).toISODate();
 }
+
+/** Returns the event that set the current prices, or undefined for a quote without any. */
+export function findPricingEvent({ events }) {
+  return events.findLast(({ status }) => status === 'priced');
+}

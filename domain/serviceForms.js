@@ -38,3 +38,11 @@ export const serviceFormRules = {
 export function canTransitionServiceForm(form, nextStatus) {
   return SERVICE_FORM_TRANSITIONS[form.status].includes(nextStatus);
 }
+
+/** Returns how many of an order's `line` are in none of the returns among `forms`. A rejected return holds none. */
+export function calculateReturnableQty(line, forms) {
+  return forms
+    .filter(({ kind, lineId }) => kind === 'return' && lineId === line.lineId)
+    .filter(({ events }) => events.every(({ status }) => status !== 'rejected'))
+    .reduce((returnableQty, form) => returnableQty - form.qty, line.qty);
+}

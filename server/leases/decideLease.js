@@ -1,8 +1,8 @@
-import { getStockDemand } from '@hobandhatch/domain/basketPricing.js';
 import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/delivery.js';
 import { reserveOrderStock } from '../checkout/placeOrder.js';
 import { updateEstimatedArrivalDate } from '../checkout/queries.js';
 import { changeRequestStatus, getRequest } from '../customerRequests/requestLifecycle.js';
+import { listStockShortages } from '../customerRequests/stockShortages.js';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { changeOrderStatus } from '../orders/changeOrderStatus.js';
@@ -14,12 +14,10 @@ import { leaseType } from './leaseType.js';
 /** Reserves the stock of a lease order and estimates its arrival from today. */
 async function allocateOrder({ clock }, transaction, order) {
   const { lines, depotId, deliveryAddress } = order;
-  const demand = getStockDemand(lines);
-  await lockStock(transaction, [...demand.keys()]);
+  const productIds = lines.map((line) => line.productId);
+  await lockStock(transaction, productIds);
   const { products, deliverySettings } = await getPricingData(transaction, { lines, depotId });
-  const shortages = products
-    .map(({ id, sku, stock }) => ({ sku, requiredQty: demand.get(id) ?? 0, availableQty: stock }))
-    .filter(({ requiredQty, availableQty }) => requiredQty > availableQty);
+  const shortages = listStockShortages(lines, products);
   if (shortages.length > 0) throw new ApiError('lease_stock_unavailable', { shortages });
   await reserveOrderStock(transaction, order);
 

@@ -12,10 +12,16 @@ export function assertQuoteIsOpen({ status, expiresAt }, now) {
   if (!hasOpenStatus) throw new ApiError('quote_not_open', { status });
 }
 
-/** Accepts the customer's quote and returns it, locked. A repeat changes nothing. */
-export async function acceptQuote(context, transaction, { id, userId }) {
+/**
+ * Accepts the customer's quote and returns it, locked. A repeat changes nothing.
+ * The optional `expectedTotalPence` is the total that the customer saw, which staff may have changed since.
+ */
+export async function acceptQuote(context, transaction, { id, userId, expectedTotalPence }) {
   const quote = await getLockedRequest(transaction, quoteType, { id, userId });
   assertQuoteIsOpen(quote, context.clock.now());
+  if (expectedTotalPence !== undefined && expectedTotalPence !== quote.totalPence) {
+    throw new ApiError('quote_repriced', { expectedTotalPence, totalPence: quote.totalPence });
+  }
   const status = 'accepted';
   if (quote.status !== status) await changeRequestStatus(context, transaction, quoteType, quote, { status });
   return { ...quote, status };

@@ -8,35 +8,39 @@ import { getSettings } from '../settings/queries.js';
 import { updateQuotePrices } from './queries.js';
 import { quoteType } from './quoteType.js';
 
-/** Sets the prices of a quote and emails the customer. `unitPricesPence` holds one ex-VAT price per line. */
-export function priceQuote(
-  context,
-  { id, staffId, idempotencyKey },
-  { unitPricesPence, deliveryPence, expiresAt, note },
-) {
+function applyPrices(quote, { unitPricesPence, deliveryPence, expiresAt }) {
+  if (unitPricesPence.length !== quote.lines.length) {
+    throw new ApiError('quote_prices_incomplete', {
+      lineCount: quote.lines.length,
+      priceCount: unitPricesPence.length,
+    });
+  }
+  const lines = applyDestinationVat(quote.lines, quote.postcode).map((line, index) => ({
+    ...line,
+    unitExVatPence: unitPricesPence[index],
+  }));
+  const totals = calculateTotals(lines, deliveryPence);
+  // Collection would make the total zero, which no payment provider charges.
+  if (totals.subtotal === 0) throw new ApiError('quote_subtotal_zero');
+  return { ...quote, lines, totals, expiresAt };
+}
+
+/**
+ * Sets the prices of a quote and emails the customer.
+ * `pricing` is `{ unitPricesPence, deliveryPence, expiresAt, note? }`, with one ex-VAT unit price per line.
+ */
+export function priceQuote(context, { id, staffId, idempotencyKey }, pricing) {
+  const { expiresAt, note } = pricing;
   return createResourceOnce(context.pool, idempotencyKey, async (transaction) => {
-    const quote = await getLockedRequest(transaction, quoteType, { id, staffId });
+    const quote = applyPrices(await getLockedRequest(transaction, quoteType, { id, staffId }), pricing);
+    if (hasExpiryPassed(expiresAt, context.clock.now())) {
+      throw new ApiError('quote_expiry_in_past', { expiresAt });
+    }
     // The quote's PDF and the invoice for its order both name the seller.
     const { seller } = await getSettings(transaction, ['seller']);
     if (!seller) throw new ApiError('seller_not_configured');
-    if (hasExpiryPassed(expiresAt, context.clock.now()))
-      throw new ApiError('quote_expiry_in_past', { expiresAt });
-    if (unitPricesPence.length !== quote.lines.length) {
-      throw new ApiError('quote_prices_incomplete', {
-        lineCount: quote.lines.length,
-        priceCount: unitPricesPence.length,
-      });
-    }
-    const lines = applyDestinationVat(quote.lines, quote.postcode).map((line, index) => ({
-      ...line,
-      unitExVatPence: unitPricesPence[index],
-    }));
-    const pricedQuote = { ...quote, lines, totals: calculateTotals(lines, deliveryPence), expiresAt };
-    await changeRequestStatus(context, transaction, quoteType, pricedQuote, {
-      status: 'priced',
-      note,
-      staffId,
-    });
-    await updateQuotePrices(transaction, pricedQuote);
+
+    await changeRequestStatus(context, transaction, quoteType, quote, { status: 'priced', note, staffId });
+    await updateQuotePrices(transaction, quote);
   });
 }

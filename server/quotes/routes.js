@@ -36,9 +36,11 @@ function createDecisionRoute(path, decideQuote) {
     method: 'post',
     path,
     access: 'customer',
-    async handle(context, { user, params }) {
+    async handle(context, { user, params, body }) {
       const reference = { id: params.id, userId: user.id };
-      await runInTransaction(context.pool, (transaction) => decideQuote(context, transaction, reference));
+      await runInTransaction(context.pool, (transaction) =>
+        decideQuote(context, transaction, { ...body, ...reference }),
+      );
       return getRequest(context.pool, quoteType, reference);
     },
   };
@@ -55,7 +57,10 @@ export const quoteRoutes = [
     handle: createQuote,
   },
   ...createReadRoutes('/quotes', quoteType).map(addExpiryCheck),
-  createDecisionRoute('/quotes/:id/accept', acceptQuote),
+  {
+    ...createDecisionRoute('/quotes/:id/accept', acceptQuote),
+    body: z.object({ expectedTotalPence: z.int().min(0).optional() }),
+  },
   createDecisionRoute('/quotes/:id/decline', declineQuote),
   {
     method: 'get',

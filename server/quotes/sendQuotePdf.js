@@ -1,14 +1,15 @@
 import { isOutsideVatArea } from '@hobandhatch/domain/postcodes.js';
+import { findPricingEvent } from '@hobandhatch/domain/quotes.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { sendPdf } from '../pdf/sendPdf.js';
 import { getSettings } from '../settings/queries.js';
 
 export async function sendQuotePdf(database, response, { quote, user }) {
-  const { number, status, lines, totals, postcode, expiresAt, events } = quote;
+  const { number, status, lines, totals, postcode, expiresAt } = quote;
   if (!totals || status === 'declined') throw new ApiError('quote_not_open', { status });
   const { seller } = await getSettings(database, ['seller']);
-  const pricing = events.findLast((event) => event.status === 'priced');
+  const pricing = findPricingEvent(quote);
   await sendPdf(response, {
     title: 'Quote',
     number,

@@ -1,5 +1,5 @@
 import { createRequestQueries } from '../customerRequests/queries.js';
-import { queryRow } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
 import { deleteUserUploads } from '../uploads/queries.js';
 
 export const serviceFormQueries = createRequestQueries({
@@ -7,6 +7,15 @@ export const serviceFormQueries = createRequestQueries({
   columns: `kind, order_id AS "orderId", (SELECT number FROM orders WHERE id = request.order_id) AS "orderNumber",
     line ->> 'lineId' AS "lineId", line, quantity AS qty, reason, description, photo_keys AS "photoKeys"`,
 });
+
+/** Returns the forms about an order, oldest first. */
+export function listOrderForms(database, orderId) {
+  return queryRows(
+    database,
+    `${serviceFormQueries.selectRequests} WHERE order_id = $1 ORDER BY request.created_at, request.number`,
+    [orderId],
+  );
+}
 
 export async function eraseUserServiceForms(transaction, userId) {
   await serviceFormQueries.deleteUserRequests(transaction, userId);

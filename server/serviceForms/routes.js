@@ -6,6 +6,7 @@ import { requireFound } from '../http/errors/ApiError.js';
 import { createRuleSchema, idSchema } from '../http/schemas.js';
 import { findOrder } from '../orders/queries.js';
 import { createServiceForm } from './createServiceForm.js';
+import { listOrderForms } from './queries.js';
 import { serviceFormType } from './serviceFormType.js';
 
 const serviceFormSchema = z.object({
@@ -39,7 +40,10 @@ export const serviceFormRoutes = [
     access: 'customer',
     async handle({ pool, clock }, { user, params }) {
       const order = requireFound(await findOrder(pool, user.id, params.id), params);
-      return { items: SERVICE_FORM_KINDS.map((kind) => getFormWindow(kind, order, clock.now())) };
+      return {
+        items: SERVICE_FORM_KINDS.map((kind) => getFormWindow(kind, order, clock.now())),
+        forms: await listOrderForms(pool, order.id),
+      };
     },
   },
 ];

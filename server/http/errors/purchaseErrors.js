@@ -1,9 +1,6 @@
 import { MIN_LEASE_TOTAL_MESSAGE } from '@hobandhatch/domain/leases.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
-
-function describeShortage({ sku, requiredQty, availableQty }) {
-  return `${sku} needs ${requiredQty} and has ${availableQty}`;
-}
+import { describeStockShortages } from '../../customerRequests/stockShortages.js';
 
 export const purchaseErrors = {
   purchase_order_not_allowed: { status: 403, message: 'Purchase orders are for public sector accounts.' },
@@ -27,6 +24,11 @@ export const purchaseErrors = {
   },
   quote_postcode_required: { status: 400, message: 'Enter the postcode that we would deliver to.' },
   quote_prices_incomplete: { status: 400, message: 'Enter a price for every line.' },
+  quote_subtotal_zero: { status: 422, message: 'Give at least one item a price above £0.' },
+  quote_repriced: {
+    status: 409,
+    message: 'We have just changed this quote. Check the new prices, then accept it.',
+  },
   quote_expiry_in_past: { status: 422, message: 'Choose an expiry date of today or later.' },
   seller_not_configured: { status: 409, message: 'Import the shop settings before pricing a quote.' },
   lines_not_quotable: { status: 422, message: ({ changes }) => changes[0].message },
@@ -49,6 +51,6 @@ export const purchaseErrors = {
   lease_stock_unavailable: {
     status: 409,
     message: ({ shortages }) =>
-      `There isn’t enough stock to approve this lease: ${shortages.map(describeShortage).join('; ')}.`,
+      `There isn’t enough stock to approve this lease: ${describeStockShortages(shortages)}.`,
   },
 };

@@ -9,6 +9,13 @@ export const serviceFormErrors = {
     message: 'Some photos need uploading again. Retry or remove them, then send.',
   },
   form_not_open: { status: 422, message: ({ message }) => message },
+  return_already_requested: {
+    status: 409,
+    message: ({ returnableQty }) =>
+      returnableQty === 0
+        ? 'You have already asked to return this item. Follow it under Returns and claims.'
+        : `You have already asked to return all but ${returnableQty} of this item.`,
+  },
   form_quantity_exceeded: {
     status: 422,
     message: ({ orderedQty }) => `This order has only ${orderedQty} of that item.`,

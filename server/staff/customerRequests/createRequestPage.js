@@ -10,7 +10,12 @@ export function renderStatusPill(type, status) {
 }
 
 function CustomerCard({ customer: { name, company, email, isPublicSector } }) {
-  const details = { Name: name, Company: company, Email: email, Account: isPublicSector && 'Public sector' };
+  const details = {
+    Name: name,
+    Company: company,
+    Email: html`<a href="mailto:${encodeURIComponent(email)}">${email}</a>`,
+    Account: isPublicSector && 'Public sector',
+  };
   return html`<${Card} title="Customer"><${DetailList} details=${details} /><//>`;
 }
 

@@ -6,20 +6,22 @@ import { buildPage, pageQuerySchema } from '../../http/pagination.js';
 import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists.js';
 import { renderStatusPill } from './createRequestPage.js';
 
-function buildColumns({ path, type, columns }) {
+function buildColumns({ path, type, columns }, { isSearch }) {
+  const statusColumn = { heading: 'Status', renderCell: ({ status }) => renderStatusPill(type, status) };
   return [
     {
       heading: 'Reference',
-      renderCell: ({ id, number }) => html`<a class="no-wrap" href="/staff${path}/${id}">${number}</a>`,
+      renderCell: ({ id, number, createdAt }) =>
+        html`<a class="no-wrap" href="/staff${path}/${id}">${number}</a>
+          <div class="secondary no-wrap">${formatDateTime(createdAt)}</div>`,
     },
-    { heading: 'Received', renderCell: ({ createdAt }) => formatDateTime(createdAt) },
     {
       heading: 'Customer',
-      renderCell: ({ customerName, company }) =>
+      renderCell: ({ customerName, businessName, company }) =>
         html`${customerName}
-          <div class="secondary">${company}</div>`,
+          <div class="secondary">${businessName ?? company}</div>`,
     },
-    { heading: 'Status', renderCell: ({ status }) => renderStatusPill(type, status) },
+    ...(isSearch ? [statusColumn] : []),
     ...columns,
   ];
 }
@@ -29,7 +31,6 @@ function createListPage(section) {
   const statusLabels = Object.fromEntries(
     Object.entries(type.statuses).map(([status, style]) => [status, style.label]),
   );
-  const columns = buildColumns(section);
   return {
     method: 'get',
     path,
@@ -40,14 +41,18 @@ function createListPage(section) {
     async handle({ pool }, { query }) {
       const { q, status, limit } = query;
       const isOldestFirst = !q && waitingStatuses.includes(status);
-      const rows = await type.queries.listStaffRequests(pool, { ...query, isOldestFirst });
+      const [rows, counts] = await Promise.all([
+        type.queries.listStaffRequests(pool, { ...query, isOldestFirst }),
+        type.queries.countRequestsByStatus(pool, waitingStatuses),
+      ]);
       const { items, nextCursor } = buildPage(rows, limit);
+      const columns = buildColumns(section, { isSearch: Boolean(q) });
       const emptyText = q ? 'Nothing has that reference or email address.' : 'Nothing has this status.';
       return {
         title: label,
         actions: html`<${SearchForm} label="Search" placeholder="Reference or customer email" value=${q} />`,
         content: html`
-          <${StatusFilter} labels=${statusLabels} selectedValue=${!q && status} />
+          <${StatusFilter} labels=${statusLabels} counts=${counts} selectedValue=${!q && status} />
           <${Table} label=${label} columns=${columns} rows=${items} emptyText=${emptyText} />
           <${Pagination} nextCursor=${nextCursor} />
         `,
@@ -66,6 +71,9 @@ export function createRequestSection(section) {
     label,
     path,
     routes: [createListPage(section), ...routes],
-    countWaitingItems: ({ pool }) => type.queries.countRequests(pool, waitingStatuses),
+    async countWaitingItems({ pool }) {
+      const counts = await type.queries.countRequestsByStatus(pool, waitingStatuses);
+      return Object.values(counts).reduce((sum, count) => sum + count);
+    },
   };
 }

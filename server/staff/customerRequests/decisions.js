@@ -1,14 +1,11 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
 import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { createOptionalRuleSchema } from '../../http/schemas.js';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
+import { noteSchema } from '../schemas.js';
 
 const REFUSAL_STATUSES = ['declined', 'rejected'];
-
-export const noteSchema = createOptionalRuleSchema(createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH }));
 
 export function NoteField(props) {
   return html`<${Field}
@@ -20,21 +17,23 @@ export function NoteField(props) {
   />`;
 }
 
-/** Offers those of `decisions`, a map from status to label, that `request` allows. Absent when it allows none. */
-export function DecisionCard({ action, type, request, decisions }) {
-  const options = Object.entries(decisions)
+/**
+ * Offers a button for each of `decisions`, a map from status to `{ label, tone? }`, that `request` allows.
+ * Absent when it allows none. `children` come before the form.
+ */
+export function DecisionCard({ title = 'Decide', action, type, request, decisions, children }) {
+  const buttons = Object.entries(decisions)
     .filter(([status]) => type.canTransition(request, status))
-    .map(([value, label]) => ({ value, label }));
-  if (options.length === 0) return null;
-  return html`<${Card} title="Decide">
-    <${Form} action=${action} submitLabel="Save decision">
-      <${Field}
-        name="status"
-        label="Decision"
-        options=${[{ value: '', label: 'Choose…' }, ...options]}
-        required
-      />
-      <${NoteField} hint="Emailed and shown in the app. A refusal needs a reason." />
+    .map(
+      ([status, { label, tone }]) =>
+        html`<button name="status" value=${status} class=${tone}>${label}</button>`,
+    );
+  if (buttons.length === 0) return null;
+  return html`<${Card} title=${title}>
+    ${children}
+    <${Form} action=${action}>
+      <${NoteField} hint="Emailed, and shown in the app." />
+      <div class="row">${buttons}</div>
     <//>
   <//>`;
 }

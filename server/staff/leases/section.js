@@ -10,7 +10,9 @@ import { createRequestSection } from '../customerRequests/createRequestSection.j
 import { createDecisionRoute, DecisionCard } from '../customerRequests/decisions.js';
 import { OrderCard } from '../customerRequests/OrderCard.js';
 
-const DECISIONS = { approved: 'Approve and reserve stock', declined: 'Decline and cancel the order' };
+const DECISIONS = { approved: { label: 'Approve' }, declined: { label: 'Decline', tone: 'danger' } };
+const DECISION_ADVICE =
+  'Approve once the finance agreement is signed: it reserves the stock and starts the order. Declining cancels the order.';
 
 const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool }, lease) => {
   const order = await findOrder(pool, lease.userId, lease.orderId);
@@ -36,7 +38,9 @@ const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool }, l
       type=${leaseType}
       request=${lease}
       decisions=${DECISIONS}
-    />`,
+    >
+      <p class="secondary">${DECISION_ADVICE}</p>
+    <//>`,
   };
 });
 
@@ -46,7 +50,6 @@ export const leaseSection = createRequestSection({
   type: leaseType,
   waitingStatuses: ['submitted'],
   columns: [
-    { heading: 'Business', renderCell: (lease) => lease.businessName },
     { heading: 'Term', isNumeric: true, renderCell: (lease) => `${lease.termMonths} months` },
     { heading: 'Total', isNumeric: true, renderCell: (lease) => formatPence(lease.totalPence) },
   ],

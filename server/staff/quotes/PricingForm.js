@@ -1,18 +1,15 @@
 import { calculateDelivery } from '@hobandhatch/domain/delivery.js';
-import { formatDecimalPounds, formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { findPricingEvent } from '@hobandhatch/domain/quotes.js';
 import { toUkTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
 import { CollapsedForm, Field, Form } from '../components/forms.js';
 import { LineDescription } from '../components/lines.js';
 import { Table } from '../components/lists.js';
 import { NoteField } from '../customerRequests/decisions.js';
+import { PoundsField } from '../customerRequests/PoundsField.js';
 
 const DEFAULT_VALIDITY_DAYS = 30;
-
-function PoundsField({ pence, ...props }) {
-  const value = pence === null ? '' : formatDecimalPounds(pence);
-  return html`<${Field} value=${value} inputmode="decimal" autocomplete="off" required ...${props} />`;
-}
 
 function buildColumns(products) {
   const getStock = ({ productId }) => products.find(({ id }) => id === productId).stock;
@@ -44,38 +41,49 @@ function buildColumns(products) {
   ];
 }
 
-/** Starts from the quote's prices, or else from the catalogue and the delivery tariff in `pricingData`. */
-export function PricingForm({ quote, pricingData: { products, deliverySettings }, now }) {
-  const { id, status, lines, postcode, totals } = quote;
+function DeliveryField({ quote: { lines, postcode, totals }, deliverySettings }) {
   const listLines = lines.map((line) => ({ ...line, unitExVatPence: line.listUnitExVatPence ?? 0 }));
   const { chargePence } = calculateDelivery(deliverySettings, listLines, postcode);
+  const hint =
+    chargePence === null
+      ? `There is no tariff for ${postcode}.`
+      : `The tariff for ${postcode} is ${formatPence(chargePence)}.`;
+  return html`<${PoundsField}
+    name="delivery"
+    label="Delivery ex VAT (£)"
+    pence=${totals?.delivery ?? chargePence}
+    hint=${hint}
+  />`;
+}
+
+function ExpiryField({ quote, now }) {
   const today = toUkTime(now);
-  const expiresAt =
-    status === 'priced' ? quote.expiresAt : today.plus({ days: DEFAULT_VALIDITY_DAYS }).toISODate();
-  const note = quote.events.findLast((event) => event.status === 'priced')?.note;
-  const summary = totals && 'Change prices or expiry';
-  return html`<${summary ? CollapsedForm : Form}
-    summary=${summary}
-    action="/staff/quotes/${id}/price"
-    submitLabel="Send quote"
-  >
+  const defaultExpiry = today.plus({ days: DEFAULT_VALIDITY_DAYS }).toISODate();
+  return html`<${Field}
+    name="expiresAt"
+    type="date"
+    label="Valid until"
+    value=${quote.status === 'priced' ? quote.expiresAt : defaultExpiry}
+    min=${today.toISODate()}
+    required
+  />`;
+}
+
+/** Starts from the quote's prices, or else from the catalogue and the delivery tariff in `pricingData`. */
+export function PricingForm({ quote, pricingData: { products, deliverySettings }, now }) {
+  const formProps = { action: `/staff/quotes/${quote.id}/price`, submitLabel: 'Send quote' };
+  const fields = html`
     <div class="stack">
-      <${Table} label="Prices" columns=${buildColumns(products)} rows=${lines} />
-      <${PoundsField}
-        name="delivery"
-        label="Delivery ex VAT (£)"
-        pence=${totals?.delivery ?? chargePence}
-        hint=${chargePence === null ? `There is no tariff for ${postcode}.` : `The tariff for ${postcode} is ${formatPence(chargePence)}.`}
-      />
+      <${Table} label="Prices" columns=${buildColumns(products)} rows=${quote.lines} />
+      <${DeliveryField} quote=${quote} deliverySettings=${deliverySettings} />
     </div>
-    <${Field}
-      name="expiresAt"
-      type="date"
-      label="Valid until"
-      value=${expiresAt}
-      min=${today.toISODate()}
-      required
+    <${ExpiryField} quote=${quote} now=${now} />
+    <${NoteField}
+      value=${findPricingEvent(quote)?.note}
+      hint="Optional. Shown in the email, the app and the PDF."
     />
-    <${NoteField} value=${note} hint="Optional. Shown in the email, the app and the PDF." />
-  <//>`;
+  `;
+  return quote.totals
+    ? html`<${CollapsedForm} summary="Change prices or expiry" ...${formProps}>${fields}<//>`
+    : html`<${Form} ...${formProps}>${fields}<//>`;
 }

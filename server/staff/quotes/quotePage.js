@@ -2,6 +2,7 @@ import { isOutsideVatArea } from '@hobandhatch/domain/postcodes.js';
 import { canTransitionQuote } from '@hobandhatch/domain/quotes.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
+import { describeStockShortages, listStockShortages } from '../../customerRequests/stockShortages.js';
 import { getPricingData } from '../../pricing/queries.js';
 import { quoteType } from '../../quotes/quoteType.js';
 import { Card, DetailList, Notice } from '../components/content.js';
@@ -11,18 +12,26 @@ import { createRequestPage } from '../customerRequests/createRequestPage.js';
 import { NoteField } from '../customerRequests/decisions.js';
 import { PricingForm } from './PricingForm.js';
 
+const EXPORT_ADVICE = 'This delivery is a zero-rated export. Keep the evidence of export.';
+
 function RequestCard({ quote: { postcode, expiresAt, order, note } }) {
   const details = {
     'Delivery postcode': postcode,
-    Expiry: expiresAt && formatDate(expiresAt),
+    'Valid until': expiresAt && formatDate(expiresAt),
     Order: order && html`<a href="/staff/orders/${order.id}">${order.number}</a>`,
   };
   return html`<${Card} title="Request">
     <${DetailList} details=${details} />
     ${note && html`<p class="quoted">${note}</p>`}
-    <${Notice}
-      >${isOutsideVatArea(postcode) && 'This delivery is a zero-rated export. Keep the evidence of export.'}<//
-    >
+    <${Notice}>${isOutsideVatArea(postcode) && EXPORT_ADVICE}<//>
+  <//>`;
+}
+
+function ShortageNotice({ quote, products }) {
+  const shortages = listStockShortages(quote.lines, products);
+  if (shortages.length === 0 || quote.order || quote.status === 'declined') return null;
+  return html`<${Notice} tone="warning">
+    ${`This cannot be ordered for delivery until the warehouse has the stock: ${describeStockShortages(shortages)}.`}
   <//>`;
 }
 
@@ -48,15 +57,15 @@ function DeclineCard({ quote }) {
   <//>`;
 }
 
-export const quotePage = createRequestPage('/quotes/:id', quoteType, async ({ pool, clock }, quote) => ({
-  title: 'Quote',
-  content: html`
-    <${RequestCard} quote=${quote} />
-    <${PricesCard}
-      quote=${quote}
-      pricingData=${await getPricingData(pool, { lines: quote.lines })}
-      now=${clock.now()}
-    />
-  `,
-  aside: html`<${DeclineCard} quote=${quote} />`,
-}));
+export const quotePage = createRequestPage('/quotes/:id', quoteType, async ({ pool, clock }, quote) => {
+  const pricingData = await getPricingData(pool, { lines: quote.lines });
+  return {
+    title: 'Quote',
+    content: html`
+      <${ShortageNotice} quote=${quote} products=${pricingData.products} />
+      <${RequestCard} quote=${quote} />
+      <${PricesCard} quote=${quote} pricingData=${pricingData} now=${clock.now()} />
+    `,
+    aside: html`<${DeclineCard} quote=${quote} />`,
+  };
+});

@@ -8,7 +8,8 @@ import { declineQuote } from '../../quotes/decideQuote.js';
 import { priceQuote } from '../../quotes/priceQuote.js';
 import { quoteType } from '../../quotes/quoteType.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
-import { createDecisionRoute, noteSchema } from '../customerRequests/decisions.js';
+import { createDecisionRoute } from '../customerRequests/decisions.js';
+import { noteSchema } from '../schemas.js';
 import { quotePage } from './quotePage.js';
 
 const MAX_PRICE_PENCE = 100_000_000;

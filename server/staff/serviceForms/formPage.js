@@ -1,20 +1,27 @@
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/serviceForms.js';
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
+import { listOrderInvoices } from '../../invoices/queries.js';
 import { findOrder } from '../../orders/queries.js';
+import { listOrderForms } from '../../serviceForms/queries.js';
 import { serviceFormType } from '../../serviceForms/serviceFormType.js';
 import { Card } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
-import { createRequestPage } from '../customerRequests/createRequestPage.js';
+import { Table } from '../components/lists.js';
+import { createRequestPage, renderStatusPill } from '../customerRequests/createRequestPage.js';
 import { DecisionCard } from '../customerRequests/decisions.js';
 import { OrderCard } from '../customerRequests/OrderCard.js';
+import { InvoiceCard } from '../orders/accountingCards.js';
+import { RefundCard } from './RefundCard.js';
 
 export const FORM_DECISIONS = {
-  underReview: 'Start reviewing',
-  accepted: 'Accept',
-  rejected: 'Reject',
-  closed: 'Close',
+  accepted: { label: 'Accept' },
+  rejected: { label: 'Reject', tone: 'danger' },
+  underReview: { label: 'Mark under review', tone: 'tinted' },
+  closed: { label: 'Close', tone: 'tinted' },
 };
+
+const DECISION_TITLES = { accepted: 'Close without a refund', rejected: 'Close' };
 
 function Photos({ form: { id, photoKeys } }) {
   if (photoKeys.length === 0) return html`<p class="secondary">No photos were sent.</p>`;
@@ -24,14 +31,41 @@ function Photos({ form: { id, photoKeys } }) {
   </div>`;
 }
 
-export const formPage = createRequestPage('/forms/:id', serviceFormType, async ({ pool }, form) => {
-  const order = await findOrder(pool, form.userId, form.orderId);
+const RELATED_FORM_COLUMNS = [
+  {
+    heading: 'Form',
+    renderCell: ({ id, kind, number }) =>
+      html`<a href="/staff/forms/${id}">${`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}</a>`,
+  },
+  { heading: 'Reason', renderCell: ({ reason }) => reason },
+  { heading: 'Status', renderCell: ({ status }) => renderStatusPill(serviceFormType, status) },
+  { heading: 'Qty', isNumeric: true, renderCell: ({ qty }) => qty },
+];
+
+function RelatedFormsCard({ form, orderForms }) {
+  const title = 'Other forms about this item';
+  const relatedForms = orderForms.filter(({ id, lineId }) => lineId === form.lineId && id !== form.id);
+  if (relatedForms.length === 0) return null;
+  return html`<${Card} title=${title}>
+    <${Table} label=${title} columns=${RELATED_FORM_COLUMNS} rows=${relatedForms} />
+  <//>`;
+}
+
+function buildOrderDetails(order, form) {
   const completion = order.events.find((event) => event.status === 'completed');
-  const orderDetails = {
+  return {
     Placed: formatDateTime(order.createdAt),
     Completed: completion && formatDateTime(completion.createdAt),
     'Quantity ordered': form.line.qty,
   };
+}
+
+export const formPage = createRequestPage('/forms/:id', serviceFormType, async ({ pool }, form) => {
+  const [order, orderForms, invoices] = await Promise.all([
+    findOrder(pool, form.userId, form.orderId),
+    listOrderForms(pool, form.orderId),
+    listOrderInvoices(pool, form.orderId),
+  ]);
   return {
     title: SERVICE_FORM_KIND_LABELS[form.kind],
     content: html`
@@ -40,13 +74,19 @@ export const formPage = createRequestPage('/forms/:id', serviceFormType, async (
         <${Photos} form=${form} />
       <//>
       <${Card} title="Item"><${LineTable} lines=${[{ ...form.line, qty: form.qty }]} /><//>
-      <${OrderCard} order=${order} details=${orderDetails} />
+      <${RelatedFormsCard} form=${form} orderForms=${orderForms} />
+      <${OrderCard} order=${order} details=${buildOrderDetails(order, form)} />
+      <${InvoiceCard} invoices=${invoices} />
     `,
-    aside: html`<${DecisionCard}
-      action="/staff/forms/${form.id}/decision"
-      type=${serviceFormType}
-      request=${form}
-      decisions=${FORM_DECISIONS}
-    />`,
+    aside: html`
+      ${form.status === 'accepted' && html`<${RefundCard} form=${form} order=${order} invoices=${invoices} />`}
+      <${DecisionCard}
+        title=${DECISION_TITLES[form.status]}
+        action="/staff/forms/${form.id}/decision"
+        type=${serviceFormType}
+        request=${form}
+        decisions=${FORM_DECISIONS}
+      />
+    `,
   };
 });

@@ -1,11 +1,15 @@
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/serviceForms.js';
+import { html } from 'htm/preact';
+import { z } from 'zod';
 import { getRequest } from '../../customerRequests/requestLifecycle.js';
 import { requireFound } from '../../http/errors/ApiError.js';
 import { decideServiceForm } from '../../serviceForms/decideServiceForm.js';
+import { refundServiceForm } from '../../serviceForms/refundServiceForm.js';
 import { serviceFormType } from '../../serviceForms/serviceFormType.js';
 import { sendUpload } from '../../uploads/sendUpload.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
 import { createDecisionRoute } from '../customerRequests/decisions.js';
+import { amountSchema } from '../schemas.js';
 import { FORM_DECISIONS, formPage } from './formPage.js';
 
 const photoRoute = {
@@ -18,19 +22,36 @@ const photoRoute = {
   },
 };
 
+const refundRoute = {
+  method: 'post',
+  path: '/forms/:id/refund',
+  page: formPage,
+  body: z.object({ amount: amountSchema }),
+  requiresIdempotencyKey: true,
+  async handle(context, { staff, params: { id }, body, idempotencyKey }) {
+    await refundServiceForm(context, { id, staffId: staff.id, idempotencyKey, amountPence: body.amount });
+    return { redirectTo: `/staff/forms/${id}`, notice: 'Credit note issued and form closed.' };
+  },
+};
+
 export const serviceFormSection = createRequestSection({
   label: 'Returns and claims',
   path: '/forms',
   type: serviceFormType,
-  waitingStatuses: ['submitted', 'underReview'],
+  waitingStatuses: ['submitted', 'underReview', 'accepted'],
   columns: [
-    { heading: 'Kind', renderCell: ({ kind }) => SERVICE_FORM_KIND_LABELS[kind] },
+    {
+      heading: 'Kind',
+      renderCell: ({ kind, reason }) =>
+        html`${SERVICE_FORM_KIND_LABELS[kind]}
+          <div class="secondary">${reason}</div>`,
+    },
     { heading: 'Item', renderCell: ({ line }) => line.title },
-    { heading: 'Reason', renderCell: ({ reason }) => reason },
   ],
   routes: [
     formPage,
     photoRoute,
+    refundRoute,
     createDecisionRoute({ page: formPage, statuses: Object.keys(FORM_DECISIONS), decide: decideServiceForm }),
   ],
 });

@@ -61,15 +61,26 @@ describe('requesting', () => {
 });
 
 describe('in the back office', () => {
-  test('the work list finds a quote, whose page shows the customer’s text as text', async () => {
+  test('the work list finds a quote, whose page shows a stock shortage, and the customer’s text as text', async () => {
     const quote = await requestQuote(customer, lines, { note: '<script>alert(1)</script>' });
     for (const query of [{}, { q: quote.number.toLowerCase() }, { q: customer.email.toUpperCase() }]) {
       expect((await staff.get('/staff/quotes', query)).text).toContain(quote.id);
     }
     expect((await staff.get('/staff/quotes', { status: 'priced' })).text).not.toContain(quote.id);
     const { text } = await staff.get(`/staff/quotes/${quote.id}`);
+    expect(text).toContain('needs 2 and has 0');
     expect(text).toContain('&lt;script>alert(1)');
     expect(text).toContain("Łukasz's Café &amp; Grill");
+  });
+
+  test('searching by an email address that a deleted account also had finds the current account', async () => {
+    const deletedCustomer = await createCustomer(shop);
+    await shop.context.pool.query('UPDATE users SET email = $2, deleted_at = now() WHERE id = $1', [
+      deletedCustomer.user.id,
+      customer.email,
+    ]);
+    const quote = await requestQuote(customer, lines);
+    expect((await staff.get('/staff/quotes', { q: customer.email })).text).toContain(quote.id);
   });
 
   test('pricing sets the totals, records who did it and emails once, also when the form is resent', async () => {
@@ -91,6 +102,7 @@ describe('in the back office', () => {
   test.each([
     [{ unitPrice0: '9.999' }, 400],
     [{ unitPrice0: undefined }, 400],
+    [{ unitPrice0: '0' }, 422],
     [{ delivery: '-1' }, 400],
     [{ expiresAt: '2030-02-30' }, 400],
     [{ expiresAt: '2020-01-01' }, 422],
@@ -101,10 +113,16 @@ describe('in the back office', () => {
     expect((await getQuote(quote)).status).toBe('requested');
   });
 
-  test('prices can be corrected until the customer accepts', async () => {
+  test('prices can be corrected until the customer accepts, who accepts only the total that they saw', async () => {
     const quote = await createPricedQuote(staff, customer, lines);
     await postQuotePrices(staff, quote, { unitPrice0: '800' }).expect(303);
-    await customer.post(`/quotes/${quote.id}/accept`).expect(200);
+    const acceptQuote = (expectedTotalPence) =>
+      customer.post(`/quotes/${quote.id}/accept`, { expectedTotalPence });
+    expect(await readRefusal(acceptQuote(quote.totalPence))).toMatchObject({
+      status: 409,
+      code: 'quote_repriced',
+    });
+    await acceptQuote(196_800).expect(200);
     await postQuotePrices(staff, quote, { unitPrice0: '2000' }).expect(409);
     expect((await getQuote(quote)).totals.subtotal).toBe(160_000);
   });

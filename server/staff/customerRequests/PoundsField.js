@@ -1,0 +1,8 @@
+import { formatDecimalPounds } from '@hobandhatch/domain/money.js';
+import { html } from 'htm/preact';
+import { Field } from '../components/forms.js';
+
+export function PoundsField({ pence, ...props }) {
+  const value = pence === null ? '' : formatDecimalPounds(pence);
+  return html`<${Field} value=${value} inputmode="decimal" autocomplete="off" required ...${props} />`;
+}
