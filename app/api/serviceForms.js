@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
 import { cacheRequest, useRequestListQuery, useRequestQuery } from './customerRequests.js';
@@ -13,12 +13,17 @@ export function useServiceFormQuery(formId) {
   return useRequestQuery(PATH, formId);
 }
 
-/** `data` holds `{ kind, isOpen, closesAt, message }` for each kind of form, by the server's clock. */
-export function useFormWindowsQuery(order) {
+/**
+ * `data` is `{ formWindows, sentForms }`: a `{ kind, isOpen, closesAt, message }` for each kind of form, by the
+ * server's clock, and the forms already sent about `order`.
+ */
+export function useOrderFormsQuery(order) {
   return useAccountQuery({
-    queryKey: ['formWindows', order.id, order.status],
+    queryKey: [PATH, 'order', order.id, order.status],
     path: `/orders/${order.id}/form-windows`,
-    select: (list) => list.items,
+    select: ({ items, forms }) => ({ formWindows: items, sentForms: forms }),
+    // A change of the order's status must not close the form that is being filled in.
+    placeholderData: keepPreviousData,
   });
 }
 

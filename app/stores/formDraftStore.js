@@ -14,8 +14,8 @@ function isValidDraft(draft) {
 }
 
 /**
- * Unsent return and claim forms. `drafts` maps an order id to `{ idempotencyKey, values, photos }`.
- * A photo is `{ id, uri, key? }`, with a `key` once it is uploaded.
+ * Unsent return and claim forms. `drafts` maps an order id to
+ * `{ idempotencyKey, values, photos, isAwaitingPicker? }`. A photo is `{ id, uri, key? }`, with a `key` once it is uploaded.
  */
 export const useFormDraftStore = createPersistedStore({
   name: 'formDrafts',

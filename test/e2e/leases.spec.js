@@ -1,5 +1,5 @@
 import { listBasketQuantities } from '../support/baskets.js';
-import { createPricedQuote, getAvailableStock } from '../support/customerRequests.js';
+import { createPricedQuote, getAvailableStock, requestLease } from '../support/customerRequests.js';
 import { buildRequestLine, createCustomer, createProduct, TEST_CARDS } from '../support/factories.js';
 import { createStaffClient } from '../support/staffClient.js';
 import { fillFields, openAsCustomer, pressButton } from './support/app.js';
@@ -35,7 +35,7 @@ test('a basket is leased with one request, which staff approve @tablet', async (
 
   const staffPage = await openRequestAsStaff(page, shop, '/staff/leases');
   for (const text of ["Łukasz's Café & Grill", '48 months', '£1,200.00']) await expectText(staffPage, text);
-  await saveDecision(staffPage, 'approved', '£31 a month.');
+  await saveDecision(staffPage, 'Approve', '£31 a month.');
 
   await page.reload();
   for (const text of ['Lease approved', '£31 a month.']) await expectText(page, text);
@@ -77,4 +77,24 @@ test('a lease request on a quote can be retried, and withdrawn', async ({ page, 
   await pressButton(page, 'Withdraw');
   await expectText(page, 'Request withdrawn');
   expect(await listOrders(customer)).toMatchObject([{ status: 'cancelled', totals: quote.totals }]);
+  await pressButton(page, 'Buy it instead');
+  await expect(page.getByRole('button', { name: 'Check out', exact: true })).toBeEnabled();
+});
+
+test('a decline appears on the open screen, which leads to buying the equipment', async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  const lease = await requestLease(customer, [buildRequestLine(await createProduct(shop))]);
+  await page.clock.install();
+  await openAsCustomer(page, customer, `/leases/${lease.id}`);
+  await expectText(page, 'Lease requested');
+
+  const staff = await createStaffClient(shop);
+  await staff
+    .post(`/staff/leases/${lease.id}/decision`, { status: 'declined', note: 'Too new.' })
+    .expect(303);
+  await page.clock.fastForward('01:00');
+  await expectText(page, 'Too new.');
+  await pressButton(page, 'Buy it instead');
+  await pressButton(page, /^Add .*to basket/);
+  await expect.poll(() => listBasketQuantities(customer)).toEqual([1]);
 });

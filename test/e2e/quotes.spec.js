@@ -1,5 +1,5 @@
 import { listBasketQuantities } from '../support/baskets.js';
-import { createPricedQuote } from '../support/customerRequests.js';
+import { createPricedQuote, postQuotePrices } from '../support/customerRequests.js';
 import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../support/factories.js';
 import { LPG_WITH_CASTORS } from '../support/orders.js';
 import { createStaffClient } from '../support/staffClient.js';
@@ -17,10 +17,12 @@ import { expect, test } from './support/fixtures.js';
 async function openPricedQuote(page, shop) {
   const customer = await createCustomer(shop);
   const lines = [buildRequestLine(await createProduct(shop))];
-  const quote = await createPricedQuote(await createStaffClient(shop), customer, lines);
+  const staff = await createStaffClient(shop);
+  const quote = await createPricedQuote(staff, customer, lines);
   await openAsCustomer(page, customer, '/quotes');
   await pressButton(page, new RegExp(quote.number));
   await expectText(page, 'Your quote is ready');
+  return { staff, quote };
 }
 
 test('a basket is quoted once, priced by staff and paid for at those prices @tablet', async ({
@@ -89,6 +91,20 @@ test('a quote that expires while it is open cannot be accepted, and can be reque
   await pressButton(page, 'Request a new quote');
   await pressButton(page, 'Send request');
   await expectText(page, 'Quote requested');
+});
+
+test('a quote that is repriced while it is open shows its new total before it is accepted', async ({
+  page,
+  shop,
+}) => {
+  const { staff, quote } = await openPricedQuote(page, shop);
+  await postQuotePrices(staff, quote, { unitPrice0: '960' }).expect(303);
+  await pressButton(page, 'Accept and check out');
+  await expect(page.getByRole('dialog')).toContainText('We have just changed this quote');
+  await pressButton(page, 'OK');
+  await expectText(page, '£1,200.00');
+  await pressButton(page, 'Accept and check out');
+  await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
 });
 
 test('a declined quote moves to its status in the list', async ({ page, shop }) => {

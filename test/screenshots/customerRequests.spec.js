@@ -64,10 +64,22 @@ test('quotes', async ({ page, shop }) => {
   await pressButton(page, /Valid until/);
   await captureAtText(page, 'quote-priced', 'Your quote is ready');
   await captureAtText(page, 'quote-totals', 'Lease it instead');
+  await pressButton(page, 'Decline quote');
+  await page.getByRole('button', { name: 'Keep it' }).click({ trial: true });
+  await captureScreen(page, 'quote-decline');
+
+  shop.clock.advanceTime({ days: 32 });
+  await page.route(`${shop.url}/quotes/*`, (route) => route.abort(), { times: 1 });
+  await page.reload();
+  await captureAtText(page, 'quote-error', 'Try again');
+  await pressButton(page, 'Try again');
+  await expectText(page, 'Quote expired');
+  await page.context().setOffline(true);
+  await captureAtText(page, 'quote-expired-offline', 'offline');
 });
 
 test('leases', async ({ page, shop }) => {
-  const { customer } = await createShopper(shop);
+  const { customer, lines } = await createShopper(shop);
   await openAsCustomer(page, customer, '/leases');
   await captureAtText(page, 'leases-empty', 'No lease requests yet');
   await page.goto('/basket');
@@ -80,11 +92,17 @@ test('leases', async ({ page, shop }) => {
 
   const staffPage = await openRequestAsStaff(page, shop, '/staff/leases');
   await captureAtText(staffPage, 'staff-lease', 'Application');
-  await saveDecision(staffPage, 'declined', 'The finance company needs filed accounts.');
+  await saveDecision(staffPage, 'Decline', 'The finance company needs filed accounts.');
   await page.reload();
   await captureAtText(page, 'lease-declined', 'Lease declined');
   await page.goto('/leases');
   await captureAtText(page, 'leases', '36 months');
+
+  const newCustomer = await createCustomer(shop, { address: null });
+  await fillBasket(newCustomer, lines.slice(1));
+  await page.evaluate(() => localStorage.clear());
+  await openAsCustomer(page, newCustomer, '/leases/new');
+  await captureAtText(page, 'lease-request-blocked', 'Leasing is for orders');
 });
 
 test('returns and claims', async ({ page, shop }) => {
@@ -96,10 +114,9 @@ test('returns and claims', async ({ page, shop }) => {
   await pressButton(page, 'New return or claim');
   await captureAtText(page, 'form-order', order.number);
   await page.goto(`/orders/${order.id}`);
-  await captureAtText(page, 'form-actions', 'Make a warranty claim');
   await pressButton(page, /Make a warranty claim/);
   await captureAtText(page, 'form-new', 'How can we help?');
-  await chooseRadio(page, 'Twin-tank');
+  await chooseRadio(page, 'KES-F2X8');
   await chooseRadio(page, 'Leaking');
   await fillFields(page, {
     Description: 'Oil drips from the left drain tap when it is hot. Serial 22-0418.',
@@ -112,7 +129,8 @@ test('returns and claims', async ({ page, shop }) => {
   await expectText(page, /^Uploaded$/);
   await page.route(`${shop.url}/uploads`, () => {});
   await choosePhotos(page, await createPngFile());
-  await captureAtText(page, 'form-photos', 'Uploading');
+  await expectText(page, 'Photo 3');
+  await captureAtText(page, 'form-photos', 'Choose photos');
   for (const position of [3, 2]) await pressButton(page, `Remove photo ${position}`);
   await page.goto('/forms');
   await captureAtText(page, 'forms-draft', 'No returns or claims');
@@ -122,9 +140,14 @@ test('returns and claims', async ({ page, shop }) => {
 
   const staffPage = await openRequestAsStaff(page, shop, '/staff/forms');
   await captureAtText(staffPage, 'staff-form', 'Oil drips');
-  await saveDecision(staffPage, 'accepted', 'An engineer will call you to arrange a visit.');
+  await saveDecision(staffPage, 'Accept', 'An engineer will call you to arrange a visit.');
+  await captureAtText(staffPage, 'staff-form-accepted', 'Refund and close');
   await page.reload();
   await captureAtText(page, 'form-accepted', 'Oil drips');
   await page.goto('/forms');
   await captureAtText(page, 'forms', 'Warranty claim');
+  await page.goto(`/orders/${order.id}`);
+  await captureAtText(page, 'form-actions', 'Make a warranty claim');
+  await staffPage.goto(`${shop.url}/staff/forms?status=accepted`);
+  await captureAtText(staffPage, 'staff-forms', 'Reference');
 });

@@ -18,6 +18,9 @@ export function RequestCard({ title, totalPence, status, caption, lines, onPress
         {totalPence != null && (
           <Text variant="heading" color="primary">
             {formatPence(totalPence)}
+            <Text variant="caption" color="secondary">
+              {' inc VAT'}
+            </Text>
           </Text>
         )}
       </Row>

@@ -1,16 +1,15 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Receipt } from '../../components/Receipt.js';
 import { StatusTimeline } from '../../components/StatusTimeline.js';
 
-/** Says where `request` stands. `wording` is `{ icon, title, message }`, and `children` are further DetailRows. */
+/** Says where `request` stands. `wording` is `{ icon, title, message, amount? }`, and `children` are DetailRows. */
 export function RequestSummary({ request, statuses, wording, children }) {
-  const { number, status, totalPence, events } = request;
+  const { number, status, events } = request;
   const { note } = events.at(-1);
   return (
-    <Receipt {...wording} tone={statuses[status].tone} amount={totalPence != null && formatPence(totalPence)}>
+    <Receipt {...wording} tone={statuses[status].tone}>
       {Boolean(note) && (
         <Notice tone="primary" icon="chatbubble-ellipses-outline" title="From our team" message={note} />
       )}

@@ -1,8 +1,6 @@
-import { MIN_LEASE_TOTAL_MESSAGE, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
 import { CommonActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useBasketPriceQuery } from '../../api/checkout.js';
-import { useCreateLeaseMutation } from '../../api/leases.js';
 import { useQuoteQuery } from '../../api/quotes.js';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
@@ -11,15 +9,14 @@ import { Screen } from '../../components/Screen.js';
 import { Totals } from '../../components/Totals.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
-import { useBasketLines } from '../../stores/basketStore.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { EmptyBasket } from '../basket/EmptyBasket.js';
 import { CheckoutLayout } from '../checkout/CheckoutLayout.js';
 import { DeliveryOutcome } from '../checkout/DeliveryOutcome.js';
 import { FulfilmentSection } from '../checkout/FulfilmentSection.js';
-import { useFulfilment } from '../checkout/useFulfilment.js';
-import { SendErrorNotice } from '../customerRequests/SendErrorNotice.js';
+import { SendFooter } from '../customerRequests/SendFooter.js';
 import { LeaseApplicationFields } from './LeaseApplicationFields.js';
+import { useLeaseRequest } from './useLeaseRequest.js';
 
 const TITLE = 'Request a lease';
 const DEFAULT_TERM_MONTHS = 36;
@@ -36,15 +33,9 @@ function showLease(navigation, leaseId) {
   });
 }
 
-/** Says why the priced `basket` cannot be leased. */
-function BasketProblem({ basket: { changes, totals }, isQuote }) {
-  if (changes.length === 0) {
-    return (
-      totals.total < MIN_LEASE_TOTAL_PENCE && <Notice tone="warning" message={MIN_LEASE_TOTAL_MESSAGE} />
-    );
-  }
+function BasketProblem({ message, isQuote }) {
   return (
-    <Notice tone="warning" message={changes[0].message}>
+    <Notice tone="warning" message={message}>
       {!isQuote && (
         <Button label="Review basket" variant="outline" isCompact onPress={() => navigateToTab('Basket')} />
       )}
@@ -52,45 +43,38 @@ function BasketProblem({ basket: { changes, totals }, isQuote }) {
   );
 }
 
-function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
-  const basketLines = useBasketLines();
-  const lines = quote?.lines ?? basketLines;
-  const fulfilment = useFulfilment({ quote });
-  const mutation = useCreateLeaseMutation();
-  const checkout = { ...(quote ? { quoteId: quote.id } : { lines }), ...fulfilment.request, replacesOrderId };
-  const isSending = mutation.isPending || mutation.isSuccess;
-  const priceQuery = useBasketPriceQuery(checkout, { enabled: !isSending });
-  // A request whose response was lost may hold the quote, which then fails to price. It must stay retryable.
-  const isOutcomeUnknown = mutation.isError && !mutation.error.isRefusal;
-  const basket =
-    (priceQuery.isSuccess || isOutcomeUnknown) && !priceQuery.isPlaceholderData ? priceQuery.data : null;
-  const isLeasable = basket?.changes.length === 0 && basket.totals.total >= MIN_LEASE_TOTAL_PENCE;
+function LeaseTotals({ priceQuery }) {
+  return (
+    <QueryState query={priceQuery.isError ? { ...priceQuery, data: undefined } : priceQuery}>
+      {({ totals, delivery }) => (
+        <Totals totals={totals} deliveryLabel={delivery ? 'Delivery' : 'Collection'} />
+      )}
+    </QueryState>
+  );
+}
 
+/** Says what is being leased, or what is still missing. On a phone, both are below the first screenful. */
+function getFooterCaption({ fulfilment, priceQuery, totalPence }, quote) {
+  if (priceQuery.error?.isRefusal) return priceQuery.error.message;
+  if (fulfilment.addressesQuery.isSuccess && !fulfilment.isComplete) return 'Add an address to continue.';
+  if (totalPence === undefined) return undefined;
+  return `${quote ? `Quote ${quote.number}` : 'Your basket'} · ${formatPence(totalPence)} inc VAT`;
+}
+
+function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
+  const request = useLeaseRequest({ quote, replacesOrderId });
+  const { lines, fulfilment, priceQuery, basketProblem } = request;
+  const businessName = useUser()?.company ?? '';
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      termMonths: DEFAULT_TERM_MONTHS,
-      businessName: useUser()?.company ?? '',
-      yearsTrading: '',
-      companyNumber: '',
-    },
+    defaultValues: { termMonths: DEFAULT_TERM_MONTHS, businessName, yearsTrading: '', companyNumber: '' },
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
+  const openLease = (lease) => leaveScreen(() => showLease(navigation, lease.id));
   const submitForm = handleSubmit((values) =>
-    mutation.mutate(
-      {
-        ...checkout,
-        ...values,
-        yearsTrading: Number(values.yearsTrading),
-        expectedTotalPence: basket.totals.total,
-      },
-      {
-        onSuccess: (lease) => leaveScreen(() => showLease(navigation, lease.id)),
-        onError: (error) => error.code === 'basket_changed' && priceQuery.refetch(),
-      },
-    ),
+    request.sendRequest({ ...values, yearsTrading: Number(values.yearsTrading) }, openLease),
   );
 
-  if (lines.length === 0 && !isSending) {
+  if (lines.length === 0) {
     return (
       <Screen title={TITLE}>
         <EmptyBasket />
@@ -101,28 +85,20 @@ function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
     <CheckoutLayout
       title={TITLE}
       lines={lines}
-      isLocked={isSending}
-      summary={
-        <QueryState query={priceQuery.isError ? { ...priceQuery, data: undefined } : priceQuery}>
-          {({ totals, delivery }) => (
-            <Totals totals={totals} deliveryLabel={delivery ? 'Delivery' : 'Collection'} />
-          )}
-        </QueryState>
-      }
+      isLocked={request.isSending}
+      summary={<LeaseTotals priceQuery={priceQuery} />}
       footer={
-        <>
-          <SendErrorNotice error={mutation.error} listName="Leases" />
-          <Button
-            label="Send lease request"
-            isBusy={isSending}
-            isDisabled={!isSending && !(isLeasable && fulfilment.isComplete)}
-            requiresConnection
-            onPress={submitForm}
-          />
-        </>
+        <SendFooter
+          label="Send lease request"
+          mutation={request.mutation}
+          listName="Leases"
+          caption={getFooterCaption(request, quote)}
+          isDisabled={!request.canSend}
+          onSend={submitForm}
+        />
       }
     >
-      {basket && <BasketProblem basket={basket} isQuote={Boolean(quote)} />}
+      {Boolean(basketProblem) && <BasketProblem message={basketProblem} isQuote={Boolean(quote)} />}
       <LeaseApplicationFields control={control} />
       <FulfilmentSection fulfilment={fulfilment}>
         {priceQuery.error?.code === 'delivery_by_quote' && (

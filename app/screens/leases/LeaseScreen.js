@@ -1,4 +1,5 @@
 import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/leases.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
 import { useLeaseQuery, useWithdrawLeaseMutation } from '../../api/leases.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -18,7 +19,11 @@ const STATUS_WORDING = {
     title: 'Lease requested',
     message: 'We’ll be in touch with the monthly figure and our decision. There is nothing to pay now.',
   },
-  approved: { icon: 'checkmark', title: 'Lease approved', message: 'Follow your equipment on its order.' },
+  approved: {
+    icon: 'checkmark',
+    title: 'Lease approved',
+    message: 'Your order is confirmed. Open it to follow your equipment.',
+  },
   declined: {
     icon: 'close',
     title: 'Lease declined',
@@ -57,12 +62,23 @@ function WithdrawButton({ leaseId }) {
   );
 }
 
+/** What the customer can do next with `lease`. */
+function LeaseAction({ navigation, lease }) {
+  const { id, status, orderId, quoteId } = lease;
+  if (canTransitionLease(lease, 'withdrawn')) return <WithdrawButton leaseId={id} />;
+  if (status === 'approved') {
+    return <Button label="View order" onPress={() => navigation.navigate('Order', { orderId })} />;
+  }
+  const [screenName, params] = quoteId ? ['Quote', { quoteId }] : ['Reorder', { orderId }];
+  return <Button label="Buy it instead" onPress={() => navigation.navigate(screenName, params)} />;
+}
+
 function LeaseDetail({ navigation, lease }) {
   const { orderId, quoteId } = lease;
   return (
     <Screen
       title={TITLE}
-      footer={canTransitionLease(lease, 'withdrawn') && <WithdrawButton leaseId={lease.id} />}
+      footer={<LeaseAction navigation={navigation} lease={lease} />}
       sidebar={
         <>
           <Card>
@@ -84,9 +100,11 @@ function LeaseDetail({ navigation, lease }) {
       }
     >
       <RequestSummary request={lease} statuses={LEASE_STATUSES} wording={STATUS_WORDING[lease.status]}>
+        <DetailRow label="Total inc VAT" value={formatPence(lease.totalPence)} />
         <DetailRow label="Term" value={`${lease.termMonths} months`} />
         <DetailRow label="Business" value={lease.businessName} />
         <DetailRow label="Years trading" value={lease.yearsTrading} />
+        {Boolean(lease.companyNumber) && <DetailRow label="Company number" value={lease.companyNumber} />}
       </RequestSummary>
       <Card title="Equipment">
         <LineItemList lines={lease.lines} />

@@ -45,10 +45,13 @@ function AcceptButton({ quote }) {
   const navigation = useNavigation();
   const mutation = useAcceptQuoteMutation(quote.id);
   const acceptQuote = () =>
-    mutation.mutate(undefined, {
-      onSuccess: () => navigation.navigate('Checkout', { quoteId: quote.id }),
-      onError: (error) => showError('We couldn’t accept this quote', error),
-    });
+    mutation.mutate(
+      { expectedTotalPence: quote.totalPence },
+      {
+        onSuccess: () => navigation.navigate('Checkout', { quoteId: quote.id }),
+        onError: (error) => showError('We couldn’t accept this quote', error),
+      },
+    );
   const label = quote.status === 'accepted' ? 'Check out' : 'Accept and check out';
   return <Button label={label} isBusy={mutation.isPending} requiresConnection onPress={acceptQuote} />;
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAddressesQuery } from '../../api/addresses.js';
 import { useCreateQuoteMutation } from '../../api/quotes.js';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FormField } from '../../components/FormField.js';
@@ -12,7 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
-import { SendErrorNotice } from '../customerRequests/SendErrorNotice.js';
+import { SendFooter } from '../customerRequests/SendFooter.js';
 import { useQuoteRequestStore } from './useRequestQuote.js';
 
 const TITLE = 'Request a quote';
@@ -32,12 +31,7 @@ function QuoteRequestForm({ navigation, lines, initialPostcode }) {
   return (
     <Screen
       title={TITLE}
-      footer={
-        <>
-          <SendErrorNotice error={mutation.error} listName="Quotes" />
-          <Button label="Send request" isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
-        </>
-      }
+      footer={<SendFooter label="Send request" mutation={mutation} listName="Quotes" onSend={submitForm} />}
     >
       <Card title="Where is it going?">
         <Text color="secondary">We’ll price the items and their delivery. You’re not committing to buy.</Text>

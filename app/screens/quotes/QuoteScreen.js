@@ -1,4 +1,5 @@
-import { QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { useQuoteQuery } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
@@ -20,12 +21,12 @@ const STATUS_WORDING = {
   priced: {
     icon: 'pricetag-outline',
     title: 'Your quote is ready',
-    message: 'Accept it to check out at these prices.',
+    message: 'Includes delivery and any VAT.',
   },
   accepted: {
     icon: 'checkmark',
     title: 'Quote accepted',
-    message: 'Check out before it expires to place your order.',
+    message: 'Includes delivery and any VAT. Check out before it expires.',
   },
   declined: { icon: 'close', title: 'Quote declined', message: 'You can ask for a new one at any time.' },
   expired: {
@@ -35,12 +36,27 @@ const STATUS_WORDING = {
   },
 };
 
-function getWording({ status, order }) {
-  return { ...STATUS_WORDING[status], ...(order && { message: `It is on order ${order.number}.` }) };
+function getWording({ status, order, totalPence, events }) {
+  const wording = STATUS_WORDING[status];
+  if (OPEN_QUOTE_STATUSES.includes(status)) {
+    const message = order ? `It is on order ${order.number}.` : wording.message;
+    return { ...wording, message, amount: formatPence(totalPence) };
+  }
+  if (status !== 'declined') return wording;
+  // Only staff give a reason when they decline.
+  if (events.at(-1).note) return { ...wording, title: 'We can’t offer this quote' };
+  return totalPence === null ? { ...wording, title: 'Request cancelled' } : wording;
+}
+
+function ExpiryRow({ quote: { status, order, expiresAt } }) {
+  if (!expiresAt || order || status === 'declined') return null;
+  return (
+    <DetailRow label={status === 'expired' ? 'Expired on' : 'Valid until'} value={formatDate(expiresAt)} />
+  );
 }
 
 function QuoteDetail({ quote }) {
-  const { postcode, expiresAt, lines, totals, note } = quote;
+  const { postcode, lines, totals, note } = quote;
   return (
     <Screen
       title="Quote"
@@ -59,7 +75,7 @@ function QuoteDetail({ quote }) {
     >
       <RequestSummary request={quote} statuses={QUOTE_STATUSES} wording={getWording(quote)}>
         <DetailRow label="Delivery to" value={postcode} />
-        {Boolean(expiresAt) && <DetailRow label="Valid until" value={formatDate(expiresAt)} />}
+        <ExpiryRow quote={quote} />
       </RequestSummary>
       <Card title="Items">
         <LineItemList lines={lines} />

@@ -1,4 +1,3 @@
-import { leaseScreens } from '../leases/screens.js';
 import { QuoteRequestScreen } from './QuoteRequestScreen.js';
 import { QuoteScreen } from './QuoteScreen.js';
 import { QuotesScreen } from './QuotesScreen.js';
@@ -7,5 +6,4 @@ export const quoteScreens = {
   Quotes: { component: QuotesScreen, path: 'quotes', requiresSignIn: true },
   QuoteRequest: { component: QuoteRequestScreen, path: 'quotes/new', requiresSignIn: true },
   Quote: { component: QuoteScreen, path: 'quotes/:quoteId', requiresSignIn: true },
-  ...leaseScreens,
 };

@@ -1,4 +1,8 @@
-import { SERVICE_FORM_KIND_LABELS, serviceFormRules } from '@hobandhatch/domain/serviceForms.js';
+import {
+  calculateReturnableQty,
+  SERVICE_FORM_KIND_LABELS,
+  serviceFormRules,
+} from '@hobandhatch/domain/serviceForms.js';
 import { useController, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
@@ -35,16 +39,30 @@ export function KindSection({ control, order, formWindows }) {
   );
 }
 
-export function ItemSection({ control, order }) {
+function ReturnedQuantity({ line, sentForms }) {
+  const returnedQty = line.qty - calculateReturnableQty(line, sentForms);
+  if (returnedQty === 0) return null;
+  const quantityText = line.qty === 1 ? 'this' : `${returnedQty} of the ${line.qty}`;
+  return <Text variant="caption" color="warning">{`You have already asked to return ${quantityText}.`}</Text>;
+}
+
+export function ItemSection({ control, order, sentForms }) {
   const lineId = useWatch({ control, name: 'lineId' });
   const { field: quantityField } = useController({ control, name: 'qty' });
   const orderedQty = order.lines.find((line) => line.lineId === lineId)?.qty;
+  const isAmbiguous = ({ productId }) =>
+    order.lines.filter((line) => line.productId === productId).length > 1;
   const choices = order.lines.map((line) => ({
     value: line.lineId,
     label: line.title,
     description: line.sku,
     leading: <ProductImage url={line.imageUrl} style={THUMBNAIL_SIZE} />,
-    children: <SelectionList selections={line.selections} />,
+    children: (
+      <>
+        {isAmbiguous(line) && <SelectionList selections={line.selections} />}
+        <ReturnedQuantity line={line} sentForms={sentForms} />
+      </>
+    ),
   }));
   return (
     <Card title="Which item?">

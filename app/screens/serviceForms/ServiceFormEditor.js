@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
-import { SendErrorNotice } from '../customerRequests/SendErrorNotice.js';
+import { SendFooter } from '../customerRequests/SendFooter.js';
 import { FORM_KINDS } from './formKinds.js';
 import { ItemSection, KindSection, ReasonSection } from './FormSections.js';
 import { PhotoSection } from './PhotoSection.js';
@@ -20,34 +18,27 @@ const DISCARD_PROMPT = {
   cancelLabel: 'Keep editing',
 };
 
-function SendFooter({ draft: { form, photos, mutation, sendForm }, label }) {
+function DraftFooter({ draft: { form, photos, mutation, sendForm }, label }) {
   const navigation = useNavigation();
   const [fieldError] = Object.values(useFormState({ control: form.control }).errors);
   const isAwaitingPhotos = photos.some((photo) => !photo.key);
   const openForm = ({ id }) => navigation.replace('ServiceForm', { formId: id });
-  // The invalid field may be scrolled out of view, so its message is repeated beside the button.
-  const caption = fieldError?.message ?? (isAwaitingPhotos && 'You can send once every photo has uploaded.');
   return (
-    <>
-      <SendErrorNotice error={mutation.error} listName="ServiceForms" />
-      {Boolean(caption) && (
-        <Text variant="caption" color={fieldError ? 'danger' : 'secondary'} isCentered>
-          {caption}
-        </Text>
-      )}
-      <Button
-        label={label}
-        isBusy={mutation.isPending}
-        isDisabled={isAwaitingPhotos}
-        requiresConnection
-        onPress={form.handleSubmit((values) => sendForm(values, { onSuccess: openForm }))}
-      />
-    </>
+    <SendFooter
+      label={label}
+      mutation={mutation}
+      listName="ServiceForms"
+      // The invalid field may be scrolled out of view, so its message is repeated beside the button.
+      problem={fieldError?.message}
+      caption={isAwaitingPhotos && 'You can send once every photo has uploaded.'}
+      isDisabled={isAwaitingPhotos}
+      onSend={form.handleSubmit((values) => sendForm(values, { onSuccess: openForm }))}
+    />
   );
 }
 
 /** The form for `order`. Its questions appear once a kind that is open in `formWindows` is chosen. */
-export function ServiceFormEditor({ title, order, formWindows, initialKind }) {
+export function ServiceFormEditor({ title, order, formWindows, sentForms, initialKind }) {
   const draft = useServiceFormDraft(order, initialKind);
   const { control } = draft.form;
   const kind = useWatch({ control, name: 'kind' });
@@ -61,15 +52,20 @@ export function ServiceFormEditor({ title, order, formWindows, initialKind }) {
       }
       sidebar={
         isKindOpen && (
-          <PhotoSection orderId={order.id} photos={draft.photos} hint={FORM_KINDS[kind].photoHint} />
+          <PhotoSection
+            orderId={order.id}
+            photos={draft.photos}
+            hint={FORM_KINDS[kind].photoHint}
+            pickPhotos={draft.pickPhotos}
+          />
         )
       }
-      footer={isKindOpen && <SendFooter draft={draft} label={FORM_KINDS[kind].sendLabel} />}
+      footer={isKindOpen && <DraftFooter draft={draft} label={FORM_KINDS[kind].sendLabel} />}
     >
       <KindSection control={control} order={order} formWindows={formWindows} />
       {isKindOpen && (
         <>
-          <ItemSection control={control} order={order} />
+          <ItemSection control={control} order={order} sentForms={sentForms} />
           <ReasonSection control={control} kind={kind} />
         </>
       )}

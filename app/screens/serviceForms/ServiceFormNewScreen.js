@@ -1,16 +1,16 @@
 import { useOrderQuery } from '../../api/orders.js';
-import { useFormWindowsQuery } from '../../api/serviceForms.js';
+import { useOrderFormsQuery } from '../../api/serviceForms.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { OrderChooser } from './OrderChooser.js';
 import { ServiceFormEditor } from './ServiceFormEditor.js';
 
 const TITLE = 'Return or claim';
 
-function FormWindowsLoader({ order, initialKind }) {
+function OrderFormsLoader({ order, initialKind }) {
   return (
-    <QueryScreen title={TITLE} query={useFormWindowsQuery(order)}>
-      {(formWindows) => (
-        <ServiceFormEditor title={TITLE} order={order} formWindows={formWindows} initialKind={initialKind} />
+    <QueryScreen title={TITLE} query={useOrderFormsQuery(order)}>
+      {(orderForms) => (
+        <ServiceFormEditor title={TITLE} order={order} {...orderForms} initialKind={initialKind} />
       )}
     </QueryScreen>
   );
@@ -19,7 +19,7 @@ function FormWindowsLoader({ order, initialKind }) {
 function OrderLoader({ orderId, initialKind }) {
   return (
     <QueryScreen title={TITLE} query={useOrderQuery(orderId)}>
-      {(order) => <FormWindowsLoader order={order} initialKind={initialKind} />}
+      {(order) => <OrderFormsLoader order={order} initialKind={initialKind} />}
     </QueryScreen>
   );
 }

@@ -5,22 +5,22 @@ import { create } from 'zustand';
 import { RequestError } from '../../api/client.js';
 import { uploadPhoto } from '../../api/uploads.js';
 import { showToast } from '../../stores/feedbackStore.js';
-import { getFormDraft, saveFormDraft } from '../../stores/formDraftStore.js';
-import { convertToJpeg } from './photoFiles.js';
+import { getFormDraft, saveFormDraft, useFormDraftStore } from '../../stores/formDraftStore.js';
+import { convertToJpeg, getInterruptedPhotos } from './photoFiles.js';
 
 const UNREADABLE_MESSAGE = 'We couldn’t read this photo. Remove it and choose another.';
 
-/** Maps a photo id to `{ progress }` while it uploads, and to `{ errorMessage }` after a failure. */
+/** Maps a photo id to `{ progress }` while it is queued or uploading, and to `{ errorMessage }` after a failure. */
 export const usePhotoUploadStore = create(() => ({}));
 
-const abortControllers = new Map();
-let lastConversion = Promise.resolve();
+let uploadQueue = Promise.resolve();
 
-/** Converts one photo at a time, because each decoded photo can take hundreds of megabytes. */
-function enqueueConversion(uri) {
-  const conversion = lastConversion.then(() => convertToJpeg(uri));
-  lastConversion = conversion.catch(() => {});
-  return conversion;
+function setUploadState(photoId, uploadState) {
+  usePhotoUploadStore.setState({ [photoId]: uploadState });
+}
+
+function isInDraft(orderId, photoId) {
+  return Boolean(getFormDraft(orderId)?.photos.some(({ id }) => id === photoId));
 }
 
 function updatePhotos(orderId, getNextPhotos) {
@@ -28,37 +28,60 @@ function updatePhotos(orderId, getNextPhotos) {
   if (draft) saveFormDraft(orderId, { photos: getNextPhotos(draft.photos) });
 }
 
-export async function uploadDraftPhoto(orderId, { id, uri }) {
-  const setUpload = (upload) => usePhotoUploadStore.setState({ [id]: upload });
+/** Stops when the photo leaves the draft, whether it is removed, the draft is discarded or its owner signs out. */
+async function runUpload(orderId, { id, uri }) {
+  if (!isInDraft(orderId, id)) return;
   const abortController = new AbortController();
-  abortControllers.set(id, abortController);
-  setUpload({ progress: 0 });
+  const { signal } = abortController;
+  const unsubscribe = useFormDraftStore.subscribe(() => {
+    if (!isInDraft(orderId, id)) abortController.abort();
+  });
+  // axios throttles progress events, so one can arrive after the upload has ended.
+  const onProgress = (progress) => !signal.aborted && setUploadState(id, { progress });
   try {
-    const key = await uploadPhoto(await enqueueConversion(uri), {
-      signal: abortController.signal,
-      // axios throttles progress events, so one can arrive after the upload has ended.
-      onProgress: (progress) => abortControllers.has(id) && setUpload({ progress }),
-    });
+    const key = await uploadPhoto(await convertToJpeg(uri), { signal, onProgress });
     updatePhotos(orderId, (photos) => photos.map((photo) => (photo.id === id ? { ...photo, key } : photo)));
-    setUpload(undefined);
+    setUploadState(id, undefined);
   } catch (error) {
-    setUpload({ errorMessage: error instanceof RequestError ? error.message : UNREADABLE_MESSAGE });
+    setUploadState(id, { errorMessage: error instanceof RequestError ? error.message : UNREADABLE_MESSAGE });
   } finally {
-    abortControllers.delete(id);
+    unsubscribe();
+    abortController.abort();
   }
 }
 
-export function addDraftPhotos(orderId, uris) {
-  if (uris.length === 0) return;
-  const photos = getFormDraft(orderId)?.photos ?? [];
-  const newPhotos = uris.slice(0, MAX_FORM_PHOTOS - photos.length).map((uri) => ({ id: randomUUID(), uri }));
+/**
+ * Photos go one at a time. A decoded photo can take hundreds of megabytes, parallel uploads on a weak signal all
+ * time out together, and five would take every connection that Android's HTTP client allows to one host.
+ */
+export function enqueuePhotoUpload(orderId, photo) {
+  setUploadState(photo.id, { progress: 0 });
+  uploadQueue = uploadQueue.then(() => runUpload(orderId, photo));
+}
+
+function addDraftPhotos(orderId, uris) {
+  const remainingCount = MAX_FORM_PHOTOS - getFormDraft(orderId).photos.length;
+  const newPhotos = uris.slice(0, remainingCount).map((uri) => ({ id: randomUUID(), uri }));
   if (newPhotos.length < uris.length) showToast(`We kept the first ${MAX_FORM_PHOTOS} photos`);
-  saveFormDraft(orderId, { photos: [...photos, ...newPhotos] });
-  for (const photo of newPhotos) uploadDraftPhoto(orderId, photo);
+  updatePhotos(orderId, (photos) => [...photos, ...newPhotos]);
+  for (const photo of newPhotos) enqueuePhotoUpload(orderId, photo);
+}
+
+/** Adds the photos that `openPicker(selectionLimit)` resolves to, a list of URIs, and uploads them. */
+export async function pickDraftPhotos(orderId, openPicker) {
+  const { photos } = saveFormDraft(orderId, { isAwaitingPicker: true });
+  const uris = await openPicker(MAX_FORM_PHOTOS - photos.length);
+  if (!getFormDraft(orderId)) return;
+  saveFormDraft(orderId, { isAwaitingPicker: false });
+  addDraftPhotos(orderId, uris);
+}
+
+/** Adds the photos of a picker that was open for this draft when Android closed the app. */
+export async function recoverDraftPhotos(orderId) {
+  if (getFormDraft(orderId)?.isAwaitingPicker) await pickDraftPhotos(orderId, getInterruptedPhotos);
 }
 
 export function removeDraftPhoto(orderId, photoId) {
-  abortControllers.get(photoId)?.abort();
   updatePhotos(orderId, (photos) => photos.filter(({ id }) => id !== photoId));
 }
 

@@ -1,6 +1,11 @@
 import { PHOTO_LONG_EDGE_PIXELS } from '@hobandhatch/domain/serviceForms.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { showPrompt } from '../../stores/feedbackStore.js';
 
@@ -14,8 +19,8 @@ const CAMERA_DENIED_PROMPT = {
   cancelLabel: 'Not now',
 };
 
-function getAssetUris({ assets }) {
-  return (assets ?? []).map((asset) => asset.uri);
+function getAssetUris(pickerResult) {
+  return pickerResult?.assets?.map((asset) => asset.uri) ?? [];
 }
 
 /** Resolves to the URIs of the chosen photos. The system's picker needs no permission. */
@@ -31,6 +36,11 @@ export async function takePhoto() {
   if (granted) return getAssetUris(await launchCameraAsync());
   if (await showPrompt(CAMERA_DENIED_PROMPT)) await Linking.openSettings();
   return [];
+}
+
+/** Android may close the app to free memory while its camera or picker is open, and then keeps their result. */
+export async function getInterruptedPhotos() {
+  return getAssetUris(await getPendingResultAsync());
 }
 
 /**

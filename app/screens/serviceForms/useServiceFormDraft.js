@@ -8,7 +8,7 @@ import {
   saveFormDraft,
   useFormDraftStore,
 } from '../../stores/formDraftStore.js';
-import { clearPhotoKeys } from './draftPhotos.js';
+import { clearPhotoKeys, pickDraftPhotos } from './draftPhotos.js';
 
 function getBlankValues({ lines }) {
   return { kind: '', lineId: lines.length === 1 ? lines[0].lineId : '', qty: 1, reason: '', description: '' };
@@ -21,7 +21,7 @@ function recoverDraft(orderId, error) {
 }
 
 /**
- * Returns `{ form, photos, hasDraft, mutation, sendForm, discardDraft }` for a form about `order`.
+ * Returns `{ form, photos, hasDraft, mutation, pickPhotos, sendForm, discardDraft }` for a form about `order`.
  * Every edit is saved on the device, and the draft is deleted only once the server has the form.
  */
 export function useServiceFormDraft(order, initialKind) {
@@ -46,6 +46,10 @@ export function useServiceFormDraft(order, initialKind) {
     [subscribe, orderId],
   );
 
+  const pickPhotos = (openPicker) => {
+    saveFormDraft(orderId, { values: form.getValues() });
+    return pickDraftPhotos(orderId, openPicker);
+  };
   const sendForm = (values, options) => {
     const { idempotencyKey, photos } = saveFormDraft(orderId, { values });
     mutation.mutate(
@@ -63,6 +67,7 @@ export function useServiceFormDraft(order, initialKind) {
     photos: draftPhotos ?? [],
     hasDraft: Boolean(draftPhotos),
     mutation,
+    pickPhotos,
     sendForm,
     discardDraft,
   };
