@@ -1,7 +1,6 @@
 import { buildLine } from './basketPricing.js';
 import { resolveSavedSelections } from './options/savedSelections.js';
-import { getDefaultSelections } from './options/selections.js';
-import { getSaleState } from './saleState.js';
+import { areDefaultSelections, getDefaultSelections } from './options/selections.js';
 
 export const MAX_WISHLIST_ITEMS = 200;
 
@@ -11,14 +10,14 @@ export const MAX_WISHLIST_ITEMS = 200;
  */
 export function buildWishlistItem(product, { selections, configurationId = null, ...entry }) {
   const item = resolveSavedSelections(product, selections ?? getDefaultSelections(product));
+  const { priceExVatPence, stock, collectionStock, isMadeToOrder, isDiscontinued } = product;
   return {
     ...entry,
     productId: product.id,
     configurationId,
     line: buildLine(product, item, { qty: 1, configurationId }),
     problems: item.problems,
-    saleState: getSaleState(product),
-    stock: product.stock,
-    isDiscontinued: product.isDiscontinued,
+    isCustomised: !areDefaultSelections(product, item.selections),
+    product: { priceExVatPence, stock, collectionStock, isMadeToOrder, isDiscontinued },
   };
 }

@@ -63,7 +63,8 @@ export function useWishlistMutation() {
         queryKey,
         (list) => list && { items: applyChange(list.items, { item, isSaved }) },
       );
-      await queryClient.invalidateQueries({ queryKey });
+      // Not awaited, or the confirmation and the next change would wait for a second round trip.
+      queryClient.invalidateQueries({ queryKey });
     },
     onError: (error, { isSaved }) =>
       void showError(isSaved ? "That wasn't saved" : "That wasn't removed", error),

@@ -1,38 +1,45 @@
 import { isSelectionList } from '@hobandhatch/domain/options/savedSelections.js';
 import { createPersistedStore } from './createPersistedStore.js';
-import { subscribeToAccountChange } from './sessionStore.js';
+import { subscribeToAccountChange, useSessionStore } from './sessionStore.js';
 
 const MAX_DRAFTS = 20;
+const NO_DRAFTS = { drafts: [], ownerId: null };
+
+const isIndex = (value) => Number.isInteger(value) && value >= 0;
 
 function isValidDraft(draft) {
-  return isSelectionList(draft?.selections) && Number.isInteger(draft.stepIndex) && draft.stepIndex >= 0;
+  return isSelectionList(draft?.selections) && isIndex(draft.stepIndex) && isIndex(draft.furthestIndex);
 }
 
-/** The configurator's unfinished work, most recent first: one `{ productId, selections, stepIndex }` per product. */
+/**
+ * The configurator's unfinished work, most recent first: one `{ productId, selections, stepIndex, furthestIndex }`
+ * per product. `ownerId` is the last account that saved one. They are deleted when it signs out or another signs in.
+ */
 const useDraftStore = createPersistedStore({
   name: 'drafts',
-  initialState: { drafts: [] },
+  initialState: NO_DRAFTS,
   isValid: ({ drafts }) => Array.isArray(drafts) && drafts.every(isValidDraft),
 });
 
-subscribeToAccountChange(({ endReason }) => {
-  if (endReason === 'signedOut') useDraftStore.setState({ drafts: [] });
+subscribeToAccountChange(({ user, endReason }) => {
+  const { ownerId } = useDraftStore.getState();
+  const isOtherAccount = user && ownerId && user.id !== ownerId;
+  if (endReason === 'signedOut' || isOtherAccount) useDraftStore.setState(NO_DRAFTS);
 });
 
 function listOtherDrafts(productId) {
   return useDraftStore.getState().drafts.filter((draft) => draft.productId !== productId);
 }
 
-export function findDraft(productId, { drafts } = useDraftStore.getState()) {
-  return drafts.find((draft) => draft.productId === productId);
-}
-
-export function useDraft(productId) {
-  return useDraftStore((state) => findDraft(productId, state));
+export function findDraft(productId) {
+  return useDraftStore.getState().drafts.find((draft) => draft.productId === productId);
 }
 
 export function saveDraft(draft) {
-  useDraftStore.setState({ drafts: [draft, ...listOtherDrafts(draft.productId)].slice(0, MAX_DRAFTS) });
+  useDraftStore.setState(({ ownerId }) => ({
+    drafts: [draft, ...listOtherDrafts(draft.productId)].slice(0, MAX_DRAFTS),
+    ownerId: useSessionStore.getState().user?.id ?? ownerId,
+  }));
 }
 
 export function deleteDraft(productId) {

@@ -2,6 +2,8 @@
 
 // Absorbs the binary rounding of decimal steps such as 0.1.
 const STEP_TOLERANCE = 1e-9;
+// Control characters, line and paragraph separators, and unpaired surrogates.
+const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Cs}]/u;
 
 export function isCustomisation(option) {
   return option.kind === 'text' || option.kind === 'number';
@@ -27,9 +29,11 @@ function countStepsToMax(option) {
 /** Returns the nearest valid number above (`direction` 1) or below (-1) `value`, or `min` without a value. */
 export function stepNumber(option, value, direction) {
   if (typeof value !== 'number') return option.min;
-  const nextStepCount = direction * (Math.floor(direction * countSteps(option, value) + STEP_TOLERANCE) + 1);
-  const stepCount = Math.min(Math.max(nextStepCount, 0), countStepsToMax(option));
-  return Number((option.min + stepCount * option.step).toPrecision(12));
+  const stepCount = countSteps(option, value);
+  const nextStepCount =
+    direction > 0 ? Math.floor(stepCount + STEP_TOLERANCE) + 1 : Math.ceil(stepCount - STEP_TOLERANCE) - 1;
+  const clampedStepCount = Math.min(Math.max(nextStepCount, 0), countStepsToMax(option));
+  return Number((option.min + clampedStepCount * option.step).toPrecision(12));
 }
 
 function validateNumber(option, value) {
@@ -41,7 +45,8 @@ function validateNumber(option, value) {
 }
 
 function validateText({ name, maxLength }, value) {
-  if (typeof value !== 'string' || /\p{Cc}/u.test(value)) return `${name} must be one line of text.`;
+  if (typeof value !== 'string' || UNPRINTABLE_PATTERN.test(value))
+    return `${name} must be one line of text.`;
   if ([...value].length > maxLength) return `${name} can have up to ${maxLength} characters.`;
 }
 

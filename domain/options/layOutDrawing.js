@@ -42,61 +42,67 @@ export function layOutModule(choice) {
   };
 }
 
+function listDrawingParts(entries) {
+  return entries.flatMap(({ choice }) => choice.drawingParts ?? []);
+}
+
+function sumWidths(modules) {
+  return modules.reduce((sum, module) => sum + module.widthMm, 0);
+}
+
+function listChosenModules(chosen) {
+  const sharedParts = listDrawingParts(chosen.filter(({ choice }) => !isModule(choice)));
+  return chosen
+    .filter(({ choice }) => isModule(choice))
+    .map(({ option, choice }) => ({ ...buildModule(choice, sharedParts), optionId: option.id }));
+}
+
+/** Draws the width that belongs to no chosen module. */
+function buildBaseModule(product, widthMm, isModular) {
+  // Without drawing parts nothing says that the product is a bench, so it is a plain case of the right size.
+  const isBench = !isModular && listDrawingParts(listChoices(product)).length > 0;
+  return { label: product.title, widthMm, top: 'worktop', front: isBench ? 'bench' : 'panel' };
+}
+
+function lacksRequiredModule(product, chosen) {
+  return product.options.some(
+    (option) =>
+      isOptionRequired(option) &&
+      option.choices?.some(isModule) &&
+      !chosen.some((entry) => entry.option === option),
+  );
+}
+
 /**
  * Lays out the front view of a modular or made-to-measure product in millimetres.
  * Returns null for any other product, and while there is nothing to draw.
  * `modules` run left to right in catalogue order, and with both end panels they add up to `widthMm`.
- * `vacantWidthMm` is room to mark at the right while a module has still to be chosen.
+ * `vacantWidthMm` is the width to mark at the right while a module has still to be chosen.
  */
 export function layOutDrawing(product, selections) {
-  const choices = listChoices(product).map(({ choice }) => choice);
-  const isModular = choices.some(isModule);
+  const isModular = listChoices(product).some(({ choice }) => isModule(choice));
   if (!isModular && !product.options.some((option) => option.dimension)) return null;
 
   const chosen = listSelectedChoices(product, selections);
-  const listParts = (entries) => entries.flatMap(({ choice }) => choice.drawingParts ?? []);
-  const sharedParts = listParts(chosen.filter(({ choice }) => !isModule(choice)));
-  const units = chosen
-    .filter(({ choice }) => isModule(choice))
-    .map(({ option, choice }) => ({ ...buildModule(choice, sharedParts), optionId: option.id }));
-
+  const modules = listChosenModules(chosen);
   const { w, h, d } = calculateSpecification(product, selections).dimensionsMm;
-  const baseWidthMm = Math.max(
-    0,
-    units.reduce((remainder, unit) => remainder - unit.widthMm, w ?? 0),
-  );
-  const hasBaseUnit = baseWidthMm > (isModular ? MAX_END_PANELS_WIDTH_MM : 0);
-  if (hasBaseUnit) {
-    // Without drawing parts nothing says that the product is a bench, so it is a plain case of the right size.
-    const isBench = !isModular && choices.some((choice) => choice.drawingParts?.length > 0);
-    units.unshift({
-      label: product.title,
-      widthMm: baseWidthMm,
-      top: 'worktop',
-      front: isBench ? 'bench' : 'panel',
-    });
-  }
+  const baseWidthMm = Math.max(0, (w ?? 0) - sumWidths(modules));
+  const hasBaseModule = baseWidthMm > (isModular ? MAX_END_PANELS_WIDTH_MM : 0);
+  if (hasBaseModule) modules.unshift(buildBaseModule(product, baseWidthMm, isModular));
+  if (modules.length === 0) return null;
 
-  if (units.length === 0) return null;
-
-  const endPanelWidthMm = hasBaseUnit ? 0 : baseWidthMm / 2;
-  let nextOffsetMm = endPanelWidthMm;
-  const modules = units.map((unit) => {
-    nextOffsetMm += unit.widthMm;
-    return { ...unit, offsetMm: nextOffsetMm - unit.widthMm };
-  });
-  const awaitsModule = (option) =>
-    isOptionRequired(option) &&
-    option.choices?.some(isModule) &&
-    !chosen.some((entry) => entry.option === option);
+  const endPanelWidthMm = hasBaseModule ? 0 : baseWidthMm / 2;
   return {
-    modules,
+    modules: modules.map((module, index) => ({
+      ...module,
+      offsetMm: endPanelWidthMm + sumWidths(modules.slice(0, index)),
+    })),
     endPanelWidthMm,
-    widthMm: nextOffsetMm + endPanelWidthMm,
-    vacantWidthMm: product.options.some(awaitsModule) ? VACANT_WIDTH_MM : 0,
+    widthMm: sumWidths(modules) + 2 * endPanelWidthMm,
+    vacantWidthMm: lacksRequiredModule(product, chosen) ? VACANT_WIDTH_MM : 0,
     heightMm: h || DEFAULT_HEIGHT_MM,
     depthMm: d || DEFAULT_DEPTH_MM,
-    fittings: new Set(listParts(chosen)),
+    fittings: new Set(listDrawingParts(chosen)),
     finishColor: chosen.findLast(({ choice }) => choice.drawingColor)?.choice.drawingColor,
   };
 }

@@ -1,12 +1,16 @@
 /** The wording that validation and availability share. */
 
-/** Joins `["A", "B", "C"]` as "A, B and C", with `conjunction` before the last. */
-export function joinNames(names, conjunction) {
+const MAX_LISTED_NAMES = 5;
+
+/**
+ * Joins `{ option, choice }` entries as "A (Base), B (Door) and C (Gas type)", with `conjunction` before the last.
+ * Each includes its option, because labels such as "None" repeat within a product.
+ */
+export function formatChoiceNames(entries, conjunction) {
+  const names = entries
+    .slice(0, MAX_LISTED_NAMES)
+    .map(({ option, choice }) => `${choice.label} (${option.name})`);
+  if (entries.length > names.length) names.push(`${entries.length - names.length} more`);
   if (names.length < 2) return names.join('');
   return `${names.slice(0, -1).join(', ')} ${conjunction} ${names.at(-1)}`;
-}
-
-/** Includes the option, because labels such as "None" repeat within a product. */
-export function formatChoiceName({ option, choice }) {
-  return `${choice.label} (${option.name})`;
 }

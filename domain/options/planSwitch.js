@@ -1,6 +1,5 @@
-import { indexChoiceRequest } from './availability.js';
 import { createChoiceSelection, isOptionRequired, removeSelection, selectChoice } from './selections.js';
-import { toChoiceIndexes } from './solver/compileRules.js';
+import { indexChoiceRequest, toChoiceIndexes } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { findCheapestChoices, sumChoicePrices } from './solver/findCheapestChoices.js';
 import { findConflict } from './solver/findConflict.js';
@@ -18,9 +17,9 @@ function compareCatalogueOrder(left, right) {
  * Returns every smallest subset of `others` whose removal makes `target` satisfiable. The search is breadth
  * first, and branches on the members of one conflict. Past the budget it follows a single branch.
  */
-function listSmallestRemovals(solver, target, others) {
+function listSmallestRemovals(solver, { target, others, excluded }) {
   const budget = createStepBudget();
-  let frontier = [others.filter((choice) => solver.rules.exclusions[target].includes(choice))];
+  let frontier = [excluded];
   while (frontier.length > 0) {
     const removals = [];
     const nextFrontier = new Map();
@@ -48,12 +47,12 @@ function isRefilled(option) {
 }
 
 /** Returns the cheapest `{ removed, added }` among `removals`. Past the budget, a select is left empty. */
-function findCheapestChange(solver, required, removals) {
+function findCheapestChange(solver, { target, others }, removals) {
   const { rules } = solver;
   const budget = createStepBudget();
   let cheapest = null;
   for (const removed of removals) {
-    const fixed = omitChoices(required, removed);
+    const fixed = [target, ...omitChoices(others, removed)];
     const candidateLists = removed
       .filter((choice) => isRefilled(rules.entries[choice].option))
       .map((choice) => rules.variables[rules.variableOf[choice]])
@@ -74,12 +73,8 @@ function findCheapestChange(solver, required, removals) {
 export function planSwitch(product, selections, choiceId) {
   const solver = getSolver(product);
   const { rules } = solver;
-  const { target, others } = indexChoiceRequest(rules, selections, choiceId);
-  const change = findCheapestChange(
-    solver,
-    [target, ...others],
-    listSmallestRemovals(solver, target, others),
-  );
+  const request = indexChoiceRequest(rules, selections, choiceId);
+  const change = findCheapestChange(solver, request, listSmallestRemovals(solver, request));
   if (!change) return null;
 
   const removed = change.removed.map((index) => rules.entries[index]);
@@ -87,7 +82,7 @@ export function planSwitch(product, selections, choiceId) {
   const keptSelections = removed
     .map(({ option, choice }) => createChoiceSelection(option, choice))
     .reduce(removeSelection, selections);
-  const nextSelections = [...added, rules.entries[target]].reduce(
+  const nextSelections = [...added, rules.entries[request.target]].reduce(
     (result, { option, choice }) => selectChoice(result, option, choice),
     keptSelections,
   );

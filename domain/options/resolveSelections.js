@@ -4,8 +4,8 @@ import {
   priceCustomValue,
   validateCustomValue,
 } from './customisations.js';
-import { formatChoiceName, joinNames } from './messages.js';
-import { createChoiceSelection, isOptionRequired, listChoices } from './selections.js';
+import { formatChoiceNames } from './messages.js';
+import { createChoiceSelection, isOptionRequired, listRequiredChoices } from './selections.js';
 
 function groupByOption(selections) {
   const selectionsByOption = new Map();
@@ -83,14 +83,12 @@ function checkRules(product, { problems, chosenById }) {
     const { excludes, requiresAnyOf } = chosen.choice;
     const excludedId = excludes?.find((choiceId) => chosenById.has(choiceId));
     if (excludedId !== undefined) {
-      const name = formatChoiceName(chosenById.get(excludedId));
+      const name = formatChoiceNames([chosenById.get(excludedId)]);
       problems.push(describeRule('incompatible', chosen, `can't be combined with ${name}`));
     }
     if (requiresAnyOf?.length > 0 && !requiresAnyOf.some((choiceId) => chosenById.has(choiceId))) {
-      const required = listChoices(product).filter(({ choice }) => requiresAnyOf.includes(choice.id));
-      problems.push(
-        describeRule('requirement', chosen, `needs ${joinNames(required.map(formatChoiceName), 'or')}`),
-      );
+      const names = formatChoiceNames(listRequiredChoices(product, chosen.choice), 'or');
+      problems.push(describeRule('requirement', chosen, `needs ${names}`));
     }
   }
 }

@@ -17,9 +17,21 @@ export function createChoiceSelection(option, choice) {
   };
 }
 
-/** Returns `{ option, choice }` for every choice of `product`, in catalogue order. */
-export function listChoices(product) {
-  return product.options.flatMap((option) => (option.choices ?? []).map((choice) => ({ option, choice })));
+const choicesByOptions = new WeakMap();
+
+/** Returns `{ option, choice }` for every choice of a product, in catalogue order. The array is shared. */
+export function listChoices({ options }) {
+  if (!choicesByOptions.has(options)) {
+    const entries = options.flatMap((option) => (option.choices ?? []).map((choice) => ({ option, choice })));
+    choicesByOptions.set(options, entries);
+  }
+  return choicesByOptions.get(options);
+}
+
+/** Returns the `{ option, choice }` entries that the `requiresAnyOf` of a choice names. */
+export function listRequiredChoices(product, { requiresAnyOf }) {
+  const requiredIds = new Set(requiresAnyOf);
+  return listChoices(product).filter(({ choice }) => requiredIds.has(choice.id));
 }
 
 export function listSelectedChoices(product, selections) {
@@ -81,10 +93,19 @@ export function groupSelectionLabels(selections) {
   return [...groups.values()];
 }
 
-/** Returns the identity of a basket line: its product and its selections, whatever their order. */
-export function getLineKey({ productId, selections }) {
+/** Returns the identity of `selections`, whatever their order and labels. */
+export function getSelectionsKey(selections) {
   const parts = selections.map(({ optionId, choiceId, value }) =>
     JSON.stringify([optionId, choiceId ?? value]),
   );
-  return `${productId}${parts.sort().join('')}`;
+  return parts.sort().join('');
+}
+
+/** Returns the identity of a basket line: its product and its selections. */
+export function getLineKey({ productId, selections }) {
+  return `${productId}${getSelectionsKey(selections)}`;
+}
+
+export function areDefaultSelections(product, selections) {
+  return getSelectionsKey(selections) === getSelectionsKey(getDefaultSelections(product));
 }

@@ -26,6 +26,15 @@ export function calculateSpecification(product, selections) {
   };
 }
 
+/** Returns the range, such as `{ w: "600–2400" }`, of each dimension that the customer has still to give. */
+export function getPendingDimensions(product, selections) {
+  const pendingOptions = product.options.filter(
+    ({ id, dimension, isRequired }) =>
+      dimension && isRequired && !selections.some(({ optionId }) => optionId === id),
+  );
+  return Object.fromEntries(pendingOptions.map(({ dimension, min, max }) => [dimension, `${min}–${max}`]));
+}
+
 /** Formats the known dimensions as "W 900 × D 800 × H 914 mm". Returns null when there are none. */
 export function formatDimensions(dimensionsMm) {
   const parts = ['w', 'd', 'h']

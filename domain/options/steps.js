@@ -13,3 +13,8 @@ export function listSteps(product) {
 export function filterByStep(entries, step) {
   return entries.filter(({ optionId }) => step.options.some((option) => option.id === optionId));
 }
+
+/** Returns whether the title of a step already names its only option, as "Grill" names "Grill module". */
+export function isNamedAfterOption({ title, options }) {
+  return options.length === 1 && options[0].name.startsWith(title);
+}

@@ -93,5 +93,7 @@ function* checkConfigurations(product) {
 export function validateOptionRules(product) {
   if (product.options.length === 0) return [];
   const messages = [...checkStructure(product)];
-  return messages.length > 0 ? messages : [...checkConfigurations(product)];
+  if (messages.length > 0) return messages;
+  // The solver is cached on the options array. With a copy, an import does not retain one per product.
+  return [...checkConfigurations({ ...product, options: [...product.options] })];
 }

@@ -11,11 +11,9 @@ function renderPrice({ isDiscontinued, vatRate }, { unitExVatPence, problems }) 
     return html`<p class="notice danger">${messages.join(' ')} Open the app to choose again.</p>`;
   }
   if (unitExVatPence === null) return html`<p class="price">Price on request</p>`;
+  const note = problems.length > 0 ? 'Options still to choose' : 'Today’s price';
   return html`<p class="price">${formatPence(unitExVatPence)} <small>ex VAT</small></p>
-    <p class="secondary">
-      ${formatPence(addVat(unitExVatPence, vatRate))} inc VAT
-      today${problems.length > 0 && ', with options still to choose'}
-    </p>`;
+    <p class="secondary">${formatPence(addVat(unitExVatPence, vatRate))} inc VAT · ${note}</p>`;
 }
 
 function renderSelections(selections) {

@@ -7,5 +7,7 @@ export async function listWishlistItems({ pool }, userId) {
   if (entries.length === 0) return [];
   const { products } = await getPricingData(pool, { lines: entries });
   const productsById = new Map(products.map((product) => [product.id, product]));
-  return entries.map((entry) => buildWishlistItem(productsById.get(entry.productId), entry));
+  return entries.map(({ collectionStock, ...entry }) =>
+    buildWishlistItem({ ...productsById.get(entry.productId), collectionStock }, entry),
+  );
 }

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../database/query.js';
+import { WAREHOUSE_ID } from '../stock/queries.js';
 
 const COLUMNS = `wishlist_items.id, wishlist_items.product_id AS "productId",
   configuration_id AS "configurationId", added_at AS "addedAt"`;
@@ -7,10 +8,12 @@ const COLUMNS = `wishlist_items.id, wishlist_items.product_id AS "productId",
 export function listWishlistEntries(database, userId) {
   return queryRows(
     database,
-    `SELECT ${COLUMNS}, selections
+    `SELECT ${COLUMNS}, selections,
+       (SELECT coalesce(max(available_quantity), 0) FROM stock_levels
+        WHERE product_id = wishlist_items.product_id AND location_id <> $2) AS "collectionStock"
      FROM wishlist_items LEFT JOIN configurations ON configurations.id = configuration_id
      WHERE wishlist_items.user_id = $1 ORDER BY added_at DESC, wishlist_items.id`,
-    [userId],
+    [userId, WAREHOUSE_ID],
   );
 }
 

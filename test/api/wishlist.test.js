@@ -22,9 +22,15 @@ test('holds a product and its configurations once each, newest first', async () 
     await readSuccessBody(postItem(selections));
   }
   expect(await listItems()).toMatchObject([
-    { configurationId: expect.any(String), problems: [], line: { unitExVatPence: 227_000 } },
+    {
+      configurationId: expect.any(String),
+      isCustomised: true,
+      problems: [],
+      line: { unitExVatPence: 227_000 },
+    },
     {
       configurationId: null,
+      isCustomised: false,
       problems: [{ code: 'missing' }],
       line: { selections: [{ choiceId: 'standard' }] },
     },
@@ -48,6 +54,12 @@ test('prices items again on each read, and names a withdrawn choice', async () =
       problems: [{ message: 'Drain pump (Extras) is no longer offered.' }],
     },
   ]);
+});
+
+test('reports stock that only a depot holds', async () => {
+  product = await createProduct(shop, { stock: 0, depotStock: { leeds: 2 } });
+  await readSuccessBody(postItem());
+  expect(await listItems()).toMatchObject([{ product: { stock: 0, collectionStock: 2 } }]);
 });
 
 test('only its owner can read or remove an item', async () => {

@@ -22,19 +22,26 @@ function BoilerField({ supplyId }) {
   );
 }
 
-function pickFastBoiler(supplyId) {
-  render(<BoilerField supplyId={supplyId} />);
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByLabelText('Rinse boiler, Standard boiler'));
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'fast');
-  return screen.UNSAFE_getByType(Picker).props.selectedValue;
+function getPicker() {
+  if (Platform.OS === 'ios')
+    fireEvent.press(screen.getByRole('button', { name: /^Rinse boiler,/, expanded: false }));
+  return screen.UNSAFE_getByType(Picker);
 }
 
-test('the picker selects an available choice', () => {
-  expect(pickFastBoiler('three-phase')).toBe('fast');
+function pickFastBoiler(supplyId) {
+  render(<BoilerField supplyId={supplyId} />);
+  fireEvent(getPicker(), 'valueChange', 'fast');
+}
+
+test('the picker selects an available choice, and only the iOS wheel then collapses', () => {
+  pickFastBoiler('three-phase');
+  expect(screen.UNSAFE_queryAllByType(Picker)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  expect(getPicker().props.selectedValue).toBe('fast');
 });
 
 test('a picker that stops on an unavailable choice keeps its value, explains and offers the switch', () => {
-  expect(pickFastBoiler('plug')).toBe('standard');
+  pickFastBoiler('plug');
+  expect(getPicker().props.selectedValue).toBe('standard');
   expect(screen.getByText(/Not available with 13 A plug/)).toBeOnTheScreen();
   expect(screen.getByTestId('switch-target')).toHaveTextContent('fast');
 });

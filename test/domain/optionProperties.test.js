@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { calculateAvailability, explainUnavailability } from '../../domain/options/availability.js';
+import { calculateAvailability } from '../../domain/options/availability.js';
+import { createExplainer } from '../../domain/options/createExplainer.js';
 import { findNegativePrice } from '../../domain/options/findNegativePrice.js';
 import { planSwitch } from '../../domain/options/planSwitch.js';
 import { resolveSelections } from '../../domain/options/resolveSelections.js';
@@ -73,7 +74,7 @@ describe('the options engine against brute-force enumeration', () => {
   test('a reason names selections that rule the choice out, and without them it is available', () => {
     checkAfterEachTap(({ product, oracle, ids, selections, unavailableIds }) => {
       for (const choiceId of unavailableIds.filter((id) => oracle.isSatisfiable([id]))) {
-        const { blockingChoiceIds } = explainUnavailability(product, selections, choiceId);
+        const { blockingChoiceIds } = createExplainer(product, selections)(choiceId);
         const others = oracle.listOthers(ids, choiceId);
         const unnamedIds = others.filter((id) => !blockingChoiceIds.includes(id));
         expect({

@@ -1,17 +1,19 @@
-import { calculateAvailability, explainUnavailability } from '../../domain/options/availability.js';
+import { calculateAvailability } from '../../domain/options/availability.js';
+import { createExplainer } from '../../domain/options/createExplainer.js';
 import { planSwitch } from '../../domain/options/planSwitch.js';
 import { resolveSelections } from '../../domain/options/resolveSelections.js';
 import { validateOptionRules } from '../../domain/options/validateOptionRules.js';
+import {
+  buildChainProduct,
+  buildDenseProduct,
+  buildDiscountProduct,
+  buildManyReasonsProduct,
+  buildPigeonholeProduct,
+  buildProduct,
+  createOption,
+  listIndexes,
+} from '../support/hardOptionProducts.js';
 import { DISHWASHER, selectChoices, SUITE, TABLE } from '../support/optionProducts.js';
-
-const createOption = (id, kind, choices) => ({
-  id,
-  name: id,
-  kind,
-  choices: choices.map((choice) => ({ label: choice.id, ...choice })),
-});
-const buildProduct = (...options) => ({ sku: 'TEST', priceExVatPence: 1000, images: [], options });
-const listIndexes = (length) => [...Array(length).keys()];
 
 describe('availability', () => {
   const selections = selectChoices(DISHWASHER, 'plug');
@@ -20,7 +22,7 @@ describe('availability', () => {
     expect(calculateAvailability(DISHWASHER, selections).unavailableChoiceIds).toEqual(
       new Set(['fast', 'recovery']),
     );
-    expect(explainUnavailability(DISHWASHER, selections, 'recovery').message).toBe(
+    expect(createExplainer(DISHWASHER, selections)('recovery').message).toBe(
       'Not available with 13 A plug (Electrical supply).',
     );
   });
@@ -29,46 +31,42 @@ describe('availability', () => {
     ['plug', 'fast'],
     ['fast', 'plug'],
   ])("gives the retailer's message when %s excludes %s", (selectedId, choiceId) => {
-    const { message } = explainUnavailability(DISHWASHER, selectChoices(DISHWASHER, selectedId), choiceId);
+    const { message } = createExplainer(DISHWASHER, selectChoices(DISHWASHER, selectedId))(choiceId);
     expect(message).toMatch(/The fast boiler draws too much for a plug\.$/);
   });
 
   test('follows a chain through all 600 choices', () => {
-    const links = listIndexes(598).map((index) => ({
-      id: `link-${index}`,
-      requiresAnyOf: [`link-${index + 1}`],
-    }));
-    const product = buildProduct(
-      createOption('chain', 'addon', [...links, { id: 'link-598', excludes: ['end'] }, { id: 'end' }]),
-    );
+    const product = buildChainProduct();
     const selected = selectChoices(product, 'end');
     const { unavailableChoiceIds, exhaustedCallCount } = calculateAvailability(product, selected);
     expect([unavailableChoiceIds.size, exhaustedCallCount]).toEqual([599, 0]);
-    expect(explainUnavailability(product, selected, 'link-0').blockingChoiceIds).toEqual(['end']);
+    expect(createExplainer(product, selected)('link-0').blockingChoiceIds).toEqual(['end']);
   });
 
   test('leaves choices enabled past the step budget, where validation decides', () => {
-    // The pigeonhole problem: 24 selects need distinct values out of 23, which takes a search exponential time.
-    const options = listIndexes(24).map((index) =>
-      createOption(
-        `select-${index}`,
-        'select',
-        listIndexes(23).map((value) => ({
-          id: `${index}-${value}`,
-          excludes: listIndexes(index).map((otherIndex) => `${otherIndex}-${value}`),
-        })),
-      ),
-    );
-    const product = buildProduct(...options);
+    const product = buildPigeonholeProduct();
     const selected = selectChoices(product, '0-0');
     const { unavailableChoiceIds, exhaustedCallCount } = calculateAvailability(product, selected);
     expect(exhaustedCallCount).toBeGreaterThan(0);
     expect([unavailableChoiceIds.has('1-0'), unavailableChoiceIds.has('1-1')]).toEqual([true, false]);
-    expect(explainUnavailability(product, selected, '1-0').blockingChoiceIds).toEqual(['0-0']);
+    expect(createExplainer(product, selected)('1-0').blockingChoiceIds).toEqual(['0-0']);
     expect(planSwitch(product, selected, '1-0').changes).toMatchObject([{ from: { id: '0-0' } }]);
 
     const complete = selectChoices(product, ...listIndexes(24).map((index) => `${index}-${index % 23}`));
     expect(resolveSelections(product, complete).problems).toMatchObject([{ code: 'incompatible' }]);
+  });
+
+  test('still names a direct exclusion after other reasons have spent the shared budget', () => {
+    const product = buildManyReasonsProduct();
+    const explainChoice = createExplainer(product, selectChoices(product, '0-0'));
+    const messages = listIndexes(300).map((index) => explainChoice(`addon-${index}`).message);
+    expect(new Set(messages)).toEqual(new Set(['Not available with 0-0 (select-0).']));
+  });
+
+  test('shortens a long list of names', () => {
+    const product = buildDenseProduct('requiresAnyOf');
+    const [{ message }] = resolveSelections(product, selectChoices(product, 'owner-0')).problems;
+    expect(message).toMatch(/^owner-0 needs member-0 .* member-4 \(members\) or 295 more\.$/);
   });
 });
 
@@ -140,6 +138,12 @@ describe('validateOptionRules', () => {
       createOption('Gas type', 'select', [{ id: 'lpg', isDefault: true }, { id: 'natural' }]),
     );
     expect(validateOptionRules(product)).toEqual([expect.stringContaining('"lpg" must not be a default')]);
+  });
+
+  test('refuses a negative price that it cannot rule out', () => {
+    expect(validateOptionRules(buildDiscountProduct())).toEqual([
+      expect.stringContaining('could not be ruled out within the step budget'),
+    ]);
   });
 
   test('accepts discounts that exceed the price only in a combination that is excluded', () => {

@@ -2,7 +2,11 @@ import { stepNumber } from '../../domain/options/customisations.js';
 import { layOutDrawing } from '../../domain/options/layOutDrawing.js';
 import { resolveSelections } from '../../domain/options/resolveSelections.js';
 import { getLineKey } from '../../domain/options/selections.js';
-import { calculateSpecification, formatDimensions } from '../../domain/options/specification.js';
+import {
+  calculateSpecification,
+  formatDimensions,
+  getPendingDimensions,
+} from '../../domain/options/specification.js';
 import { listSteps } from '../../domain/options/steps.js';
 import { DISHWASHER, selectChoices, SUITE, TABLE } from '../support/optionProducts.js';
 
@@ -61,6 +65,8 @@ describe('resolveSelections', () => {
     [{ optionId: 'tag', choiceId: 'pump' }, 'pump (Asset tag) is no longer offered.'],
     [{ optionId: 'tag', value: 'THIRTEEN CHAR' }, 'Asset tag can have up to 12 characters.'],
     [{ optionId: 'tag', value: 'A\nB' }, 'Asset tag must be one line of text.'],
+    [{ optionId: 'tag', value: 'A\u2028B' }, 'Asset tag must be one line of text.'],
+    [{ optionId: 'tag', value: 'A\uD800' }, 'Asset tag must be one line of text.'],
     [{ optionId: 'tag', value: 7 }, 'Asset tag must be one line of text.'],
   ])('refuses the selection %j', (selection, message) => {
     expect(resolveSelections(dishwasher, [...BASIC_SELECTIONS, selection]).problems).toMatchObject([
@@ -134,6 +140,11 @@ test('the specification follows choices and made-to-measure sizes', () => {
     { optionId: 'width', value: 1450 },
   ]);
   expect(formatDimensions(dimensionsMm)).toBe('W 1450 mm');
+});
+
+test('a made-to-measure size is a range until the customer gives it', () => {
+  expect(getPendingDimensions(table, [])).toEqual({ w: '600–2400' });
+  expect(getPendingDimensions(table, [{ optionId: 'width', value: 1450 }])).toEqual({});
 });
 
 test('options with one stepTitle share a step', () => {

@@ -49,6 +49,26 @@ test('a switch clears the gas type, and the basket waits until it is chosen agai
   await expect(getScreen(page).getByRole('alert')).toContainText('Choose Gas type.');
 });
 
+test('a second tap keeps a selected card, and Clear deselects it', async ({ page, shop }) => {
+  await startSuite(page, shop, 'LPG');
+  await chooseRadio(page, 'Four burners');
+  await chooseRadio(page, 'Four burners');
+  await expectRunningTotal(page, '£3,560.00');
+  await pressButton(page, 'Clear Hob');
+  await expectRunningTotal(page, '£1,060.00');
+});
+
+test('from the review, Next visits each unfinished step and then returns', async ({ page, shop }) => {
+  await page.goto(`/configure/${(await createProduct(shop, SUITE)).id}`);
+  await pressButton(page, /^Step 4, Review/);
+  await pressButton(page, 'Add to basket');
+  await chooseRadio(page, 'LPG');
+  await pressButton(page, 'Next');
+  await chooseRadio(page, 'Four burners');
+  await pressButton(page, 'Review');
+  await expect(getScreen(page)).toContainText(/Base price, ex VAT£1,000\.00.*\+£60\.00.*\+£2,500\.00/);
+});
+
 test('the drawing and totals follow the modules, and the draft survives a restart @tablet', async ({
   page,
   shop,
@@ -56,12 +76,15 @@ test('the drawing and totals follow the modules, and the draft survives a restar
   await startSuite(page, shop, 'LPG');
   await chooseRadio(page, 'Four burners');
   await getAddon(page, 'Electric fryer').click();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Previous');
   await pressButton(page, 'Back');
   await expectText(page, '£5,060.00 ex VAT so far.');
   await page.reload();
   await pressButton(page, /Carry on where you left off/);
 
   await expectText(page, 'Step 2 of 4');
+  await expect(page.getByRole('button', { name: 'Step 3, Base, done' })).toBeVisible();
   await expect(page.getByTestId('configuration-totals')).toContainText(/1200 mm.*9 kW.*28 kW/);
   const modules = page.getByRole('img', { name: /^Scale drawing/ }).getByTestId('drawn-module');
   await expect(modules).toHaveCount(2);
@@ -73,6 +96,8 @@ test('the drawing and totals follow the modules, and the draft survives a restar
   await pressButton(page, 'Start again');
   await pressButton(page, 'Clear my choices');
   await expectRunningTotal(page, '£1,000.00');
+  await pressButton(page, 'Back');
+  await expectText(page, 'Build it step by step');
 });
 
 test('a shared configuration goes from a guest to a paid order with the same choices @tablet', async ({
@@ -96,6 +121,7 @@ test('a shared configuration goes from a guest to a paid order with the same cho
   );
   await guestPage.goto(link.pathname);
   await expectRunningTotal(guestPage, '£3,660.00');
+  await expectText(guestPage, 'These choices were shared with you.');
   await pressButton(guestPage, 'Add to basket');
   await pressButton(getGroup(guestPage, SUITE.title), /^Edit/);
   await pressButton(guestPage, 'Edit Base');

@@ -3,7 +3,13 @@ import { DISHWASHER, TABLE } from '../support/optionProducts.js';
 import { fillFields, getScreen, openAsCustomer, pressButton } from './support/app.js';
 import { expectText, getGroup } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseThreePhaseWithPump, expectRunningTotal, getAddon, getPicker } from './support/options.js';
+import {
+  chooseThreePhaseWithPump,
+  expectRunningTotal,
+  getAddon,
+  getPicker,
+  shareItem,
+} from './support/options.js';
 
 async function openProduct(page, shop, fields) {
   const product = await createProduct(shop, fields);
@@ -59,6 +65,46 @@ test('an indirect conflict is explained, and the switch previews and makes the c
   await expect(getAddon(page, 'Heat recovery')).toBeChecked();
   await expect(getPicker(page, 'Electrical supply')).toHaveValue('');
   await expectRunningTotal(page, '£2,620.00');
+});
+
+test('an unmet requirement is named, blocks the basket and is met with one tap', async ({ page, shop }) => {
+  const choices = [
+    { id: 'splashback', label: 'Splashback', priceDeltaPence: 16_500 },
+    { id: 'shelf', label: 'Plate shelf', priceDeltaPence: 12_000, requiresAnyOf: ['splashback'] },
+  ];
+  await openProduct(page, shop, { options: [{ id: 'extras', name: 'Extras', kind: 'addon', choices }] });
+  await getAddon(page, 'Plate shelf').check();
+  await pressButton(page, 'Add to basket');
+  await expect(getScreen(page).getByRole('alert')).toContainText('Plate shelf needs Splashback (Extras).');
+  await pressButton(page, 'Add Splashback (+£165.00)');
+  await expect(getAddon(page, 'Splashback')).toBeChecked();
+  await expectRunningTotal(page, '£1,285.00');
+});
+
+test('leaving an edited basket line asks first, even after it was shared', async ({ page, shop }) => {
+  await openProduct(page, shop, DISHWASHER);
+  await chooseThreePhaseWithPump(page);
+  await pressButton(page, 'Add to basket');
+  await pressButton(page, 'Open basket');
+  await pressButton(getGroup(page, DISHWASHER.title), /^Edit/);
+  await getPicker(page, 'Electrical supply').selectOption('plug');
+  await shareItem(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Update basket');
+  await expect(getGroup(page, DISHWASHER.title)).toContainText('13 A plug');
+});
+
+test('text typed after an addition to the basket is not lost without a question', async ({ page, shop }) => {
+  await openProduct(page, shop, DISHWASHER);
+  await chooseThreePhaseWithPump(page);
+  await pressButton(page, 'Add to basket');
+  await fillFields(page, { 'Asset tag (optional)': 'BAR 2' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Add to basket');
+  await pressButton(page, 'Open basket');
+  await expect(getGroup(page, DISHWASHER.title).last()).toContainText('BAR 2');
 });
 
 test('a made-to-measure width is checked, priced and shown in the dimensions', async ({ page, shop }) => {

@@ -1,6 +1,6 @@
 import { readSuccessBody } from '../support/apiClient.js';
 import { createCustomer, createProduct } from '../support/factories.js';
-import { DISHWASHER, selectChoices, withdrawChoice } from '../support/optionProducts.js';
+import { DISHWASHER, selectChoices, SUITE, withdrawChoice } from '../support/optionProducts.js';
 import { getScreen, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
 import { expectText, getGroup } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
@@ -63,6 +63,23 @@ test('a withdrawn choice is named, and blocks the basket until the customer deci
   await pressButton(page, 'Add to basket');
   await pressButton(page, 'Open basket');
   await expect(getGroup(page, product.title)).toContainText('1 × £2,150.00');
+});
+
+test('a saved suite opens at its review and returns to the wishlist; an untouched one opens its page', async ({
+  page,
+  shop,
+}) => {
+  const [customer, product] = await Promise.all([createCustomer(shop), createProduct(shop, SUITE)]);
+  for (const choiceIds of [['legs'], ['lpg', 'burners', 'legs']]) {
+    const selections = selectChoices(product, ...choiceIds);
+    await readSuccessBody(customer.post('/wishlist', { productId: product.id, selections }));
+  }
+  await openAsCustomer(page, customer, '/wishlist');
+  await getItem(page).getByText('Four burners').click();
+  await expectText(page, 'Step 4 of 4');
+  await pressButton(page, 'Add to basket');
+  await pressButton(page, 'Choose options');
+  await expectText(page, 'Build it step by step');
 });
 
 test('a removal shows at once, and the item returns if it fails', async ({ page, shop }) => {

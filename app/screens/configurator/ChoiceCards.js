@@ -1,137 +1,70 @@
 import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
-import { View } from 'react-native';
-import { Icon } from '../../components/Icon.js';
-import { ProductImage } from '../../components/ProductImage.js';
-import { Row, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { Stack } from '../../components/Stack.js';
 import { createStyles } from '../../theme/theme.js';
-import { PriceDelta } from '../product/options/PriceDelta.js';
+import { memoiseByValue } from '../product/memoiseByValue.js';
+import { ProblemNotices } from '../product/options/ProblemNotices.js';
 import { UnavailableReason } from '../product/options/UnavailableReason.js';
-import { ModuleThumbnail } from './drawing/ModuleThumbnail.js';
+import { ChoiceCard } from './ChoiceCard.js';
 
-const CONTROLS = {
-  select: {
-    groupRole: 'radiogroup',
-    role: 'radio',
-    checkedIcon: 'checkmark-circle',
-    uncheckedIcon: 'ellipse-outline',
-  },
-  addon: { groupRole: 'group', role: 'checkbox', checkedIcon: 'checkbox', uncheckedIcon: 'square-outline' },
-};
+const NO_CHOICE = { label: 'None' };
 
-function describeFigures({ widthDeltaMm, powerKwDelta, gasKwDelta, isDeliveryOnly }) {
-  const formatDelta = (delta, unit) => delta && `${delta > 0 ? '+' : '−'}${Math.abs(delta)}\u00A0${unit}`;
-  return [
-    formatDelta(widthDeltaMm, 'mm'),
-    formatDelta(powerKwDelta, 'kW electric'),
-    formatDelta(gasKwDelta, 'kW gas'),
-    isDeliveryOnly && 'Delivery only',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+/** Among alternatives with pictures, the one without is the product as its own picture shows it. */
+function getImageUrl(product, option, choice) {
+  const hasPictures = option.kind === 'select' && option.choices.some(({ imageUrl }) => imageUrl);
+  return choice.imageUrl ?? (hasPictures ? product.images[0] : undefined);
 }
 
-function ChoiceCard({ product, control, choice, imageUrl, isSelected, reason, onPress }) {
+const CatalogueChoice = memoiseByValue(({ product, option, actions, state }) => {
   const styles = useStyles();
-  const isDisabled = Boolean(reason);
-  const uncheckedIcon = isDisabled ? 'ban-outline' : control.uncheckedIcon;
-  const pictureStyle = [styles.picture, isDisabled && styles.faded];
+  const { choice, isSelected, isAvailable, problems } = state;
+  const applyChoice = option.kind === 'select' ? actions.selectChoice : actions.toggleChoice;
   return (
-    <View style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}>
-      <Touchable
-        role={control.role}
-        aria-checked={isSelected}
-        disabled={isDisabled}
-        onPress={onPress}
-        style={styles.body}
-      >
-        {imageUrl ? (
-          <ProductImage url={imageUrl} style={pictureStyle} />
-        ) : (
-          <ModuleThumbnail choice={choice} style={pictureStyle} />
-        )}
-        <Stack gap="xxs" isFlexible>
-          <Row gap="xs" isWrapping>
-            <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={styles.label}>
-              {choice.label}
-            </Text>
-            <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={isDisabled} />
-          </Row>
-          {[describeFigures(choice), choice.description].filter(Boolean).map((text) => (
-            <Text key={text} variant="caption" color="secondary">
-              {text}
-            </Text>
-          ))}
+    <ChoiceCard
+      product={product}
+      kind={option.kind}
+      choice={choice}
+      imageUrl={getImageUrl(product, option, choice)}
+      isSelected={isSelected}
+      isDisabled={!isAvailable}
+      onPress={() => applyChoice(option, choice)}
+    >
+      {problems.length > 0 && (
+        <Stack gap="sm" style={styles.note}>
+          <ProblemNotices product={product} problems={problems} actions={actions} />
         </Stack>
-        <Icon
-          name={isSelected ? control.checkedIcon : uncheckedIcon}
-          size={24}
-          color={isSelected ? 'primary' : 'fieldBorder'}
-        />
-      </Touchable>
-      {reason}
-    </View>
+      )}
+      {!isAvailable && (
+        <UnavailableReason option={option} choice={choice} actions={actions} style={styles.note} />
+      )}
+    </ChoiceCard>
   );
-}
+});
 
-/** The choices of a select or add-on as cards. A tap on a selected card deselects it. */
-export function ChoiceCards({ field }) {
-  const { product, option, selectedChoices, unavailableChoices, actions } = field;
-  const styles = useStyles();
-  const control = CONTROLS[option.kind];
-  // Among alternatives with pictures, the one without is the product as its own picture shows it.
-  const standardImageUrl =
-    option.kind === 'select' && option.choices.some((choice) => choice.imageUrl) && product.images[0];
-  const cardProps = { product, control };
+/** The choices of a select or add-on as cards. */
+export function ChoiceCards({ product, option, actions, choiceStates, onClear }) {
+  const isSelect = option.kind === 'select';
   return (
-    <Stack role={control.groupRole} aria-label={option.name} gap="sm">
-      {option.kind === 'select' && !isOptionRequired(option) && (
+    <Stack role={isSelect ? 'radiogroup' : 'group'} aria-label={option.name} gap="sm">
+      {isSelect && !isOptionRequired(option) && (
         <ChoiceCard
-          {...cardProps}
-          choice={{ label: 'None' }}
-          isSelected={selectedChoices.length === 0}
-          onPress={() => actions.removeSelection({ optionId: option.id })}
+          product={product}
+          kind="select"
+          choice={NO_CHOICE}
+          isSelected={!choiceStates.some(({ isSelected }) => isSelected)}
+          onPress={onClear}
         />
       )}
-      {option.choices.map((choice) => (
-        <ChoiceCard
-          key={choice.id}
-          {...cardProps}
-          choice={choice}
-          imageUrl={choice.imageUrl ?? standardImageUrl}
-          isSelected={selectedChoices.includes(choice)}
-          reason={
-            unavailableChoices.includes(choice) && (
-              <UnavailableReason field={field} choice={choice} style={styles.reason} />
-            )
-          }
-          onPress={() => actions.toggleChoice(option, choice)}
+      {choiceStates.map((state) => (
+        <CatalogueChoice
+          key={state.choice.id}
+          product={product}
+          option={option}
+          actions={actions}
+          state={state}
         />
       ))}
     </Stack>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  card: {
-    borderRadius: radii.field,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryFill },
-  disabled: { backgroundColor: colors.background },
-  body: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.field,
-    padding: spacing.md,
-  },
-  // The price moves below the label only when the label would be narrower than this.
-  label: { flexGrow: 1, flexBasis: 110 },
-  picture: { width: sizes.field, height: sizes.field, borderRadius: radii.md },
-  faded: { opacity: 0.45 },
-  reason: { paddingTop: 0 },
-}));
+const useStyles = createStyles(({ spacing }) => ({ note: { padding: spacing.md, paddingTop: 0 } }));

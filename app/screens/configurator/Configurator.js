@@ -1,4 +1,6 @@
-import { useRef } from 'react';
+import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
+import { isNamedAfterOption } from '@hobandhatch/domain/options/steps.js';
+import { memo, useRef } from 'react';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Row, Stack } from '../../components/Stack.js';
@@ -7,6 +9,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { OptionField } from '../product/options/OptionField.js';
 import { SwitchSheet } from '../product/options/SwitchSheet.js';
 import { WithdrawnNotices } from '../product/options/WithdrawnNotices.js';
+import { PresetNotice } from '../product/PresetNotice.js';
 import { PurchaseBar } from '../product/purchase/PurchaseBar.js';
 import { ChoiceCards } from './ChoiceCards.js';
 import { PhoneLayout, TabletLayout } from './ConfiguratorLayout.js';
@@ -14,26 +17,43 @@ import { ReviewActions, ReviewStep } from './ReviewStep.js';
 import { StepRail } from './StepRail.js';
 import { useConfigurator } from './useConfigurator.js';
 
-// These replace an option's name where it would repeat the step's title.
+// These replace the name of a step's only option, which would repeat the step's title.
 const CHOICE_PROMPTS = { select: 'Choose one', addon: 'Choose any' };
 
-function StepHeading({ steps, stepIndex, openStep }) {
+const StepHeading = memo(({ title, stepIndex, stepCount, onOpenStep }) => {
   return (
     <Row isSpread>
       <Stack gap="xxs" isFlexible aria-live="polite">
-        <Text variant="overline" color="primary">{`Step ${stepIndex + 1} of ${steps.length}`}</Text>
-        <Heading variant="title">{steps[stepIndex].title}</Heading>
+        <Text variant="overline" color="primary">{`Step ${stepIndex + 1} of ${stepCount}`}</Text>
+        <Heading variant="title">{title}</Heading>
       </Stack>
       {stepIndex > 0 && (
         <Button
           label="Previous"
           icon="arrow-back"
-          variant="text"
+          variant="tinted"
           isCompact
-          onPress={() => openStep(stepIndex - 1)}
+          onPress={() => onOpenStep(stepIndex - 1)}
         />
       )}
     </Row>
+  );
+});
+
+function OptionStep({ editor, step }) {
+  return (
+    <Stack gap="xl">
+      {step.options.map((option) => (
+        <OptionField
+          key={option.id}
+          editor={editor}
+          option={option}
+          title={isNamedAfterOption(step) ? CHOICE_PROMPTS[option.kind] : option.name}
+          Choices={ChoiceCards}
+          isClearable={option.kind === 'select' && isOptionRequired(option)}
+        />
+      ))}
+    </Stack>
   );
 }
 
@@ -42,41 +62,33 @@ export function Configurator({ product, preset }) {
   const { isTablet } = useLayout();
   const configurator = useConfigurator(product, preset, scrollRef);
   const { editor, purchase, steps, stepIndex, isReview, openStep } = configurator;
-  const { title, options } = steps[stepIndex];
+  const step = steps[stepIndex];
   const Layout = isTablet ? TabletLayout : PhoneLayout;
   return (
     <Layout
-      title="Configure"
+      title={preset?.lineKey ? 'Edit item' : 'Configure'}
       editor={editor}
-      options={options}
+      options={step.options}
       scrollRef={scrollRef}
       actions={
         <IconButton icon="refresh-outline" label="Start again" onPress={configurator.confirmRestart} />
       }
       rail={<StepRail steps={steps} onOpenStep={openStep} />}
-      reviewActions={isReview && <ReviewActions editor={editor} purchase={purchase} />}
-      footer={<PurchaseBar purchase={purchase} action={configurator.mainAction} />}
+      reviewActions={isReview && <ReviewActions purchase={purchase} />}
+      footer={<PurchaseBar purchase={purchase} action={configurator.mainAction} isWide />}
     >
-      <StepHeading {...configurator} />
+      <StepHeading title={step.title} stepIndex={stepIndex} stepCount={steps.length} onOpenStep={openStep} />
+      {isReview && <PresetNotice preset={preset} />}
       <WithdrawnNotices editor={editor} />
       {isReview ? (
         <ReviewStep
           editor={editor}
           steps={steps.slice(0, -1)}
+          hasProductLink={Boolean(preset)}
           onEditStep={(index) => openStep(index, { isFromReview: true })}
         />
       ) : (
-        <Stack gap="xl">
-          {options.map((option) => (
-            <OptionField
-              key={option.id}
-              editor={editor}
-              option={option}
-              title={option.name === title ? CHOICE_PROMPTS[option.kind] : option.name}
-              Choices={ChoiceCards}
-            />
-          ))}
-        </Stack>
+        <OptionStep editor={editor} step={step} />
       )}
       <SwitchSheet editor={editor} />
     </Layout>

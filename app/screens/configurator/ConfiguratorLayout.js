@@ -2,10 +2,10 @@ import { isCustomisation } from '@hobandhatch/domain/options/customisations.js';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Screen } from '../../components/Screen.js';
-import { SelectionList } from '../../components/SelectionList.js';
 import { Stack } from '../../components/Stack.js';
 import { createStyles } from '../../theme/theme.js';
 import { PreviewCard } from './PreviewCard.js';
+import { BasePriceRow, SelectionRows } from './PriceBreakdown.js';
 
 const MIN_PINNED_WINDOW_HEIGHT = 760;
 
@@ -13,8 +13,10 @@ const MIN_PINNED_WINDOW_HEIGHT = 760;
 export function PhoneLayout({ editor, options, rail, reviewActions, children, ...screenProps }) {
   const { height, fontScale } = useWindowDimensions();
   const isPinned =
-    height / fontScale >= MIN_PINNED_WINDOW_HEIGHT && options.length > 0 && !options.some(isCustomisation);
-  const preview = <PreviewCard editor={editor} activeOptions={options} />;
+    height / fontScale >= MIN_PINNED_WINDOW_HEIGHT && !reviewActions && !options.some(isCustomisation);
+  const preview = (
+    <PreviewCard editor={editor} activeOptions={options} size={reviewActions ? 'medium' : 'small'} />
+  );
   return (
     <Screen
       {...screenProps}
@@ -32,9 +34,21 @@ export function PhoneLayout({ editor, options, rail, reviewActions, children, ..
   );
 }
 
+function SummaryCard({ editor: { product, item } }) {
+  return (
+    <Card title="Your choices so far">
+      <Stack gap="xs">
+        <BasePriceRow product={product} />
+        <SelectionRows product={product} selections={item.selections} isNamed />
+      </Stack>
+    </Card>
+  );
+}
+
 /** The preview and summary stay beside the scrolling choices. */
 export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, children, ...screenProps }) {
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   const paneProps = {
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
@@ -45,12 +59,8 @@ export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, 
     <Screen {...screenProps} isWide isScrollable={false} toolbar={rail}>
       <View style={styles.panes}>
         <ScrollView {...paneProps}>
-          <PreviewCard editor={editor} activeOptions={options} />
-          {reviewActions || (
-            <Card title={editor.product.title}>
-              <SelectionList selections={editor.item.selections} />
-            </Card>
-          )}
+          <PreviewCard editor={editor} activeOptions={options} size={height > width ? 'large' : 'medium'} />
+          {reviewActions || <SummaryCard editor={editor} />}
         </ScrollView>
         <ScrollView {...paneProps} ref={scrollRef}>
           {children}

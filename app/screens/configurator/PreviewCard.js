@@ -1,54 +1,80 @@
 import { layOutDrawing } from '@hobandhatch/domain/options/layOutDrawing.js';
 import { listChoices } from '@hobandhatch/domain/options/selections.js';
-import { calculateSpecification } from '@hobandhatch/domain/options/specification.js';
+import { calculateSpecification, getPendingDimensions } from '@hobandhatch/domain/options/specification.js';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { ProductImage } from '../../components/ProductImage.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { useLayout } from '../../hooks/useLayout.js';
 import { createStyles } from '../../theme/theme.js';
 import { ScaleDrawing } from './drawing/ScaleDrawing.js';
 
-const PICTURE_HEIGHTS = { phone: 164, tablet: 300 };
+const PICTURE_HEIGHTS = { small: 164, medium: 220, large: 300 };
 
-/** A total that any choice can change is listed from the start, so the card keeps its shape. */
+/** A total that any option can change is listed from the start, so the card keeps its shape. */
 function listTotals(product, selections) {
   const { dimensionsMm, powerKw, gasKw } = calculateSpecification(product, selections);
+  const pendingDimensions = getPendingDimensions(product, selections);
+  const isChangedByChoice = (field) => listChoices(product).some(({ choice }) => choice[field]);
+  const isMadeToMeasure = (axis) => product.options.some(({ dimension }) => dimension === axis);
+  const getSize = (axis) => ({ figure: axis in pendingDimensions ? null : dimensionsMm[axis], unit: 'mm' });
+
+  const hasWidth = dimensionsMm.w || isMadeToMeasure('w') || isChangedByChoice('widthDeltaMm');
+  const hasPower = powerKw || isChangedByChoice('powerKwDelta');
+  const hasGas = gasKw || isChangedByChoice('gasKwDelta');
   return [
-    { icon: 'resize-outline', label: 'Width', figure: dimensionsMm.w, unit: 'mm', field: 'widthDeltaMm' },
-    { icon: 'flash-outline', label: 'Electric', figure: powerKw, unit: 'kW', field: 'powerKwDelta' },
-    { icon: 'flame-outline', label: 'Gas', figure: gasKw, unit: 'kW', field: 'gasKwDelta' },
-  ].filter(({ figure, field }) => figure || listChoices(product).some(({ choice }) => choice[field]));
+    hasWidth && { icon: 'code-outline', label: 'Width', ...getSize('w') },
+    isMadeToMeasure('d') && { icon: 'resize-outline', label: 'Depth', ...getSize('d') },
+    isMadeToMeasure('h') && { icon: 'chevron-expand-outline', label: 'Height', ...getSize('h') },
+    hasPower && { icon: 'flash-outline', label: 'Electric', figure: powerKw, unit: 'kW' },
+    hasGas && { icon: 'flame-outline', label: 'Gas', figure: gasKw, unit: 'kW' },
+  ].filter(Boolean);
 }
 
-/** The product as configured so far, drawn to scale where its data allows, with its width and loads. */
-export function PreviewCard({ editor: { product, item }, activeOptions }) {
-  const styles = useStyles();
-  const { isTablet } = useLayout();
-  const layout = layOutDrawing(product, item.selections);
-  const height = isTablet ? PICTURE_HEIGHTS.tablet : PICTURE_HEIGHTS.phone;
+const Total = memo(({ icon, label, figure, unit }) => {
   return (
-    <Card style={[styles.card, !isTablet && styles.row]}>
-      <View style={!isTablet && styles.flexible}>
-        {layout ? (
-          <ScaleDrawing layout={layout} height={height} activeOptions={activeOptions} />
-        ) : (
-          <ProductImage url={item.imageUrl} size="card" label={product.title} style={{ height }} />
-        )}
+    <View accessible>
+      <Row gap="xs">
+        <Icon name={icon} size={14} color="primary" />
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      </Row>
+      {figure ? <Text variant="bodyStrong">{`${figure} ${unit}`}</Text> : <Text color="secondary">—</Text>}
+    </View>
+  );
+});
+
+const Picture = memo(({ product, item, height, activeOptions }) => {
+  const layout = layOutDrawing(product, item.selections);
+  if (layout) return <ScaleDrawing layout={layout} height={height} activeOptions={activeOptions} />;
+  return <ProductImage url={item.imageUrl} size="card" label={product.title} style={{ height }} />;
+});
+
+/**
+ * The product as configured so far, drawn to scale where its data allows, with its size and loads.
+ * They are beside the picture when `size` is small, and below it when medium or large.
+ */
+export function PreviewCard({ editor: { product, item }, activeOptions, size }) {
+  const styles = useStyles();
+  // The drawing has hundreds of shapes, so the frame that answers a tap does not wait for it.
+  const drawnItem = useDeferredValue(item);
+  const isSmall = size === 'small';
+  return (
+    <Card style={[styles.card, isSmall && styles.row]}>
+      <View style={isSmall && styles.flexible}>
+        <Picture
+          product={product}
+          item={drawnItem}
+          height={PICTURE_HEIGHTS[size]}
+          activeOptions={activeOptions}
+        />
       </View>
-      <View testID="configuration-totals" style={[styles.totals, isTablet && styles.row]}>
-        {listTotals(product, item.selections).map(({ icon, label, figure, unit }) => (
-          <View key={label} accessible>
-            <Row gap="xs">
-              <Icon name={icon} size={14} color="primary" />
-              <Text variant="caption" color="secondary">
-                {label}
-              </Text>
-            </Row>
-            <Text variant="bodyStrong">{`${figure ?? 0} ${unit}`}</Text>
-          </View>
+      <View testID="configuration-totals" style={[styles.totals, !isSmall && styles.totalsRow]}>
+        {listTotals(product, item.selections).map((total) => (
+          <Total key={total.label} {...total} />
         ))}
       </View>
     </Card>
@@ -60,4 +86,5 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row' },
   flexible: { flex: 1 },
   totals: { justifyContent: 'space-around', minWidth: 74 },
+  totalsRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
 }));

@@ -1,21 +1,24 @@
-import { filterByStep } from '@hobandhatch/domain/options/steps.js';
+import { filterByStep, isNamedAfterOption } from '@hobandhatch/domain/options/steps.js';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Notice } from '../../components/Notice.js';
 import { Divider, Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
-import { PriceDelta } from '../product/options/PriceDelta.js';
+import { InlineAction } from '../product/InlineAction.js';
+import { ProblemNotices } from '../product/options/ProblemNotices.js';
+import { ProductSummary } from '../product/ProductSummary.js';
 import { ActionRow, QuoteButton, ShareButton, WishlistButton } from '../product/purchase/ItemActions.js';
 import { PriceCard } from '../product/purchase/PriceCard.js';
-import { ProductSummary } from '../product/ProductSummary.js';
 import { SpecificationCard } from '../product/SpecificationCard.js';
+import { BasePriceRow, SelectionRows } from './PriceBreakdown.js';
 
-function StepSummary({ editor: { product, item }, step, onEdit }) {
+function StepSummary({ editor, step, onEdit }) {
   const styles = useStyles();
-  const selections = filterByStep(item.selections, step);
-  const problems = filterByStep(item.problems, step);
+  const { product, actions } = editor;
+  const selections = filterByStep(editor.item.selections, step);
+  const problems = filterByStep(editor.problems, step);
   return (
     <Stack gap="xs">
       <Row isSpread style={styles.heading}>
@@ -31,27 +34,31 @@ function StepSummary({ editor: { product, item }, step, onEdit }) {
           onPress={onEdit}
         />
       </Row>
-      {selections.map(({ optionName, label, priceDeltaPence }, index) => (
-        <Row key={index} isSpread>
-          <Text variant="bodyStrong">
-            {step.options.length > 1 && <Text color="secondary">{optionName}: </Text>}
-            {label}
-          </Text>
-          <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted />
-        </Row>
-      ))}
+      <SelectionRows product={product} selections={selections} isNamed={!isNamedAfterOption(step)} />
+      <ProblemNotices product={product} problems={problems} actions={actions} />
       {selections.length + problems.length === 0 && <Text color="secondary">Nothing added</Text>}
-      {problems.length > 0 && (
-        <Notice tone="warning" message={problems.map(({ message }) => message).join(' ')} />
-      )}
     </Stack>
   );
 }
 
-export function ReviewStep({ editor, steps, onEditStep }) {
+/** `hasProductLink` is for a customer who did not come from the product's page. */
+export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
+  const navigation = useNavigation();
+  const { product, item } = editor;
   return (
     <Card>
-      <ProductSummary product={editor.product} sku={editor.item.sku} />
+      <Stack gap="xxs">
+        <ProductSummary product={product} sku={item.sku} />
+        {hasProductLink && (
+          <InlineAction
+            role="link"
+            icon="information-circle-outline"
+            label="Details, manuals and reviews"
+            onPress={() => navigation.push('Product', { productId: product.id })}
+          />
+        )}
+      </Stack>
+      <BasePriceRow product={product} />
       {steps.map((step, index) => (
         <Fragment key={index}>
           <Divider />
@@ -62,16 +69,16 @@ export function ReviewStep({ editor, steps, onEditStep }) {
   );
 }
 
-export function ReviewActions({ editor, purchase }) {
+export function ReviewActions({ purchase }) {
   return (
     <>
-      <PriceCard editor={editor} purchase={purchase} />
+      <PriceCard purchase={purchase} />
       <ActionRow>
         <WishlistButton purchase={purchase} />
         <ShareButton purchase={purchase} />
         {purchase.quoteAction && <QuoteButton purchase={purchase} />}
       </ActionRow>
-      <SpecificationCard editor={editor} />
+      <SpecificationCard product={purchase.product} selections={purchase.line.selections} />
     </>
   );
 }

@@ -3,10 +3,14 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { sizes } from '../../theme/metrics.js';
 import { createStyles } from '../../theme/theme.js';
+import { memoiseByValue } from '../product/memoiseByValue.js';
 
 const MARKER_SIZE = 28;
+const TITLED_STEP_WIDTH = 92;
+const MAX_FONT_SCALE = 1.2;
 const STATUSES = {
   current: { color: 'onPrimary', description: 'current' },
   complete: { color: 'primary', description: 'done', icon: 'checkmark' },
@@ -14,16 +18,48 @@ const STATUSES = {
   upcoming: { color: 'secondary', description: 'to do' },
 };
 
-/** Progress through `steps`, each `{ title, status }`. Any step can be opened, and the current one stays in view. */
-export function StepRail({ steps, onOpenStep }) {
+function StepMarker({ status, stepNumber }) {
   const styles = useStyles();
+  const { icon, color } = STATUSES[status];
+  return (
+    <View style={[styles.marker, styles[status]]}>
+      {icon ? (
+        <Icon name={icon} size={16} color={color} />
+      ) : (
+        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {stepNumber}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function StepTitle({ title, isCurrent }) {
+  return (
+    <Text
+      variant={isCurrent ? 'captionStrong' : 'caption'}
+      color={isCurrent ? 'primary' : 'secondary'}
+      isCentered
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {title}
+    </Text>
+  );
+}
+
+/** Progress through `steps`, each `{ title, status }`. Any step can be opened, and the current one stays in view. */
+export const StepRail = memoiseByValue(({ steps, onOpenStep }) => {
+  const styles = useStyles();
+  const { isTablet, gutter, contentWidth } = useLayout();
   const scrollRef = useRef(null);
-  const [width, setWidth] = useState(0);
+  const [railWidth, setRailWidth] = useState(0);
+  const stepWidth = Math.max(isTablet ? TITLED_STEP_WIDTH : sizes.touchTarget, contentWidth / steps.length);
   const currentIndex = steps.findIndex((step) => step.status === 'current');
+  const scrollOffset = Math.max(0, (currentIndex + 0.5) * stepWidth - contentWidth / 2);
   useEffect(() => {
-    if (width > 0)
-      scrollRef.current.scrollTo({ x: Math.max(0, (currentIndex + 0.5) * sizes.touchTarget - width / 2) });
-  }, [currentIndex, width]);
+    if (railWidth > 0) scrollRef.current.scrollTo({ x: scrollOffset });
+  }, [scrollOffset, railWidth]);
 
   const renderTrack = (toIndex) => (
     <View
@@ -40,39 +76,31 @@ export function StepRail({ steps, onOpenStep }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      contentContainerStyle={styles.rail}
+      onContentSizeChange={(width) => setRailWidth(width)}
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
     >
-      {steps.map(({ title, status }, index) => {
-        const { icon, color, description } = STATUSES[status];
-        return (
-          <Touchable
-            key={index}
-            aria-label={`Step ${index + 1}, ${title}, ${description}`}
-            onPress={() => onOpenStep(index)}
-            style={styles.step}
-          >
+      {steps.map(({ title, status }, index) => (
+        <Touchable
+          key={index}
+          aria-label={`Step ${index + 1}, ${title}, ${STATUSES[status].description}`}
+          onPress={() => onOpenStep(index)}
+          style={{ width: stepWidth }}
+        >
+          <View style={styles.markerRow}>
             {renderTrack(index)}
-            <View style={[styles.marker, styles[status]]}>
-              {icon ? (
-                <Icon name={icon} size={16} color={color} />
-              ) : (
-                <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
-                  {index + 1}
-                </Text>
-              )}
-            </View>
+            <StepMarker status={status} stepNumber={index + 1} />
             {renderTrack(index + 1)}
-          </Touchable>
-        );
-      })}
+          </View>
+          {isTablet && <StepTitle title={title} isCurrent={index === currentIndex} />}
+        </Touchable>
+      ))}
     </ScrollView>
   );
-}
+});
 
-const useStyles = createStyles(({ colors, radii }) => ({
-  rail: { flexGrow: 1 },
-  step: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  markerRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   track: { flexGrow: 1, height: 2, backgroundColor: colors.border },
   passedTrack: { backgroundColor: colors.primary },
   hiddenTrack: { backgroundColor: colors.transparent },

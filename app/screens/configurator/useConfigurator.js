@@ -1,12 +1,17 @@
 import { filterByStep, listSteps } from '@hobandhatch/domain/options/steps.js';
-import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { deleteDraft } from '../../stores/draftStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { useOptionEditor } from '../product/options/useOptionEditor.js';
+import { confirmAddition } from '../product/purchase/confirmAddition.js';
 import { usePurchase } from '../product/purchase/usePurchase.js';
 import { useConfiguratorProgress } from './useConfiguratorProgress.js';
 
 const REVIEW_STEP = { title: 'Review', options: [] };
+// A rule between two choices may have to be met in another step, so only the review insists on it.
+const CROSS_STEP_PROBLEM_CODES = ['requirement', 'incompatible'];
 const RESTART_PROMPT = {
   icon: 'refresh-outline',
   tone: 'danger',
@@ -16,68 +21,92 @@ const RESTART_PROMPT = {
   cancelLabel: 'Keep them',
 };
 
-/** The configurator's steps and the moves between them, around the editor and purchase of the product page. */
-export function useConfigurator(product, preset, scrollRef) {
-  const optionSteps = useMemo(() => listSteps(product), [product]);
-  const reviewIndex = optionSteps.length;
-  const progress = useConfiguratorProgress(product, preset, reviewIndex);
-  const { selections, updateSelections, stepIndex } = progress;
-  const editor = useOptionEditor({ product, selections, updateSelections, scrollRef });
-  const [returnsToReview, setReturnsToReview] = useState(false);
-
+function addStepStatuses(steps, { stepIndex, furthestIndex }, problems) {
   const getStatus = (step, index) => {
     if (index === stepIndex) return 'current';
-    if (index > progress.furthestIndex || index === reviewIndex) return 'upcoming';
-    return filterByStep(editor.item.problems, step).length > 0 ? 'incomplete' : 'complete';
+    if (index > furthestIndex || step === REVIEW_STEP) return 'upcoming';
+    return filterByStep(problems, step).length > 0 ? 'incomplete' : 'complete';
   };
-  const steps = [...optionSteps, REVIEW_STEP].map((step, index) => ({
-    ...step,
-    status: getStatus(step, index),
-  }));
+  return steps.map((step, index) => ({ ...step, status: getStatus(step, index) }));
+}
 
-  const openStep = (index, { isFromReview = false, problems = [] } = {}) => {
-    progress.setStepIndex(index);
-    setReturnsToReview(isFromReview);
-    scrollRef.current.scrollTo({ y: 0, animated: false });
-    editor.actions.reportProblems(problems);
-  };
-  const openFirstProblem = (problems) => {
-    const index = optionSteps.findIndex((step) => filterByStep([problems[0]], step).length > 0);
-    // A withdrawn option has no step; its notice is on the review too.
-    openStep(index === -1 ? reviewIndex : index, { isFromReview: true, problems });
-  };
-  const leaveStep = () => {
-    // A rule between two choices may have to be met in another step, so only the review insists on it.
-    const problems = filterByStep(editor.item.problems, steps[stepIndex]).filter(
-      ({ code }) => code !== 'requirement' && code !== 'incompatible',
-    );
-    if (problems.length > 0) editor.actions.reportProblems(problems);
-    else openStep(returnsToReview ? reviewIndex : stepIndex + 1);
-  };
-  const finishDraft = () => {
-    progress.discardDraft();
-    navigateToTab('Basket');
-  };
+function listStepProblems(problems, step) {
+  return filterByStep(problems, step).filter(({ code }) => !CROSS_STEP_PROBLEM_CODES.includes(code));
+}
+
+/** After an edit from the review, returns the index of another step that is unfinished, or else the review's. */
+function findReturnIndex(steps, stepIndex, problems) {
+  return steps.findIndex(
+    (step, index) =>
+      step === REVIEW_STEP || (index !== stepIndex && listStepProblems(problems, step).length > 0),
+  );
+}
+
+/** The configurator's steps and the moves between them, around the editor and purchase of the product page. */
+export function useConfigurator(product, preset, scrollRef) {
+  const navigation = useNavigation();
+  const steps = useMemo(() => [...listSteps(product), REVIEW_STEP], [product]);
+  const reviewIndex = steps.length - 1;
+  const progress = useConfiguratorProgress(product, preset, reviewIndex);
+  const { selections, updateSelections, stepIndex, setStepIndex } = progress;
+  const editor = useOptionEditor({ product, selections, updateSelections, scrollRef });
+  const { reportProblems } = editor.actions;
+  const [returnsToReview, setReturnsToReview] = useState(false);
+  const nextIndex = returnsToReview ? findReturnIndex(steps, stepIndex, editor.problems) : stepIndex + 1;
+
+  const openStep = useCallback(
+    (index, { isFromReview = false, problems = [] } = {}) => {
+      setStepIndex(index);
+      setReturnsToReview(isFromReview);
+      scrollRef.current.scrollTo({ y: 0, animated: false });
+      reportProblems(problems);
+    },
+    [setStepIndex, scrollRef, reportProblems],
+  );
+
+  function openFirstProblem(problems) {
+    const index = steps.findIndex((step) => filterByStep(problems, step).length > 0);
+    // A withdrawn option has no step, and its notice is on the review.
+    if (index === -1) reportProblems(problems);
+    else openStep(index, { isFromReview: true, problems: filterByStep(problems, steps[index]) });
+  }
+
+  function openNextStep() {
+    const problems = listStepProblems(editor.problems, steps[stepIndex]);
+    if (problems.length > 0) reportProblems(problems);
+    else openStep(nextIndex, { isFromReview: returnsToReview });
+  }
+
+  function leaveAfterAdding() {
+    if (!preset) deleteDraft(product.id);
+    if (!preset || preset.configurationId) return navigateToTab('Basket');
+    // The wishlist or reorder that opened this item may have more to add.
+    confirmAddition();
+    navigation.goBack();
+  }
+
+  async function confirmRestart() {
+    if (!(await showPrompt(RESTART_PROMPT))) return;
+    openStep(0);
+    progress.resetProgress();
+  }
+
   const purchase = usePurchase(editor, {
     preset,
     isDraftSaved: !preset,
     onProblems: openFirstProblem,
-    onAdded: finishDraft,
+    leaveAfterAdding,
   });
-  const nextLabel = returnsToReview || stepIndex + 1 === reviewIndex ? 'Review' : 'Next';
-
+  const isReview = stepIndex === reviewIndex;
+  const nextAction = { label: nextIndex === reviewIndex ? 'Review' : 'Next', onPress: openNextStep };
   return {
     editor,
     purchase,
-    steps,
+    steps: addStepStatuses(steps, progress, editor.problems),
     stepIndex,
+    isReview,
+    mainAction: isReview ? purchase.mainAction : nextAction,
     openStep,
-    isReview: stepIndex === reviewIndex,
-    mainAction: stepIndex === reviewIndex ? purchase.mainAction : { label: nextLabel, onPress: leaveStep },
-    async confirmRestart() {
-      if (!(await showPrompt(RESTART_PROMPT))) return;
-      openStep(0);
-      progress.resetProgress();
-    },
+    confirmRestart,
   };
 }

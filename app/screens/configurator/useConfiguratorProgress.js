@@ -1,47 +1,43 @@
-import { getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
+import { areDefaultSelections, getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
 import { useCallback, useEffect, useState } from 'react';
 import { deleteDraft, findDraft, saveDraft } from '../../stores/draftStore.js';
 
+function createProgress(selections, stepIndex = 0) {
+  return { selections, stepIndex, furthestIndex: stepIndex };
+}
+
 /**
- * Holds the selections and the current step; the step after the last, `reviewIndex`, is the review.
- * Every change is saved as the product's draft. A `preset` opens at the review and leaves that draft alone.
+ * Holds the selections, the current step and the furthest one opened; `reviewIndex` is the last.
+ * Any change from the defaults is saved as the product's draft. A `preset` opens at the review and leaves that draft alone.
  */
 export function useConfiguratorProgress(product, preset, reviewIndex) {
-  const createProgress = () => ({ selections: getDefaultSelections(product), stepIndex: 0 });
-  const [{ selections, stepIndex, isChanged }, setProgress] = useState(() =>
-    preset
-      ? { selections: preset.selections, stepIndex: reviewIndex }
-      : (findDraft(product.id) ?? createProgress()),
-  );
-  const [furthestIndex, setFurthestIndex] = useState(stepIndex);
+  const [progress, setProgress] = useState(() => {
+    if (preset) return createProgress(preset.selections, reviewIndex);
+    return findDraft(product.id) ?? createProgress(getDefaultSelections(product));
+  });
 
-  const shouldSaveDraft = isChanged && !preset;
+  const ownsDraft = !preset;
+  const hasChanges = !areDefaultSelections(product, progress.selections);
   useEffect(() => {
-    if (shouldSaveDraft) saveDraft({ productId: product.id, selections, stepIndex });
-  }, [shouldSaveDraft, product.id, selections, stepIndex]);
+    if (!ownsDraft) return;
+    if (hasChanges) saveDraft({ ...progress, productId: product.id });
+    else deleteDraft(product.id);
+  }, [ownsDraft, hasChanges, product.id, progress]);
 
-  const discardDraft = () => {
-    if (!preset) deleteDraft(product.id);
-  };
   return {
-    selections,
+    ...progress,
     // The catalogue may have lost steps since the draft was saved.
-    stepIndex: Math.min(stepIndex, reviewIndex),
-    furthestIndex,
-    discardDraft,
-    updateSelections: useCallback(
-      (update) =>
-        setProgress((current) => ({ ...current, selections: update(current.selections), isChanged: true })),
-      [],
-    ),
-    setStepIndex(index) {
-      setProgress((current) => ({ ...current, stepIndex: index, isChanged: true }));
-      setFurthestIndex(Math.max(furthestIndex, index));
-    },
-    resetProgress() {
-      setProgress(createProgress());
-      setFurthestIndex(0);
-      discardDraft();
-    },
+    stepIndex: Math.min(progress.stepIndex, reviewIndex),
+    updateSelections: useCallback((update) => {
+      setProgress((current) => ({ ...current, selections: update(current.selections) }));
+    }, []),
+    setStepIndex: useCallback((stepIndex) => {
+      setProgress((current) => ({
+        ...current,
+        stepIndex,
+        furthestIndex: Math.max(current.furthestIndex, stepIndex),
+      }));
+    }, []),
+    resetProgress: () => setProgress(createProgress(getDefaultSelections(product))),
   };
 }

@@ -1,21 +1,21 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
 import { listSteps } from '@hobandhatch/domain/options/steps.js';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Card } from '../../components/Card.js';
 import { Icon, IconDisc } from '../../components/Icon.js';
 import { Pill } from '../../components/Pill.js';
 import { SelectionList } from '../../components/SelectionList.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { useDraft } from '../../stores/draftStore.js';
+import { findDraft } from '../../stores/draftStore.js';
 
-export function useConfigureAction(product) {
-  const navigation = useNavigation();
-  return {
-    label: 'Configure',
-    onPress: () => navigation.navigate('Configurator', { productId: product.id }),
-  };
+/** Reads the draft on focus, so that taps in the configurator do not render the page below it. */
+function useDraft(productId) {
+  const [draft, setDraft] = useState(() => findDraft(productId));
+  useFocusEffect(useCallback(() => setDraft(findDraft(productId)), [productId]));
+  return draft;
 }
 
 function describeDraft({ unitExVatPence }) {

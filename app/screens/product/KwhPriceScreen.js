@@ -78,7 +78,13 @@ export function KwhPriceScreen({ navigation }) {
         <ErrorNotice error={mutation.error} />
       </Card>
       {Boolean(savedPricePence) && (
-        <Button label="Remove my price" variant="text" requiresConnection onPress={() => savePrice(null)} />
+        <Button
+          label="Remove my price"
+          variant="text"
+          isDisabled={mutation.isPending}
+          requiresConnection
+          onPress={() => savePrice(null)}
+        />
       )}
     </Screen>
   );

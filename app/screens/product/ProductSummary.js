@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Rating } from '../../components/Rating.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 
 const LONG_TITLE_LENGTH = 80;
 
-export function ProductSummary({ product, sku }) {
+export const ProductSummary = memo(({ product, sku }) => {
   const { brand, title, partNumber, ratingAvg, ratingCount } = product;
   return (
     <Stack gap="xs">
@@ -26,4 +27,4 @@ export function ProductSummary({ product, sku }) {
       </Row>
     </Stack>
   );
-}
+});

@@ -1,22 +1,23 @@
 import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/runningCost.js';
 import { useNavigation } from '@react-navigation/native';
-import { Icon } from '../../components/Icon.js';
+import { memo } from 'react';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles } from '../../theme/theme.js';
+import { InlineAction } from './InlineAction.js';
 
-function CostEstimate({ powerKw, gasKw, dutyHoursPerDay, kwhPricePence }) {
-  const costPence = calculateYearlyCostPence({ powerKw, dutyHoursPerDay }, kwhPricePence);
-  if (costPence === null) {
-    return (
-      <Text color="secondary">
-        There are no electricity figures for this product, so we can’t estimate it.
-      </Text>
-    );
-  }
+function explainMissingCost({ powerKw, gasKw, dutyHoursPerDay, hasElectricChoices }) {
+  if (powerKw && dutyHoursPerDay) return 'Tell us what you pay for electricity and we’ll work it out.';
+  if (hasElectricChoices && dutyHoursPerDay) return 'It depends on the electric options that you choose.';
+  if (gasKw && !powerKw) return 'This runs on gas, and we only estimate electricity.';
+  return 'There are no electricity figures for this product, so we can’t estimate it.';
+}
+
+function CostEstimate({ usage, kwhPricePence }) {
+  const costPence = calculateYearlyCostPence(usage, kwhPricePence);
+  if (costPence === null) return <Text color="secondary">{explainMissingCost(usage)}</Text>;
   return (
     <>
       <Text variant="title" color="primary">
@@ -24,14 +25,15 @@ function CostEstimate({ powerKw, gasKw, dutyHoursPerDay, kwhPricePence }) {
         <Text color="secondary"> per year</Text>
       </Text>
       <Text variant="caption" color="secondary">
-        {`${powerKw} kW × ${dutyHoursPerDay} h a day × 365 days at ${kwhPricePence}p per kWh.`}
-        {gasKw > 0 && ' Gas is not included.'}
+        {`${usage.powerKw} kW × ${usage.dutyHoursPerDay} h a day × 365 days at ${kwhPricePence}p per kWh.`}
+        {usage.gasKw > 0 && ' Gas is not included.'}
       </Text>
     </>
   );
 }
 
-export function RunningCost(figures) {
+/** `usage` is `{ powerKw, gasKw, dutyHoursPerDay, hasElectricChoices }`. */
+export const RunningCost = memo((usage) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -39,31 +41,22 @@ export function RunningCost(figures) {
   return (
     <Stack gap="xxs" style={styles.panel}>
       <Text variant="bodyStrong">Estimated running cost</Text>
-      {kwhPricePence ? (
-        <CostEstimate {...figures} kwhPricePence={kwhPricePence} />
-      ) : (
-        <Text color="secondary">Tell us what you pay for electricity and we’ll work it out.</Text>
-      )}
-      <Touchable
+      <CostEstimate usage={usage} kwhPricePence={kwhPricePence} />
+      <InlineAction
         role="link"
+        icon="create-outline"
+        label={kwhPricePence ? 'Change your kWh price' : 'Set your kWh price'}
         onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
-        style={styles.link}
-      >
-        <Text variant="bodyStrong" color="primary">
-          {kwhPricePence ? 'Change your kWh price' : 'Set your kWh price'}
-        </Text>
-        <Icon name="chevron-forward" size={16} color="primary" />
-      </Touchable>
+      />
     </Stack>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   panel: {
-    paddingTop: spacing.md,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
     backgroundColor: colors.primaryFill,
   },
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -1,4 +1,5 @@
 import { listBlockingProblems } from '@hobandhatch/domain/options/savedSelections.js';
+import { getSaleState } from '@hobandhatch/domain/saleState.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWishlistMutation } from '../../api/wishlist.js';
 import { Button } from '../../components/Button.js';
@@ -16,18 +17,15 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { addBasketLine } from '../../stores/basketStore.js';
 import { showToast } from '../../stores/feedbackStore.js';
 import { createStyles } from '../../theme/theme.js';
-import { confirmAddition } from '../product/purchase/usePurchase.js';
+import { confirmAddition } from '../product/purchase/confirmAddition.js';
 import { useEditOptions } from '../product/useEditOptions.js';
 
-function getMainAction({ line, problems, saleState }, openItem) {
-  if (saleState === 'available' && problems.length === 0) {
+function getMainAction({ product, line, problems }, openItem) {
+  const isOnSale = ['available', 'collectionOnly'].includes(getSaleState(product));
+  if (isOnSale && problems.length === 0) {
     return { label: 'Add to basket', onPress: () => addBasketLine(line) && confirmAddition() };
   }
-  return {
-    label: saleState === 'available' ? 'Choose options' : 'View product',
-    variant: 'tinted',
-    onPress: openItem,
-  };
+  return { label: isOnSale ? 'Choose options' : 'View product', variant: 'tinted', onPress: openItem };
 }
 
 export function WishlistCard({ item }) {
@@ -36,14 +34,12 @@ export function WishlistCard({ item }) {
   const editOptions = useEditOptions();
   const isOnline = useIsOnline();
   const mutation = useWishlistMutation();
-  const { productId, line, problems, isDiscontinued } = item;
+  const { productId, product, line, problems } = item;
   const outdatedMessages = listBlockingProblems(problems).map(({ message }) => message);
   const isOutdated = outdatedMessages.length > 0;
 
   const openItem = () =>
-    item.configurationId || line.selections.length > 0
-      ? editOptions(line)
-      : navigation.navigate('Product', { productId });
+    item.isCustomised ? editOptions(line) : navigation.navigate('Product', { productId });
   const removeItem = () => {
     mutation.mutate({ item, isSaved: false });
     const undoAction = { label: 'Undo', onPress: () => mutation.mutate({ item, isSaved: true }) };
@@ -55,15 +51,15 @@ export function WishlistCard({ item }) {
     <Card testID="wishlist-item" style={styles.fill}>
       <Touchable onPress={openItem} style={[styles.fill, styles.summary]}>
         <ProductImage url={line.imageUrl} style={styles.image} />
-        <Stack gap="xs" isFlexible>
+        <Stack gap="sm" isFlexible>
           <Text variant="bodyStrong" numberOfLines={3}>
             {line.title}
           </Text>
           <SelectionList selections={line.selections} />
-          {!isDiscontinued && !isOutdated && (
+          {!product.isDiscontinued && !isOutdated && (
             <Price exVatPence={line.unitExVatPence} vatRate={line.vatRate} />
           )}
-          <StockPill product={{ ...item, isMadeToOrder: line.isMadeToOrder }} />
+          <StockPill product={product} />
         </Stack>
       </Touchable>
       {isOutdated && <Notice tone="warning" message={outdatedMessages.join(' ')} />}

@@ -66,3 +66,16 @@ export function toChoiceIndexes({ entries, indexById, variableOf }, selections) 
   }
   return [...indexByVariable.values()].sort((left, right) => left - right);
 }
+
+/**
+ * Returns the index of `choiceId` as `target`, as `others` the selected choices that it would not replace,
+ * and as `excluded` those of them that exclude it directly.
+ */
+export function indexChoiceRequest(rules, selections, choiceId) {
+  const target = rules.indexById.get(choiceId);
+  const others = toChoiceIndexes(rules, selections).filter(
+    (index) => rules.variableOf[index] !== rules.variableOf[target],
+  );
+  const exclusions = new Set(rules.exclusions[target]);
+  return { target, others, excluded: others.filter((index) => exclusions.has(index)) };
+}

@@ -1,3 +1,4 @@
+import { readSuccessBody } from '../../support/apiClient.js';
 import { getScreen, pressButton } from './app.js';
 import { expect } from './fixtures.js';
 
@@ -26,4 +27,16 @@ export async function shareItem(page) {
   const url = await dialog.getByRole('paragraph').textContent();
   await pressButton(dialog, 'Close');
   return new URL(url);
+}
+
+export async function findProductId(shop, q) {
+  const { items } = await readSuccessBody(shop.guest.get('/products', { q, type: 'product' }));
+  return items[0].id;
+}
+
+export function scrollToText(page, text) {
+  return getScreen(page)
+    .getByText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
 }

@@ -9,7 +9,7 @@ import { DEPTH_RATIO } from './geometry.js';
 
 const MARGIN_RATIO = 1.18;
 
-function ModulePicture({ choice }) {
+const ModulePicture = memo(({ choice }) => {
   const layout = layOutModule(choice);
   const heightMm = layout.heightMm + layout.depthMm * DEPTH_RATIO;
   const sideMm = Math.max(layout.widthMm, heightMm) * MARGIN_RATIO;
@@ -22,16 +22,14 @@ function ModulePicture({ choice }) {
       <Elevation layout={layout} pointMm={sideMm / sizes.field} />
     </Svg>
   );
-}
-
-const MemoisedModulePicture = memo(ModulePicture);
+});
 
 /** Draws `choice` on its own if it is a module with drawing parts, and nothing otherwise. */
 export function ModuleThumbnail({ choice, style }) {
   if (!layOutModule(choice)) return null;
   return (
     <View aria-hidden style={[style, { backgroundColor: fixedColors.imageBackground }]}>
-      <MemoisedModulePicture choice={choice} />
+      <ModulePicture choice={choice} />
     </View>
   );
 }

@@ -1,30 +1,40 @@
 import { Checkbox } from '../../../components/Checkbox.js';
 import { Stack } from '../../../components/Stack.js';
+import { memoiseByValue } from '../memoiseByValue.js';
 import { PriceDelta } from './PriceDelta.js';
+import { ProblemNotices } from './ProblemNotices.js';
 import { UnavailableReason } from './UnavailableReason.js';
 
-export function AddonChoices({ field }) {
-  const { product, option, selectedChoices, unavailableChoices, actions } = field;
+const AddonChoice = memoiseByValue(({ product, option, actions, state }) => {
+  const { choice, isSelected, isAvailable, problems } = state;
+  return (
+    <>
+      <Checkbox
+        label={choice.label}
+        description={choice.description}
+        trailing={<PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={!isAvailable} />}
+        isChecked={isSelected}
+        isDisabled={!isAvailable}
+        onChange={() => actions.toggleChoice(option, choice)}
+      />
+      <ProblemNotices product={product} problems={problems} actions={actions} />
+      {!isAvailable && <UnavailableReason option={option} choice={choice} actions={actions} />}
+    </>
+  );
+});
+
+export function AddonChoices({ product, option, actions, choiceStates }) {
   return (
     <Stack role="group" aria-label={option.name} gap="xs">
-      {option.choices.map((choice) => {
-        const isAvailable = !unavailableChoices.includes(choice);
-        return (
-          <Stack key={choice.id} gap="xs">
-            <Checkbox
-              label={choice.label}
-              description={choice.description}
-              trailing={
-                <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={!isAvailable} />
-              }
-              isChecked={selectedChoices.includes(choice)}
-              isDisabled={!isAvailable}
-              onChange={() => actions.toggleChoice(option, choice)}
-            />
-            {!isAvailable && <UnavailableReason field={field} choice={choice} />}
-          </Stack>
-        );
-      })}
+      {choiceStates.map((state) => (
+        <AddonChoice
+          key={state.choice.id}
+          product={product}
+          option={option}
+          actions={actions}
+          state={state}
+        />
+      ))}
     </Stack>
   );
 }

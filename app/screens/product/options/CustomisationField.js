@@ -2,10 +2,12 @@ import { describeNumberRange, stepNumber } from '@hobandhatch/domain/options/cus
 import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';
-import { Row } from '../../../components/Stack.js';
+import { Row, Stack } from '../../../components/Stack.js';
 import { TextField } from '../../../components/TextField.js';
 import { createStyles } from '../../../theme/theme.js';
 import { parseDecimal } from '../parseDecimal.js';
+import { HelpText } from './HelpText.js';
+import { memoiseByValue } from '../memoiseByValue.js';
 import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
 
 const MAX_NUMBER_LENGTH = 12;
@@ -35,7 +37,7 @@ function NumberInput({ product, option, value, price, onChange, ...fieldProps })
     <TextField
       {...fieldProps}
       hint={`${describeNumberRange(option)}${stepPrice ? ` at ${stepPrice} each` : ''}.`}
-      placeholder={String(standardValue)}
+      placeholder={String(standardValue || `${option.min} to ${option.max}`)}
       inputMode={option.min < 0 ? 'text' : 'decimal'}
       maxLength={MAX_NUMBER_LENGTH}
       // "12." and "12" are one value, and the field keeps whichever was typed.
@@ -69,7 +71,6 @@ function TextValueInput({ product, option, value, price, onChange, ...fieldProps
       }
       autoCorrect={false}
       autoCapitalize="none"
-      returnKeyType="done"
       value={text}
       onChangeText={onChange}
       suffix={<Row style={styles.price}>{price}</Row>}
@@ -77,32 +78,30 @@ function TextValueInput({ product, option, value, price, onChange, ...fieldProps
   );
 }
 
-/** A `text` or `number` option. Its `problem` waits while the customer types, unless it stopped an action. */
-export function CustomisationField({
-  product,
-  option,
-  value,
-  priceDeltaPence,
-  problem,
-  isReported,
-  actions,
-}) {
-  const [isTyping, setIsTyping] = useState(false);
-  const Input = option.kind === 'number' ? NumberInput : TextValueInput;
-  const notes = [option.unit, !isOptionRequired(option) && 'optional'].filter(Boolean);
-  return (
-    <Input
-      product={product}
-      option={option}
-      label={notes.length > 0 ? `${option.name} (${notes.join(', ')})` : option.name}
-      value={value}
-      price={<PriceDelta product={product} deltaPence={priceDeltaPence} />}
-      error={isTyping && !isReported ? undefined : problem?.message}
-      onFocus={() => setIsTyping(true)}
-      onBlur={() => setIsTyping(false)}
-      onChange={(nextValue) => actions.setCustomValue(option, nextValue)}
-    />
-  );
-}
+/** A `text` or `number` option. Its problem waits while the customer types, unless it stopped an action. */
+export const CustomisationField = memoiseByValue(
+  ({ product, option, actions, problems: [problem], value, priceDeltaPence, viewRef }) => {
+    const [isTyping, setIsTyping] = useState(false);
+    const Input = option.kind === 'number' ? NumberInput : TextValueInput;
+    const notes = [option.unit, !isOptionRequired(option) && 'optional'].filter(Boolean);
+    return (
+      <Stack ref={viewRef} collapsable={false} gap="xxs">
+        <Input
+          product={product}
+          option={option}
+          label={notes.length > 0 ? `${option.name} (${notes.join(', ')})` : option.name}
+          value={value}
+          price={<PriceDelta product={product} deltaPence={priceDeltaPence} />}
+          error={isTyping && !problem?.isReported ? undefined : problem?.message}
+          returnKeyType="done"
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
+          onChange={(nextValue) => actions.setCustomValue(option, nextValue)}
+        />
+        <HelpText text={option.helpText} />
+      </Stack>
+    );
+  },
+);
 
 const useStyles = createStyles(({ spacing }) => ({ price: { paddingRight: spacing.sm } }));

@@ -9,7 +9,7 @@ import { createStyles, useTheme } from '../../../theme/theme.js';
 
 /**
  * The platform's picker of `items` (`{ value, label, isEnabled }`) behind one field, where a long label wraps.
- * On iOS the picker is a wheel, which the field unfolds. Elsewhere it lies transparent over the field.
+ * On iOS the picker is a wheel, which the field expands. Elsewhere it lies transparent over the field.
  */
 export function PickerField({ label, items, value, valueLabel, trailing, isInvalid, onChange }) {
   const { colors } = useTheme();
@@ -41,6 +41,11 @@ export function PickerField({ label, items, value, valueLabel, trailing, isInval
   );
 
   if (isWheel) {
+    // Left open, the wheel would take the next swipe that is meant for the page, and change the choice.
+    const chooseAndCollapse = (nextValue) => {
+      setIsActive(false);
+      onChange(nextValue);
+    };
     return (
       <View>
         <Touchable
@@ -50,7 +55,8 @@ export function PickerField({ label, items, value, valueLabel, trailing, isInval
         >
           {field}
         </Touchable>
-        {isActive && renderPicker({ itemStyle: styles.wheelItem, numberOfLines: 2 })}
+        {isActive &&
+          renderPicker({ itemStyle: styles.wheelItem, numberOfLines: 2, onValueChange: chooseAndCollapse })}
       </View>
     );
   }
@@ -83,7 +89,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) =
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view that is fully transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     backgroundColor: colors.surface,
   },
   wheelItem: typography.input,

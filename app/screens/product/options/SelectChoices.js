@@ -1,32 +1,47 @@
 import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
 import { useState } from 'react';
-import { Button } from '../../../components/Button.js';
-import { Text } from '../../../components/Text.js';
+import { InlineAction } from '../InlineAction.js';
+import { HelpText } from './HelpText.js';
 import { PickerField } from './PickerField.js';
-import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
+import { formatChoiceWithPrice, PriceDelta } from './PriceDelta.js';
+import { ProblemNotices } from './ProblemNotices.js';
 import { UnavailableReason } from './UnavailableReason.js';
 
-const MAX_UNFOLDED_REASONS = 2;
+const MAX_UNCOLLAPSED_REASONS = 2;
 
-function buildPickerItem({ product, unavailableChoices }, choice) {
-  const isEnabled = !unavailableChoices.includes(choice);
-  const note = isEnabled ? formatPriceDelta(product, choice.priceDeltaPence) : 'not available';
-  return { value: choice.id, label: note ? `${choice.label} (${note})` : choice.label, isEnabled };
+function buildPickerItem(product, { choice, isAvailable }) {
+  const label = isAvailable ? formatChoiceWithPrice(product, choice) : `${choice.label} (not available)`;
+  return { value: choice.id, label, isEnabled: isAvailable };
+}
+
+function UnavailableReasons({ option, actions, choiceStates }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const unavailableStates = choiceStates.filter(({ isAvailable }) => !isAvailable);
+  if (!isExpanded && unavailableStates.length > MAX_UNCOLLAPSED_REASONS) {
+    return (
+      <InlineAction
+        icon="help-circle-outline"
+        label={`See why ${unavailableStates.length} choices aren’t available`}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+  return unavailableStates.map(({ choice }) => (
+    <UnavailableReason key={choice.id} option={option} choice={choice} actions={actions} isNamed />
+  ));
 }
 
 /** A picker, with the reason for each unavailable choice below it, since no platform's picker has room for one. */
-export function SelectChoices({ field }) {
-  const { product, option, selectedChoices, unavailableChoices, actions } = field;
-  const [isUnfolded, setIsUnfolded] = useState(false);
-  const [selectedChoice] = selectedChoices;
+export function SelectChoices({ product, option, actions, choiceStates, isInvalid, onClear }) {
+  const selectedChoice = choiceStates.find(({ isSelected }) => isSelected)?.choice;
   const emptyLabel = isOptionRequired(option) ? 'Choose…' : 'None';
 
   const changeChoice = (choiceId) => {
-    const choice = option.choices.find(({ id }) => id === choiceId);
-    if (!choice) actions.removeSelection({ optionId: option.id });
-    // The iOS wheel stops on any item, and turns back when its value does not change.
-    else if (unavailableChoices.includes(choice)) actions.setSwitchTarget({ option, choice });
-    else if (choice !== selectedChoice) actions.toggleChoice(option, choice);
+    const state = choiceStates.find(({ choice }) => choice.id === choiceId);
+    if (!state) onClear();
+    else if (state.isAvailable) actions.selectChoice(option, state.choice);
+    // The iOS wheel cannot disable an item.
+    else actions.setSwitchTarget({ option, choice: state.choice });
   };
 
   return (
@@ -35,31 +50,21 @@ export function SelectChoices({ field }) {
         label={option.name}
         items={[
           { value: '', label: emptyLabel, isEnabled: true },
-          ...option.choices.map((choice) => buildPickerItem(field, choice)),
+          ...choiceStates.map((state) => buildPickerItem(product, state)),
         ]}
         value={selectedChoice?.id ?? ''}
         valueLabel={selectedChoice?.label ?? emptyLabel}
         trailing={<PriceDelta product={product} deltaPence={selectedChoice?.priceDeltaPence} />}
-        isInvalid={field.isReported && field.problems.length > 0}
+        isInvalid={isInvalid}
         onChange={changeChoice}
       />
-      {Boolean(selectedChoice?.description) && (
-        <Text variant="caption" color="secondary">
-          {selectedChoice.description}
-        </Text>
-      )}
-      {isUnfolded || unavailableChoices.length <= MAX_UNFOLDED_REASONS ? (
-        unavailableChoices.map((choice) => (
-          <UnavailableReason key={choice.id} field={field} choice={choice} isNamed />
-        ))
-      ) : (
-        <Button
-          label={`See why ${unavailableChoices.length} choices aren’t available`}
-          variant="text"
-          isCompact
-          onPress={() => setIsUnfolded(true)}
-        />
-      )}
+      <HelpText text={selectedChoice?.description} />
+      <ProblemNotices
+        product={product}
+        problems={choiceStates.flatMap(({ problems }) => problems)}
+        actions={actions}
+      />
+      <UnavailableReasons option={option} actions={actions} choiceStates={choiceStates} />
     </>
   );
 }

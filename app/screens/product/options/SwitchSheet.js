@@ -1,4 +1,3 @@
-import { explainUnavailability } from '@hobandhatch/domain/options/availability.js';
 import { planSwitch } from '@hobandhatch/domain/options/planSwitch.js';
 import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
 import { isOptionRequired, listSelectedChoices } from '@hobandhatch/domain/options/selections.js';
@@ -55,7 +54,7 @@ function SwitchPreview({ editor, option, choice, onClose }) {
   };
   return (
     <>
-      <Text color="secondary">{explainUnavailability(product, selections, choice.id).message}</Text>
+      <Text color="secondary">{editor.explainChoice(choice.id).message}</Text>
       <Stack style={styles.changes}>
         <ChangeRow option={option} from={replacedChoice} to={choice} />
         {plan.changes.map((change) => (

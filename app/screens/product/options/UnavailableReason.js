@@ -1,45 +1,35 @@
-import { explainUnavailability } from '@hobandhatch/domain/options/availability.js';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon.js';
 import { Text } from '../../../components/Text.js';
-import { Touchable } from '../../../components/Touchable.js';
 import { createStyles } from '../../../theme/theme.js';
+import { InlineAction } from '../InlineAction.js';
+
+/** Holds the editor's `explainChoice`, so that a tap renders the reasons again but not the fields around them. */
+export const ExplainerContext = createContext(null);
+
+function ReasonMessage({ choiceId }) {
+  const explainChoice = use(ExplainerContext);
+  return useMemo(() => explainChoice(choiceId).message, [explainChoice, choiceId]);
+}
 
 /** Says which selections rule out `choice`, and offers the switch. `isNamed` adds the choice's label. */
-export function UnavailableReason({ field, choice, isNamed, style }) {
-  const styles = useStyles();
-  const { product, option, allSelections, actions } = field;
-  const { message } = useMemo(
-    () => explainUnavailability(product, allSelections, choice.id),
-    [product, allSelections, choice],
-  );
+export function UnavailableReason({ option, choice, actions, isNamed, style }) {
   return (
-    <View style={[styles.panel, style]}>
+    <View style={[useStyles().panel, style]}>
+      {isNamed && <Text variant="captionStrong">{choice.label}</Text>}
       <Text variant="caption" color="secondary">
-        {isNamed && <Text variant="captionStrong">{choice.label}: </Text>}
-        {message}
+        <ReasonMessage choiceId={choice.id} />
       </Text>
-      <Touchable
+      <InlineAction
+        icon="swap-horizontal"
+        label="Switch to this"
         aria-label={`Switch to this: ${choice.label}`}
         onPress={() => actions.setSwitchTarget({ option, choice })}
-        style={styles.action}
-      >
-        <Icon name="swap-horizontal" size={16} color="primary" />
-        <Text variant="bodyStrong" color="primary">
-          Switch to this
-        </Text>
-      </Touchable>
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  panel: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.tile,
-    backgroundColor: colors.background,
-  },
-  action: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.sm },
+  panel: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background },
 }));

@@ -1,45 +1,75 @@
 import { calculateAvailability } from '@hobandhatch/domain/options/availability.js';
+import { createExplainer } from '@hobandhatch/domain/options/createExplainer.js';
 import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
-import { removeSelection, setCustomValue, toggleChoice } from '@hobandhatch/domain/options/selections.js';
+import {
+  listChoices,
+  listRequiredChoices,
+  removeSelection,
+  selectChoice,
+  setCustomValue,
+  toggleChoice,
+} from '@hobandhatch/domain/options/selections.js';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { spacing } from '../../../theme/metrics.js';
 
-const SCROLL_MARGIN = 2 * spacing.xxl;
+const MAX_REMEDIES = 3;
+
+/** Returns the available `{ option, choice }` entries that would each meet a `requirement` problem. */
+function listRemedies({ product, unavailableChoiceIds }, { code, choiceId }) {
+  if (code !== 'requirement') return [];
+  const owner = listChoices(product).find(({ choice }) => choice.id === choiceId);
+  return listRequiredChoices(product, owner.choice)
+    .filter(({ choice }) => !unavailableChoiceIds.has(choice.id))
+    .slice(0, MAX_REMEDIES);
+}
+
+function evaluateSelections(product, selections) {
+  return {
+    product,
+    selections,
+    item: resolveSelections(product, selections),
+    unavailableChoiceIds: calculateAvailability(product, selections).unavailableChoiceIds,
+    explainChoice: createExplainer(product, selections),
+  };
+}
 
 /**
  * Connects `selections` to the options engine for the product page and the configurator.
  * `updateSelections(update)` must be stable, and `scrollRef` is the ScrollView that holds the fields.
+ * The editor's `problems` are the item's, each with its `remedies` and whether it stopped an action (`isReported`).
  */
 export function useOptionEditor({ product, selections, updateSelections, scrollRef }) {
-  const item = useMemo(() => resolveSelections(product, selections), [product, selections]);
-  const { unavailableChoiceIds } = useMemo(
-    () => calculateAvailability(product, selections),
-    [product, selections],
-  );
-  // The problems that stopped the customer's last action. The field of the first scrolls into view.
+  const evaluation = useMemo(() => evaluateSelections(product, selections), [product, selections]);
   const [reportedProblems, setReportedProblems] = useState([]);
   // The `{ option, choice }` whose switch is being previewed.
   const [switchTarget, setSwitchTarget] = useState(null);
 
-  const actions = useMemo(
-    () => ({
-      setSwitchTarget,
+  const actions = useMemo(() => {
+    const bindEdit =
+      (edit) =>
+      (...args) =>
+        updateSelections((current) => edit(current, ...args));
+    return {
+      selectChoice: bindEdit(selectChoice),
+      toggleChoice: bindEdit(toggleChoice),
+      setCustomValue: bindEdit(setCustomValue),
+      removeSelection: bindEdit(removeSelection),
       setSelections: (nextSelections) => updateSelections(() => nextSelections),
-      toggleChoice: (option, choice) => updateSelections((current) => toggleChoice(current, option, choice)),
-      setCustomValue: (option, value) =>
-        updateSelections((current) => setCustomValue(current, option, value)),
-      removeSelection: (selection) => updateSelections((current) => removeSelection(current, selection)),
+      setSwitchTarget,
       reportProblems(problems) {
+        // A copy, so that reporting the same problems again scrolls again.
         setReportedProblems([...problems]);
         if (problems.length > 0) AccessibilityInfo.announceForAccessibility(problems[0].message);
       },
-      scrollToView: (view) =>
-        view.measureLayout(scrollRef.current.getInnerViewRef(), (left, top) =>
-          scrollRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN) }),
-        ),
-    }),
-    [updateSelections, scrollRef],
-  );
-  return { product, selections, item, unavailableChoiceIds, reportedProblems, switchTarget, actions };
+    };
+  }, [updateSelections]);
+
+  return useMemo(() => {
+    const problems = evaluation.item.problems.map((problem) => ({
+      ...problem,
+      remedies: listRemedies(evaluation, problem),
+      isReported: reportedProblems.some(({ message }) => message === problem.message),
+    }));
+    return { ...evaluation, problems, reportedProblems, switchTarget, scrollRef, actions };
+  }, [evaluation, reportedProblems, switchTarget, scrollRef, actions]);
 }

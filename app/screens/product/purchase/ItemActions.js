@@ -1,4 +1,4 @@
-import { getDefaultSelections, getLineKey } from '@hobandhatch/domain/options/selections.js';
+import { areDefaultSelections } from '@hobandhatch/domain/options/selections.js';
 import { buildWishlistItem } from '@hobandhatch/domain/wishlist.js';
 import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';
@@ -63,8 +63,7 @@ export function ShareButton({ purchase: { product, line, guardSave }, isIconOnly
 
   const getLinkPath = async () => {
     const { productId, selections } = line;
-    if (getLineKey(line) === getLineKey({ productId, selections: getDefaultSelections(product) }))
-      return `/p/${productId}`;
+    if (areDefaultSelections(product, selections)) return `/p/${productId}`;
     const { shareCode } = await mutation.mutateAsync({ productId, selections });
     return `/c/${shareCode}`;
   };

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
 import { Notice } from '../../../components/Notice.js';
@@ -6,6 +8,8 @@ import { QuantityStepper } from '../../../components/QuantityStepper.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { StockPill } from '../../../components/StockPill.js';
 import { Text } from '../../../components/Text.js';
+import { createStyles } from '../../../theme/theme.js';
+import { memoiseByValue } from '../memoiseByValue.js';
 
 const SALE_NOTICES = {
   discontinued: {
@@ -23,35 +27,49 @@ const SALE_NOTICES = {
   },
 };
 
-function listSupplyNotes({ product, line, saleState }, { deliveryOnlyLabels }) {
+const MemoisedStepper = memo(QuantityStepper);
+
+function listSupplyNotes({ product, line: { leadTimeDays, qty }, saleState, isDeliveryOnly }) {
   if (saleState === 'discontinued') return [];
-  const { leadTimeDays, qty } = line;
+  const leadTime = `Lead time ${leadTimeDays} working ${leadTimeDays === 1 ? 'day' : 'days'}`;
+  const exceedsStock = saleState === 'available' && !product.isMadeToOrder && qty > product.stock;
   return [
-    leadTimeDays > 0 && {
-      icon: 'time-outline',
-      text: `Lead time ${leadTimeDays} working ${leadTimeDays === 1 ? 'day' : 'days'}`,
+    leadTimeDays > 0 && { icon: 'time-outline', text: leadTime },
+    isDeliveryOnly && { icon: 'cube-outline', text: 'Delivery only' },
+    exceedsStock && {
+      icon: 'warning-outline',
+      color: 'warning',
+      text: `We can deliver ${product.stock} now`,
     },
-    (product.isMadeToOrder || deliveryOnlyLabels.length > 0) && {
-      icon: 'cube-outline',
-      text: 'Delivery only',
-    },
-    saleState === 'available' &&
-      !product.isMadeToOrder &&
-      qty > product.stock && {
-        icon: 'warning-outline',
-        color: 'warning',
-        text: `We can deliver ${product.stock} now`,
-      },
   ].filter(Boolean);
 }
 
+const Supply = memoiseByValue(({ product, notes }) => {
+  return (
+    <Row isWrapping>
+      <View>
+        <StockPill product={product} />
+      </View>
+      <Stack gap="xxs" style={useStyles().notes}>
+        {notes.map(({ icon, text, color = 'secondary' }) => (
+          <Row key={icon} gap="xs">
+            <Icon name={icon} size={16} color={color} />
+            <Text variant="caption" color={color}>
+              {text}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Row>
+  );
+});
+
 /** The unit price as configured, the quantity, and when and how the item can be supplied. */
-export function PriceCard({ editor, purchase, isStartingPrice }) {
+export function PriceCard({ purchase, isStartingPrice }) {
   const { product, line, saleState } = purchase;
-  const isSold = saleState !== 'discontinued';
   return (
     <Card>
-      {isSold && (
+      {saleState !== 'discontinued' && (
         <Row isSpread isWrapping>
           <Stack testID="unit-price" gap="xxs">
             {isStartingPrice && line.unitExVatPence !== null && (
@@ -61,21 +79,13 @@ export function PriceCard({ editor, purchase, isStartingPrice }) {
             )}
             <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant="display" />
           </Stack>
-          {!isStartingPrice && <QuantityStepper value={line.qty} onChange={purchase.setQty} />}
+          {!isStartingPrice && <MemoisedStepper value={line.qty} onChange={purchase.setQty} />}
         </Row>
       )}
-      <Row isWrapping>
-        <StockPill product={product} />
-        {listSupplyNotes(purchase, editor.item).map(({ icon, text, color = 'secondary' }) => (
-          <Row key={icon} gap="xs">
-            <Icon name={icon} size={16} color={color} />
-            <Text variant="caption" color={color}>
-              {text}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <Supply product={product} notes={listSupplyNotes(purchase)} />
       {SALE_NOTICES[saleState] && <Notice {...SALE_NOTICES[saleState]} />}
     </Card>
   );
 }
+
+const useStyles = createStyles(() => ({ notes: { flexShrink: 1 } }));

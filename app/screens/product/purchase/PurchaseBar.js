@@ -2,21 +2,43 @@ import { Button } from '../../../components/Button.js';
 import { Price } from '../../../components/Price.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
 
-/** The running total beside the screen's main `action`, which is the props of a Button. */
-export function PurchaseBar({ purchase: { line, saleState }, action }) {
+function RunningTotal({ line: { unitExVatPence, qty, vatRate } }) {
   const styles = useStyles();
-  const { unitExVatPence, qty, vatRate } = line;
+  if (unitExVatPence === null) return null;
   return (
-    <Row gap="sm" isSpread isWrapping>
-      {saleState !== 'discontinued' && unitExVatPence !== null && (
-        <Stack testID="running-total" aria-live="polite" gap="xxs" style={styles.total}>
-          {qty > 1 && <Text variant="captionStrong">Total for {qty}</Text>}
-          <Price exVatPence={unitExVatPence * qty} vatRate={vatRate} />
+    <Stack testID="running-total" aria-live="polite" gap="xxs" style={styles.total}>
+      {qty > 1 && <Text variant="captionStrong">Total for {qty}</Text>}
+      <Price exVatPence={unitExVatPence * qty} vatRate={vatRate} />
+    </Stack>
+  );
+}
+
+/**
+ * The running total beside the screen's main `action`, which is the props of a Button.
+ * With `isWide`, they fill the right half of a tablet, and the left half names the item.
+ */
+export function PurchaseBar({ purchase: { line, saleState }, action, isWide }) {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  return (
+    <Row gap="xl">
+      {isWide && isTablet && (
+        <Stack gap="xxs" isFlexible>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {line.title}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {line.sku}
+          </Text>
         </Stack>
       )}
-      <Button {...action} style={styles.action} />
+      <Row gap="sm" isFlexible isWrapping>
+        {saleState !== 'discontinued' && <RunningTotal line={line} />}
+        <Button {...action} style={styles.action} />
+      </Row>
     </Row>
   );
 }

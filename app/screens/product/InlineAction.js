@@ -1,0 +1,28 @@
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { createStyles } from '../../theme/theme.js';
+
+/** A text button that lines up with the explanation above it. */
+export function InlineAction({ icon, label, ...props }) {
+  return (
+    <Touchable {...props} style={useStyles().action}>
+      <Icon name={icon} size={16} color="primary" />
+      <Text variant="bodyStrong" color="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    // The touch target extends into the container's padding.
+    marginBottom: -spacing.sm,
+  },
+}));

@@ -1,0 +1,19 @@
+import { Notice } from '../../../components/Notice.js';
+import { InlineAction } from '../InlineAction.js';
+import { formatChoiceWithPrice } from './PriceDelta.js';
+
+/** Shows each of an editor's `problems`, with a button for each choice that would resolve it. */
+export function ProblemNotices({ product, problems, actions }) {
+  return problems.map(({ message, isReported, remedies }) => (
+    <Notice key={message} tone={isReported ? 'danger' : 'warning'} message={message}>
+      {remedies.map(({ option, choice }) => (
+        <InlineAction
+          key={choice.id}
+          icon="add-circle-outline"
+          label={`${option.kind === 'addon' ? 'Add' : 'Choose'} ${formatChoiceWithPrice(product, choice)}`}
+          onPress={() => actions.selectChoice(option, choice)}
+        />
+      ))}
+    </Notice>
+  ));
+}
