@@ -17,10 +17,10 @@
  * - cancelPayment({ attemptId, providerRef }), which returns the actual state when it is too late to cancel.
  * A requiresAction payment has `isApplicationOpen: true` while a credit application is in progress.
  *
- * - verifyWebhook({ headers, rawBody }) returns null for an invalid signature, else one of
- *   `{ type: 'payment', providerRef, attemptId? }`, `{ type: 'reversal', providerRef }`,
- *   `{ type: 'refund', providerRef, providerRefundRef, amountPence, refundId? }` (a completed refund),
- *   `{ type: 'cardTokenDeleted', processorRef }` and `{ type: 'ignored' }`. `rawBody` is a Buffer.
+ * - verifyWebhook({ headers, rawBody }), where `rawBody` is a Buffer, returns null for an invalid signature,
+ *   `{ type: 'ignored' }`, `{ type: 'cardTokenDeleted', processorRef }`, or `{ type, providerRef, attemptId? }`
+ *   with the type payment, reversal or refund. A refund has completed, and adds
+ *   `{ providerRefundRef, amountPence, refundId? }`.
  * - refundPayment({ refundId, providerRef, providerRefundRef?, amountPence, currency }), where the provider has
  *   it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef }`. Given
  *   `providerRefundRef`, it reads that refund's current status.

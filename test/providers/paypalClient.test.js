@@ -63,7 +63,7 @@ test('an error holds neither the values that PayPal repeats nor a card token', a
 });
 
 describe('webhooks', () => {
-  test('an approval or capture names the order and the attempt, and a reversal the order', async () => {
+  test('an approval, a capture and a reversal name the order and the attempt', async () => {
     const request = buildPaymentRequest('paypal');
     const { providerRef } = await completePayment(createAdapterDriver(adapters, 'paypal'), request);
     const capture = adapters.paypal.findOrderCapture(providerRef);
@@ -77,7 +77,10 @@ describe('webhooks', () => {
       id: 'REFUND',
       links: [{ rel: 'up', href: `https://paypal.test/v2/payments/captures/${capture.id}` }],
     };
-    expect(await verifyEvent('PAYMENT.CAPTURE.REVERSED', refund)).toEqual({ type: 'reversal', providerRef });
+    expect(await verifyEvent('PAYMENT.CAPTURE.REVERSED', refund)).toEqual({
+      ...expectedEvent,
+      type: 'reversal',
+    });
   });
 
   test.each([

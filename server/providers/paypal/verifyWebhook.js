@@ -18,11 +18,11 @@ const eventSchema = z.object({ event_type: z.string(), resource: z.looseObject({
 /** A capture without an order belongs to another integration on the same PayPal account. */
 function buildCaptureEvent(capture, fields) {
   const providerRef = capture.supplementary_data?.related_ids?.order_id;
-  return providerRef ? { ...fields, providerRef } : IGNORED_EVENT;
+  return providerRef ? { ...fields, providerRef, attemptId: capture.custom_id } : IGNORED_EVENT;
 }
 
 function readCaptureEvent(client, capture) {
-  return buildCaptureEvent(capture, { type: 'payment', attemptId: capture.custom_id });
+  return buildCaptureEvent(capture, { type: 'payment' });
 }
 
 /** A refund, which is also the resource of a reversal, identifies its capture only by a link. */

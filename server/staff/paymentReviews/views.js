@@ -36,7 +36,7 @@ const KINDS = {
   externalRefund: {
     label: 'Outside refund',
     instruction:
-      'Check in the provider’s dashboard that it was meant, and cancel the order if it should not be sent. Do not refund this amount again.',
+      'Check in the provider’s dashboard that it was meant, and cancel the order if the goods should not go out. Do not refund this amount again.',
   },
   reversal: {
     label: 'Reversed payment',

@@ -1,4 +1,8 @@
+import { jest } from '@jest/globals';
 import { startDevServer } from '../../../dev/server/startDevServer.js';
+import { deleteAccount } from '../../../server/accounts/deleteAccount.js';
+import { findOrder } from '../../../server/orders/queries.js';
+import { listCustomerTokens } from '../../fakes/queries.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { TEST_CARDS } from '../../support/factories.js';
 import {
@@ -12,6 +16,7 @@ import {
   expectPaidOnce,
   expectRefusal,
   expectUnpaid,
+  interceptProviderCall,
   loseProviderResponse,
   setUpPaymentShop,
   spyOnProvider,
@@ -78,6 +83,42 @@ describe('a lost response', () => {
     await purchase.confirmPayment().expect(402);
     await purchase.payOrder(buildApplePayRequest()).expect(200);
   });
+});
+
+test('an unprocessed request does not free the order when a concurrent replay may have charged', async () => {
+  const purchase = await createPurchase(shop, { cardNumber: TEST_CARDS.timeout });
+  interceptProviderCall(shop, 'card', 'createPayment', async () => {
+    await purchase.confirmPayment();
+    throw Object.assign(new Error('HTTP 401'), { isUnprocessed: true });
+  });
+  await purchase.payOrder().expect(202, { status: 'processing' });
+  await purchase.confirmPayment().expect(200);
+  await expectPaidOnce(purchase);
+});
+
+test('a charge whose settlement loses the database is settled by the job', async () => {
+  const purchase = await createPurchase(shop);
+  interceptProviderCall(shop, 'card', 'createPayment', (callOriginal) => {
+    jest.spyOn(shop.context.pool, 'connect').mockImplementationOnce(() => {
+      throw new Error('Connection terminated');
+    });
+    return callOriginal();
+  });
+  await purchase.payOrder().expect(202, { status: 'processing' });
+  await runPaymentJobsAfter(shop, { minutes: 1 });
+  await expectPaidOnce(purchase);
+});
+
+test('an account that is deleted during its payment is charged once for a paid order, and keeps no token', async () => {
+  const { customer, order, card, payOrder, listCharges } = await createPurchase(shop, {
+    cardNumber: TEST_CARDS.timeout,
+  });
+  await payOrder().expect(202);
+  await deleteAccount(shop.context, customer.user);
+  await runPaymentJobsAfter(shop, { minutes: 1 });
+  expect((await findOrder(shop.context.pool, customer.user.id, order.id)).status).toBe('paid');
+  expect(await listCharges()).toHaveLength(1);
+  expect(await listCustomerTokens(shop.paymentFake.database, card.processorRef)).toEqual([]);
 });
 
 test('a stalled provider gets clear answers, holds no database connection, and is reconciled later', async () => {

@@ -1,7 +1,11 @@
 form {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(max(7em, 40%), 1fr));
   gap: 12px;
+}
+
+.field {
+  margin-bottom: 4px;
 }
 
 label {

@@ -8,7 +8,7 @@ h1 + p {
 
 form {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(7em, 40%), 1fr));
   gap: 16px 12px;
 }
 
