@@ -11,6 +11,7 @@ import { ServicesContext, useServices } from './hooks/useServices.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
 import { LaunchScreen } from './screens/LaunchScreen.js';
 import { startApp } from './startApp.js';
+import { ThemeProvider } from './theme/theme.js';
 
 function AppContent() {
   const services = useServices();
@@ -30,10 +31,12 @@ export function App({ services }) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
-            <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashFallback}>
-              <AppContent />
-            </ErrorBoundary>
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary FallbackComponent={CrashFallback}>
+                <AppContent />
+              </ErrorBoundary>
+            </ThemeProvider>
           </QueryClientProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './colors.js';
 import { radii, shadows, sizes, spacing } from './metrics.js';
@@ -7,8 +8,14 @@ const tokens = { spacing, radii, sizes, shadows, fonts, typography };
 const lightTheme = { ...tokens, isDark: false, colors: lightColors };
 const darkTheme = { ...tokens, isDark: true, colors: darkColors };
 
+const ThemeContext = createContext(lightTheme);
+
+export function ThemeProvider({ children }) {
+  return <ThemeContext value={useColorScheme() === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet `buildStyles(theme)`, built once per theme. */
