@@ -2,7 +2,11 @@ import { createURL } from 'expo-linking';
 import { stackScreens, tabScreens } from './screenRegistry.js';
 
 function mapScreenPaths(screens) {
-  return Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+  return Object.fromEntries(
+    Object.entries(screens)
+      .filter(([, screen]) => 'path' in screen)
+      .map(([name, { path }]) => [name, path]),
+  );
 }
 
 /** Links use the app's scheme, or the server's origin as universal links. */

@@ -16,7 +16,7 @@ import { SearchScreen } from '../screens/search/SearchScreen.js';
 import { serviceFormScreens } from '../screens/serviceForms/screens.js';
 import { wishlistScreens } from '../screens/wishlist/screens.js';
 
-/** Both tables map a route name to `{ component, path, requiresSignIn? }`. `path` is the screen's link. */
+/** Both tables map a route name to `{ component, path?, requiresSignIn? }`. `path` is the screen's link. */
 export const tabScreens = {
   Home: { component: HomeScreen, path: '' },
   Search: { component: SearchScreen, path: 'search' },
@@ -37,5 +37,6 @@ export const stackScreens = {
   ...offerScreens,
   ...accountScreens,
   ...helpScreens,
-  Document: { component: DocumentScreen, path: 'document' },
+  // It has no link, which would let anyone show their own PDF inside the app.
+  Document: { component: DocumentScreen },
 };
