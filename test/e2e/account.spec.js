@@ -20,6 +20,24 @@ test('the customer stays signed in across a restart, until they sign out', async
   await createApiClient(shop.url, deviceToken).get('/me').expect(401);
 });
 
+test('the return key moves through the sign-up form and sends it', async ({ page }) => {
+  await page.goto('/account');
+  await pressButton(page, 'Create an account');
+  await page.getByLabel('Your name').focus();
+  const values = {
+    'Your name': 'Test Chef',
+    'Business name (optional)': '',
+    Email: 'keyboard@example.test',
+    Password: 'a long password',
+  };
+  for (const [label, text] of Object.entries(values)) {
+    await expect(page.getByLabel(label, { exact: true })).toBeFocused();
+    await page.keyboard.insertText(text);
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.getByRole('heading', { name: 'Test Chef' })).toBeVisible();
+});
+
 test('a forgotten password is reset through the emailed link', async ({ page, shop }) => {
   const { email } = await createCustomer(shop);
   await page.goto('/sign-in');

@@ -1,14 +1,13 @@
 import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
 import { useDeleteAccountMutation } from '../../api/account.js';
 import { Notice } from '../../components/Notice.js';
-import { PasswordField } from '../../components/PasswordField.js';
 import { Text } from '../../components/Text.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
 import { endSession } from '../../stores/sessionStore.js';
 import { CURRENT_PASSWORD_FIELD } from './accountFields.js';
 import { FormScreen } from './FormScreen.js';
 
-const FIELDS = [{ ...CURRENT_PASSWORD_FIELD, Field: PasswordField, hint: "To confirm that it's you." }];
+const FIELDS = [{ ...CURRENT_PASSWORD_FIELD, hint: "To confirm that it's you." }];
 
 function leaveDeletedAccount() {
   navigateToTab('Home');

@@ -1,12 +1,11 @@
 import { useChangePasswordMutation } from '../../api/account.js';
-import { PasswordField } from '../../components/PasswordField.js';
 import { Text } from '../../components/Text.js';
 import { CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD } from './accountFields.js';
 import { FormScreen } from './FormScreen.js';
 
 const FIELDS = [
-  { ...CURRENT_PASSWORD_FIELD, Field: PasswordField, name: 'currentPassword', label: 'Current password' },
-  { ...NEW_PASSWORD_FIELD, Field: PasswordField, name: 'newPassword', label: 'New password' },
+  { ...CURRENT_PASSWORD_FIELD, name: 'currentPassword', label: 'Current password' },
+  { ...NEW_PASSWORD_FIELD, name: 'newPassword', label: 'New password' },
 ];
 
 export function PasswordChangeScreen() {

@@ -3,30 +3,28 @@ import { useForm } from 'react-hook-form';
 import { useSignInMutation, useSignUpMutation } from '../../api/account.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { FormField } from '../../components/FormField.js';
+import { FieldList } from '../../components/FieldList.js';
 import { Logo } from '../../components/Logo.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
-import { PasswordField } from '../../components/PasswordField.js';
 import { Screen } from '../../components/Screen.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 import { setPendingAction, takePendingAction, useSessionStore } from '../../stores/sessionStore.js';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD, PROFILE_FIELDS } from './accountFields.js';
 
-// The form library would focus errors in the order of registration, where the sign-up fields come last.
-const FIELD_ORDER = ['name', 'company', 'email', 'password'];
+const SIGN_IN_FIELDS = [EMAIL_FIELD, CURRENT_PASSWORD_FIELD];
+const SIGN_UP_FIELDS = [...PROFILE_FIELDS, EMAIL_FIELD, NEW_PASSWORD_FIELD];
 
 /** Signs in or creates an account, then returns to the previous screen and resumes its pending action. */
 export function SignInScreen({ navigation, route }) {
   const [isSignUp, setIsSignUp] = useState(route.params?.mode === 'signUp');
   const hasSessionExpired = useSessionStore((state) => state.endReason === 'expired');
-  const { control, handleSubmit, clearErrors, setFocus } = useForm({
-    shouldUnregister: true,
-    shouldFocusError: false,
-  });
+  // The form library would focus errors in the order of registration, where the sign-up fields come last.
+  const form = useForm({ shouldUnregister: true, shouldFocusError: false });
   const signInMutation = useSignInMutation();
   const signUpMutation = useSignUpMutation();
   const mutation = isSignUp ? signUpMutation : signInMutation;
+  const fields = isSignUp ? SIGN_UP_FIELDS : SIGN_IN_FIELDS;
   const title = isSignUp ? 'Create account' : 'Sign in';
 
   // Leaving without signing in abandons the action.
@@ -37,12 +35,12 @@ export function SignInScreen({ navigation, route }) {
     navigation.goBack();
     pendingAction?.();
   };
-  const submitForm = handleSubmit(
+  const submitForm = form.handleSubmit(
     (values) => mutation.mutate(values, { onSuccess: resumePendingAction }),
-    (errors) => setFocus(FIELD_ORDER.find((name) => errors[name])),
+    (errors) => form.setFocus(fields.find(({ name }) => errors[name]).name),
   );
   const toggleMode = () => {
-    clearErrors();
+    form.clearErrors();
     setIsSignUp(!isSignUp);
   };
 
@@ -61,14 +59,7 @@ export function SignInScreen({ navigation, route }) {
         <Notice message="You've been signed out. Sign in again to carry on." />
       )}
       <Card>
-        {isSignUp &&
-          PROFILE_FIELDS.map((field) => <FormField key={field.name} control={control} {...field} />)}
-        <FormField control={control} {...EMAIL_FIELD} />
-        <PasswordField
-          control={control}
-          {...(isSignUp ? NEW_PASSWORD_FIELD : CURRENT_PASSWORD_FIELD)}
-          onSubmitEditing={submitForm}
-        />
+        <FieldList form={form} fields={fields} onSubmit={mutation.isPending ? undefined : submitForm} />
         <ErrorNotice error={mutation.error} />
         <Button label={title} isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
         {!isSignUp && (

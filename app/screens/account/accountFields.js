@@ -1,4 +1,5 @@
 import { accountRules, MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/fieldRules.js';
+import { PasswordField } from '../../components/PasswordField.js';
 
 export const PROFILE_FIELDS = [
   {
@@ -28,6 +29,7 @@ export const EMAIL_FIELD = {
 };
 
 export const CURRENT_PASSWORD_FIELD = {
+  Field: PasswordField,
   name: 'password',
   label: 'Password',
   rule: accountRules.currentPassword,
