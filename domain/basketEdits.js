@@ -67,3 +67,8 @@ export function rebaseBasketEdits(basket, edits) {
 export function countItems(lines) {
   return lines.reduce((itemCount, line) => itemCount + line.qty, 0);
 }
+
+export function hasCommonProduct(lines, otherLines) {
+  const productIds = new Set(lines.map((line) => line.productId));
+  return otherLines.some((line) => productIds.has(line.productId));
+}

@@ -47,6 +47,13 @@ function findQuoteOnlyChange({ title, unitExVatPence }) {
   if (unitExVatPence === null) return { kind: 'unavailable', message: `${title} is sold by quote only.` };
 }
 
+function describeShortage({ title, stock }, fulfilment) {
+  const location = fulfilment === 'collect' ? 'at this depot' : 'for delivery';
+  return stock === 0
+    ? `${title} is out of stock ${location}.`
+    : `Only ${stock} of ${title} left ${location}.`;
+}
+
 function findFulfilmentChange(product, configuredItem, { fulfilment, requestedQty }) {
   const [deliveryOnlyLabel] = configuredItem.deliveryOnlyLabels;
   if (fulfilment === 'collect' && product.isMadeToOrder) {
@@ -60,12 +67,7 @@ function findFulfilmentChange(product, configuredItem, { fulfilment, requestedQt
     return { kind: 'selection', message: `${deliveryOnlyLabel} is only available with delivery.` };
   }
   if (!product.isMadeToOrder && requestedQty > product.stock) {
-    const location = fulfilment === 'collect' ? ' at this depot' : '';
-    const message =
-      product.stock === 0
-        ? `${product.title} is out of stock${location}.`
-        : `Only ${product.stock} of ${product.title} left${location}.`;
-    return { kind: 'stock', message, availableQty: product.stock };
+    return { kind: 'stock', message: describeShortage(product, fulfilment), availableQty: product.stock };
   }
 }
 

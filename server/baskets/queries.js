@@ -18,30 +18,25 @@ export async function updateBasket(transaction, userId, { version, lines, applie
   );
 }
 
-/** Marks as deducted, and returns, the user's orders from the basket that are placed and were not deducted yet. */
-export function claimUndeductedOrders(transaction, userId, onlinePaymentMethods) {
+/** Returns the user's placed orders from the basket that were not deducted yet, and marks them with `version`. */
+export function claimUndeductedOrders(transaction, userId, version) {
   return queryRows(
     transaction,
-    `WITH placed_order AS (
-       SELECT id, lines FROM orders
-       WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled'
-         AND NOT (status = 'pending' AND payment_method = ANY($2))
-         AND NOT EXISTS (SELECT FROM basket_deductions WHERE order_id = orders.id)
-     ), deduction AS (INSERT INTO basket_deductions SELECT id FROM placed_order)
-     SELECT id, lines FROM placed_order`,
-    [userId, onlinePaymentMethods],
+    `UPDATE orders SET deducted_basket_version = $2
+     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled' AND deducted_basket_version IS NULL
+       AND (status <> 'pending' OR payment_deadline IS NULL)
+     RETURNING lines`,
+    [userId, version],
   );
 }
 
-/** Returns `{ createdOrderId, unpaidOrderIds }`. The first is null unless POST /orders committed `idempotencyKey`. */
-export function findCheckoutOrderIds(database, userId, idempotencyKey) {
-  return queryRow(
+/** Returns the user's orders from the basket, placed or unpaid, that had not been deducted at `version`. */
+export function listUndeductedOrders(database, userId, version) {
+  return queryRows(
     database,
-    `SELECT
-       (SELECT resource_id FROM idempotency_keys WHERE user_id = $1 AND route = '/orders' AND key = $2)
-         AS "createdOrderId",
-       array(SELECT id FROM orders WHERE user_id = $1 AND status = 'pending' AND payment_deadline IS NOT NULL
-         ORDER BY created_at DESC) AS "unpaidOrderIds"`,
-    [userId, idempotencyKey],
+    `SELECT id, number, status, payment_method AS "paymentMethod", lines FROM orders
+     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled'
+       AND (deducted_basket_version IS NULL OR deducted_basket_version > $2)`,
+    [userId, version],
   );
 }

@@ -3,7 +3,6 @@ import { getLineKey } from '@hobandhatch/domain/options/selections.js';
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
 import { lineSchema } from '../pricing/schemas.js';
-import { readCheckoutOrders } from './readCheckoutOrders.js';
 import { readBasket, saveBasket } from './syncBasket.js';
 
 // Merging two full baskets at sign-in must lose nothing. Checkout still requires MAX_BASKET_LINES.
@@ -35,12 +34,5 @@ export const basketRoutes = [
     access: 'customer',
     body: basketSchema,
     handle: (context, { user, body }) => saveBasket(context, user, body),
-  },
-  {
-    method: 'get',
-    path: '/checkout',
-    access: 'customer',
-    query: z.object({ orderId: idSchema.optional(), idempotencyKey: z.string().max(255).optional() }),
-    handle: (context, { user, query }) => readCheckoutOrders(context, user, query),
   },
 ];

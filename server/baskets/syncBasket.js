@@ -1,5 +1,4 @@
 import { deductLines } from '@hobandhatch/domain/basketEdits.js';
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/errors/ApiError.js';
 import { priceBasket } from '../pricing/priceBasket.js';
@@ -20,7 +19,7 @@ async function writeNextVersion(transaction, user, basket, { lines, editIds = []
  */
 async function lockCurrentBasket(transaction, user) {
   const basket = await lockBasket(transaction, user.id);
-  const orders = await claimUndeductedOrders(transaction, user.id, ONLINE_PAYMENT_METHODS);
+  const orders = await claimUndeductedOrders(transaction, user.id, basket.version + 1);
   if (orders.length === 0) return basket;
   const purchasedLines = orders.flatMap((order) => order.lines);
   return writeNextVersion(transaction, user, basket, {

@@ -13,6 +13,7 @@ import { priceBasket } from '../pricing/priceBasket.js';
 import { acceptQuote } from '../quotes/decideQuote.js';
 import { insertStatusEvent } from '../statusEvents/queries.js';
 import { lockStock, reserveStock, WAREHOUSE_ID } from '../stock/queries.js';
+import { assertBasketNotOrdered } from './assertBasketNotOrdered.js';
 import { countUnpaidOrders, insertOrder } from './queries.js';
 
 /** Returns the locked order that `replacesOrderId` names, or undefined when it is absent or already cancelled. */
@@ -73,6 +74,7 @@ export async function placeOrder(context, transaction, { orderId, userId, checko
   const isPaidOnline = ONLINE_PAYMENT_METHODS.includes(paymentMethod);
   const isLease = paymentMethod === 'lease';
   await prepareCheckout(context, transaction, { userId, checkout, isPaidOnline });
+  await assertBasketNotOrdered(transaction, userId, checkout);
 
   const basket = await priceBasket(context, transaction, userId, checkout);
   if (basket.changes.length > 0 || basket.totals.total !== checkout.expectedTotalPence) {

@@ -48,3 +48,16 @@ export async function updateEstimatedArrivalDate(transaction, orderId, arrivalDa
     arrivalDate,
   ]);
 }
+
+/** Returns `{ createdOrderId, unpaidOrderIds }`. The first is null unless POST /orders committed `idempotencyKey`. */
+export function findCheckoutOrderIds(database, userId, idempotencyKey) {
+  return queryRow(
+    database,
+    `SELECT
+       (SELECT resource_id FROM idempotency_keys WHERE user_id = $1 AND route = '/orders' AND key = $2)
+         AS "createdOrderId",
+       array(SELECT id FROM orders WHERE user_id = $1 AND status = 'pending' AND payment_deadline IS NOT NULL
+         ORDER BY created_at DESC) AS "unpaidOrderIds"`,
+    [userId, idempotencyKey],
+  );
+}

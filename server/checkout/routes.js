@@ -1,7 +1,9 @@
 import { validatePoNumber } from '@hobandhatch/domain/fieldRules.js';
 import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
 import { z } from 'zod';
+import { idSchema } from '../http/schemas.js';
 import { createOrder } from './createOrder.js';
+import { readCheckoutOrders } from './readCheckoutOrders.js';
 import { checkoutSchema } from './schemas.js';
 
 const orderRequestSchema = checkoutSchema
@@ -15,6 +17,13 @@ const orderRequestSchema = checkoutSchema
   });
 
 export const checkoutRoutes = [
+  {
+    method: 'get',
+    path: '/checkout',
+    access: 'customer',
+    query: z.object({ orderId: idSchema.optional(), idempotencyKey: z.string().max(255).optional() }),
+    handle: (context, { user, query }) => readCheckoutOrders(context, user, query),
+  },
   {
     method: 'post',
     path: '/orders',

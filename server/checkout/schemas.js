@@ -1,10 +1,16 @@
+import { MAX_UNPAID_ORDERS } from '@hobandhatch/domain/limits.js';
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
 import { basketSchema } from '../pricing/schemas.js';
 
 /** What an order needs however it is paid for. */
 export const checkoutSchema = basketSchema
-  .safeExtend({ billingAddressId: idSchema.nullish(), expectedTotalPence: z.int().min(0) })
+  .safeExtend({
+    billingAddressId: idSchema.nullish(),
+    expectedTotalPence: z.int().min(0),
+    basketVersion: z.int32().min(0).nullish(),
+    knownOrderIds: z.array(idSchema).max(MAX_UNPAID_ORDERS).default([]),
+  })
   .refine(({ lines }) => lines?.length !== 0, { path: ['lines'], error: 'Your basket is empty.' })
   .refine(({ fulfilment, addressId }) => fulfilment !== 'delivery' || addressId, {
     path: ['addressId'],

@@ -25,14 +25,14 @@ export async function upsertDepots(database, depots) {
 
 /**
  * Returns `[{ depotId, stockByProductId }]` for every depot, with the available quantities of `productIds`.
- * The reservation of `replacesOrderId` counts as available when that order belongs to `userId`.
+ * The reservation of `replacesOrderId` counts as available when that order belongs to `userId` and awaits payment.
  */
 export function listDepotStock(database, { productIds, replacesOrderId, userId }) {
   return queryRows(
     database,
     `WITH released AS (
        SELECT product_id, location_id, quantity FROM stock_reservations JOIN orders ON orders.id = order_id
-       WHERE order_id = $2 AND user_id = $3
+       WHERE order_id = $2 AND user_id = $3 AND status = 'pending' AND payment_deadline IS NOT NULL
      ), available AS (
        SELECT location_id, json_object_agg(
          product_id, greatest(on_hand_quantity - reserved_quantity + coalesce(quantity, 0), 0)) AS quantities

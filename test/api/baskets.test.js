@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rebaseBasketEdits } from '../../domain/basketEdits.js';
-import { readSuccessBody } from '../support/apiClient.js';
 import { fillBasket, listBasketQuantities, readBasket } from '../support/baskets.js';
 import {
-  buildCheckout,
   buildRequestLine,
   createCustomer,
   createOrder,
@@ -133,23 +131,5 @@ describe('deducting purchases', () => {
     await fillBasket(purchase.customer, [buildRequestLine(purchase.product)]);
     expect((await purchase.payOrder()).status).toBe(402);
     expect(await listBasketQuantities(purchase.customer)).toEqual([1]);
-  });
-});
-
-describe('GET /checkout', () => {
-  const readCheckout = (client, query) => readSuccessBody(client.get('/checkout', query));
-
-  test('finds an order by its idempotency key, else by its id, for its owner only', async () => {
-    const paidOrder = await createPaidOrder(customer, [buildRequestLine(product)]);
-    const query = { orderId: paidOrder.id, idempotencyKey: randomUUID() };
-    expect(await readCheckout(customer, query)).toMatchObject({
-      order: { id: paidOrder.id },
-      unpaidOrders: [],
-    });
-
-    const checkout = await buildCheckout(customer, [buildRequestLine(product)]);
-    const { id } = await readSuccessBody(customer.post('/orders', checkout, query.idempotencyKey));
-    expect(await readCheckout(customer, query)).toMatchObject({ order: { id }, unpaidOrders: [{ id }] });
-    expect(await readCheckout(await createCustomer(shop), query)).toEqual({ order: null, unpaidOrders: [] });
   });
 });

@@ -57,6 +57,13 @@ test('a reservation counts as available only to its owner, for the order that re
   expect((await readAvailability(shop.guest, body)).leeds.canCollect).toBe(false);
 });
 
+test('the reservation of a paid order never counts as available', async () => {
+  const customer = await createCustomer(shop);
+  const lines = [buildRequestLine(await createProduct(shop, { depotStock: { leeds: 1 } }))];
+  const { id } = await createPaidOrder(customer, lines, AT_LEEDS);
+  expect((await readAvailability(customer, { lines, replacesOrderId: id })).leeds.canCollect).toBe(false);
+});
+
 test('sums the lines of one product', async () => {
   const range = await createProduct(shop, { options: RANGE_OPTIONS, depotStock: { leeds: 1, bristol: 2 } });
   const lines = ['natural', 'lpg'].map((choiceId) =>

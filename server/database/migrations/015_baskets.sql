@@ -7,7 +7,7 @@ CREATE TABLE baskets (
   applied_edit_ids uuid[] NOT NULL DEFAULT '{}'
 );
 
--- The orders whose quantities have been removed from their owner's basket.
-CREATE TABLE basket_deductions (
-  order_id uuid PRIMARY KEY REFERENCES orders ON DELETE CASCADE
-);
+-- The first version of its owner's basket that lacks the order's quantities.
+ALTER TABLE orders ADD COLUMN deducted_basket_version integer;
+CREATE INDEX orders_from_basket ON orders (user_id, deducted_basket_version)
+  WHERE quote_id IS NULL AND status <> 'cancelled';
