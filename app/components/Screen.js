@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout.js';
 import { sizes, spacing } from '../theme/metrics.js';
 import { createStyles } from '../theme/theme.js';
+import { FormScrollView } from './FormScrollView.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
@@ -49,11 +50,10 @@ export function Screen({
       {toolbar && <View style={[paddedColumn, styles.toolbar]}>{toolbar}</View>}
       <View style={[styles.body, hasSideColumn && column]}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
             tabIndex={0}
             style={styles.fill}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               paddedColumn,
               styles.content,
@@ -62,14 +62,13 @@ export function Screen({
           >
             {children}
             {!hasSideColumn && sidebar}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, column, styles.stretched]}>{children}</View>
         )}
         {hasSideColumn && (
-          <ScrollView
+          <FormScrollView
             style={[styles.sidebar, { width: sizes.sidebar + gutter }]}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.spaced,
               styles.content,
@@ -78,7 +77,7 @@ export function Screen({
           >
             {sidebar}
             {footer}
-          </ScrollView>
+          </FormScrollView>
         )}
       </View>
       {hasBottomBar && (

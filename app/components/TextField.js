@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { createStyles, useTheme } from '../theme/theme.js';
+import { RevealFieldContext } from './FormScrollView.js';
 import { Row, Stack } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -22,10 +23,16 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef(null);
+  const revealField = use(RevealFieldContext);
+  useEffect(() => {
+    if (isFocused) revealField?.(fieldRef.current);
+  }, [error, isFocused, revealField]);
+  const focusStyle = error ? styles.focusedInvalid : styles.focused;
   return (
-    <Stack gap="xs" style={style}>
+    <Stack ref={fieldRef} collapsable={false} gap="xs" style={style}>
       <Text variant="bodyStrong">{label}</Text>
-      <Row gap="xs" style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row gap="xs" style={[styles.frame, isFocused && focusStyle, Boolean(error) && styles.invalid]}>
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -66,6 +73,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) =
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   invalid: { borderColor: colors.danger },
   input: {
     ...typography.input,
