@@ -64,6 +64,12 @@ export function rebaseBasketEdits(basket, edits) {
   return { version: basket.version, lines: pendingEdits.reduce(applyBasketEdit, basket.lines), pendingEdits };
 }
 
+/** The rule for a typed quantity, in the form of fieldRules.js. */
+export function validateQuantity(text) {
+  const qty = /^\d+$/.test(text.trim()) ? Number(text) : 0;
+  if (qty < 1 || qty > MAX_LINE_QUANTITY) return `Enter a whole number from 1 to ${MAX_LINE_QUANTITY}.`;
+}
+
 export function countItems(lines) {
   return lines.reduce((itemCount, line) => itemCount + line.qty, 0);
 }

@@ -24,10 +24,11 @@ async function syncBasket({ shouldRead }) {
   await syncBasket({ shouldRead: false });
 }
 
-/** Runs one sync at a time. It never rejects: after a failure the edits stay pending for the next one. */
+/** Runs one sync at a time. A caller may ignore a rejection, because the edits stay pending for the next sync. */
 function enqueueSync(options) {
-  lastSync = lastSync.then(() => syncBasket(options)).catch(() => {});
-  return lastSync;
+  const sync = lastSync.then(() => syncBasket(options));
+  lastSync = sync.catch(() => {});
+  return sync;
 }
 
 /** Sends the pending edits. Without any, it makes no request. */

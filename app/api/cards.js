@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { showPrompt } from '../stores/feedbackStore.js';
 import { invalidateAccountQueries, useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
-import { getReturnUrl, openPaymentPage } from './purchase/paymentPage.js';
+import { getReturnUrl, runPaymentPage } from './purchase/paymentPage.js';
 
 const CARDS_KEY = ['cards'];
 
@@ -12,21 +13,36 @@ export function useCardsQuery() {
   return useAccountQuery({ queryKey: CARDS_KEY, path: '/cards', select: (list) => list.items });
 }
 
+function askToRetrySetup(error) {
+  return showPrompt({
+    icon: 'card-outline',
+    tone: 'warning',
+    title: "We couldn't check your card",
+    message: `${error.message} You won't need to type it again.`,
+    confirmLabel: 'Try again',
+    cancelLabel: 'Cancel',
+  });
+}
+
+async function confirmCardSetup(setupId) {
+  try {
+    return await api.post(`/cards/setup/${setupId}/confirm`);
+  } catch (error) {
+    if (error.code === 'card_setup_incomplete') return null;
+    if (!error.isRefusal && (await askToRetrySetup(error))) return await confirmCardSetup(setupId);
+    throw error;
+  } finally {
+    invalidateCards();
+  }
+}
+
 /**
  * Takes a card on the processor's page. `setup` is `{ shouldSaveCard, replacesCardId? }`.
  * Resolves to the card, or to null when the page was closed unfinished.
  */
 export async function addCard(setup, onStep) {
   const { setupId, actionUrl } = await api.post('/cards/setup', { ...setup, returnUrl: getReturnUrl() });
-  await openPaymentPage(actionUrl, onStep);
-  try {
-    return await api.post(`/cards/setup/${setupId}/confirm`);
-  } catch (error) {
-    if (error.code === 'card_setup_incomplete') return null;
-    throw error;
-  } finally {
-    invalidateCards();
-  }
+  return runPaymentPage({ actionUrl, method: 'card' }, () => confirmCardSetup(setupId), onStep);
 }
 
 export function useSaveCardMutation() {

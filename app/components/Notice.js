@@ -1,4 +1,5 @@
 import { createStyles, useTheme } from '../theme/theme.js';
+import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row, Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -9,8 +10,20 @@ const TONE_ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** An inline message. `children`, such as a button, follow the text. */
-export function Notice({ tone = 'info', icon, title, message, children }) {
+function NoticeActions({ actions }) {
+  const styles = useStyles();
+  if (actions.length === 0) return null;
+  return (
+    <Row gap="sm" isWrapping style={styles.actions}>
+      {actions.map((action) => (
+        <Button key={action.label} variant="outline" isCompact {...action} style={styles.action} />
+      ))}
+    </Row>
+  );
+}
+
+/** An inline message. `children` follow the text, and then a Button for each truthy item of `actions`. */
+export function Notice({ tone = 'info', icon, title, message, actions = [], children }) {
   const { colors } = useTheme();
   return (
     <Row
@@ -28,6 +41,7 @@ export function Notice({ tone = 'info', icon, title, message, children }) {
         )}
         {Boolean(message) && <Text color={tone}>{message}</Text>}
         {children}
+        <NoticeActions actions={actions.filter(Boolean)} />
       </Stack>
     </Row>
   );
@@ -40,4 +54,6 @@ export function ErrorNotice({ error }) {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.tile },
+  actions: { marginTop: spacing.xs },
+  action: { flexShrink: 1 },
 }));

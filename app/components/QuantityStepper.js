@@ -3,9 +3,16 @@ import { createStyles } from '../theme/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
-export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange }) {
+/** With `onPressValue`, the number is a button too. */
+export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPressValue }) {
   const styles = useStyles();
+  const valueText = (
+    <Text testID="quantity" aria-live="polite" variant="subheading" isCentered style={styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Row gap="xxs" style={styles.stepper}>
       <IconButton
@@ -16,9 +23,17 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange }) {
         isDisabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
-      <Text testID="quantity" aria-live="polite" variant="subheading" isCentered style={styles.value}>
-        {value}
-      </Text>
+      {onPressValue ? (
+        <Touchable
+          aria-label={`Quantity ${value}, type a number`}
+          onPress={onPressValue}
+          style={styles.valueButton}
+        >
+          {valueText}
+        </Touchable>
+      ) : (
+        valueText
+      )}
       <IconButton
         isPlain
         icon="add"
@@ -33,5 +48,6 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   stepper: { borderRadius: radii.pill, backgroundColor: colors.primaryFill },
+  valueButton: { justifyContent: 'center' },
   value: { minWidth: 20 },
 }));

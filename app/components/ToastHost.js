@@ -34,7 +34,7 @@ export function ToastHost() {
     <View role="status" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <Row gap="sm" style={styles.toast}>
         <Row gap="sm" isFlexible style={styles.message}>
-          <Icon name="checkmark-circle" color="background" />
+          <Icon name={toast.icon} color="background" />
           <Text variant="bodyStrong" color="background">
             {toast.message}
           </Text>

@@ -2,6 +2,8 @@ import { createPersistedStore } from './createPersistedStore.js';
 
 const DEFAULT_CHOICE = { depotId: null, addressId: null, billingAddressId: null, poNumber: '' };
 
+const INITIAL_STATE = { ownerId: null, choice: DEFAULT_CHOICE, drafts: {}, unreportedOrderId: null };
+
 const isObject = (value) => typeof value === 'object' && value !== null;
 
 /**
@@ -10,10 +12,11 @@ const isObject = (value) => typeof value === 'object' && value !== null;
  * - `drafts` maps a source, which is 'basket' or the id of a quote or order, to its unfinished purchase:
  *   `{ orderId?, orderFingerprint?, orderRequest?, payRequest? }`. A request is `{ key, fingerprint }`, stored
  *   before it is sent. A fingerprint is text that is equal exactly when two requests mean the same.
+ * - `unreportedOrderId` is the order of the last payment, until the customer has seen its result.
  */
 export const useCheckoutStore = createPersistedStore({
   name: 'checkout',
-  initialState: { ownerId: null, choice: DEFAULT_CHOICE, drafts: {} },
+  initialState: INITIAL_STATE,
   isValid: ({ choice, drafts }) =>
     isObject(drafts) && typeof choice?.poNumber === 'string' && Object.values(drafts).every(isObject),
 });
@@ -53,11 +56,25 @@ export function deleteOrderDrafts(orderId) {
   }
 }
 
-/** Drafts survive an expired session for the same account only. */
+/** Resolves once the order's id is in the device's storage. */
+export function markOrderUnreported(orderId) {
+  return useCheckoutStore.setState({ unreportedOrderId: orderId });
+}
+
+export function isOrderUnreported(orderId) {
+  return useCheckoutStore.getState().unreportedOrderId === orderId;
+}
+
+export function markOrderReported(orderId) {
+  if (isOrderUnreported(orderId)) useCheckoutStore.setState({ unreportedOrderId: null });
+}
+
+/** The state survives an expired session for the same account only. A guest's depot survives signing in. */
 export function assignCheckoutOwner({ user, endReason }) {
-  const { ownerId } = useCheckoutStore.getState();
-  if (user && user.id !== ownerId) useCheckoutStore.setState({ ownerId: user.id, drafts: {} });
-  if (ownerId && endReason === 'signedOut') {
-    useCheckoutStore.setState({ ownerId: null, choice: DEFAULT_CHOICE, drafts: {} });
+  const { ownerId, choice } = useCheckoutStore.getState();
+  if (user && user.id !== ownerId) {
+    const guestChoice = { ...DEFAULT_CHOICE, depotId: choice.depotId };
+    useCheckoutStore.setState({ ...INITIAL_STATE, ownerId: user.id, choice: guestChoice });
   }
+  if (ownerId && endReason === 'signedOut') useCheckoutStore.setState(INITIAL_STATE);
 }

@@ -26,7 +26,12 @@ export function showError(title, error) {
 
 /** Shows a brief confirmation. `action` is an optional `{ label, onPress }`. */
 export function showToast(message, action) {
-  useFeedbackStore.setState({ toast: { message, action } });
+  useFeedbackStore.setState({ toast: { message, action, icon: 'checkmark-circle' } });
+}
+
+/** Says briefly why the customer has to wait. */
+export function showWaitToast(message) {
+  useFeedbackStore.setState({ toast: { message, icon: 'hourglass-outline' } });
 }
 
 export function hideToast() {

@@ -1,6 +1,6 @@
 import { fillBasket, listBasketQuantities } from '../support/baskets.js';
 import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../support/factories.js';
-import { getScreen, openAsCustomer, openTab, pressButton, submitSignIn } from './support/app.js';
+import { fillFields, getScreen, openAsCustomer, openTab, pressButton, submitSignIn } from './support/app.js';
 import {
   dropNextResponse,
   expectText,
@@ -42,6 +42,27 @@ test('totals follow a quantity offline, and the edit syncs on reconnection', asy
   await expect(total).toHaveText('£152.93');
   await context.setOffline(false);
   await expect.poll(() => listBasketQuantities(customer)).toEqual([4]);
+});
+
+test('a quantity can be typed', async ({ page, shop }) => {
+  const { customer } = await openFilledBasket(page, shop, { product: { priceExVatPence: 3186 } });
+  await pressButton(page, /^Quantity 1/);
+  await fillFields(page, { Quantity: '100' });
+  await pressButton(page, 'Update quantity');
+  await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 1 to 99.');
+  await fillFields(page, { Quantity: '10' });
+  await pressButton(page, 'Update quantity');
+  await expect(getScreen(page).getByTestId('total')).toHaveText('£382.32');
+  await expect.poll(() => listBasketQuantities(customer)).toEqual([10]);
+});
+
+test("a new device that cannot read the account's basket does not call it empty", async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  await fillBasket(customer, [buildRequestLine(await createProduct(shop), 2)]);
+  await page.route(`${shop.url}/basket`, (route) => route.abort());
+  await openAsCustomer(page, customer, '/basket');
+  await expectText(page, "That didn't load");
+  await expect(page.getByText('Your basket is empty')).toHaveCount(0);
 });
 
 test('a removed line comes back with Undo', async ({ page, shop }) => {

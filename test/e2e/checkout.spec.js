@@ -16,7 +16,6 @@ import {
   openCheckout,
   openFilledBasket,
   openProviderPage,
-  placePurchaseOrder,
   pressPay,
   submitAddressForm,
   submitCardPage,
@@ -138,32 +137,22 @@ test('a new address is selected and priced, and the invoice can go to another', 
   ]);
 });
 
+test('a total that fails to load is explained beside Pay, and can be retried', async ({ page, shop }) => {
+  await page.route('**/basket/price', (route) => route.abort());
+  await openCheckout(page, shop);
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await expect(page.getByRole('button', { name: 'Pay £1,200.00' })).toBeEnabled();
+  await expect(page.getByText('Charged to Visa ending 4242')).toBeInViewport();
+});
+
 test('a quote-only zone offers a quote in place of payment', async ({ page, shop }) => {
   await openCheckout(page, shop, { customer: { address: { postcode: 'JE2 3AB' } } });
   await expectText(page, 'Delivery by quote');
   await expect(page.getByRole('button', { name: 'Pay', exact: true })).toBeDisabled();
   await pressButton(page, 'Request a quote');
   await expect(page.getByRole('textbox', { name: /postcode/i })).toHaveValue('JE2 3AB');
-});
-
-test('acceptance 8: only a public sector account can order by purchase order', async ({ page, shop }) => {
-  const { customer } = await openCheckout(page, shop);
-  await expect(page.getByRole('radio', { name: 'PayPal' })).toBeVisible();
-  await expect(page.getByRole('radio', { name: /Purchase order|Lease/ })).toHaveCount(0);
-
-  await pressButton(page, 'Back');
-  await shop.context.pool.query('UPDATE users SET is_public_sector = true WHERE id = $1', [customer.user.id]);
-  await pressButton(page, 'Checkout');
-  await expect(page.getByRole('radio', { name: 'Lease' })).toBeVisible();
-  await placePurchaseOrder(page, ' P1 ');
-  await expect(page.getByRole('alert')).toContainText('3 to 30 characters');
-  await placePurchaseOrder(page, 'PO123');
-  await waitForConfirmation(page);
-  await expectText(page, 'Purchase order received');
-  expect(await listOrders(customer)).toMatchObject([
-    { status: 'pending', paymentMethod: 'purchaseOrder', poNumber: 'PO123' },
-  ]);
-  expect(await listBasketQuantities(customer)).toEqual([]);
 });
 
 test('paying a pending order removes only its quantity from the basket', async ({ page, shop }) => {

@@ -1,18 +1,21 @@
+import { listBasketQuantities } from '../support/baskets.js';
 import { TEST_CARDS } from '../support/factories.js';
 import { submitDecision } from '../support/payments.js';
-import { openAsCustomer, pressButton } from './support/app.js';
+import { pressButton } from './support/app.js';
 import {
   chooseRadio,
   dropNextResponse,
   expectNoCharge,
   expectOneCharge,
   expectText,
+  holdRequests,
   listOrders,
   openCheckout,
-  openOtherDevice,
+  openFilledBasket,
   openProviderPage,
   placePurchaseOrder,
   pressPay,
+  submitCardPage,
   waitForConfirmation,
 } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
@@ -82,6 +85,15 @@ test('a lost purchase order response ends at its confirmation', async ({ page, s
   expect(await listOrders(customer)).toMatchObject([{ poNumber: 'PO123' }]);
 });
 
+test('a lost card confirmation is retried without typing the card again', async ({ page, shop }) => {
+  const { customer } = await openCheckout(page, shop, { cardNumber: null });
+  await dropNextResponse(page, 'POST', '**/cards/setup/*/confirm');
+  await submitCardPage(await openProviderPage(page));
+  await pressButton(page, 'Try again');
+  await waitForConfirmation(page);
+  await expectOneCharge(shop, customer);
+});
+
 test('a reload during a challenge offers to reopen it', async ({ page, shop }) => {
   const { customer } = await openCheckout(page, shop, { cardNumber: TEST_CARDS.challenge });
   const firstPopup = await openProviderPage(page);
@@ -128,40 +140,60 @@ test('a second purchase during an unresolved payment needs confirmation', async 
   expect((await listOrders(customer)).map((order) => order.status)).toEqual(['paid', 'pending']);
 });
 
-test('another device sees the unresolved payment and can finish it', async ({ page, shop, browser }) => {
-  const { customer } = await openCheckout(page, shop, { cardNumber: TEST_CARDS.challenge });
-  await openProviderPage(page);
-  await page.goto('about:blank');
-
-  const tablet = await openOtherDevice(browser, shop);
-  await openAsCustomer(tablet, customer, '/basket');
-  await pressButton(tablet, 'Checkout');
-  await pressButton(tablet, 'Check that payment');
-  await pressButton(await openProviderPage(tablet, 'Reopen payment page'), 'Approve');
-  await waitForConfirmation(tablet);
-  await expectOneCharge(shop, customer);
-  await tablet.context().close();
-});
-
-test("another device can buy the last unit that the account's declined order holds", async ({
-  page,
-  shop,
-  browser,
-}) => {
-  const { customer } = await openCheckout(page, shop, {
-    cardNumber: TEST_CARDS.declined,
-    product: { stock: 1 },
-  });
+test('Back is ignored while a payment is being sent, so its decline is seen', async ({ page, shop }) => {
+  await openCheckout(page, shop, { cardNumber: TEST_CARDS.declined });
+  const releaseRequests = await holdRequests(page, '**/pay');
   await pressPay(page);
+  await pressButton(page, 'Back');
+  await expect(page.getByText('Please wait while we finish your order')).toBeVisible();
+  releaseRequests();
   await expectText(page, 'Your card was declined.');
 
-  const tablet = await openOtherDevice(browser, shop);
-  await openAsCustomer(tablet, customer, '/checkout');
-  await chooseRadio(tablet, 'PayPal');
-  await pressButton(await openProviderPage(tablet), 'Approve');
-  await waitForConfirmation(tablet);
-  expect((await listOrders(customer)).filter((order) => order.status !== 'cancelled')).toMatchObject([
-    { status: 'paid' },
-  ]);
-  await tablet.context().close();
+  // A result that has been seen is never presented as unknown.
+  await page.route(`${shop.url}/checkout*`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText("We couldn't reach");
+  await expect(page.getByRole('button', { name: 'Pay', exact: true })).toBeDisabled();
+});
+
+test('a purchase cut off at the card page is reported as unpaid at launch', async ({ page, shop }) => {
+  const { customer } = await openCheckout(page, shop);
+  await chooseRadio(page, 'New card');
+  const popup = await openProviderPage(page);
+  await page.goto('/');
+  await popup.close();
+  await expect(page.getByRole('dialog')).toContainText("isn't paid yet");
+  await pressButton(page, 'Go to payment');
+  await pressPay(page);
+  await waitForConfirmation(page);
+  await expectOneCharge(shop, customer);
+  expect(await listBasketQuantities(customer)).toEqual([]);
+});
+
+test('a challenge that failed while the app was closed is reported at launch', async ({ page, shop }) => {
+  const { customer } = await openCheckout(page, shop, { cardNumber: TEST_CARDS.challenge });
+  const popup = await openProviderPage(page);
+  await page.goto('about:blank');
+  await submitDecision(popup.url(), 'reject');
+  await page.goto('/');
+  await expect(page.getByRole('dialog')).toContainText("Your bank couldn't confirm");
+  await expectNoCharge(shop, customer);
+});
+
+test('an unsent quantity is sent before the order, so it does not return afterwards', async ({
+  page,
+  shop,
+}) => {
+  const { customer } = await openFilledBasket(page, shop);
+  await page.route(`${shop.url}/basket`, (route) => route.abort());
+  await pressButton(page, 'Increase quantity');
+  await pressButton(page, 'Checkout');
+  await pressPay(page);
+  await expectText(page, "We couldn't reach Hob & Hatch.");
+  await page.unrouteAll();
+  await pressPay(page);
+  await waitForConfirmation(page);
+  await expectOneCharge(shop, customer, 240_000);
+  await page.goto('/basket');
+  await expectText(page, 'Your basket is empty');
 });

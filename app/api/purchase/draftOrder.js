@@ -14,6 +14,13 @@ export function hasUnresolvedPayment(order) {
   return Boolean(order) && isAwaitingOnlinePayment(order) && isAttemptUnresolved(order.latestPaymentAttempt);
 }
 
+/** True while the result of the order's payment depends on its provider, and not on the customer. */
+export function isAwaitingProvider(order) {
+  if (!hasUnresolvedPayment(order)) return false;
+  const { status, isApplicationOpen } = order.latestPaymentAttempt;
+  return status === 'processing' || isApplicationOpen;
+}
+
 /** True once the order needs nothing more from checkout: it is paid, or on purchase order or lease. */
 export function isOrderPlaced(order) {
   return Boolean(order) && order.status !== 'cancelled' && !isAwaitingOnlinePayment(order);
@@ -76,8 +83,10 @@ export async function obtainOrder(sourceId, checkout, draftOrder) {
   if (draftOrder && isStillPayable(draftOrder) && getDraft(sourceId).orderFingerprint === fingerprint) {
     return draftOrder;
   }
-  // The server can deduct the purchase only from a basket that holds it.
-  await flushBasketEdits();
+  // An edit that reached the server after the purchase would put the purchased goods back in the basket.
+  await flushBasketEdits().catch((error) => {
+    if (!error.isRefusal) throw error;
+  });
   const order = await postWithStoredKey(sourceId, 'orderRequest', {
     path: '/orders',
     body: checkout.body,

@@ -1,8 +1,9 @@
 /** Each export resolves to the API's `{ status, order? }` for the attempt, and rejects on a decline. */
+import { markOrderUnreported } from '../../stores/checkoutStore.js';
 import { addCard } from '../cards.js';
 import { api } from '../client.js';
 import { postWithStoredKey } from './draftOrder.js';
-import { getReturnUrl, openPaymentPage } from './paymentPage.js';
+import { getReturnUrl, runPaymentPage } from './paymentPage.js';
 
 const CANCELLED_RESULT = { status: 'cancelled' };
 
@@ -10,11 +11,15 @@ export function cancelAttempt(order) {
   return api.post(`/orders/${order.id}/pay/cancel`);
 }
 
-/** Shows the attempt's page. Closing it unfinished abandons the attempt, unless an application is open. */
-export async function completeAttempt(order, actionUrl, onStep) {
-  await openPaymentPage(actionUrl, onStep);
+async function confirmAttempt(order) {
   const result = await api.post(`/orders/${order.id}/pay/confirm`);
-  return result.status === 'requiresAction' && !result.isApplicationOpen ? cancelAttempt(order) : result;
+  return result.status === 'requiresAction' && !result.isApplicationOpen ? null : result;
+}
+
+/** Shows the page of `attempt`, an `{ actionUrl, method }`. Leaving it unfinished abandons the attempt. */
+export async function completeAttempt(order, attempt, onStep) {
+  await markOrderUnreported(order.id);
+  return (await runPaymentPage(attempt, () => confirmAttempt(order), onStep)) ?? cancelAttempt(order);
 }
 
 function postAttempt({ sourceId, order }, body) {
@@ -46,7 +51,8 @@ async function startApplePayAttempt(payment) {
   if (!sheet) return CANCELLED_RESULT;
   const attempt = postAttempt(payment, { method: 'applePay', token: sheet.token });
   const [{ status }] = await Promise.allSettled([attempt]);
-  await sheet.completePayment(status === 'fulfilled');
+  // The result must not depend on the sheet, which iOS may have closed already.
+  sheet.completePayment(status === 'fulfilled').catch(() => {});
   return attempt;
 }
 
@@ -61,7 +67,9 @@ function startAttempt(payment) {
  * `shouldSaveCard` and `onCardSaved`; for Apple Pay, the `applePay` service and `merchantIdentifier`.
  */
 export async function payOrder(payment) {
+  const { order, method, onStep } = payment;
+  await markOrderUnreported(order.id);
   const result = await startAttempt(payment);
   if (result.status !== 'requiresAction') return result;
-  return completeAttempt(payment.order, result.actionUrl, payment.onStep);
+  return completeAttempt(order, { actionUrl: result.actionUrl, method }, onStep);
 }

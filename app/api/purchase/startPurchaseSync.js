@@ -4,11 +4,11 @@ import { assignBasketOwner, useBasketStore } from '../../stores/basketStore.js';
 import { assignCheckoutOwner } from '../../stores/checkoutStore.js';
 import { subscribeToAccountChange, useSessionStore } from '../../stores/sessionStore.js';
 import { flushBasketEdits, refreshBasket } from '../basketSync.js';
-import { recoverDrafts } from './finishPurchase.js';
+import { recoverDrafts } from './recoverDrafts.js';
 
 export function refreshPurchaseState() {
-  refreshBasket();
   recoverDrafts();
+  return refreshBasket();
 }
 
 function applySession(session) {

@@ -14,8 +14,9 @@ export async function submitPurchase({ checkout, draftOrder, ...payment }) {
     return await payOrder({ ...payment, order });
   } catch (error) {
     // A reused order may have expired, so it is replaced. The server refuses that if it has been paid instead.
-    if (error.code === 'order_not_payable' && order === draftOrder)
+    if (error.code === 'order_not_payable' && order === draftOrder) {
       return submitPurchase({ checkout, ...payment });
+    }
     throw error;
   }
 }

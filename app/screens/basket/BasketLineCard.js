@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -9,8 +9,10 @@ import { Touchable } from '../../components/Touchable.js';
 import { removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
 import { useEditOptions } from '../product/useEditOptions.js';
 import { LineChange } from './LineChange.js';
+import { QuantitySheet } from './QuantitySheet.js';
 
 function LineCard({ lineKey, line, currentLine, changes }) {
+  const [isTypingQuantity, setIsTypingQuantity] = useState(false);
   const editOptions = useEditOptions();
   const editLine = () => editOptions({ ...line, lineKey });
   return (
@@ -18,17 +20,12 @@ function LineCard({ lineKey, line, currentLine, changes }) {
       <Touchable onPress={editLine}>
         <LineItem line={currentLine} />
       </Touchable>
-      {changes.map((change) => (
-        <LineChange
-          key={change.kind}
-          change={change}
-          line={line}
-          currentLine={currentLine}
-          onEditOptions={editLine}
-        />
-      ))}
       <Row gap="xxs" isSpread isWrapping>
-        <QuantityStepper value={line.qty} onChange={(qty) => setBasketLineQuantity(line, qty)} />
+        <QuantityStepper
+          value={line.qty}
+          onChange={(qty) => setBasketLineQuantity(line, qty)}
+          onPressValue={() => setIsTypingQuantity(true)}
+        />
         <Row gap="xxs">
           {line.selections.length > 0 && (
             <Button label="Edit" aria-label="Edit options" variant="text" isCompact onPress={editLine} />
@@ -42,6 +39,16 @@ function LineCard({ lineKey, line, currentLine, changes }) {
           />
         </Row>
       </Row>
+      {changes.map((change) => (
+        <LineChange
+          key={change.kind}
+          change={change}
+          line={line}
+          currentLine={currentLine}
+          onEditOptions={editLine}
+        />
+      ))}
+      {isTypingQuantity && <QuantitySheet line={line} onClose={() => setIsTypingQuantity(false)} />}
     </Card>
   );
 }

@@ -1,117 +1,84 @@
 import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCardsQuery } from '../../api/cards.js';
-import { usePaymentMethodsQuery } from '../../api/checkout.js';
-import { refreshPurchaseState } from '../../api/purchase/startPurchaseSync.js';
-import { Button } from '../../components/Button.js';
+import { useBasketSyncQuery } from '../../api/checkout.js';
 import { Card } from '../../components/Card.js';
 import { MenuRow } from '../../components/MenuRow.js';
+import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
-import { Row, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
 import { Totals } from '../../components/Totals.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
-import { createStyles } from '../../theme/theme.js';
+import { useBasketStore } from '../../stores/basketStore.js';
 import { UnresolvedOrders } from '../checkout/UnresolvedOrders.js';
 import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
 import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
 import { useRequestQuote } from '../quotes/useRequestQuote.js';
 import { BasketLineCard } from './BasketLineCard.js';
-import { BasketNotices } from './BasketNotices.js';
+import { CheckoutBar } from './CheckoutBar.js';
 import { EmptyBasket } from './EmptyBasket.js';
+import { PriceChangesNotice } from './PriceChangesNotice.js';
 import { useBasketReview } from './useBasketReview.js';
 
-const REFRESH_INTERVAL_MS = 15_000;
-
-/** Follows the edits of the account's other devices while the basket is on screen. */
-function watchBasket() {
-  refreshPurchaseState();
-  const interval = setInterval(refreshPurchaseState, REFRESH_INTERVAL_MS);
-  return () => clearInterval(interval);
-}
-
-function CheckoutBar({ totalPence, ...buttonProps }) {
-  const styles = useStyles();
-  const { isTablet } = useLayout();
-  return (
-    <Row gap="lg" isWrapping>
-      {!isTablet && (
-        <Stack gap="xxs">
-          <Text variant="caption" color="secondary">
-            Total inc VAT
-          </Text>
-          <Text variant="title">{formatPence(totalPence)}</Text>
-        </Stack>
-      )}
-      <Button label="Checkout" {...buttonProps} style={styles.checkoutButton} />
-    </Row>
-  );
-}
-
-function FilledBasket({ navigation, source }) {
-  const { markedLines, changedLines, excessLineCount, postcode, summary } = useBasketReview(source);
-  const { isTablet } = useLayout();
+function OtherWaysToBuy({ source, review: { postcode, summary } }) {
   const requireSignIn = useRequireSignIn();
   const requestQuote = useRequestQuote();
   const openLeaseForm = useOpenLeaseForm(source);
-  // Loaded here so that checkout opens with its ways to pay.
-  useCardsQuery();
-  usePaymentMethodsQuery();
-
-  const checkoutBar = (
-    <CheckoutBar
-      totalPence={summary.totals.total}
-      isDisabled={changedLines.length > 0 || excessLineCount > 0}
-      onPress={() => requireSignIn(() => navigation.navigate('Checkout'))}
-    />
+  return (
+    <Card>
+      <MenuRow
+        icon="document-text-outline"
+        label="Request a quote"
+        description="A written price for this basket"
+        onPress={() => requestQuote(source.lines, postcode && { postcode })}
+      />
+      {summary.totals.total >= MIN_LEASE_TOTAL_PENCE && (
+        <MenuRow
+          icon="calendar-outline"
+          label="Lease this basket"
+          description="Spread the cost over monthly payments"
+          onPress={() => requireSignIn(openLeaseForm)}
+        />
+      )}
+    </Card>
   );
+}
+
+function FilledBasket({ source }) {
+  const review = useBasketReview(source);
+  const { isTablet } = useLayout();
+  const checkoutBar = <CheckoutBar review={review} />;
   const sidebar = (
     <>
       <Card title="Summary">
-        <Totals {...summary} />
+        <Totals {...review.summary} />
       </Card>
       {isTablet && checkoutBar}
-      <Card>
-        <MenuRow
-          icon="document-text-outline"
-          label="Request a quote"
-          description="A written price for this basket"
-          onPress={() => requestQuote(source.lines, postcode && { postcode })}
-        />
-        {summary.totals.total >= MIN_LEASE_TOTAL_PENCE && (
-          <MenuRow
-            icon="calendar-outline"
-            label="Lease this basket"
-            description="Spread the cost over monthly payments"
-            onPress={() => requireSignIn(openLeaseForm)}
-          />
-        )}
-      </Card>
+      <OtherWaysToBuy source={source} review={review} />
     </>
   );
   return (
     <Screen title="Basket" isTab sidebar={sidebar} footer={!isTablet && checkoutBar}>
       <UnresolvedOrders orders={source.unresolvedOrders} />
-      <BasketNotices changedLines={changedLines} excessLineCount={excessLineCount} />
-      {markedLines.map((markedLine) => (
+      <PriceChangesNotice changedLines={review.changedLines} />
+      {review.markedLines.map((markedLine) => (
         <BasketLineCard key={markedLine.lineKey} {...markedLine} />
       ))}
     </Screen>
   );
 }
 
-export function BasketScreen({ navigation }) {
+export function BasketScreen() {
   const source = useCheckoutSource();
-  useFocusEffect(watchBasket);
-  if (source.lines.length > 0) return <FilledBasket navigation={navigation} source={source} />;
+  const syncQuery = useBasketSyncQuery();
+  const isAwaitingFirstSync = useBasketStore(({ ownerId, version }) => Boolean(ownerId) && version === 0);
+  if (source.lines.length > 0) return <FilledBasket source={source} />;
   return (
     <Screen title="Basket" isTab>
       <UnresolvedOrders orders={source.unresolvedOrders} />
-      <EmptyBasket />
+      {isAwaitingFirstSync && !syncQuery.isPaused ? (
+        <QueryState query={syncQuery}>{() => <EmptyBasket />}</QueryState>
+      ) : (
+        <EmptyBasket />
+      )}
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({ checkoutButton: { flexGrow: 1 } }));

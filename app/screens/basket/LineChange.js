@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Stack.js';
 import { acceptBasketPrices, removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
 import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
 
@@ -30,13 +28,5 @@ export function LineChange({ change, line, currentLine, onEditOptions }) {
     selection: [!change.problems && deliveryFix, { label: 'Choose again', onPress: onEditOptions }],
     unavailable: [removeFix],
   };
-  return (
-    <Notice tone="warning" message={change.message}>
-      <Row gap="sm" isWrapping>
-        {fixesByKind[change.kind].filter(Boolean).map((fix) => (
-          <Button key={fix.label} variant="outline" isCompact {...fix} />
-        ))}
-      </Row>
-    </Notice>
-  );
+  return <Notice tone="warning" message={change.message} actions={fixesByKind[change.kind]} />;
 }

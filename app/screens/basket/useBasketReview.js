@@ -1,11 +1,13 @@
 import { markLineChanges } from '@hobandhatch/domain/basketChanges.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
 import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
+import { useDebounce } from 'use-debounce';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { useShopQuery } from '../../api/shop.js';
 import { useFulfilment } from '../checkout/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };
+const PRICING_DEBOUNCE_MS = 250;
 
 function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }, isTariffKnown) {
   if (isCollection) return { deliveryLabel: depot ? `Collect from ${depot.name}` : 'Collection' };
@@ -27,9 +29,10 @@ export function useBasketReview({ lines, replacesOrderId }) {
   const { fulfilment: method, depotId } = fulfilment.request;
   const postcode = fulfilment.deliveryAddress?.postcode;
   const excessLineCount = Math.max(lines.length - MAX_BASKET_LINES, 0);
+  const [settledLines] = useDebounce(lines, PRICING_DEBOUNCE_MS);
   const priceQuery = useBasketPriceQuery(
-    { lines, fulfilment: method, depotId, replacesOrderId },
-    { enabled: lines.length > 0 && excessLineCount === 0 },
+    { lines: settledLines, fulfilment: method, depotId, replacesOrderId },
+    { enabled: settledLines.length <= MAX_BASKET_LINES },
   );
 
   const markedLines = markLineChanges(lines, priceQuery.data);

@@ -6,6 +6,7 @@ import { isOrderPlaced } from '../../api/purchase/draftOrder.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
+import { Notice } from '../../components/Notice.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
@@ -24,6 +25,17 @@ function describeOutcome(order, user) {
     return { title: getOrderStatusLabel(order), message: "We'll check it and email you what happens next." };
   }
   return { title: 'Order confirmed', message: `We're emailing your confirmation to ${user?.email}.` };
+}
+
+function CollectionNotice({ depot }) {
+  return (
+    <Notice
+      icon="storefront-outline"
+      title="We'll email you when it's ready"
+      message={['Bring your order number.', ...depot.openingHours].join('\n')}
+      actions={[{ label: 'Get directions', icon: 'navigate-outline', onPress: () => openDirections(depot) }]}
+    />
+  );
 }
 
 export function ConfirmationScreen({ navigation, route }) {
@@ -57,14 +69,7 @@ export function ConfirmationScreen({ navigation, route }) {
             <OrderDetailRows order={order} />
             <DetailRow label="Payment" value={describeOrderPayment(order)} />
             {Boolean(order.poNumber) && <DetailRow label="PO number" value={order.poNumber} />}
-            {order.depot && (
-              <Button
-                label="Get directions"
-                icon="navigate-outline"
-                variant="tinted"
-                onPress={() => openDirections(order.depot)}
-              />
-            )}
+            {order.depot && isOrderPlaced(order) && <CollectionNotice depot={order.depot} />}
           </Receipt>
           <ItemsCard lines={order.lines} />
         </Screen>

@@ -1,8 +1,6 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
-import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Stack.js';
 import { useRequestQuote } from '../quotes/useRequestQuote.js';
 
 function describeDelivery({ chargePence, isPallet, isQuoted, estimatedArrivalDate }, quote) {
@@ -24,19 +22,12 @@ export function DeliveryOutcome({ priceQuery, fulfilment, lines }) {
   const requestQuote = useRequestQuote();
   const { data, error, isPlaceholderData } = priceQuery;
   if (error?.code === 'delivery_by_quote') {
-    return (
-      <Notice tone="warning" title="Delivery by quote" message={error.message}>
-        <Row>
-          <Button
-            label="Request a quote"
-            variant="outline"
-            isCompact
-            requiresConnection
-            onPress={() => requestQuote(lines, { postcode: error.details.postcode })}
-          />
-        </Row>
-      </Notice>
-    );
+    const action = {
+      label: 'Request a quote',
+      requiresConnection: true,
+      onPress: () => requestQuote(lines, { postcode: error.details.postcode }),
+    };
+    return <Notice tone="warning" title="Delivery by quote" message={error.message} actions={[action]} />;
   }
   if (fulfilment.quote && data?.changes.length > 0 && !isPlaceholderData) {
     return <Notice tone="warning" message={data.changes.map((change) => change.message).join('\n')} />;

@@ -1,5 +1,6 @@
 import { formatAddress } from '@hobandhatch/domain/addresses.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Totals } from '../../components/Totals.js';
 
@@ -13,7 +14,7 @@ export function OrderDetailRows({ order }) {
       ) : (
         <DetailRow label="Deliver to" value={formatAddress(deliveryAddress)} />
       )}
-      {Boolean(estimatedArrivalDate) && (
+      {Boolean(estimatedArrivalDate) && !hasUnresolvedPayment(order) && (
         <DetailRow label="Expected" value={formatWeekdayDate(estimatedArrivalDate)} />
       )}
     </>

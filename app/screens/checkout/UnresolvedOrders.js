@@ -1,8 +1,6 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Stack.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 
 function describeUnresolvedOrder(order) {
@@ -24,6 +22,7 @@ export async function confirmSecondPurchase(unresolvedOrders) {
 
 export function UnresolvedOrders({ orders }) {
   const navigation = useNavigation();
+  const openPayment = (order) => navigation.dispatch(StackActions.push('Checkout', { orderId: order.id }));
   return orders.map((order) => (
     <Notice
       key={order.id}
@@ -31,15 +30,7 @@ export function UnresolvedOrders({ orders }) {
       icon="time-outline"
       title="A payment is in progress"
       message={describeUnresolvedOrder(order)}
-    >
-      <Row>
-        <Button
-          label="Check that payment"
-          variant="outline"
-          isCompact
-          onPress={() => navigation.dispatch(StackActions.push('Checkout', { orderId: order.id }))}
-        />
-      </Row>
-    </Notice>
+      actions={[{ label: 'Check that payment', onPress: () => openPayment(order) }]}
+    />
   ));
 }

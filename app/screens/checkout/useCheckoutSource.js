@@ -1,38 +1,41 @@
+import { hasCommonProduct } from '@hobandhatch/domain/basketEdits.js';
 import { useCheckoutOrdersQuery } from '../../api/checkout.js';
 import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
 import { useQuoteQuery } from '../../api/quotes.js';
-import { useBasketLines } from '../../stores/basketStore.js';
+import { useBasketLines, useBasketStore } from '../../stores/basketStore.js';
 import { getSource, useCheckoutStore } from '../../stores/checkoutStore.js';
 
 const NO_LINES = [];
 
-/** Finds the unpaid order that another device left for the same goods, whose reservation would block them. */
-function findReplaceableOrder(unpaidOrders, { quoteId = null, lines }) {
-  const productIds = new Set(lines.map((line) => line.productId));
+/** Finds this device's own order, or else the unpaid one that another device left for the same goods. */
+function findReplacedOrder({ order: draftOrder, unpaidOrders }, { quoteId = null, lines }) {
+  if (draftOrder && draftOrder.status !== 'cancelled') return draftOrder;
   return unpaidOrders.find(
     (order) =>
-      order.quoteId === quoteId &&
-      !hasUnresolvedPayment(order) &&
-      order.lines.every((line) => productIds.has(line.productId)),
+      order.quoteId === quoteId && !hasUnresolvedPayment(order) && hasCommonProduct(order.lines, lines),
   );
 }
 
 /**
  * Describes what is being bought: the quote `quoteId`, or without one the basket.
  * `replacesOrderId` is its earlier unpaid order. `unresolvedOrders` are the account's payments under way.
+ * `knownState` holds the fields of an order request that stop it from repeating another device's purchase.
  */
 export function useCheckoutSource(quoteId) {
   const source = getSource({ quoteId });
   const basketLines = useBasketLines();
+  const basketVersion = useBasketStore((state) => state.version);
   const quoteQuery = useQuoteQuery(quoteId);
   const draftOrderId = useCheckoutStore((state) => state.drafts[source.sourceId]?.orderId);
-  const unpaidOrders = useCheckoutOrdersQuery(source).data?.unpaidOrders ?? [];
+  const orders = useCheckoutOrdersQuery(source).data;
+  const unpaidOrders = orders?.unpaidOrders ?? [];
   const lines = quoteId ? (quoteQuery.data?.lines ?? NO_LINES) : basketLines;
   return {
     quoteId,
     quoteQuery,
     lines,
-    replacesOrderId: draftOrderId ?? findReplaceableOrder(unpaidOrders, { quoteId, lines })?.id,
+    replacesOrderId: orders ? findReplacedOrder(orders, { quoteId, lines })?.id : draftOrderId,
+    knownState: { basketVersion, knownOrderIds: unpaidOrders.map((order) => order.id) },
     unresolvedOrders: unpaidOrders.filter(hasUnresolvedPayment),
   };
 }

@@ -15,13 +15,20 @@ import { createStyles } from '../../theme/theme.js';
 import { DepotCard } from './DepotCard.js';
 import { usePosition } from './usePosition.js';
 
-function SortOrder({ position, isUnavailable, canRequest, requestPosition }) {
+function SortOrder({ position, isUnavailable, isLocating, canRequest, requestPosition }) {
   const alphabeticalText = isUnavailable ? 'A to Z, as your location is off' : 'Listed A to Z';
   return (
     <Row isSpread>
       <Text color="secondary">{position ? 'Nearest first' : alphabeticalText}</Text>
       {canRequest && (
-        <Button label="Near me" icon="locate-outline" variant="tinted" isCompact onPress={requestPosition} />
+        <Button
+          label="Near me"
+          icon="locate-outline"
+          variant="tinted"
+          isCompact
+          isBusy={isLocating}
+          onPress={requestPosition}
+        />
       )}
     </Row>
   );
@@ -62,9 +69,12 @@ export function DepotBrowser({ title, basket, initialDepotId, onChoose }) {
       {!isTablet && map}
       <SortOrder {...location} />
       {availabilityQuery.isError && (
-        <Notice tone="danger" title="We couldn't check the stock" message={availabilityQuery.error.message}>
-          <Button label="Try again" variant="outline" isCompact onPress={() => availabilityQuery.refetch()} />
-        </Notice>
+        <Notice
+          tone="danger"
+          title="We couldn't check the stock"
+          message={availabilityQuery.error.message}
+          actions={[{ label: 'Try again', onPress: () => availabilityQuery.refetch() }]}
+        />
       )}
       {depots.map((depot) => (
         <DepotCard
@@ -72,6 +82,7 @@ export function DepotBrowser({ title, basket, initialDepotId, onChoose }) {
           ref={(view) => void (cardRefs.current[depot.id] = view)}
           depot={depot}
           availability={availabilityQuery.data?.find(({ depotId }) => depotId === depot.id)}
+          isCheckingStock={availabilityQuery.isLoading}
           isSelected={depot.id === selectedDepotId}
           onChoose={onChoose}
         />

@@ -29,7 +29,7 @@ function DepotAvailability({ canCollect, changes }) {
 }
 
 /** `availability` is the depot's entry from useDepotAvailabilityQuery. `onChoose` adds the Collect here button. */
-export function DepotCard({ depot, availability, isSelected, onChoose, ref }) {
+export function DepotCard({ depot, availability, isCheckingStock, isSelected, onChoose, ref }) {
   const styles = useStyles();
   const { name, distanceMiles } = depot;
   return (
@@ -43,6 +43,7 @@ export function DepotCard({ depot, availability, isSelected, onChoose, ref }) {
     >
       <DepotDetail icon="location-outline" text={formatAddress(depot)} />
       <DepotDetail icon="time-outline" text={depot.openingHours.join('\n')} />
+      {isCheckingStock && <Pill label="Checking stock" icon="hourglass-outline" tone="secondary" />}
       {availability && <DepotAvailability {...availability} />}
       <Row gap="sm" isWrapping>
         <Button

@@ -6,7 +6,7 @@ async function readPosition() {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
-/** Returns `{ position, isUnavailable, canRequest, requestPosition }`. Only the last asks for permission. */
+/** Returns `{ position, isUnavailable, isLocating, canRequest, requestPosition }`. Only the last asks for permission. */
 export function usePosition() {
   const [permission, requestPermission] = useForegroundPermissions();
   const isGranted = Boolean(permission?.granted);
@@ -22,6 +22,7 @@ export function usePosition() {
   return {
     position: query.data,
     isUnavailable: permission?.status === 'denied' || query.isError,
+    isLocating: query.isFetching,
     canRequest: Boolean(permission?.canAskAgain) && !query.data,
     requestPosition: () => (isGranted ? query.refetch() : requestPermission()),
   };

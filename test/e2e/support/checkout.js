@@ -123,3 +123,13 @@ export function dropNextResponse(page, method, urlPattern) {
     return route.abort();
   });
 }
+
+/** Delays the requests to `urlPattern` until the returned function is called. */
+export async function holdRequests(page, urlPattern) {
+  let releaseRequests;
+  const release = new Promise((resolve) => {
+    releaseRequests = resolve;
+  });
+  await page.route(urlPattern, (route) => release.then(() => route.fallback()));
+  return releaseRequests;
+}

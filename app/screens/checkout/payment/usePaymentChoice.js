@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useProfileQuery } from '../../api/account.js';
-import { useCardsQuery } from '../../api/cards.js';
-import { usePaymentMethodsQuery } from '../../api/checkout.js';
-import { useUser } from '../../stores/sessionStore.js';
+import { useProfileQuery } from '../../../api/account.js';
+import { useCardsQuery } from '../../../api/cards.js';
+import { usePaymentMethodsQuery } from '../../../api/checkout.js';
+import { useUser } from '../../../stores/sessionStore.js';
 import { listPaymentOptions } from './listPaymentOptions.js';
 
 /** Holds the customer's choice above the form, which unmounts while a provider's page is open. */

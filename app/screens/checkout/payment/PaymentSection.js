@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
-import { Card } from '../../components/Card.js';
-import { Checkbox } from '../../components/Checkbox.js';
-import { Notice } from '../../components/Notice.js';
-import { QueryState } from '../../components/QueryState.js';
-import { RadioRow } from '../../components/RadioRow.js';
-import { Stack } from '../../components/Stack.js';
-import { createStyles } from '../../theme/theme.js';
-import { MethodMark } from '../cards/PaymentMarks.js';
-import { SavedCardRow } from '../cards/SavedCardRow.js';
+import { Card } from '../../../components/Card.js';
+import { Checkbox } from '../../../components/Checkbox.js';
+import { Notice } from '../../../components/Notice.js';
+import { QueryState } from '../../../components/QueryState.js';
+import { RadioRow } from '../../../components/RadioRow.js';
+import { Stack } from '../../../components/Stack.js';
+import { createStyles } from '../../../theme/theme.js';
+import { MethodMark } from '../../cards/PaymentMarks.js';
+import { SavedCardRow } from '../../cards/SavedCardRow.js';
 
 /** Lists the options of `usePaymentChoice`. `purchaseOrderField` shows below that option once it is selected. */
 export function PaymentSection({ choice, purchaseOrderField }) {
@@ -17,7 +17,7 @@ export function PaymentSection({ choice, purchaseOrderField }) {
     card: (
       <Checkbox
         label="Save this card"
-        description="For faster checkout next time. You enter the card on a secure page when you pay."
+        description="Pay in two taps next time"
         isChecked={choice.shouldSaveCard}
         onChange={choice.setShouldSaveCard}
       />

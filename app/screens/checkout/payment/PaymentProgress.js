@@ -1,14 +1,14 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { Button } from '../../components/Button.js';
-import { ErrorNotice } from '../../components/Notice.js';
-import { Receipt } from '../../components/Receipt.js';
-import { Screen } from '../../components/Screen.js';
-import { Spinner } from '../../components/Spinner.js';
-import { Row } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
-import { createStyles } from '../../theme/theme.js';
-import { ItemsCard } from './CheckoutLayout.js';
-import { OrderDetailRows } from './OrderDetails.js';
+import { Button } from '../../../components/Button.js';
+import { ErrorNotice } from '../../../components/Notice.js';
+import { Receipt } from '../../../components/Receipt.js';
+import { Screen } from '../../../components/Screen.js';
+import { Spinner } from '../../../components/Spinner.js';
+import { Row } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { createStyles } from '../../../theme/theme.js';
+import { ItemsCard } from '../CheckoutLayout.js';
+import { OrderDetailRows } from '../OrderDetails.js';
 
 const STATES = {
   confirming: {

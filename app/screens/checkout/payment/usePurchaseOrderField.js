@@ -1,6 +1,6 @@
 import { validatePoNumber } from '@hobandhatch/domain/fieldRules.js';
 import { useRef, useState } from 'react';
-import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
+import { updateCheckoutChoice, useCheckoutStore } from '../../../stores/checkoutStore.js';
 
 /** Returns the PO number, the props of its TextField, and `validateField()`, which shows and focuses an error. */
 export function usePurchaseOrderField() {
@@ -16,6 +16,7 @@ export function usePurchaseOrderField() {
       hint: 'We print it on your invoice.',
       autoCapitalize: 'characters',
       autoCorrect: false,
+      returnKeyType: 'done',
       value: poNumber,
       error: isSubmitted ? error : undefined,
       onChangeText: (text) => updateCheckoutChoice({ poNumber: text }),

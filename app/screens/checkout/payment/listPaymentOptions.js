@@ -12,8 +12,9 @@ const DESCRIPTIONS = {
 
 function getLimitMessage(methodOptions, totalPence) {
   if (methodOptions.method !== 'lease') return getAmountLimitMessage(methodOptions, totalPence);
-  if (totalPence < MIN_LEASE_TOTAL_PENCE)
+  if (totalPence < MIN_LEASE_TOTAL_PENCE) {
     return `For orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more`;
+  }
 }
 
 function buildMethodOption(methodOptions, totalPence) {
@@ -33,10 +34,12 @@ export function listPaymentOptions({ cards, methods, totalPence, hasAccountTerms
   const onlineMethods = ONLINE_PAYMENT_METHODS.flatMap((name) =>
     methods.filter(({ method }) => method === name),
   );
-  const accountMethods = hasAccountTerms ? [{ method: 'purchaseOrder' }, { method: 'lease' }] : [];
+  const allMethods = hasAccountTerms
+    ? [{ method: 'purchaseOrder' }, ...onlineMethods, { method: 'lease' }]
+    : onlineMethods;
   const usableCards = methods.some(({ method }) => method === 'card') ? cards : [];
   return [
     ...usableCards.map((card) => ({ id: card.id, method: 'card', card, isDisabled: card.isExpired })),
-    ...[...onlineMethods, ...accountMethods].map((method) => buildMethodOption(method, totalPence)),
+    ...allMethods.map((method) => buildMethodOption(method, totalPence)),
   ];
 }

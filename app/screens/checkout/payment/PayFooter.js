@@ -1,0 +1,65 @@
+import { formatCardName } from '@hobandhatch/domain/cards.js';
+import { formatPence } from '@hobandhatch/domain/money.js';
+import { Button } from '../../../components/Button.js';
+import { Text } from '../../../components/Text.js';
+import { PurchaseNotice } from './PurchaseNotice.js';
+
+// The button never names Apple Pay or shows its logo, which Apple allows only on its own button.
+const NEXT_STEPS = {
+  card: 'Next, enter your card on a secure page',
+  applePay: 'Next, confirm with Apple Pay',
+  paypal: 'Next, approve it with PayPal',
+  payLater: 'Next, apply to iwocaPay',
+  purchaseOrder: 'Nothing to pay until we invoice you',
+  lease: 'Nothing to pay today',
+};
+
+/** Says what the button will do, because the selected option may be scrolled out of view. */
+function describeChoice({ options, selectedOption }) {
+  if (!selectedOption) return options.length > 0 ? 'Choose a way to pay' : undefined;
+  const { card, method } = selectedOption;
+  return card ? `Charged to ${formatCardName(card)}` : NEXT_STEPS[method];
+}
+
+function describeButton(method, totalPence) {
+  const total = totalPence === undefined ? undefined : formatPence(totalPence);
+  if (method === 'lease') return { label: 'Continue to lease request' };
+  if (method === 'purchaseOrder') return { label: total ? `Place order for ${total}` : 'Place order' };
+  return { label: total ? `Pay ${total}` : 'Pay', icon: 'lock-closed-outline' };
+}
+
+/**
+ * The button that pays `totalPence` by `choice`, from `usePaymentChoice`, below the result of the last payment.
+ * `usePricedCheckout` supplies the remaining props for a new order.
+ */
+export function PayFooter({
+  purchase,
+  choice,
+  totalPence,
+  isPayable = true,
+  isPricing,
+  requirement,
+  failedQuery,
+  onPress,
+}) {
+  const isSubmitting = Boolean(purchase.step);
+  const isReady = isPayable && choice.payment && purchase.ordersQuery.data;
+  const caption = requirement ?? (!failedQuery && describeChoice(choice));
+  return (
+    <>
+      {!isSubmitting && <PurchaseNotice purchase={purchase} failedQuery={failedQuery} />}
+      {Boolean(caption) && (
+        <Text variant="caption" color="secondary" isCentered>
+          {caption}
+        </Text>
+      )}
+      <Button
+        {...describeButton(choice.payment?.method, totalPence)}
+        isBusy={isSubmitting || isPricing}
+        isDisabled={!isSubmitting && !isReady}
+        requiresConnection
+        onPress={onPress}
+      />
+    </>
+  );
+}
