@@ -2,7 +2,11 @@ import { rebaseBasketEdits } from '@hobandhatch/domain/basketEdits.js';
 import { useBasketStore } from '../stores/basketStore.js';
 import { api } from './client.js';
 
+/** Requests wait this long after an edit, so that the edit is drawn first and quick taps share one request. */
+export const EDIT_DEBOUNCE_MS = 300;
+
 let lastSync = Promise.resolve();
+let flushTimeout;
 
 /** Sends `basket` if it has pending edits, and returns the server's basket, also after a version conflict. */
 async function exchangeBasket({ version, lines, pendingEdits }) {
@@ -35,6 +39,11 @@ function enqueueSync(options) {
 export function flushBasketEdits() {
   if (useBasketStore.getState().pendingEdits.length === 0) return Promise.resolve();
   return enqueueSync({ shouldRead: false });
+}
+
+export function scheduleBasketFlush() {
+  clearTimeout(flushTimeout);
+  flushTimeout = setTimeout(flushBasketEdits, EDIT_DEBOUNCE_MS);
 }
 
 /** Sends the pending edits, and takes what other devices have changed. */

@@ -14,7 +14,9 @@ export function LineItem({ line, children }) {
     <Row style={styles.row}>
       <ProductImage url={line.imageUrl} style={styles.image} />
       <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong">{line.title}</Text>
+        <Text variant="bodyStrong" numberOfLines={4}>
+          {line.title}
+        </Text>
         <Text variant="caption" color="secondary">
           {line.sku}
         </Text>

@@ -3,7 +3,7 @@ import { navigationRef } from '../../navigation/rootNavigation.js';
 import { assignBasketOwner, useBasketStore } from '../../stores/basketStore.js';
 import { assignCheckoutOwner } from '../../stores/checkoutStore.js';
 import { subscribeToAccountChange, useSessionStore } from '../../stores/sessionStore.js';
-import { flushBasketEdits, refreshBasket } from '../basketSync.js';
+import { refreshBasket, scheduleBasketFlush } from '../basketSync.js';
 import { recoverDrafts } from './recoverDrafts.js';
 
 export function refreshPurchaseState() {
@@ -25,7 +25,7 @@ export function startPurchaseSync() {
   focusManager.subscribe((isFocused) => isFocused && refreshPurchaseState());
   onlineManager.subscribe((isOnline) => isOnline && refreshPurchaseState());
   useBasketStore.subscribe((basket, previousBasket) => {
-    if (basket.pendingEdits.length > previousBasket.pendingEdits.length) flushBasketEdits();
+    if (basket.pendingEdits.length > previousBasket.pendingEdits.length) scheduleBasketFlush();
     else if (basket.version < previousBasket.version) refreshBasket();
   });
 }

@@ -2,12 +2,12 @@ import { markLineChanges } from '@hobandhatch/domain/basketChanges.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
 import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
 import { useDebounce } from 'use-debounce';
+import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { useShopQuery } from '../../api/shop.js';
 import { useFulfilment } from '../checkout/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };
-const PRICING_DEBOUNCE_MS = 250;
 
 function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }, isTariffKnown) {
   if (isCollection) return { deliveryLabel: depot ? `Collect from ${depot.name}` : 'Collection' };
@@ -29,7 +29,7 @@ export function useBasketReview({ lines, replacesOrderId }) {
   const { fulfilment: method, depotId } = fulfilment.request;
   const postcode = fulfilment.deliveryAddress?.postcode;
   const excessLineCount = Math.max(lines.length - MAX_BASKET_LINES, 0);
-  const [settledLines] = useDebounce(lines, PRICING_DEBOUNCE_MS);
+  const [settledLines] = useDebounce(lines, EDIT_DEBOUNCE_MS);
   const priceQuery = useBasketPriceQuery(
     { lines: settledLines, fulfilment: method, depotId, replacesOrderId },
     { enabled: settledLines.length <= MAX_BASKET_LINES },
