@@ -2,8 +2,11 @@ import { getDefaultSelections } from '../../domain/options/selections.js';
 import { toUkTime } from '../../domain/ukTime.js';
 import { getScreen, openAsCustomer, pressButton } from '../e2e/support/app.js';
 import {
+  chooseDepot,
   chooseRadio,
+  dropNextResponse,
   expectText,
+  getGroup,
   openProviderPage,
   placePurchaseOrder,
   pressPay,
@@ -46,10 +49,13 @@ test('basket and depots', async ({ page, shop }) => {
   const { customer, basket } = await createShopper(shop);
   await openAsCustomer(page, customer, '/basket');
   await captureText(page, 'Delivery to LS1 4AP', 'basket');
+  await pressButton(getGroup(page, basket.lines[1].title), /^Quantity/);
+  await captureSheet(page, 'basket-quantity');
+  await pressButton(page, 'Close');
   await page.getByRole('button', { name: /Request a quote/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'basket-summary');
   await page.goto('/depots/choose');
-  await captureText(page, /stock/, 'depot-picker');
+  await captureText(page, /in stock|out of stock/, 'depot-picker');
 
   const [firstLine, secondLine] = basket.lines;
   const lines = [
@@ -58,7 +64,7 @@ test('basket and depots', async ({ page, shop }) => {
   ];
   await readSuccessBody(customer.put('/basket', { version: basket.version, lines }));
   await page.goto('/basket');
-  await captureText(page, 'Your basket has changed', 'basket-changes');
+  await captureText(page, '2 marked items', 'basket-changes');
 });
 
 test('checkout', async ({ page, shop, context }) => {
@@ -89,6 +95,34 @@ test('checkout', async ({ page, shop, context }) => {
   await context.setOffline(false);
   await pressPay(page);
   await captureText(page, 'Order confirmed', 'confirmation');
+});
+
+test('collection with an interrupted payment', async ({ page, shop }) => {
+  const { customer } = await createShopper(shop);
+  await addCard(customer);
+  await page.route('**/basket/price', (route) => route.abort());
+  await openAsCustomer(page, customer, '/checkout');
+  await captureText(page, "We couldn't reach", 'checkout-error');
+  await page.unrouteAll();
+  await chooseDepot(page, 'Bristol');
+  await captureText(page, 'Charged to', 'checkout-collection');
+
+  await chooseRadio(page, 'PayPal');
+  const popup = await openProviderPage(page);
+  await page.goto('/basket');
+  await popup.close();
+  await captureSheet(page, 'payment-interrupted');
+  await pressButton(page, 'Go to payment');
+  await captureText(page, 'Finish your payment', 'payment-unfinished');
+  await pressButton(page, 'Cancel and pay another way');
+  await captureText(page, 'Payment cancelled', 'checkout-pending-order');
+
+  await dropNextResponse(page, 'POST', '**/pay');
+  await page.route(`${shop.url}/checkout*`, (route) => route.abort());
+  await pressPay(page);
+  await captureText(page, 'Confirming your payment', 'payment-confirming');
+  await page.unrouteAll();
+  await captureText(page, 'Order confirmed', 'confirmation-collection');
 });
 
 test('first checkout', async ({ page, shop }) => {
