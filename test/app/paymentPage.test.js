@@ -1,15 +1,18 @@
 /** Runs expo-web-browser's own JavaScript, which differs by platform, over a mock of its native module. */
-import { requireNativeModule } from 'expo';
 import { AppState, Linking, Platform } from 'react-native';
 import { runPaymentPage } from '../../app/api/purchase/paymentPage.js';
 import { showPrompt } from '../../app/stores/feedbackStore.js';
 
+jest.mock('expo-web-browser', () => {
+  globalThis.expo.modules.ExpoWebBrowser = { openAuthSessionAsync: jest.fn(), openBrowserAsync: jest.fn() };
+  return jest.requireActual('expo-web-browser');
+});
 jest.mock('expo-linking', () => ({ createURL: (path) => `hobandhatch://${path}` }));
 jest.mock('../../app/stores/feedbackStore.js', () => ({ showPrompt: jest.fn() }));
 
 const CARD_PAGE = { actionUrl: 'https://processor.example.test/challenge', method: 'card' };
 const PAID_RESULT = { status: 'succeeded' };
-const nativeModule = requireNativeModule('ExpoWebBrowser');
+const nativeModule = globalThis.expo.modules.ExpoWebBrowser;
 const readResult = jest.fn();
 
 const emitEvent = (emitter, event) => emitter.addEventListener.mock.lastCall[1](event);
@@ -21,7 +24,7 @@ beforeEach(() => {
 
 function defineIosTests() {
   beforeEach(() => {
-    nativeModule.openAuthSessionAsync = jest.fn().mockResolvedValue({ type: 'cancel' });
+    nativeModule.openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
   });
 
   test.each([
@@ -56,7 +59,7 @@ function defineAndroidTests() {
     return { type: 'opened' };
   };
   beforeEach(() => {
-    nativeModule.openBrowserAsync = jest.fn(openTab());
+    nativeModule.openBrowserAsync.mockImplementation(openTab());
   });
 
   test("returning from a bank's app offers the page again and does not abandon the payment", async () => {
