@@ -26,7 +26,7 @@ function listNavigationItems(context, request) {
 }
 
 /**
- * Sends `page`: `{ title, content, badge?, subtitle?, actions?, refreshSeconds? }`.
+ * Sends `page`: `{ title, content, badge?, subtitle?, actions? }`.
  * With `refusal`, an ApiError, the page shows its message and the posted form keeps its values.
  */
 export async function sendStaffPage(context, { request, response, session }, page, refusal) {
@@ -46,16 +46,12 @@ export async function sendStaffPage(context, { request, response, session }, pag
   };
   const provideRequest = (children) =>
     html`<${RequestContext.Provider} value=${requestState}>${children}<//>`;
-  const { title, refreshSeconds } = page;
-  const head = [
-    STYLESHEET_LINK,
-    refreshSeconds && !refusal && html`<meta http-equiv="refresh" content=${refreshSeconds} />`,
-  ];
-  if (!session) return sendPage(response, { title, head, content: provideRequest(content) });
+  const documentProps = { title: page.title, head: STYLESHEET_LINK };
+  if (!session) return sendPage(response, { ...documentProps, content: provideRequest(content) });
 
   const navigationItems = await listNavigationItems(context, request);
   const layout = html`<${Layout} staff=${session.staff} navigationItems=${navigationItems} page=${page}>
     ${content}
   <//>`;
-  sendDocument(response, { title, head, body: provideRequest(layout) });
+  sendDocument(response, { ...documentProps, body: provideRequest(layout) });
 }

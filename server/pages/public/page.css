@@ -35,6 +35,31 @@
   --danger-fill: #fdeaec;
   --info: #1d4fb8;
   --info-fill: #e8f0fe;
+  --secondary-fill: #efedf3;
+  --picture-tile: #faf7fe;
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    color-scheme: dark;
+    --primary: #c9a0fa;
+    --primary-pressed: #dec4fc;
+    --tint: #33224a;
+    --background: #141019;
+    --surface: #1f1a27;
+    --border: #352c43;
+    --text: #f4f0fa;
+    --text-secondary: #b9b2c6;
+    --success: #7fdba3;
+    --success-fill: #14301f;
+    --warning: #ffcb73;
+    --warning-fill: #3a2a0c;
+    --danger: #ff9aa7;
+    --danger-fill: #43161d;
+    --info: #9fbeff;
+    --info-fill: #172647;
+    --secondary-fill: #2b2536;
+  }
 }
 
 * {

@@ -7,7 +7,7 @@ main p {
   width: 100%;
   aspect-ratio: 4 / 3;
   border-radius: 18px;
-  background: var(--background);
+  background: var(--picture-tile);
   object-fit: contain;
 }
 

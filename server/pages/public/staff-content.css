@@ -13,7 +13,7 @@
 }
 
 .tone-secondary {
-  background: #efedf3;
+  background: var(--secondary-fill);
   color: var(--text-secondary);
 }
 

@@ -27,7 +27,8 @@ form .row > button {
   flex-grow: 1;
 }
 
-.field {
+.field,
+.shell form > p {
   margin-bottom: 16px;
 }
 
@@ -55,6 +56,18 @@ td input[inputmode='decimal'] {
 
 .field [aria-invalid] {
   border-color: var(--danger);
+}
+
+.field input[type='date'] {
+  max-width: 220px;
+}
+
+.field select {
+  padding-right: 36px;
+  background: conic-gradient(from -45deg at bottom, currentcolor 90deg, transparent 0) right 16px center /
+    10px 5px no-repeat var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
 }
 
 textarea {
@@ -93,7 +106,9 @@ textarea {
 .chip {
   display: inline-flex;
   align-items: center;
+  justify-content: center;
   gap: 8px;
+  min-width: 44px;
   min-height: 44px;
   padding: 0 16px;
   border: 1px solid var(--border);
@@ -116,6 +131,14 @@ textarea {
   border-color: var(--primary);
   background: var(--primary);
   color: var(--surface);
+}
+
+@media (max-width: 1100px) {
+  .chip {
+    gap: 6px;
+    padding: 0 12px;
+    font-size: 13px;
+  }
 }
 
 .chip .count {

@@ -150,6 +150,13 @@
   white-space: nowrap;
 }
 
+/* A table of fields needs the whole width. */
+@media (max-width: 1300px) {
+  .columns:has(td input) {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
 @media (max-width: 1100px) {
   .shell {
     display: block;
@@ -191,11 +198,12 @@
 
   .sidebar,
   .back-link,
-  .card:has(form) {
+  .card:has(form, .history) {
     display: none;
   }
 
-  tr {
+  tr,
+  .card:not(:first-of-type) {
     break-inside: avoid;
   }
 }

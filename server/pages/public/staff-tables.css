@@ -58,7 +58,7 @@ td {
 
 /* The padding enlarges the touch target without moving the text. */
 td > a:not(.button) {
-  display: inline-block;
+  display: inline-flex;
   margin: -12px -10px;
   padding: 12px 10px;
   font-weight: 600;
