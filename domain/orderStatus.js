@@ -58,6 +58,11 @@ export function isAwaitingLeaseDecision(order) {
   return order.status === 'pending' && order.paymentMethod === 'lease';
 }
 
+/** The goods have been neither dispatched nor collected, and the order is not cancelled. */
+export function isAwaitingHandover(order) {
+  return ORDER_TRANSITIONS[order.status].includes('cancelled');
+}
+
 /** A customer may cancel until staff start on the order. */
 export function canCustomerCancelOrder(order) {
   return ['pending', 'paid'].includes(order.status) && !isAwaitingLeaseDecision(order);

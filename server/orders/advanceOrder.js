@@ -1,9 +1,9 @@
-import { isAwaitingLeaseDecision } from '@hobandhatch/domain/orderStatus.js';
+import { isAwaitingHandover, isAwaitingLeaseDecision } from '@hobandhatch/domain/orderStatus.js';
 import { runInTransaction } from '../database/transaction.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
 import { listStaffEvents } from '../statusEvents/queries.js';
 import { changeOrderStatus } from './changeOrderStatus.js';
-import { lockOrder } from './queries.js';
+import { findHoldingReview, lockOrder } from './queries.js';
 
 /** The same status with a new note is not a repeat, because ignoring it would discard the note. */
 async function isRepeatedChange(transaction, order, { status, note }) {
@@ -18,6 +18,9 @@ export function advanceOrder(context, { orderId, ...change }) {
     if (await isRepeatedChange(transaction, order, change)) return;
     // Approving the lease request is what reserves the stock.
     if (isAwaitingLeaseDecision(order)) throw new ApiError('lease_undecided');
+    if (isAwaitingHandover(order) && (await findHoldingReview(transaction, orderId))) {
+      throw new ApiError('order_on_hold');
+    }
     await changeOrderStatus(context, transaction, order, change);
   });
 }

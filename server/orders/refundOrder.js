@@ -1,5 +1,5 @@
 import { calculateUncreditedBreakdown } from '@hobandhatch/domain/invoices.js';
-import { canTransitionOrder } from '@hobandhatch/domain/orderStatus.js';
+import { isAwaitingHandover } from '@hobandhatch/domain/orderStatus.js';
 import { findUser } from '../accounts/queries.js';
 import { ApiError, requireFound } from '../http/errors/ApiError.js';
 import { createResourceOnce } from '../idempotency/createResourceOnce.js';
@@ -12,7 +12,7 @@ import { lockOrder } from './queries.js';
 
 /** An order that was credited in full before it left would keep its stock and still be picked. */
 async function assertNoCancellationIsDue(transaction, order) {
-  if (!canTransitionOrder(order, 'cancelled')) return;
+  if (!isAwaitingHandover(order)) return;
   if (calculateUncreditedBreakdown(await listOrderInvoices(transaction, order.id)).length === 0) {
     throw new ApiError('full_credit_needs_cancellation', { status: order.status });
   }

@@ -17,6 +17,10 @@ export const orderErrors = {
     status: 409,
     message: "We've already started on this order, so it can't be cancelled here. Contact us and we'll help.",
   },
+  order_on_hold: {
+    status: 409,
+    message: 'This order is on hold until its payment review is resolved.',
+  },
   lease_undecided: {
     status: 409,
     message: 'This order is waiting on its lease request, which must be decided or withdrawn first.',

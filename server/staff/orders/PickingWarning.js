@@ -1,5 +1,5 @@
 import {
-  canTransitionOrder,
+  isAwaitingHandover,
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
 } from '@hobandhatch/domain/orderStatus.js';
@@ -9,9 +9,9 @@ import { Notice } from '../components/content.js';
 function describeWarning(order, invoices) {
   if (isAwaitingLeaseDecision(order)) return 'Do not pick this order yet. Decide its lease request first.';
   if (isAwaitingOnlinePayment(order)) return 'Do not pick this order yet. It has not been paid.';
-  const isPartlyCredited = invoices.some(({ kind }) => kind === 'creditNote');
-  if (isPartlyCredited && canTransitionOrder(order, 'cancelled')) {
-    return 'Part of this order has been credited. Read its credit notes before you pick it.';
+  const hasCreditNote = invoices.some(({ kind }) => kind === 'creditNote');
+  if (hasCreditNote && isAwaitingHandover(order)) {
+    return 'This order has a credit note. Read it before you pick.';
   }
 }
 

@@ -1,5 +1,4 @@
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
-import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/money.js';
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
@@ -17,8 +16,14 @@ function renderAuthorship(time, staffName) {
     <div class="secondary">${staffName ?? 'Automatic'}</div>`;
 }
 
+/** Names the item of a credit note that is for one line. */
+function describeCreditedItem([{ lineId, qty, title }, ...otherLines]) {
+  if (!lineId || otherLines.length > 0) return null;
+  return qty > 1 ? `${qty} × ${title}` : title;
+}
+
 function renderCreditDetails({ lines, reason }) {
-  return html`<div>${summariseLines(lines)}</div>
+  return html`<div>${describeCreditedItem(lines)}</div>
     <div class="secondary">${reason}</div>`;
 }
 

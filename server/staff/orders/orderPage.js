@@ -1,12 +1,12 @@
 import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
-import { getOrderEventLabel } from '@hobandhatch/domain/orderStatus.js';
+import { getOrderEventLabel, ORDER_GROUPS } from '@hobandhatch/domain/orderStatus.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
 import { findUser } from '../../accounts/queries.js';
 import { requireFound } from '../../http/errors/ApiError.js';
 import { listOrderInvoices } from '../../invoices/queries.js';
-import { findOrder, findOrderUserId } from '../../orders/queries.js';
+import { findHoldingReview, findOrder, findOrderUserId } from '../../orders/queries.js';
 import { listOrderRefunds } from '../../refunds/queries.js';
 import { listStaffEvents } from '../../statusEvents/queries.js';
 import { Address, Card, Columns, DetailList, History } from '../components/content.js';
@@ -15,20 +15,20 @@ import { InvoiceCard, RefundCard } from './accountingCards.js';
 import { CorrectionCard, NextStepCard } from './actionCards.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
 import { PickingWarning } from './PickingWarning.js';
-import { findHoldingReview, listOrderServiceForms } from './queries.js';
+import { listOrderServiceForms } from './queries.js';
 
 // Erasing an account blanks the addresses of its orders.
 const renderAddress = (address) => address?.line1 && html`<${Address} address=${address} />`;
 
-function FulfilmentCard({ order: { fulfilment, depot, deliveryAddress, estimatedArrivalDate } }) {
+function FulfilmentCard({ order: { status, depot, deliveryAddress, estimatedArrivalDate }, customer }) {
+  const hasEstimate = estimatedArrivalDate && ORDER_GROUPS.open.includes(status);
   const details = {
-    'Pick from': fulfilment === 'collect' ? renderAddress(depot) : 'Warehouse',
+    'Pick from': depot ? renderAddress(depot) : 'Warehouse',
+    For: customer.company ?? customer.name,
     'Deliver to': renderAddress(deliveryAddress),
-    'Estimated arrival': estimatedArrivalDate && formatDate(estimatedArrivalDate),
+    'Estimated arrival': hasEstimate && formatDate(estimatedArrivalDate),
   };
-  return html`<${Card} title=${fulfilment === 'collect' ? 'Collection' : 'Delivery'}
-    ><${DetailList} details=${details}
-  /><//>`;
+  return html`<${Card} title=${depot ? 'Collection' : 'Delivery'}><${DetailList} details=${details} /><//>`;
 }
 
 function CustomerCard({ order, customer }) {
@@ -79,7 +79,7 @@ export const orderPage = {
       content: html`<${Columns} aside=${aside}>
         <${PickingWarning} order=${order} invoices=${invoices} review=${review} />
         <${Card} title="Items"><${LineTable} lines=${order.lines} totals=${order.totals} /><//>
-        <${FulfilmentCard} order=${order} />
+        <${FulfilmentCard} order=${order} customer=${customer} />
         <${ServiceFormCard} serviceForms=${serviceForms} />
         <${InvoiceCard} invoices=${invoices} />
         <${RefundCard} refunds=${refunds} />

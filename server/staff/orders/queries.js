@@ -53,16 +53,6 @@ export function countWorkLists(database) {
   return queryRow(database, `SELECT ${columns.join(', ')}`);
 }
 
-/** Finds an open payment review that says money has gone back to the customer outside the shop. */
-export function findHoldingReview(database, orderId) {
-  return queryRow(
-    database,
-    `SELECT payment_reviews.id FROM payment_reviews JOIN payment_attempts ON payment_attempts.id = attempt_id
-     WHERE order_id = $1 AND kind IN ('reversal', 'externalRefund') AND payment_reviews.status = 'open'`,
-    [orderId],
-  );
-}
-
 export function listOrderServiceForms(database, orderId) {
   return queryRows(
     database,

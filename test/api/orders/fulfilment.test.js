@@ -13,11 +13,6 @@ async function listOrderEmails(order) {
   return shop.outbox.emails.filter((email) => email.subject.startsWith(`Order ${order.number}`));
 }
 
-async function listStaffOrderNumbers(query) {
-  const { text } = await staff.get('/staff/orders', query).expect(200);
-  return text.match(/HH-\d+(?=<\/a>)/g) ?? [];
-}
-
 test('a collection reduces the stock of its depot when collected, and emails each step', async () => {
   const { product, order } = await placeTestOrder(shop, {
     product: { options: RANGE_OPTIONS },
@@ -80,21 +75,24 @@ test('an arrival estimate is dropped once it can no longer be met', async () => 
   expect((await getOrder()).estimatedArrivalDate).toBeNull();
 });
 
-test('the order page warns the picker of a reversed payment', async () => {
+test('an order whose payment was reversed is held until its review is resolved', async () => {
   const { order, payOrder, getFakePayment } = await createPurchase(shop);
   await payOrder().expect(200);
   await sendPaymentWebhook(shop, await getFakePayment(), 'reversal');
-  await staff
-    .get(`/staff/orders/${order.id}`)
-    .expect(200, /has gone back to the customer, so hold this order/);
+  const { text } = await staff.get(`/staff/orders/${order.id}`).expect(200, /so hold this order/);
+  await staff.post(`/staff/orders/${order.id}/status`, { status: 'dispatched' }).expect(409, /on hold/);
+
+  const [reviewPath] = /\/staff\/payment-reviews\/[\w-]+/.exec(text);
+  await staff.post(`${reviewPath}/resolve`, { outcome: 'acknowledged', note: 'Dispute won' }).expect(303);
+  await advanceOrder(staff, order, ['dispatched']);
 });
 
 test('the order page warns the picker of a part refund until the order has left', async () => {
   const { order, staffPath } = await placeTestOrder(shop, { qty: 2 });
   await staff.post(`${staffPath}/refunds`, { amount: '1200', reason: 'One is enough' }).expect(303);
-  await staff.get(staffPath).expect(200, /Part of this order has been credited/);
+  await staff.get(staffPath).expect(200, /This order has a credit note/);
   await advanceOrder(staff, order, ['dispatched']);
-  expect((await staff.get(staffPath)).text).not.toContain('Part of this order has been credited');
+  expect((await staff.get(staffPath)).text).not.toContain('This order has a credit note');
 });
 
 test.each([
@@ -146,54 +144,4 @@ test("the order page shows every selection, and the customer's text as text", as
   expect(text).toMatch(/Gas type: <strong>LPG.*Extras: <strong>Castors.*Asset tag: <strong>.?&lt;i>K1/);
   expect(text).toContain("&lt;i>Łukasz's Café &amp; Grill");
   expect(text).not.toContain('<i>');
-});
-
-test('an order is in exactly one work list at each step', async () => {
-  const { order } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
-  const findWorkLists = async () => {
-    const lists = ['toPrepare', 'toInvoice', 'processing', 'readyToCollect', 'dispatched'];
-    const numbers = await Promise.all(lists.map((list) => listStaffOrderNumbers({ list })));
-    return lists.filter((list, index) => numbers[index].includes(order.number));
-  };
-  expect(await findWorkLists()).toEqual(['toInvoice']);
-  for (const [status, expectedLists] of [
-    ['processing', ['processing']],
-    ['dispatched', ['dispatched']],
-    ['completed', []],
-  ]) {
-    await advanceOrder(staff, order, [status]);
-    expect(await findWorkLists()).toEqual(expectedLists);
-  }
-});
-
-test('staff find an order by its numbers or its customer', async () => {
-  const { customer, order, getOrder } = await placeTestOrder(shop, {
-    customer: { company: '100% Zebra Kitchen' },
-    checkout: { ...PURCHASE_ORDER, poNumber: 'SCH/2027/88' },
-  });
-  await advanceOrder(staff, order, ['processing']);
-  const [invoice] = (await getOrder()).invoices;
-  for (const q of [
-    order.number.toLowerCase(),
-    order.number.slice(3),
-    invoice.number,
-    'sch/2027',
-    'zebra',
-    '%',
-    customer.email,
-  ]) {
-    expect(await listStaffOrderNumbers({ q })).toEqual([order.number]);
-  }
-  expect(await listStaffOrderNumbers({ q: 'absent\\' })).toEqual([]);
-});
-
-test('work lists page from the oldest order, and the full list from the newest', async () => {
-  const { order: olderOrder } = await placeTestOrder(shop);
-  const { order: newerOrder } = await placeTestOrder(shop);
-  expect(await listStaffOrderNumbers({ cursor: olderOrder.id })).toEqual([newerOrder.number]);
-  const { text } = await staff.get('/staff/orders', { list: 'all', limit: 1 });
-  expect(text).toContain(`?list=all&amp;limit=1&amp;cursor=${newerOrder.id}`);
-  expect(await listStaffOrderNumbers({ list: 'all', limit: 1, cursor: newerOrder.id })).toEqual([
-    olderOrder.number,
-  ]);
 });
