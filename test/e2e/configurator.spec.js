@@ -81,7 +81,7 @@ test('the drawing and totals follow the modules, and the draft survives a restar
   await pressButton(page, 'Back');
   await expectText(page, '£5,060.00 ex VAT so far.');
   await page.reload();
-  await pressButton(page, /Carry on where you left off/);
+  await pressButton(page, /Continue your build/);
 
   await expectText(page, 'Step 2 of 4');
   await expect(page.getByRole('button', { name: 'Step 3, Base, done' })).toBeVisible();

@@ -76,7 +76,7 @@ test('an unmet requirement is named, blocks the basket and is met with one tap',
   await getAddon(page, 'Plate shelf').check();
   await pressButton(page, 'Add to basket');
   await expect(getScreen(page).getByRole('alert')).toContainText('Plate shelf needs Splashback (Extras).');
-  await pressButton(page, 'Add Splashback (+£165.00)');
+  await pressButton(page, 'Add Splashback +£165.00');
   await expect(getAddon(page, 'Splashback')).toBeChecked();
   await expectRunningTotal(page, '£1,285.00');
 });

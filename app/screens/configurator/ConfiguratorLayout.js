@@ -48,7 +48,6 @@ function SummaryCard({ editor: { product, item } }) {
 /** The preview and summary stay beside the scrolling choices. */
 export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, children, ...screenProps }) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
   const paneProps = {
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
@@ -59,7 +58,7 @@ export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, 
     <Screen {...screenProps} isWide isScrollable={false} toolbar={rail}>
       <View style={styles.panes}>
         <ScrollView {...paneProps}>
-          <PreviewCard editor={editor} activeOptions={options} size={height > width ? 'large' : 'medium'} />
+          <PreviewCard editor={editor} activeOptions={options} size="large" />
           {reviewActions || <SummaryCard editor={editor} />}
         </ScrollView>
         <ScrollView {...paneProps} ref={scrollRef}>
@@ -73,5 +72,5 @@ export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, 
 const useStyles = createStyles(({ spacing }) => ({
   panes: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.md },
   pane: { flex: 1 },
-  paneContent: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
+  paneContent: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xl },
 }));

@@ -25,9 +25,9 @@ function listTotals(product, selections) {
   const hasPower = powerKw || isChangedByChoice('powerKwDelta');
   const hasGas = gasKw || isChangedByChoice('gasKwDelta');
   return [
-    hasWidth && { icon: 'code-outline', label: 'Width', ...getSize('w') },
+    hasWidth && { icon: 'swap-horizontal-outline', label: 'Width', ...getSize('w') },
     isMadeToMeasure('d') && { icon: 'resize-outline', label: 'Depth', ...getSize('d') },
-    isMadeToMeasure('h') && { icon: 'chevron-expand-outline', label: 'Height', ...getSize('h') },
+    isMadeToMeasure('h') && { icon: 'swap-vertical-outline', label: 'Height', ...getSize('h') },
     hasPower && { icon: 'flash-outline', label: 'Electric', figure: powerKw, unit: 'kW' },
     hasGas && { icon: 'flame-outline', label: 'Gas', figure: gasKw, unit: 'kW' },
   ].filter(Boolean);

@@ -72,7 +72,7 @@ export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
 export function ReviewActions({ purchase }) {
   return (
     <>
-      <PriceCard purchase={purchase} />
+      <PriceCard purchase={purchase} priceVariant="title" />
       <ActionRow>
         <WishlistButton purchase={purchase} />
         <ShareButton purchase={purchase} />

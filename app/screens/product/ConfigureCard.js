@@ -33,7 +33,7 @@ export function ConfigureCard({ product, onPress }) {
       <Row>
         <IconDisc name="construct-outline" />
         <Stack gap="xxs" isFlexible>
-          <Text variant="heading">{draft ? 'Carry on where you left off' : 'Build it step by step'}</Text>
+          <Text variant="heading">{draft ? 'Continue your build' : 'Build it step by step'}</Text>
           <Text color="secondary">
             {draft ? describeDraft(draftItem) : 'We check that it all fits together.'}
           </Text>

@@ -3,14 +3,15 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { createStyles } from '../../theme/theme.js';
 
-/** A text button that lines up with the explanation above it. */
-export function InlineAction({ icon, label, ...props }) {
+/** A text button that lines up with the explanation above it. `children` follow the label. */
+export function InlineAction({ icon, label, children, ...props }) {
   return (
     <Touchable {...props} style={useStyles().action}>
       <Icon name={icon} size={16} color="primary" />
       <Text variant="bodyStrong" color="primary">
         {label}
       </Text>
+      {children}
     </Touchable>
   );
 }
@@ -22,6 +23,7 @@ const useStyles = createStyles(({ spacing }) => ({
     alignSelf: 'flex-start',
     gap: spacing.sm,
     maxWidth: '100%',
+    paddingVertical: spacing.sm,
     // The touch target extends into the container's padding.
     marginBottom: -spacing.sm,
   },

@@ -12,7 +12,6 @@ import { Text } from '../../components/Text.js';
 import { RunningCost } from './RunningCost.js';
 
 const FactRow = memo(({ icon, label, value }) => {
-  if (!value) return null;
   return (
     <Row accessible>
       <IconDisc name={icon} size={38} />
@@ -26,28 +25,37 @@ const FactRow = memo(({ icon, label, value }) => {
   );
 });
 
+function listFacts({ dutyHoursPerDay, weightKg, configurable }, { dimensionsMm, powerKw, gasKw }) {
+  const usage = dutyHoursPerDay ? `, about ${dutyHoursPerDay} h a day` : '';
+  const weightLabel = configurable ? 'Weight before options' : 'Weight';
+  return [
+    { icon: 'resize-outline', label: 'Dimensions', value: formatDimensions(dimensionsMm) },
+    { icon: 'flash-outline', label: 'Electrical load', value: powerKw && `${powerKw} kW${usage}` },
+    { icon: 'flame-outline', label: 'Gas input', value: gasKw && `${gasKw} kW${powerKw ? '' : usage}` },
+    { icon: 'barbell-outline', label: weightLabel, value: weightKg && `${weightKg} kg` },
+  ].filter((fact) => fact.value);
+}
+
 /** The figures of `product` with its labelled `selections`. */
 export const SpecificationCard = memo(({ product, selections }) => {
-  const { dutyHoursPerDay, weightKg, configurable } = product;
-  const { dimensionsMm, powerKw, gasKw } = calculateSpecification(product, selections);
-  const dimensions = formatDimensions({ ...dimensionsMm, ...getPendingDimensions(product, selections) });
-  const usage = dutyHoursPerDay ? `, about ${dutyHoursPerDay} h a day` : '';
+  const specification = calculateSpecification(product, selections);
+  const dimensionsMm = { ...specification.dimensionsMm, ...getPendingDimensions(product, selections) };
+  const facts = listFacts(product, { ...specification, dimensionsMm });
+  const runningCost = (
+    <RunningCost
+      powerKw={specification.powerKw}
+      gasKw={specification.gasKw}
+      dutyHoursPerDay={product.dutyHoursPerDay}
+      hasElectricChoices={listChoices(product).some(({ choice }) => choice.powerKwDelta > 0)}
+    />
+  );
+  if (facts.length === 0) return runningCost;
   return (
     <Card title="Size and energy">
-      <FactRow icon="resize-outline" label="Dimensions" value={dimensions} />
-      <FactRow icon="flash-outline" label="Electrical load" value={powerKw && `${powerKw} kW${usage}`} />
-      <FactRow icon="flame-outline" label="Gas input" value={gasKw && `${gasKw} kW${powerKw ? '' : usage}`} />
-      <FactRow
-        icon="barbell-outline"
-        label={configurable ? 'Weight before options' : 'Weight'}
-        value={weightKg && `${weightKg} kg`}
-      />
-      <RunningCost
-        powerKw={powerKw}
-        gasKw={gasKw}
-        dutyHoursPerDay={dutyHoursPerDay}
-        hasElectricChoices={listChoices(product).some(({ choice }) => choice.powerKwDelta > 0)}
-      />
+      {facts.map((fact) => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
+      {runningCost}
     </Card>
   );
 });

@@ -37,7 +37,7 @@ function NumberInput({ product, option, value, price, onChange, ...fieldProps })
     <TextField
       {...fieldProps}
       hint={`${describeNumberRange(option)}${stepPrice ? ` at ${stepPrice} each` : ''}.`}
-      placeholder={String(standardValue || `${option.min} to ${option.max}`)}
+      placeholder={String(standardValue)}
       inputMode={option.min < 0 ? 'text' : 'decimal'}
       maxLength={MAX_NUMBER_LENGTH}
       // "12." and "12" are one value, and the field keeps whichever was typed.

@@ -7,11 +7,6 @@ export function formatPriceDelta(product, deltaPence) {
   return deltaPence && product.priceExVatPence !== null ? formatPenceDelta(deltaPence) : null;
 }
 
-export function formatChoiceWithPrice(product, { label, priceDeltaPence }) {
-  const price = formatPriceDelta(product, priceDeltaPence);
-  return price ? `${label} (${price})` : label;
-}
-
 export function PriceDelta({ product, deltaPence, isMuted }) {
   const styles = useStyles();
   const text = formatPriceDelta(product, deltaPence);

@@ -1,6 +1,6 @@
 import { Notice } from '../../../components/Notice.js';
 import { InlineAction } from '../InlineAction.js';
-import { formatChoiceWithPrice } from './PriceDelta.js';
+import { PriceDelta } from './PriceDelta.js';
 
 /** Shows each of an editor's `problems`, with a button for each choice that would resolve it. */
 export function ProblemNotices({ product, problems, actions }) {
@@ -10,9 +10,11 @@ export function ProblemNotices({ product, problems, actions }) {
         <InlineAction
           key={choice.id}
           icon="add-circle-outline"
-          label={`${option.kind === 'addon' ? 'Add' : 'Choose'} ${formatChoiceWithPrice(product, choice)}`}
+          label={`${option.kind === 'addon' ? 'Add' : 'Choose'} ${choice.label}`}
           onPress={() => actions.selectChoice(option, choice)}
-        />
+        >
+          <PriceDelta product={product} deltaPence={choice.priceDeltaPence} />
+        </InlineAction>
       ))}
     </Notice>
   ));

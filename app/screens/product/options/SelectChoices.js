@@ -3,15 +3,19 @@ import { useState } from 'react';
 import { InlineAction } from '../InlineAction.js';
 import { HelpText } from './HelpText.js';
 import { PickerField } from './PickerField.js';
-import { formatChoiceWithPrice, PriceDelta } from './PriceDelta.js';
+import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
 import { ProblemNotices } from './ProblemNotices.js';
 import { UnavailableReason } from './UnavailableReason.js';
 
 const MAX_UNCOLLAPSED_REASONS = 2;
 
 function buildPickerItem(product, { choice, isAvailable }) {
-  const label = isAvailable ? formatChoiceWithPrice(product, choice) : `${choice.label} (not available)`;
-  return { value: choice.id, label, isEnabled: isAvailable };
+  const note = isAvailable ? formatPriceDelta(product, choice.priceDeltaPence) : 'not available';
+  return {
+    value: choice.id,
+    label: note ? `${choice.label} (${note})` : choice.label,
+    isEnabled: isAvailable,
+  };
 }
 
 function UnavailableReasons({ option, actions, choiceStates }) {

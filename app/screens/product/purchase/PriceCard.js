@@ -65,7 +65,7 @@ const Supply = memoiseByValue(({ product, notes }) => {
 });
 
 /** The unit price as configured, the quantity, and when and how the item can be supplied. */
-export function PriceCard({ purchase, isStartingPrice }) {
+export function PriceCard({ purchase, isStartingPrice, priceVariant = 'display' }) {
   const { product, line, saleState } = purchase;
   return (
     <Card>
@@ -77,7 +77,7 @@ export function PriceCard({ purchase, isStartingPrice }) {
                 Starting price
               </Text>
             )}
-            <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant="display" />
+            <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant={priceVariant} />
           </Stack>
           {!isStartingPrice && <MemoisedStepper value={line.qty} onChange={purchase.setQty} />}
         </Row>
