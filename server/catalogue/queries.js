@@ -1,9 +1,17 @@
 import { queryRow, queryRows } from '../database/query.js';
 
-export const SUMMARY_COLUMNS = `products.id, sku, type, title, brand, category_id AS "categoryId",
+const SHARED_COLUMNS = `products.id, sku, type, title, brand, category_id AS "categoryId",
   price_ex_vat_pence AS "priceExVatPence", vat_rate AS "vatRate", images ->> 0 AS "imageUrl",
   coalesce(available_quantity, 0) AS stock, rating_avg AS "ratingAvg", rating_count AS "ratingCount", configurable,
   power_type AS "powerType", is_discontinued AS "isDiscontinued", is_made_to_order AS "isMadeToOrder"`;
+
+/** The most that any one depot has available. */
+const COLLECTION_STOCK = `(SELECT coalesce(max(available_quantity), 0) FROM stock_levels
+  WHERE product_id = products.id AND location_id <> 'warehouse')`;
+
+// A list reads the depots only where they decide the stock status.
+export const SUMMARY_COLUMNS = `${SHARED_COLUMNS},
+  CASE WHEN coalesce(available_quantity, 0) = 0 THEN ${COLLECTION_STOCK} END AS "collectionStock"`;
 
 export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
   ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
@@ -30,12 +38,10 @@ export async function findProduct(database, productId) {
   const row = await queryRow(
     database,
     `SELECT to_json(product) AS product FROM (
-       SELECT ${SUMMARY_COLUMNS}, description, part_number AS "partNumber", barcodes, images,
+       SELECT ${SHARED_COLUMNS}, description, part_number AS "partNumber", barcodes, images,
          dimensions_mm AS "dimensionsMm", weight_kg AS "weightKg", power_kw AS "powerKw", gas_kw AS "gasKw",
          duty_hours_per_day AS "dutyHoursPerDay", options, documents, compatible_with AS "compatibleWith",
-         faq_items AS "faqItems", lead_time_days AS "leadTimeDays",
-         (SELECT coalesce(max(available_quantity), 0) FROM stock_levels
-          WHERE product_id = $1 AND location_id <> 'warehouse') AS "collectionStock"
+         faq_items AS "faqItems", lead_time_days AS "leadTimeDays", ${COLLECTION_STOCK} AS "collectionStock"
        FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = $1
      ) AS product`,
     [productId],

@@ -1,8 +1,9 @@
 import { requireFound } from '../http/errors/ApiError.js';
 import { buildPage } from '../http/pagination.js';
-import { listProducts, searchProducts } from './listProducts.js';
+import { listProducts } from './listProducts.js';
 import { findProduct, listCategories, listReviews } from './queries.js';
 import { listingQuerySchema, reviewQuerySchema, searchQuerySchema } from './schemas.js';
+import { searchProducts } from './searchProducts.js';
 import { createModelsMatch, createSparesMatch } from './searchQueries.js';
 
 // A shared cache may keep a response for one second, which still shows an import within two.

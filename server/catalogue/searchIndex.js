@@ -1,4 +1,6 @@
 import { getSettings } from '../settings/queries.js';
+import { listCategories } from './queries.js';
+import { createSearchEntryBuilder } from './searchEntries.js';
 import {
   listProductTexts,
   lockListings,
@@ -6,40 +8,24 @@ import {
   refreshVocabulary,
   upsertListings,
 } from './searchIndexQueries.js';
-import { buildBarcodeTerm, compactCode, createSynonymLookup, splitWords } from './searchTerms.js';
+import { TRADE_SYNONYMS } from './tradeVocabulary.js';
 
 const BATCH_SIZE = 2000;
 
-function buildSearchEntry({ id, sku, partNumber, title, brand, barcodes }, listSynonyms) {
-  const titleWords = splitWords(title);
-  return {
-    id,
-    titleWordCount: titleWords.length,
-    codes: ` ${[sku, partNumber].filter(Boolean).map(compactCode).join(' ')} `,
-    terms: [
-      ...titleWords,
-      ...listSynonyms(titleWords),
-      ...splitWords(brand ?? ''),
-      ...barcodes.map(buildBarcodeTerm),
-    ],
-  };
-}
-
 /**
- * Updates the listings of `skus`, or of every product without `skus`, as a change of synonyms requires.
+ * Updates the listings of `skus` and their spares. A change of synonyms or categories omits `skus`, to update all.
  * Call it after the last stock write of `transaction`: an order that sells out locks stock and then the listing.
  */
 export async function refreshSearchIndex(transaction, skus) {
   const { searchSynonyms } = await getSettings(transaction, ['searchSynonyms']);
-  const listSynonyms = createSynonymLookup(searchSynonyms);
+  const buildSearchEntry = createSearchEntryBuilder({
+    categories: await listCategories(transaction),
+    synonymGroups: [...TRADE_SYNONYMS, ...searchSynonyms],
+  });
   const products = await listProductTexts(transaction, skus);
   await lockListings(transaction);
   for (let offset = 0; offset < products.length; offset += BATCH_SIZE) {
-    const batch = products.slice(offset, offset + BATCH_SIZE);
-    await upsertListings(
-      transaction,
-      batch.map((product) => buildSearchEntry(product, listSynonyms)),
-    );
+    await upsertListings(transaction, products.slice(offset, offset + BATCH_SIZE).map(buildSearchEntry));
   }
   await refreshVocabulary(transaction);
   await optimizeSearchIndexes(transaction, { shouldAnalyze: products.length >= BATCH_SIZE });

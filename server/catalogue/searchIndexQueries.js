@@ -5,11 +5,24 @@ export async function lockListings(transaction) {
   await transaction.query('LOCK TABLE product_listings IN SHARE ROW EXCLUSIVE MODE');
 }
 
+/** The choices of each select without a default, such as the gas type. */
+const VARIANT_LABELS_PATH =
+  '$[*] ? (@.kind == "select" && !exists(@.choices[*] ? (@.isDefault == true))).choices[*].label';
+
+/** Lists the products of `skus` and the spares that fit them, or every product without `skus`. */
 export async function listProductTexts(transaction, skus) {
   const { rows } = await transaction.query(
-    `SELECT id, sku, part_number AS "partNumber", title, brand, to_json(barcodes) AS barcodes FROM products
-     WHERE $1::text[] IS NULL OR sku = ANY($1) ORDER BY category_id, brand`,
-    [skus],
+    `SELECT id, sku, part_number AS "partNumber", title, brand, category_id AS "categoryId",
+       power_type AS "powerType", to_json(barcodes) AS barcodes, to_json(compatible_with) AS "modelSkus",
+       CASE WHEN configurable THEN '[]' ELSE jsonb_path_query_array(options, $2) END AS "variantLabels",
+       to_json(ARRAY(
+         SELECT title FROM products AS model WHERE product.compatible_with <> '{}' AND sku = ANY(product.compatible_with)
+       )) AS "modelTitles"
+     FROM products AS product
+     WHERE $1::text[] IS NULL OR sku = ANY($1)
+       OR EXISTS (SELECT FROM unnest(compatible_with) AS model_sku WHERE model_sku = ANY($1))
+     ORDER BY category_id, brand`,
+    [skus, VARIANT_LABELS_PATH],
   );
   return rows;
 }
@@ -26,8 +39,8 @@ export async function upsertListings(transaction, entries) {
        is_discontinued::integer * 20000 + (type = 'spare')::integer * 10000
          + 5000 - round(1000 * (rating_avg * rating_count + 17.5) / (rating_count + 5)),
        "titleWordCount", (SELECT is_in_stock FROM product_availability WHERE product_id = entry.id),
-       type, sku, codes, array_to_tsvector(terms), category_id, brand, power_type, price_ex_vat_pence
-     FROM json_to_recordset($1) AS entry (id uuid, "titleWordCount" integer, codes text, terms text[])
+       type, sku, codes, terms, category_id, brand, power_type, price_ex_vat_pence
+     FROM json_to_recordset($1) AS entry (id uuid, "titleWordCount" integer, codes text, terms tsvector)
      CROSS JOIN LATERAL (SELECT * FROM products WHERE id = entry.id LIMIT 1) AS product
      ON CONFLICT (product_id) DO UPDATE SET (product_id, rating_rank, default_rank, title_word_count, is_in_stock,
        type, sku, codes, terms, category_id, brand, power_type, price_ex_vat_pence) = ROW(excluded.*)

@@ -171,6 +171,8 @@ describe('product detail', () => {
   test('gives warehouse stock and the largest depot stock', async () => {
     const product = await createProduct(shop, { stock: 0, depotStock: { leeds: 2, bristol: 5 } });
     expect(product).toMatchObject({ stock: 0, collectionStock: 5 });
+    const { items } = await getBody('/products', { barcode: product.sku });
+    expect(items).toMatchObject([{ stock: 0, collectionStock: 5 }]);
   });
 
   test('pages reviews, newest first', async () => {

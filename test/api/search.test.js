@@ -7,10 +7,6 @@ import { setUpShop } from '../support/setUpShop.js';
 
 const shop = setUpShop();
 
-const SYNONYMS = [
-  ['fridge', 'refrigerator'],
-  ['undercounter', 'under counter'],
-];
 const PRODUCTS = [
   { sku: 'FRY-LP-001', title: 'Single tank fryer', barcodes: ['5012345678900'] },
   { sku: 'FRY-LP-002', title: 'Twin tank fryer' },
@@ -43,7 +39,6 @@ const getList = (query) => readSuccessBody(shop.guest.get('/products', query));
 const listSkus = async (query) => (await getList(query)).items.map((item) => item.sku);
 
 beforeAll(async () => {
-  await importSettings(shop.context, { searchSynonyms: SYNONYMS });
   await importCatalogue(shop.context, {
     categories: [{ id: 'kitchen', name: 'Kitchen' }],
     products: PRODUCTS.map((product) => ({ categoryId: 'kitchen', priceExVatPence: 10_000, ...product })),
@@ -153,7 +148,7 @@ describe('search', () => {
     await createProduct(shop, { sku, title: 'Salamander' });
     expect((await getList({ q: 'salamandr' })).correctedQuery).toBe('salamander');
     expect(await listSkus({ q: 'broiler' })).toEqual([]);
-    await importSettings(shop.context, { searchSynonyms: [...SYNONYMS, ['broiler', 'salamander']] });
+    await importSettings(shop.context, { searchSynonyms: [['broiler', 'salamander']] });
     expect(await listSkus({ q: 'broiler' })).toEqual([sku]);
   });
 });

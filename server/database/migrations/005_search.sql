@@ -14,7 +14,7 @@ CREATE TABLE product_listings (
   sku text COLLATE "C" NOT NULL,
   -- The SKU and part number without punctuation, each between spaces.
   codes text COLLATE "C" NOT NULL,
-  -- The words of the title and brand, their synonyms, and the barcodes.
+  -- The words of the title and brand at weight A, then the related terms of server/catalogue/searchEntries.js.
   terms tsvector NOT NULL,
   category_id text NOT NULL,
   brand text,
