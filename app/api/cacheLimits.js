@@ -1,8 +1,12 @@
-const MAX_UNUSED_PERSISTED_QUERIES = 200;
+const MAX_UNUSED_BROWSING_QUERIES = 200;
 const MAX_UNUSED_TRANSIENT_QUERIES = 50;
 const MAX_RETAINED_PAGES = 4;
 
 export const isPersisted = (query) => Boolean(query.meta?.isPersisted);
+
+/** Browsing fills the cache with these, and must never displace the wishlist, orders, categories or shop details. */
+export const isBrowsingData = (query) =>
+  isPersisted(query) && ['product', 'productList', 'reviews'].includes(query.queryKey[0]);
 
 export const compareNewestFirst = (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt;
 
@@ -34,7 +38,7 @@ export function startCacheEviction(queryClient) {
     if (truncatedData !== data)
       queryClient.setQueryData(query.queryKey, truncatedData, { updatedAt: dataUpdatedAt });
 
-    evictOldestQueries(queryCache, isPersisted, MAX_UNUSED_PERSISTED_QUERIES);
+    evictOldestQueries(queryCache, isBrowsingData, MAX_UNUSED_BROWSING_QUERIES);
     evictOldestQueries(queryCache, (candidate) => !isPersisted(candidate), MAX_UNUSED_TRANSIENT_QUERIES);
   });
 }

@@ -1,8 +1,8 @@
 /** Stores the queries that have `meta: { isPersisted: true }` on the device. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import { compareNewestFirst, isPersisted, truncatePages } from './cacheLimits.js';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { compareNewestFirst, isBrowsingData, isPersisted, truncatePages } from './cacheLimits.js';
 
 // Increase it when the shape of a persisted response changes.
 const CACHE_VERSION = '1';
@@ -10,11 +10,13 @@ const CACHE_VERSION = '1';
 const MAX_STORED_CHARACTERS = 650_000;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const SUCCESS_STATE = { status: 'success', fetchStatus: 'idle', fetchMeta: null, error: null };
+// The default would drop data whose latest refetch failed, which is when it is needed.
+const DEHYDRATE_OPTIONS = {
+  shouldDehydrateQuery: (query) => isPersisted(query) && query.state.data !== undefined,
+};
 
-/** Browsing fills the cache with these, and must never displace the wishlist, categories or shop details. */
-const isBrowsingData = ({ queryKey: [scope] }) => ['product', 'productList', 'reviews'].includes(scope);
-
-function selectStoredQueries(queries) {
+/** Returns the JSON text of each query that fits in MAX_STORED_CHARACTERS. */
+function serializeQueries(queries) {
   let remainingCharacters = MAX_STORED_CHARACTERS;
   return queries
     .map((query) => ({
@@ -22,16 +24,25 @@ function selectStoredQueries(queries) {
       state: { ...query.state, ...SUCCESS_STATE, data: truncatePages(query.state.data) },
     }))
     .sort((left, right) => isBrowsingData(left) - isBrowsingData(right) || compareNewestFirst(left, right))
-    .filter((query) => {
-      const { length } = JSON.stringify(query);
+    .map((query) => JSON.stringify(query))
+    .filter(({ length }) => {
       if (length > remainingCharacters) return false;
       remainingCharacters -= length;
       return true;
     });
 }
 
-function transformQueries(snapshot, transform) {
-  return { ...snapshot, clientState: { mutations: [], queries: transform(snapshot.clientState.queries) } };
+/** Joins the texts that were measured, so that each query is serialised once. */
+function serializeSnapshot({ buster, timestamp, clientState }) {
+  return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"queries":[${serializeQueries(clientState.queries)}]}}`;
+}
+
+/** Starting a request, searching and scrolling past the retained pages change nothing that is stored. */
+function changesStoredData({ type, action, query }) {
+  const { data } = query.state;
+  return (
+    isPersisted(query) && (type === 'removed' || (action?.type === 'success' && truncatePages(data) === data))
+  );
 }
 
 /** Restores the stored queries, less those for which `isExcluded(query)` holds, and stores every later change. */
@@ -39,18 +50,19 @@ export async function startOfflineCache(queryClient, { isExcluded }) {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'hobandhatch.queries',
-    serialize: (snapshot) => JSON.stringify(transformQueries(snapshot, selectStoredQueries)),
-    deserialize: (text) =>
-      transformQueries(JSON.parse(text), (queries) => queries.filter((query) => !isExcluded(query))),
+    serialize: serializeSnapshot,
+    deserialize(text) {
+      const { clientState, ...snapshot } = JSON.parse(text);
+      return {
+        ...snapshot,
+        clientState: { queries: clientState.queries.filter((query) => !isExcluded(query)) },
+      };
+    },
   });
   const options = { queryClient, persister, buster: CACHE_VERSION };
   // The library deletes a cache that it cannot read and then rejects. The app starts without one.
   await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => queryClient.clear());
-  persistQueryClientSubscribe({
-    ...options,
-    // The default would drop data whose latest refetch failed, which is when it is needed.
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => isPersisted(query) && query.state.data !== undefined,
-    },
+  queryClient.getQueryCache().subscribe((event) => {
+    if (changesStoredData(event)) persistQueryClientSave({ ...options, dehydrateOptions: DEHYDRATE_OPTIONS });
   });
 }
