@@ -10,6 +10,8 @@ import { compareNewestFirst } from './cacheLimits.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 
+export const MIN_SEARCH_LENGTH = 2;
+
 const PRODUCT_LIST_SCOPE = 'productList';
 const PERSISTED = { meta: { isPersisted: true } };
 const PAGE_SIZE = 24;
@@ -84,11 +86,14 @@ export function useFacetsQuery(params) {
 }
 
 /** Each text has its own cache entry, so a late response cannot replace the results of a newer text. */
-export function useSearchQuery(params, { enabled }) {
+export function useSearchQuery({ q, type }, options) {
+  // The previous results stay while a text is edited, and go when another one starts.
+  const placeholderData = (previousData, previousQuery) =>
+    previousQuery?.queryKey.at(-1).q.startsWith(q.slice(0, MIN_SEARCH_LENGTH)) ? previousData : undefined;
   return useProductListQuery(
     '/products',
-    { ...params, limit: SHORT_PAGE_SIZE },
-    { enabled, placeholderData: keepPreviousData },
+    { q, type, limit: SHORT_PAGE_SIZE },
+    { placeholderData, ...options },
   );
 }
 

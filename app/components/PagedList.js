@@ -51,8 +51,11 @@ function LoadedList({
   }, [scrollResetKey]);
 
   const renderCell = useCallback((info) => <View style={styles.cell}>{renderItem(info)}</View>, [renderItem]);
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) query.fetchNextPage();
+  const loadNextPage = async () => {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    // fetchNextPage would cancel a refetch under way, and leave the cached pages out of date.
+    if (query.fetchStatus !== 'idle') await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   };
   return (
     <FlashList

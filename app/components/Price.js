@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text.js';
 
 /** A unit price ex VAT over its price inc VAT. A null `exVatPence` means quote-only. */
-export function Price({ exVatPence, vatRate, variant = 'heading' }) {
+export function Price({ exVatPence, vatRate, variant = 'heading', isStartingPrice }) {
   if (exVatPence === null) {
     return (
       <Text variant="heading" color="primary">
@@ -14,6 +14,11 @@ export function Price({ exVatPence, vatRate, variant = 'heading' }) {
   return (
     <View>
       <Text variant={variant} color="primary">
+        {isStartingPrice && (
+          <Text variant="caption" color="secondary">
+            {'From '}
+          </Text>
+        )}
         {formatPence(exVatPence)}
         <Text variant="caption" color="secondary">
           {' ex\u00A0VAT'}

@@ -1,9 +1,17 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { resolveApiUrl } from '../api/client.js';
 import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
+
+/** Lists the addresses of a picture, best first. Lists have usually cached the card size of a full picture. */
+function listSources(url, size) {
+  if (!url) return [];
+  if (!url.startsWith('/')) return [url];
+  return (size === 'full' ? ['full', 'card'] : [size]).map((name) => resolveApiUrl(`${url}?size=${name}`));
+}
 
 /**
  * A whole picture on a tinted tile, which `style` sizes. A missing or failed picture shows an icon.
@@ -11,20 +19,27 @@ import { Icon } from './Icon.js';
  */
 export function ProductImage({ url, size = 'thumbnail', label = '', style }) {
   const styles = useStyles();
-  const [failedUrl, setFailedUrl] = useState(null);
+  const [failedSources, setFailedSources] = useState([]);
+  const [source, placeholder] = listSources(url, size).filter((address) => !failedSources.includes(address));
+  const hasFailed = failedSources.length > 0;
+  useEffect(() => {
+    if (hasFailed) return onlineManager.subscribe((isOnline) => isOnline && setFailedSources([]));
+  }, [hasFailed]);
   return (
     <View style={[styles.tile, style]}>
-      {url && url !== failedUrl ? (
+      {source ? (
         <Image
-          source={url.startsWith('/') ? resolveApiUrl(`${url}?size=${size}`) : url}
+          source={source}
+          placeholder={placeholder}
           recyclingKey={url}
           accessibilityLabel={label}
           contentFit="contain"
-          onError={() => setFailedUrl(url)}
+          placeholderContentFit="contain"
+          onError={() => setFailedSources([...failedSources, source])}
           style={styles.image}
         />
       ) : (
-        <Icon name="restaurant-outline" size={size === 'thumbnail' ? 26 : 48} color="brand" />
+        <Icon name="restaurant-outline" size={size === 'thumbnail' ? 26 : 40} color="brand" />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
 import { fillFields, pressButton } from './support/app.js';
-import { getHeading, getProductCards } from './support/catalogue.js';
+import { getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 
 const PRODUCTS = Array.from({ length: 120 }, (_, index) => ({
@@ -50,14 +50,41 @@ test('endless scrolling shows every product once, with few rows mounted @tablet'
   const seenSkus = new Set();
   await getProductCards(page).first().hover();
   while (seenSkus.size < PRODUCTS.length) {
-    const mountedSkus = await page.getByText(/^SMK-/).allTextContents();
+    const mountedSkus = (await getProductCards(page).allTextContents()).join().match(/SMK-\d{3}/g);
     expect(new Set(mountedSkus).size).toBe(mountedSkus.length);
     expect(mountedSkus.length).toBeLessThan(PRODUCTS.length / 2);
     for (const sku of mountedSkus) seenSkus.add(sku);
     await page.mouse.wheel(0, 200);
-    await page.evaluate(() => new Promise(requestIdleCallback));
+    await waitForFrame(page);
   }
   expect([...seenSkus].sort()).toEqual(PRODUCTS.map((product) => product.sku));
+});
+
+test('scrolling a cached list to its end does not cancel its refresh', async ({ page, shop }) => {
+  await expect(getProductCards(page).first()).toContainText('£100.00');
+  await pressButton(page, 'Back');
+  await importCatalogue(shop.context, { products: [{ ...PRODUCTS[23], priceExVatPence: 99_900 }] });
+  const heldRoutes = [];
+  await page.route(/categoryId=smokers(?!.*cursor)/, (route) => void heldRoutes.push(route));
+  await pressButton(page, 'Smokers');
+  const lastCard = getProductCards(page).filter({ hasText: PRODUCTS[23].sku });
+  await getProductCards(page).first().hover();
+  while (!(await lastCard.isVisible())) {
+    await page.mouse.wheel(0, 300);
+    await waitForFrame(page);
+  }
+
+  await heldRoutes.at(-1).continue();
+  await expect(lastCard).toContainText('£999.00');
+});
+
+test('filters can be cleared without a connection', async ({ page, context }) => {
+  await expect(page.getByText('120 products')).toBeVisible();
+  await context.setOffline(true);
+  await pressButton(page, 'Cold smokers');
+  await pressButton(page, 'Filter (1)');
+  await pressButton(page, 'Clear all');
+  await expect(page.getByText('120 products')).toBeVisible();
 });
 
 test("a product opens with the list's data before its own arrives", async ({ page }) => {

@@ -48,3 +48,15 @@ test('rows that differ are marked in words', async ({ page, shop }) => {
   await pressButton(page, 'Clear comparison');
   await expect(getHeading(page, 'Nothing to compare yet')).toBeVisible();
 });
+
+test('a product is compared with its default options, as its own page shows it', async ({ page, shop }) => {
+  const boost = { id: 'boost', label: 'Boost', isDefault: true, priceDeltaPence: 5000, powerKwDelta: 2 };
+  const options = [{ id: 'heater', name: 'Heater', kind: 'addon', choices: [boost] }];
+  await fillCompareTray(page, [
+    await createProduct(shop, { priceExVatPence: 10_000, powerKw: 3, options }),
+    await createProduct(shop, { isDiscontinued: true }),
+  ]);
+  await page.goto('/compare');
+  await expect(page.getByRole('row', { name: 'Price' })).toContainText(/£150\.00.*Discontinued/);
+  await expect(page.getByRole('row', { name: 'Power' })).toContainText('5 kW electric');
+});

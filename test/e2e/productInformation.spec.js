@@ -58,6 +58,23 @@ test('the gallery keeps its picture through a rotation and when enlarged', async
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('the gallery falls back to the card picture, and retries when the connection returns', async ({
+  page,
+  context,
+  shop,
+}) => {
+  const { items } = await readSuccessBody(shop.guest.get('/products', { q: 'ASH-R6G' }));
+  const picture = page.getByRole('img', { name: 'picture 1 of' }).last();
+  await page.route(/size=full/, (route) => route.abort());
+  await page.goto(`/p/${items[0].id}`);
+  await expect(picture).toHaveAttribute('src', /size=card/);
+  await page.unroute(/size=full/);
+  await context.setOffline(true);
+  await expect(getScreen(page).getByRole('alert')).toContainText("You're offline");
+  await context.setOffline(false);
+  await expect(picture).toHaveAttribute('src', /size=full/);
+});
+
 test("Help shows the shop's questions, hours and policies, and dials and emails", async ({ page, shop }) => {
   const { contact, faqItems, policies } = await readSuccessBody(shop.guest.get('/shop'));
   const { topic, question, answer } = faqItems.at(-1);

@@ -1,6 +1,6 @@
 import { createProduct } from '../support/factories.js';
-import { getScreen, pressButton } from './support/app.js';
-import { getHeading, getProductCards } from './support/catalogue.js';
+import { getScreen, openTab, pressButton } from './support/app.js';
+import { getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 
 test.beforeEach(async ({ page, shop }) => {
@@ -37,12 +37,23 @@ test('search explains a correction, a match on the other side, no match and no c
   await searchBox.fill('quazar fryr');
   await expect(getScreen(page).getByText('Showing results for “quazar fryer”')).toBeVisible();
   await searchBox.fill('qzsp3');
+  await expect(getProductCards(page)).toHaveText([/door seal/]);
+  await pressButton(page, 'Products (0)');
   await pressButton(page, 'Show 1 matching spare');
   await expect(getProductCards(page)).toHaveText([/door seal/]);
   await searchBox.fill('🍟&%');
   await expect(getHeading(page, 'Nothing found for “🍟&%”')).toBeVisible();
   await context.setOffline(true);
   await expect(getHeading(page, 'Search needs a connection')).toBeVisible();
+});
+
+test("the Spares shortcut finds spares by their model's code", async ({ page, shop }) => {
+  const spare = await createProduct(shop, { type: 'spare', compatibleWith: ['ASH-BESPOKE'] });
+  await openTab(page, 'Home');
+  await pressButton(page, 'Spares');
+  await expect(getHeading(page, 'Find the right spare')).toBeVisible();
+  await page.getByRole('searchbox').fill('ash-bespoke');
+  await expect(getProductCards(page)).toContainText([spare.title]);
 });
 
 test('a late response never replaces a newer one', async ({ page }) => {
@@ -54,6 +65,6 @@ test('a late response never replaces a newer one', async ({ page }) => {
   await expect(getProductCards(page)).toHaveText([/refrigerator/]);
 
   await heldRoute.fulfill({ response: await heldRoute.fetch() });
-  await page.evaluate(() => new Promise(requestIdleCallback));
+  await waitForFrame(page);
   await expect(getProductCards(page)).toHaveText([/refrigerator/]);
 });

@@ -40,6 +40,15 @@ test('home and category list', async ({ page }) => {
   await captureWith(page.getByRole('radiogroup'), 'category-sort');
 });
 
+test('a category list that is slow and then fails', async ({ page }) => {
+  const heldRoutes = [];
+  await page.route(/categoryId=fryers(&|$)/, (route) => void heldRoutes.push(route));
+  await page.goto('/categories/fryers');
+  await captureWith(getScreen(page).getByRole('progressbar'), 'category-loading');
+  await heldRoutes[0].abort();
+  await captureWith(getHeading(page, "That didn't load"), 'category-error');
+});
+
 test('search', async ({ page, context }) => {
   await page.goto('/search');
   await captureWith(page.getByRole('button', { name: /^Ovens/ }), 'search-start');
@@ -47,6 +56,9 @@ test('search', async ({ page, context }) => {
   await captureWith(getProductCards(page).first(), 'search-results');
   await page.getByRole('searchbox').fill('xylophone');
   await captureWith(page.getByText('Nothing found'), 'search-empty');
+  await pressButton(page, 'Clear search');
+  await pressButton(page, 'Spares');
+  await captureWith(getHeading(page, 'Find the right spare'), 'search-spares');
   await context.setOffline(true);
   await captureWith(getHeading(page, 'Search needs a connection'), 'search-offline');
   await openTab(page, 'Home');
@@ -72,6 +84,8 @@ test('product information', async ({ page, shop }) => {
   await expect(getHeading(page, 'Spares for this model')).toBeVisible();
   await captureSection(page, 'Description', 'product-description');
   await captureSection(page, 'Reviews', 'product-reviews');
+  await pressButton(page, /spec sheet/);
+  await captureWith(page.getByRole('button', { name: 'Share document' }), 'product-document');
 });
 
 test('compare', async ({ page, shop }) => {

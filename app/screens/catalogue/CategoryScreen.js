@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useCategoriesQuery, useCategoryProductsQuery } from '../../api/catalogue.js';
 import { BasketButton } from '../../components/BasketButton.js';
+import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -8,7 +9,7 @@ import { Screen } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { spacing } from '../../theme/metrics.js';
 import { FilterForm } from './FilterForm.js';
 import {
   countActiveFilters,
@@ -36,8 +37,18 @@ function SubcategoryRow({ subcategories, selectedId, onChange }) {
   );
 }
 
+function ListControls({ productCount, children }) {
+  return (
+    <Row gap="xxs" isSpread isWrapping style={{ marginRight: -spacing.md, marginBottom: -spacing.sm }}>
+      <Text color="secondary" aria-live="polite">
+        {productCount !== undefined && formatProductCount(productCount)}
+      </Text>
+      <Row gap="xxs">{children}</Row>
+    </Row>
+  );
+}
+
 function CategoryContent({ categoryId }) {
-  const { isTablet } = useLayout();
   const { data: categories = [] } = useCategoriesQuery();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState(DEFAULT_SORT);
@@ -53,24 +64,23 @@ function CategoryContent({ categoryId }) {
     closeFilters();
   };
 
-  const controlStyle = !isTablet && { flexGrow: 1, flexShrink: 1 };
   const toolbar = (
-    <Stack gap="sm">
+    <Stack gap="xs">
       <SubcategoryRow
         subcategories={listSubcategories(categories, categoryId)}
         selectedId={filters.subcategoryId}
         onChange={changeFilters}
       />
-      <Row gap="sm">
-        <Chip
-          label="Filter"
+      <ListControls productCount={query.data?.totalCount}>
+        <Button
+          label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
           icon="options-outline"
-          count={filterCount || undefined}
+          variant="text"
+          isCompact
           onPress={() => setIsFilterOpen(true)}
-          style={controlStyle}
         />
-        <SortControl sort={sort} onChange={setSort} style={controlStyle} />
-      </Row>
+        <SortControl sort={sort} onChange={setSort} />
+      </ListControls>
     </Stack>
   );
   const empty = (
@@ -92,16 +102,7 @@ function CategoryContent({ categoryId }) {
       isWide
       isScrollable={false}
     >
-      <ProductList
-        query={query}
-        scrollResetKey={JSON.stringify(params)}
-        empty={empty}
-        header={
-          <Text variant="caption" color="secondary" aria-live="polite">
-            {formatProductCount(query.data?.totalCount ?? 0)}
-          </Text>
-        }
-      />
+      <ProductList query={query} scrollResetKey={JSON.stringify(params)} empty={empty} />
       <Sheet isOpen={isFilterOpen} title="Filter" onClose={closeFilters}>
         <FilterForm
           categories={categories}

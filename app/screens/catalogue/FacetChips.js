@@ -19,7 +19,7 @@ export function FacetChips({ title, facet, selectedValues, getLabel = String, on
   );
   return (
     <Stack gap="sm">
-      <Heading level={3} variant="subheading">
+      <Heading level={3} variant="overline" color="secondary">
         {title}
       </Heading>
       <Row gap="sm" isWrapping>

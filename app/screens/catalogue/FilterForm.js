@@ -29,11 +29,9 @@ function SubcategoryChips({ categories, categoryId, categoryFacet, selectedId, o
   );
 }
 
-/** The content of the filter sheet. `onChange(changes)` applies at once, so closing the sheet loses nothing. */
-export function FilterForm({ categories, categoryId, filters, onChange, onClear, onClose }) {
-  const query = useFacetsQuery({ categoryId, ...filters });
+function FilterFields({ categories, categoryId, facets, filters, onChange }) {
   const getListProps = (name) => ({
-    facet: query.data.facets[name],
+    facet: facets[name],
     selectedValues: filters[name],
     onToggle(value) {
       const otherValues = filters[name].filter((selectedValue) => selectedValue !== value);
@@ -41,39 +39,53 @@ export function FilterForm({ categories, categoryId, filters, onChange, onClear,
     },
   });
   return (
-    <QueryState query={query} offlineTitle="Filters need a connection">
-      {({ facets, totalCount }) => (
-        <Stack gap="lg">
-          <SubcategoryChips
-            categories={categories}
-            categoryId={categoryId}
-            categoryFacet={facets.categoryId}
-            selectedId={filters.subcategoryId}
-            onChange={onChange}
-          />
-          <FacetChips title="Brand" {...getListProps('brand')} />
-          <PriceRangeFields filters={filters} onChange={onChange} />
-          <FacetChips
-            title="Power type"
-            getLabel={(value) => POWER_TYPE_LABELS[value]}
-            {...getListProps('powerType')}
-          />
-          <Checkbox
-            label={`In stock only (${getFacetCount(facets.inStock, true)})`}
-            isChecked={Boolean(filters.inStock)}
-            onChange={(isChecked) => onChange({ inStock: isChecked || undefined })}
-          />
-          <Row gap="sm">
-            <Button
-              label="Clear"
-              variant="outline"
-              isDisabled={countActiveFilters(filters) === 0}
-              onPress={onClear}
-            />
-            <Button label={`Show ${formatProductCount(totalCount)}`} onPress={onClose} style={{ flex: 1 }} />
-          </Row>
-        </Stack>
-      )}
-    </QueryState>
+    <>
+      <SubcategoryChips
+        categories={categories}
+        categoryId={categoryId}
+        categoryFacet={facets.categoryId}
+        selectedId={filters.subcategoryId}
+        onChange={onChange}
+      />
+      <FacetChips title="Brand" {...getListProps('brand')} />
+      <PriceRangeFields filters={filters} onChange={onChange} />
+      <FacetChips
+        title="Power type"
+        getLabel={(value) => POWER_TYPE_LABELS[value]}
+        {...getListProps('powerType')}
+      />
+      <Checkbox
+        label={`In stock only (${getFacetCount(facets.inStock, true)})`}
+        isChecked={Boolean(filters.inStock)}
+        onChange={(isChecked) => onChange({ inStock: isChecked || undefined })}
+      />
+    </>
+  );
+}
+
+/** The content of the filter sheet. `onChange(changes)` applies at once, so closing the sheet loses nothing. */
+export function FilterForm({ onClear, onClose, ...fieldProps }) {
+  const { categoryId, filters } = fieldProps;
+  const query = useFacetsQuery({ categoryId, ...filters });
+  const hasCount = query.data !== undefined && !query.isPaused;
+  return (
+    <Stack gap="lg">
+      <QueryState query={query} offlineTitle="Filters need a connection">
+        {({ facets }) => <FilterFields facets={facets} {...fieldProps} />}
+      </QueryState>
+      <Row gap="sm">
+        <Button
+          label="Clear all"
+          variant="outline"
+          isDisabled={countActiveFilters(filters) === 0}
+          onPress={onClear}
+        />
+        <Button
+          label={hasCount ? `Show ${formatProductCount(query.data.totalCount)}` : 'Show products'}
+          onPress={onClose}
+          style={{ flex: 1 }}
+        />
+      </Row>
+    </Stack>
   );
 }

@@ -26,7 +26,7 @@ export function PriceRangeFields({ filters, onChange }) {
   };
   return (
     <Stack gap="xs">
-      <Heading level={3} variant="subheading">
+      <Heading level={3} variant="overline" color="secondary">
         Price ex VAT
       </Heading>
       <Row style={{ alignItems: 'flex-start' }}>

@@ -1,3 +1,4 @@
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,10 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { createStyles } from '../../theme/theme.js';
 
+function formatSubtitle({ sku, powerType }) {
+  return powerType && powerType !== 'none' ? `${sku} · ${POWER_TYPE_LABELS[powerType]}` : sku;
+}
+
 /** Opens `product`, a summary. `layout` is row, tile (for grids and rails) or inline (a row inside a card). */
 export const ProductCard = memo(function ProductCardContent({ product, layout }) {
   const styles = useStyles();
@@ -18,24 +23,25 @@ export const ProductCard = memo(function ProductCardContent({ product, layout })
   return (
     <Container
       testID="product-card"
-      onPress={() => navigation.push('Product', { productId: product.id })}
+      // The focus check stops a double tap from opening the product twice.
+      onPress={() => navigation.isFocused() && navigation.push('Product', { productId: product.id })}
       style={styles[layout]}
     >
-      <ProductImage
-        url={product.imageUrl}
-        size={layout === 'tile' ? 'card' : 'thumbnail'}
-        style={styles[`${layout}Image`]}
-      />
-      <View style={layout === 'tile' ? styles.tileDetails : styles.rowDetails}>
-        <View style={styles.names}>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {product.title}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {product.sku}
-          </Text>
-        </View>
-        <Price exVatPence={product.priceExVatPence} vatRate={product.vatRate} />
+      <ProductImage url={product.imageUrl} size="card" style={styles[`${layout}Image`]} />
+      <View style={styles[`${layout}Details`]}>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {product.title}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.subtitle}>
+          {formatSubtitle(product)}
+        </Text>
+        {!product.isDiscontinued && (
+          <Price
+            exVatPence={product.priceExVatPence}
+            vatRate={product.vatRate}
+            isStartingPrice={product.configurable}
+          />
+        )}
         <View style={styles.status}>
           <StockPill product={product} />
           <Rating average={product.ratingAvg} count={product.ratingCount} isCompact />
@@ -45,21 +51,26 @@ export const ProductCard = memo(function ProductCardContent({ product, layout })
   );
 });
 
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', padding: spacing.md },
-  rowImage: { width: '31%', maxWidth: 132 },
-  inline: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
-  inlineImage: { width: 72, height: 72 },
-  tile: { flexGrow: 1, padding: spacing.md },
-  tileImage: { width: '100%', aspectRatio: 1.15 },
-  rowDetails: { flex: 1, gap: spacing.xs },
-  tileDetails: { flexGrow: 1, gap: spacing.sm },
-  names: { flexGrow: 1 },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-}));
+const useStyles = createStyles(({ spacing }) => {
+  const flushCard = { gap: 0, padding: 0, overflow: 'hidden' };
+  return {
+    row: { ...flushCard, flexDirection: 'row' },
+    rowImage: { width: '36%', maxWidth: 168, borderRadius: 0 },
+    rowDetails: { flex: 1, padding: spacing.md },
+    tile: { ...flushCard, flexGrow: 1 },
+    tileImage: { width: '100%', aspectRatio: 1.25, borderRadius: 0 },
+    tileDetails: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md },
+    inline: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
+    inlineImage: { width: 80, height: 80 },
+    inlineDetails: { flex: 1 },
+    subtitle: { flexGrow: 1, marginBottom: spacing.sm },
+    status: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+      marginTop: spacing.sm,
+    },
+  };
+});

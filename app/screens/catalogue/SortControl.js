@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chip } from '../../components/Chip.js';
+import { Button } from '../../components/Button.js';
 import { RadioRow } from '../../components/RadioRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Stack } from '../../components/Stack.js';
@@ -11,7 +11,7 @@ const SORT_LABELS = {
   rating: 'Top rated',
 };
 
-export function SortControl({ sort, onChange, style }) {
+export function SortControl({ sort, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectSort = (value) => {
     setIsOpen(false);
@@ -19,12 +19,13 @@ export function SortControl({ sort, onChange, style }) {
   };
   return (
     <>
-      <Chip
+      <Button
         label={SORT_LABELS[sort]}
         aria-label={`Sort by: ${SORT_LABELS[sort]}`}
         icon="swap-vertical-outline"
+        variant="text"
+        isCompact
         onPress={() => setIsOpen(true)}
-        style={style}
       />
       <Sheet isOpen={isOpen} title="Sort by" onClose={() => setIsOpen(false)}>
         <Stack gap="sm" role="radiogroup" aria-label="Sort by">

@@ -6,7 +6,6 @@ import { MenuRow } from '../../components/MenuRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
-import { Row } from '../../components/Stack.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
 import {
@@ -29,18 +28,11 @@ function UnloadedProduct({ item, query }) {
       tone="warning"
       title={`${item.title} didn't load`}
       message={query.error?.message ?? 'It needs a connection.'}
-    >
-      <Row gap="sm" isWrapping>
-        <Button
-          label="Try again"
-          variant="outline"
-          isCompact
-          requiresConnection
-          onPress={() => query.refetch()}
-        />
-        <Button label="Remove" variant="outline" isCompact onPress={() => removeComparedProduct(item.id)} />
-      </Row>
-    </Notice>
+      actions={[
+        { label: 'Try again', requiresConnection: true, onPress: () => query.refetch() },
+        { label: 'Remove', onPress: () => removeComparedProduct(item.id) },
+      ]}
+    />
   );
 }
 
@@ -65,11 +57,9 @@ export function CompareScreen({ navigation }) {
     );
   }
   return (
-    <Screen title="Compare" isWide>
+    <Screen title="Compare" isWide={items.length > COMPARE_LIMITS.min}>
       {!hasEnoughItems && (
-        <Notice message="Add another product to see how they differ.">
-          <Button {...FIND_PRODUCTS_ACTION} variant="outline" isCompact />
-        </Notice>
+        <Notice message="Add another product to see how they differ." actions={[FIND_PRODUCTS_ACTION]} />
       )}
       {items.map((item, index) => (
         <UnloadedProduct key={item.id} item={item} query={queries[index]} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -11,13 +11,11 @@ import { Pill } from '../../components/Pill.js';
 import { ProductImage } from '../../components/ProductImage.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useLayout } from '../../hooks/useLayout.js';
 import { removeComparedProduct } from '../../stores/compareStore.js';
 import { createStyles } from '../../theme/theme.js';
 
-// On a phone, part of the third column shows that the table scrolls.
-const VISIBLE_PHONE_COLUMNS = 2.25;
-const CARD_BORDERS_WIDTH = 2;
+// Two columns fit the narrowest phone. On a wider one, part of the third shows that the table scrolls.
+const MIN_COLUMN_WIDTH = 142;
 
 function ProductHeader({ product }) {
   const styles = useStyles();
@@ -26,8 +24,11 @@ function ProductHeader({ product }) {
     <View role="columnheader" style={styles.cell}>
       <Touchable onPress={() => navigation.push('Product', { productId: product.id })} style={styles.product}>
         <ProductImage url={product.imageUrl} size="card" style={styles.image} />
-        <Text variant="bodyStrong" numberOfLines={4}>
+        <Text variant="bodyStrong" numberOfLines={6}>
           {product.title}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {product.sku}
         </Text>
       </Touchable>
       <IconButton
@@ -53,7 +54,7 @@ function ComparisonRow({ row: { label, cells, isDifferent }, products, scrollOff
         <Text variant="overline" color="secondary">
           {label}
         </Text>
-        {isDifferent && <Pill label="Differs" icon="swap-horizontal" />}
+        {isDifferent && <Pill label="Differs" icon="swap-horizontal" tone="warning" />}
       </Animated.View>
       <View style={styles.cells}>
         {cells.map(({ value, detail }, index) => (
@@ -80,17 +81,16 @@ function ComparisonRow({ row: { label, cells, isDifferent }, products, scrollOff
 /** Shows `products` side by side. The label of each row stays in view while the columns scroll. */
 export function ComparisonTable({ products, rows }) {
   const styles = useStyles();
-  const { isTablet, contentWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
-  const widthRatio = isTablet ? 1 : Math.max(1, products.length / VISIBLE_PHONE_COLUMNS);
   return (
     <Card style={styles.card}>
-      <Animated.ScrollView horizontal onScroll={trackScroll}>
+      <Animated.ScrollView horizontal onScroll={trackScroll} contentContainerStyle={styles.table}>
         <View
           role="table"
           aria-label="Comparison"
-          style={[styles.table, { width: (contentWidth - CARD_BORDERS_WIDTH) * widthRatio }]}
+          style={[styles.table, { width: products.length * MIN_COLUMN_WIDTH * fontScale }]}
         >
           <View role="row" style={[styles.cells, styles.headerRow]}>
             {products.map((product) => (
@@ -108,7 +108,7 @@ export function ComparisonTable({ products, rows }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
-  table: { overflow: 'hidden' },
+  table: { flexGrow: 1, overflow: 'hidden' },
   headerRow: { paddingVertical: spacing.md },
   row: { gap: spacing.xs, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
   differentRow: { backgroundColor: colors.background },
@@ -119,9 +119,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  cells: { flexDirection: 'row' },
-  cell: { flex: 1, paddingHorizontal: spacing.md },
-  product: { gap: spacing.sm },
-  image: { width: '100%', height: 140 },
-  removeButton: { position: 'absolute', top: -spacing.xs, right: spacing.sm },
+  cells: { flexDirection: 'row', paddingRight: spacing.md },
+  cell: { flex: 1, paddingLeft: spacing.md },
+  product: { gap: spacing.xs },
+  image: { width: '100%', height: 140, marginBottom: spacing.xs },
+  removeButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 }));

@@ -1,22 +1,32 @@
 import { addVat, formatPence } from '@hobandhatch/domain/money.js';
-import { formatDimensions } from '@hobandhatch/domain/options/specification.js';
+import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
+import { getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
+import { calculateSpecification, formatDimensions } from '@hobandhatch/domain/options/specification.js';
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
 import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/runningCost.js';
 import { formatReviewCount } from '../../components/Rating.js';
+import { describeStock } from '../../components/StockPill.js';
 
 const NOT_GIVEN = 'Not given';
 
-function describePrice({ priceExVatPence, vatRate }) {
+/** Returns `product` with the price and figures of its default options, as its own page first shows them. */
+function applyDefaultOptions(product) {
+  const { selections, unitExVatPence } = resolveSelections(product, getDefaultSelections(product));
+  return { ...product, ...calculateSpecification(product, selections), priceExVatPence: unitExVatPence };
+}
+
+function describePrice({ priceExVatPence, vatRate, isDiscontinued, configurable }) {
+  if (isDiscontinued) return { value: 'Discontinued' };
   if (priceExVatPence === null) return { value: 'Price on request' };
   return {
-    value: `${formatPence(priceExVatPence)} ex\u00A0VAT`,
+    value: `${configurable ? 'From ' : ''}${formatPence(priceExVatPence)} ex\u00A0VAT`,
     detail: `${formatPence(addVat(priceExVatPence, vatRate))} inc\u00A0VAT`,
   };
 }
 
 function describeDimensions({ dimensionsMm }) {
-  // A narrow column may wrap only between two measurements.
-  return { value: dimensionsMm ? formatDimensions(dimensionsMm).replace(/ (?!×)/g, '\u00A0') : NOT_GIVEN };
+  // One measurement to a line keeps them level across the columns.
+  return { value: formatDimensions(dimensionsMm)?.replaceAll(' × ', ' mm\n') ?? NOT_GIVEN };
 }
 
 function describePower({ powerKw, gasKw, powerType }) {
@@ -43,9 +53,11 @@ export function buildComparisonRows(products, kwhPricePence) {
     Power: describePower,
     ...(kwhPricePence && { 'Yearly electricity cost': describeYearlyCost }),
     Rating: describeRating,
+    Availability: (item) => ({ value: describeStock(item).label }),
   };
+  const items = products.map(applyDefaultOptions);
   return Object.entries(describers).map(([label, describeProduct]) => {
-    const cells = products.map((product) => describeProduct(product, kwhPricePence));
+    const cells = items.map((item) => describeProduct(item, kwhPricePence));
     return { label, cells, isDifferent: cells.some((cell) => cell.value !== cells[0].value) };
   });
 }

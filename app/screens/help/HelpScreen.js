@@ -7,10 +7,20 @@ import { DisclosureList, FaqList } from '../../components/Disclosure.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
+import { Row } from '../../components/Stack.js';
 import { Heading } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../theme/metrics.js';
 import { ContactCard } from './ContactCard.js';
+
+function TopicRow({ children }) {
+  if (!useLayout().isTablet) return <ChipRow>{children}</ChipRow>;
+  return (
+    <Row gap="sm" isWrapping>
+      {children}
+    </Row>
+  );
+}
 
 function FaqSection({ faqItems }) {
   const topics = [...new Set(faqItems.map((item) => item.topic))];
@@ -19,7 +29,7 @@ function FaqSection({ faqItems }) {
   return (
     <>
       <Heading style={{ paddingTop: spacing.sm }}>Frequently asked questions</Heading>
-      <ChipRow>
+      <TopicRow>
         {topics.map((topic) => (
           <Chip
             key={topic}
@@ -28,7 +38,7 @@ function FaqSection({ faqItems }) {
             onPress={() => setChosenTopic(topic)}
           />
         ))}
-      </ChipRow>
+      </TopicRow>
       <Card style={{ paddingVertical: spacing.xs }}>
         <FaqList faqItems={faqItems.filter((item) => item.topic === selectedTopic)} />
       </Card>

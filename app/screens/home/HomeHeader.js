@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -14,14 +14,28 @@ import { navigateToTab } from '../../navigation/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles, useTheme } from '../../theme/theme.js';
 
+const MIN_FULL_WORDING_WIDTH = 360;
+const FULL_WORDING = { tagline: 'Commercial catering equipment', search: 'Search products and spares' };
+const SHORT_WORDING = { tagline: 'Catering equipment', search: 'Search products' };
+
+function useWording() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_FULL_WORDING_WIDTH ? SHORT_WORDING : FULL_WORDING;
+}
+
 function SearchBar({ style }) {
+  const wording = useWording();
   const styles = useStyles();
   return (
     <Row gap="xs" style={[styles.searchBar, style]}>
-      <Touchable onPress={() => navigateToTab('Search', { q: '' })} style={styles.searchButton}>
+      <Touchable
+        aria-label={FULL_WORDING.search}
+        onPress={() => navigateToTab('Search', { q: '' })}
+        style={styles.searchButton}
+      >
         <Icon name="search-outline" color="primary" />
         <Text color="secondary" numberOfLines={1}>
-          Search products and spares
+          {wording.search}
         </Text>
       </Touchable>
       <IconButton
@@ -43,6 +57,7 @@ export function HomeHeader() {
   const { isTablet, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const user = useUser();
+  const wording = useWording();
   const isFocused = useIsFocused();
   return (
     <LinearGradient
@@ -63,7 +78,7 @@ export function HomeHeader() {
               Hob & Hatch
             </Heading>
             <Text variant="caption" color="onBrandSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {user ? `Hello, ${user.name}` : 'Commercial catering equipment'}
+              {user ? `Hello, ${user.name}` : wording.tagline}
             </Text>
           </View>
           {isTablet && <SearchBar style={styles.inlineSearchBar} />}
@@ -85,7 +100,12 @@ export function HomeHeader() {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => {
   const ring = { borderRadius: radii.pill, borderWidth: spacing.xl, borderColor: colors.brandOverlay };
   return {
-    header: { overflow: 'hidden', borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
+    header: {
+      marginBottom: spacing.xs,
+      overflow: 'hidden',
+      borderBottomLeftRadius: radii.sheet,
+      borderBottomRightRadius: radii.sheet,
+    },
     outerRing: {
       ...ring,
       position: 'absolute',

@@ -66,8 +66,8 @@ export function HomeScreen({ navigation }) {
   useOfflinePrefetch();
   return (
     <Screen header={<HomeHeader />} isTab isWide>
-      <Shortcuts />
       <OfferBanners />
+      <Shortcuts />
       <HomeSection title="Shop by category">
         <CategoryGrid />
       </HomeSection>

@@ -13,9 +13,9 @@ import { HomeSection, Rail } from './HomeSection.js';
 
 const MAX_BANNER_COUNT = 6;
 const PALETTES = [
-  { fill: 'accent', title: 'onAccent', link: 'onAccent' },
-  { fill: 'brand', title: 'onBrand', link: 'onBrand' },
-  { fill: 'infoFill', title: 'text', link: 'info' },
+  { fill: 'accent', text: 'onAccent' },
+  { fill: 'brand', text: 'onBrand' },
+  { fill: 'infoFill', text: 'text' },
 ];
 
 function OfferBanner({ offer, palette, width }) {
@@ -28,17 +28,17 @@ function OfferBanner({ offer, palette, width }) {
       style={[styles.banner, { width, backgroundColor: colors[palette.fill] }]}
     >
       <Stack gap="sm" isFlexible style={styles.copy}>
-        <Text variant="heading" color={palette.title} numberOfLines={3}>
+        <Text variant="title" color={palette.text} numberOfLines={3} maxFontSizeMultiplier={1.2}>
           {offer.title}
         </Text>
-        <Text variant="caption" color={palette.title} numberOfLines={2}>
+        <Text variant="caption" color={palette.text} numberOfLines={4}>
           {offer.body}
         </Text>
         <Row gap="xs">
-          <Text variant="bodyStrong" color={palette.link}>
+          <Text variant="bodyStrong" color={palette.text}>
             See the offer
           </Text>
-          <Icon name="arrow-forward" size={16} color={palette.link} />
+          <Icon name="arrow-forward" size={16} color={palette.text} />
         </Row>
       </Stack>
       {Boolean(offer.imageUrl) && (
@@ -84,9 +84,9 @@ export function OfferBanners() {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  banner: { flexDirection: 'row', minHeight: 164, overflow: 'hidden', borderRadius: radii.card },
+  banner: { flexDirection: 'row', minHeight: 196, overflow: 'hidden', borderRadius: radii.card },
   copy: { justifyContent: 'center', padding: spacing.lg },
-  artwork: { width: '40%', maxWidth: 200, justifyContent: 'center' },
+  artwork: { width: '40%', maxWidth: 240, justifyContent: 'center' },
   disc: {
     position: 'absolute',
     left: -spacing.sm,

@@ -10,7 +10,13 @@ import { useComparedItems } from '../../stores/compareStore.js';
 import { createStyles } from '../../theme/theme.js';
 
 const SHORTCUTS = [
-  { label: 'Scan', icon: 'scan-outline', tone: 'primary', routeName: 'Scan' },
+  {
+    label: 'Spares',
+    icon: 'construct-outline',
+    tone: 'primary',
+    routeName: 'Search',
+    params: { q: '', type: 'spare' },
+  },
   { label: 'Reorder', icon: 'repeat-outline', tone: 'success', routeName: 'Orders' },
   { label: 'Quotes', icon: 'document-text-outline', tone: 'warning', routeName: 'Quotes' },
   { label: 'Compare', icon: 'git-compare-outline', tone: 'info', routeName: 'Compare' },
@@ -23,10 +29,10 @@ export function Shortcuts() {
   const comparedCount = useComparedItems().length;
   return (
     <Card style={styles.card}>
-      {SHORTCUTS.map(({ label, icon, tone, routeName }) => (
+      {SHORTCUTS.map(({ label, icon, tone, routeName, params }) => (
         <Touchable
           key={label}
-          onPress={() => navigation.navigate(routeName)}
+          onPress={() => navigation.navigate(routeName, { ...params })}
           style={[styles.shortcut, isTablet && styles.wideShortcut]}
         >
           <View>
@@ -46,7 +52,6 @@ const useStyles = createStyles(({ spacing }) => ({
   card: {
     flexDirection: 'row',
     gap: 0,
-    marginTop: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },

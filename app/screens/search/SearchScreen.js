@@ -1,30 +1,34 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { useSearchQuery } from '../../api/catalogue.js';
+import { MIN_SEARCH_LENGTH, useSearchQuery } from '../../api/catalogue.js';
 import { Chip } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { Row } from '../../components/Stack.js';
-import { Heading, Text } from '../../components/Text.js';
+import { Heading } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { CategoryGrid } from '../catalogue/CategoryGrid.js';
-import { ProductList } from '../catalogue/ProductList.js';
-import { NoResults } from './NoResults.js';
 import { SearchField } from './SearchField.js';
+import { SearchResults } from './SearchResults.js';
 
-const MIN_SEARCH_LENGTH = 2;
-const DEBOUNCE_MS = 60;
 const TYPE_LABELS = { product: 'Products', spare: 'Spares' };
 
-/** Returns the text state, which each navigation to this screen with a `q` parameter overwrites. */
-function useSearchText(params) {
-  const [state, setState] = useState({ params: undefined, text: '' });
-  const hasNewText = params !== state.params && params?.q !== undefined;
-  const text = hasNewText ? String(params.q).slice(0, MAX_SEARCH_LENGTH) : state.text;
-  return [text, (newText) => setState({ params, text: newText })];
+function parseSearchParams({ q, type }) {
+  return { text: String(q).slice(0, MAX_SEARCH_LENGTH), chosenType: type === 'spare' ? type : undefined };
 }
+
+/** Returns `{ text, chosenType }` and its updater. Each navigation here with a `q` parameter overwrites both. */
+function useSearchState(params) {
+  const [state, setState] = useState({ text: '' });
+  const hasNewParams = params !== state.params && params?.q !== undefined;
+  const search = hasNewParams ? parseSearchParams(params) : state;
+  return [search, (changes) => setState({ ...search, ...changes, params })];
+}
+
+/** Until the customer chooses a side, a text that matches only spares shows them. */
+const getDefaultType = (typeCounts) =>
+  typeCounts?.product === 0 && typeCounts.spare > 0 ? 'spare' : 'product';
 
 function TypeToggle({ type, typeCounts, onChange }) {
   return (
@@ -43,15 +47,43 @@ function TypeToggle({ type, typeCounts, onChange }) {
   );
 }
 
+function SearchStart({ type }) {
+  const isOnline = useIsOnline();
+  if (isOnline && type === 'spare') {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        title="Find the right spare"
+        message="Type the part's name or number, or the model code on your machine's rating plate."
+      />
+    );
+  }
+  return (
+    <>
+      {!isOnline && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="secondary"
+          title="Search needs a connection"
+          message="You can still browse the categories, and the products that you have opened before."
+        />
+      )}
+      <Heading>Browse by category</Heading>
+      <CategoryGrid />
+    </>
+  );
+}
+
 export function SearchScreen({ route }) {
   const isOnline = useIsOnline();
   const inputRef = useRef(null);
-  const [text, setText] = useSearchText(route.params);
-  const [type, setType] = useState('product');
-  const [q] = useDebounce(text.trim(), DEBOUNCE_MS);
+  const [{ text, chosenType }, changeSearch] = useSearchState(route.params);
+  const q = text.trim();
   const isSearching = isOnline && q.length >= MIN_SEARCH_LENGTH;
-  const query = useSearchQuery({ q, type }, { enabled: isSearching });
-  const { typeCounts, correctedQuery } = query.data ?? {};
+  const query = useSearchQuery({ q, type: chosenType ?? 'product' }, { enabled: isSearching });
+  const typeCounts = isSearching ? query.data?.typeCounts : undefined;
+  const type = chosenType ?? getDefaultType(typeCounts);
+  const chooseType = (value) => changeSearch({ chosenType: value });
 
   const shouldFocusInput = useIsFocused() && isOnline && text === '';
   useEffect(() => {
@@ -66,40 +98,17 @@ export function SearchScreen({ route }) {
         inputRef={inputRef}
         value={text}
         isBusy={isSearching && query.isPlaceholderData}
-        onChangeText={setText}
+        onChangeText={(value) => changeSearch({ text: value })}
       />
-      {isSearching && <TypeToggle type={type} typeCounts={typeCounts} onChange={setType} />}
+      {isOnline && <TypeToggle type={type} typeCounts={typeCounts} onChange={chooseType} />}
     </>
   );
   return (
     <Screen title="Search" isTab isWide isScrollable={!isSearching} toolbar={toolbar}>
-      {!isOnline && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="secondary"
-          title="Search needs a connection"
-          message="You can still browse the categories, and the products that you have opened before."
-        />
-      )}
       {isSearching ? (
-        <ProductList
-          query={query}
-          isTab
-          scrollResetKey={`${type} ${q}`}
-          header={
-            correctedQuery && <Text color="secondary">{`Showing results for “${correctedQuery}”`}</Text>
-          }
-          empty={
-            !query.isPlaceholderData && (
-              <NoResults text={q} type={type} typeCounts={typeCounts} onChangeType={setType} />
-            )
-          }
-        />
+        <SearchResults key={type} q={q} type={type} onChangeType={chooseType} />
       ) : (
-        <>
-          <Heading>Browse by category</Heading>
-          <CategoryGrid />
-        </>
+        <SearchStart type={type} />
       )}
     </Screen>
   );

@@ -20,6 +20,9 @@ import { ReadAloudCard } from './ReadAloudCard.js';
 const SPEECH_RATES = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
 const SAMPLE_TEXT = 'This is how product descriptions will sound when you press Listen.';
 
+/** Android names a voice by its identifier, such as "en-gb-x-gba-local". */
+const formatVoiceName = (name, index) => (/^en[-_]/i.test(name) ? `Voice ${index + 1}` : name);
+
 function VoiceCard({ voiceId, onChange }) {
   const { speech } = useServices();
   const { data: voices = [], isPending } = useQuery({
@@ -37,10 +40,10 @@ function VoiceCard({ voiceId, onChange }) {
       )}
       <Stack gap="sm" role="radiogroup" aria-label="Voice">
         <RadioRow label="Device default" isSelected={!voiceId} onPress={() => onChange(null)} />
-        {voices.map(({ identifier, name, language }) => (
+        {voices.map(({ identifier, name, language }, index) => (
           <RadioRow
             key={identifier}
-            label={name}
+            label={formatVoiceName(name, index)}
             description={language.replace(/^en[-_]?/i, 'English ').replace('GB', 'UK')}
             isSelected={identifier === voiceId}
             onPress={() => onChange(identifier)}

@@ -10,6 +10,10 @@ export function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
 
+export function waitForFrame(page) {
+  return page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 export async function addToCompare(page, product) {
   await page.goto(`/p/${product.id}`);
   await pressButton(page, 'Add to compare');
