@@ -70,7 +70,7 @@ export function createAdapterDriver(adapters, method) {
   return { ...driver, method, provider: adapters.payments[method], listCharges };
 }
 
-export async function tokenizeCard(driver, cardNumber) {
+async function tokenizeCard(driver, cardNumber) {
   const setup = await startCardSetup(driver.provider);
   await driver.submitCard(setup, cardNumber, 'approve');
   return (await driver.provider.confirmCardSetup(setup)).card.processorRef;
