@@ -18,6 +18,7 @@ export function createJobQueue({ pool, logger, jobs }) {
   const boss = new PgBoss({ db: createDatabaseAdapter(pool), migrate: false });
   boss.on('error', (error) => logger.warn({ err: error }, 'job queue error'));
 
+  const workerIds = new Map();
   const listEnabledJobs = (context) => jobs.filter((job) => job.isEnabled?.(context) ?? true);
 
   async function runJob(context, job, data) {
@@ -54,7 +55,13 @@ export function createJobQueue({ pool, logger, jobs }) {
           boss.notifyWorker(workerId);
           await runJob(context, job, data);
         });
+        workerIds.set(job.name, workerId);
       }
+    },
+
+    /** Makes this process fetch the job `name` now. Call it after the commit that queued the job. */
+    notifyWorker(name) {
+      if (workerIds.has(name)) boss.notifyWorker(workerIds.get(name));
     },
 
     stopWorkers: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
