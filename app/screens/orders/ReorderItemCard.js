@@ -1,4 +1,3 @@
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Checkbox } from '../../components/Checkbox.js';
 import { LineItem } from '../../components/LineItem.js';
@@ -9,18 +8,8 @@ import { Row, Stack } from '../../components/Stack.js';
 function ChangeNotice({ item: { change, isReplaced, chooseOptions } }) {
   if (isReplaced) return <Notice tone="success" message="In your basket with your new choices." />;
   if (change.kind === 'price') return <Notice message={change.message} />;
-  return (
-    <Notice tone="warning" message={change.message}>
-      <Row>
-        <Button
-          label={change.kind === 'selection' ? 'Choose again' : 'View product'}
-          variant="outline"
-          isCompact
-          onPress={chooseOptions}
-        />
-      </Row>
-    </Notice>
-  );
+  const label = change.kind === 'selection' ? 'Choose again' : 'View product';
+  return <Notice tone="warning" message={change.message} actions={[{ label, onPress: chooseOptions }]} />;
 }
 
 /** `item` comes from `useReorder`. */

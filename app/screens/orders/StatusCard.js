@@ -1,4 +1,5 @@
 import { getDeclineMessage } from '@hobandhatch/domain/payments.js';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';
 import { Notice } from '../../components/Notice.js';
@@ -13,7 +14,7 @@ export function StatusCard({ order }) {
   const { note } = events.at(-1);
   return (
     <Card>
-      <Row>
+      <Row style={styles.header}>
         <IconDisc name={icon} tone={tone} size={52} />
         <Stack gap="xxs" isFlexible>
           <Heading variant="title">{label}</Heading>
@@ -34,3 +35,5 @@ export function StatusCard({ order }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ header: { alignItems: 'flex-start' } });

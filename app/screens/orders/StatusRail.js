@@ -49,6 +49,8 @@ export function StatusRail({ order }) {
               color={isReached ? 'primary' : 'secondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              isCentered
+              style={styles.label}
             >
               {label}
             </Text>
@@ -63,6 +65,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   rail: { flexDirection: 'row', marginTop: spacing.xs, marginHorizontal: -spacing.sm },
   track: { position: 'absolute', top: MARKER_SIZE / 2 - 1, height: 2, backgroundColor: colors.border },
   step: { alignItems: 'center' },
+  // Long and short labels alternate, so each may overlap its neighbours' columns.
+  label: { minWidth: '115%' },
   marker: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -48,9 +48,8 @@ const STATUS_DESCRIBERS = {
   paid: describeNextStep,
   processing: describeNextStep,
   dispatched: describeNextStep,
-  readyToCollect: ({ number, depot }) => `Give the number ${number} at our ${depot.name} depot.`,
-  completed: ({ depot, events }) =>
-    `${depot ? 'Collected' : 'Delivered'} on ${formatDate(events.at(-1).createdAt)}.`,
+  readyToCollect: ({ number, depot }) => `Ask for ${number} at our ${depot.name} depot.`,
+  completed: ({ events }) => `On ${formatDate(events.at(-1).createdAt)}.`,
   cancelled: describeCancellation,
 };
 
