@@ -45,8 +45,11 @@ test('the gallery keeps its picture through a rotation and when enlarged', async
   const product = await createProduct(shop, {
     images: [1, 2, 3].map((number) => `${FILE_ORIGIN}/${number}.svg`),
   });
-  const expectSecondPicture = (scope) =>
-    expect(scope.getByRole('img', { name: 'picture 2 of 3' })).toBeInViewport({ ratio: 0.95 });
+  async function expectSecondPicture(scope) {
+    const picture = scope.getByRole('img', { name: 'picture 2 of 3' });
+    await expect(picture).toBeVisible();
+    await expect(picture).toBeInViewport({ ratio: 0.95 });
+  }
   await page.goto(`/p/${product.id}`);
   await pressButton(page, 'Show picture 2');
   await expectSecondPicture(page);

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen.js';
 import { Row } from '../../components/Stack.js';
 import { Heading } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { spacing } from '../../theme/metrics.js';
 import { CategoryGrid } from '../catalogue/CategoryGrid.js';
 import { SearchField } from './SearchField.js';
 import { SearchResults } from './SearchResults.js';
@@ -68,7 +69,7 @@ function SearchStart({ type }) {
           message="You can still browse the categories, and the products that you have opened before."
         />
       )}
-      <Heading>Browse by category</Heading>
+      <Heading style={{ paddingTop: spacing.sm }}>Browse by category</Heading>
       <CategoryGrid />
     </>
   );
