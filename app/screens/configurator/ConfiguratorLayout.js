@@ -1,21 +1,26 @@
 import { isCustomisation } from '@hobandhatch/domain/options/customisations.js';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card.js';
+import { FormScrollView } from '../../components/FormScrollView.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { createStyles } from '../../theme/theme.js';
 import { PreviewCard } from './PreviewCard.js';
 import { BasePriceRow, SelectionRows } from './PriceBreakdown.js';
 
-const MIN_PINNED_WINDOW_HEIGHT = 760;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 /** The preview stays above the scrolling choices, where that leaves room for them and for a keyboard. */
 export function PhoneLayout({ editor, options, rail, reviewActions, children, ...screenProps }) {
   const { height, fontScale } = useWindowDimensions();
-  const isPinned =
-    height / fontScale >= MIN_PINNED_WINDOW_HEIGHT && !reviewActions && !options.some(isCustomisation);
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isPinned = isTall && !reviewActions && !options.some(isCustomisation);
   const preview = (
-    <PreviewCard editor={editor} activeOptions={options} size={reviewActions ? 'medium' : 'small'} />
+    <PreviewCard
+      editor={editor}
+      activeOptions={options}
+      size={isTall && reviewActions ? 'medium' : 'small'}
+    />
   );
   return (
     <Screen
@@ -48,22 +53,17 @@ function SummaryCard({ editor: { product, item } }) {
 /** The preview and summary stay beside the scrolling choices. */
 export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, children, ...screenProps }) {
   const styles = useStyles();
-  const paneProps = {
-    tabIndex: 0,
-    keyboardShouldPersistTaps: 'handled',
-    style: styles.pane,
-    contentContainerStyle: styles.paneContent,
-  };
+  const paneProps = { tabIndex: 0, style: styles.pane, contentContainerStyle: styles.paneContent };
   return (
     <Screen {...screenProps} isWide isScrollable={false} toolbar={rail}>
       <View style={styles.panes}>
-        <ScrollView {...paneProps}>
+        <FormScrollView {...paneProps}>
           <PreviewCard editor={editor} activeOptions={options} size="large" />
           {reviewActions || <SummaryCard editor={editor} />}
-        </ScrollView>
-        <ScrollView {...paneProps} ref={scrollRef}>
+        </FormScrollView>
+        <FormScrollView {...paneProps} ref={scrollRef}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
     </Screen>
   );

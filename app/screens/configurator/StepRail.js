@@ -26,7 +26,12 @@ function StepMarker({ status, stepNumber }) {
       {icon ? (
         <Icon name={icon} size={16} color={color} />
       ) : (
-        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.number}
+        >
           {stepNumber}
         </Text>
       )}
@@ -107,11 +112,12 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: MARKER_SIZE,
-    minHeight: MARKER_SIZE,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
     borderRadius: radii.pill,
     borderWidth: 1.5,
   },
+  number: { flexShrink: 0 },
   current: { borderColor: colors.primary, backgroundColor: colors.primary },
   complete: { borderColor: colors.primary, backgroundColor: colors.primaryFill },
   incomplete: { borderColor: colors.warning, backgroundColor: colors.warningFill },

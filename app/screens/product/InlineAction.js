@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -5,13 +6,16 @@ import { createStyles } from '../../theme/theme.js';
 
 /** A text button that lines up with the explanation above it. `children` follow the label. */
 export function InlineAction({ icon, label, children, ...props }) {
+  const styles = useStyles();
   return (
-    <Touchable {...props} style={useStyles().action}>
+    <Touchable {...props} style={styles.action}>
       <Icon name={icon} size={16} color="primary" />
-      <Text variant="bodyStrong" color="primary">
-        {label}
-      </Text>
-      {children}
+      <View style={styles.content}>
+        <Text variant="bodyStrong" color="primary">
+          {label}
+        </Text>
+        {children}
+      </View>
     </Touchable>
   );
 }
@@ -27,4 +31,5 @@ const useStyles = createStyles(({ spacing }) => ({
     // The touch target extends into the container's padding.
     marginBottom: -spacing.sm,
   },
+  content: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
 }));

@@ -18,9 +18,14 @@ function parseNumberValue(text) {
   return Number.isNaN(number) ? text.trim() : number;
 }
 
+/** Returns a price for use in a sentence, where a line could break after a plus sign. */
+function formatCharge(product, deltaPence) {
+  return formatPriceDelta(product, deltaPence)?.replace('+', '');
+}
+
 function NumberInput({ product, option, value, price, onChange, ...fieldProps }) {
   const [typedText, setTypedText] = useState('');
-  const stepPrice = formatPriceDelta(product, option.pricePerStepPence);
+  const stepPrice = formatCharge(product, option.pricePerStepPence);
   // Without a value the product keeps its catalogue size.
   const standardValue = (!isOptionRequired(option) && product.dimensionsMm?.[option.dimension]) || '';
   const renderStepButton = (direction, icon, verb) => (
@@ -60,14 +65,14 @@ function NumberInput({ product, option, value, price, onChange, ...fieldProps })
 function TextValueInput({ product, option, value, price, onChange, ...fieldProps }) {
   const styles = useStyles();
   const text = String(value);
-  const listPrice = formatPriceDelta(product, option.priceDeltaPence);
+  const listPrice = formatCharge(product, option.priceDeltaPence);
   return (
     <TextField
       {...fieldProps}
       hint={
         text
           ? `${[...text].length} of ${option.maxLength} characters, made exactly as typed.`
-          : `Up to ${option.maxLength} characters${listPrice ? `, ${listPrice}` : ''}.`
+          : `Up to ${option.maxLength} characters${listPrice ? `, for ${listPrice}` : ''}.`
       }
       autoCorrect={false}
       autoCapitalize="none"

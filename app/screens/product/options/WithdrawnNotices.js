@@ -1,4 +1,3 @@
-import { Button } from '../../../components/Button.js';
 import { Notice } from '../../../components/Notice.js';
 import { Stack } from '../../../components/Stack.js';
 import { useProblemScroll } from './useProblemScroll.js';
@@ -13,14 +12,13 @@ export function WithdrawnNotices({ editor }) {
   return (
     <Stack ref={noticesRef} collapsable={false}>
       {withdrawals.map((problem, index) => (
-        <Notice key={index} tone="warning" title={problem.message} message="Choose again before you order.">
-          <Button
-            label="Continue without it"
-            variant="outline"
-            isCompact
-            onPress={() => editor.actions.removeSelection(problem)}
-          />
-        </Notice>
+        <Notice
+          key={index}
+          tone="warning"
+          title={problem.message}
+          message="Choose again before you order."
+          actions={[{ label: 'Continue without it', onPress: () => editor.actions.removeSelection(problem) }]}
+        />
       ))}
     </Stack>
   );

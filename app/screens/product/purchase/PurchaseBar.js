@@ -43,4 +43,4 @@ export function PurchaseBar({ purchase: { line, saleState }, action, isWide }) {
   );
 }
 
-const useStyles = createStyles(() => ({ total: { flexGrow: 1 }, action: { flexGrow: 1, minWidth: '42%' } }));
+const useStyles = createStyles(() => ({ total: { flexGrow: 1 }, action: { flexGrow: 1, minWidth: '36%' } }));
