@@ -1,4 +1,4 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatAddress, getAddressLines } from '@hobandhatch/domain/addresses.js';
 import { useAddressesQuery, useRemoveAddressMutation, useSaveAddressMutation } from '../../api/addresses.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { showError, showPrompt } from '../../stores/feedbackStore.js';
 
 function AddressCard({ address, onEdit }) {
+  const [firstLine, ...otherLines] = getAddressLines(address);
   const isOnline = useIsOnline();
   const saveMutation = useSaveAddressMutation();
   const removeMutation = useRemoveAddressMutation();
@@ -34,19 +35,20 @@ function AddressCard({ address, onEdit }) {
     <Card role="group" aria-label={address.line1}>
       <Row>
         <IconDisc name="location-outline" />
-        <Stack gap="xs" isFlexible>
-          {address.isDefault && <Pill label="Default" tone="success" icon="checkmark" />}
-          <Text variant="subheading">{formatAddress(address)}</Text>
+        <Stack gap="xxs" isFlexible>
+          <Text variant="subheading">{firstLine}</Text>
+          <Text>{otherLines.join(', ')}</Text>
           <Text variant="caption" color="secondary">{`${address.contactName} · ${address.phone}`}</Text>
         </Stack>
       </Row>
-      <Row isSpread>
-        <Row gap="sm" isFlexible isWrapping>
-          <Button label="Edit" icon="create-outline" variant="tinted" isCompact onPress={onEdit} />
-          {!address.isDefault && (
+      <Row gap="xs">
+        <Row isFlexible>
+          {address.isDefault ? (
+            <Pill label="Default" tone="success" icon="checkmark" />
+          ) : (
             <Button
               label="Make default"
-              variant="text"
+              variant="tinted"
               isCompact
               requiresConnection
               isBusy={saveMutation.isPending}
@@ -54,6 +56,7 @@ function AddressCard({ address, onEdit }) {
             />
           )}
         </Row>
+        <IconButton isPlain icon="create-outline" label="Edit" color="primary" onPress={onEdit} />
         <IconButton
           isPlain
           icon="trash-outline"

@@ -37,9 +37,7 @@ async function renderOfferAside({ pool, clock, providers }, offer) {
       isPushConfigured=${Object.values(providers.pushSenders).some(Boolean)}
       deviceCount=${await countOptedInDevices(pool, clock.now())}
     />
-    <${Card} title="History"
-      ><${History} events=${events} getLabel=${(status) => EVENT_LABELS[status]}
-    /><//>`;
+    ${events.length > 0 && html`<${Card} title="History"> <${History} events=${events} getLabel=${(status) => EVENT_LABELS[status]} /> <//>`}`;
 }
 
 const offerPage = {

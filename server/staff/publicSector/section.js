@@ -1,18 +1,16 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
 import { PUBLIC_SECTOR_STATUS_LABELS, PUBLIC_SECTOR_TRANSITIONS } from '@hobandhatch/domain/publicSector.js';
 import { formatDate } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 import { requireFound } from '../../http/errors/ApiError.js';
 import { buildPage, pageQuerySchema } from '../../http/pagination.js';
-import { createOptionalRuleSchema } from '../../http/schemas.js';
 import { decideRequest } from '../../publicSector/decideRequest.js';
 import { countSubmittedRequests, findRequest, listRequestsByStatus } from '../../publicSector/queries.js';
 import { listStaffEvents } from '../../statusEvents/queries.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';
+import { noteSchema } from '../schemas.js';
 
 const DECISION_LABELS = { approved: 'Approve', declined: 'Decline', revoked: 'End public sector status' };
 const statusSchema = z.enum(Object.keys(PUBLIC_SECTOR_STATUS_LABELS));
@@ -24,7 +22,10 @@ const COLUMNS = [
       html`<a href="/staff/public-sector/${id}">${organisationName}</a>`,
   },
   { heading: 'Account', renderCell: ({ email }) => email },
-  { heading: 'Requested', renderCell: ({ createdAt }) => formatDate(createdAt) },
+  {
+    heading: 'Requested',
+    renderCell: ({ createdAt }) => html`<span class="no-wrap">${formatDate(createdAt)}</span>`,
+  },
 ];
 
 const listPage = {
@@ -68,9 +69,10 @@ const requestPage = {
   async handle({ pool }, { params }) {
     const request = requireFound(await findRequest(pool, params.id), params);
     const events = await listStaffEvents(pool, request.id);
-    const history = html`<${Card} title="History"
-      ><${History} events=${events} getLabel=${(status) => PUBLIC_SECTOR_STATUS_LABELS[status]}
-    /><//>`;
+    const aside = html`<${DecisionForm} request=${request} />
+      <${Card} title="History">
+        <${History} events=${events} getLabel=${(status) => PUBLIC_SECTOR_STATUS_LABELS[status]} />
+      <//>`;
     const details = {
       Reference: request.reference,
       Contact: request.name,
@@ -79,9 +81,8 @@ const requestPage = {
     return {
       title: request.organisationName,
       badge: html`<${Pill}>${PUBLIC_SECTOR_STATUS_LABELS[request.status]}<//>`,
-      content: html`<${Columns} aside=${history}>
+      content: html`<${Columns} aside=${aside}>
         <${Card} title="Request"><${DetailList} details=${details} /><//>
-        <${DecisionForm} request=${request} />
       <//>`,
     };
   },
@@ -91,10 +92,7 @@ const decisionRoute = {
   method: 'post',
   path: '/public-sector/:id/status',
   page: requestPage,
-  body: z.object({
-    status: statusSchema,
-    note: createOptionalRuleSchema(createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH })),
-  }),
+  body: z.object({ status: statusSchema, note: noteSchema }),
   async handle(context, { staff, params, body }) {
     await decideRequest(context, params.id, { ...body, staffId: staff.id });
     return { redirectTo: `/staff/public-sector/${params.id}`, notice: 'Decision saved.' };
