@@ -10,10 +10,11 @@ const MAX_BADGE_COUNT = 99;
 export function CountBadge({ count }) {
   const styles = useStyles();
   if (!count) return null;
+  const isCapped = count > MAX_BADGE_COUNT;
   return (
-    <View aria-hidden style={styles.badge}>
+    <View aria-hidden style={[styles.badge, isCapped && styles.cappedBadge]}>
       <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1}>
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+        {isCapped ? `${MAX_BADGE_COUNT}+` : count}
       </Text>
     </View>
   );
@@ -62,4 +63,5 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
+  cappedBadge: { right: -spacing.md },
 }));

@@ -37,21 +37,26 @@ function TabButton({ name, isSelected, badgeCount, onPress }) {
   );
 }
 
+function BasketTabButton(props) {
+  return <TabButton {...props} badgeCount={useBasketItemCount()} />;
+}
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const basketItemCount = useBasketItemCount();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <TabButton
-            key={key}
-            name={name}
-            isSelected={index === state.index}
-            badgeCount={name === 'Basket' ? basketItemCount : 0}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
+        {state.routes.map(({ key, name }, index) => {
+          const Tab = name === 'Basket' ? BasketTabButton : TabButton;
+          return (
+            <Tab
+              key={key}
+              name={name}
+              isSelected={index === state.index}
+              onPress={() => navigation.navigate(name)}
+            />
+          );
+        })}
       </View>
     </View>
   );
