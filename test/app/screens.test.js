@@ -1,8 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, render, screen } from '@testing-library/react-native/pure';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { Text } from 'react-native';
+import { api, RequestError } from '../../app/api/client.js';
 import { queryClient } from '../../app/api/queryClient.js';
 import { App } from '../../app/App.js';
 import { navigateToTab, navigationRef } from '../../app/navigation/rootNavigation.js';
@@ -18,6 +19,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const SETUP_TIMEOUT_MS = 300_000;
+const SCREEN_NAMES = Object.keys({ ...tabScreens, ...stackScreens });
 
 /** Maps each screen to text that shows once it has loaded, and to a function from the fixture ids to its params. */
 const SCREEN_CASES = {
@@ -99,6 +101,8 @@ beforeAll(async () => {
     'hobandhatch.session',
     JSON.stringify({ state: { user: fixtures.session.user }, version: 1 }),
   );
+  // A real server's responses arrive at any time, so their updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   configure({ asyncUtilTimeout: 30_000 });
   render(<App services={createServices(fixtures)} />);
   await screen.findByRole('tab', { name: 'Home' });
@@ -113,18 +117,40 @@ afterAll(async () => {
   await once(serverProcess, 'exit');
 });
 
-test.each(Object.keys({ ...tabScreens, ...stackScreens }))(
-  '%s renders with data from the server',
-  async (name) => {
-    const [expectedText, getParams] = SCREEN_CASES[name];
-    const params = getParams?.(fixtures.ids);
-    await act(async () => navigateToTab(name in tabScreens ? name : 'Account', params));
-    if (name in stackScreens) await act(async () => navigationRef.navigate(name, params));
+function openScreen(name) {
+  const params = SCREEN_CASES[name][1]?.(fixtures.ids);
+  act(() => navigateToTab(name in tabScreens ? name : 'Account', params));
+  if (name in stackScreens) act(() => navigationRef.navigate(name, params));
+}
 
-    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
-    expect(navigationRef.getCurrentRoute().name).toBe(name);
-    expect(screen.queryByText(/Something went wrong|That didn't load/)).toBeNull();
-    expect(listUnenclosedStrings(screen.UNSAFE_root)).toEqual([]);
-    expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
-  },
-);
+function expectCleanRender(name) {
+  expect(navigationRef.getCurrentRoute().name).toBe(name);
+  expect(screen.queryByText(/Something went wrong/)).toBeNull();
+  expect(listUnenclosedStrings(screen.UNSAFE_root)).toEqual([]);
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+}
+
+test.each(SCREEN_NAMES)('%s renders with data from the server', async (name) => {
+  openScreen(name);
+
+  expect(await screen.findAllByText(SCREEN_CASES[name][0])).not.toHaveLength(0);
+  expect(screen.queryByText(/That didn't load/)).toBeNull();
+  expectCleanRender(name);
+});
+
+describe('when every read fails', () => {
+  beforeAll(async () => {
+    jest
+      .spyOn(api, 'get')
+      .mockRejectedValue(new RequestError({ message: 'The server is unavailable.' }, 503));
+    await queryClient.resetQueries();
+  });
+
+  test.each(SCREEN_NAMES)('%s still renders', async (name) => {
+    openScreen(name);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+    expectCleanRender(name);
+  });
+});
