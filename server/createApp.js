@@ -18,7 +18,7 @@ export function createApp(context) {
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
-  const upgradeInsecureRequests = config.publicUrl.startsWith('https:') ? [] : null;
+  const upgradeInsecureRequests = config.publicUrl?.startsWith('https:') ? [] : null;
   app.use(
     helmet({
       contentSecurityPolicy: { directives: { upgradeInsecureRequests, imgSrc: ["'self'", 'https:'] } },

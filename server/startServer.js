@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { CommandError } from './commands/runCommand.js';
 import { createApp } from './createApp.js';
+import { createHttpServer } from './createHttpServer.js';
 import { checkDatabase } from './database/checkDatabase.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
@@ -33,10 +33,9 @@ export async function closeServer(httpServer) {
 /** Serves the API and runs the jobs. Returns `{ url, stop }`; `stop` also closes `context.pool`. */
 export async function startServer(context, { shouldRunJobs = true } = {}) {
   await checkDatabase(context);
-  const httpServer = createServer();
+  const httpServer = createHttpServer(createApp(context));
   const url = await bindServer(httpServer, context.config);
   context.config.publicUrl ??= url;
-  httpServer.on('request', createApp(context));
   if (shouldRunJobs) await context.jobQueue.startWorkers(context);
 
   return {
