@@ -21,11 +21,15 @@ export function LineItem({ line, children }) {
           {line.sku}
         </Text>
         <SelectionList selections={line.selections} />
-        <Row gap="xs" isSpread isWrapping style={styles.amounts}>
+        <Row gap="xs" isWrapping style={styles.amounts}>
           <Text variant="caption" color="secondary">
             {isPriced ? `${line.qty} × ${formatPence(line.unitExVatPence)} ex VAT` : `Quantity ${line.qty}`}
           </Text>
-          {isPriced && <Text variant="bodyStrong">{formatPence(line.unitExVatPence * line.qty)}</Text>}
+          {isPriced && (
+            <Text variant="bodyStrong" style={styles.lineTotal}>
+              {formatPence(line.unitExVatPence * line.qty)}
+            </Text>
+          )}
         </Row>
         {children}
       </Stack>
@@ -46,4 +50,5 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { alignItems: 'flex-start' },
   image: { width: 72, height: 72 },
   amounts: { marginTop: spacing.xs },
+  lineTotal: { marginLeft: 'auto' },
 }));

@@ -144,7 +144,7 @@ test('a total that fails to load is explained beside Pay, and can be retried', a
   await page.unrouteAll();
   await pressButton(page, 'Try again');
   await expect(page.getByRole('button', { name: 'Pay £1,200.00' })).toBeEnabled();
-  await expect(page.getByText('Charged to Visa ending 4242')).toBeInViewport();
+  await expect(page.getByText('Paying with Visa ending 4242')).toBeInViewport();
 });
 
 test('a quote-only zone offers a quote in place of payment', async ({ page, shop }) => {

@@ -105,7 +105,7 @@ test('collection with an interrupted payment', async ({ page, shop }) => {
   await captureText(page, "We couldn't reach", 'checkout-error');
   await page.unrouteAll();
   await chooseDepot(page, 'Bristol');
-  await captureText(page, 'Charged to', 'checkout-collection');
+  await captureText(page, 'Paying with', 'checkout-collection');
 
   await chooseRadio(page, 'PayPal');
   const popup = await openProviderPage(page);

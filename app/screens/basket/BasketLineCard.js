@@ -7,16 +7,18 @@ import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { Row } from '../../components/Stack.js';
 import { Touchable } from '../../components/Touchable.js';
 import { removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
+import { createStyles } from '../../theme/theme.js';
 import { useEditOptions } from '../product/useEditOptions.js';
 import { LineChange } from './LineChange.js';
 import { QuantitySheet } from './QuantitySheet.js';
 
 function LineCard({ lineKey, line, currentLine, changes }) {
+  const styles = useStyles();
   const [isTypingQuantity, setIsTypingQuantity] = useState(false);
   const editOptions = useEditOptions();
   const editLine = () => editOptions({ ...line, lineKey });
   return (
-    <Card role="group" aria-label={currentLine.title}>
+    <Card role="group" aria-label={currentLine.title} style={changes.length > 0 && styles.marked}>
       <Touchable onPress={editLine}>
         <LineItem line={currentLine} />
       </Touchable>
@@ -58,3 +60,5 @@ export const BasketLineCard = memo(
   LineCard,
   (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
 );
+
+const useStyles = createStyles(({ colors }) => ({ marked: { borderColor: colors.warning } }));

@@ -1,6 +1,7 @@
 import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
 import { formatPence } from '@hobandhatch/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useCardsQuery } from '../../api/cards.js';
 import { usePaymentMethodsQuery } from '../../api/checkout.js';
 import { Button } from '../../components/Button.js';
@@ -35,6 +36,8 @@ function CheckoutButton({ isDisabled }) {
   );
 }
 
+const MemoizedCheckoutButton = memo(CheckoutButton);
+
 /** The Checkout button for `review`, from `useBasketReview`, beside the total on a phone. */
 export function CheckoutBar({ review }) {
   const { isTablet } = useLayout();
@@ -55,7 +58,7 @@ export function CheckoutBar({ review }) {
             <Text variant="title">{formatPence(review.summary.totals.total)}</Text>
           </Stack>
         )}
-        <CheckoutButton isDisabled={Boolean(requirement)} />
+        <MemoizedCheckoutButton isDisabled={Boolean(requirement)} />
       </Row>
     </>
   );

@@ -24,14 +24,12 @@ export function FulfilmentSection({ fulfilment, children }) {
       <Row gap="sm" isWrapping>
         <Chip
           label="Delivery"
-          icon="cube-outline"
           isSelected={!isCollection}
           onPress={() => updateCheckoutChoice({ depotId: null })}
           style={styles.chip}
         />
         <Chip
           label="Click and collect"
-          icon="storefront-outline"
           isSelected={isCollection}
           onPress={openDepotPicker}
           style={styles.chip}
@@ -68,4 +66,4 @@ export function FulfilmentSection({ fulfilment, children }) {
   );
 }
 
-const useStyles = createStyles(() => ({ chip: { flexGrow: 1 } }));
+const useStyles = createStyles(({ spacing }) => ({ chip: { flexGrow: 1, paddingHorizontal: spacing.md } }));

@@ -1,11 +1,12 @@
 import { hasCommonProduct } from '@hobandhatch/domain/basketEdits.js';
+import { useMemo } from 'react';
 import { useCheckoutOrdersQuery } from '../../api/checkout.js';
 import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
 import { useQuoteQuery } from '../../api/quotes.js';
 import { useBasketLines, useBasketStore } from '../../stores/basketStore.js';
 import { getSource, useCheckoutStore } from '../../stores/checkoutStore.js';
 
-const NO_LINES = [];
+const EMPTY_LIST = [];
 
 /** Finds this device's own order, or else the unpaid one that another device left for the same goods. */
 function findReplacedOrder({ order: draftOrder, unpaidOrders }, { quoteId = null, lines }) {
@@ -28,14 +29,15 @@ export function useCheckoutSource(quoteId) {
   const quoteQuery = useQuoteQuery(quoteId);
   const draftOrderId = useCheckoutStore((state) => state.drafts[source.sourceId]?.orderId);
   const orders = useCheckoutOrdersQuery(source).data;
-  const unpaidOrders = orders?.unpaidOrders ?? [];
-  const lines = quoteId ? (quoteQuery.data?.lines ?? NO_LINES) : basketLines;
+  const unpaidOrders = orders?.unpaidOrders ?? EMPTY_LIST;
+  const unresolvedOrders = useMemo(() => unpaidOrders.filter(hasUnresolvedPayment), [unpaidOrders]);
+  const lines = quoteId ? (quoteQuery.data?.lines ?? EMPTY_LIST) : basketLines;
   return {
     quoteId,
     quoteQuery,
     lines,
     replacesOrderId: orders ? findReplacedOrder(orders, { quoteId, lines })?.id : draftOrderId,
     knownState: { basketVersion, knownOrderIds: unpaidOrders.map((order) => order.id) },
-    unresolvedOrders: unpaidOrders.filter(hasUnresolvedPayment),
+    unresolvedOrders,
   };
 }

@@ -18,7 +18,7 @@ const NEXT_STEPS = {
 function describeChoice({ options, selectedOption }) {
   if (!selectedOption) return options.length > 0 ? 'Choose a way to pay' : undefined;
   const { card, method } = selectedOption;
-  return card ? `Charged to ${formatCardName(card)}` : NEXT_STEPS[method];
+  return card ? `Paying with ${formatCardName(card)}` : NEXT_STEPS[method];
 }
 
 function describeButton(method, totalPence) {

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { Card } from '../../components/Card.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
+import { useBasketStore } from '../../stores/basketStore.js';
+import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
+import { useRequestQuote } from '../quotes/useRequestQuote.js';
+
+function QuoteAndLeaseRows({ postcode, isLeasable, replacesOrderId, unresolvedOrders }) {
+  const requireSignIn = useRequireSignIn();
+  const requestQuote = useRequestQuote();
+  const openLeaseForm = useOpenLeaseForm({ replacesOrderId, unresolvedOrders });
+  return (
+    <Card>
+      <MenuRow
+        icon="document-text-outline"
+        label="Request a quote"
+        description="A written price for this basket"
+        onPress={() => requestQuote(useBasketStore.getState().lines, postcode && { postcode })}
+      />
+      {isLeasable && (
+        <MenuRow
+          icon="calendar-outline"
+          label="Lease this basket"
+          description="Spread the cost over monthly payments"
+          onPress={() => requireSignIn(openLeaseForm)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export const QuoteAndLeaseCard = memo(QuoteAndLeaseRows);
