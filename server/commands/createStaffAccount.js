@@ -1,19 +1,19 @@
-import { parseArgs } from 'node:util';
 import { accountRules } from '@hobandhatch/domain/fieldRules.js';
 import { generateToken, hashPassword } from '../accounts/credentials.js';
 import { insertStaffAccount, updateStaffLogin } from '../staff/accounts/queries.js';
+import { readArguments } from './commandArguments.js';
 import { CommandError } from './runCommand.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 
-const USAGE = 'Usage: npm run staff:create -- EMAIL (--name NAME | --reset | --disable)';
+const USAGE = 'npm run staff:create -- EMAIL (--name NAME | --reset | --disable)';
 const OPTIONS = { name: { type: 'string' }, reset: { type: 'boolean' }, disable: { type: 'boolean' } };
 // 120 bits of a base64url token.
 const PASSWORD_LENGTH = 20;
 
-function readArguments() {
-  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-  if (positionals.length !== 1 || Object.keys(values).length !== 1) throw new CommandError(USAGE);
-  const email = positionals[0].trim();
+function readAccountArguments() {
+  const { argument, values } = readArguments(USAGE, OPTIONS);
+  if (Object.keys(values).length !== 1) throw new CommandError(`Usage: ${USAGE}`);
+  const email = argument.trim();
   if (accountRules.email(email))
     throw new CommandError(`EMAIL must be an email address, received "${email}".`);
   const nameProblem = 'name' in values && accountRules.name(values.name);
@@ -22,7 +22,7 @@ function readArguments() {
 }
 
 await runDatabaseCommand(async ({ pool }) => {
-  const { email, name, isDisabled } = readArguments();
+  const { email, name, isDisabled } = readAccountArguments();
   // A generated password is strong, and stays out of the shell history and the process list.
   const password = generateToken().slice(0, PASSWORD_LENGTH);
   const passwordHash = await hashPassword(password);

@@ -1,4 +1,3 @@
-import { parseArgs } from 'node:util';
 import { importCatalogueFile } from '../catalogueImport/importCatalogue.js';
 import {
   countFieldChanges,
@@ -7,7 +6,7 @@ import {
   listSummaryCounts,
   throttleProgress,
 } from '../catalogueImport/reports.js';
-import { resolveFileArgument } from './resolveFileArgument.js';
+import { readArguments, resolveFileArgument } from './commandArguments.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 
 const USAGE = 'npm run catalogue:import -- FILE [--preview]';
@@ -37,11 +36,8 @@ function printDifferences(summary) {
 }
 
 await runDatabaseCommand(async (context) => {
-  const { values, positionals } = parseArgs({
-    options: { preview: { type: 'boolean' } },
-    allowPositionals: true,
-  });
-  const summary = await importCatalogueFile(context, resolveFileArgument(positionals, USAGE), {
+  const { argument, values } = readArguments(USAGE, { preview: { type: 'boolean' } });
+  const summary = await importCatalogueFile(context, resolveFileArgument(argument), {
     isPreview: values.preview,
     onProgress: throttleProgress((progress) => console.log(formatProgress(progress)), PROGRESS_INTERVAL_MS),
   });

@@ -6,8 +6,7 @@ export async function runCommand(command) {
   try {
     await command();
   } catch (error) {
-    const isUsageError = error instanceof CommandError || String(error.code).startsWith('ERR_PARSE_ARGS');
-    console.error(isUsageError ? error.message : error);
+    console.error(error instanceof CommandError ? error.message : error);
     process.exit(1);
   }
 }

@@ -55,6 +55,10 @@ async function expectNoDemoData({ url, guest }) {
 async function loadRetailerData({ guest }) {
   const workbookPath = await directory.writeFile('range.xlsx', await buildWorkbook({ Range: RANGE }));
   expect(await runCommand('catalogue:import', workbookPath, '--preview')).toContain('+ FRY-1  Twin fryer');
+  // This is what the script receives from `npm run catalogue:import FILE --preview`.
+  const npmVariables = { ...environment, npm_config_preview: 'true' };
+  const { stderr } = await runScript('catalogue:import', [workbookPath], npmVariables);
+  expect(stderr).toContain('npm did not pass --preview');
   expect((await readSuccessBody(guest.get('/products'))).items).toEqual([]);
   expect(await runCommand('catalogue:import', workbookPath)).toMatch(/Saving products.*New products: 2/s);
 
