@@ -1,3 +1,4 @@
+import { truncate, writeFile } from 'node:fs/promises';
 import { createProduct } from '../support/factories.js';
 import { getScreen, pressButton } from './support/app.js';
 import { uploadCatalogue, waitForUploadText } from './support/catalogueUpload.js';
@@ -25,4 +26,19 @@ test('staff correct, preview and import a price list, and the app shows the new 
 
   await page.goto(`/p/${product.id}`);
   await expect(getScreen(page).getByText('£1,299.00').first()).toBeVisible();
+});
+
+test('a file over the size limit is refused before it is sent', async ({ page, shop }, testInfo) => {
+  const filePath = testInfo.outputPath('large.csv');
+  await writeFile(filePath, '');
+  await truncate(filePath, 100 * 2 ** 20 + 1);
+  const staffPage = await openBackOffice(page, shop, '/staff/catalogue');
+  await staffPage.waitForLoadState();
+
+  const fileField = staffPage.getByLabel('Catalogue file');
+  await fileField.setInputFiles(filePath);
+  await expect(fileField).toHaveJSProperty(
+    'validationMessage',
+    'This file is too large. The limit is 100 MB.',
+  );
 });

@@ -27,7 +27,14 @@ test('catalogue upload', async ({ page, shop }) => {
   ]);
   await waitForUploadText(staffPage, 'Check the preview');
   await captureScreen(staffPage, 'staff-catalogue-preview');
+  // Failing the progress requests holds the page in its running state.
+  await staffPage.route(staffPage.url(), (route) =>
+    route.request().isNavigationRequest() ? route.continue() : route.abort(),
+  );
   await pressButton(staffPage, 'Import this file');
+  await waitForUploadText(staffPage, 'Importing the file');
+  await captureScreen(staffPage, 'staff-catalogue-progress');
+  await staffPage.unrouteAll();
   await waitForUploadText(staffPage, 'The file was imported');
   await captureScreen(staffPage, 'staff-catalogue-imported');
   await staffPage.goto(`${shop.url}/staff/catalogue`);

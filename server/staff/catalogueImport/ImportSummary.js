@@ -1,6 +1,6 @@
 import { html } from 'htm/preact';
 import { countFieldChanges, formatCount } from '../../catalogueImport/reports.js';
-import { Card, Notice } from '../components/content.js';
+import { Card } from '../components/content.js';
 import { Table } from '../components/lists.js';
 
 const SKU_COLUMN = { heading: 'SKU', renderCell: ({ sku }) => html`<span class="no-wrap">${sku}</span>` };
@@ -32,9 +32,8 @@ function ListCard({ title, columns, rows, totalCount }) {
 }
 
 export function ImportSummary({ summary }) {
-  const { notes, changes, newProducts, newCount, newCategories, newCategoryCount } = summary;
+  const { changes, newProducts, newCount, newCategories, newCategoryCount } = summary;
   return html`
-    ${notes.map((note) => html`<${Notice} tone="warning">${note}<//>`)}
     <${ListCard}
       title="New categories"
       columns=${CATEGORY_COLUMNS}

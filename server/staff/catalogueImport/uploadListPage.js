@@ -1,15 +1,14 @@
 import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
 import { html } from 'htm/preact';
-import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogueImport/limits.js';
 import { formatCount } from '../../catalogueImport/reports.js';
 import { createDepotColumn } from '../../catalogueImport/spreadsheets/columns.js';
 import { listUploads } from '../../catalogueImport/uploads/queries.js';
 import { listDepots } from '../../depots/queries.js';
 import { buildPage, pageQuerySchema } from '../../http/pagination.js';
 import { Card, Columns, DetailList } from '../components/content.js';
-import { Field, Form } from '../components/forms.js';
 import { Pagination, Table } from '../components/lists.js';
 import { UploadStatus } from './statuses.js';
+import { UploadCard } from './UploadCard.js';
 
 const COLUMNS = [
   {
@@ -35,7 +34,8 @@ function ColumnGuide({ depots }) {
     'New products': 'SKU, Title, Category, Brand, Price ex VAT, Stock, Barcodes',
     'Prices only': 'SKU, Price ex VAT',
     'Stock only': 'SKU, Stock',
-    'Depot stock': depots.map((depot) => createDepotColumn(depot).headings[0]).join(', '),
+    'Depot stock':
+      depots.length > 0 && depots.map((depot) => html`<div>${createDepotColumn(depot).headings[0]}</div>`),
   };
   return html`<${Card} title="Which columns?">
     <${DetailList} details=${details} />
@@ -53,20 +53,8 @@ export const uploadListPage = {
   query: pageQuerySchema,
   async handle({ pool }, { query }) {
     const { items, nextCursor } = buildPage(await listUploads(pool, query), query.limit);
-    const hint = `Excel, CSV or JSON, up to ${MAX_FILE_BYTES / 2 ** 20} MB and ${formatCount(MAX_ROWS)} rows. You'll see what changes before anything is imported.`;
     const content = html`<${Columns} aside=${html`<${ColumnGuide} depots=${await listDepots(pool)} />`}>
-      <${Card} title="Import products, prices or stock">
-        <${Form} action="/staff/catalogue/uploads" submitLabel="Upload and preview" isMultipart>
-          <${Field}
-            name="file"
-            label="Catalogue file"
-            type="file"
-            accept=${FILE_EXTENSIONS.join()}
-            hint=${hint}
-            required
-          />
-        <//>
-      <//>
+      <${UploadCard} title="Import products, prices or stock" />
       <${Card} title="Uploads">
         <${Table}
           label="Uploads"

@@ -10,6 +10,7 @@ import { Form } from '../components/forms.js';
 import { Table } from '../components/lists.js';
 import { ImportSummary } from './ImportSummary.js';
 import { getEventLabel, UploadStatus } from './statuses.js';
+import { UploadCard, UploadScript } from './UploadCard.js';
 
 const PROBLEM_COLUMNS = [
   { heading: 'Where', renderCell: ({ location }) => html`<strong>${location}</strong>` },
@@ -24,10 +25,12 @@ const OUTCOMES = {
   refused: {
     tone: 'danger',
     text: 'Nothing was imported. Correct these problems and upload the file again.',
+    canRetry: true,
   },
   failed: {
     tone: 'danger',
     text: 'The import stopped unexpectedly, and nothing was imported. Upload the file again.',
+    canRetry: true,
   },
   discarded: { tone: 'info', text: 'This file was discarded, and nothing was imported.' },
 };
@@ -40,7 +43,7 @@ function ProgressCard({ upload: { status, progress } }) {
       <p>${label}</p>
     </div>
     <p class="secondary">You can leave this page. Customers can keep ordering.</p>
-    <script type="module" src="/assets/upload-progress.js"></script>
+    <${UploadScript} />
   <//>`;
 }
 
@@ -54,17 +57,24 @@ function DecisionCard({ upload: { id } }) {
   <//>`;
 }
 
+function TableCard({ title, columns, rows }) {
+  return html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`;
+}
+
 function UploadDetails({ upload, events }) {
   const { status, summary, problems } = upload;
+  const outcome = OUTCOMES[status] ?? {};
   const aside = html`
-    ${summary && html`<${Card} title="Summary"><${Table} label="Summary" columns=${COUNT_COLUMNS} rows=${listSummaryCounts(summary)} /><//>`}
+    ${outcome.canRetry && html`<${UploadCard} title="Upload again" />`}
+    ${summary && html`<${TableCard} title="Summary" columns=${COUNT_COLUMNS} rows=${listSummaryCounts(summary)} />`}
     <${Card} title="History"><${History} events=${events} getLabel=${getEventLabel} /><//>
   `;
   return html`<${Columns} aside=${aside}>
-    <${Notice} tone=${OUTCOMES[status]?.tone}>${OUTCOMES[status]?.text}<//>
+    <${Notice} tone=${outcome.tone}>${outcome.text}<//>
     ${RUNNING_STATUSES.includes(status) && html`<${ProgressCard} upload=${upload} />`}
+    ${summary?.notes.map((note) => html`<${Notice} tone="warning">${note}<//>`)}
     ${status === 'ready' && html`<${DecisionCard} upload=${upload} />`}
-    ${problems && html`<${Card} title="Problems"><${Table} label="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} /><//>`}
+    ${problems && html`<${TableCard} title="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} />`}
     ${summary && html`<${ImportSummary} summary=${summary} />`}
   <//>`;
 }

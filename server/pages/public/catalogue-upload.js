@@ -1,8 +1,9 @@
-/** Updates the progress of a catalogue upload in place, and reloads the page once the upload has its result. */
 /* global document, DOMParser, location */
+
 const POLL_INTERVAL_MS = 500;
 const PROGRESS_SELECTOR = '#upload-progress';
 
+/** Updates the progress in place, and reloads the page once the upload has its result. */
 async function updateProgress() {
   const response = await fetch(location.href);
   if (response.status >= 500) throw new Error(`the upload page responded with status ${response.status}`);
@@ -17,4 +18,13 @@ function scheduleUpdate() {
   setTimeout(() => updateProgress().catch(scheduleUpdate), POLL_INTERVAL_MS);
 }
 
-scheduleUpdate();
+/** Refuses an oversized file before it is sent. */
+function checkFileSize({ target: input }) {
+  const { limitMegabytes } = input.dataset;
+  const isTooLarge = input.files[0]?.size > limitMegabytes * 2 ** 20;
+  input.setCustomValidity(isTooLarge ? `This file is too large. The limit is ${limitMegabytes} MB.` : '');
+  input.reportValidity();
+}
+
+if (document.querySelector(PROGRESS_SELECTOR)) scheduleUpdate();
+document.querySelector('[data-limit-megabytes]')?.addEventListener('change', checkFileSize);
