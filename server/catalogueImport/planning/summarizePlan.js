@@ -66,6 +66,9 @@ function listPlanNotes({ newProducts, changedProducts, unknownCompatibleSkus, br
     'These prices at least double or halve': listSkus(
       changedProducts.filter(({ changes }) => changes.some(isLargePriceChange)),
     ),
+    'These products have no weight, so their delivery is priced as a parcel': listSkus(
+      newProducts.filter(({ row }) => row.type === 'product' && !row.weightKg),
+    ),
     'Spares are listed as fitting these SKUs, which are not in the catalogue': unknownCompatibleSkus,
     'A brand has one spelling, so the import reads': brandReplacements,
   })

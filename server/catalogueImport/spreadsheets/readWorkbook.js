@@ -6,6 +6,7 @@ import { HEADER_SEARCH_ROWS } from './headers.js';
 
 const MAX_XML_MEGABYTES = 400;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\b[^>]* t=)"e"/g;
+const DISTANT_CELL_PATTERN = /<c r="([A-Z]{3}\d+)"[^>/]*>/;
 
 function unzipXmlParts(bytes) {
   let byteCount = 0;
@@ -33,6 +34,12 @@ function countFilledRows(xml) {
   return rowCount;
 }
 
+/** Every row is padded to the last filled column, so one stray value can take gigabytes. */
+function checkColumnLimit(xml) {
+  const [, address] = DISTANT_CELL_PATTERN.exec(xml) ?? [];
+  if (address) throw createFileError(`cell ${address} has a value. Delete the columns beyond ZZ`);
+}
+
 /**
  * read-excel-file has no size or row limit, and reads a formula error as an empty cell, which would make a price
  * of #N/A quote-only. This applies the limits and retypes error cells as text, so that they are refused.
@@ -41,11 +48,13 @@ function prepareWorkbook(bytes) {
   const parts = unzipXmlParts(bytes);
   let rowCount = 0;
   for (const name of Object.keys(parts).filter((partName) => partName.includes('worksheets/'))) {
-    const xml = Buffer.from(parts[name].buffer, parts[name].byteOffset, parts[name].length);
+    // latin1 maps each byte to one character and back.
+    const xml = Buffer.from(parts[name]).toString('latin1');
+    checkColumnLimit(xml);
     rowCount += Math.max(0, countFilledRows(xml) - HEADER_SEARCH_ROWS);
     if (rowCount > MAX_ROWS) throw createFileError(TOO_MANY_ROWS_MESSAGE);
     if (xml.includes(' t="e"'))
-      parts[name] = Buffer.from(xml.toString().replace(ERROR_CELL_PATTERN, '$1"str"'));
+      parts[name] = Buffer.from(xml.replace(ERROR_CELL_PATTERN, '$1"str"'), 'latin1');
   }
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }

@@ -113,6 +113,15 @@ test('moves a barcode between products in one file', async () => {
   expect((await findProductBySku(shop, target.sku)).barcodes).toEqual(['2000000000015']);
 });
 
+test('search finds a product by the new name of its category', async () => {
+  await importCatalogue(shop.context, {
+    categories: [{ id: 'urns', name: 'Urns' }],
+    products: [{ sku: 'URN-1', title: 'Ten litres', categoryId: 'urns' }],
+  });
+  await importCatalogue(shop.context, { categories: [{ id: 'urns', name: 'Samovars' }] });
+  expect((await shop.guest.get('/products', { q: 'samovars' })).body.items).toMatchObject([{ sku: 'URN-1' }]);
+});
+
 test('orders categories as the file does, and accepts a child before its parent', async () => {
   const listIds = async () => (await shop.guest.get('/categories')).body.items.map(({ id }) => id).slice(-2);
   const child = { id: 'sinks', name: 'Sinks', parentId: 'washing' };

@@ -132,6 +132,16 @@ test('refuses a file past the size or row limit, naming the limit', async () => 
   await expectProblem(importFile(`SKU,Stock${'\nA,1'.repeat(200_001)}`), 'file', '200,000 rows');
 });
 
+test('names a stray cell in the last column of a workbook', async () => {
+  const workbook = await buildWorkbook({
+    Range: [
+      ['SKU', 'Stock'],
+      ['A-1', 5, ...Array(16_381).fill(null), 'x'],
+    ],
+  });
+  await expectProblem(importFile(workbook, 'range.xlsx'), 'file', 'cell XFD2');
+});
+
 test('stops after 100 problems', async () => {
   const { problems } = await importFile(`SKU,Stock${'\nA-1,many'.repeat(500)}`).catch((error) => error);
   expect(problems).toHaveLength(101);

@@ -178,7 +178,10 @@ test('keeps one spelling of a brand, until a file respells all of its products',
   const { notes } = await importFile(
     'SKU,Title,Category,Brand\nBR-1,Urn,Urns,MARL & CO\nBR-2,Urn,Urns,Marl and Co.',
   );
-  expect(notes).toEqual([expect.stringContaining('"Marl and Co." as "MARL & CO"')]);
+  expect(notes).toEqual([
+    expect.stringMatching(/no weight.*: BR-1, BR-2/),
+    expect.stringContaining('"Marl and Co." as "MARL & CO"'),
+  ]);
   expect(await listBrands()).toEqual(['MARL & CO', 'MARL & CO']);
 
   await importFile('SKU,Brand\nBR-1,Marl & Co\nBR-2,Marl & Co');
