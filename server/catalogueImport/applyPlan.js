@@ -1,28 +1,39 @@
 import { refreshSearchIndex } from '../catalogue/searchIndex.js';
 import { insertStockLevels, lockStock, setOnHandStock } from '../stock/queries.js';
 import { BATCH_SIZE, processInBatches } from './batches.js';
-import { analyzeCatalogueTables, insertProducts, updateProducts, upsertCategories } from './queries.js';
+import {
+  analyzeCatalogueTables,
+  insertProducts,
+  serializeProducts,
+  updateProducts,
+  upsertCategories,
+} from './queries.js';
+
+/** Calls `writeBatch(json, startIndex)` for each batch of `rows`, and serialises the next while it runs. */
+async function writeProductRows(rows, writeBatch) {
+  let previousWrite;
+  await processInBatches(rows, async (batch, startIndex) => {
+    const json = serializeProducts(batch);
+    await previousWrite;
+    previousWrite = writeBatch(json, startIndex);
+  });
+  await previousWrite;
+}
 
 async function saveProducts(transaction, { newProducts, patchedProducts }, onProgress) {
   const totalCount = newProducts.length + patchedProducts.length;
-  await processInBatches(newProducts, async (batch, startIndex) => {
-    await onProgress({ stage: 'saving', completedCount: startIndex, totalCount });
-    await insertProducts(
-      transaction,
-      batch.map(({ row }) => row),
-    );
-    await insertStockLevels(
-      transaction,
-      batch.flatMap(({ stockLevels }) => stockLevels),
-    );
-  });
-  await processInBatches(patchedProducts, async (batch, startIndex) => {
-    await onProgress({ stage: 'saving', completedCount: newProducts.length + startIndex, totalCount });
-    await updateProducts(
-      transaction,
-      batch.map(({ patch }) => patch),
-    );
-  });
+  const reportProgress = (completedCount) => onProgress({ stage: 'saving', completedCount, totalCount });
+  const newRows = newProducts.map(({ row }) => row);
+  const newStockLevels = newProducts.flatMap(({ stockLevels }) => stockLevels);
+  const patches = patchedProducts.map(({ patch }) => patch);
+
+  await writeProductRows(newRows, (json, startIndex) =>
+    Promise.all([insertProducts(transaction, json), reportProgress(startIndex)]),
+  );
+  await processInBatches(newStockLevels, (levels) => insertStockLevels(transaction, levels));
+  await writeProductRows(patches, (json, startIndex) =>
+    Promise.all([updateProducts(transaction, json), reportProgress(newRows.length + startIndex)]),
+  );
   if (newProducts.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
 }
 

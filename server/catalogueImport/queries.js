@@ -1,5 +1,5 @@
 import { queryRows } from '../database/query.js';
-import { productSchema } from './validation/productSchema.js';
+import { PRODUCT_DEFAULTS, productSchema } from './validation/productSchema.js';
 
 const toColumnName = (field) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
@@ -11,14 +11,15 @@ const COLUMNS_BY_FIELD = new Map(
   ['id', 'sku', ...PRODUCT_FIELDS].map((field) => [field, toColumnName(field)]),
 );
 
-function serializeProducts(products) {
-  return JSON.stringify(
-    products.map((product) => {
-      const row = {};
-      for (const field in product) row[COLUMNS_BY_FIELD.get(field)] = product[field];
-      return row;
-    }),
-  );
+function toColumnValues(product) {
+  const row = {};
+  for (const field in product) row[COLUMNS_BY_FIELD.get(field)] = product[field];
+  return row;
+}
+
+/** Returns the JSON that `insertProducts` and `updateProducts` take. */
+export function serializeProducts(products) {
+  return JSON.stringify(products.map(toColumnValues));
 }
 
 /** Runs catalogue and settings imports one at a time, so that each validates the state that it changes. */
@@ -65,22 +66,23 @@ export async function upsertCategories(transaction, categories) {
   );
 }
 
-export async function insertProducts(transaction, products) {
+export async function insertProducts(transaction, productsJson) {
   await queryRows(
     transaction,
     `INSERT INTO products (id, sku, ${PRODUCT_COLUMNS})
-     SELECT id, sku, ${PRODUCT_COLUMNS} FROM jsonb_populate_recordset(NULL::products, $1)`,
-    [serializeProducts(products)],
+     SELECT id, sku, ${PRODUCT_COLUMNS}
+     FROM jsonb_populate_recordset(jsonb_populate_record(NULL::products, $2), $1)`,
+    [productsJson, toColumnValues(PRODUCT_DEFAULTS)],
   );
 }
 
-/** Applies `patches`, each an `id` plus the fields to set. Other columns keep their values. */
-export async function updateProducts(transaction, patches) {
+/** Applies patches, each an `id` plus the fields to set. Other columns keep their values. */
+export async function updateProducts(transaction, patchesJson) {
   await queryRows(
     transaction,
     `UPDATE products SET (${PRODUCT_COLUMNS}) = (SELECT ${PRODUCT_COLUMNS} FROM jsonb_populate_record(products, patch))
      FROM jsonb_array_elements($1) AS patch WHERE products.id = (patch ->> 'id')::uuid`,
-    [serializeProducts(patches)],
+    [patchesJson],
   );
 }
 

@@ -4,7 +4,6 @@ import { validateOptionRules } from '@hobandhatch/domain/options/validateOptionR
 import { WAREHOUSE_ID } from '../../stock/queries.js';
 import { processInBatches } from '../batches.js';
 import { listProductValues } from '../queries.js';
-import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 
 /** A change to one of these can break a rule that involves the other, such as a negative unit price. */
 const OPTION_RULE_FIELDS = ['options', 'priceExVatPence'];
@@ -23,7 +22,7 @@ function planNewProduct({ stock = 0, depotStock, ...fields }) {
   const id = randomUUID();
   return {
     sku: fields.sku,
-    row: addRating({ id, ...PRODUCT_DEFAULTS, ...fields }),
+    row: addRating({ id, ...fields }),
     stockLevels: Object.entries({ [WAREHOUSE_ID]: stock, ...depotStock }).map(([locationId, quantity]) => ({
       productId: id,
       locationId,
@@ -66,14 +65,13 @@ async function loadStoredValues(database, products, storedProducts) {
   return new Map(rows.map((row) => [row.sku, row]));
 }
 
+/** Valid options stay valid under a higher price, so they are checked only when they change or the price falls. */
 function listOptionProblems(product, stored) {
-  const hasRuleChange = OPTION_RULE_FIELDS.some(
-    (field) => product[field] !== undefined && !isDeepStrictEqual(product[field], stored?.[field]),
-  );
-  const hasOptions = (product.options ?? stored?.options)?.length > 0;
-  return hasRuleChange && hasOptions
-    ? validateOptionRules({ priceExVatPence: null, ...stored, ...product })
-    : [];
+  const { options = stored?.options ?? [], priceExVatPence = stored?.priceExVatPence ?? null } = product;
+  if (options.length === 0) return [];
+  const hasLowerPrice = (priceExVatPence ?? Infinity) < (stored?.priceExVatPence ?? Infinity);
+  if (!hasLowerPrice && isDeepStrictEqual(options, stored?.options)) return [];
+  return validateOptionRules({ options, priceExVatPence });
 }
 
 /** Compares `products` with the database. Returns `{ newProducts, changedProducts }`; the rest are unchanged. */

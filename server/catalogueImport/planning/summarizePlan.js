@@ -67,7 +67,7 @@ function listPlanNotes({ newProducts, changedProducts, unknownCompatibleSkus, br
       changedProducts.filter(({ changes }) => changes.some(isLargePriceChange)),
     ),
     'These products have no weight, so their delivery is priced as a parcel': listSkus(
-      newProducts.filter(({ row }) => row.type === 'product' && !row.weightKg),
+      newProducts.filter(({ row }) => row.type !== 'spare' && !row.weightKg),
     ),
     'Spares are listed as fitting these SKUs, which are not in the catalogue': unknownCompatibleSkus,
     'A brand has one spelling, so the import reads': brandReplacements,

@@ -8,7 +8,7 @@ const DIMENSION_KEYS = ['w', 'd', 'h'];
  * lacks a number may have its stock under the price heading.
  */
 function checkAlignment({ columns }, cells) {
-  const counts = `the row has ${cells.length} cells and the header has ${columns.length}`;
+  const counts = `the header has ${columns.length} cells and the row has ${cells.length}`;
   if (cells.length > columns.length) {
     return {
       column: columns.length + 1,

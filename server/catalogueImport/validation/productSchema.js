@@ -88,6 +88,8 @@ export const PRODUCT_DEFAULTS = {
   documents: [],
   compatibleWith: [],
   reviews: [],
+  ratingAvg: 0,
+  ratingCount: 0,
   faqItems: [],
   isDiscontinued: false,
   isMadeToOrder: false,

@@ -88,7 +88,9 @@ test('previews the differences without writing them', async () => {
     { sku: 'PRE-1', label: 'Stock London Park Royal', before: '0', after: '3' },
   ]);
   expect(summary.notes).toEqual(
-    [/placeholders.*: PRE-2\.$/, /halve: PRE-1\.$/, /: GONE-1\.$/].map(expect.stringMatching),
+    [/placeholders.*: PRE-2\.$/, /halve: PRE-1\.$/, /no weight.*: PRE-2\.$/, /: GONE-1\.$/].map(
+      expect.stringMatching,
+    ),
   );
   expect(await findProductBySku(shop, 'PRE-1')).toEqual(product);
   expect(await findProductBySku(shop, 'PRE-2')).toBeUndefined();

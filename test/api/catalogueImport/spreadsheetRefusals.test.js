@@ -65,7 +65,7 @@ test.each([
   ['Title,Stock\nFryer,5', 'row 1', 'no "SKU" column'],
   ['SKU,,Stock\nA-1,9,5', 'row 2, column 2', 'without a heading'],
   ['SKU,Price ex VAT,Stock\nA-1,£1,299.00,', 'row 2, column 4', 'quotation marks'],
-  ['SKU,Brand,Price ex VAT,Stock\nA-1,1299.00,4', 'row 2, column "Stock"', 'has 3 cells'],
+  ['SKU,Brand,Price ex VAT,Stock\nA-1,1299.00,4', 'row 2, column "Stock"', 'the row has 3'],
   ['SKU,Title\nA-1,"Fryer\nA-2,Oven', 'row 2, column 2', 'not closed'],
   [Buffer.from('SKU,Title\nA-1,Café', 'latin1'), 'row 2, column "Title"', 'not valid UTF-8'],
   ['A-1,5', 'file', 'no header'],
