@@ -25,6 +25,6 @@ async function discardOldPreviews(context) {
 }
 
 export const catalogueImportJobs = [
-  { name: RUN_UPLOAD_JOB, pollingIntervalSeconds: 0.5, run: runUploadProcess },
+  { name: RUN_UPLOAD_JOB, run: runUploadProcess },
   { name: 'discard-catalogue-previews', cron: '*/15 * * * *', run: discardOldPreviews },
 ];

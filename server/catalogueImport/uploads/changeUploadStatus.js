@@ -25,6 +25,7 @@ export async function changeUploadStatus(context, transaction, change) {
 }
 
 /** Like `changeUploadStatus`, in a transaction of its own. */
-export function commitUploadStatus(context, change) {
-  return runInTransaction(context.pool, (transaction) => changeUploadStatus(context, transaction, change));
+export async function commitUploadStatus(context, change) {
+  await runInTransaction(context.pool, (transaction) => changeUploadStatus(context, transaction, change));
+  if (RUNNING_STATUSES.includes(change.status)) context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);
 }
