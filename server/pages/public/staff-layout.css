@@ -178,9 +178,14 @@
   }
 
   .sidebar nav {
+    display: grid;
     flex: 1 0 100%;
-    flex-flow: row wrap;
+    grid-template-columns: repeat(auto-fit, minmax(max(170px, 24%), 1fr));
     order: 1;
+  }
+
+  .sidebar nav a {
+    justify-content: flex-start;
   }
 }
 
