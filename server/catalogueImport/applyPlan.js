@@ -1,24 +1,14 @@
 import { refreshSearchIndex } from '../catalogue/searchIndex.js';
+import { BATCH_SIZE, processInBatches, writeInBatches } from '../database/batches.js';
 import { insertStockLevels, lockStock, setOnHandStock } from '../stock/queries.js';
-import { BATCH_SIZE, processInBatches } from './batches.js';
 import {
   analyzeCatalogueTables,
+  disableJit,
   insertProducts,
   serializeProducts,
   updateProducts,
   upsertCategories,
 } from './queries.js';
-
-/** Calls `writeBatch(json, startIndex)` for each batch of `rows`, and serialises the next while it runs. */
-async function writeProductRows(rows, writeBatch) {
-  let previousWrite;
-  await processInBatches(rows, async (batch, startIndex) => {
-    const json = serializeProducts(batch);
-    await previousWrite;
-    previousWrite = writeBatch(json, startIndex);
-  });
-  await previousWrite;
-}
 
 async function saveProducts(transaction, { newProducts, patchedProducts }, onProgress) {
   const totalCount = newProducts.length + patchedProducts.length;
@@ -27,11 +17,11 @@ async function saveProducts(transaction, { newProducts, patchedProducts }, onPro
   const newStockLevels = newProducts.flatMap(({ stockLevels }) => stockLevels);
   const patches = patchedProducts.map(({ patch }) => patch);
 
-  await writeProductRows(newRows, (json, startIndex) =>
+  await writeInBatches(newRows, serializeProducts, (json, startIndex) =>
     Promise.all([insertProducts(transaction, json), reportProgress(startIndex)]),
   );
   await processInBatches(newStockLevels, (levels) => insertStockLevels(transaction, levels));
-  await writeProductRows(patches, (json, startIndex) =>
+  await writeInBatches(patches, serializeProducts, (json, startIndex) =>
     Promise.all([updateProducts(transaction, json), reportProgress(newRows.length + startIndex)]),
   );
   if (newProducts.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
@@ -50,6 +40,7 @@ async function saveStockLevels(transaction, levels) {
 export async function applyPlan(transaction, plan, onProgress) {
   const { newCategories, changedCategories, newProducts, changedProducts } = plan;
   const patchedProducts = changedProducts.filter(({ patch }) => patch);
+  await disableJit(transaction);
   await upsertCategories(transaction, [...newCategories, ...changedCategories]);
   await saveProducts(transaction, { newProducts, patchedProducts }, onProgress);
 

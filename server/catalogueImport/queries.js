@@ -27,6 +27,11 @@ export async function lockImports(transaction) {
   await queryRows(transaction, `SELECT pg_advisory_xact_lock(hashtext('imports'))`);
 }
 
+/** Compiling a bulk statement takes longer than running it. */
+export async function disableJit(transaction) {
+  await transaction.query('SET LOCAL jit = off');
+}
+
 export function listStoredCategories(database) {
   return queryRows(
     database,

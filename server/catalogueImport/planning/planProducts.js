@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { validateOptionRules } from '@hobandhatch/domain/options/validateOptionRules.js';
+import { processInBatches } from '../../database/batches.js';
 import { WAREHOUSE_ID } from '../../stock/queries.js';
-import { processInBatches } from '../batches.js';
 import { listProductValues } from '../queries.js';
 
 /** A change to one of these can break a rule that involves the other, such as a negative unit price. */

@@ -65,7 +65,6 @@ function UploadDetails({ upload, events }) {
   const { status, summary, problems } = upload;
   const outcome = OUTCOMES[status] ?? {};
   const aside = html`
-    ${outcome.canRetry && html`<${UploadCard} title="Upload again" />`}
     ${summary && html`<${TableCard} title="Summary" columns=${COUNT_COLUMNS} rows=${listSummaryCounts(summary)} />`}
     <${Card} title="History"><${History} events=${events} getLabel=${getEventLabel} /><//>
   `;
@@ -75,6 +74,7 @@ function UploadDetails({ upload, events }) {
     ${summary?.notes.map((note) => html`<${Notice} tone="warning">${note}<//>`)}
     ${status === 'ready' && html`<${DecisionCard} upload=${upload} />`}
     ${problems && html`<${TableCard} title="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} />`}
+    ${outcome.canRetry && html`<${UploadCard} title="Upload again" />`}
     ${summary && html`<${ImportSummary} summary=${summary} />`}
   <//>`;
 }
