@@ -40,7 +40,8 @@ const KINDS = {
   },
   reversal: {
     label: 'Reversed payment',
-    instruction: 'Answer the case in the provider’s dashboard, and hold the order if it has not left.',
+    instruction:
+      'Answer the case in the provider’s dashboard. An order that has not left is on hold until you resolve this.',
   },
 };
 

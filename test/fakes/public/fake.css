@@ -12,6 +12,10 @@ label {
   margin: 0;
 }
 
+::placeholder {
+  color: var(--text-secondary);
+}
+
 .cardNumber,
 button {
   grid-column: 1 / -1;

@@ -1,3 +1,8 @@
+/* A browser paints a frame opaque when its colour scheme differs from the page's. */
+body {
+  color-scheme: normal;
+}
+
 [hidden] {
   display: none;
 }

@@ -50,6 +50,7 @@ function buildInputStyle() {
       fontFamily: 'system-ui, sans-serif',
       fontSize: '16px',
     },
+    'input::placeholder': { color: getColor('text-secondary') },
     'input.focus': { border: `2px solid ${getColor('primary')}`, outline: 'none' },
     'input.invalid': { border: `2px solid ${getColor('danger')}` },
   };
