@@ -35,8 +35,9 @@ export function getStockDemand(lines) {
 
 /** Returns the change that prevents the sale of an item at any price, if there is one. */
 function findBlockingChange(product, configuredItem) {
-  if (product.isDiscontinued)
+  if (product.isDiscontinued) {
     return { kind: 'unavailable', message: `${product.title} has been discontinued.` };
+  }
   if (configuredItem.problems.length > 0) {
     const { problems } = configuredItem;
     return { kind: 'selection', message: problems.map((problem) => problem.message).join(' '), problems };

@@ -1,10 +1,32 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { createStyles } from '../theme/theme.js';
 import { ProductImage } from './ProductImage.js';
 import { SelectionList } from './SelectionList.js';
 import { Divider, Row, Stack } from './Stack.js';
 import { Text } from './Text.js';
+
+function LineImage({ url }) {
+  return <ProductImage url={url} style={useStyles().image} />;
+}
+
+function LineDescription({ title, sku, selections }) {
+  return (
+    <>
+      <Text variant="bodyStrong" numberOfLines={4}>
+        {title}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {sku}
+      </Text>
+      <SelectionList selections={selections} />
+    </>
+  );
+}
+
+// A change of quantity renders only the amounts.
+const MemoizedLineImage = memo(LineImage);
+const MemoizedLineDescription = memo(LineDescription);
 
 /** A line of a basket, order or quote, with every selection. `children` follow the price. */
 export function LineItem({ line, children }) {
@@ -12,15 +34,9 @@ export function LineItem({ line, children }) {
   const isPriced = line.unitExVatPence != null;
   return (
     <Row style={styles.row}>
-      <ProductImage url={line.imageUrl} style={styles.image} />
+      <MemoizedLineImage url={line.imageUrl} />
       <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={4}>
-          {line.title}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {line.sku}
-        </Text>
-        <SelectionList selections={line.selections} />
+        <MemoizedLineDescription title={line.title} sku={line.sku} selections={line.selections} />
         <Row gap="xs" isWrapping style={styles.amounts}>
           <Text variant="caption" color="secondary">
             {isPriced ? `${line.qty} × ${formatPence(line.unitExVatPence)} ex VAT` : `Quantity ${line.qty}`}

@@ -14,7 +14,12 @@ function ActionTile({ icon, tone, label, isDisabled, onPress }) {
   return (
     <Touchable disabled={isDisabled} onPress={onPress} style={useStyles().tile}>
       <IconDisc name={icon} tone={isDisabled ? 'secondary' : tone} size={50} />
-      <Text variant="captionStrong" color={isDisabled ? 'secondary' : 'text'} isCentered>
+      <Text
+        variant="captionStrong"
+        color={isDisabled ? 'secondary' : 'text'}
+        maxFontSizeMultiplier={1.3}
+        isCentered
+      >
         {label}
       </Text>
     </Touchable>
