@@ -39,10 +39,14 @@ export function canTransitionServiceForm(form, nextStatus) {
   return SERVICE_FORM_TRANSITIONS[form.status].includes(nextStatus);
 }
 
+/** Stays true after the form is closed. */
+export function wasFormRejected({ events }) {
+  return events.some(({ status }) => status === 'rejected');
+}
+
 /** Returns how many of an order's `line` are in none of the returns among `forms`. A rejected return holds none. */
 export function calculateReturnableQty(line, forms) {
   return forms
-    .filter(({ kind, lineId }) => kind === 'return' && lineId === line.lineId)
-    .filter(({ events }) => events.every(({ status }) => status !== 'rejected'))
+    .filter((form) => form.kind === 'return' && form.lineId === line.lineId && !wasFormRejected(form))
     .reduce((returnableQty, form) => returnableQty - form.qty, line.qty);
 }

@@ -115,6 +115,21 @@ test('a draft survives a failed upload, a lost response and a restart, and is se
   await expect(page.getByText('Continue your draft')).toHaveCount(0);
 });
 
+test('a draft that is edited after a lost response leads to the form that arrived', async ({
+  page,
+  shop,
+}) => {
+  const { listForms } = await startDamageReport(page, shop);
+  await dropNextResponse(page, 'POST', `${shop.url}/forms`);
+  await pressButton(page, 'Send damage report');
+  await expectText(page, /We couldn.t reach/);
+  await fillFields(page, { Description: 'The handle is bent too.' });
+  await pressButton(page, 'Send damage report');
+  await pressButton(page, 'See what we received');
+  await expect(page.getByRole('button', { name: /^Damage report/ })).toBeVisible();
+  expect(await listForms()).toMatchObject([{ description: FORM_DESCRIPTION }]);
+});
+
 for (const isSameAccount of [true, false]) {
   test(`after an expired session the draft is ${isSameAccount ? 'kept for its owner' : 'hidden from another account'}`, async ({
     page,

@@ -141,7 +141,7 @@ test('returns and claims', async ({ page, shop }) => {
   const staffPage = await openRequestAsStaff(page, shop, '/staff/forms');
   await captureAtText(staffPage, 'staff-form', 'Oil drips');
   await saveDecision(staffPage, 'Accept', 'An engineer will call you to arrange a visit.');
-  await captureAtText(staffPage, 'staff-form-accepted', 'Refund and close');
+  await captureAtText(staffPage, 'staff-form-accepted', 'Refund all or part');
   await page.reload();
   await captureAtText(page, 'form-accepted', 'Oil drips');
   await page.goto('/forms');

@@ -11,14 +11,8 @@ function SendErrorNotice({ error, listName }) {
     <Notice
       tone="warning"
       message="Your earlier attempt reached us, without the changes you have made since."
-    >
-      <Button
-        label="See what we received"
-        variant="outline"
-        isCompact
-        onPress={() => navigation.navigate(listName)}
-      />
-    </Notice>
+      actions={[{ label: 'See what we received', onPress: () => navigation.navigate(listName) }]}
+    />
   );
 }
 

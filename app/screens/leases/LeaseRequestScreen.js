@@ -1,8 +1,6 @@
 import { formatPence } from '@hobandhatch/domain/money.js';
-import { CommonActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useQuoteQuery } from '../../api/quotes.js';
-import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { QueryScreen, QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -14,34 +12,14 @@ import { EmptyBasket } from '../basket/EmptyBasket.js';
 import { CheckoutLayout } from '../checkout/CheckoutLayout.js';
 import { DeliveryOutcome } from '../checkout/DeliveryOutcome.js';
 import { FulfilmentSection } from '../checkout/FulfilmentSection.js';
+import { replaceCheckout } from '../checkout/replaceCheckout.js';
 import { SendFooter } from '../customerRequests/SendFooter.js';
 import { LeaseApplicationFields } from './LeaseApplicationFields.js';
 import { useLeaseRequest } from './useLeaseRequest.js';
 
 const TITLE = 'Request a lease';
 const DEFAULT_TERM_MONTHS = 36;
-
-/** Shows the lease in place of this form and of the checkout below it, which has nothing left to sell. */
-function showLease(navigation, leaseId) {
-  navigation.dispatch((state) => {
-    const routes = state.routes.filter(({ name }) => !['Checkout', 'LeaseRequest'].includes(name));
-    return CommonActions.reset({
-      ...state,
-      routes: [...routes, { name: 'Lease', params: { leaseId } }],
-      index: routes.length,
-    });
-  });
-}
-
-function BasketProblem({ message, isQuote }) {
-  return (
-    <Notice tone="warning" message={message}>
-      {!isQuote && (
-        <Button label="Review basket" variant="outline" isCompact onPress={() => navigateToTab('Basket')} />
-      )}
-    </Notice>
-  );
-}
+const REVIEW_BASKET_ACTION = { label: 'Review basket', onPress: () => navigateToTab('Basket') };
 
 function LeaseTotals({ priceQuery }) {
   return (
@@ -69,7 +47,7 @@ function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
     defaultValues: { termMonths: DEFAULT_TERM_MONTHS, businessName, yearsTrading: '', companyNumber: '' },
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const openLease = (lease) => leaveScreen(() => showLease(navigation, lease.id));
+  const openLease = (lease) => leaveScreen(() => replaceCheckout(navigation, 'Lease', { leaseId: lease.id }));
   const submitForm = handleSubmit((values) =>
     request.sendRequest({ ...values, yearsTrading: Number(values.yearsTrading) }, openLease),
   );
@@ -98,7 +76,9 @@ function LeaseRequestForm({ navigation, quote, replacesOrderId }) {
         />
       }
     >
-      {Boolean(basketProblem) && <BasketProblem message={basketProblem} isQuote={Boolean(quote)} />}
+      {Boolean(basketProblem) && (
+        <Notice tone="warning" message={basketProblem} actions={[!quote && REVIEW_BASKET_ACTION]} />
+      )}
       <LeaseApplicationFields control={control} />
       <FulfilmentSection fulfilment={fulfilment}>
         {priceQuery.error?.code === 'delivery_by_quote' && (

@@ -8,7 +8,7 @@ import { LineItemList } from '../../components/LineItem.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
-import { showError, showPrompt } from '../../stores/feedbackStore.js';
+import { EndRequestButton } from '../customerRequests/EndRequestButton.js';
 import { RequestHistory, RequestSummary } from '../customerRequests/RequestProgress.js';
 
 const TITLE = 'Lease request';
@@ -38,34 +38,25 @@ const STATUS_WORDING = {
 
 const WITHDRAW_PROMPT = {
   icon: 'arrow-undo-outline',
-  tone: 'danger',
   title: 'Withdraw this request?',
   message: 'Its order will be cancelled too.',
   confirmLabel: 'Withdraw',
-  cancelLabel: 'Keep it',
 };
-
-function WithdrawButton({ leaseId }) {
-  const mutation = useWithdrawLeaseMutation(leaseId);
-  const withdrawLease = async () => {
-    if (!(await showPrompt(WITHDRAW_PROMPT))) return;
-    await mutation.mutateAsync().catch((error) => showError('We couldn’t withdraw it', error));
-  };
-  return (
-    <Button
-      label="Withdraw request"
-      variant="outline"
-      isBusy={mutation.isPending}
-      requiresConnection
-      onPress={withdrawLease}
-    />
-  );
-}
 
 /** What the customer can do next with `lease`. */
 function LeaseAction({ navigation, lease }) {
   const { id, status, orderId, quoteId } = lease;
-  if (canTransitionLease(lease, 'withdrawn')) return <WithdrawButton leaseId={id} />;
+  const mutation = useWithdrawLeaseMutation(id);
+  if (canTransitionLease(lease, 'withdrawn')) {
+    return (
+      <EndRequestButton
+        label="Withdraw request"
+        variant="outline"
+        prompt={WITHDRAW_PROMPT}
+        mutation={mutation}
+      />
+    );
+  }
   if (status === 'approved') {
     return <Button label="View order" onPress={() => navigation.navigate('Order', { orderId })} />;
   }

@@ -6,9 +6,10 @@ import { getQuotePdfPath, useAcceptQuoteMutation, useDeclineQuoteMutation } from
 import { Button } from '../../components/Button.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Divider } from '../../components/Stack.js';
-import { showError, showPrompt } from '../../stores/feedbackStore.js';
+import { showError } from '../../stores/feedbackStore.js';
 import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
 import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
+import { EndRequestButton } from '../customerRequests/EndRequestButton.js';
 import { useRequestQuote } from './useRequestQuote.js';
 
 const CANCEL_PROMPT = {
@@ -24,21 +25,11 @@ const DECLINE_PROMPT = {
 
 function DeclineButton({ quote }) {
   const mutation = useDeclineQuoteMutation(quote.id);
-  const prompt = quote.status === 'requested' ? CANCEL_PROMPT : DECLINE_PROMPT;
-  const declineQuote = async () => {
-    if (!(await showPrompt({ ...prompt, icon: 'close', tone: 'danger', cancelLabel: 'Keep it' }))) return;
-    await mutation.mutateAsync().catch((error) => showError('That didn’t work', error));
-  };
-  return (
-    <Button
-      label={prompt.confirmLabel}
-      variant="text"
-      isCompact
-      isBusy={mutation.isPending}
-      requiresConnection
-      onPress={declineQuote}
-    />
-  );
+  const buttonProps =
+    quote.status === 'requested'
+      ? { prompt: CANCEL_PROMPT, variant: 'outline' }
+      : { prompt: DECLINE_PROMPT, variant: 'text', isCompact: true };
+  return <EndRequestButton {...buttonProps} label={buttonProps.prompt.confirmLabel} mutation={mutation} />;
 }
 
 function AcceptButton({ quote }) {

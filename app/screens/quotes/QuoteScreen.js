@@ -77,14 +77,14 @@ function QuoteDetail({ quote }) {
         <DetailRow label="Delivery to" value={postcode} />
         <ExpiryRow quote={quote} />
       </RequestSummary>
-      <Card title="Items">
-        <LineItemList lines={lines} />
-      </Card>
       {Boolean(note) && (
         <Card title="Your note">
           <Text>{note}</Text>
         </Card>
       )}
+      <Card title="Items">
+        <LineItemList lines={lines} />
+      </Card>
     </Screen>
   );
 }

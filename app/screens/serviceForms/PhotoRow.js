@@ -30,41 +30,47 @@ function UploadProgress({ label, progress }) {
 }
 
 export function PhotoRow({ orderId, photo, position }) {
-  const { progress, errorMessage = 'Not uploaded yet.' } =
-    usePhotoUploadStore((uploads) => uploads[photo.id]) ?? {};
+  const { progress, errorMessage } = usePhotoUploadStore((uploads) => uploads[photo.id]) ?? {};
   const isUploading = progress !== undefined;
   const hasFailed = !photo.key && !isUploading;
   return (
-    <Row>
-      <PhotoThumbnail photoKey={photo.key} uri={photo.uri} size={56} />
-      <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong">{`Photo ${position}`}</Text>
-        {isUploading ? (
-          <UploadProgress label={`Uploading photo ${position}`} progress={progress} />
-        ) : (
-          <Text aria-live="polite" variant="caption" color={hasFailed ? 'danger' : 'success'}>
-            {hasFailed ? errorMessage : 'Uploaded'}
-          </Text>
-        )}
-      </Stack>
-      <Row gap="xxs">
-        {hasFailed && (
+    <Stack gap="xs">
+      <Row>
+        <PhotoThumbnail photoKey={photo.key} uri={photo.uri} size={56} />
+        <Stack gap="xxs" isFlexible>
+          <Text variant="bodyStrong">{`Photo ${position}`}</Text>
+          {isUploading ? (
+            <UploadProgress label={`Uploading photo ${position}`} progress={progress} />
+          ) : (
+            <Text aria-live="polite" variant="caption" color={hasFailed ? 'danger' : 'success'}>
+              {hasFailed ? 'Not uploaded' : 'Uploaded'}
+            </Text>
+          )}
+        </Stack>
+        <Row gap="xxs">
+          {hasFailed && (
+            <IconButton
+              icon="refresh"
+              label={`Retry photo ${position}`}
+              color="primary"
+              onPress={() => enqueuePhotoUpload(orderId, photo)}
+            />
+          )}
           <IconButton
-            icon="refresh"
-            label={`Retry photo ${position}`}
-            color="primary"
-            onPress={() => enqueuePhotoUpload(orderId, photo)}
+            isPlain
+            icon="trash-outline"
+            label={`Remove photo ${position}`}
+            color="secondary"
+            onPress={() => removeDraftPhoto(orderId, photo.id)}
           />
-        )}
-        <IconButton
-          isPlain
-          icon="trash-outline"
-          label={`Remove photo ${position}`}
-          color="secondary"
-          onPress={() => removeDraftPhoto(orderId, photo.id)}
-        />
+        </Row>
       </Row>
-    </Row>
+      {Boolean(errorMessage) && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
+      )}
+    </Stack>
   );
 }
 

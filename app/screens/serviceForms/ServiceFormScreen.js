@@ -1,4 +1,8 @@
-import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/serviceForms.js';
+import {
+  SERVICE_FORM_KIND_LABELS,
+  SERVICE_FORM_STATUSES,
+  wasFormRejected,
+} from '@hobandhatch/domain/serviceForms.js';
 import { useServiceFormQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';
 import { LineItem } from '../../components/LineItem.js';
@@ -33,10 +37,14 @@ const STATUS_WORDING = {
   },
   closed: {
     icon: 'archive-outline',
-    title: 'This is now closed',
+    title: 'Accepted and closed',
     message: 'Contact us if you need anything else.',
   },
 };
+
+function getWording(form) {
+  return STATUS_WORDING[wasFormRejected(form) ? 'rejected' : form.status];
+}
 
 function ServiceFormDetail({ navigation, form }) {
   return (
@@ -56,7 +64,7 @@ function ServiceFormDetail({ navigation, form }) {
         </>
       }
     >
-      <RequestSummary request={form} statuses={SERVICE_FORM_STATUSES} wording={STATUS_WORDING[form.status]} />
+      <RequestSummary request={form} statuses={SERVICE_FORM_STATUSES} wording={getWording(form)} />
       <Card title="What you told us">
         <LineItem line={{ ...form.line, qty: form.qty, unitExVatPence: null }} />
         <Divider />
