@@ -1,5 +1,5 @@
 import { getDefaultSelections } from '../../domain/options/selections.js';
-import { fillFields, openAsCustomer, pressButton } from '../e2e/support/app.js';
+import { fillFields, openAsCustomer, openTab, pressButton } from '../e2e/support/app.js';
 import { chooseRadio, expectText } from '../e2e/support/checkout.js';
 import {
   choosePhotos,
@@ -59,7 +59,9 @@ test('quotes', async ({ page, shop }) => {
   await staffPage.getByRole('link', { name: 'Back to the list' }).click();
   await captureAtText(staffPage, 'staff-quotes', 'Not priced');
 
-  await page.goto('/quotes');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Account');
+  await pressButton(page, /^Quotes.*1 ready/);
   await captureAtText(page, 'quotes', 'Valid until');
   await pressButton(page, /Valid until/);
   await captureAtText(page, 'quote-priced', 'Your quote is ready');
