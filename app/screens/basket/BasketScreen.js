@@ -9,49 +9,62 @@ import { useBasketStore } from '../../stores/basketStore.js';
 import { UnresolvedOrders } from '../checkout/UnresolvedOrders.js';
 import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
 import { BasketLineCard } from './BasketLineCard.js';
+import { BasketReviewProvider, useBasketReview } from './BasketReview.js';
 import { CheckoutBar } from './CheckoutBar.js';
 import { EmptyBasket } from './EmptyBasket.js';
 import { PriceChangesNotice } from './PriceChangesNotice.js';
 import { QuoteAndLeaseCard } from './QuoteAndLeaseCard.js';
-import { useBasketReview } from './useBasketReview.js';
 
-function FilledBasket({ source }) {
-  const review = useBasketReview(source);
-  const { isTablet } = useLayout();
-  const checkoutBar = <CheckoutBar review={review} />;
-  const sidebar = (
+function BasketLines() {
+  const { source, markedLines, changedLines } = useBasketReview();
+  return (
+    <>
+      <UnresolvedOrders orders={source.unresolvedOrders} />
+      <PriceChangesNotice changedLines={changedLines} />
+      {markedLines.map((markedLine) => (
+        <BasketLineCard key={markedLine.lineKey} {...markedLine} />
+      ))}
+    </>
+  );
+}
+
+/** `children` go between the totals and the other ways to buy. */
+function BasketSummary({ children }) {
+  const { source, postcode, summary } = useBasketReview();
+  return (
     <>
       <Card title="Summary">
-        <Totals {...review.summary} />
+        <Totals {...summary} />
       </Card>
-      {isTablet && checkoutBar}
+      {children}
       <QuoteAndLeaseCard
-        postcode={review.postcode}
-        isLeasable={review.summary.totals.total >= MIN_LEASE_TOTAL_PENCE}
+        postcode={postcode}
+        isLeasable={summary.totals.total >= MIN_LEASE_TOTAL_PENCE}
         replacesOrderId={source.replacesOrderId}
         unresolvedOrders={source.unresolvedOrders}
       />
     </>
   );
+}
+
+function FilledBasketScreen() {
+  const { isTablet } = useLayout();
+  const sidebar = <BasketSummary>{isTablet && <CheckoutBar />}</BasketSummary>;
   return (
-    <Screen title="Basket" isTab sidebar={sidebar} footer={!isTablet && checkoutBar}>
-      <UnresolvedOrders orders={source.unresolvedOrders} />
-      <PriceChangesNotice changedLines={review.changedLines} />
-      {review.markedLines.map((markedLine) => (
-        <BasketLineCard key={markedLine.lineKey} {...markedLine} />
-      ))}
-    </Screen>
+    <BasketReviewProvider>
+      <Screen title="Basket" isTab sidebar={sidebar} footer={!isTablet && <CheckoutBar />}>
+        <BasketLines />
+      </Screen>
+    </BasketReviewProvider>
   );
 }
 
-export function BasketScreen() {
-  const source = useCheckoutSource();
-  const syncQuery = useBasketSyncQuery();
+function EmptyBasketScreen({ syncQuery }) {
+  const { unresolvedOrders } = useCheckoutSource();
   const isAwaitingFirstSync = useBasketStore(({ ownerId, version }) => Boolean(ownerId) && version === 0);
-  if (source.lines.length > 0) return <FilledBasket source={source} />;
   return (
     <Screen title="Basket" isTab>
-      <UnresolvedOrders orders={source.unresolvedOrders} />
+      <UnresolvedOrders orders={unresolvedOrders} />
       {isAwaitingFirstSync && !syncQuery.isPaused ? (
         <QueryState query={syncQuery}>{() => <EmptyBasket />}</QueryState>
       ) : (
@@ -59,4 +72,10 @@ export function BasketScreen() {
       )}
     </Screen>
   );
+}
+
+export function BasketScreen() {
+  const syncQuery = useBasketSyncQuery();
+  const isEmpty = useBasketStore(({ lines }) => lines.length === 0);
+  return isEmpty ? <EmptyBasketScreen syncQuery={syncQuery} /> : <FilledBasketScreen />;
 }

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { createStyles } from '../../theme/theme.js';
+import { useBasketReview } from './BasketReview.js';
 
 /** Says what has to be resolved before checkout, if anything. */
 function describeRequirement({ changedLines, excessLineCount }) {
@@ -38,8 +39,9 @@ function CheckoutButton({ isDisabled }) {
 
 const MemoizedCheckoutButton = memo(CheckoutButton);
 
-/** The Checkout button for `review`, from `useBasketReview`, beside the total on a phone. */
-export function CheckoutBar({ review }) {
+/** The Checkout button, beside the total on a phone. */
+export function CheckoutBar() {
+  const review = useBasketReview();
   const { isTablet } = useLayout();
   const requirement = describeRequirement(review);
   return (

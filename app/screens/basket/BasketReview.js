@@ -1,13 +1,17 @@
 import { markLineChanges } from '@hobandhatch/domain/basketChanges.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
 import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
+import { createContext, use } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { useShopQuery } from '../../api/shop.js';
+import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
 import { useFulfilment } from '../checkout/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };
+
+const BasketReviewContext = createContext(null);
 
 function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }, isTariffKnown) {
   if (isCollection) return { deliveryLabel: depot ? `Collect from ${depot.name}` : 'Collection' };
@@ -23,7 +27,7 @@ function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }
  * Returns the basket's `markedLines` and `summary`, the props of Totals. The totals are calculated on the device,
  * so they follow an edit at once; the server supplies only the changes.
  */
-export function useBasketReview({ lines, replacesOrderId }) {
+function useReviewedLines({ lines, replacesOrderId }) {
   const fulfilment = useFulfilment();
   const deliverySettings = useShopQuery().data?.delivery;
   const { fulfilment: method, depotId } = fulfilment.request;
@@ -48,4 +52,16 @@ export function useBasketReview({ lines, replacesOrderId }) {
     postcode,
     summary: { totals: basket.totals, ...describeDelivery(basket, fulfilment, Boolean(deliverySettings)) },
   };
+}
+
+/** Follows the basket's edits, so that the screen around the callers of `useBasketReview` does not render again. */
+export function BasketReviewProvider({ children }) {
+  const source = useCheckoutSource();
+  const review = useReviewedLines(source);
+  return <BasketReviewContext value={{ ...review, source }}>{children}</BasketReviewContext>;
+}
+
+/** Returns `{ source, markedLines, changedLines, excessLineCount, postcode, summary }`. */
+export function useBasketReview() {
+  return use(BasketReviewContext);
 }
