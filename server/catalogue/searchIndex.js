@@ -1,3 +1,4 @@
+import { BATCH_SIZE, writeInBatches } from '../database/batches.js';
 import { getSettings } from '../settings/queries.js';
 import { listCategories } from './queries.js';
 import { createSearchEntryBuilder } from './searchEntries.js';
@@ -9,8 +10,6 @@ import {
   upsertListings,
 } from './searchIndexQueries.js';
 import { TRADE_SYNONYMS } from './tradeVocabulary.js';
-
-const BATCH_SIZE = 2000;
 
 /**
  * Updates the listings of `skus` and their spares. A change of synonyms or categories omits `skus`, to update all.
@@ -24,9 +23,11 @@ export async function refreshSearchIndex(transaction, skus) {
   });
   const products = await listProductTexts(transaction, skus);
   await lockListings(transaction);
-  for (let offset = 0; offset < products.length; offset += BATCH_SIZE) {
-    await upsertListings(transaction, products.slice(offset, offset + BATCH_SIZE).map(buildSearchEntry));
-  }
+  await writeInBatches(
+    products,
+    (batch) => batch.map(buildSearchEntry),
+    (entries) => upsertListings(transaction, entries),
+  );
   await refreshVocabulary(transaction);
   await optimizeSearchIndexes(transaction, { shouldAnalyze: products.length >= BATCH_SIZE });
 }
