@@ -21,6 +21,8 @@ import {
 import { ProductList } from './ProductList.js';
 import { SortControl } from './SortControl.js';
 
+const PREFETCHED_SCREEN_COUNT = 3;
+
 function SubcategoryRow({ subcategories, selectedId, onChange }) {
   if (subcategories.length === 0) return null;
   return (
@@ -37,14 +39,34 @@ function SubcategoryRow({ subcategories, selectedId, onChange }) {
   );
 }
 
-function ListControls({ productCount, children }) {
+function ProductCount({ params }) {
+  const totalCount = useCategoryProductsQuery(params).data?.totalCount;
   return (
-    <Row gap="xxs" isSpread isWrapping style={{ marginRight: -spacing.md, marginBottom: -spacing.sm }}>
-      <Text color="secondary" aria-live="polite">
-        {productCount !== undefined && formatProductCount(productCount)}
-      </Text>
-      <Row gap="xxs">{children}</Row>
-    </Row>
+    <Text color="secondary" aria-live="polite">
+      {totalCount !== undefined && formatProductCount(totalCount)}
+    </Text>
+  );
+}
+
+/** Holds the query, so that loading a page does not render the header and the toolbar again. */
+function CategoryProducts({ params, hasFilters, onClearFilters }) {
+  const empty = (
+    <EmptyState
+      icon="funnel-outline"
+      title="No products match"
+      message={
+        hasFilters ? 'Try fewer filters, or a wider price range.' : 'Go back and try another category.'
+      }
+      action={hasFilters && { label: 'Clear filters', onPress: onClearFilters }}
+    />
+  );
+  return (
+    <ProductList
+      query={useCategoryProductsQuery(params)}
+      scrollResetKey={JSON.stringify(params)}
+      onEndReachedThreshold={PREFETCHED_SCREEN_COUNT}
+      empty={empty}
+    />
   );
 }
 
@@ -54,7 +76,6 @@ function CategoryContent({ categoryId }) {
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const params = { categoryId, sort, ...filters };
-  const query = useCategoryProductsQuery(params);
 
   const filterCount = countActiveFilters(filters);
   const changeFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
@@ -71,27 +92,20 @@ function CategoryContent({ categoryId }) {
         selectedId={filters.subcategoryId}
         onChange={changeFilters}
       />
-      <ListControls productCount={query.data?.totalCount}>
-        <Button
-          label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
-          icon="options-outline"
-          variant="text"
-          isCompact
-          onPress={() => setIsFilterOpen(true)}
-        />
-        <SortControl sort={sort} onChange={setSort} />
-      </ListControls>
+      <Row gap="xxs" isSpread isWrapping style={{ marginRight: -spacing.md, marginBottom: -spacing.sm }}>
+        <ProductCount params={params} />
+        <Row gap="xxs">
+          <Button
+            label={filterCount > 0 ? `Filter (${filterCount})` : 'Filter'}
+            icon="options-outline"
+            variant="text"
+            isCompact
+            onPress={() => setIsFilterOpen(true)}
+          />
+          <SortControl sort={sort} onChange={setSort} />
+        </Row>
+      </Row>
     </Stack>
-  );
-  const empty = (
-    <EmptyState
-      icon="funnel-outline"
-      title="No products match"
-      message={
-        filterCount > 0 ? 'Try fewer filters, or a wider price range.' : 'Go back and try another category.'
-      }
-      action={filterCount > 0 && { label: 'Clear filters', onPress: clearFilters }}
-    />
   );
 
   return (
@@ -102,7 +116,7 @@ function CategoryContent({ categoryId }) {
       isWide
       isScrollable={false}
     >
-      <ProductList query={query} scrollResetKey={JSON.stringify(params)} empty={empty} />
+      <CategoryProducts params={params} hasFilters={filterCount > 0} onClearFilters={clearFilters} />
       <Sheet isOpen={isFilterOpen} title="Filter" onClose={closeFilters}>
         <FilterForm
           categories={categories}

@@ -6,6 +6,8 @@ import { MenuRow } from '../../components/MenuRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
+import { Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
 import {
@@ -37,12 +39,14 @@ function UnloadedProduct({ item, query }) {
 }
 
 export function CompareScreen({ navigation }) {
+  const { isTablet } = useLayout();
   const items = useComparedItems();
   const queries = useProductQueries(items.map((item) => item.id));
   const kwhPricePence = useUser()?.kwhPricePence;
   const requireSignIn = useRequireSignIn();
   const products = queries.flatMap((query) => query.data ?? []);
   const hasEnoughItems = items.length >= COMPARE_LIMITS.min;
+  const isWide = items.length > COMPARE_LIMITS.min;
 
   if (items.length === 0) {
     return (
@@ -57,13 +61,20 @@ export function CompareScreen({ navigation }) {
     );
   }
   return (
-    <Screen title="Compare" isWide={items.length > COMPARE_LIMITS.min}>
+    <Screen title="Compare" isWide={isWide}>
       {!hasEnoughItems && (
         <Notice message="Add another product to see how they differ." actions={[FIND_PRODUCTS_ACTION]} />
       )}
       {items.map((item, index) => (
         <UnloadedProduct key={item.id} item={item} query={queries[index]} />
       ))}
+      {isWide && !isTablet && (
+        <Text
+          variant="caption"
+          color="secondary"
+          isCentered
+        >{`Swipe sideways to see all ${items.length}`}</Text>
+      )}
       {products.length > 0 && (
         <ComparisonTable
           key={products.length}

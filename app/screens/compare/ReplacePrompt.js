@@ -15,7 +15,7 @@ export function ReplacePrompt({ isOpen, items, newTitle, onReplace, onClose }) {
         <Row key={item.id}>
           <ProductImage url={item.imageUrl} style={{ width: sizes.field, height: sizes.field }} />
           <Stack isFlexible>
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={5}>
               {item.title}
             </Text>
           </Stack>

@@ -12,6 +12,7 @@ import { createStyles, useTheme } from '../../theme/theme.js';
 import { HomeSection, Rail } from './HomeSection.js';
 
 const MAX_BANNER_COUNT = 6;
+const MIN_LARGE_TITLE_WIDTH = 320;
 const PALETTES = [
   { fill: 'accent', text: 'onAccent' },
   { fill: 'brand', text: 'onBrand' },
@@ -28,7 +29,12 @@ function OfferBanner({ offer, palette, width }) {
       style={[styles.banner, { width, backgroundColor: colors[palette.fill] }]}
     >
       <Stack gap="sm" isFlexible style={styles.copy}>
-        <Text variant="title" color={palette.text} numberOfLines={3} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant={width < MIN_LARGE_TITLE_WIDTH ? 'heading' : 'title'}
+          color={palette.text}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.2}
+        >
           {offer.title}
         </Text>
         <Text variant="caption" color={palette.text} numberOfLines={4}>

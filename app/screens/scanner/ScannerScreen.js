@@ -41,7 +41,7 @@ export function ScannerScreen() {
     </>
   );
   return (
-    <Screen title="Scan a barcode" isTab sidebar={sidebar}>
+    <Screen title="Scanner" isTab sidebar={sidebar}>
       {cameraAccess && (cameraAccess === 'granted' ? <Viewfinder onScan={handleScan} /> : <CameraDenied />)}
     </Screen>
   );

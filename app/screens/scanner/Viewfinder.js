@@ -28,7 +28,7 @@ function ActiveCamera({ onScan }) {
       <View style={styles.target} />
       <View style={styles.hint}>
         <Text variant="captionStrong" color="onBrand" isCentered>
-          Hold the barcode inside the frame
+          Line up the barcode
         </Text>
       </View>
       <IconButton
