@@ -76,13 +76,6 @@ export function setCustomValue(selections, option, value) {
   return [...otherSelections, { optionId: option.id, value, optionName: option.name }];
 }
 
-/** Removes the labels and prices that `resolveSelections` adds. */
-export function stripSelectionLabels(selections) {
-  return selections.map(({ optionId, choiceId, value }) =>
-    choiceId === undefined ? { optionId, value } : { optionId, choiceId },
-  );
-}
-
 /** Returns `[{ optionName, labels }]`, one entry per option, with its labels joined for display. */
 export function groupSelectionLabels(selections) {
   const groups = new Map();

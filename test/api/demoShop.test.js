@@ -1,6 +1,7 @@
 import { seedDemoShop } from '../../dev/demo/seedDemoShop.js';
 import { normalizeBarcode } from '../../domain/barcodes.js';
-import { calculateAvailability, explainUnavailability } from '../../domain/options/availability.js';
+import { calculateAvailability } from '../../domain/options/availability.js';
+import { createExplainer } from '../../domain/options/createExplainer.js';
 import { resolveSelections } from '../../domain/options/resolveSelections.js';
 import { getDefaultSelections } from '../../domain/options/selections.js';
 import { readSuccessBody } from '../support/apiClient.js';
@@ -97,7 +98,7 @@ test.each([
   const selections = [{ optionId, choiceId }];
 
   expect(calculateAvailability(product, selections).unavailableChoiceIds).toContain(disabledChoiceId);
-  expect(explainUnavailability(product, selections, disabledChoiceId).blockingChoiceIds).toEqual([choiceId]);
+  expect(createExplainer(product, selections)(disabledChoiceId).blockingChoiceIds).toEqual([choiceId]);
 });
 
 test('has four current offers with pictures', async () => {
