@@ -1,7 +1,6 @@
 import PgBoss from 'pg-boss';
 
 const RETRY_OPTIONS = { retryLimit: 12, retryDelay: 10, retryBackoff: true };
-const DEFAULT_POLLING_INTERVAL_SECONDS = 2;
 const STOP_TIMEOUT_MS = 10_000;
 
 function createDatabaseAdapter(database) {
@@ -9,8 +8,7 @@ function createDatabaseAdapter(database) {
 }
 
 /**
- * Wraps pg-boss. A job definition is `{ name, run(context, data), cron?, isEnabled?(context),
- * pollingIntervalSeconds? }`.
+ * Wraps pg-boss. A job definition is `{ name, run(context, data), cron?, isEnabled?(context) }`.
  * A job that throws is retried with backoff, so `run` must be idempotent; a `cron` job waits for its next run.
  * The jobs of a definition that is not enabled stay queued.
  */
@@ -49,8 +47,7 @@ export function createJobQueue({ pool, logger, jobs }) {
       await boss.start();
       for (const job of listEnabledJobs(context)) {
         if (job.cron) await boss.schedule(job.name, job.cron);
-        const { pollingIntervalSeconds = DEFAULT_POLLING_INTERVAL_SECONDS } = job;
-        const workerId = await boss.work(job.name, { pollingIntervalSeconds }, async ([{ data }]) => {
+        const workerId = await boss.work(job.name, async ([{ data }]) => {
           // Skips the polling delay after this job, so that a backlog drains at full speed.
           boss.notifyWorker(workerId);
           await runJob(context, job, data);
