@@ -9,6 +9,7 @@ const environmentSchema = z.object({
     error: 'set it to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
   }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_QUERY_TIMEOUT_MS: z.coerce.number().int().min(1).default(30_000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
@@ -36,6 +37,7 @@ export function loadConfig(environment) {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    databaseQueryTimeoutMs: variables.DATABASE_QUERY_TIMEOUT_MS,
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL?.replace(/\/$/, ''),

@@ -1,10 +1,11 @@
 import { loadConfig } from '../config.js';
 import { createContext } from '../createContext.js';
 import { migrateDatabase } from '../database/migrateDatabase.js';
+import { disableQueryTimeout } from '../database/pool.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async () => {
-  const context = createContext({ config: loadConfig(process.env) });
+  const context = createContext({ config: disableQueryTimeout(loadConfig(process.env)) });
   const names = await migrateDatabase(context);
   console.log(names.length > 0 ? `Applied ${names.join(', ')}.` : 'The database is up to date.');
   await context.pool.end();

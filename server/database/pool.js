@@ -8,11 +8,17 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date has no time zone, so it stays ISO text.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function createPool({ databaseUrl, databasePoolSize }, logger) {
+/** Returns `config` for a migration or an import, whose statements may take any time. */
+export function disableQueryTimeout(config) {
+  return { ...config, databaseQueryTimeoutMs: 0 };
+}
+
+export function createPool({ databaseUrl, databasePoolSize, databaseQueryTimeoutMs }, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: databaseQueryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createContext } from '../../../server/createContext.js';
+import { runInTransaction } from '../../../server/database/transaction.js';
 import { startServer } from '../../../server/startServer.js';
 import { createApiClient } from '../../support/apiClient.js';
 import {
@@ -18,6 +19,7 @@ const CUSTOMER_COUNT = 6;
 const ORDERS_PER_CUSTOMER = 8;
 const REQUESTS_BETWEEN_OUTAGES = 15;
 const OUTAGE_MS = 60;
+const QUERY_TIMEOUT_MS = 3000;
 const MAX_RETRIES = 200;
 
 const shop = setUpShop();
@@ -52,6 +54,24 @@ test('requests fail with 503 during an outage and succeed after it', async () =>
   proxy.restoreConnections();
   await guest.get('/health').expect(200);
   await guest.post('/auth/login', credentials).expect(401);
+});
+
+test('a query that gets no answer fails with 503, and the next one succeeds', async () => {
+  const { config, pool } = shop.context;
+  const shortTimeoutServer = await startServer(
+    createContext({ config: { ...config, databaseQueryTimeoutMs: QUERY_TIMEOUT_MS, logLevel: 'silent' } }),
+    { shouldRunJobs: false },
+  );
+  const guest = createApiClient(shortTimeoutServer.url);
+  try {
+    await runInTransaction(pool, async (transaction) => {
+      await transaction.query('LOCK TABLE categories');
+      await guest.get('/categories').expect(503);
+    });
+    await guest.get('/categories').expect(200);
+  } finally {
+    await shortTimeoutServer.stop();
+  }
 });
 
 test('outages during checkouts lose no acknowledged order and repeat no charge', async () => {
