@@ -3,6 +3,7 @@ import {
   MAX_FREE_TEXT_LENGTH,
   MAX_LINE_QUANTITY,
   MAX_PRODUCT_CHOICES,
+  MAX_PRODUCT_OPTIONS,
 } from '@hobandhatch/domain/limits.js';
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
@@ -20,7 +21,7 @@ export const selectionsSchema = z
       label: z.string().max(MAX_FREE_TEXT_LENGTH).optional(),
     }),
   )
-  .max(MAX_PRODUCT_CHOICES)
+  .max(MAX_PRODUCT_CHOICES + MAX_PRODUCT_OPTIONS)
   .default([]);
 
 export const lineSchema = z.object({
