@@ -85,16 +85,20 @@ export function useFacetsQuery(params) {
   );
 }
 
+const getSearchQueryOptions = ({ q, type = 'product' }) =>
+  getListQueryOptions(PRODUCT_LIST_SCOPE, '/products', { q, type, limit: SHORT_PAGE_SIZE });
+
+/** Sends the request of `useSearchQuery(search)` before the keystroke is rendered. That hook reports any failure. */
+export function prefetchSearch(search) {
+  return queryClient.infiniteQuery({ ...getSearchQueryOptions(search), pages: 1 }).catch(noop);
+}
+
 /** Each text has its own cache entry, so a late response cannot replace the results of a newer text. */
 export function useSearchQuery({ q, type }, options) {
   // The previous results stay while a text is edited, and go when another one starts.
   const placeholderData = (previousData, previousQuery) =>
     previousQuery?.queryKey.at(-1).q.startsWith(q.slice(0, MIN_SEARCH_LENGTH)) ? previousData : undefined;
-  return useProductListQuery(
-    '/products',
-    { q, type, limit: SHORT_PAGE_SIZE },
-    { placeholderData, ...options },
-  );
+  return useInfiniteQuery({ ...getSearchQueryOptions({ q, type }), placeholderData, ...options });
 }
 
 export function useTopRatedQuery() {

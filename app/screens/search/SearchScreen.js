@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { MIN_SEARCH_LENGTH, useSearchQuery } from '../../api/catalogue.js';
+import { MIN_SEARCH_LENGTH, prefetchSearch, useSearchQuery } from '../../api/catalogue.js';
 import { Chip } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
@@ -80,11 +80,17 @@ export function SearchScreen({ route }) {
   const inputRef = useRef(null);
   const [{ text, chosenType }, changeSearch] = useSearchState(route.params);
   const q = text.trim();
-  const isSearching = isOnline && q.length >= MIN_SEARCH_LENGTH;
-  const query = useSearchQuery({ q, type: chosenType ?? 'product' }, { enabled: isSearching });
+  const canSearch = (searchText) => isOnline && searchText.length >= MIN_SEARCH_LENGTH;
+  const isSearching = canSearch(q);
+  const query = useSearchQuery({ q, type: chosenType }, { enabled: isSearching });
   const typeCounts = isSearching ? query.data?.typeCounts : undefined;
   const type = chosenType ?? getDefaultType(typeCounts);
   const chooseType = (value) => changeSearch({ chosenType: value });
+  const changeText = (value) => {
+    const searchText = value.trim();
+    if (searchText !== q && canSearch(searchText)) prefetchSearch({ q: searchText, type: chosenType });
+    changeSearch({ text: value });
+  };
 
   const shouldFocusInput = useIsFocused() && isOnline && text === '';
   useEffect(() => {
@@ -99,7 +105,7 @@ export function SearchScreen({ route }) {
         inputRef={inputRef}
         value={text}
         isBusy={isSearching && query.isPlaceholderData}
-        onChangeText={(value) => changeSearch({ text: value })}
+        onChangeText={changeText}
       />
       {isOnline && <TypeToggle type={type} typeCounts={typeCounts} onChange={chooseType} />}
     </>
