@@ -1,11 +1,15 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics.js';
 import { createStyles } from '../theme/theme.js';
+
+const GAP_STYLES = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 /** A column. `gap` is a key of the spacing scale; `isFlexible` takes the parent's remaining space. */
 export function Stack({ gap = 'md', isFlexible, style, ...props }) {
   const styles = useStyles();
-  return <View {...props} style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]} />;
+  return <View {...props} style={[GAP_STYLES[gap], isFlexible && styles.flexible, style]} />;
 }
 
 /** A row with its children centred vertically. `isSpread` pushes them to both ends. */
