@@ -11,7 +11,7 @@ export function connectToShop(browserContext, shop) {
   });
 }
 
-/** `shop` is the worker's own server on a copy of the demo shop. An uncaught page error fails the test. */
+/** `shop` is the worker's own server on a copy of the demo shop. An uncaught error or a console warning fails the test. */
 export const test = baseTest.extend({
   shop: [
     async ({}, provide) => {
@@ -28,6 +28,11 @@ export const test = baseTest.extend({
   async context({ context, shop }, provide) {
     const pageErrors = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().message));
+    context.on('console', (message) => {
+      // Chromium's own messages, such as a refused request, have no arguments.
+      if (['warning', 'error'].includes(message.type()) && message.args().length > 0)
+        pageErrors.push(message.text());
+    });
     await connectToShop(context, shop);
     await provide(context);
     shop.clock.resetTime();
