@@ -1,5 +1,5 @@
-export const KWH_PRICE_RANGE_PENCE = { min: 1, max: 200 };
-export const SPEECH_RATE_RANGE = { min: 0.5, max: 2 };
+const KWH_PRICE_RANGE_PENCE = { min: 1, max: 200 };
+const SPEECH_RATE_RANGE = { min: 0.5, max: 2 };
 
 export function validateKwhPrice(pricePence) {
   const { min, max } = KWH_PRICE_RANGE_PENCE;

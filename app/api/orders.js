@@ -12,7 +12,7 @@ import { queryClient } from './queryClient.js';
 const PAYMENT_POLL_INTERVAL_MS = 5000;
 const FULFILMENT_POLL_INTERVAL_MS = 60_000;
 
-export function invalidateOrders() {
+function invalidateOrders() {
   return invalidateAccountQueries(['orders']);
 }
 

@@ -1,8 +1,7 @@
 import { Checkbox as ExpoCheckbox } from 'expo-checkbox';
 import { Platform, View } from 'react-native';
 import { createStyles, useTheme } from '../theme/theme.js';
-import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { RowLabel } from './RowLabel.js';
 import { Touchable } from './Touchable.js';
 
 /** A checkbox whose whole row is the touch target. `trailing` is an element at the right, such as a price. */
@@ -21,16 +20,7 @@ export function Checkbox({ label, description, trailing, isChecked, isDisabled, 
           style={styles.box}
         />
       </View>
-      <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'}>
-          {label}
-        </Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="secondary">
-            {description}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel label={label} description={description} isDisabled={isDisabled} />
       {trailing}
     </>
   );

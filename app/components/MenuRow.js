@@ -1,7 +1,6 @@
 import { createStyles } from '../theme/theme.js';
 import { Icon, IconDisc } from './Icon.js';
-import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { RowLabel } from './RowLabel.js';
 import { Touchable } from './Touchable.js';
 
 /** A row that leads to another screen. */
@@ -9,14 +8,7 @@ export function MenuRow({ icon, tone, label, description, trailing, ...props }) 
   return (
     <Touchable {...props} style={useStyles().row}>
       <IconDisc name={icon} tone={tone} size={40} />
-      <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong">{label}</Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="secondary">
-            {description}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel label={label} description={description} />
       {trailing}
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>

@@ -1,7 +1,6 @@
 import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
-import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { RowLabel } from './RowLabel.js';
 import { Touchable } from './Touchable.js';
 
 /** One of several exclusive choices. `leading` and `trailing` flank the text, and `children` follow it. */
@@ -27,17 +26,9 @@ export function RadioRow({
       style={[styles.row, isSelected && styles.selected, isDisabled && styles.disabled, style]}
     >
       {leading}
-      <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'}>
-          {label}
-        </Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="secondary">
-            {description}
-          </Text>
-        )}
+      <RowLabel label={label} description={description} isDisabled={isDisabled}>
         {children}
-      </Stack>
+      </RowLabel>
       {trailing}
       <Icon
         name={isSelected ? 'checkmark-circle' : uncheckedIcon}

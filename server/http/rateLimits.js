@@ -6,7 +6,7 @@ import { ApiError } from './errors/ApiError.js';
  * Returns `consumeAttempt(key)`, which throws a 429 after `limit` calls with one `key` in `windowSeconds`.
  * `action` is the customer's word for what is limited, and `scope` separates two limits on one action.
  */
-export function createRateLimit({ pool, config }, { action, scope = 'default', limit, windowSeconds }) {
+function createRateLimit({ pool, config }, { action, scope = 'default', limit, windowSeconds }) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',

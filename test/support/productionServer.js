@@ -7,7 +7,7 @@ import { buildEnvironment } from './commands.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 
-/** Runs the production entry with the environment `variables`. Returns `{ url, guest, logLines, stop }`. */
+/** Runs the production entry with the environment `variables`. Returns `{ url, guest, logLines, stop: stopServer }`. */
 export async function startProductionServer(variables) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
     env: buildEnvironment(variables),
@@ -23,7 +23,7 @@ export async function startProductionServer(variables) {
     exit.then(([code]) => reject(new Error(`server/index.js exited with code ${code} before it was ready`)));
   });
 
-  async function stop() {
+  async function stopServer() {
     child.kill('SIGKILL');
     await exit;
   }

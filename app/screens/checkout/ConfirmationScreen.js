@@ -14,7 +14,7 @@ import { Row } from '../../components/Stack.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles } from '../../theme/theme.js';
-import { openDirections } from '../collection/openDirections.js';
+import { createDirectionsAction } from '../collection/createDirectionsAction.js';
 import { ItemsCard } from './CheckoutLayout.js';
 import { OrderDetailRows, OrderTotals } from './OrderDetails.js';
 
@@ -33,7 +33,7 @@ function CollectionNotice({ depot }) {
       icon="storefront-outline"
       title="We'll email you when it's ready"
       message={['Bring your order number.', ...depot.openingHours].join('\n')}
-      actions={[{ label: 'Get directions', icon: 'navigate-outline', onPress: () => openDirections(depot) }]}
+      actions={[createDirectionsAction(depot)]}
     />
   );
 }

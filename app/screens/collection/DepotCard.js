@@ -7,7 +7,7 @@ import { Pill } from '../../components/Pill.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
-import { openDirections } from './openDirections.js';
+import { createDirectionsAction } from './createDirectionsAction.js';
 
 function formatDistance(distanceMiles) {
   return `${distanceMiles.toFixed(distanceMiles < 10 ? 1 : 0)} miles`;
@@ -47,11 +47,10 @@ export function DepotCard({ depot, availability, isCheckingStock, isSelected, on
       {availability && <DepotAvailability {...availability} />}
       <Row gap="sm" isWrapping>
         <Button
-          label="Get directions"
-          icon="navigate-outline"
+          {...createDirectionsAction(depot)}
           variant="tinted"
           isCompact
-          onPress={() => openDirections(depot)}
+
           style={styles.action}
         />
         {onChoose && (

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { openDirections } from '../collection/openDirections.js';
+import { createDirectionsAction } from '../collection/createDirectionsAction.js';
 
 export function FulfilmentCard({ order: { depot, deliveryAddress } }) {
   return (
@@ -15,13 +15,7 @@ export function FulfilmentCard({ order: { depot, deliveryAddress } }) {
       </Stack>
       {depot && (
         <Row>
-          <Button
-            label="Get directions"
-            icon="navigate-outline"
-            variant="tinted"
-            isCompact
-            onPress={() => openDirections(depot)}
-          />
+          <Button {...createDirectionsAction(depot)} variant="tinted" isCompact />
         </Row>
       )}
     </Card>

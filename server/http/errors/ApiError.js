@@ -9,7 +9,7 @@ import { requestErrors } from './requestErrors.js';
 import { serviceFormErrors } from './serviceFormErrors.js';
 
 /** Maps each code to `{ status, message }`. A message is text for the customer, or a function of the details. */
-export const ERROR_CATALOGUE = {
+const ERROR_CATALOGUE = {
   ...requestErrors,
   ...accountErrors,
   ...catalogueErrors,

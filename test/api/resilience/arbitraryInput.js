@@ -30,7 +30,7 @@ const AWKWARD_VALUES = [
   ...[0, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308, null, true, [], {}, [null], [[]]],
 ];
 
-export const invalidValue = fc.oneof(
+const invalidValue = fc.oneof(
   { weight: 4, arbitrary: fc.constantFrom(...AWKWARD_VALUES) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }) },
   { weight: 1, arbitrary: fc.string({ unit: 'grapheme' }) },

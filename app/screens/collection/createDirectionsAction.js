@@ -7,9 +7,13 @@ function buildDirectionsUrl({ name, lat, lng }) {
     : `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`;
 }
 
-/** Hands the depot's coordinates to the device's maps app. */
-export function openDirections(depot) {
+function openDirections(depot) {
   return Linking.openURL(buildDirectionsUrl(depot)).catch(() =>
     showError("We couldn't open a maps app", { message: `The depot's postcode is ${depot.postcode}.` }),
   );
+}
+
+/** Returns the props of a Button that hands the depot's coordinates to the device's maps app. */
+export function createDirectionsAction(depot) {
+  return { label: 'Get directions', icon: 'navigate-outline', onPress: () => openDirections(depot) };
 }
