@@ -13,10 +13,22 @@ function createDatabaseAdapter(database) {
  * The jobs of a definition that is not enabled stay queued.
  */
 export function createJobQueue({ pool, logger, jobs }) {
-  const boss = new PgBoss({ db: createDatabaseAdapter(pool), migrate: false });
-  boss.on('error', (error) => logger.warn({ err: error }, 'job queue error'));
-
   const workerIds = new Map();
+  const logQueueError = (error) => logger.warn({ err: error }, 'job queue error');
+
+  // A pg-boss 10 worker does not await the query that records a job's result, so a rejection would end the
+  // process. A job whose result is lost runs again when it expires.
+  function handleQueryError(error) {
+    if (workerIds.size === 0) throw error;
+    logQueueError(error);
+  }
+
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values).catch(handleQueryError) },
+    migrate: false,
+  });
+  boss.on('error', logQueueError);
+
   const listEnabledJobs = (context) => jobs.filter((job) => job.isEnabled?.(context) ?? true);
 
   async function runJob(context, job, data) {

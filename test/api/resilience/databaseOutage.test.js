@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import { createContext } from '../../../server/createContext.js';
 import { runInTransaction } from '../../../server/database/transaction.js';
 import { startServer } from '../../../server/startServer.js';
@@ -54,6 +55,23 @@ test('requests fail with 503 during an outage and succeed after it', async () =>
   proxy.restoreConnections();
   await guest.get('/health').expect(200);
   await guest.post('/auth/login', credentials).expect(401);
+});
+
+test('an outage while a job runs leaves the server running', async () => {
+  const guest = createApiClient(server.url);
+  const outageStart = new Promise((resolve) => {
+    jest.spyOn(shop.context.providers.mailSender, 'sendMail').mockImplementationOnce(async () => {
+      proxy.cutConnections();
+      resolve();
+    });
+  });
+  await shop.guest.post('/auth/password-reset', { email: (await createCustomer(shop)).email }).expect(204);
+  await outageStart;
+
+  // Jest fails the test on an unhandled rejection, which would end a production process.
+  await guest.get('/health').expect(503);
+  await sleep(OUTAGE_MS).then(proxy.restoreConnections);
+  await guest.get('/health').expect(200);
 });
 
 test('a query that gets no answer fails with 503, and the next one succeeds', async () => {
