@@ -5,6 +5,9 @@ import { expect } from '../e2e/support/fixtures.js';
 import { TEST_CARDS } from '../support/factories.js';
 import { captureScreen } from './captureScreen.js';
 
+// The page logs why the card fields failed to load.
+test.use({ isConsoleChecked: false });
+
 test("the page for PayPal's card fields", async ({ page, cardSetup }) => {
   await failNextSdkLoad(page);
   await page.goto(cardSetup.actionUrl);

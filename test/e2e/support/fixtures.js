@@ -11,7 +11,15 @@ export function connectToShop(browserContext, shop) {
   });
 }
 
-/** `shop` is the worker's own server on a copy of the demo shop. An uncaught error or a console warning fails the test. */
+/** Chromium's own messages, such as that of a refused request, have no arguments. */
+function isScriptWarning(message) {
+  return ['warning', 'error'].includes(message.type()) && message.args().length > 0;
+}
+
+/**
+ * `shop` is the worker's own server on a copy of the demo shop.
+ * An uncaught error fails the test, and so does a console warning unless `isConsoleChecked` is false.
+ */
 export const test = baseTest.extend({
   shop: [
     async ({}, provide) => {
@@ -25,13 +33,12 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
   baseURL: ({}, provide) => provide(process.env.WEB_APP_URL),
-  async context({ context, shop }, provide) {
+  isConsoleChecked: [true, { option: true }],
+  async context({ context, shop, isConsoleChecked }, provide) {
     const pageErrors = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().message));
     context.on('console', (message) => {
-      // Chromium's own messages, such as a refused request, have no arguments.
-      if (['warning', 'error'].includes(message.type()) && message.args().length > 0)
-        pageErrors.push(message.text());
+      if (isConsoleChecked && isScriptWarning(message)) pageErrors.push(message.text());
     });
     await connectToShop(context, shop);
     await provide(context);
