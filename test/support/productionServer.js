@@ -7,7 +7,7 @@ import { buildEnvironment } from './commands.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 
-/** Runs the production entry with the environment `variables`. Returns `{ url, guest, logLines, stop: stopServer }`. */
+/** Runs the production entry with the environment `variables`. Returns `{ url, guest, logLines, stop }`. */
 export async function startProductionServer(variables) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
     env: buildEnvironment(variables),
@@ -27,5 +27,5 @@ export async function startProductionServer(variables) {
     child.kill('SIGKILL');
     await exit;
   }
-  return { url, guest: createApiClient(url), logLines, stop };
+  return { url, guest: createApiClient(url), logLines, stop: stopServer };
 }
