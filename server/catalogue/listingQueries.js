@@ -25,6 +25,16 @@ const FACET_COLUMNS = {
   inStock: 'is_in_stock',
 };
 
+const COUNTED_COLUMNS = ['type', ...Object.values(FACET_COLUMNS)];
+const ROW_COUNTER = { table: 'scope', aggregate: 'count(*)' };
+const GROUP_COUNTER = {
+  table: 'scope_groups',
+  aggregate: 'sum(product_count)',
+  expression: `scope_groups AS MATERIALIZED (
+    SELECT ${COUNTED_COLUMNS}, count(*)::integer AS product_count FROM scope GROUP BY ${COUNTED_COLUMNS}
+  )`,
+};
+
 const joinConditions = (conditions) => Object.values(conditions).filter(Boolean).join(' AND ') || 'true';
 
 /** Defines `name`, the ids of `categoryId` and its descendants. */
@@ -82,16 +92,21 @@ function buildItemsColumn({ categoryId, cursor, limit }, conditions, bind) {
   )) AS items`;
 }
 
-function buildTypeCountsColumn(conditions) {
-  return `(SELECT json_build_object(
-    'product', count(*) - count(*) FILTER (WHERE type = 'spare'), 'spare', count(*) FILTER (WHERE type = 'spare')
-  ) FROM scope WHERE ${joinConditions({ ...conditions, type: null })}) AS "typeCounts"`;
+/** Grouping reads the scope once for all counts. A brand's index entries are faster still, and groups have no price. */
+function selectCounter({ facets }, { brand, minPrice, maxPrice }) {
+  return facets && !brand && !minPrice && !maxPrice ? GROUP_COUNTER : ROW_COUNTER;
+}
+
+function buildTypeCountsColumn(conditions, { table, aggregate }) {
+  const buildEntry = (type) => `'${type}', coalesce(${aggregate} FILTER (WHERE type = '${type}'), 0)`;
+  return `(SELECT json_build_object(${['product', 'spare'].map(buildEntry)})
+    FROM ${table} WHERE ${joinConditions({ ...conditions, type: null })}) AS "typeCounts"`;
 }
 
 /** A facet ignores its own filter, so each count says what choosing that value would give. */
-function buildFacetColumn(name, conditions) {
+function buildFacetColumn(name, conditions, { table, aggregate }) {
   return `(SELECT coalesce(json_agg(facet ORDER BY value) FILTER (WHERE value IS NOT NULL), '[]') FROM (
-    SELECT ${FACET_COLUMNS[name]} AS value, count(*) FROM scope
+    SELECT ${FACET_COLUMNS[name]} AS value, ${aggregate} AS count FROM ${table}
     WHERE ${joinConditions({ ...conditions, [name]: null })} GROUP BY 1
   ) AS facet) AS "${name}"`;
 }
@@ -99,15 +114,17 @@ function buildFacetColumn(name, conditions) {
 function buildListingStatement(request, match, bind) {
   const { categoryId, subcategoryId, counts, facets } = request;
   const conditions = buildFilterConditions(request, bind);
+  const counter = selectCounter(request, conditions);
   const expressions = [
     categoryId && buildSubtreeExpression('category_tree', categoryId, bind),
     subcategoryId && buildSubtreeExpression('subcategory_tree', subcategoryId, bind),
     buildScopeExpression(request, match, conditions, bind),
+    counter.expression,
   ];
   const columns = [
     buildItemsColumn(request, conditions, bind),
-    counts && buildTypeCountsColumn(conditions),
-    ...(facets ? Object.keys(FACET_COLUMNS) : []).map((name) => buildFacetColumn(name, conditions)),
+    counts && buildTypeCountsColumn(conditions, counter),
+    ...(facets ? Object.keys(FACET_COLUMNS) : []).map((name) => buildFacetColumn(name, conditions, counter)),
   ];
   return `WITH RECURSIVE ${expressions.filter(Boolean)} SELECT ${columns.filter(Boolean)}`;
 }
