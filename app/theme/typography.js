@@ -1,8 +1,9 @@
 import { LeagueSpartan_700Bold } from '@expo-google-fonts/league-spartan/700Bold';
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 
-export const fontAssets = { LeagueSpartan_700Bold, Poppins_400Regular, Poppins_600SemiBold };
+export const fontAssets = { Ionicons, LeagueSpartan_700Bold, Poppins_400Regular, Poppins_600SemiBold };
 
 export const fonts = {
   heading: 'LeagueSpartan_700Bold',
