@@ -4,9 +4,6 @@ import { pressButton } from './support/app.js';
 import { failNextSdkLoad, submitCardFields, test } from './support/cardFields.js';
 import { expect } from './support/fixtures.js';
 
-// The page logs why the card fields failed to load.
-test.use({ isConsoleChecked: false });
-
 test("a card is saved through PayPal's hosted fields, after mistakes and refusals", async ({
   page,
   cardSetup,

@@ -4,9 +4,6 @@ import { expect, test } from './support/fixtures.js';
 
 const getAddress = (page) => getScreen(page).getByText('1 Test Street');
 
-// React logs each render that a malformed response breaks.
-test.use({ isConsoleChecked: false });
-
 test('a slow request shows a spinner, times out after 15 seconds and can be retried', async ({
   page,
   shop,

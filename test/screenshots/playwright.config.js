@@ -14,6 +14,7 @@ const DEVICES = {
 
 export default defineConfig({
   ...endToEndConfig,
+  use: { ...endToEndConfig.use, isConsoleChecked: true },
   timeout: 300_000,
   projects: (process.env.DEVICES ?? 'phone,tablet').split(',').map((name) => ({ name, use: DEVICES[name] })),
 });

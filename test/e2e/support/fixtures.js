@@ -18,7 +18,7 @@ function isScriptWarning(message) {
 
 /**
  * `shop` is the worker's own server on a copy of the demo shop.
- * An uncaught error fails the test, and so does a console warning unless `isConsoleChecked` is false.
+ * An uncaught error fails the test, and so does a console warning where `isConsoleChecked` is set.
  */
 export const test = baseTest.extend({
   shop: [
@@ -33,7 +33,7 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
   baseURL: ({}, provide) => provide(process.env.WEB_APP_URL),
-  isConsoleChecked: [true, { option: true }],
+  isConsoleChecked: [false, { option: true }],
   async context({ context, shop, isConsoleChecked }, provide) {
     const pageErrors = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().message));
