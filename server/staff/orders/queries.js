@@ -30,13 +30,14 @@ export function listOrderSummaries(database, { list, cursor, limit }) {
 /** Matches a whole order, invoice or credit note number, or part of a PO number, customer name or email address. */
 export async function searchOrderSummaries(database, { q, cursor, limit }) {
   // Not prepared: the best plan depends on how selective `q` is.
+  // The subquery hides the pattern from the planner, which would scan every user for a long one.
   const { rows } = await database.query(
     `${SUMMARY_SELECT} WHERE id IN (
        SELECT id FROM orders WHERE number IN ($3, 'HH-' || $3)
        UNION ALL SELECT order_id FROM invoices WHERE number = $3
        UNION ALL (SELECT id FROM orders WHERE po_number ILIKE $4 AND ${NEWEST_FIRST_PAGE})
        UNION ALL (SELECT id FROM orders WHERE user_id IN (
-         SELECT id FROM users WHERE name || ' ' || coalesce(company, '') || ' ' || email::text ILIKE $4
+         SELECT id FROM users WHERE name || ' ' || coalesce(company, '') || ' ' || email::text ILIKE (SELECT $4)
        ) AND ${NEWEST_FIRST_PAGE})
      ) AND ${NEWEST_FIRST_PAGE}`,
     [cursor, limit + 1, q.toUpperCase(), `%${q.replace(/[\\%_]/g, '\\$&')}%`],
