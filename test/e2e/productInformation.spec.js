@@ -71,6 +71,7 @@ test('the gallery falls back to the card picture, and retries when the connectio
   await page.route(/size=full/, (route) => route.abort());
   await page.goto(`/p/${items[0].id}`);
   await expect(picture).toHaveAttribute('src', /size=card/);
+  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
   await page.unroute(/size=full/);
   await context.setOffline(true);
   await expect(getScreen(page).getByRole('alert')).toContainText("You're offline");
