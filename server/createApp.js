@@ -2,11 +2,11 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { routes } from './features.js';
-import { createRouter } from './http/createRouter.js';
-import { createErrorHandler } from './http/errorHandler.js';
-import { ApiError } from './http/errors/ApiError.js';
-import { createRequestLogger } from './http/requestLogger.js';
-import { createPageAssetRouter } from './pages/assets.js';
+import { createRouter } from './platform/http/createRouter.js';
+import { createErrorHandler } from './platform/http/errorHandler.js';
+import { ApiError } from './platform/http/errors/ApiError.js';
+import { createRequestLogger } from './platform/http/requestLogger.js';
+import { createPageAssetRouter } from './platform/pages/assets.js';
 import { createStaffRouter } from './staff/createStaffRouter.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;

@@ -1,6 +1,6 @@
-import { createPool } from './database/pool.js';
+import { createPool } from './platform/database/pool.js';
 import { jobs } from './features.js';
-import { createJobQueue } from './jobs/jobQueue.js';
+import { createJobQueue } from './platform/jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 
 const systemClock = { now: () => new Date() };

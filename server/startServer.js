@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { CommandError } from './commands/runCommand.js';
 import { createApp } from './createApp.js';
 import { createHttpServer } from './createHttpServer.js';
-import { checkDatabase } from './database/checkDatabase.js';
+import { checkDatabase } from './platform/database/checkDatabase.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_CHECK_MS = 100;

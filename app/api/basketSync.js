@@ -1,4 +1,4 @@
-import { rebaseBasketEdits } from '@hobandhatch/domain/basketEdits.js';
+import { rebaseBasketEdits } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useBasketStore } from '../stores/basketStore.js';
 import { api } from './client.js';
 

@@ -1,4 +1,4 @@
-import { isAwaitingOnlinePayment, ORDER_GROUPS } from '@hobandhatch/domain/orderStatus.js';
+import { isAwaitingOnlinePayment, ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { useMutation } from '@tanstack/react-query';
 import {
   getAccountQueryKey,

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Fragment, memo } from 'react';
 import { createStyles } from '../theme/theme.js';
 import { ProductImage } from './ProductImage.js';

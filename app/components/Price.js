@@ -1,4 +1,4 @@
-import { addVat, formatPence } from '@hobandhatch/domain/money.js';
+import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { View } from 'react-native';
 import { Text } from './Text.js';
 

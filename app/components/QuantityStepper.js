@@ -1,4 +1,4 @@
-import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
+import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
 import { createStyles } from '../theme/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';

@@ -1,4 +1,4 @@
-import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
 import { View } from 'react-native';
 import { Text } from './Text.js';
 

@@ -1,4 +1,4 @@
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { View } from 'react-native';
 import { createStyles } from '../theme/theme.js';
 import { Row, Stack } from './Stack.js';

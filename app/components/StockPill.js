@@ -1,4 +1,4 @@
-import { getSaleState } from '@hobandhatch/domain/saleState.js';
+import { getSaleState } from '@hobandhatch/domain/catalogue/saleState.js';
 import { Pill } from './Pill.js';
 
 const LOW_STOCK_THRESHOLD = 3;

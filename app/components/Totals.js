@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { DetailRow } from './DetailRow.js';
 import { Divider, Row, Stack } from './Stack.js';
 import { Text } from './Text.js';

@@ -1,4 +1,4 @@
-import { CURRENCY, formatDecimalPounds } from '@hobandhatch/domain/money.js';
+import { CURRENCY, formatDecimalPounds } from '@hobandhatch/domain/platform/money.js';
 import {
   PaymentComplete,
   PaymentMethodNameEnum,

@@ -1,4 +1,4 @@
-import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/offers.js';
+import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/catalogue/offers.js';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { isSelectionList } from '@hobandhatch/domain/options/savedSelections.js';
+import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { createPersistedStore } from './createPersistedStore.js';
 import { subscribeToAccountChange, useSessionStore } from './sessionStore.js';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { hashPassword } from '../../server/accounts/credentials.js';
 import { insertUser } from '../../server/accounts/queries.js';
-import { insertAddress } from '../../server/addresses/queries.js';
+import { insertAddress } from '../../server/accounts/addresses/queries.js';
 
 export const testLogins = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url), 'utf8'));
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { addDuration } from '../../domain/ukTime.js';
+import { addDuration } from '../../domain/platform/ukTime.js';
 import { BRAND_COLORS } from './catalogue/brands.js';
 import { categories } from './catalogue/categories.js';
 import {

@@ -1,5 +1,5 @@
-import { addDuration } from '../../domain/ukTime.js';
-import { findOfferTarget, upsertOffer } from '../../server/offers/queries.js';
+import { addDuration } from '../../domain/platform/ukTime.js';
+import { findOfferTarget, upsertOffer } from '../../server/catalogue/offers/queries.js';
 
 const OFFER_DURATION_DAYS = 90;
 

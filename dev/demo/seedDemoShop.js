@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importCatalogueFile } from '../../server/catalogueImport/importCatalogue.js';
+import { importCatalogueFile } from '../../server/catalogue/import/importCatalogue.js';
 import { seedAccounts } from './accounts.js';
 import { seedOffers } from './offers.js';
 import { seedSettings } from './seedSettings.js';

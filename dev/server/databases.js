@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { createConnectionError } from '../../server/database/checkDatabase.js';
+import { createConnectionError } from '../../server/platform/database/checkDatabase.js';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ||

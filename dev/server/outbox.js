@@ -1,8 +1,8 @@
 import { createServer } from 'node:http';
 import express from 'express';
 import { html } from 'htm/preact';
-import { createPageAssetRouter } from '../../server/pages/assets.js';
-import { sendPage } from '../../server/pages/sendPage.js';
+import { createPageAssetRouter } from '../../server/platform/pages/assets.js';
+import { sendPage } from '../../server/platform/pages/sendPage.js';
 import { bindServer, closeServer } from '../../server/startServer.js';
 
 const MAX_KEPT_MESSAGES = 200;

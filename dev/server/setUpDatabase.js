@@ -1,6 +1,6 @@
 import { createContext } from '../../server/createContext.js';
-import { migrateDatabase } from '../../server/database/migrateDatabase.js';
-import { disableQueryTimeout } from '../../server/database/pool.js';
+import { migrateDatabase } from '../../server/platform/database/migrateDatabase.js';
+import { disableQueryTimeout } from '../../server/platform/database/pool.js';
 import { prepareDatabase } from './databases.js';
 
 /** Creates the database of `config` when it is missing, migrates it, and calls `seed(context)`. */

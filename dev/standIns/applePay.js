@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { showSystemDialog } from './showSystemDialog.js';
 
 const CARD_NUMBERS_BY_LABEL = { Approve: '4242424242424242', 'Use a declined card': '4000000000000002' };

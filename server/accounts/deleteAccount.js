@@ -1,12 +1,12 @@
-import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
-import { removeAllCards } from '../cards/removeCard.js';
-import { deleteUserConfigurations } from '../configurations/queries.js';
-import { runInTransaction } from '../database/transaction.js';
-import { eraseUserLeases } from '../leases/queries.js';
-import { enqueueEmail } from '../mail/jobs.js';
-import { eraseUserQuotes } from '../quotes/queries.js';
-import { eraseUserServiceForms } from '../serviceForms/queries.js';
-import { deleteUserWishlist } from '../wishlist/queries.js';
+import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
+import { removeAllCards } from '../payments/cards/removeCard.js';
+import { deleteUserConfigurations } from '../catalogue/configurations/queries.js';
+import { runInTransaction } from '../platform/database/transaction.js';
+import { eraseUserLeases } from '../sales/leases/queries.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
+import { eraseUserQuotes } from '../sales/quotes/queries.js';
+import { eraseUserServiceForms } from '../sales/serviceForms/queries.js';
+import { deleteUserWishlist } from '../catalogue/wishlist/queries.js';
 import { eraseUserRows, listErasableUsers, markUserDeleted } from './erasureQueries.js';
 import { deleteUserSessions } from './sessionQueries.js';
 

@@ -1,4 +1,4 @@
-import { queryRows } from '../database/query.js';
+import { queryRows } from '../platform/database/query.js';
 
 // Each takes the user id as $1. Orders keep their lines and totals, which invoices and refunds refer to.
 const ERASURE_STATEMENTS = [

@@ -1,12 +1,12 @@
 /** The account pages that work without the app: password reset and account deletion. */
-import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
-import { MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/fieldRules.js';
+import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
+import { MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/platform/fieldRules.js';
 import express from 'express';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { ApiError } from '../http/errors/ApiError.js';
-import { parseInput } from '../http/schemas.js';
-import { sendErrorPage, sendPage } from '../pages/sendPage.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
+import { parseInput } from '../platform/http/schemas.js';
+import { sendErrorPage, sendPage } from '../platform/pages/sendPage.js';
 import { deleteAccount } from './deleteAccount.js';
 import { getPasswordResetUser, resetPassword } from './passwords.js';
 import { SIGN_IN_RATE_LIMITS } from './rateLimits.js';

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/query.js';
+import { queryRow } from '../platform/database/query.js';
 
 /** Also invalidates any reset link that is outstanding. */
 export async function updatePasswordHash(database, userId, passwordHash) {

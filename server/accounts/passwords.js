@@ -1,7 +1,7 @@
-import { addDuration } from '@hobandhatch/domain/ukTime.js';
-import { runInTransaction } from '../database/transaction.js';
-import { ApiError } from '../http/errors/ApiError.js';
-import { enqueueEmail } from '../mail/jobs.js';
+import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
+import { runInTransaction } from '../platform/database/transaction.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
 import { generateToken, hashPassword, hashToken } from './credentials.js';
 import { lockPasswordResetUser, updatePasswordHash, upsertPasswordReset } from './passwordQueries.js';
 import { findUserWithPasswordHash } from './queries.js';

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/query.js';
+import { queryRow } from '../platform/database/query.js';
 
 export const USER_COLUMNS = `users.id, email, name, company, is_public_sector AS "isPublicSector",
   kwh_price_pence AS "kwhPricePence", voice_id AS "voiceId", speech_rate AS "speechRate",

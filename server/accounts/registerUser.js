@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
 import { hashPassword } from './credentials.js';
 import { insertUser } from './queries.js';
 import { createSession } from './sessions.js';

@@ -1,7 +1,7 @@
-import { validateKwhPrice, validateSpeechRate } from '@hobandhatch/domain/accountSettings.js';
-import { accountRules } from '@hobandhatch/domain/fieldRules.js';
+import { validateKwhPrice, validateSpeechRate } from '@hobandhatch/domain/accounts/accountSettings.js';
+import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
-import { createOptionalRuleSchema, createRuleSchema } from '../http/schemas.js';
+import { createOptionalRuleSchema, createRuleSchema } from '../platform/http/schemas.js';
 import { deleteAccount } from './deleteAccount.js';
 import { accountPageRoutes } from './pageRoutes.js';
 import { changePassword, requestPasswordReset } from './passwords.js';

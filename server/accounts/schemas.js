@@ -1,6 +1,6 @@
-import { accountRules } from '@hobandhatch/domain/fieldRules.js';
+import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
-import { createRuleSchema } from '../http/schemas.js';
+import { createRuleSchema } from '../platform/http/schemas.js';
 
 export const emailSchema = createRuleSchema(accountRules.email).trim();
 export const newPasswordSchema = createRuleSchema(accountRules.newPassword);

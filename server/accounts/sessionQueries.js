@@ -1,4 +1,4 @@
-import { queryRow } from '../database/query.js';
+import { queryRow } from '../platform/database/query.js';
 import { USER_COLUMNS } from './queries.js';
 
 export async function insertSession(database, tokenHash, userId, expiresAt) {

@@ -1,5 +1,5 @@
-import { addDuration } from '@hobandhatch/domain/ukTime.js';
-import { ApiError } from '../http/errors/ApiError.js';
+import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
 import { generateToken, hashToken } from './credentials.js';
 import { deleteSession, extendSession, findSessionUser, insertSession } from './sessionQueries.js';
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
 import { verifyPassword } from './credentials.js';
 import { findUserWithPasswordHash } from './queries.js';
 

@@ -1,4 +1,4 @@
-import { createPool, disableQueryTimeout } from '../database/pool.js';
+import { createPool, disableQueryTimeout } from '../platform/database/pool.js';
 import { createLogger } from '../logger.js';
 
 /** Builds a context without providers or the job queue, which would load the modules of every feature. */

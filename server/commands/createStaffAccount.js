@@ -1,4 +1,4 @@
-import { accountRules } from '@hobandhatch/domain/fieldRules.js';
+import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { generateToken, hashPassword } from '../accounts/credentials.js';
 import { insertStaffAccount, updateStaffLogin } from '../staff/accounts/queries.js';
 import { readArguments } from './commandArguments.js';

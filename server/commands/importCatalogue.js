@@ -1,11 +1,11 @@
-import { importCatalogueFile } from '../catalogueImport/importCatalogue.js';
+import { importCatalogueFile } from '../catalogue/import/importCatalogue.js';
 import {
   countFieldChanges,
   formatCount,
   formatProgress,
   listSummaryCounts,
   throttleProgress,
-} from '../catalogueImport/reports.js';
+} from '../catalogue/import/reports.js';
 import { readArguments, resolveFileArgument } from './commandArguments.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 

@@ -1,4 +1,4 @@
-import { importSettingsFile } from '../settings/importSettings.js';
+import { importSettingsFile } from '../shop/settings/importSettings.js';
 import { readArguments, resolveFileArgument } from './commandArguments.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
 

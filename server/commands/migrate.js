@@ -1,7 +1,7 @@
 import { loadConfig } from '../config.js';
 import { createContext } from '../createContext.js';
-import { migrateDatabase } from '../database/migrateDatabase.js';
-import { disableQueryTimeout } from '../database/pool.js';
+import { migrateDatabase } from '../platform/database/migrateDatabase.js';
+import { disableQueryTimeout } from '../platform/database/pool.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async () => {

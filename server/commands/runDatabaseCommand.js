@@ -1,5 +1,5 @@
 import { loadConfig } from '../config.js';
-import { checkDatabase } from '../database/checkDatabase.js';
+import { checkDatabase } from '../platform/database/checkDatabase.js';
 import { createCommandContext } from './createCommandContext.js';
 import { runCommand } from './runCommand.js';
 

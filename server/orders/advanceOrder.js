@@ -1,7 +1,7 @@
-import { isAwaitingHandover, isAwaitingLeaseDecision } from '@hobandhatch/domain/orderStatus.js';
-import { runInTransaction } from '../database/transaction.js';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { listStaffEvents } from '../statusEvents/queries.js';
+import { isAwaitingHandover, isAwaitingLeaseDecision } from '@hobandhatch/domain/orders/orderStatus.js';
+import { runInTransaction } from '../platform/database/transaction.js';
+import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { listStaffEvents } from '../platform/statusEvents/queries.js';
 import { changeOrderStatus } from './changeOrderStatus.js';
 import { findHoldingReview, lockOrder } from './queries.js';
 

@@ -1,11 +1,11 @@
-import { canCustomerCancelOrder, isAwaitingLeaseDecision } from '@hobandhatch/domain/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
-import { runInTransaction } from '../database/transaction.js';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { issueCreditNote } from '../invoices/issueCreditNote.js';
+import { canCustomerCancelOrder, isAwaitingLeaseDecision } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { runInTransaction } from '../platform/database/transaction.js';
+import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { issueCreditNote } from './invoices/issueCreditNote.js';
 import { cancelOrderAttempt } from '../payments/cancelAttempt.js';
 import { findActiveAttempt } from '../payments/queries.js';
-import { createRefund } from '../refunds/createRefund.js';
+import { createRefund } from '../payments/refunds/createRefund.js';
 import { changeOrderStatus } from './changeOrderStatus.js';
 import { lockOrder } from './queries.js';
 

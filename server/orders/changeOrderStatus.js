@@ -1,8 +1,8 @@
-import { canTransitionOrder, isInvoicingTransition } from '@hobandhatch/domain/orderStatus.js';
-import { ApiError } from '../http/errors/ApiError.js';
-import { issueInvoice } from '../invoices/issueInvoice.js';
-import { enqueueEmail } from '../mail/jobs.js';
-import { releaseStock } from '../stock/queries.js';
+import { canTransitionOrder, isInvoicingTransition } from '@hobandhatch/domain/orders/orderStatus.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
+import { issueInvoice } from './invoices/issueInvoice.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
+import { releaseStock } from '../catalogue/stock/queries.js';
 import { buildStatusEmail } from './emails.js';
 import { recordOrderStatus } from './queries.js';
 

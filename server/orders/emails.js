@@ -1,12 +1,12 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/options/selections.js';
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
 import {
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
   isInvoicingTransition,
-} from '@hobandhatch/domain/orderStatus.js';
-import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+} from '@hobandhatch/domain/orders/orderStatus.js';
+import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
 
 const CLOSING = 'The order and its documents are in the Hob & Hatch app, under Account, then Orders.';
 

@@ -1,6 +1,6 @@
-import { queryRow, queryRows } from '../database/query.js';
-import { ORDER_INVOICES_EXPRESSION } from '../invoices/queries.js';
-import { buildEventsExpression, INSERT_STATUS_EVENT } from '../statusEvents/queries.js';
+import { queryRow, queryRows } from '../platform/database/query.js';
+import { ORDER_INVOICES_EXPRESSION } from './invoices/queries.js';
+import { buildEventsExpression, INSERT_STATUS_EVENT } from '../platform/statusEvents/queries.js';
 
 const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", orders.status, lines, fulfilment,
   delivery_address ->> 'id' AS "addressId", depot ->> 'id' AS "depotId", delivery_address AS "deliveryAddress", depot,

@@ -1,12 +1,12 @@
-import { calculateUncreditedBreakdown } from '@hobandhatch/domain/invoices.js';
-import { isAwaitingHandover } from '@hobandhatch/domain/orderStatus.js';
+import { calculateUncreditedBreakdown } from '@hobandhatch/domain/orders/invoices.js';
+import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
 import { findUser } from '../accounts/queries.js';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { createResourceOnce } from '../idempotency/createResourceOnce.js';
-import { issueCreditNote } from '../invoices/issueCreditNote.js';
-import { listOrderInvoices } from '../invoices/queries.js';
-import { enqueueEmail } from '../mail/jobs.js';
-import { createRefund } from '../refunds/createRefund.js';
+import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { createResourceOnce } from '../platform/idempotency/createResourceOnce.js';
+import { issueCreditNote } from './invoices/issueCreditNote.js';
+import { listOrderInvoices } from './invoices/queries.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
+import { createRefund } from '../payments/refunds/createRefund.js';
 import { buildCreditEmail } from './emails.js';
 import { lockOrder } from './queries.js';
 

@@ -1,8 +1,8 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
-import { ORDER_GROUPS } from '@hobandhatch/domain/orderStatus.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
+import { ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
-import { requireFound } from '../http/errors/ApiError.js';
-import { buildPage, pageQuerySchema } from '../http/pagination.js';
+import { requireFound } from '../platform/http/errors/ApiError.js';
+import { buildPage, pageQuerySchema } from '../platform/http/pagination.js';
 import { cancelOrder } from './cancelOrder.js';
 import { countOrdersByStatus, findOrder, findOrderUserId, listOrders } from './queries.js';
 

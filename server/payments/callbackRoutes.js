@@ -1,7 +1,7 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
 import express from 'express';
-import { requireFound } from '../http/errors/ApiError.js';
-import { sendErrorPage } from '../pages/sendPage.js';
+import { requireFound } from '../platform/http/errors/ApiError.js';
+import { sendErrorPage } from '../platform/pages/sendPage.js';
 import { handleWebhook } from './handleWebhook.js';
 import { findAttempt } from './queries.js';
 import { sendBrowserToApp } from './returnUrl.js';

@@ -1,9 +1,9 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
-import { describePayment } from '@hobandhatch/domain/payments.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { describePayment } from '@hobandhatch/domain/payments/payments.js';
 import { findUser } from '../accounts/queries.js';
-import { enqueueEmail } from '../mail/jobs.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
 import { findOrderUserId } from '../orders/queries.js';
 
 function describeDestination({ method, cardBrand, cardLast4 }) {

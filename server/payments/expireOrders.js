@@ -1,5 +1,5 @@
-import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { runInTransaction } from '../database/transaction.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { runInTransaction } from '../platform/database/transaction.js';
 import { changeOrderStatus } from '../orders/changeOrderStatus.js';
 import { lockOrder } from '../orders/queries.js';
 import { enqueueExpiryEmail } from './emails.js';

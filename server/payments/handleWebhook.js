@@ -1,8 +1,8 @@
-import { listCardsWithToken } from '../cards/queries.js';
-import { removeCard } from '../cards/removeCard.js';
-import { ApiError } from '../http/errors/ApiError.js';
-import { idSchema } from '../http/schemas.js';
-import { recordProviderRefund } from '../refunds/recordProviderRefund.js';
+import { listCardsWithToken } from './cards/queries.js';
+import { removeCard } from './cards/removeCard.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
+import { idSchema } from '../platform/http/schemas.js';
+import { recordProviderRefund } from './refunds/recordProviderRefund.js';
 import { requireProviderResult } from './providerTimeout.js';
 import { findAttemptByProviderRef, setMissingProviderRef } from './queries.js';
 import { recordReversal } from './settleAttempt.js';

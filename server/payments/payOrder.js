@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
-import { isCardExpired } from '@hobandhatch/domain/cards.js';
-import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { getAmountLimitMessage } from '@hobandhatch/domain/payments.js';
-import { lockCard } from '../cards/queries.js';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { createResourceOnce } from '../idempotency/createResourceOnce.js';
+import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
+import { lockCard } from './cards/queries.js';
+import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { createResourceOnce } from '../platform/idempotency/createResourceOnce.js';
 import { lockOrder } from '../orders/queries.js';
 import { getPaymentProvider } from './paymentProvider.js';
 import { findActiveAttempt, findAttempt, insertAttempt, WALLET_TOKEN_CONSTRAINT } from './queries.js';

@@ -42,7 +42,7 @@
  * `declineReason` is one of declined, insufficient_funds, expired_card, incorrect_security_code,
  * authentication_failed, card_unusable, invalid_token, application_declined and provider_unavailable.
  */
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
 
 export function getPaymentProvider({ providers }, method) {
   const provider = providers.payments[method];

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
 
 /** Shorter than the app's 15-second request timeout, so that a stalled provider still gets an answer. */
 export const PROVIDER_TIMEOUT_SECONDS = 10;

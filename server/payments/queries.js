@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../database/query.js';
+import { queryRow, queryRows } from '../platform/database/query.js';
 import { claimDueIds } from './sweepQueries.js';
 
 export const IS_UNRESOLVED = `payment_attempts.status IN ('processing', 'requiresAction')`;

@@ -2,7 +2,7 @@ import {
   hasActionTimedOut,
   isAttemptUnresolved,
   requiresManualReview,
-} from '@hobandhatch/domain/payments.js';
+} from '@hobandhatch/domain/payments/payments.js';
 import { cancelAttempt, isCapturedByProvider } from './cancelAttempt.js';
 import { PROVIDER_TIMEOUT_SECONDS } from './providerTimeout.js';
 import { claimDueAttemptIds, findAttempt } from './queries.js';

@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { ApiError } from '../http/errors/ApiError.js';
-import { sendPage } from '../pages/sendPage.js';
+import { ApiError } from '../platform/http/errors/ApiError.js';
+import { sendPage } from '../platform/pages/sendPage.js';
 
 const APP_PROTOCOL = 'hobandhatch:';
 

@@ -1,7 +1,7 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
-import { ApiError, requireFound } from '../http/errors/ApiError.js';
-import { idSchema } from '../http/schemas.js';
+import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { idSchema } from '../platform/http/schemas.js';
 import { findOrder, findOrderUserId } from '../orders/queries.js';
 import { callbackRoutes } from './callbackRoutes.js';
 import { cancelAttempt } from './cancelAttempt.js';

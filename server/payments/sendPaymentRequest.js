@@ -1,4 +1,4 @@
-import { CURRENCY } from '@hobandhatch/domain/money.js';
+import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { addToRequestCount } from './queries.js';
 
 const UNAVAILABLE_DECLINE = { status: 'declined', declineReason: 'provider_unavailable' };

@@ -1,11 +1,11 @@
-import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/money.js';
-import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
-import { discardCard } from '../cards/removeCard.js';
-import { runInTransaction } from '../database/transaction.js';
+import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { discardCard } from './cards/removeCard.js';
+import { runInTransaction } from '../platform/database/transaction.js';
 import { changeOrderStatus } from '../orders/changeOrderStatus.js';
 import { lockOrder } from '../orders/queries.js';
-import { refundLateCapture } from '../refunds/createRefund.js';
+import { refundLateCapture } from './refunds/createRefund.js';
 import { findAttempt, insertLateCapture, setMissingProviderRef, updateAttempt } from './queries.js';
 import { insertReview } from './reviews/queries.js';
 

@@ -1,4 +1,4 @@
-import { queryRows } from '../database/query.js';
+import { queryRows } from '../platform/database/query.js';
 
 export const BATCH_SIZE = 50;
 

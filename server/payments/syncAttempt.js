@@ -1,4 +1,4 @@
-import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { getPaymentProvider } from './paymentProvider.js';
 import { applyProviderTimeout } from './providerTimeout.js';
 import { findAttempt } from './queries.js';

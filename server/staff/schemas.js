@@ -1,7 +1,7 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
-import { parsePounds } from '@hobandhatch/domain/money.js';
-import { createOptionalRuleSchema, createRuleSchema } from '../http/schemas.js';
+import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
+import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
+import { parsePounds } from '@hobandhatch/domain/platform/money.js';
+import { createOptionalRuleSchema, createRuleSchema } from '../platform/http/schemas.js';
 
 export const noteSchema = createOptionalRuleSchema(createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH }));
 

@@ -1,5 +1,5 @@
 import { html } from 'htm/preact';
-import { sendPage } from '../pages/sendPage.js';
+import { sendPage } from '../platform/pages/sendPage.js';
 import { Notice } from './components/content.js';
 import { PostedValues } from './components/forms.js';
 import { STYLESHEET_LINK } from './components/Layout.js';

@@ -1,5 +1,5 @@
 import { html } from 'htm/preact';
-import { sendDocument, sendPage } from '../pages/sendPage.js';
+import { sendDocument, sendPage } from '../platform/pages/sendPage.js';
 import { Notice } from './components/content.js';
 import { RefusedFormFallback, RequestContext } from './components/forms.js';
 import { Layout, STYLESHEET_LINK } from './components/Layout.js';

@@ -1,4 +1,4 @@
-import { normalizeBarcode, validateBarcode } from '../../domain/barcodes.js';
+import { normalizeBarcode, validateBarcode } from '../../domain/catalogue/barcodes.js';
 
 test.each(['036602301467', '0036602301467', '00036602301467', '0 36602 30146 7', '036602301467\n'])(
   'normalises %j to one GTIN',

@@ -1,5 +1,5 @@
-import { markLineChanges } from '../../domain/basketChanges.js';
-import { applyBasketEdit, deductLines } from '../../domain/basketEdits.js';
+import { markLineChanges } from '../../domain/sales/basketChanges.js';
+import { applyBasketEdit, deductLines } from '../../domain/sales/basketEdits.js';
 
 function createLine(productId, qty, choiceId) {
   return {

@@ -1,4 +1,4 @@
-import { buildQuoteLines, getStockDemand, priceLines } from '../../domain/basketPricing.js';
+import { buildQuoteLines, getStockDemand, priceLines } from '../../domain/catalogue/basketPricing.js';
 
 const PRODUCT = {
   id: 'fryer',

@@ -1,7 +1,7 @@
-import { canTransitionLease, LEASE_STATUSES } from '../../domain/leases.js';
-import { canTransitionQuote, hasExpiryPassed, QUOTE_STATUSES } from '../../domain/quotes.js';
-import { canTransitionServiceForm, SERVICE_FORM_KINDS } from '../../domain/serviceForms.js';
-import { getFormWindow } from '../../domain/serviceFormWindows.js';
+import { canTransitionLease, LEASE_STATUSES } from '../../domain/sales/leases.js';
+import { canTransitionQuote, hasExpiryPassed, QUOTE_STATUSES } from '../../domain/sales/quotes.js';
+import { canTransitionServiceForm, SERVICE_FORM_KINDS } from '../../domain/sales/serviceForms.js';
+import { getFormWindow } from '../../domain/sales/serviceFormWindows.js';
 
 const addMillisecond = (time) => new Date(new Date(time).getTime() + 1);
 

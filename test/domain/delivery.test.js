@@ -1,5 +1,5 @@
-import { calculateBasketTotals } from '../../domain/basketTotals.js';
-import { calculateDelivery, estimateArrivalDate } from '../../domain/delivery.js';
+import { calculateBasketTotals } from '../../domain/sales/basketTotals.js';
+import { calculateDelivery, estimateArrivalDate } from '../../domain/shop/delivery.js';
 
 const buildTariff = (chargePence) => ({ chargePence, transitDays: 1 });
 const SETTINGS = {

@@ -4,8 +4,8 @@ import {
   calculateUncreditedBreakdown,
   formatVatRate,
   sumGrossPence,
-} from '../../domain/invoices.js';
-import { calculateVatBreakdown } from '../../domain/money.js';
+} from '../../domain/orders/invoices.js';
+import { calculateVatBreakdown } from '../../domain/platform/money.js';
 
 const lineArbitrary = fc.record({
   unitExVatPence: fc.oneof(fc.integer({ min: 1, max: 20 }), fc.integer({ min: 1, max: 50_000_000 })),

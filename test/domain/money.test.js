@@ -8,7 +8,7 @@ import {
   formatPence,
   formatPenceDelta,
   parsePounds,
-} from '../../domain/money.js';
+} from '../../domain/platform/money.js';
 
 const buildLine = (qty, unitExVatPence, vatRate = 0.2) => ({ qty, unitExVatPence, vatRate });
 const penceArbitrary = fc.integer({ min: 0, max: 2_000_000_000 });

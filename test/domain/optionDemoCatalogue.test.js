@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { listProducts } from '../../dev/demo/listProducts.js';
-import { calculateAvailability } from '../../domain/options/availability.js';
-import { planSwitch } from '../../domain/options/planSwitch.js';
-import { resolveSelections } from '../../domain/options/resolveSelections.js';
-import { listBlockingProblems } from '../../domain/options/savedSelections.js';
-import { getDefaultSelections, listChoices, selectChoice } from '../../domain/options/selections.js';
+import { calculateAvailability } from '../../domain/catalogue/options/availability.js';
+import { planSwitch } from '../../domain/catalogue/options/planSwitch.js';
+import { resolveSelections } from '../../domain/catalogue/options/resolveSelections.js';
+import { listBlockingProblems } from '../../domain/catalogue/options/savedSelections.js';
+import { getDefaultSelections, listChoices, selectChoice } from '../../domain/catalogue/options/selections.js';
 
 const products = listProducts(new Date())
   .filter((product) => listChoices(product).length > 0)

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { calculateAvailability } from '../../domain/options/availability.js';
-import { createExplainer } from '../../domain/options/createExplainer.js';
-import { findNegativePrice } from '../../domain/options/findNegativePrice.js';
-import { planSwitch } from '../../domain/options/planSwitch.js';
-import { resolveSelections } from '../../domain/options/resolveSelections.js';
-import { getDefaultSelections } from '../../domain/options/selections.js';
-import { validateOptionRules } from '../../domain/options/validateOptionRules.js';
+import { calculateAvailability } from '../../domain/catalogue/options/availability.js';
+import { createExplainer } from '../../domain/catalogue/options/createExplainer.js';
+import { findNegativePrice } from '../../domain/catalogue/options/findNegativePrice.js';
+import { planSwitch } from '../../domain/catalogue/options/planSwitch.js';
+import { resolveSelections } from '../../domain/catalogue/options/resolveSelections.js';
+import { getDefaultSelections } from '../../domain/catalogue/options/selections.js';
+import { validateOptionRules } from '../../domain/catalogue/options/validateOptionRules.js';
 import { createOracle, listCombinations, listSubsets, productArbitrary } from '../support/optionOracle.js';
 
 const SEED = Number(process.env.SEED ?? 20_270_107);

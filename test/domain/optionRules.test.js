@@ -1,8 +1,8 @@
-import { calculateAvailability } from '../../domain/options/availability.js';
-import { createExplainer } from '../../domain/options/createExplainer.js';
-import { planSwitch } from '../../domain/options/planSwitch.js';
-import { resolveSelections } from '../../domain/options/resolveSelections.js';
-import { validateOptionRules } from '../../domain/options/validateOptionRules.js';
+import { calculateAvailability } from '../../domain/catalogue/options/availability.js';
+import { createExplainer } from '../../domain/catalogue/options/createExplainer.js';
+import { planSwitch } from '../../domain/catalogue/options/planSwitch.js';
+import { resolveSelections } from '../../domain/catalogue/options/resolveSelections.js';
+import { validateOptionRules } from '../../domain/catalogue/options/validateOptionRules.js';
 import {
   buildChainProduct,
   buildDenseProduct,

@@ -1,13 +1,13 @@
-import { stepNumber } from '../../domain/options/customisations.js';
-import { layOutDrawing } from '../../domain/options/layOutDrawing.js';
-import { resolveSelections } from '../../domain/options/resolveSelections.js';
-import { getLineKey } from '../../domain/options/selections.js';
+import { stepNumber } from '../../domain/catalogue/options/customisations.js';
+import { layOutDrawing } from '../../domain/catalogue/options/layOutDrawing.js';
+import { resolveSelections } from '../../domain/catalogue/options/resolveSelections.js';
+import { getLineKey } from '../../domain/catalogue/options/selections.js';
 import {
   calculateSpecification,
   formatDimensions,
   getPendingDimensions,
-} from '../../domain/options/specification.js';
-import { listSteps } from '../../domain/options/steps.js';
+} from '../../domain/catalogue/options/specification.js';
+import { listSteps } from '../../domain/catalogue/options/steps.js';
 import { DISHWASHER, selectChoices, SUITE, TABLE } from '../support/optionProducts.js';
 
 const dishwasher = { ...DISHWASHER, sku: 'DW', images: [] };

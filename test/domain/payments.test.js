@@ -1,5 +1,5 @@
-import { formatCardExpiry, formatCardName, getCardExpiryState } from '../../domain/cards.js';
-import { getAmountLimitMessage, getDeclineMessage } from '../../domain/payments.js';
+import { formatCardExpiry, formatCardName, getCardExpiryState } from '../../domain/payments/cards.js';
+import { getAmountLimitMessage, getDeclineMessage } from '../../domain/payments/payments.js';
 
 test.each([
   [1, '2026-11-30T23:59:59Z', 'valid'],

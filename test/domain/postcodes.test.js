@@ -1,4 +1,4 @@
-import { isOutsideVatArea, parsePostcode, parsePostcodeRange } from '../../domain/postcodes.js';
+import { isOutsideVatArea, parsePostcode, parsePostcodeRange } from '../../domain/platform/postcodes.js';
 
 test.each([
   ['m11ae', 'M1 1AE'],

@@ -1,4 +1,4 @@
-import { calculateYearlyCostPence, formatYearlyCost } from '../../domain/runningCost.js';
+import { calculateYearlyCostPence, formatYearlyCost } from '../../domain/catalogue/runningCost.js';
 
 test.each([
   [3, 8, 30, '£2,628'],

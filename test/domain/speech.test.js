@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { resolveVoiceId, splitSpeechText } from '../../domain/speech.js';
+import { resolveVoiceId, splitSpeechText } from '../../domain/accounts/speech.js';
 
 describe('splitSpeechText', () => {
   test('splits 9,000 characters between sentences, below a limit of 4,000', () => {

@@ -1,4 +1,4 @@
-import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
+import { importCatalogue } from '../../server/catalogue/import/importCatalogue.js';
 import { fillFields, pressButton } from './support/app.js';
 import { getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
+import { importCatalogue } from '../../server/catalogue/import/importCatalogue.js';
 import { createProduct, RANGE_OPTIONS } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
 import { fillFields, getScreen, openTab, pressButton } from './support/app.js';

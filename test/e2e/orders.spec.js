@@ -1,4 +1,4 @@
-import { toUkTime } from '../../domain/ukTime.js';
+import { toUkTime } from '../../domain/platform/ukTime.js';
 import { buildRequestLine, createCustomer, createPaidOrder, createProduct } from '../support/factories.js';
 import { placeTestOrder } from '../support/orders.js';
 import { createPurchase, listOrderCharges, submitDecision } from '../support/payments.js';

@@ -1,4 +1,4 @@
-import { toUkTime } from '../../domain/ukTime.js';
+import { toUkTime } from '../../domain/platform/ukTime.js';
 import { createCustomer } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
 import { fillFields, openAsCustomer, pressButton, submitSignIn } from './support/app.js';

@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { z } from 'zod';
-import { createErrorHandler } from '../../server/http/errorHandler.js';
-import { requireFound } from '../../server/http/errors/ApiError.js';
-import { parseInput } from '../../server/http/schemas.js';
-import { createPageAssetRouter } from '../../server/pages/assets.js';
+import { createErrorHandler } from '../../server/platform/http/errorHandler.js';
+import { requireFound } from '../../server/platform/http/errors/ApiError.js';
+import { parseInput } from '../../server/platform/http/schemas.js';
+import { createPageAssetRouter } from '../../server/platform/pages/assets.js';
 import {
   sendCardPage,
   sendIndexPage,

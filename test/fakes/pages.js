@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
-import { formatCardName } from '../../domain/cards.js';
-import { formatPence } from '../../domain/money.js';
-import { sendPage } from '../../server/pages/sendPage.js';
+import { formatCardName } from '../../domain/payments/cards.js';
+import { formatPence } from '../../domain/platform/money.js';
+import { sendPage } from '../../server/platform/pages/sendPage.js';
 import { TEST_CARD_DEFINITIONS } from './testCards.js';
 
 const CARD_FIELDS = [

@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { createPool } from '../../server/database/pool.js';
+import { createPool } from '../../server/platform/database/pool.js';
 import { createLogger } from '../../server/logger.js';
 import { bindServer, closeServer } from '../../server/startServer.js';
 import { createFakeApp } from './createFakeApp.js';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { queryRow, queryRows } from '../../server/database/query.js';
+import { queryRow, queryRows } from '../../server/platform/database/query.js';
 
 const PAYMENT_COLUMNS = `id, attempt_id AS "attemptId", order_number AS "orderNumber", method, status,
   amount_pence AS "amountPence", refund_ids AS "refundIds", currency, decline_reason AS "declineReason",

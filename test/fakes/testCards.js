@@ -1,4 +1,4 @@
-import { isCardExpired } from '../../domain/cards.js';
+import { isCardExpired } from '../../domain/payments/cards.js';
 
 /** `charge` is the payment that a charge of the card creates. */
 export const TEST_CARD_DEFINITIONS = [

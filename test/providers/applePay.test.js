@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDuration } from '../../domain/ukTime.js';
+import { addDuration } from '../../domain/platform/ukTime.js';
 import { TEST_CARDS } from '../support/factories.js';
 import { buildProviders } from './support/buildProviders.js';
 import { CRYPTOGRAM } from './support/createApplePayIssuer.js';

@@ -1,5 +1,5 @@
-import { getDefaultSelections } from '../../domain/options/selections.js';
-import { toUkTime } from '../../domain/ukTime.js';
+import { getDefaultSelections } from '../../domain/catalogue/options/selections.js';
+import { toUkTime } from '../../domain/platform/ukTime.js';
 import { getScreen, openAsCustomer, pressButton } from '../e2e/support/app.js';
 import {
   chooseDepot,

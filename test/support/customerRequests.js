@@ -1,6 +1,6 @@
 /** Creates quotes, lease requests and service forms through the API and the back office. */
 import sharp from 'sharp';
-import { toUkTime } from '../../domain/ukTime.js';
+import { toUkTime } from '../../domain/platform/ukTime.js';
 import { readSuccessBody } from './apiClient.js';
 import { buildCheckout, buildRequestLine, createPaidOrder, createProduct } from './factories.js';
 import { advanceOrder } from './staffClient.js';

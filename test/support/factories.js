@@ -1,7 +1,7 @@
 /** Creates test data through the same interfaces that customers and retailers use. */
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { importCatalogue } from '../../server/catalogueImport/importCatalogue.js';
+import { importCatalogue } from '../../server/catalogue/import/importCatalogue.js';
 import { createApiClient, readSuccessBody } from './apiClient.js';
 
 export const TEST_CARDS = {

@@ -1,7 +1,7 @@
 /** A draft order is the one that an unfinished checkout has created. app/stores/checkoutStore.js records it. */
-import { getLineKey } from '@hobandhatch/domain/options/selections.js';
-import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { randomUUID } from 'expo-crypto';
 import { getDraft, updateDraft } from '../../stores/checkoutStore.js';
 import { flushBasketEdits } from '../basketSync.js';

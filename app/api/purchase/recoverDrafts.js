@@ -1,5 +1,5 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { getDeclineMessage } from '@hobandhatch/domain/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { getDeclineMessage } from '@hobandhatch/domain/payments/payments.js';
 import { navigationRef } from '../../navigation/rootNavigation.js';
 import {
   deleteDraft,

@@ -1,4 +1,4 @@
-import { addressRules } from '@hobandhatch/domain/fieldRules.js';
+import { addressRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { useAddressesQuery, useSaveAddressMutation } from '../../api/addresses.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { useUser } from '../../stores/sessionStore.js';

@@ -1,4 +1,4 @@
-import { formatAddress, getAddressLines } from '@hobandhatch/domain/addresses.js';
+import { formatAddress, getAddressLines } from '@hobandhatch/domain/accounts/addresses.js';
 import { useAddressesQuery, useRemoveAddressMutation, useSaveAddressMutation } from '../../api/addresses.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accountSettings.js';
+import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
 import { useDeleteAccountMutation } from '../../api/account.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';

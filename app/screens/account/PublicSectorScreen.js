@@ -1,5 +1,5 @@
-import { publicSectorRules } from '@hobandhatch/domain/fieldRules.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { publicSectorRules } from '@hobandhatch/domain/platform/fieldRules.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useProfileQuery } from '../../api/account.js';
 import { usePublicSectorRequestQuery, useRequestPublicSectorMutation } from '../../api/publicSector.js';
 import { DetailRow } from '../../components/DetailRow.js';

@@ -1,4 +1,4 @@
-import { accountRules, MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/fieldRules.js';
+import { accountRules, MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/platform/fieldRules.js';
 import { PasswordField } from '../../components/PasswordField.js';
 
 export const PROFILE_FIELDS = [

@@ -1,6 +1,6 @@
-import { markLineChanges } from '@hobandhatch/domain/basketChanges.js';
-import { calculateBasketTotals } from '@hobandhatch/domain/basketTotals.js';
-import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
+import { markLineChanges } from '@hobandhatch/domain/sales/basketChanges.js';
+import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
+import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { createContext, use } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';

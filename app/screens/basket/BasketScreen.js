@@ -1,4 +1,4 @@
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { useBasketSyncQuery } from '../../api/checkout.js';
 import { Card } from '../../components/Card.js';
 import { QueryState } from '../../components/QueryState.js';

@@ -1,5 +1,5 @@
-import { MAX_BASKET_LINES } from '@hobandhatch/domain/limits.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useCardsQuery } from '../../api/cards.js';

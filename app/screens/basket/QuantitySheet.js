@@ -1,4 +1,4 @@
-import { validateQuantity } from '@hobandhatch/domain/basketEdits.js';
+import { validateQuantity } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';

@@ -1,4 +1,4 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { useState } from 'react';
 import { useRemoveCardMutation, useUpdateCardMutation } from '../../api/cards.js';
 import { Card } from '../../components/Card.js';

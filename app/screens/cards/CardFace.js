@@ -1,4 +1,4 @@
-import { formatCardExpiry, formatCardName, getCardBrandLabel } from '@hobandhatch/domain/cards.js';
+import { formatCardExpiry, formatCardName, getCardBrandLabel } from '@hobandhatch/domain/payments/cards.js';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { Pill } from '../../components/Pill.js';

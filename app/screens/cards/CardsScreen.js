@@ -1,4 +1,4 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { useRef, useState } from 'react';
 import { useCardsQuery, useSaveCardMutation } from '../../api/cards.js';
 import { Button } from '../../components/Button.js';

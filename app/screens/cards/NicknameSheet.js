@@ -1,4 +1,4 @@
-import { cardRules } from '@hobandhatch/domain/cards.js';
+import { cardRules } from '@hobandhatch/domain/payments/cards.js';
 import { useForm } from 'react-hook-form';
 import { useUpdateCardMutation } from '../../api/cards.js';
 import { Button } from '../../components/Button.js';

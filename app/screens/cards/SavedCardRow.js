@@ -1,4 +1,4 @@
-import { formatCardExpiry, formatCardName, getCardExpiryState } from '@hobandhatch/domain/cards.js';
+import { formatCardExpiry, formatCardName, getCardExpiryState } from '@hobandhatch/domain/payments/cards.js';
 import { Pill } from '../../components/Pill.js';
 import { RadioRow } from '../../components/RadioRow.js';
 import { CardBrandMark } from './PaymentMarks.js';

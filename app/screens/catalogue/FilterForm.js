@@ -1,4 +1,4 @@
-import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
 import { useFacetsQuery } from '../../api/catalogue.js';
 import { Button } from '../../components/Button.js';
 import { Checkbox } from '../../components/Checkbox.js';

@@ -1,4 +1,4 @@
-import { formatDecimalPounds, parsePounds } from '@hobandhatch/domain/money.js';
+import { formatDecimalPounds, parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { useState } from 'react';
 import { SheetTextInput } from '../../components/SheetTextInput.js';
 import { Row, Stack } from '../../components/Stack.js';

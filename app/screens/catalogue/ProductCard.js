@@ -1,4 +1,4 @@
-import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { RadioRow } from '../../components/RadioRow.js';

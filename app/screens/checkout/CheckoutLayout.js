@@ -1,4 +1,4 @@
-import { countItems } from '@hobandhatch/domain/basketEdits.js';
+import { countItems } from '@hobandhatch/domain/sales/basketEdits.js';
 import { Card } from '../../components/Card.js';
 import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';

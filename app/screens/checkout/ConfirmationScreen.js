@@ -1,6 +1,6 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
-import { getOrderStatusLabel } from '@hobandhatch/domain/orderStatus.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
+import { getOrderStatusLabel } from '@hobandhatch/domain/orders/orderStatus.js';
 import { useOrderQuery } from '../../api/orders.js';
 import { isOrderPlaced } from '../../api/purchase/draftOrder.js';
 import { Button } from '../../components/Button.js';

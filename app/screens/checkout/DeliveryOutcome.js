@@ -1,5 +1,5 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { Notice } from '../../components/Notice.js';
 import { useRequestQuote } from '../quotes/useRequestQuote.js';
 

@@ -1,4 +1,4 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';

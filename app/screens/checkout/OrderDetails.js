@@ -1,5 +1,5 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
-import { formatWeekdayDate } from '@hobandhatch/domain/ukTime.js';
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
+import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Totals } from '../../components/Totals.js';

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice.js';
 import { showPrompt } from '../../stores/feedbackStore.js';

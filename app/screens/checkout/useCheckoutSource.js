@@ -1,4 +1,4 @@
-import { hasCommonProduct } from '@hobandhatch/domain/basketEdits.js';
+import { hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useMemo } from 'react';
 import { useCheckoutOrdersQuery } from '../../api/checkout.js';
 import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';

@@ -1,4 +1,4 @@
-import { sortDepots } from '@hobandhatch/domain/depots.js';
+import { sortDepots } from '@hobandhatch/domain/shop/depots.js';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDepotAvailabilityQuery, useDepotsQuery } from '../../api/depots.js';

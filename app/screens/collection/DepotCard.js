@@ -1,4 +1,4 @@
-import { formatAddress } from '@hobandhatch/domain/addresses.js';
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';

@@ -1,9 +1,9 @@
-import { addVat, formatPence } from '@hobandhatch/domain/money.js';
-import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
-import { getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
-import { calculateSpecification, formatDimensions } from '@hobandhatch/domain/options/specification.js';
-import { POWER_TYPE_LABELS } from '@hobandhatch/domain/powerTypes.js';
-import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/runningCost.js';
+import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
+import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { calculateSpecification, formatDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
+import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
+import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
 import { formatReviewCount } from '../../components/Rating.js';
 import { describeStock } from '../../components/StockPill.js';
 

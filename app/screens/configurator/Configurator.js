@@ -1,5 +1,5 @@
-import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
-import { isNamedAfterOption } from '@hobandhatch/domain/options/steps.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isNamedAfterOption } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { memo, useRef } from 'react';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';

@@ -1,6 +1,6 @@
-import { layOutDrawing } from '@hobandhatch/domain/options/layOutDrawing.js';
-import { listChoices } from '@hobandhatch/domain/options/selections.js';
-import { calculateSpecification, getPendingDimensions } from '@hobandhatch/domain/options/specification.js';
+import { layOutDrawing } from '@hobandhatch/domain/catalogue/options/layOutDrawing.js';
+import { listChoices } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { calculateSpecification, getPendingDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { memoiseByValue } from '../product/memoiseByValue.js';

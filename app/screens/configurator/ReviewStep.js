@@ -1,4 +1,4 @@
-import { filterByStep, isNamedAfterOption } from '@hobandhatch/domain/options/steps.js';
+import { filterByStep, isNamedAfterOption } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { Button } from '../../components/Button.js';

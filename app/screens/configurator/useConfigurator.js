@@ -1,4 +1,4 @@
-import { filterByStep, listSteps } from '@hobandhatch/domain/options/steps.js';
+import { filterByStep, listSteps } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { navigateToTab } from '../../navigation/rootNavigation.js';

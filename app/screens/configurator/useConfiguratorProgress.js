@@ -1,4 +1,4 @@
-import { areDefaultSelections, getDefaultSelections } from '@hobandhatch/domain/options/selections.js';
+import { areDefaultSelections, getDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
 import { useCallback, useEffect, useState } from 'react';
 import { deleteDraft, findDraft, saveDraft } from '../../stores/draftStore.js';
 

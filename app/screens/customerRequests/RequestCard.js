@@ -1,5 +1,5 @@
-import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Pill } from '../../components/Pill.js';

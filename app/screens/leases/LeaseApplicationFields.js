@@ -1,4 +1,4 @@
-import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/leases.js';
+import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases.js';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
 import { Text } from '../../components/Text.js';

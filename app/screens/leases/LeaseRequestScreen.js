@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useForm } from 'react-hook-form';
 import { useQuoteQuery } from '../../api/quotes.js';
 import { Notice } from '../../components/Notice.js';

@@ -1,5 +1,5 @@
-import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/leases.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useLeaseQuery, useWithdrawLeaseMutation } from '../../api/leases.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

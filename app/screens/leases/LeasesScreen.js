@@ -1,6 +1,6 @@
-import { LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useLeasesQuery } from '../../api/leases.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';

@@ -1,4 +1,4 @@
-import { MIN_LEASE_TOTAL_MESSAGE, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
+import { MIN_LEASE_TOTAL_MESSAGE, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { useCreateLeaseMutation } from '../../api/leases.js';
 import { useBasketLines } from '../../stores/basketStore.js';

@@ -1,4 +1,4 @@
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useEffect } from 'react';
 import { useOffersQuery } from '../../api/offers.js';
 import { Button } from '../../components/Button.js';

@@ -1,4 +1,4 @@
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useOffersQuery } from '../../api/offers.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';

@@ -1,11 +1,11 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import {
   canCustomerCancelOrder,
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
   ORDER_GROUPS,
-} from '@hobandhatch/domain/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
+} from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { useNavigation } from '@react-navigation/native';
 import { useCancelOrderMutation } from '../../api/orders.js';
 import { Button } from '../../components/Button.js';

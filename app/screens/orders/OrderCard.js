@@ -1,4 +1,4 @@
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { RequestCard } from '../customerRequests/RequestCard.js';
 import { getStatusAppearance } from './statusWording.js';
 

@@ -1,4 +1,4 @@
-import { getOrderEventLabel } from '@hobandhatch/domain/orderStatus.js';
+import { getOrderEventLabel } from '@hobandhatch/domain/orders/orderStatus.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Card } from '../../components/Card.js';

@@ -1,7 +1,7 @@
-import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { describeOrderPayment } from '@hobandhatch/domain/orderPayment.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';

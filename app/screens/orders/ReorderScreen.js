@@ -1,4 +1,4 @@
-import { calculateTotals, formatPence } from '@hobandhatch/domain/money.js';
+import { calculateTotals, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useBasketPriceQuery } from '../../api/checkout.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

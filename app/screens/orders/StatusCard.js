@@ -1,4 +1,4 @@
-import { getDeclineMessage } from '@hobandhatch/domain/payments.js';
+import { getDeclineMessage } from '@hobandhatch/domain/payments/payments.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';

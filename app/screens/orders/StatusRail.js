@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orderStatus.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Stack } from '../../components/Stack.js';

@@ -1,6 +1,6 @@
-import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
-import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/ukTime.js';
+import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 
 export const STATUS_ICONS = {
   pending: 'time-outline',

@@ -1,5 +1,5 @@
-import { sumQuantitiesByProduct } from '@hobandhatch/domain/basketPricing.js';
-import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
+import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { navigateToTab } from '../../navigation/rootNavigation.js';

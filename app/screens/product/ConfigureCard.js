@@ -1,6 +1,6 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
-import { listSteps } from '@hobandhatch/domain/options/steps.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
+import { listSteps } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Card } from '../../components/Card.js';

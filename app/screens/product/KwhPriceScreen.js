@@ -1,5 +1,5 @@
-import { validateKwhPrice } from '@hobandhatch/domain/accountSettings.js';
-import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/runningCost.js';
+import { validateKwhPrice } from '@hobandhatch/domain/accounts/accountSettings.js';
+import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { useUpdateProfileMutation } from '../../api/account.js';
 import { Button } from '../../components/Button.js';

@@ -1,6 +1,6 @@
 /** Screens that open a product with a preset: `{ selections, qty?, lineKey?, configurationId? }`. */
-import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/limits.js';
-import { isSelectionList } from '@hobandhatch/domain/options/savedSelections.js';
+import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
+import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { useMemo } from 'react';
 import { useProductQuery } from '../../api/catalogue.js';
 import { useConfigurationQuery } from '../../api/configurations.js';

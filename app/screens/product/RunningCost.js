@@ -1,4 +1,4 @@
-import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/runningCost.js';
+import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Stack } from '../../components/Stack.js';

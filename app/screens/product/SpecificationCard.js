@@ -1,9 +1,9 @@
-import { listChoices } from '@hobandhatch/domain/options/selections.js';
+import { listChoices } from '@hobandhatch/domain/catalogue/options/selections.js';
 import {
   calculateSpecification,
   formatDimensions,
   getPendingDimensions,
-} from '@hobandhatch/domain/options/specification.js';
+} from '@hobandhatch/domain/catalogue/options/specification.js';
 import { memo } from 'react';
 import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';

@@ -1,4 +1,4 @@
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useReviewsQuery } from '../../api/catalogue.js';
 import { Card } from '../../components/Card.js';
 import { QueryState } from '../../components/QueryState.js';

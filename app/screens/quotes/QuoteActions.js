@@ -1,6 +1,6 @@
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
-import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orderStatus.js';
-import { canTransitionQuote, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { canTransitionQuote, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { useNavigation } from '@react-navigation/native';
 import { getQuotePdfPath, useAcceptQuoteMutation, useDeclineQuoteMutation } from '../../api/quotes.js';
 import { Button } from '../../components/Button.js';

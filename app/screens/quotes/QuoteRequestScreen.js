@@ -1,4 +1,4 @@
-import { quoteRules } from '@hobandhatch/domain/quotes.js';
+import { quoteRules } from '@hobandhatch/domain/sales/quotes.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAddressesQuery } from '../../api/addresses.js';

@@ -1,6 +1,6 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useQuoteQuery } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';

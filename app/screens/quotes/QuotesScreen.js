@@ -1,5 +1,5 @@
-import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/quotes.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useQuotesQuery } from '../../api/quotes.js';
 import { navigateToTab } from '../../navigation/rootNavigation.js';

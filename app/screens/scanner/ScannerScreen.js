@@ -1,4 +1,4 @@
-import { validateBarcode } from '@hobandhatch/domain/barcodes.js';
+import { validateBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

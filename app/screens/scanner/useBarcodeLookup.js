@@ -1,4 +1,4 @@
-import { normalizeBarcode, validateBarcode } from '@hobandhatch/domain/barcodes.js';
+import { normalizeBarcode, validateBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useBarcodeLookupMutation } from '../../api/catalogue.js';

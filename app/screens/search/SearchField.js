@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { TextInput, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { MIN_SEARCH_LENGTH, prefetchSearch, useSearchQuery } from '../../api/catalogue.js';

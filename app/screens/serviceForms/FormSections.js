@@ -2,7 +2,7 @@ import {
   calculateReturnableQty,
   SERVICE_FORM_KIND_LABELS,
   serviceFormRules,
-} from '@hobandhatch/domain/serviceForms.js';
+} from '@hobandhatch/domain/sales/serviceForms.js';
 import { useController, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';

@@ -1,4 +1,4 @@
-import { isOrderEligibleForForms } from '@hobandhatch/domain/serviceFormWindows.js';
+import { isOrderEligibleForForms } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { useNavigation } from '@react-navigation/native';
 import { useOrdersQuery } from '../../api/orders.js';
 import { EmptyState } from '../../components/EmptyState.js';

@@ -1,4 +1,4 @@
-import { MAX_FORM_PHOTOS } from '@hobandhatch/domain/serviceForms.js';
+import { MAX_FORM_PHOTOS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

@@ -1,5 +1,5 @@
-import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/serviceForms.js';
-import { isOrderEligibleForForms } from '@hobandhatch/domain/serviceFormWindows.js';
+import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/sales/serviceForms.js';
+import { isOrderEligibleForForms } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { useNavigation } from '@react-navigation/native';
 import { useOrderFormsQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';

@@ -2,7 +2,7 @@ import {
   SERVICE_FORM_KIND_LABELS,
   SERVICE_FORM_STATUSES,
   wasFormRejected,
-} from '@hobandhatch/domain/serviceForms.js';
+} from '@hobandhatch/domain/sales/serviceForms.js';
 import { useServiceFormQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';
 import { LineItem } from '../../components/LineItem.js';

@@ -1,5 +1,5 @@
-import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/serviceForms.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useServiceFormsQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';

@@ -1,5 +1,5 @@
 /** Uploads the photos of a draft. The work is tied to the draft, so it continues after the screen closes. */
-import { MAX_FORM_PHOTOS } from '@hobandhatch/domain/serviceForms.js';
+import { MAX_FORM_PHOTOS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { RequestError } from '../../api/client.js';

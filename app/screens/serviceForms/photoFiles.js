@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE_PIXELS } from '@hobandhatch/domain/serviceForms.js';
+import { PHOTO_LONG_EDGE_PIXELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,

@@ -1,4 +1,4 @@
-import { listEnglishVoices } from '@hobandhatch/domain/speech.js';
+import { listEnglishVoices } from '@hobandhatch/domain/accounts/speech.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useProfileQuery, useUpdateProfileMutation } from '../../api/account.js';

@@ -1,4 +1,4 @@
-import { resolveVoiceId, splitSpeechText } from '@hobandhatch/domain/speech.js';
+import { resolveVoiceId, splitSpeechText } from '@hobandhatch/domain/accounts/speech.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../hooks/useServices.js';

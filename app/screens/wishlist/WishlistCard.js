@@ -1,5 +1,5 @@
-import { listBlockingProblems } from '@hobandhatch/domain/options/savedSelections.js';
-import { getSaleState } from '@hobandhatch/domain/saleState.js';
+import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
+import { getSaleState } from '@hobandhatch/domain/catalogue/saleState.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWishlistMutation } from '../../api/wishlist.js';
 import { Button } from '../../components/Button.js';

@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../database/query.js';
+import { queryRow, queryRows } from '../../platform/database/query.js';
 import { IS_UNRESOLVED } from '../queries.js';
 
 const SELECT_REVIEWS = `SELECT review.id, kind, review.status, review.attempt_id AS "attemptId", refund_id AS "refundId",

@@ -1,8 +1,8 @@
-import { CURRENCY } from '@hobandhatch/domain/money.js';
-import { runInTransaction } from '../../database/transaction.js';
-import { ApiError, requireFound } from '../../http/errors/ApiError.js';
-import { findRefund } from '../../refunds/queries.js';
-import { completeRefund } from '../../refunds/sendRefund.js';
+import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { findRefund } from '../refunds/queries.js';
+import { completeRefund } from '../refunds/sendRefund.js';
 import { findAttempt } from '../queries.js';
 import { settleAttempt } from '../settleAttempt.js';
 import { closeReview, findReview } from './queries.js';

@@ -1,5 +1,5 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { CURRENCY, formatDecimalPounds, parsePounds } from '@hobandhatch/domain/money.js';
+import { CURRENCY, formatDecimalPounds, parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { z } from 'zod';
 import { fetchJson, parseJson } from '../json.js';
 

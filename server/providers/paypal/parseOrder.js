@@ -1,4 +1,4 @@
-import { parsePounds } from '@hobandhatch/domain/money.js';
+import { parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { AUTHENTICATION_DECLINE, getProcessorDecline } from './declineReasons.js';
 import { findCapture, findLinkUrl } from './resources.js';
 import { getAuthenticationOutcome } from './threeDSecure.js';

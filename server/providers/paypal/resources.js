@@ -1,4 +1,4 @@
-import { formatDecimalPounds } from '@hobandhatch/domain/money.js';
+import { formatDecimalPounds } from '@hobandhatch/domain/platform/money.js';
 
 export function formatAmount({ amountPence, currency }) {
   return { currency_code: currency, value: formatDecimalPounds(amountPence) };

@@ -1,4 +1,4 @@
-import { parsePounds } from '@hobandhatch/domain/money.js';
+import { parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { z } from 'zod';
 import { parseJson } from '../json.js';
 import { handleRefusal } from './PayPalError.js';

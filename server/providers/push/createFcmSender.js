@@ -1,4 +1,4 @@
-import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/offers.js';
+import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/catalogue/offers.js';
 import { JWT } from 'google-auth-library';
 import { fetchJson } from '../json.js';
 import { classifyPushFailure } from './classifyPushFailure.js';

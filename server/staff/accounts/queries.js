@@ -1,4 +1,4 @@
-import { queryRow } from '../../database/query.js';
+import { queryRow } from '../../platform/database/query.js';
 
 /** Returns undefined when `email` already has a login. */
 export function insertStaffAccount(database, { email, name, passwordHash }) {

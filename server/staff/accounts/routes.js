@@ -1,7 +1,7 @@
-import { accountRules } from '@hobandhatch/domain/fieldRules.js';
+import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { createRuleSchema } from '../../http/schemas.js';
+import { createRuleSchema } from '../../platform/http/schemas.js';
 import { Field, Form } from '../components/forms.js';
 import { signInStaff, signOutStaff } from './sessions.js';
 

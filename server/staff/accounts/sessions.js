@@ -1,6 +1,6 @@
-import { addDuration } from '@hobandhatch/domain/ukTime.js';
+import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
 import { generateToken, hashToken, verifyPassword } from '../../accounts/credentials.js';
-import { ApiError } from '../../http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/errors/ApiError.js';
 import { clearCookie, readCookie, setCookie } from '../cookies.js';
 import {
   deleteStaffSession,

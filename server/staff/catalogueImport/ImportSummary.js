@@ -1,5 +1,5 @@
 import { html } from 'htm/preact';
-import { countFieldChanges, formatCount } from '../../catalogueImport/reports.js';
+import { countFieldChanges, formatCount } from '../../catalogue/import/reports.js';
 import { Card } from '../components/content.js';
 import { Table } from '../components/lists.js';
 

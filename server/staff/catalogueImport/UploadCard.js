@@ -1,6 +1,6 @@
 import { html } from 'htm/preact';
-import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogueImport/limits.js';
-import { formatCount } from '../../catalogueImport/reports.js';
+import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogue/import/limits.js';
+import { formatCount } from '../../catalogue/import/reports.js';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_FILE_BYTES } from '../../catalogueImport/limits.js';
-import { commitUploadStatus } from '../../catalogueImport/uploads/changeUploadStatus.js';
-import { createUpload } from '../../catalogueImport/uploads/createUpload.js';
-import { createUploadParser } from '../../http/createUploadParser.js';
-import { ApiError } from '../../http/errors/ApiError.js';
+import { MAX_FILE_BYTES } from '../../catalogue/import/limits.js';
+import { commitUploadStatus } from '../../catalogue/import/uploads/changeUploadStatus.js';
+import { createUpload } from '../../catalogue/import/uploads/createUpload.js';
+import { createUploadParser } from '../../platform/http/createUploadParser.js';
+import { ApiError } from '../../platform/http/errors/ApiError.js';
 import { uploadListPage } from './uploadListPage.js';
 import { uploadPage } from './uploadPage.js';
 
-const TEMPLATE_URL = new URL('../../catalogueImport/template.csv', import.meta.url);
+const TEMPLATE_URL = new URL('../../catalogue/import/template.csv', import.meta.url);
 
 const templateRoute = {
   method: 'get',

@@ -1,10 +1,10 @@
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { formatCount } from '../../catalogueImport/reports.js';
-import { createDepotColumn } from '../../catalogueImport/spreadsheets/columns.js';
-import { listUploads } from '../../catalogueImport/uploads/queries.js';
-import { listDepots } from '../../depots/queries.js';
-import { buildPage, pageQuerySchema } from '../../http/pagination.js';
+import { formatCount } from '../../catalogue/import/reports.js';
+import { createDepotColumn } from '../../catalogue/import/spreadsheets/columns.js';
+import { listUploads } from '../../catalogue/import/uploads/queries.js';
+import { listDepots } from '../../shop/depots/queries.js';
+import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { Card, Columns, DetailList } from '../components/content.js';
 import { Pagination, Table } from '../components/lists.js';
 import { UploadStatus } from './statuses.js';

@@ -1,10 +1,10 @@
 import { html } from 'htm/preact';
-import { PREVIEW_LIFETIME_HOURS } from '../../catalogueImport/limits.js';
-import { formatProgress, listSummaryCounts } from '../../catalogueImport/reports.js';
-import { RUNNING_STATUSES } from '../../catalogueImport/uploads/changeUploadStatus.js';
-import { findUpload } from '../../catalogueImport/uploads/queries.js';
-import { requireFound } from '../../http/errors/ApiError.js';
-import { listStaffEvents } from '../../statusEvents/queries.js';
+import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/limits.js';
+import { formatProgress, listSummaryCounts } from '../../catalogue/import/reports.js';
+import { RUNNING_STATUSES } from '../../catalogue/import/uploads/changeUploadStatus.js';
+import { findUpload } from '../../catalogue/import/uploads/queries.js';
+import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, History, Notice } from '../components/content.js';
 import { Form } from '../components/forms.js';
 import { Table } from '../components/lists.js';

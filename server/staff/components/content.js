@@ -1,5 +1,5 @@
-import { getAddressLines } from '@hobandhatch/domain/addresses.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { getAddressLines } from '@hobandhatch/domain/accounts/addresses.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 
 const MAX_SHOWN_COUNT = 999;

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { DetailList } from './content.js';
 import { Table } from './lists.js';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
 import { CountBadge } from './content.js';

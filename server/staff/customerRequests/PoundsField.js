@@ -1,4 +1,4 @@
-import { formatDecimalPounds } from '@hobandhatch/domain/money.js';
+import { formatDecimalPounds } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Field } from '../components/forms.js';
 

@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
 import { findUser } from '../../accounts/queries.js';
-import { getRequest } from '../../customerRequests/requestLifecycle.js';
-import { listStaffEvents } from '../../statusEvents/queries.js';
+import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
+import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
 
 export function renderStatusPill(type, status) {

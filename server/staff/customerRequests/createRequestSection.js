@@ -1,8 +1,8 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { buildPage, pageQuerySchema } from '../../http/pagination.js';
+import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists.js';
 import { renderStatusPill } from './createRequestPage.js';
 

@@ -1,4 +1,4 @@
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
+import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 import { Card } from '../components/content.js';

@@ -1,7 +1,7 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
-import { decideLease } from '../../leases/decideLease.js';
-import { leaseType } from '../../leases/leaseType.js';
+import { decideLease } from '../../sales/leases/decideLease.js';
+import { leaseType } from '../../sales/leases/leaseType.js';
 import { findOrder } from '../../orders/queries.js';
 import { Address, Card, DetailList } from '../components/content.js';
 import { LineTable } from '../components/lines.js';

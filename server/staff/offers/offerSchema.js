@@ -1,7 +1,7 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
-import { toUkTime } from '@hobandhatch/domain/ukTime.js';
+import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
+import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { z } from 'zod';
-import { createRuleSchema } from '../../http/schemas.js';
+import { createRuleSchema } from '../../platform/http/schemas.js';
 
 // Both fit a banner, and together they stay within the 4,096-byte payload of a push.
 export const MAX_TITLE_LENGTH = 60;

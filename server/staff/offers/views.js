@@ -1,4 +1,4 @@
-import { formatDate, toUkTime } from '@hobandhatch/domain/ukTime.js';
+import { formatDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { Card, Notice, Pill } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';

@@ -1,4 +1,4 @@
-import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orderStatus.js';
+import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
 import { html } from 'htm/preact';
 import { Pill } from '../components/content.js';
 

@@ -2,7 +2,7 @@ import {
   isAwaitingHandover,
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
-} from '@hobandhatch/domain/orderStatus.js';
+} from '@hobandhatch/domain/orders/orderStatus.js';
 import { html } from 'htm/preact';
 import { Notice } from '../components/content.js';
 

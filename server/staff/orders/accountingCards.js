@@ -1,6 +1,6 @@
-import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/invoices.js';
-import { formatPence, formatPenceDelta } from '@hobandhatch/domain/money.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
+import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { Card, Pill } from '../components/content.js';
 import { Table } from '../components/lists.js';

@@ -2,14 +2,14 @@ import {
   calculateUncreditedBreakdown,
   listCreditableLines,
   sumGrossPence,
-} from '@hobandhatch/domain/invoices.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
+} from '@hobandhatch/domain/orders/invoices.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import {
   canTransitionOrder,
   FULFILMENT_STATUSES,
   isAwaitingLeaseDecision,
   isInvoicingTransition,
-} from '@hobandhatch/domain/orderStatus.js';
+} from '@hobandhatch/domain/orders/orderStatus.js';
 import { html } from 'htm/preact';
 import { Card } from '../components/content.js';
 import { CollapsedForm, Field, Form } from '../components/forms.js';

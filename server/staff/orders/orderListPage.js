@@ -1,10 +1,10 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/limits.js';
-import { summariseLines } from '@hobandhatch/domain/lineSummary.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
+import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { buildPage, pageQuerySchema } from '../../http/pagination.js';
+import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
 import { countWorkLists, listOrderSummaries, searchOrderSummaries } from './queries.js';

@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../database/query.js';
+import { queryRow, queryRows } from '../../platform/database/query.js';
 
 const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "paymentMethod", po_number AS "poNumber",
     lines, fulfilment, depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode,

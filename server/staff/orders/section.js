@@ -1,9 +1,9 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { FULFILMENT_STATUSES } from '@hobandhatch/domain/orderStatus.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { FULFILMENT_STATUSES } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
-import { requireFound } from '../../http/errors/ApiError.js';
-import { findInvoice } from '../../invoices/queries.js';
-import { sendInvoicePdf } from '../../invoices/sendInvoicePdf.js';
+import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { findInvoice } from '../../orders/invoices/queries.js';
+import { sendInvoicePdf } from '../../orders/invoices/sendInvoicePdf.js';
 import { advanceOrder } from '../../orders/advanceOrder.js';
 import { cancelOrder } from '../../orders/cancelOrder.js';
 import { refundOrder } from '../../orders/refundOrder.js';

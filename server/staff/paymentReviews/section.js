@@ -1,9 +1,9 @@
-import { createTextRule } from '@hobandhatch/domain/fieldRules.js';
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/limits.js';
+import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
+import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
-import { requireFound } from '../../http/errors/ApiError.js';
-import { buildPage, pageQuerySchema } from '../../http/pagination.js';
-import { createRuleSchema } from '../../http/schemas.js';
+import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
+import { createRuleSchema } from '../../platform/http/schemas.js';
 import { findAttempt } from '../../payments/queries.js';
 import { countOpenReviews, findReview, listReviews } from '../../payments/reviews/queries.js';
 import { resolveReview } from '../../payments/reviews/resolveReview.js';

@@ -1,7 +1,7 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { listReviewOutcomes } from '../../payments/reviews/resolveReview.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';

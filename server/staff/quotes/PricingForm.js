@@ -1,7 +1,7 @@
-import { calculateDelivery } from '@hobandhatch/domain/delivery.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { findPricingEvent } from '@hobandhatch/domain/quotes.js';
-import { toUkTime } from '@hobandhatch/domain/ukTime.js';
+import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { findPricingEvent } from '@hobandhatch/domain/sales/quotes.js';
+import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { CollapsedForm, Field, Form } from '../components/forms.js';
 import { LineDescription } from '../components/lines.js';

@@ -1,10 +1,10 @@
-import { isOutsideVatArea } from '@hobandhatch/domain/postcodes.js';
-import { canTransitionQuote } from '@hobandhatch/domain/quotes.js';
-import { formatDate } from '@hobandhatch/domain/ukTime.js';
+import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
+import { canTransitionQuote } from '@hobandhatch/domain/sales/quotes.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { describeStockShortages, listStockShortages } from '../../customerRequests/stockShortages.js';
-import { getPricingData } from '../../pricing/queries.js';
-import { quoteType } from '../../quotes/quoteType.js';
+import { describeStockShortages, listStockShortages } from '../../sales/customerRequests/stockShortages.js';
+import { getPricingData } from '../../sales/pricing/queries.js';
+import { quoteType } from '../../sales/quotes/quoteType.js';
 import { Card, DetailList, Notice } from '../components/content.js';
 import { CollapsedForm } from '../components/forms.js';
 import { LineTable } from '../components/lines.js';

@@ -1,5 +1,5 @@
-import { listCreditableLines } from '@hobandhatch/domain/invoices.js';
-import { addVat, formatPence } from '@hobandhatch/domain/money.js';
+import { listCreditableLines } from '@hobandhatch/domain/orders/invoices.js';
+import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Card, Notice } from '../components/content.js';
 import { CollapsedForm, Form } from '../components/forms.js';

@@ -1,10 +1,10 @@
-import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/serviceForms.js';
-import { formatDateTime } from '@hobandhatch/domain/ukTime.js';
+import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { listOrderInvoices } from '../../invoices/queries.js';
+import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { findOrder } from '../../orders/queries.js';
-import { listOrderForms } from '../../serviceForms/queries.js';
-import { serviceFormType } from '../../serviceForms/serviceFormType.js';
+import { listOrderForms } from '../../sales/serviceForms/queries.js';
+import { serviceFormType } from '../../sales/serviceForms/serviceFormType.js';
 import { Card } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { Table } from '../components/lists.js';

@@ -1,4 +1,4 @@
-import { runInTransaction } from '../../../server/database/transaction.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { changeOrderStatus } from '../../../server/orders/changeOrderStatus.js';
 import { lockOrder } from '../../../server/orders/queries.js';
 import {

@@ -1,4 +1,4 @@
-import { loadFont, REGULAR_FONT, splitIntoRuns } from '../../../server/pdf/fonts.js';
+import { loadFont, REGULAR_FONT, splitIntoRuns } from '../../../server/platform/pdf/fonts.js';
 
 const splitText = (text) => splitIntoRuns(text, loadFont(REGULAR_FONT));
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { calculateSubtotal } from '../../../domain/money.js';
-import { listOrderInvoices } from '../../../server/invoices/queries.js';
+import { calculateSubtotal } from '../../../domain/platform/money.js';
+import { listOrderInvoices } from '../../../server/orders/invoices/queries.js';
 import { buildRequestLine, createCustomer, createPaidOrder, createProduct } from '../../support/factories.js';
 import { placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
 import { listOrderCharges } from '../../support/payments.js';

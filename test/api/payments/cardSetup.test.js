@@ -1,6 +1,6 @@
 import supertest from 'supertest';
-import { removeAllCards } from '../../../server/cards/removeCard.js';
-import { runInTransaction } from '../../../server/database/transaction.js';
+import { removeAllCards } from '../../../server/payments/cards/removeCard.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { createCustomer, TEST_CARDS } from '../../support/factories.js';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { runInTransaction } from '../../../server/database/transaction.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { changeOrderStatus } from '../../../server/orders/changeOrderStatus.js';
 import { lockOrder } from '../../../server/orders/queries.js';
-import { createRefund } from '../../../server/refunds/createRefund.js';
-import { listOrderRefunds } from '../../../server/refunds/queries.js';
+import { createRefund } from '../../../server/payments/refunds/createRefund.js';
+import { listOrderRefunds } from '../../../server/payments/refunds/queries.js';
 import { updatePayment } from '../../fakes/queries.js';
 import { TEST_CARDS } from '../../support/factories.js';
 import { createPurchase, runPaymentJobsAfter, sendPaymentWebhook } from '../../support/payments.js';

@@ -1,5 +1,5 @@
-import { removeAllCards } from '../../../server/cards/removeCard.js';
-import { runInTransaction } from '../../../server/database/transaction.js';
+import { removeAllCards } from '../../../server/payments/cards/removeCard.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import { sendWebhook } from '../../fakes/webhooks.js';
 import { buildRequestLine, createCustomer, createOrder, TEST_CARDS } from '../../support/factories.js';

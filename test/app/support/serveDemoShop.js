@@ -1,6 +1,6 @@
 /** A child process for tests that run under a React Native preset, where the server cannot load. */
 import { once } from 'node:events';
-import { createAccountResources } from '../../api/access/ownershipCases.js';
+import { createAccountResources } from '../../api/platform/access/ownershipCases.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { fillBasket } from '../../support/baskets.js';
 import { createDemoTemplate } from '../../support/demoDatabase.js';

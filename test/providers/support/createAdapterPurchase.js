@@ -1,4 +1,4 @@
-import { findCardSetup } from '../../../server/cards/setups/queries.js';
+import { findCardSetup } from '../../../server/payments/cards/setups/queries.js';
 import { findActiveAttempt } from '../../../server/payments/queries.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct } from '../../support/factories.js';

@@ -1,5 +1,5 @@
-import { formatCardName } from '@hobandhatch/domain/cards.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../../components/Button.js';
 import { Text } from '../../../components/Text.js';
 import { PurchaseNotice } from './PurchaseNotice.js';

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/money.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../../components/Button.js';
 import { ErrorNotice } from '../../../components/Notice.js';
 import { Receipt } from '../../../components/Receipt.js';

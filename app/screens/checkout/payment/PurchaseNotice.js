@@ -1,4 +1,4 @@
-import { getDeclineMessage } from '@hobandhatch/domain/payments.js';
+import { getDeclineMessage } from '@hobandhatch/domain/payments/payments.js';
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../../components/Notice.js';
 

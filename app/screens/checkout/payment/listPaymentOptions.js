@@ -1,7 +1,7 @@
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/leases.js';
-import { formatPence } from '@hobandhatch/domain/money.js';
-import { ONLINE_PAYMENT_METHODS, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orderStatus.js';
-import { getAmountLimitMessage } from '@hobandhatch/domain/payments.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { ONLINE_PAYMENT_METHODS, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
 
 const DESCRIPTIONS = {
   card: 'Credit or debit',

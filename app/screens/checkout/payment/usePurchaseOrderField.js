@@ -1,4 +1,4 @@
-import { validatePoNumber } from '@hobandhatch/domain/fieldRules.js';
+import { validatePoNumber } from '@hobandhatch/domain/platform/fieldRules.js';
 import { useRef, useState } from 'react';
 import { updateCheckoutChoice, useCheckoutStore } from '../../../stores/checkoutStore.js';
 

@@ -1,5 +1,5 @@
-import { describeNumberRange, stepNumber } from '@hobandhatch/domain/options/customisations.js';
-import { isOptionRequired } from '@hobandhatch/domain/options/selections.js';
+import { describeNumberRange, stepNumber } from '@hobandhatch/domain/catalogue/options/customisations.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row, Stack } from '../../../components/Stack.js';

@@ -1,4 +1,4 @@
-import { formatPenceDelta } from '@hobandhatch/domain/money.js';
+import { formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
 

@@ -1,6 +1,6 @@
-import { calculateAvailability } from '@hobandhatch/domain/options/availability.js';
-import { createExplainer } from '@hobandhatch/domain/options/createExplainer.js';
-import { resolveSelections } from '@hobandhatch/domain/options/resolveSelections.js';
+import { calculateAvailability } from '@hobandhatch/domain/catalogue/options/availability.js';
+import { createExplainer } from '@hobandhatch/domain/catalogue/options/createExplainer.js';
+import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import {
   listChoices,
   listRequiredChoices,
@@ -8,7 +8,7 @@ import {
   selectChoice,
   setCustomValue,
   toggleChoice,
-} from '@hobandhatch/domain/options/selections.js';
+} from '@hobandhatch/domain/catalogue/options/selections.js';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

@@ -1,5 +1,5 @@
-import { areDefaultSelections } from '@hobandhatch/domain/options/selections.js';
-import { buildWishlistItem } from '@hobandhatch/domain/wishlist.js';
+import { areDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { buildWishlistItem } from '@hobandhatch/domain/catalogue/wishlist.js';
 import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';
 import { View } from 'react-native';

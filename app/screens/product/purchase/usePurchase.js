@@ -1,7 +1,7 @@
-import { buildLine } from '@hobandhatch/domain/basketPricing.js';
-import { listBlockingProblems } from '@hobandhatch/domain/options/savedSelections.js';
-import { getSelectionsKey } from '@hobandhatch/domain/options/selections.js';
-import { getSaleState } from '@hobandhatch/domain/saleState.js';
+import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
+import { getSelectionsKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getSaleState } from '@hobandhatch/domain/catalogue/saleState.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { addBasketLine, replaceBasketLine } from '../../../stores/basketStore.js';

@@ -1,6 +1,6 @@
-import { CURRENCY } from '@hobandhatch/domain/money.js';
+import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
-import { sendPage } from '../../../pages/sendPage.js';
+import { sendPage } from '../../../platform/pages/sendPage.js';
 
 export const ASSET_PATH = '/assets/card-fields';
 

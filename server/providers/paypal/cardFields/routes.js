@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments.js';
-import { findCardSetup } from '../../../cards/setups/queries.js';
-import { sendErrorPage } from '../../../pages/sendPage.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { findCardSetup } from '../../../payments/cards/setups/queries.js';
+import { sendErrorPage } from '../../../platform/pages/sendPage.js';
 import { ASSET_PATH, sendCardFieldsPage, sendExpiredPage } from './pages.js';
 
 const PAYPAL_SOURCES = 'https://*.paypal.com https://*.paypalobjects.com https://*.venmo.com';

@@ -1,4 +1,4 @@
-import { parsePounds } from '../../../../domain/money.js';
+import { parsePounds } from '../../../../domain/platform/money.js';
 import { buildErrorResponse, buildReadResponse, generateId, requireRequestId } from './responses.js';
 
 export function createPaymentsApi(orders) {

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { readSessionTokenHash } from '../../accounts/sessions.js';
+import { upsertPushDevice } from './pushQueries.js';
+import { listCurrentOffers } from './queries.js';
+
+export const offerRoutes = [
+  {
+    method: 'get',
+    path: '/offers',
+    access: 'public',
+    handle: async ({ pool, clock }) => ({ items: await listCurrentOffers(pool, clock.now()) }),
+  },
+  {
+    method: 'put',
+    path: '/push-device',
+    access: 'customer',
+    body: z.object({ token: z.string().regex(/^[\w:-]{1,1024}$/), platform: z.enum(['ios', 'android']) }),
+    handle: ({ pool }, { request, body }) => upsertPushDevice(pool, readSessionTokenHash(request), body),
+  },
+];

@@ -1,0 +1,16 @@
+import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { findInvoice } from './queries.js';
+import { sendInvoicePdf } from './sendInvoicePdf.js';
+
+export const invoiceRoutes = [
+  {
+    method: 'get',
+    path: '/invoices/:id/pdf',
+    access: 'customer',
+    async handle({ pool }, { user, params, response }) {
+      const invoice = await findInvoice(pool, params.id);
+      requireFound(invoice?.userId === user.id, params);
+      await sendInvoicePdf(response, invoice);
+    },
+  },
+];

@@ -1,0 +1,57 @@
+import express, { Router } from 'express';
+import { authenticateRequest } from '../../accounts/sessions.js';
+import { readIdempotencyKey } from '../idempotency/idempotencyKeys.js';
+import { createErrorHandler } from './errorHandler.js';
+import { ApiError } from './errors/ApiError.js';
+import { createRateLimits } from './rateLimits.js';
+import { parseRouteInput } from './schemas.js';
+
+const parseJsonBody = express.json({ limit: '1mb' });
+
+async function readRouteInput(context, route, request, response) {
+  const user = route.access === 'public' ? undefined : await authenticateRequest(context, request);
+  if (route.access === 'customer' && !user) throw new ApiError('unauthenticated');
+
+  const { params, query, body } = parseRouteInput(route, request);
+  const idempotencyKey = route.requiresIdempotencyKey && readIdempotencyKey(request, user, { params, body });
+  return { request, response, user, params, query, body, idempotencyKey };
+}
+
+function createRouteHandler(context, route) {
+  const enforceRateLimits = createRateLimits(context, route.rateLimits);
+  return async (request, response) => {
+    const input = await readRouteInput(context, route, request, response);
+    await enforceRateLimits(input);
+
+    response.status(route.status ?? 200).setHeader('Cache-Control', route.cacheControl ?? 'no-store');
+    const result = await route.handle(context, input);
+    if (response.headersSent) return;
+    if (result === undefined) response.status(204).end();
+    else response.json(result);
+  };
+}
+
+/**
+ * Builds an Express router from a route table. A route has:
+ * - `method`, `path`. A path parameter named `id` or `…Id` that is not a UUID gives a 404.
+ * - `access`: 'public' (the session is not read), 'optional' or 'customer'.
+ * - `handle(context, { user, params, query, body, idempotencyKey, request, response })`, which returns the
+ *   JSON body, returns undefined for a 204, or writes `response` itself.
+ * - Optionally `query` and `body` (zod schemas), `status`, `cacheControl`, `requiresIdempotencyKey`,
+ *   `rateLimits` (see `createRateLimits`), and `bodyParser` and `sendError` in place
+ *   of the JSON ones.
+ */
+export function createRouter(context, routes) {
+  const router = Router();
+  for (const route of routes) {
+    if (!['public', 'optional', 'customer'].includes(route.access)) {
+      throw new Error(
+        `access of ${route.path} must be public, optional or customer, received ${route.access}`,
+      );
+    }
+    const bodyParser = route.bodyParser ?? (route.body ? parseJsonBody : []);
+    const errorHandler = route.sendError ? createErrorHandler(context.logger, route.sendError) : [];
+    router[route.method](route.path, bodyParser, createRouteHandler(context, route), errorHandler);
+  }
+  return router;
+}

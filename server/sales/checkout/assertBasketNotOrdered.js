@@ -1,0 +1,20 @@
+import { hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { listUndeductedOrders } from '../baskets/queries.js';
+import { ApiError } from '../../platform/http/errors/ApiError.js';
+
+/**
+ * Prevents two devices from each buying their copy of the account's basket. The caller has locked the account.
+ * A device has seen the purchases deducted by its `basketVersion`, and the unpaid orders in `knownOrderIds`.
+ */
+export async function assertBasketNotOrdered(transaction, userId, { lines, basketVersion, knownOrderIds }) {
+  if (!lines || !basketVersion) return;
+  const isKnownUnpaidOrder = (order) => isAwaitingOnlinePayment(order) && knownOrderIds.includes(order.id);
+  const orders = await listUndeductedOrders(transaction, userId, basketVersion);
+  const duplicate = orders.find(
+    (order) => !isKnownUnpaidOrder(order) && hasCommonProduct(order.lines, lines),
+  );
+  if (duplicate) {
+    throw new ApiError('basket_already_ordered', { orderId: duplicate.id, orderNumber: duplicate.number });
+  }
+}

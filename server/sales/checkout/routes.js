@@ -1,0 +1,37 @@
+import { validatePoNumber } from '@hobandhatch/domain/platform/fieldRules.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { z } from 'zod';
+import { idSchema } from '../../platform/http/schemas.js';
+import { createOrder } from './createOrder.js';
+import { readCheckoutOrders } from './readCheckoutOrders.js';
+import { checkoutSchema } from './schemas.js';
+
+const orderRequestSchema = checkoutSchema
+  .safeExtend({
+    paymentMethod: z.enum([...ONLINE_PAYMENT_METHODS, 'purchaseOrder']),
+    poNumber: z.string().trim().nullish(),
+  })
+  .superRefine(({ paymentMethod, poNumber }, context) => {
+    const message = paymentMethod === 'purchaseOrder' && validatePoNumber(poNumber ?? '');
+    if (message) context.addIssue({ code: 'custom', path: ['poNumber'], message });
+  });
+
+export const checkoutRoutes = [
+  {
+    method: 'get',
+    path: '/checkout',
+    access: 'customer',
+    query: z.object({ orderId: idSchema.optional(), idempotencyKey: z.string().max(255).optional() }),
+    handle: (context, { user, query }) => readCheckoutOrders(context, user, query),
+  },
+  {
+    method: 'post',
+    path: '/orders',
+    access: 'customer',
+    status: 201,
+    requiresIdempotencyKey: true,
+    body: orderRequestSchema,
+    handle: (context, { user, body, idempotencyKey }) =>
+      createOrder(context, { user, checkout: body, idempotencyKey }),
+  },
+];

@@ -1,0 +1,81 @@
+import { queryRow, queryRows } from '../../platform/database/query.js';
+import { buildEventsExpression } from '../../platform/statusEvents/queries.js';
+
+// Counting stops here, so that a long backlog does not slow every staff page.
+const MAX_REQUEST_COUNT = 1000;
+
+const SEARCH_CONDITION = `(request.number = upper($1)
+  OR request.user_id = (SELECT id FROM users WHERE email = $1::citext AND deleted_at IS NULL))`;
+
+/** Returns a condition, ORDER BY and LIMIT for the page of $3 rows that follows the id in $2. */
+function buildPageClause(table, { isOldestFirst }) {
+  const [comparison, direction, start] = isOldestFirst
+    ? ['>', 'ASC', '-infinity']
+    : ['<', 'DESC', 'infinity'];
+  const cursorTime = `coalesce((SELECT created_at FROM ${table} WHERE id = $2), '${start}')`;
+  return `(request.created_at, request.id) ${comparison} (${cursorTime}, $2)
+    ORDER BY request.created_at ${direction}, request.id ${direction} LIMIT $3`;
+}
+
+/**
+ * Returns the queries that quotes, lease requests and service forms share.
+ * `table` has id, number, user_id, status and created_at. In `columns` and `joins` its alias is `request`.
+ */
+export function createRequestQueries({ table, columns, joins = '' }) {
+  const source = `${table} AS request ${joins}`;
+  const requestColumns = `request.id, request.number, request.user_id AS "userId", request.status,
+    request.created_at AS "createdAt", ${buildEventsExpression('request.id')} AS events, ${columns}`;
+  const selectRequests = `SELECT ${requestColumns} FROM ${source}`;
+
+  return {
+    selectRequests,
+
+    /** Returns the request as the API presents it, whoever owns it. */
+    findRequest: (database, id) => queryRow(database, `${selectRequests} WHERE request.id = $1`, [id]),
+
+    lockRequest: (transaction, id) =>
+      queryRow(transaction, `SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [id]),
+
+    listUserRequests: (database, userId, { status, cursor, limit }) =>
+      queryRows(
+        database,
+        `${selectRequests}
+         WHERE request.user_id = $1 AND coalesce(request.status = $4, true)
+           AND ${buildPageClause(table, { isOldestFirst: false })}`,
+        [userId, cursor, limit + 1, status],
+      ),
+
+    /** Lists the requests in `status`, or those whose number or customer's email address is `q`. */
+    listStaffRequests: (database, { status, q, isOldestFirst, cursor, limit }) =>
+      queryRows(
+        database,
+        `SELECT ${requestColumns}, users.name AS "customerName", users.company
+         FROM ${source} JOIN users ON users.id = request.user_id
+         WHERE ${q ? SEARCH_CONDITION : 'request.status = $1'} AND ${buildPageClause(table, { isOldestFirst })}`,
+        [q || status, cursor, limit + 1],
+      ),
+
+    /** Returns an object that maps each of `statuses` to its number of requests. */
+    async countRequestsByStatus(database, statuses) {
+      const { counts } = await queryRow(
+        database,
+        `SELECT json_object_agg(counted_status, (
+           SELECT count(*) FROM (SELECT FROM ${table} WHERE status = counted_status ORDER BY created_at LIMIT $2) AS matched
+         )) AS counts FROM unnest($1::text[]) AS counted_status`,
+        [statuses, MAX_REQUEST_COUNT],
+      );
+      return counts;
+    },
+
+    updateStatus: (transaction, id, status) =>
+      queryRow(transaction, `UPDATE ${table} SET status = $2 WHERE id = $1`, [id, status]),
+
+    deleteUserRequests: (transaction, userId) =>
+      queryRow(
+        transaction,
+        `WITH deleted AS (DELETE FROM ${table} WHERE user_id = $1 RETURNING id)
+         DELETE FROM status_events WHERE resource_id IN (SELECT id FROM deleted)`,
+        [userId],
+      ),
+  };
+}

@@ -1,0 +1,24 @@
+import { createRequestQueries } from '../customerRequests/queries.js';
+import { queryRow } from '../../platform/database/query.js';
+
+export const leaseQueries = createRequestQueries({
+  table: 'lease_requests',
+  joins: 'JOIN orders ON orders.id = order_id',
+  columns: `coalesce(quote_id, order_id) AS "sourceRef", quote_id AS "quoteId", order_id AS "orderId",
+    orders.number AS "orderNumber", lines, total_pence AS "totalPence", term_months AS "termMonths",
+    business_name AS "businessName", company_number AS "companyNumber", years_trading AS "yearsTrading"`,
+});
+
+export const eraseUserLeases = leaseQueries.deleteUserRequests;
+
+export async function insertLease(transaction, lease) {
+  const { id, userId, status, orderId, termMonths, businessName, companyNumber, yearsTrading, createdAt } =
+    lease;
+  await queryRow(
+    transaction,
+    `INSERT INTO lease_requests
+       (id, user_id, status, order_id, term_months, business_name, company_number, years_trading, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    [id, userId, status, orderId, termMonths, businessName, companyNumber, yearsTrading, createdAt],
+  );
+}

@@ -1,0 +1,39 @@
+import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases.js';
+import { z } from 'zod';
+import { checkoutSchema } from '../checkout/schemas.js';
+import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
+import { getRequest } from '../customerRequests/requestLifecycle.js';
+import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
+import { createLease } from './createLease.js';
+import { decideLease } from './decideLease.js';
+import { leaseType } from './leaseType.js';
+
+const leaseRequestSchema = checkoutSchema.safeExtend({
+  termMonths: z.literal(LEASE_TERMS_MONTHS),
+  businessName: createRuleSchema(leaseRules.businessName).trim(),
+  companyNumber: createOptionalRuleSchema(leaseRules.companyNumber),
+  yearsTrading: createRuleSchema((years) => leaseRules.yearsTrading(String(years)), z.number()),
+});
+
+export const leaseRoutes = [
+  {
+    method: 'post',
+    path: '/lease-requests',
+    access: 'customer',
+    status: 201,
+    requiresIdempotencyKey: true,
+    body: leaseRequestSchema,
+    handle: createLease,
+  },
+  ...createReadRoutes('/lease-requests', leaseType),
+  {
+    method: 'post',
+    path: '/lease-requests/:id/withdraw',
+    access: 'customer',
+    async handle(context, { user, params }) {
+      const reference = { id: params.id, userId: user.id };
+      await decideLease(context, { ...reference, status: 'withdrawn' });
+      return getRequest(context.pool, leaseType, reference);
+    },
+  },
+];

@@ -1,0 +1,74 @@
+import { parsePostcode } from '@hobandhatch/domain/platform/postcodes.js';
+import { quoteRules } from '@hobandhatch/domain/sales/quotes.js';
+import { z } from 'zod';
+import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
+import { getRequest } from '../customerRequests/requestLifecycle.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
+import { linesSchema } from '../pricing/schemas.js';
+import { createQuote } from './createQuote.js';
+import { acceptQuote, declineQuote } from './decideQuote.js';
+import { expireQuotes } from './expireQuotes.js';
+import { quoteType } from './quoteType.js';
+import { sendQuotePdf } from './sendQuotePdf.js';
+
+const quoteRequestSchema = z.object({
+  lines: linesSchema.min(1),
+  postcode: createRuleSchema(quoteRules.postcode)
+    .transform((text) => parsePostcode(text).formatted)
+    .nullish(),
+  note: createOptionalRuleSchema(quoteRules.note),
+});
+
+/** Makes `route` expire the customer's overdue quotes first, so that its answer never waits for the job. */
+function addExpiryCheck(route) {
+  return {
+    ...route,
+    async handle(context, input) {
+      await expireQuotes(context, input.user.id);
+      return route.handle(context, input);
+    },
+  };
+}
+
+function createDecisionRoute(path, decideQuote) {
+  return {
+    method: 'post',
+    path,
+    access: 'customer',
+    async handle(context, { user, params, body }) {
+      const reference = { id: params.id, userId: user.id };
+      await runInTransaction(context.pool, (transaction) =>
+        decideQuote(context, transaction, { ...body, ...reference }),
+      );
+      return getRequest(context.pool, quoteType, reference);
+    },
+  };
+}
+
+export const quoteRoutes = [
+  {
+    method: 'post',
+    path: '/quotes',
+    access: 'customer',
+    status: 201,
+    requiresIdempotencyKey: true,
+    body: quoteRequestSchema,
+    handle: createQuote,
+  },
+  ...createReadRoutes('/quotes', quoteType).map(addExpiryCheck),
+  {
+    ...createDecisionRoute('/quotes/:id/accept', acceptQuote),
+    body: z.object({ expectedTotalPence: z.int().min(0).optional() }),
+  },
+  createDecisionRoute('/quotes/:id/decline', declineQuote),
+  {
+    method: 'get',
+    path: '/quotes/:id/pdf',
+    access: 'customer',
+    async handle({ pool }, { user, params, response }) {
+      const quote = await getRequest(pool, quoteType, { id: params.id, userId: user.id });
+      await sendQuotePdf(pool, response, { quote, user });
+    },
+  },
+];

@@ -1,0 +1,32 @@
+import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
+import { findPricingEvent } from '@hobandhatch/domain/sales/quotes.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { sendPdf } from '../../platform/pdf/sendPdf.js';
+import { getSettings } from '../../shop/settings/queries.js';
+
+export async function sendQuotePdf(database, response, { quote, user }) {
+  const { number, status, lines, totals, postcode, expiresAt } = quote;
+  if (!totals || status === 'declined') throw new ApiError('quote_not_open', { status });
+  const { seller } = await getSettings(database, ['seller']);
+  const pricing = findPricingEvent(quote);
+  await sendPdf(response, {
+    title: 'Quote',
+    number,
+    seller,
+    issuedAt: pricing.createdAt,
+    details: { 'Quote date': formatDate(pricing.createdAt), 'Valid until': formatDate(expiresAt) },
+    parties: [
+      { heading: 'Prepared for', lines: [user.company, user.name, user.email].filter(Boolean) },
+      { heading: 'Delivery postcode', lines: [postcode] },
+    ],
+    lines,
+    deliveryPence: totals.delivery,
+    notes: [
+      pricing.note,
+      isOutsideVatArea(postcode) &&
+        'Zero-rated as an export. VAT applies if the goods are collected instead.',
+      'Subject to stock when ordered. This is not a VAT invoice.',
+    ].filter(Boolean),
+  });
+}

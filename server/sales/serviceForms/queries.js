@@ -1,0 +1,34 @@
+import { createRequestQueries } from '../customerRequests/queries.js';
+import { queryRow, queryRows } from '../../platform/database/query.js';
+import { deleteUserUploads } from '../uploads/queries.js';
+
+export const serviceFormQueries = createRequestQueries({
+  table: 'service_forms',
+  columns: `kind, order_id AS "orderId", (SELECT number FROM orders WHERE id = request.order_id) AS "orderNumber",
+    line ->> 'lineId' AS "lineId", line, quantity AS qty, reason, description, photo_keys AS "photoKeys"`,
+});
+
+/** Returns the forms about an order, oldest first. */
+export function listOrderForms(database, orderId) {
+  return queryRows(
+    database,
+    `${serviceFormQueries.selectRequests} WHERE order_id = $1 ORDER BY request.created_at, request.number`,
+    [orderId],
+  );
+}
+
+export async function eraseUserServiceForms(transaction, userId) {
+  await serviceFormQueries.deleteUserRequests(transaction, userId);
+  await deleteUserUploads(transaction, userId);
+}
+
+export async function insertServiceForm(transaction, form) {
+  const { id, userId, status, kind, orderId, line, qty, reason, description, photoKeys, createdAt } = form;
+  await queryRow(
+    transaction,
+    `INSERT INTO service_forms
+       (id, user_id, status, kind, order_id, line, quantity, reason, description, photo_keys, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+    [id, userId, status, kind, orderId, line, qty, reason, description, photoKeys, createdAt],
+  );
+}

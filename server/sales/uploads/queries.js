@@ -1,0 +1,31 @@
+import { queryRow, queryRows } from '../../platform/database/query.js';
+
+export function insertUpload(database, { userId, content, createdAt }) {
+  return queryRow(
+    database,
+    'INSERT INTO uploads (user_id, content, created_at) VALUES ($1, $2, $3) RETURNING key',
+    [userId, content, createdAt],
+  );
+}
+
+export function findUpload(database, userId, key) {
+  return queryRow(database, 'SELECT content FROM uploads WHERE user_id = $1 AND key = $2', [userId, key]);
+}
+
+/** Keeps the account's uploads `keys` from being deleted as abandoned. Returns the keys that exist. */
+export async function attachUploads(transaction, userId, keys) {
+  const rows = await queryRows(
+    transaction,
+    'UPDATE uploads SET is_attached = true WHERE user_id = $1 AND key = ANY($2) RETURNING key',
+    [userId, keys],
+  );
+  return rows.map((row) => row.key);
+}
+
+export async function deleteUnattachedUploads(database, createdBefore) {
+  await queryRow(database, 'DELETE FROM uploads WHERE NOT is_attached AND created_at < $1', [createdBefore]);
+}
+
+export async function deleteUserUploads(database, userId) {
+  await queryRow(database, 'DELETE FROM uploads WHERE user_id = $1', [userId]);
+}

@@ -1,0 +1,67 @@
+import { importCatalogue } from '../../../../server/catalogue/import/importCatalogue.js';
+import { findProductBySku } from '../../../support/catalogueFiles.js';
+import {
+  buildCheckout,
+  buildRequestLine,
+  createCustomer,
+  createOrder,
+  createProduct,
+} from '../../../support/factories.js';
+import { setUpShop } from '../../../support/setUpShop.js';
+
+const shop = setUpShop();
+const ROUND_COUNT = 15;
+
+test('a stock count keeps reservations, and a new price leaves existing orders alone', async () => {
+  const product = await createProduct(shop, { stock: 5 });
+  const customer = await createCustomer(shop);
+  const order = await createOrder(customer, [buildRequestLine(product, 3)]);
+  const importStock = async (stock) => {
+    await importCatalogue(shop.context, {
+      products: [{ sku: product.sku, stock, priceExVatPence: 150_000 }],
+    });
+    return (await findProductBySku(shop, product.sku)).stock;
+  };
+
+  expect(await importStock(10)).toBe(7);
+  expect(await importStock(1)).toBe(0);
+  expect((await customer.get(`/orders/${order.id}`)).body.totals).toEqual(order.totals);
+  await customer.post(`/orders/${order.id}/cancel`).expect(200);
+  expect((await findProductBySku(shop, product.sku)).stock).toBe(1);
+});
+
+test('imports run beside orders that sell out and cancel, without a deadlock or a lost reservation', async () => {
+  const products = [];
+  for (let index = 0; index < 8; index += 1) products.push(await createProduct(shop, { stock: 1 }));
+  const lines = products.map((product) => buildRequestLine(product));
+
+  async function orderRepeatedly(customer) {
+    const checkout = await buildCheckout(customer, lines);
+    for (let round = 0; round < ROUND_COUNT; round += 1) {
+      const { status, body } = await customer.post('/orders', checkout);
+      expect([201, 409]).toContain(status);
+      if (status === 201) await customer.post(`/orders/${body.id}/cancel`).expect(200);
+    }
+  }
+  async function importRepeatedly(buildFields) {
+    for (let round = 0; round < ROUND_COUNT; round += 1) {
+      await importCatalogue(shop.context, {
+        products: products.toReversed().map(({ sku }) => ({ sku, ...buildFields(round) })),
+      });
+    }
+  }
+  const customers = [await createCustomer(shop), await createCustomer(shop)];
+  await Promise.all([
+    ...customers.map(orderRepeatedly),
+    importRepeatedly((round) => ({ stock: 1 + (round % 2) })),
+    importRepeatedly((round) => ({ brand: `Brand ${round}` })),
+  ]);
+
+  const { body } = await shop.guest.get('/products', { brand: `Brand ${ROUND_COUNT - 1}`, inStock: true });
+  expect(body.items.map(({ stock }) => stock)).toEqual(Array(8).fill(1));
+});
+
+test('two imports of one new SKU create one product', async () => {
+  const [first, second] = await Promise.all([1, 2].map(() => createProduct(shop, { sku: 'TWICE-1' })));
+  expect(first.id).toBe(second.id);
+});

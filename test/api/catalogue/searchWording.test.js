@@ -1,0 +1,91 @@
+import { importCatalogue } from '../../../server/catalogue/import/importCatalogue.js';
+import { readSuccessBody } from '../../support/apiClient.js';
+import { setUpShop } from '../../support/setUpShop.js';
+
+const shop = setUpShop();
+
+const CATEGORIES = [
+  { id: 'other', name: 'Slicers & blenders' },
+  { id: 'drinks', name: 'Beverages' },
+  { id: 'coffee', name: 'Coffee machines', parentId: 'drinks' },
+];
+const GAS_TYPE = {
+  id: 'gas',
+  name: 'Gas type',
+  kind: 'select',
+  choices: [
+    { id: 'natural', label: 'Natural' },
+    { id: 'lpg', label: 'LPG' },
+  ],
+};
+const PRODUCTS = [
+  { sku: 'R-1', title: 'Six-burner range', powerType: 'gas', options: [GAS_TYPE] },
+  { sku: 'R-2', title: '4 burner range, 600 mm', powerType: 'electric' },
+  { sku: 'F-1', title: 'Twin tank fryer, 18 litres' },
+  { sku: 'F-2', title: 'Fryer 8L' },
+  { sku: 'T-1', title: 'Wall table with undershelf, 1,200 mm' },
+  { sku: 'P-1', title: 'Stockpot' },
+  { sku: 'B-1', title: 'Wet bain-marie' },
+  { sku: 'C-1', title: 'Bottle cooler', reviews: [{ authorDisplay: 'Test Chef', rating: 5 }] },
+  { sku: 'C-2', title: 'Upright fridge' },
+  { sku: 'E-1', title: 'Two-group espresso maker', categoryId: 'coffee' },
+  { sku: 'S-1', title: 'Door gasket', type: 'spare', compatibleWith: ['C-2'] },
+].map((product) => ({ categoryId: 'other', ...product }));
+
+const getList = (q) => readSuccessBody(shop.guest.get('/products', { q }));
+const listSkus = ({ items }) => items.map((item) => item.sku);
+
+beforeAll(() => importCatalogue(shop.context, { categories: CATEGORIES, products: PRODUCTS }));
+
+test.each([
+  ['6 burner', ['R-1']],
+  ['four ring cooker', ['R-2']],
+  ['double fryer', ['F-1']],
+  ['18l fryer', ['F-1']],
+  ['8 litre fryer', ['F-2']],
+  ['1200mm table', ['T-1']],
+  ['table 1,200', ['T-1']],
+  ['bainmarie', ['B-1']],
+  ['gas range', ['R-1']],
+  ['lpg range', ['R-1']],
+  ['coffee machine', ['E-1']],
+  ['beverages', ['E-1']],
+  ['slicer', []],
+  ['fridge', ['C-2', 'C-1', 'S-1']],
+  ['door seal for my fridge', ['S-1']],
+  ['c-2', ['C-2', 'S-1']],
+])('matches %j as typed', async (q, expectedSkus) => {
+  const list = await getList(q);
+  expect(listSkus(list)).toEqual(expectedSkus);
+  expect(list.correctedQuery).toBeUndefined();
+});
+
+test.each([
+  ['deep fat fryer', 'fryer', ['F-1', 'F-2']],
+  ['commercial twin fryr', 'twin fryer', ['F-1']],
+  ['upright table', 'table', ['T-1']],
+  ['stock pot', 'stockpot', ['P-1']],
+  ['bottle fryar', 'bottle', ['C-1']],
+  ['xylophone 600', undefined, []],
+  ['fryer-9000', undefined, []],
+])('reads %j as %j', async (q, expectedQuery, expectedSkus) => {
+  const list = await getList(q);
+  expect(listSkus(list)).toEqual(expectedSkus);
+  expect(list.correctedQuery).toBe(expectedQuery);
+});
+
+test("a spare follows its model's new title", async () => {
+  const model = { sku: 'M-1', title: 'Rotisserie', categoryId: 'other' };
+  const spare = { sku: 'S-2', title: 'Spit', categoryId: 'other', type: 'spare', compatibleWith: ['M-1'] };
+  await importCatalogue(shop.context, { products: [model, spare] });
+  await importCatalogue(shop.context, { products: [{ ...model, title: 'Roaster' }] });
+  expect(listSkus(await getList('roaster'))).toEqual(['M-1', 'S-2']);
+  expect(listSkus(await getList('rotisserie'))).toEqual([]);
+});
+
+test("a product follows its category's new name", async () => {
+  const products = [{ sku: 'K-1', title: 'Cleaver', categoryId: 'blades' }];
+  await importCatalogue(shop.context, { categories: [{ id: 'blades', name: 'Knives' }], products });
+  await importCatalogue(shop.context, { categories: [{ id: 'blades', name: 'Butchery' }], products });
+  expect(listSkus(await getList('butchery'))).toEqual(['K-1']);
+});
