@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient.js';
 import { CrashFallback } from './components/CrashFallback.js';
-import { ServicesContext, useServices } from './hooks/useServices.js';
+import { ServicesContext, useServices } from './services/useServices.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
 import { LaunchScreen } from './screens/LaunchScreen.js';
 import { startApp } from './startApp.js';

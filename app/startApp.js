@@ -1,6 +1,6 @@
 import { loadAsync } from 'expo-font';
 import { configureApiClient } from './api/client.js';
-import { startPurchaseSync } from './api/purchase/startPurchaseSync.js';
+import { startPurchaseSync } from './purchase/startPurchaseSync.js';
 import { startQueryClient } from './api/queryClient.js';
 import { hydrateStores } from './stores/createPersistedStore.js';
 import { restoreSession } from './stores/sessionStore.js';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../services/useServices.js';
 import { api } from './client.js';
 
 const MAX_FILE_NAME_LENGTH = 80;

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useServices } from '../hooks/useServices.js';
+import { useServices } from '../services/useServices.js';
 import { useUser } from '../stores/sessionStore.js';
 import { getAccountQueryKey, invalidateAccountQueries } from './accountQueries.js';
 import { api } from './client.js';

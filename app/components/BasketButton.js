@@ -1,4 +1,4 @@
-import { navigateToTab } from '../navigation/rootNavigation.js';
+import { navigateToTab } from '../services/rootNavigation.js';
 import { useBasketItemCount } from '../stores/basketStore.js';
 import { IconButton } from './IconButton.js';
 

@@ -6,7 +6,7 @@ import { resolveApiUrl } from '../api/client.js';
 import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 
-/** Lists the addresses of a picture, best first. Lists have usually cached the card size of a full picture. */
+/** Lists the addresses of an image, best first. Lists have usually cached the card size of a full image. */
 function listSources(url, size) {
   if (!url) return [];
   if (!url.startsWith('/')) return [url];
@@ -14,7 +14,7 @@ function listSources(url, size) {
 }
 
 /**
- * A whole picture on a tinted tile, which `style` sizes. A missing or failed picture shows an icon.
+ * A whole image on a tinted tile, which `style` sizes. A missing or failed image shows an icon.
  * `size` selects the stored variant: thumbnail (200 px), card (520 px) or full (1,200 px).
  */
 export function ProductImage({ url, size = 'thumbnail', label = '', style }) {

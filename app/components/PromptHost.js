@@ -19,10 +19,10 @@ export function PromptHost() {
     message,
     confirmLabel = 'OK',
     cancelLabel,
-    answer,
+    respond,
   } = prompt;
   return (
-    <Sheet key={id} isOpen label={title} onClose={() => answer(false)}>
+    <Sheet key={id} isOpen label={title} onClose={() => respond(false)}>
       <Stack style={styles.summary}>
         <IconDisc name={icon} tone={tone} size={64} />
         <Heading variant="title" isCentered>
@@ -35,9 +35,9 @@ export function PromptHost() {
       <Button
         label={confirmLabel}
         variant={tone === 'danger' && cancelLabel ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
+        onPress={() => respond(true)}
       />
-      {cancelLabel && <Button label={cancelLabel} variant="text" onPress={() => answer(false)} />}
+      {cancelLabel && <Button label={cancelLabel} variant="text" onPress={() => respond(false)} />}
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { invalidateOffers } from '../api/offers.js';
 import { usePushRegistrationQuery } from '../api/pushDevice.js';
 import { useSessionStore } from '../stores/sessionStore.js';
-import { useServices } from './useServices.js';
+import { useServices } from '../services/useServices.js';
 
 /** Registers an opted-in device, unregisters it on opt-out or sign-out, and opens the offer of a tapped push. */
 export function usePushNotifications() {

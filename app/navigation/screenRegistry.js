@@ -1,42 +1,53 @@
-import { AccountScreen } from '../screens/account/AccountScreen.js';
 import { accountScreens } from '../screens/account/screens.js';
-import { BasketScreen } from '../screens/basket/BasketScreen.js';
+import { basketScreens } from '../screens/basket/screens.js';
+import { cardScreens } from '../screens/cards/screens.js';
 import { catalogueScreens } from '../screens/catalogue/screens.js';
 import { checkoutScreens } from '../screens/checkout/screens.js';
-import { DocumentScreen } from '../screens/documents/DocumentScreen.js';
+import { collectionScreens } from '../screens/collection/screens.js';
+import { compareScreens } from '../screens/compare/screens.js';
+import { documentScreens } from '../screens/documents/screens.js';
 import { helpScreens } from '../screens/help/screens.js';
-import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { homeScreens } from '../screens/home/screens.js';
 import { leaseScreens } from '../screens/leases/screens.js';
 import { offerScreens } from '../screens/offers/screens.js';
 import { orderScreens } from '../screens/orders/screens.js';
 import { productScreens } from '../screens/product/screens.js';
 import { quoteScreens } from '../screens/quotes/screens.js';
-import { ScannerScreen } from '../screens/scanner/ScannerScreen.js';
-import { SearchScreen } from '../screens/search/SearchScreen.js';
+import { scannerScreens } from '../screens/scanner/screens.js';
+import { searchScreens } from '../screens/search/screens.js';
 import { serviceFormScreens } from '../screens/serviceForms/screens.js';
+import { voiceScreens } from '../screens/voice/screens.js';
 import { wishlistScreens } from '../screens/wishlist/screens.js';
 
-/** Both tables map a route name to `{ component, path?, requiresSignIn? }`. `path` is the screen's link. */
-export const tabScreens = {
-  Home: { component: HomeScreen, path: '' },
-  Search: { component: SearchScreen, path: 'search' },
-  Scan: { component: ScannerScreen, path: 'scan' },
-  Basket: { component: BasketScreen, path: 'basket' },
-  Account: { component: AccountScreen, path: 'account' },
+/**
+ * Maps a route name to `{ component, path?, requiresSignIn?, isTab? }`. `path` is the screen's link.
+ * The tab bar shows the tabs in this order.
+ */
+const screens = {
+  ...homeScreens,
+  ...searchScreens,
+  ...scannerScreens,
+  ...basketScreens,
+  ...accountScreens,
+  ...cardScreens,
+  ...catalogueScreens,
+  ...checkoutScreens,
+  ...collectionScreens,
+  ...compareScreens,
+  ...documentScreens,
+  ...helpScreens,
+  ...leaseScreens,
+  ...offerScreens,
+  ...orderScreens,
+  ...productScreens,
+  ...quoteScreens,
+  ...serviceFormScreens,
+  ...voiceScreens,
+  ...wishlistScreens,
 };
 
-export const stackScreens = {
-  ...catalogueScreens,
-  ...productScreens,
-  ...wishlistScreens,
-  ...checkoutScreens,
-  ...orderScreens,
-  ...quoteScreens,
-  ...leaseScreens,
-  ...serviceFormScreens,
-  ...offerScreens,
-  ...accountScreens,
-  ...helpScreens,
-  // It has no link, which would let anyone show their own PDF inside the app.
-  Document: { component: DocumentScreen },
-};
+const filterScreens = (predicate) =>
+  Object.fromEntries(Object.entries(screens).filter(([, screen]) => predicate(screen)));
+
+export const tabScreens = filterScreens(({ isTab }) => isTab);
+export const stackScreens = filterScreens(({ isTab }) => !isTab);

@@ -34,25 +34,25 @@ export function resetCheckoutChoice() {
   updateCheckoutChoice(DEFAULT_CHOICE);
 }
 
-export function getDraft(sourceId) {
+export function getCheckoutDraft(sourceId) {
   return useCheckoutStore.getState().drafts[sourceId] ?? {};
 }
 
 /** Resolves once the draft is in the device's storage. */
-export function updateDraft(sourceId, changes) {
+export function updateCheckoutDraft(sourceId, changes) {
   return useCheckoutStore.setState(({ drafts }) => ({
     drafts: { ...drafts, [sourceId]: { ...drafts[sourceId], ...changes } },
   }));
 }
 
-export function deleteDraft(sourceId) {
+export function deleteCheckoutDraft(sourceId) {
   const { [sourceId]: deletedDraft, ...drafts } = useCheckoutStore.getState().drafts;
   useCheckoutStore.setState({ drafts });
 }
 
 export function deleteOrderDrafts(orderId) {
   for (const [sourceId, draft] of Object.entries(useCheckoutStore.getState().drafts)) {
-    if (draft.orderId === orderId) deleteDraft(sourceId);
+    if (draft.orderId === orderId) deleteCheckoutDraft(sourceId);
   }
 }
 

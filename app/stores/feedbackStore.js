@@ -9,13 +9,13 @@ let promptCount = 0;
  * Resolves to true when the customer confirms. Without `cancelLabel` it has one button.
  */
 export function showPrompt(options) {
-  useFeedbackStore.getState().prompt?.answer(false);
+  useFeedbackStore.getState().prompt?.respond(false);
   return new Promise((resolve) => {
-    const answer = (isConfirmed) => {
+    const respond = (isConfirmed) => {
       useFeedbackStore.setState({ prompt: null });
       resolve(isConfirmed);
     };
-    useFeedbackStore.setState({ prompt: { ...options, id: ++promptCount, answer } });
+    useFeedbackStore.setState({ prompt: { ...options, id: ++promptCount, respond } });
   });
 }
 
@@ -29,7 +29,7 @@ export function showToast(message, action) {
   useFeedbackStore.setState({ toast: { message, action, icon: 'checkmark-circle' } });
 }
 
-/** Says briefly why the customer has to wait. */
+/** Shows briefly why the customer has to wait. */
 export function showWaitToast(message) {
   useFeedbackStore.setState({ toast: { message, icon: 'hourglass-outline' } });
 }

@@ -1,4 +1,4 @@
-/** Colours that are the same in both schemes: the brand, and whatever lies on the brand or on a picture. */
+/** Colours that are the same in both schemes: the brand, and whatever lies on the brand or on an image. */
 export const fixedColors = {
   brand: '#7A1FD6',
   brandGradient: ['#4A0D8C', '#7A1FD6'],

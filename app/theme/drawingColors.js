@@ -1,4 +1,4 @@
-/** The materials of the configurator's drawing. Like a product picture, it is on a pale tile in both schemes. */
+/** The materials of the configurator's drawing. Like a product image, it is on a pale tile in both schemes. */
 export const drawingColors = {
   steelHighlight: '#FFFFFF',
   steelLight: '#EDEFF4',

@@ -102,7 +102,7 @@ test('a denied camera permission offers the settings and opens no camera', async
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   const result = takePhoto();
   await waitFor(() => expect(useFeedbackStore.getState().prompt?.confirmLabel).toBe('Open Settings'));
-  useFeedbackStore.getState().prompt.answer(false);
+  useFeedbackStore.getState().prompt.respond(false);
   expect(await result).toEqual([]);
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform, Text } from 'react-native';
-import { ScaleDrawing } from '../../app/screens/configurator/drawing/ScaleDrawing.js';
+import { ScaleDrawing } from '../../app/screens/product/configurator/drawing/ScaleDrawing.js';
 import { OptionField } from '../../app/screens/product/options/OptionField.js';
 import { useOptionEditor } from '../../app/screens/product/options/useOptionEditor.js';
 import { DRAWING_PARTS } from '../../domain/catalogue/options/drawingParts.js';

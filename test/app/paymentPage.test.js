@@ -1,6 +1,6 @@
 /** Runs expo-web-browser's own JavaScript, which differs by platform, over a mock of its native module. */
 import { AppState, Linking, Platform } from 'react-native';
-import { runPaymentPage } from '../../app/api/purchase/paymentPage.js';
+import { runPaymentPage } from '../../app/purchase/paymentPage.js';
 import { showPrompt } from '../../app/stores/feedbackStore.js';
 
 jest.mock('expo-web-browser', () => {

@@ -6,7 +6,7 @@ import { Text } from 'react-native';
 import { api, RequestError } from '../../app/api/client.js';
 import { queryClient } from '../../app/api/queryClient.js';
 import { App } from '../../app/App.js';
-import { navigateToTab, navigationRef } from '../../app/navigation/rootNavigation.js';
+import { navigateToTab, navigationRef } from '../../app/services/rootNavigation.js';
 import { stackScreens, tabScreens } from '../../app/navigation/screenRegistry.js';
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `hobandhatch://${path}` }));

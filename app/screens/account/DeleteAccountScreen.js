@@ -2,7 +2,7 @@ import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSe
 import { useDeleteAccountMutation } from '../../api/account.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { endSession } from '../../stores/sessionStore.js';
 import { CURRENT_PASSWORD_FIELD } from './accountFields.js';
 import { FormScreen } from './FormScreen.js';

@@ -9,7 +9,7 @@ import { QueryScreen } from '../../components/QueryState.js';
 import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
 import { Heading, Text } from '../../components/Text.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { FormScreen } from './FormScreen.js';
 

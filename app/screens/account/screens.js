@@ -1,3 +1,4 @@
+import { AccountScreen } from './AccountScreen.js';
 import { AddressesScreen } from './AddressesScreen.js';
 import { AddressFormScreen } from './AddressFormScreen.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
@@ -8,6 +9,7 @@ import { PublicSectorScreen } from './PublicSectorScreen.js';
 import { SignInScreen } from './SignInScreen.js';
 
 export const accountScreens = {
+  Account: { component: AccountScreen, path: 'account', isTab: true },
   SignIn: { component: SignInScreen, path: 'sign-in' },
   PasswordReset: { component: PasswordResetScreen, path: 'forgotten-password' },
   Profile: { component: ProfileScreen, path: 'account/profile', requiresSignIn: true },

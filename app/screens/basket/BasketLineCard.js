@@ -8,7 +8,7 @@ import { Row } from '../../components/Stack.js';
 import { Touchable } from '../../components/Touchable.js';
 import { removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
 import { createStyles } from '../../theme/theme.js';
-import { useEditOptions } from '../product/useEditOptions.js';
+import { useEditOptions } from '../../hooks/useEditOptions.js';
 import { LineChange } from './LineChange.js';
 import { QuantitySheet } from './QuantitySheet.js';
 

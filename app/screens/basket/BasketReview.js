@@ -4,9 +4,9 @@ import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { createContext, use } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
-import { useBasketPriceQuery } from '../../api/checkout.js';
+import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 import { useShopQuery } from '../../api/shop.js';
-import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
+import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { useFulfilment } from '../checkout/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };

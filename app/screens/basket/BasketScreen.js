@@ -1,5 +1,5 @@
 import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
-import { useBasketSyncQuery } from '../../api/checkout.js';
+import { useBasketSyncQuery } from '../../purchase/checkoutQueries.js';
 import { Card } from '../../components/Card.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -7,11 +7,11 @@ import { Totals } from '../../components/Totals.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useBasketStore } from '../../stores/basketStore.js';
 import { UnresolvedOrders } from '../checkout/UnresolvedOrders.js';
-import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
+import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { BasketLineCard } from './BasketLineCard.js';
 import { BasketReviewProvider, useBasketReview } from './BasketReview.js';
 import { CheckoutBar } from './CheckoutBar.js';
-import { EmptyBasket } from './EmptyBasket.js';
+import { EmptyBasket } from '../../components/EmptyBasket.js';
 import { PriceChangesNotice } from './PriceChangesNotice.js';
 import { QuoteAndLeaseCard } from './QuoteAndLeaseCard.js';
 

@@ -3,7 +3,7 @@ import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useCardsQuery } from '../../api/cards.js';
-import { usePaymentMethodsQuery } from '../../api/checkout.js';
+import { usePaymentMethodsQuery } from '../../purchase/checkoutQueries.js';
 import { Button } from '../../components/Button.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
@@ -12,7 +12,7 @@ import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { createStyles } from '../../theme/theme.js';
 import { useBasketReview } from './BasketReview.js';
 
-/** Says what has to be resolved before checkout, if anything. */
+/** Describes what has to be resolved before checkout, if anything. */
 function describeRequirement({ changedLines, excessLineCount }) {
   if (excessLineCount > 0) {
     return `An order holds up to ${MAX_BASKET_LINES} different items. Remove ${excessLineCount} to check out.`;

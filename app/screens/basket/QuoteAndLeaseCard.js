@@ -4,7 +4,7 @@ import { MenuRow } from '../../components/MenuRow.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { useBasketStore } from '../../stores/basketStore.js';
 import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
-import { useRequestQuote } from '../quotes/useRequestQuote.js';
+import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
 function QuoteAndLeaseRows({ postcode, isLeasable, replacesOrderId, unresolvedOrders }) {
   const requireSignIn = useRequireSignIn();

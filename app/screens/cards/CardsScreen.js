@@ -1,6 +1,7 @@
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { useRef, useState } from 'react';
-import { useCardsQuery, useSaveCardMutation } from '../../api/cards.js';
+import { useCardsQuery } from '../../api/cards.js';
+import { useSaveCardMutation } from '../../purchase/addCard.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';

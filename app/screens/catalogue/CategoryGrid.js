@@ -32,20 +32,20 @@ function CategoryTiles({ categories }) {
   if (categories.length === 0) {
     return <EmptyState icon="grid-outline" title="No products yet" message="Please look again later." />;
   }
-  const hasPictures = categories.some((category) => category.imageUrl);
-  const minTileWidth = (hasPictures ? MIN_TILE_WIDTH : MIN_PLAIN_TILE_WIDTH) * Math.max(1, fontScale);
+  const hasImages = categories.some((category) => category.imageUrl);
+  const minTileWidth = (hasImages ? MIN_TILE_WIDTH : MIN_PLAIN_TILE_WIDTH) * Math.max(1, fontScale);
   const width = `${100 / calculateColumnCount(categories.length, contentWidth, minTileWidth)}%`;
   return (
     <View style={styles.grid}>
       {categories.map(({ id, name, imageUrl }) => (
         <View key={id} style={[styles.cell, { width }]}>
           <Card onPress={() => navigation.navigate('Category', { categoryId: id })} style={styles.tile}>
-            {hasPictures && <ProductImage url={imageUrl} size="card" style={styles.image} />}
-            <Row gap="xs" style={hasPictures ? styles.label : styles.plainLabel}>
-              <Text variant="bodyStrong" isCentered={hasPictures}>
+            {hasImages && <ProductImage url={imageUrl} size="card" style={styles.image} />}
+            <Row gap="xs" style={hasImages ? styles.label : styles.plainLabel}>
+              <Text variant="bodyStrong" isCentered={hasImages}>
                 {name}
               </Text>
-              {!hasPictures && <Icon name="chevron-forward" size={18} color="primary" />}
+              {!hasImages && <Icon name="chevron-forward" size={18} color="primary" />}
             </Row>
           </Card>
         </View>

@@ -1,12 +1,12 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { hasUnresolvedPayment, isAwaitingProvider, isOrderPlaced } from '../../api/purchase/draftOrder.js';
-import { finishPurchase } from '../../api/purchase/finishPurchase.js';
-import { usePurchase } from '../../api/purchase/usePurchase.js';
+import { hasUnresolvedPayment, isAwaitingProvider, isOrderPlaced } from '../../purchase/draftOrder.js';
+import { finishPurchase } from '../../purchase/finishPurchase.js';
+import { usePurchase } from '../../purchase/usePurchase.js';
 import { getSource, markOrderReported, useCheckoutStore } from '../../stores/checkoutStore.js';
 import { showWaitToast } from '../../stores/feedbackStore.js';
 import { NewOrderCheckout } from './NewOrderCheckout.js';
-import { PaymentProgress } from './payment/PaymentProgress.js';
+import { PaymentProgress } from './PaymentProgress.js';
 import { usePaymentSelection } from './payment/usePaymentChoice.js';
 import { PendingOrderCheckout } from './PendingOrderCheckout.js';
 import { replaceCheckout } from './replaceCheckout.js';

@@ -1,7 +1,7 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { Notice } from '../../components/Notice.js';
-import { useRequestQuote } from '../quotes/useRequestQuote.js';
+import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
 function describeDelivery({ chargePence, isPallet, isQuoted, estimatedArrivalDate }, quote) {
   const service = isPallet ? 'pallet delivery' : 'delivery';

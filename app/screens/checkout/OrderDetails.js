@@ -1,6 +1,6 @@
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
+import { hasUnresolvedPayment } from '../../purchase/draftOrder.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Totals } from '../../components/Totals.js';
 

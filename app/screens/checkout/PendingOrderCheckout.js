@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasUnresolvedPayment } from '../../api/purchase/draftOrder.js';
+import { hasUnresolvedPayment } from '../../purchase/draftOrder.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryScreen } from '../../components/QueryState.js';

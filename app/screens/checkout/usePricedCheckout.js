@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useBasketPriceQuery } from '../../api/checkout.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 
-/** Says what the customer must change before this checkout can be paid, if anything. */
+/** Describes what the customer must change before this checkout can be paid, if anything. */
 function describeRequirement(fulfilment, { isDeliveryByQuote, hasChanges }) {
   if (!fulfilment.addressesQuery.data) return undefined;
   if (!fulfilment.isComplete)

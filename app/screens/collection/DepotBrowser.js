@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useServices } from '../../services/useServices.js';
 import { createStyles } from '../../theme/theme.js';
 import { DepotCard } from './DepotCard.js';
 import { usePosition } from './usePosition.js';

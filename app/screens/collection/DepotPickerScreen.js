@@ -1,5 +1,5 @@
 import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
-import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
+import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { DepotBrowser } from './DepotBrowser.js';
 
 /** Chooses the depot that the basket, or the quote `quoteId`, is collected from. */

@@ -9,7 +9,7 @@ import { Spinner } from '../../components/Spinner.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import {
   clearComparedProducts,
   COMPARE_LIMITS,

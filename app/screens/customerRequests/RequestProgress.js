@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice.js';
 import { Receipt } from '../../components/Receipt.js';
 import { StatusTimeline } from '../../components/StatusTimeline.js';
 
-/** Says where `request` stands. `wording` is `{ icon, title, message, amount? }`, and `children` are DetailRows. */
+/** Renders the status of `request`. `wording` is `{ icon, title, message, amount? }`, and `children` are DetailRows. */
 export function RequestSummary({ request, statuses, wording, children }) {
   const { number, status, events } = request;
   const { note } = events.at(-1);

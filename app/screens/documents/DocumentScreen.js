@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useServices } from '../../services/useServices.js';
 import { showError } from '../../stores/feedbackStore.js';
 import { createStyles } from '../../theme/theme.js';
 

@@ -10,7 +10,7 @@ import { Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles, useTheme } from '../../theme/theme.js';
 

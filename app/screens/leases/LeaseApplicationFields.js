@@ -3,7 +3,7 @@ import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
 import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
-import { ChoiceField } from '../customerRequests/ChoiceField.js';
+import { RadioGroupField } from '../../components/RadioGroupField.js';
 
 const BUSINESS_FIELDS = [
   { name: 'businessName', label: 'Business name', autoComplete: 'organization', autoCapitalize: 'words' },
@@ -23,7 +23,7 @@ export function LeaseApplicationFields({ control }) {
     <>
       <Card title="Over how long?">
         <Text color="secondary">We’ll be in touch with the monthly figure. There is nothing to pay now.</Text>
-        <ChoiceField
+        <RadioGroupField
           control={control}
           name="termMonths"
           label="Term"

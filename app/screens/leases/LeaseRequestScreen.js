@@ -6,9 +6,9 @@ import { QueryScreen, QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Totals } from '../../components/Totals.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
-import { EmptyBasket } from '../basket/EmptyBasket.js';
+import { EmptyBasket } from '../../components/EmptyBasket.js';
 import { CheckoutLayout } from '../checkout/CheckoutLayout.js';
 import { DeliveryOutcome } from '../checkout/DeliveryOutcome.js';
 import { FulfilmentSection } from '../checkout/FulfilmentSection.js';
@@ -31,7 +31,7 @@ function LeaseTotals({ priceQuery }) {
   );
 }
 
-/** Says what is being leased, or what is still missing. On a phone, both are below the first screenful. */
+/** Describes what is being leased, or what is still missing. On a phone, both are below the first screenful. */
 function getFooterCaption({ fulfilment, priceQuery, totalPence }, quote) {
   if (priceQuery.error?.isRefusal) return priceQuery.error.message;
   if (fulfilment.addressesQuery.isSuccess && !fulfilment.isComplete) return 'Add an address to continue.';

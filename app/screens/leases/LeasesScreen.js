@@ -3,7 +3,7 @@ import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useLeasesQuery } from '../../api/leases.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { RequestCard } from '../customerRequests/RequestCard.js';
 import { RequestListScreen } from '../customerRequests/RequestListScreen.js';
 

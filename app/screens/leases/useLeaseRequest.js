@@ -1,5 +1,5 @@
 import { MIN_LEASE_TOTAL_MESSAGE, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
-import { useBasketPriceQuery } from '../../api/checkout.js';
+import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 import { useCreateLeaseMutation } from '../../api/leases.js';
 import { useBasketLines } from '../../stores/basketStore.js';
 import { useFulfilment } from '../checkout/useFulfilment.js';

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { StatusTimeline } from '../../components/StatusTimeline.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { ServiceFormActions } from '../serviceForms/ServiceFormActions.js';
+import { ServiceFormActions } from './ServiceFormActions.js';
 import { FulfilmentCard } from './FulfilmentCard.js';
 import { ItemsCard } from './ItemsCard.js';
 import { CancelOrderButton, MainOrderAction } from './OrderActions.js';

@@ -7,8 +7,8 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
-import { SearchField } from '../search/SearchField.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
+import { SearchField } from '../../components/SearchField.js';
 import { OrderCard } from './OrderCard.js';
 
 const SEARCH_DEBOUNCE_MS = 250;

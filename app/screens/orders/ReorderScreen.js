@@ -1,5 +1,5 @@
 import { calculateTotals, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { useBasketPriceQuery } from '../../api/checkout.js';
+import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
 import { ReorderItemCard } from './ReorderItemCard.js';
 import { useReorder } from './useReorder.js';

@@ -2,10 +2,10 @@ import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/basketPric
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { addBasketLine, useBasketStore } from '../../stores/basketStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
-import { useEditOptions } from '../product/useEditOptions.js';
+import { useEditOptions } from '../../hooks/useEditOptions.js';
 
 function confirmOmission(items) {
   return showPrompt({

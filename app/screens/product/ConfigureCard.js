@@ -9,12 +9,12 @@ import { Pill } from '../../components/Pill.js';
 import { SelectionList } from '../../components/SelectionList.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { findDraft } from '../../stores/draftStore.js';
+import { findConfiguratorDraft } from '../../stores/configuratorDraftStore.js';
 
 /** Reads the draft on focus, so that taps in the configurator do not render the page below it. */
 function useDraft(productId) {
-  const [draft, setDraft] = useState(() => findDraft(productId));
-  useFocusEffect(useCallback(() => setDraft(findDraft(productId)), [productId]));
+  const [draft, setDraft] = useState(() => findConfiguratorDraft(productId));
+  useFocusEffect(useCallback(() => setDraft(findConfiguratorDraft(productId)), [productId]));
   return draft;
 }
 

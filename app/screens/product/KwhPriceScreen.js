@@ -13,7 +13,7 @@ import { Heading, Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { showToast } from '../../stores/feedbackStore.js';
 import { useUser } from '../../stores/sessionStore.js';
-import { parseDecimal } from './parseDecimal.js';
+import { parseDecimal } from './options/parseDecimal.js';
 
 const EXAMPLE_USAGE = { powerKw: 1, dutyHoursPerDay: 8 };
 

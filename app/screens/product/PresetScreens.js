@@ -4,8 +4,8 @@ import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSele
 import { useMemo } from 'react';
 import { useProductQuery } from '../../api/catalogue.js';
 import { useConfigurationQuery } from '../../api/configurations.js';
-import { Configurator } from '../configurator/Configurator.js';
-import { ItemQueryScreen, omitPlaceholder } from './ItemQueryScreen.js';
+import { Configurator } from './configurator/Configurator.js';
+import { ItemQueryScreen, omitPlaceholder } from './item/ItemQueryScreen.js';
 import { ProductPage } from './ProductPage.js';
 
 function PresetProduct({ productId, preset }) {

@@ -8,9 +8,9 @@ import { CompareButton } from '../compare/CompareButton.js';
 import { ConfigureCard } from './ConfigureCard.js';
 import { OptionField } from './options/OptionField.js';
 import { ActionRow, QuoteButton } from './purchase/ItemActions.js';
-import { SpecificationCard } from './SpecificationCard.js';
+import { SpecificationCard } from './item/SpecificationCard.js';
 
-const MemoisedCompareButton = memo(CompareButton);
+const MemoizedCompareButton = memo(CompareButton);
 
 export function PendingDetails() {
   if (useIsOnline()) return <Spinner size="large" />;
@@ -41,7 +41,7 @@ export function ProductDetails({ editor, purchase, onConfigure }) {
       {onConfigure && <ConfigureCard product={product} onPress={onConfigure} />}
       {isChosenHere && <OptionsCard editor={editor} />}
       <ActionRow>
-        <MemoisedCompareButton product={product} />
+        <MemoizedCompareButton product={product} />
         {isChosenHere && purchase.quoteAction && <QuoteButton purchase={purchase} />}
       </ActionRow>
       <SpecificationCard product={product} selections={item.selections} />

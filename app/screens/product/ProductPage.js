@@ -3,24 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { BasketButton } from '../../components/BasketButton.js';
 import { Screen } from '../../components/Screen.js';
-import { ProductGallery } from '../productInformation/ProductGallery.js';
-import { ProductInformation } from '../productInformation/ProductInformation.js';
-import { memoiseByValue } from './memoiseByValue.js';
+import { ProductGallery } from './information/ProductGallery.js';
+import { ProductInformation } from './information/ProductInformation.js';
+import { memoizeByValue } from '../../components/memoizeByValue.js';
 import { SwitchSheet } from './options/SwitchSheet.js';
 import { useOptionEditor } from './options/useOptionEditor.js';
 import { WithdrawnNotices } from './options/WithdrawnNotices.js';
-import { PresetNotice } from './PresetNotice.js';
+import { PresetNotice } from './item/PresetNotice.js';
 import { PendingDetails, ProductDetails } from './ProductDetails.js';
 import { ProductLayout } from './ProductLayout.js';
-import { ProductSummary } from './ProductSummary.js';
+import { ProductSummary } from './item/ProductSummary.js';
 import { ShareButton, WishlistButton } from './purchase/ItemActions.js';
 import { PriceCard } from './purchase/PriceCard.js';
 import { PurchaseBar } from './purchase/PurchaseBar.js';
-import { usePurchase } from './purchase/usePurchase.js';
+import { useItemPurchase } from './purchase/useItemPurchase.js';
 
-const MemoisedGallery = memoiseByValue(ProductGallery);
-const MemoisedInformation = memo(ProductInformation);
-const MemoisedBasketButton = memo(BasketButton);
+const MemoizedGallery = memoizeByValue(ProductGallery);
+const MemoizedInformation = memo(ProductInformation);
+const MemoizedBasketButton = memo(BasketButton);
 
 /** The defaults arrive after the placeholder, so they apply for as long as the customer has changed nothing. */
 function usePageSelections(product, preset) {
@@ -33,13 +33,13 @@ function usePageSelections(product, preset) {
   return { selections, updateSelections };
 }
 
-/** With `isPlaceholder`, `product` is a list's summary: enough for the picture, title and price, but not to buy. */
+/** With `isPlaceholder`, `product` is a list's summary: enough for the image, title and price, but not to buy. */
 export function ProductPage({ product, preset, isPlaceholder }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const editor = useOptionEditor({ product, scrollRef, ...usePageSelections(product, preset) });
-  const purchase = usePurchase(editor, { preset, onProblems: editor.actions.reportProblems });
-  // The first frame holds only the picture, title and price.
+  const purchase = useItemPurchase(editor, { preset, onProblems: editor.actions.reportProblems });
+  // The first frame holds only the image, title and price.
   const hasDetails = useDeferredValue(!isPlaceholder, false);
 
   const needsConfigurator = product.configurable && !product.isDiscontinued;
@@ -71,7 +71,7 @@ export function ProductPage({ product, preset, isPlaceholder }) {
     <>
       <WishlistButton purchase={purchase} isIconOnly isDisabled={isPlaceholder} />
       <ShareButton purchase={purchase} isIconOnly />
-      {!isBasketEdit && <MemoisedBasketButton />}
+      {!isBasketEdit && <MemoizedBasketButton />}
     </>
   );
   return (
@@ -86,9 +86,9 @@ export function ProductPage({ product, preset, isPlaceholder }) {
         buyingPanel
       ) : (
         <ProductLayout
-          gallery={<MemoisedGallery images={images} title={product.title} />}
+          gallery={<MemoizedGallery images={images} title={product.title} />}
           buyingPanel={buyingPanel}
-          information={hasDetails && <MemoisedInformation product={product} />}
+          information={hasDetails && <MemoizedInformation product={product} />}
         />
       )}
       <SwitchSheet editor={editor} />

@@ -1,5 +1,5 @@
 import { useProductQuery } from '../../api/catalogue.js';
-import { ItemQueryScreen } from './ItemQueryScreen.js';
+import { ItemQueryScreen } from './item/ItemQueryScreen.js';
 import { ProductPage } from './ProductPage.js';
 
 export function ProductScreen({ route }) {

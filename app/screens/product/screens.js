@@ -1,4 +1,4 @@
-import { ConfiguratorScreen } from '../configurator/ConfiguratorScreen.js';
+import { ConfiguratorScreen } from './configurator/ConfiguratorScreen.js';
 import { KwhPriceScreen } from './KwhPriceScreen.js';
 import { EditOptionsScreen, SharedConfigurationScreen } from './PresetScreens.js';
 import { ProductScreen } from './ProductScreen.js';

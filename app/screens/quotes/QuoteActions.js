@@ -7,10 +7,10 @@ import { Button } from '../../components/Button.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Divider } from '../../components/Stack.js';
 import { showError } from '../../stores/feedbackStore.js';
-import { useCheckoutSource } from '../checkout/useCheckoutSource.js';
+import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
 import { EndRequestButton } from '../customerRequests/EndRequestButton.js';
-import { useRequestQuote } from './useRequestQuote.js';
+import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
 const CANCEL_PROMPT = {
   title: 'Cancel this request?',

@@ -10,9 +10,9 @@ import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { SendFooter } from '../customerRequests/SendFooter.js';
-import { useQuoteRequestStore } from './useRequestQuote.js';
+import { useQuoteRequestStore } from '../../hooks/useRequestQuote.js';
 
 const TITLE = 'Request a quote';
 

@@ -2,7 +2,7 @@ import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/q
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useQuotesQuery } from '../../api/quotes.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { RequestCard } from '../customerRequests/RequestCard.js';
 import { RequestListScreen } from '../customerRequests/RequestListScreen.js';
 

@@ -2,7 +2,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { Spinner } from '../../components/Spinner.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { ProductCard } from '../catalogue/ProductCard.js';
 
 export function LookupResult({ lookup, onRetry, onReset }) {

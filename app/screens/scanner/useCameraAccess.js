@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 export function useCameraAccess() {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   useEffect(() => {
-    // The customer may come back from the system's settings with another answer.
+    // The customer may come back from the system's settings with a different permission.
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'active' && refreshPermission(),

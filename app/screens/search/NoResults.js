@@ -1,5 +1,5 @@
 import { EmptyState } from '../../components/EmptyState.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 
 /** Offers the other side of the products/spares toggle when that side has results. */
 export function NoResults({ text, type, typeCounts, onChangeType }) {

@@ -10,7 +10,7 @@ import { Heading } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { spacing } from '../../theme/metrics.js';
 import { CategoryGrid } from '../catalogue/CategoryGrid.js';
-import { SearchField } from './SearchField.js';
+import { SearchField } from '../../components/SearchField.js';
 import { SearchResults } from './SearchResults.js';
 
 const TYPE_LABELS = { product: 'Products', spare: 'Spares' };

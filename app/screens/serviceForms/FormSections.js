@@ -12,8 +12,8 @@ import { QuantityStepper } from '../../components/QuantityStepper.js';
 import { SelectionList } from '../../components/SelectionList.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { ChoiceField } from '../customerRequests/ChoiceField.js';
-import { FORM_KINDS } from './formKinds.js';
+import { RadioGroupField } from '../../components/RadioGroupField.js';
+import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
 
 const THUMBNAIL_SIZE = { width: 48, height: 48 };
 
@@ -28,7 +28,7 @@ export function KindSection({ control, order, formWindows }) {
   return (
     <Card title="How can we help?">
       <Text color="secondary">{`Order ${order.number}`}</Text>
-      <ChoiceField
+      <RadioGroupField
         control={control}
         name="kind"
         label="Kind of form"
@@ -66,7 +66,7 @@ export function ItemSection({ control, order, sentForms }) {
   }));
   return (
     <Card title="Which item?">
-      <ChoiceField
+      <RadioGroupField
         control={control}
         name="lineId"
         label="Item"
@@ -89,7 +89,7 @@ export function ReasonSection({ control, kind }) {
   const choices = reasons.map((reason) => ({ value: reason, label: reason }));
   return (
     <Card title="What happened?">
-      <ChoiceField
+      <RadioGroupField
         control={control}
         name="reason"
         label="Reason"

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { SendFooter } from '../customerRequests/SendFooter.js';
-import { FORM_KINDS } from './formKinds.js';
+import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
 import { ItemSection, KindSection, ReasonSection } from './FormSections.js';
 import { PhotoSection } from './PhotoSection.js';
 import { useServiceFormDraft } from './useServiceFormDraft.js';

@@ -12,7 +12,7 @@ import { Spinner } from '../../components/Spinner.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useServices } from '../../services/useServices.js';
 import { showToast } from '../../stores/feedbackStore.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { ReadAloudCard } from './ReadAloudCard.js';

@@ -1,7 +1,7 @@
 import { resolveVoiceId, splitSpeechText } from '@hobandhatch/domain/accounts/speech.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useServices } from '../../hooks/useServices.js';
+import { useServices } from '../../services/useServices.js';
 
 async function speakChunks(speech, text, { voiceId, speechRate }, signal) {
   const voices = voiceId ? await speech.getVoices() : [];

@@ -18,7 +18,7 @@ import { addBasketLine } from '../../stores/basketStore.js';
 import { showToast } from '../../stores/feedbackStore.js';
 import { createStyles } from '../../theme/theme.js';
 import { confirmAddition } from '../product/purchase/confirmAddition.js';
-import { useEditOptions } from '../product/useEditOptions.js';
+import { useEditOptions } from '../../hooks/useEditOptions.js';
 
 function getMainAction({ product, line, problems }, openItem) {
   const isOnSale = ['available', 'collectionOnly'].includes(getSaleState(product));

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { navigateToTab } from '../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
 import { WishlistCard } from './WishlistCard.js';
 
 export function WishlistScreen() {

@@ -14,7 +14,7 @@ const NEXT_STEPS = {
   lease: 'Nothing to pay today',
 };
 
-/** Says what the button will do, because the selected option may be scrolled out of view. */
+/** Describes what the button will do, because the selected option may be scrolled out of view. */
 function describeChoice({ options, selectedOption }) {
   if (!selectedOption) return options.length > 0 ? 'Choose a way to pay' : undefined;
   const { card, method } = selectedOption;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useProfileQuery } from '../../../api/account.js';
 import { useCardsQuery } from '../../../api/cards.js';
-import { usePaymentMethodsQuery } from '../../../api/checkout.js';
+import { usePaymentMethodsQuery } from '../../../purchase/checkoutQueries.js';
 import { useUser } from '../../../stores/sessionStore.js';
 import { listPaymentOptions } from './listPaymentOptions.js';
 

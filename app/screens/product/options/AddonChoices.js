@@ -1,11 +1,11 @@
 import { Checkbox } from '../../../components/Checkbox.js';
 import { Stack } from '../../../components/Stack.js';
-import { memoiseByValue } from '../memoiseByValue.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { PriceDelta } from './PriceDelta.js';
 import { ProblemNotices } from './ProblemNotices.js';
 import { UnavailableReason } from './UnavailableReason.js';
 
-const AddonChoice = memoiseByValue(({ product, option, actions, state }) => {
+const AddonChoice = memoizeByValue(({ product, option, actions, state }) => {
   const { choice, isSelected, isAvailable, problems } = state;
   return (
     <>

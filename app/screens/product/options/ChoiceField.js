@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
 import { AddonChoices } from './AddonChoices.js';
 import { HelpText } from './HelpText.js';
-import { memoiseByValue } from '../memoiseByValue.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { ProblemNotices } from './ProblemNotices.js';
 import { SelectChoices } from './SelectChoices.js';
 
@@ -42,7 +42,7 @@ function FieldHeading({ option, title, isMissing, onClear }) {
  * A select or add-on. Each of `choiceStates` is `{ choice, isSelected, isAvailable, problems }`.
  * `Choices` replaces the picker or checkboxes, and `isClearable` adds a button for controls that cannot deselect.
  */
-export const ChoiceField = memoiseByValue(
+export const ChoiceField = memoizeByValue(
   ({
     product,
     option,

@@ -5,9 +5,9 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { TextField } from '../../../components/TextField.js';
 import { createStyles } from '../../../theme/theme.js';
-import { parseDecimal } from '../parseDecimal.js';
+import { parseDecimal } from './parseDecimal.js';
 import { HelpText } from './HelpText.js';
-import { memoiseByValue } from '../memoiseByValue.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
 
 const MAX_NUMBER_LENGTH = 12;
@@ -84,7 +84,7 @@ function TextValueInput({ product, option, value, price, onChange, ...fieldProps
 }
 
 /** A `text` or `number` option. Its problem waits while the customer types, unless it stopped an action. */
-export const CustomisationField = memoiseByValue(
+export const CustomisationField = memoizeByValue(
   ({ product, option, actions, problems: [problem], value, priceDeltaPence, viewRef }) => {
     const [isTyping, setIsTyping] = useState(false);
     const Input = option.kind === 'number' ? NumberInput : TextValueInput;

@@ -1,12 +1,12 @@
 import { Notice } from '../../../components/Notice.js';
-import { InlineAction } from '../InlineAction.js';
+import { InlineAction } from '../../../components/InlineAction.js';
 import { PriceDelta } from './PriceDelta.js';
 
 /** Shows each of an editor's `problems`, with a button for each choice that would resolve it. */
 export function ProblemNotices({ product, problems, actions }) {
-  return problems.map(({ message, isReported, remedies }) => (
+  return problems.map(({ message, isReported, suggestedChoices }) => (
     <Notice key={message} tone={isReported ? 'danger' : 'warning'} message={message}>
-      {remedies.map(({ option, choice }) => (
+      {suggestedChoices.map(({ option, choice }) => (
         <InlineAction
           key={choice.id}
           icon="add-circle-outline"

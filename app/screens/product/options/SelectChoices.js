@@ -1,6 +1,6 @@
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
 import { useState } from 'react';
-import { InlineAction } from '../InlineAction.js';
+import { InlineAction } from '../../../components/InlineAction.js';
 import { HelpText } from './HelpText.js';
 import { PickerField } from './PickerField.js';
 import { formatPriceDelta, PriceDelta } from './PriceDelta.js';

@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
-import { InlineAction } from '../InlineAction.js';
+import { InlineAction } from '../../../components/InlineAction.js';
 
 /** Holds the editor's `explainChoice`, so that a tap renders the reasons again but not the fields around them. */
 export const ExplainerContext = createContext(null);
@@ -12,7 +12,7 @@ function ReasonMessage({ choiceId }) {
   return useMemo(() => explainChoice(choiceId).message, [explainChoice, choiceId]);
 }
 
-/** Says which selections rule out `choice`, and offers the switch. `isNamed` adds the choice's label. */
+/** Lists the selections that rule out `choice`, and offers the switch. `isNamed` adds the choice's label. */
 export function UnavailableReason({ option, choice, actions, isNamed, style }) {
   return (
     <View style={[useStyles().panel, style]}>

@@ -12,15 +12,15 @@ import {
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const MAX_REMEDIES = 3;
+const MAX_SUGGESTED_CHOICES = 3;
 
 /** Returns the available `{ option, choice }` entries that would each meet a `requirement` problem. */
-function listRemedies({ product, unavailableChoiceIds }, { code, choiceId }) {
+function listSuggestedChoices({ product, unavailableChoiceIds }, { code, choiceId }) {
   if (code !== 'requirement') return [];
   const owner = listChoices(product).find(({ choice }) => choice.id === choiceId);
   return listRequiredChoices(product, owner.choice)
     .filter(({ choice }) => !unavailableChoiceIds.has(choice.id))
-    .slice(0, MAX_REMEDIES);
+    .slice(0, MAX_SUGGESTED_CHOICES);
 }
 
 function evaluateSelections(product, selections) {
@@ -36,7 +36,7 @@ function evaluateSelections(product, selections) {
 /**
  * Connects `selections` to the options engine for the product page and the configurator.
  * `updateSelections(update)` must be stable, and `scrollRef` is the ScrollView that holds the fields.
- * The editor's `problems` are the item's, each with its `remedies` and whether it stopped an action (`isReported`).
+ * The editor's `problems` are the item's, each with its `suggestedChoices` and whether it stopped an action (`isReported`).
  */
 export function useOptionEditor({ product, selections, updateSelections, scrollRef }) {
   const evaluation = useMemo(() => evaluateSelections(product, selections), [product, selections]);
@@ -67,7 +67,7 @@ export function useOptionEditor({ product, selections, updateSelections, scrollR
   return useMemo(() => {
     const problems = evaluation.item.problems.map((problem) => ({
       ...problem,
-      remedies: listRemedies(evaluation, problem),
+      suggestedChoices: listSuggestedChoices(evaluation, problem),
       isReported: reportedProblems.some(({ message }) => message === problem.message),
     }));
     return { ...evaluation, problems, reportedProblems, switchTarget, scrollRef, actions };

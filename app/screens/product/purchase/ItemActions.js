@@ -11,7 +11,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn.js';
-import { useServices } from '../../../hooks/useServices.js';
+import { useServices } from '../../../services/useServices.js';
 import { showError, showToast } from '../../../stores/feedbackStore.js';
 import { createStyles } from '../../../theme/theme.js';
 

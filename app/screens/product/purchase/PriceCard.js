@@ -9,7 +9,7 @@ import { Row, Stack } from '../../../components/Stack.js';
 import { StockPill } from '../../../components/StockPill.js';
 import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
-import { memoiseByValue } from '../memoiseByValue.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 
 const SALE_NOTICES = {
   discontinued: {
@@ -27,7 +27,7 @@ const SALE_NOTICES = {
   },
 };
 
-const MemoisedStepper = memo(QuantityStepper);
+const MemoizedStepper = memo(QuantityStepper);
 
 function listSupplyNotes({ product, line: { leadTimeDays, qty }, saleState, isDeliveryOnly }) {
   if (saleState === 'discontinued') return [];
@@ -44,7 +44,7 @@ function listSupplyNotes({ product, line: { leadTimeDays, qty }, saleState, isDe
   ].filter(Boolean);
 }
 
-const Supply = memoiseByValue(({ product, notes }) => {
+const Supply = memoizeByValue(({ product, notes }) => {
   return (
     <Row isWrapping>
       <View>
@@ -79,7 +79,7 @@ export function PriceCard({ purchase, isStartingPrice, priceVariant = 'display' 
             )}
             <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant={priceVariant} />
           </Stack>
-          {!isStartingPrice && <MemoisedStepper value={line.qty} onChange={purchase.setQty} />}
+          {!isStartingPrice && <MemoizedStepper value={line.qty} onChange={purchase.setQty} />}
         </Row>
       )}
       <Supply product={product} notes={listSupplyNotes(purchase)} />

@@ -1,4 +1,4 @@
-import { navigateToTab } from '../../../navigation/rootNavigation.js';
+import { navigateToTab } from '../../../services/rootNavigation.js';
 import { showToast } from '../../../stores/feedbackStore.js';
 
 export function confirmAddition() {

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { create } from 'zustand';
+import { useRequireSignIn } from './useRequireSignIn.js';
+
+const SIGN_IN_PROMPT = {
+  title: 'Sign in to request a quote',
+  message: 'We keep your quotes in your account and email you when they are priced.',
+};
+
+/** Carries the lines to the form, because route parameters are strings. */
+export const useQuoteRequestStore = create(() => ({ lines: [] }));
+
+/** Returns `requestQuote(lines, { postcode? })`, which opens the form, after sign-in, for lines from `buildLine`. */
+export function useRequestQuote() {
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  return (lines, params) =>
+    requireSignIn(() => {
+      useQuoteRequestStore.setState({ lines });
+      navigation.navigate('QuoteRequest', params);
+    }, SIGN_IN_PROMPT);
+}

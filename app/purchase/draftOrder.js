@@ -1,0 +1,101 @@
+/** A draft order is the one that an unfinished checkout has created. app/stores/checkoutStore.js records it. */
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { randomUUID } from 'expo-crypto';
+import { getCheckoutDraft, updateCheckoutDraft } from '../stores/checkoutStore.js';
+import { flushBasketEdits } from '../api/basketSync.js';
+import { api } from '../api/client.js';
+
+// Leaves time to type a new card before the order's payment deadline.
+const MIN_REMAINING_WINDOW_MS = 5 * 60_000;
+
+export function hasUnresolvedPayment(order) {
+  return Boolean(order) && isAwaitingOnlinePayment(order) && isAttemptUnresolved(order.latestPaymentAttempt);
+}
+
+/** True while the result of the order's payment depends on its provider, and not on the customer. */
+export function isAwaitingProvider(order) {
+  if (!hasUnresolvedPayment(order)) return false;
+  const { status, isApplicationOpen } = order.latestPaymentAttempt;
+  return status === 'processing' || isApplicationOpen;
+}
+
+/** True once the order needs nothing more from checkout: it is paid, or on purchase order or lease. */
+export function isOrderPlaced(order) {
+  return Boolean(order) && order.status !== 'cancelled' && !isAwaitingOnlinePayment(order);
+}
+
+/** Stores the idempotency key as the draft's `requestName`, then posts. The same `fingerprint` reuses the key. */
+export async function postWithStoredKey(sourceId, requestName, { path, body, fingerprint }) {
+  const storedRequest = getCheckoutDraft(sourceId)[requestName];
+  const key = storedRequest?.fingerprint === fingerprint ? storedRequest.key : randomUUID();
+  await updateCheckoutDraft(sourceId, { [requestName]: { key, fingerprint } });
+  return api.post(path, body, { idempotencyKey: key });
+}
+
+function recordCreatedOrder(sourceId, order, orderFingerprint) {
+  return updateCheckoutDraft(sourceId, { orderId: order.id, orderFingerprint, orderRequest: null });
+}
+
+async function fetchCheckoutOrders(source) {
+  const { sourceId } = source;
+  const { orderId = source.orderId, orderRequest } = getCheckoutDraft(sourceId);
+  const orders = await api.get('/checkout', { params: { orderId, idempotencyKey: orderRequest?.key } });
+  const isResponseLost = orders.order && orders.order.id !== orderId;
+  if (isResponseLost && orderRequest && getCheckoutDraft(sourceId).orderRequest === orderRequest) {
+    await recordCreatedOrder(sourceId, orders.order, orderRequest.fingerprint);
+  }
+  return orders;
+}
+
+/** Returns `{ order, unpaidOrders }` for `source`, after asking the provider about an unresolved attempt. */
+export async function readCheckoutOrders(source) {
+  const orders = await fetchCheckoutOrders(source);
+  if (!hasUnresolvedPayment(orders.order)) return orders;
+  // The order reports every outcome, a decline included.
+  await api.post(`/orders/${orders.order.id}/pay/confirm`).catch(() => {});
+  return fetchCheckoutOrders(source);
+}
+
+/** Covers all that an order copies. The online payment method is left out, because an attempt sets it. */
+function getOrderFingerprint({ body, addresses }) {
+  const lines = body.lines?.map((line) => [getLineKey(line), line.qty, line.unitExVatPence]);
+  return JSON.stringify([
+    lines,
+    body.quoteId,
+    body.depotId,
+    addresses,
+    body.poNumber,
+    body.expectedTotalPence,
+  ]);
+}
+
+function isStillPayable(order) {
+  return (
+    isAwaitingOnlinePayment(order) && Date.parse(order.paymentDeadline) - Date.now() > MIN_REMAINING_WINDOW_MS
+  );
+}
+
+/** Returns `draftOrder` when `checkout`, a `{ body, addresses }`, is unchanged, and otherwise creates an order. */
+export async function obtainOrder(sourceId, checkout, draftOrder) {
+  const fingerprint = getOrderFingerprint(checkout);
+  if (
+    draftOrder &&
+    isStillPayable(draftOrder) &&
+    getCheckoutDraft(sourceId).orderFingerprint === fingerprint
+  ) {
+    return draftOrder;
+  }
+  // An edit that reached the server after the purchase would put the purchased goods back in the basket.
+  await flushBasketEdits().catch((error) => {
+    if (!error.isRefusal) throw error;
+  });
+  const order = await postWithStoredKey(sourceId, 'orderRequest', {
+    path: '/orders',
+    body: checkout.body,
+    fingerprint,
+  });
+  await recordCreatedOrder(sourceId, order, fingerprint);
+  return order;
+}

@@ -1,0 +1,84 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../services/useServices.js';
+import { deleteCheckoutDraft } from '../stores/checkoutStore.js';
+import { getAccountQueryKey, invalidateAccountQueries } from '../api/accountQueries.js';
+import { refreshBasket } from '../api/basketSync.js';
+import { REMOTE_POLL_INTERVAL_MS, useCheckoutOrdersQuery } from './checkoutQueries.js';
+import { queryClient } from '../api/queryClient.js';
+import { hasUnresolvedPayment, isOrderPlaced } from './draftOrder.js';
+import { cancelAttempt, completeAttempt } from './payOrder.js';
+import { PURCHASE_MUTATION_KEY, recoverDrafts } from './recoverDrafts.js';
+import { submitPurchase } from './submitPurchase.js';
+
+const PAYMENT_POLL_INTERVAL_MS = 3000;
+
+function getPollInterval({ state }) {
+  if (state.status === 'error') return !state.error.isRefusal && PAYMENT_POLL_INTERVAL_MS;
+  const order = state.data?.order;
+  if (!hasUnresolvedPayment(order)) return false;
+  return order.latestPaymentAttempt.isApplicationOpen ? REMOTE_POLL_INTERVAL_MS : PAYMENT_POLL_INTERVAL_MS;
+}
+
+/** A refusal can mean that another device has changed the basket, a card or an address. */
+function refreshAfterRefusal(error) {
+  if (!error.isRefusal || error.code === 'payment_declined') return;
+  refreshBasket();
+  invalidateAccountQueries([]);
+}
+
+/**
+ * Runs the purchase of `source`. After any result but success, it forgets the order and reads it again, so
+ * `ordersQuery.data` is absent for as long as the outcome is unknown.
+ * `step` is null, 'submitting', 'awaitingCustomer' or 'confirming'.
+ */
+export function usePurchase(source) {
+  const { applePay } = useServices();
+  const [step, onStep] = useState(null);
+  const queryKey = getAccountQueryKey(['checkout', source.sourceId]);
+  const mutation = useMutation({
+    mutationKey: PURCHASE_MUTATION_KEY,
+    mutationFn: ({ operation }) => operation(),
+    onMutate: () => queryClient.cancelQueries({ queryKey }),
+    onError: refreshAfterRefusal,
+    onSettled: (result) =>
+      isOrderPlaced(result?.order)
+        ? queryClient.setQueryData(queryKey, { order: result.order, unpaidOrders: [] })
+        : queryClient.resetQueries({ queryKey }),
+  });
+  // A purchase outlives its screen when the session expires.
+  const backgroundStep = useIsMutating({ mutationKey: PURCHASE_MUTATION_KEY }) ? 'submitting' : null;
+  const ordersQuery = useCheckoutOrdersQuery(source, {
+    refetchInterval: !mutation.isPending && getPollInterval,
+    refetchOnWindowFocus: !mutation.isPending,
+  });
+  const order = ordersQuery.data?.order;
+
+  const runOperation = (operation) => {
+    // A second tap can arrive before the button renders as busy.
+    if (queryClient.isMutating({ mutationKey: PURCHASE_MUTATION_KEY })) return;
+    onStep('submitting');
+    mutation
+      .mutateAsync({ operation, previousAttemptId: order?.latestPaymentAttempt?.id })
+      .then(recoverDrafts, recoverDrafts);
+  };
+  return {
+    ordersQuery,
+    order,
+    mutation,
+    step: mutation.isPending ? step : backgroundStep,
+    /** `purchase` holds the fields of a payment and, unless an existing order is being paid, `checkout`. */
+    submitPurchase: (purchase) =>
+      runOperation(() =>
+        submitPurchase({ ...purchase, sourceId: source.sourceId, draftOrder: order, applePay, onStep }),
+      ),
+    reopenPaymentPage: () => runOperation(() => completeAttempt(order, order.latestPaymentAttempt, onStep)),
+    cancelPayment: () => runOperation(() => cancelAttempt(order)),
+    /** Leaves the order to its unresolved payment, so that the source can be bought separately. */
+    detachOrder() {
+      deleteCheckoutDraft(source.sourceId);
+      mutation.reset();
+      queryClient.resetQueries({ queryKey });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { CompareScreen } from './CompareScreen.js';
+
+export const compareScreens = {
+  Compare: { component: CompareScreen, path: 'compare' },
+};

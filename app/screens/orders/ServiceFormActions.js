@@ -1,0 +1,73 @@
+import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/sales/serviceForms.js';
+import { isOrderEligibleForForms } from '@hobandhatch/domain/sales/serviceFormWindows.js';
+import { useNavigation } from '@react-navigation/native';
+import { useOrderFormsQuery } from '../../api/serviceForms.js';
+import { Card } from '../../components/Card.js';
+import { IconDisc } from '../../components/Icon.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { QueryState } from '../../components/QueryState.js';
+import { Divider, Row, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
+
+function FormAction({ orderId, formWindow: { kind, isOpen, closesAt, message } }) {
+  const navigation = useNavigation();
+  const { icon, actionLabel } = FORM_KINDS[kind];
+  if (isOpen) {
+    const openForm = () => navigation.navigate('ServiceFormNew', { orderId, kind });
+    return <MenuRow icon={icon} label={actionLabel} description={message} onPress={openForm} />;
+  }
+  if (!closesAt) return null;
+  return (
+    <Row accessible>
+      <IconDisc name="lock-closed-outline" tone="secondary" size={40} />
+      <Stack gap="xxs" isFlexible>
+        <Text variant="bodyStrong" color="secondary">
+          {actionLabel}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {message}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function SentFormLink({ form: { id, kind, number, status, line } }) {
+  const navigation = useNavigation();
+  const { label, tone } = SERVICE_FORM_STATUSES[status];
+  return (
+    <MenuRow
+      icon={FORM_KINDS[kind].icon}
+      tone={tone}
+      label={`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}
+      description={`${label} · ${line.title}`}
+      onPress={() => navigation.navigate('ServiceForm', { formId: id })}
+    />
+  );
+}
+
+function FormActionsCard({ order }) {
+  return (
+    <Card title="Returns and claims">
+      <QueryState query={useOrderFormsQuery(order)} offlineTitle="Forms need a connection">
+        {({ formWindows, sentForms }) => (
+          <>
+            {sentForms.map((form) => (
+              <SentFormLink key={form.id} form={form} />
+            ))}
+            {sentForms.length > 0 && <Divider />}
+            {formWindows.map((formWindow) => (
+              <FormAction key={formWindow.kind} orderId={order.id} formWindow={formWindow} />
+            ))}
+          </>
+        )}
+      </QueryState>
+    </Card>
+  );
+}
+
+/** Starts a return or claim for `order`, or says when one closed. Absent for a pending or cancelled order. */
+export function ServiceFormActions({ order }) {
+  return isOrderEligibleForForms(order) ? <FormActionsCard order={order} /> : null;
+}

@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon.js';
+import { ProductImage } from '../../../components/ProductImage.js';
+import { Row, Stack } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { createStyles } from '../../../theme/theme.js';
+import { HelpText } from '../options/HelpText.js';
+import { PriceDelta } from '../options/PriceDelta.js';
+import { ModuleThumbnail } from './drawing/ModuleThumbnail.js';
+
+const CONTROLS = {
+  select: { role: 'radio', checkedIcon: 'checkmark-circle', uncheckedIcon: 'ellipse-outline' },
+  addon: { role: 'checkbox', checkedIcon: 'checkbox', uncheckedIcon: 'square-outline' },
+};
+
+function formatDelta(delta, unit) {
+  return delta && `${delta > 0 ? '+' : '−'}${Math.abs(delta)}\u00A0${unit}`;
+}
+
+/** Lists what a choice changes beside the price. */
+function describeEffects(product, { widthDeltaMm, powerKwDelta, gasKwDelta, leadTimeDays, isDeliveryOnly }) {
+  return [
+    formatDelta(widthDeltaMm, 'mm'),
+    formatDelta(powerKwDelta, 'kW electric'),
+    formatDelta(gasKwDelta, 'kW gas'),
+    leadTimeDays > (product.leadTimeDays ?? 0) && `${leadTimeDays}-day lead time`,
+    isDeliveryOnly && !product.isMadeToOrder && 'Delivery only',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** A radio button or checkbox, by the option's `kind`. `children` follow it inside the card. */
+export function ChoiceCard({ product, kind, choice, imageUrl, isSelected, isDisabled, onPress, children }) {
+  const styles = useStyles();
+  const { role, checkedIcon, uncheckedIcon } = CONTROLS[kind];
+  const icon = isSelected ? checkedIcon : uncheckedIcon;
+  const imageStyle = [styles.image, isDisabled && styles.faded];
+  return (
+    <View style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}>
+      <Touchable
+        role={role}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={styles.body}
+      >
+        {imageUrl ? (
+          <ProductImage url={imageUrl} style={imageStyle} />
+        ) : (
+          <ModuleThumbnail choice={choice} style={imageStyle} />
+        )}
+        <Stack gap="xxs" isFlexible>
+          <Row gap="sm">
+            <Row gap="xs" isFlexible isWrapping>
+              <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={styles.label}>
+                {choice.label}
+              </Text>
+              <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={isDisabled} />
+            </Row>
+            <Icon
+              name={isDisabled ? 'ban-outline' : icon}
+              size={24}
+              color={isSelected ? 'primary' : 'fieldBorder'}
+            />
+          </Row>
+          <HelpText text={describeEffects(product, choice)} />
+          <HelpText text={choice.description} />
+        </Stack>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  card: {
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryFill },
+  disabled: { backgroundColor: colors.background },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    padding: spacing.md,
+  },
+  // The price moves below the label only when the label would be narrower than this.
+  label: { flexGrow: 1, flexBasis: 110 },
+  image: { width: sizes.field, height: sizes.field, borderRadius: radii.md },
+  faded: { opacity: 0.45 },
+}));

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { FaqList } from '../../../components/Disclosure.js';
+import { MenuRow } from '../../../components/MenuRow.js';
+import { Text } from '../../../components/Text.js';
+import { useUser } from '../../../stores/sessionStore.js';
+import { ReadAloudCard } from '../../voice/ReadAloudCard.js';
+import { CompatibleProducts } from './CompatibleProducts.js';
+import { Reviews } from './Reviews.js';
+
+const MAX_UNCOLLAPSED_LENGTH = 600;
+const COLLAPSED_LINE_COUNT = 6;
+const DOCUMENT_KINDS = {
+  manual: { icon: 'book-outline', description: 'User manual, PDF' },
+  specSheet: { icon: 'document-text-outline', description: 'Spec sheet, PDF' },
+};
+
+function Description({ text }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = text.length > MAX_UNCOLLAPSED_LENGTH;
+  return (
+    <ReadAloudCard title="Description" text={text} settings={useUser() ?? {}}>
+      <Text numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>{text}</Text>
+      {isCollapsible && (
+        <Button
+          label={isExpanded ? 'Read less' : 'Read more'}
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </ReadAloudCard>
+  );
+}
+
+function Documents({ documents }) {
+  const navigation = useNavigation();
+  return (
+    <Card title="Manuals and spec sheets">
+      {documents.map(({ id, kind, title, url }) => (
+        <MenuRow
+          key={id}
+          {...DOCUMENT_KINDS[kind]}
+          label={title}
+          onPress={() => navigation.navigate('Document', { title, url })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** The cards of the product page that do not depend on the selected options. A list summary has none of them. */
+export function ProductInformation({ product }) {
+  const { description, documents, faqItems } = product;
+  if (!documents) return null;
+  return (
+    <>
+      {Boolean(description) && <Description text={description} />}
+      {documents.length > 0 && <Documents documents={documents} />}
+      <CompatibleProducts product={product} />
+      <Reviews product={product} />
+      {faqItems.length > 0 && (
+        <Card title="Questions and answers">
+          <FaqList faqItems={faqItems} />
+        </Card>
+      )}
+    </>
+  );
+}
