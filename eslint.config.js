@@ -2,8 +2,23 @@ import js from '@eslint/js';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { noDirectoryCycle } from './test/lint/noDirectoryCycle.js';
+
+const MODULES = ['platform', 'accounts', 'shop', 'catalogue', 'orders', 'payments', 'sales'];
+
+/** Lets each of `directories` in `root` import only those before it, and none of the files directly in `root`. */
+function createOrderZones(root, directories) {
+  return directories.map((directory, index) => ({
+    target: `./${root}/${directory}`,
+    from: `./${root}`,
+    except: [...directories.slice(0, index + 1), 'assets', 'node_modules'],
+    message: `The import order in ${root}/ is ${directories.join(', ')}.`,
+  }));
+}
 
 const IMPORT_ZONES = [
+  ...createOrderZones('domain', MODULES),
+  ...createOrderZones('server', [...MODULES, 'staff', 'providers']),
   { target: './domain', from: ['./app', './server'] },
   { target: './app', from: './server' },
   { target: './server', from: './app' },
@@ -17,13 +32,14 @@ export default [
   js.configs.recommended,
   {
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
-    plugins: { 'import-x': importX },
+    plugins: { 'import-x': importX, local: { rules: { 'no-directory-cycle': noDirectoryCycle } } },
     settings: { 'import-x/resolver-next': [createNodeResolver()], 'import-x/ignore': ['node_modules'] },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'local/no-directory-cycle': 'error',
       'import-x/named': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',

@@ -1,10 +1,10 @@
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { routes } from './features.js';
+import { routes } from './modules.js';
 import { createRouter } from './platform/http/createRouter.js';
 import { createErrorHandler } from './platform/http/errorHandler.js';
-import { ApiError } from './platform/http/errors/ApiError.js';
+import { ApiError } from './platform/http/ApiError.js';
 import { createRequestLogger } from './platform/http/requestLogger.js';
 import { createPageAssetRouter } from './platform/pages/assets.js';
 import { createStaffRouter } from './staff/createStaffRouter.js';
@@ -38,6 +38,6 @@ export function createApp(context) {
   app.use((request) => {
     throw new ApiError('not_found', { method: request.method, path: request.path });
   });
-  app.use(createErrorHandler(logger));
+  app.use(createErrorHandler(context));
   return app;
 }

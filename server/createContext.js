@@ -1,7 +1,8 @@
+import { authenticateRequest } from './accounts/sessions/sessions.js';
 import { createPool } from './platform/database/pool.js';
-import { jobs } from './features.js';
+import { errors, erasureSteps, jobs } from './modules.js';
 import { createJobQueue } from './platform/jobs/jobQueue.js';
-import { createLogger } from './logger.js';
+import { createLogger } from './platform/runtime/logger.js';
 
 const systemClock = { now: () => new Date() };
 
@@ -23,6 +24,9 @@ export function createContext({
     clock,
     logger,
     pool,
+    errors,
+    erasureSteps,
+    authenticateRequest,
     jobQueue: createJobQueue({ pool, logger, jobs }),
   };
 }

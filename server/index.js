@@ -1,7 +1,7 @@
-import { registerShutdown, runCommand } from './commands/runCommand.js';
-import { loadConfig } from './config.js';
+import { registerShutdown, runCommand } from './platform/runtime/runCommand.js';
+import { loadConfig } from './platform/runtime/config.js';
 import { createContext } from './createContext.js';
-import { createLogger } from './logger.js';
+import { createLogger } from './platform/runtime/logger.js';
 import { createProviders } from './providers/createProviders.js';
 import { startServer } from './startServer.js';
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { CommandError } from './commands/runCommand.js';
+import { CommandError } from './platform/runtime/runCommand.js';
 import { createApp } from './createApp.js';
 import { createHttpServer } from './createHttpServer.js';
 import { checkDatabase } from './platform/database/checkDatabase.js';

@@ -1,4 +1,4 @@
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { showError } from '../stores/feedbackStore.js';

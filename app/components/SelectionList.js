@@ -1,4 +1,4 @@
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { View } from 'react-native';
 import { Text } from './Text.js';
 

@@ -1,5 +1,5 @@
 /** A draft order is the one that an unfinished checkout has created. app/stores/checkoutStore.js records it. */
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { randomUUID } from 'expo-crypto';

@@ -7,7 +7,7 @@ import {
   findLineIndex,
 } from '@hobandhatch/domain/sales/basketEdits.js';
 import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore.js';
 import { showPrompt, showToast } from './feedbackStore.js';

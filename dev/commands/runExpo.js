@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { text } from 'node:stream/consumers';
-import { CommandError } from '../../server/commands/runCommand.js';
+import { CommandError } from '../../server/platform/runtime/runCommand.js';
 
 const { resolve: resolveModule } = createRequire(import.meta.url);
 const EXPO_CLI_PATH = resolveModule('expo/bin/cli');

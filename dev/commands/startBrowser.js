@@ -1,4 +1,4 @@
-import { runCommand } from '../../server/commands/runCommand.js';
+import { runCommand } from '../../server/platform/runtime/runCommand.js';
 import { APP_PORT } from '../server/config.js';
 import { runDevServer } from '../server/runDevServer.js';
 import { checkAppPort } from './checkAppPort.js';

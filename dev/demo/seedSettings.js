@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { importSettingsFile } from '../../server/shop/settings/importSettings.js';
+import { importSettingsFile } from '../../server/staff/settings/importSettings.js';
 
 export async function seedSettings(context) {
   await importSettingsFile(context, fileURLToPath(new URL('settings.json', import.meta.url)));

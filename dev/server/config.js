@@ -1,4 +1,4 @@
-import { loadConfig } from '../../server/config.js';
+import { loadConfig } from '../../server/platform/runtime/config.js';
 import { DEV_DATABASE_URL } from './databases.js';
 
 export const DEV_HOST = process.env.DEV_HOST || '127.0.0.1';

@@ -1,4 +1,4 @@
-import { runCommand } from '../../server/commands/runCommand.js';
+import { runCommand } from '../../server/platform/runtime/runCommand.js';
 import { runDevServer } from './runDevServer.js';
 
 await runCommand(runDevServer);

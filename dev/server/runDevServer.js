@@ -1,4 +1,4 @@
-import { registerShutdown } from '../../server/commands/runCommand.js';
+import { registerShutdown } from '../../server/platform/runtime/runCommand.js';
 import { testLogins } from '../demo/accounts.js';
 import { seedDemoShop } from '../demo/seedDemoShop.js';
 import { DEV_HOST, loadDevConfig } from './config.js';

@@ -1,6 +1,6 @@
 import { buildLine } from './basketPricing.js';
 import { resolveSavedSelections } from './options/savedSelections.js';
-import { areDefaultSelections, getDefaultSelections } from './options/selections.js';
+import { areDefaultSelections, getDefaultSelections } from './options/model/selections.js';
 
 export const MAX_WISHLIST_ITEMS = 200;
 

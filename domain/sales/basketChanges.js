@@ -1,5 +1,5 @@
 import { sumQuantitiesByProduct } from '../catalogue/basketPricing.js';
-import { getLineKey } from '../catalogue/options/selections.js';
+import { getLineKey } from '../catalogue/options/model/selections.js';
 
 function isChangeOpen(change, { line, pricedLine, productQty }) {
   if (change.kind === 'price') return line.unitExVatPence !== pricedLine.unitExVatPence;

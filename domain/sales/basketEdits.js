@@ -1,6 +1,6 @@
 /** Edits are data, so that one which lost a version conflict can be applied again to the newer basket. */
 import { MAX_LINE_QUANTITY } from '../platform/limits.js';
-import { getLineKey } from '../catalogue/options/selections.js';
+import { getLineKey } from '../catalogue/options/model/selections.js';
 
 function mapLinesByKey(lines) {
   return new Map(lines.map((line) => [getLineKey(line), line]));

@@ -1,3 +1,6 @@
+/** The stock location that deliveries leave from. Every other location is a depot. */
+export const WAREHOUSE_ID = 'warehouse';
+
 const EARTH_RADIUS_MILES = 3958.8;
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180;

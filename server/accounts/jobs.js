@@ -1,6 +1,6 @@
-import { eraseDeletedAccounts } from './deleteAccount.js';
-import { sendPasswordResetJob } from './passwords.js';
-import { deleteExpiredSessions } from './sessionQueries.js';
+import { eraseDeletedAccounts } from './deletion/deleteAccount.js';
+import { sendPasswordResetJob } from './passwords/passwords.js';
+import { deleteExpiredSessions } from './sessions/queries.js';
 
 export const accountJobs = [
   sendPasswordResetJob,

@@ -4,14 +4,15 @@ import { MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/platform/fieldRules.js'
 import express from 'express';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { ApiError } from '../platform/http/errors/ApiError.js';
+import { describeError } from '../platform/http/errorHandler.js';
+import { ApiError } from '../platform/http/ApiError.js';
 import { parseInput } from '../platform/http/schemas.js';
 import { sendErrorPage, sendPage } from '../platform/pages/sendPage.js';
-import { deleteAccount } from './deleteAccount.js';
-import { getPasswordResetUser, resetPassword } from './passwords.js';
-import { SIGN_IN_RATE_LIMITS } from './rateLimits.js';
-import { credentialsSchema, newPasswordSchema } from './schemas.js';
-import { verifyCredentials } from './verifyCredentials.js';
+import { deleteAccount } from './deletion/deleteAccount.js';
+import { getPasswordResetUser, resetPassword } from './passwords/passwords.js';
+import { SIGN_IN_RATE_LIMITS } from './users/rateLimits.js';
+import { credentialsSchema, newPasswordSchema } from './users/schemas.js';
+import { verifyCredentials } from './sessions/verifyCredentials.js';
 
 /** Builds the GET and POST routes of a form. A refusal from `submitForm` shows the form again, with its message. */
 function createFormRoutes({
@@ -55,7 +56,8 @@ function createFormRoutes({
           });
         } catch (error) {
           if (!(error instanceof ApiError)) throw error;
-          sendForm(input.response.status(error.status), input.body, error);
+          const refusal = describeError(context, error);
+          sendForm(input.response.status(refusal.status), input.body, refusal);
         }
       },
     },

@@ -2,15 +2,15 @@ import { validateKwhPrice, validateSpeechRate } from '@hobandhatch/domain/accoun
 import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
 import { createOptionalRuleSchema, createRuleSchema } from '../platform/http/schemas.js';
-import { deleteAccount } from './deleteAccount.js';
+import { deleteAccount } from './deletion/deleteAccount.js';
 import { accountPageRoutes } from './pageRoutes.js';
-import { changePassword, requestPasswordReset } from './passwords.js';
-import { updateUser } from './queries.js';
-import { PASSWORD_RESET_RATE_LIMITS, SIGN_IN_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './rateLimits.js';
+import { changePassword, requestPasswordReset } from './passwords/passwords.js';
+import { updateUser } from './users/queries.js';
+import { PASSWORD_RESET_RATE_LIMITS, SIGN_IN_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './users/rateLimits.js';
 import { registerUser } from './registerUser.js';
-import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './schemas.js';
-import { createSession, endSession, readSessionTokenHash } from './sessions.js';
-import { confirmPassword, verifyCredentials } from './verifyCredentials.js';
+import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './users/schemas.js';
+import { createSession, endSession, readSessionTokenHash } from './sessions/sessions.js';
+import { confirmPassword, verifyCredentials } from './sessions/verifyCredentials.js';
 
 const profileShape = {
   name: createRuleSchema(accountRules.name).trim(),

@@ -6,8 +6,8 @@ import {
   listSummaryCounts,
   throttleProgress,
 } from '../catalogue/import/reports.js';
-import { readArguments, resolveFileArgument } from './commandArguments.js';
-import { runDatabaseCommand } from './runDatabaseCommand.js';
+import { readArguments, resolveFileArgument } from '../platform/commands/commandArguments.js';
+import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 
 const USAGE = 'npm run catalogue:import -- FILE [--preview]';
 const PROGRESS_INTERVAL_MS = 1000;

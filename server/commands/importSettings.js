@@ -1,6 +1,6 @@
-import { importSettingsFile } from '../shop/settings/importSettings.js';
-import { readArguments, resolveFileArgument } from './commandArguments.js';
-import { runDatabaseCommand } from './runDatabaseCommand.js';
+import { importSettingsFile } from '../staff/settings/importSettings.js';
+import { readArguments, resolveFileArgument } from '../platform/commands/commandArguments.js';
+import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 
 await runDatabaseCommand(async (context) => {
   const { argument } = readArguments('npm run settings:import -- FILE');

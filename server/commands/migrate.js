@@ -1,8 +1,8 @@
-import { loadConfig } from '../config.js';
+import { loadConfig } from '../platform/runtime/config.js';
 import { createContext } from '../createContext.js';
 import { migrateDatabase } from '../platform/database/migrateDatabase.js';
 import { disableQueryTimeout } from '../platform/database/pool.js';
-import { runCommand } from './runCommand.js';
+import { runCommand } from '../platform/runtime/runCommand.js';
 
 await runCommand(async () => {
   const context = createContext({ config: disableQueryTimeout(loadConfig(process.env)) });

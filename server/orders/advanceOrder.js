@@ -1,6 +1,6 @@
 import { isAwaitingHandover, isAwaitingLeaseDecision } from '@hobandhatch/domain/orders/orderStatus.js';
 import { runInTransaction } from '../platform/database/transaction.js';
-import { ApiError, requireFound } from '../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../platform/http/ApiError.js';
 import { listStaffEvents } from '../platform/statusEvents/queries.js';
 import { changeOrderStatus } from './changeOrderStatus.js';
 import { findHoldingReview, lockOrder } from './queries.js';

@@ -1,5 +1,5 @@
 import { canTransitionOrder, isInvoicingTransition } from '@hobandhatch/domain/orders/orderStatus.js';
-import { ApiError } from '../platform/http/errors/ApiError.js';
+import { ApiError } from '../platform/http/ApiError.js';
 import { issueInvoice } from './invoices/issueInvoice.js';
 import { enqueueEmail } from '../platform/mail/jobs.js';
 import { releaseStock } from '../catalogue/stock/queries.js';

@@ -1,6 +1,6 @@
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import {
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,

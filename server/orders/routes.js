@@ -1,10 +1,9 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
-import { requireFound } from '../platform/http/errors/ApiError.js';
+import { requireFound } from '../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../platform/http/pagination.js';
-import { cancelOrder } from './cancelOrder.js';
-import { countOrdersByStatus, findOrder, findOrderUserId, listOrders } from './queries.js';
+import { countOrdersByStatus, findOrder, listOrders } from './queries.js';
 
 export const orderRoutes = [
   {
@@ -40,15 +39,5 @@ export const orderRoutes = [
     access: 'customer',
     handle: async ({ pool }, { user, params }) =>
       requireFound(await findOrder(pool, user.id, params.id), params),
-  },
-  {
-    method: 'post',
-    path: '/orders/:id/cancel',
-    access: 'customer',
-    async handle(context, { user, params }) {
-      requireFound((await findOrderUserId(context.pool, params.id)) === user.id, params);
-      await cancelOrder(context, { orderId: params.id, reason: 'Cancelled in the app.' });
-      return findOrder(context.pool, user.id, params.id);
-    },
   },
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseEnvironment } from '../config.js';
+import { parseEnvironment } from '../platform/runtime/config.js';
 import {
   certificateFileSchema,
   createCredentialSchema,

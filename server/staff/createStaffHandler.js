@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import express from 'express';
 import { z } from 'zod';
-import { toApiError } from '../platform/http/errorHandler.js';
-import { ApiError } from '../platform/http/errors/ApiError.js';
+import { describeError } from '../platform/http/errorHandler.js';
+import { ApiError } from '../platform/http/ApiError.js';
 import { createRateLimits } from '../platform/http/rateLimits.js';
 import { idSchema, parseInput, parseRouteInput } from '../platform/http/schemas.js';
 import { buildSignInUrl } from './accounts/routes.js';
@@ -27,7 +27,7 @@ function readRouteInput(route, { request, response, session }) {
 
 /** Renders the page that holds the refused form. Any other failure is left to the error handler. */
 async function sendRefusal(context, pageRoute, exchange, error) {
-  const refusal = toApiError(error);
+  const refusal = describeError(context, error);
   // Values that came without a valid CSRF token must not be put into a valid form.
   if (!pageRoute || refusal.status >= 500 || refusal.code === 'form_expired') throw error;
   const page = await pageRoute.handle(context, readRouteInput(pageRoute, exchange));

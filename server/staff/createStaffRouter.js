@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { createErrorHandler } from '../platform/http/errorHandler.js';
-import { ApiError } from '../platform/http/errors/ApiError.js';
+import { ApiError } from '../platform/http/ApiError.js';
 import { staffAccountRoutes } from './accounts/routes.js';
 import { createStaffHandler } from './createStaffHandler.js';
 import { sections } from './sections.js';
@@ -28,5 +28,5 @@ export function createStaffRouter(context) {
   router.use((request) => {
     throw new ApiError('not_found', { method: request.method, path: request.path });
   });
-  return router.use(createErrorHandler(context.logger, sendErrorPage));
+  return router.use(createErrorHandler(context, sendErrorPage));
 }

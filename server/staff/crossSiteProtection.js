@@ -1,5 +1,5 @@
-import { hashToken } from '../accounts/credentials.js';
-import { ApiError } from '../platform/http/errors/ApiError.js';
+import { hashToken } from '../accounts/users/credentials.js';
+import { ApiError } from '../platform/http/ApiError.js';
 
 /** Refuses a request that the browser marks as coming from another origin. This also protects sign-in. */
 export function requireSameOrigin({ config }, request) {

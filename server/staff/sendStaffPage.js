@@ -3,7 +3,7 @@ import { sendDocument, sendPage } from '../platform/pages/sendPage.js';
 import { Notice } from './components/content.js';
 import { RefusedFormFallback, RequestContext } from './components/forms.js';
 import { Layout, STYLESHEET_LINK } from './components/Layout.js';
-import { clearCookie, readCookie, setCookie } from './cookies.js';
+import { clearCookie, readCookie, setCookie } from './http/cookies.js';
 import { sections } from './sections.js';
 
 const NOTICE_COOKIE = 'staff_notice';

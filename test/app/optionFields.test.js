@@ -5,8 +5,8 @@ import { Platform, Text } from 'react-native';
 import { ScaleDrawing } from '../../app/screens/product/configurator/drawing/ScaleDrawing.js';
 import { OptionField } from '../../app/screens/product/options/OptionField.js';
 import { useOptionEditor } from '../../app/screens/product/options/useOptionEditor.js';
-import { DRAWING_PARTS } from '../../domain/catalogue/options/drawingParts.js';
-import { layOutDrawing } from '../../domain/catalogue/options/layOutDrawing.js';
+import { DRAWING_PARTS } from '../../domain/catalogue/drawing/drawingParts.js';
+import { layOutDrawing } from '../../domain/catalogue/drawing/layOutDrawing.js';
 import { DISHWASHER, selectChoices, SUITE } from '../support/optionProducts.js';
 
 const product = { ...DISHWASHER, sku: 'DW', images: [] };

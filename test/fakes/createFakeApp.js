@@ -1,8 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { z } from 'zod';
+import { requestErrors } from '../../server/platform/http/errors.js';
 import { createErrorHandler } from '../../server/platform/http/errorHandler.js';
-import { requireFound } from '../../server/platform/http/errors/ApiError.js';
+import { requireFound } from '../../server/platform/http/ApiError.js';
 import { parseInput } from '../../server/platform/http/schemas.js';
 import { createPageAssetRouter } from '../../server/platform/pages/assets.js';
 import {
@@ -111,7 +112,7 @@ export function createFakeApp(fake) {
   addSetupRoutes(app, fake);
   addPaymentRoutes(app, fake);
   return app.use(
-    createErrorHandler(fake.logger, (response, { message }) =>
+    createErrorHandler({ logger: fake.logger, errors: requestErrors }, (response, { message }) =>
       sendMessagePage(response, "That didn't work", message),
     ),
   );

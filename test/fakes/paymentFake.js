@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { createPool } from '../../server/platform/database/pool.js';
-import { createLogger } from '../../server/logger.js';
+import { createLogger } from '../../server/platform/runtime/logger.js';
 import { bindServer, closeServer } from '../../server/startServer.js';
 import { createFakeApp } from './createFakeApp.js';
 import { createFakeProviders } from './providers.js';

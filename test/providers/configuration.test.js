@@ -1,4 +1,4 @@
-import { CommandError } from '../../server/commands/runCommand.js';
+import { CommandError } from '../../server/platform/runtime/runCommand.js';
 import { loadProviderConfig } from '../../server/providers/providerConfig.js';
 import { buildProviders } from './support/buildProviders.js';
 import { setUpAdapters } from './support/setUpAdapters.js';

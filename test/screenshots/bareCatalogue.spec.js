@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { dropDatabase } from '../../dev/server/databases.js';
 import { importCatalogueFile } from '../../server/catalogue/import/importCatalogue.js';
-import { importSettingsFile } from '../../server/shop/settings/importSettings.js';
+import { importSettingsFile } from '../../server/staff/settings/importSettings.js';
 import { getScreen, pressButton } from '../e2e/support/app.js';
 import { test as demoShopTest } from '../e2e/support/fixtures.js';
 import { readSuccessBody } from '../support/apiClient.js';

@@ -1,4 +1,4 @@
-import { getDefaultSelections } from '../../domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '../../domain/catalogue/options/model/selections.js';
 import { toUkTime } from '../../domain/platform/ukTime.js';
 import { getScreen, openAsCustomer, pressButton } from '../e2e/support/app.js';
 import {

@@ -1,4 +1,4 @@
-import { getDefaultSelections } from '../../domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '../../domain/catalogue/options/model/selections.js';
 import { requestLease } from '../support/customerRequests.js';
 import {
   buildRequestLine,

@@ -1,4 +1,4 @@
-import { getDefaultSelections } from '../../domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '../../domain/catalogue/options/model/selections.js';
 import { fillFields, openAsCustomer, openTab, pressButton } from '../e2e/support/app.js';
 import { chooseRadio, expectText } from '../e2e/support/checkout.js';
 import {

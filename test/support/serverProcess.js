@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { loadDevConfig } from '../../dev/server/config.js';
 import { startDevServer } from '../../dev/server/startDevServer.js';
-import { registerShutdown } from '../../server/commands/runCommand.js';
+import { registerShutdown } from '../../server/platform/runtime/runCommand.js';
 
 /** The body of the child's entry module. `addFaults(providers)` may alter the fake's payment providers. */
 export async function serveParentProcess(addFaults) {

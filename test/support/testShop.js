@@ -2,7 +2,7 @@ import { loadDevConfig } from '../../dev/server/config.js';
 import { copyDatabase, dropDatabase } from '../../dev/server/databases.js';
 import { startDevServer } from '../../dev/server/startDevServer.js';
 import { addDuration } from '../../domain/platform/ukTime.js';
-import { jobs } from '../../server/features.js';
+import { jobs } from '../../server/modules.js';
 import { createApiClient } from './apiClient.js';
 import { generateDatabaseUrl } from './testDatabases.js';
 

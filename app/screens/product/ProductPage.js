@@ -1,4 +1,4 @@
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { BasketButton } from '../../components/BasketButton.js';

@@ -1,4 +1,4 @@
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useWishlistQuery } from '../../api/wishlist.js';
 import { BasketButton } from '../../components/BasketButton.js';
 import { EmptyState } from '../../components/EmptyState.js';

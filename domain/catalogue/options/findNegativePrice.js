@@ -1,5 +1,5 @@
 import { calculateLowestCustomPrice, isCustomisation } from './customisations.js';
-import { isOptionRequired } from './selections.js';
+import { isOptionRequired } from './model/selections.js';
 import { NONE } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { findCheapestChoices, sumChoicePrices } from './solver/findCheapestChoices.js';

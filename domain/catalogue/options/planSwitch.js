@@ -1,4 +1,9 @@
-import { createChoiceSelection, isOptionRequired, removeSelection, selectChoice } from './selections.js';
+import {
+  createChoiceSelection,
+  isOptionRequired,
+  removeSelection,
+  selectChoice,
+} from './model/selections.js';
 import { indexChoiceRequest, toChoiceIndexes } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { findCheapestChoices, sumChoicePrices } from './solver/findCheapestChoices.js';

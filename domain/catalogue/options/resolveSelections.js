@@ -5,7 +5,7 @@ import {
   validateCustomValue,
 } from './customisations.js';
 import { formatChoiceNames } from './messages.js';
-import { createChoiceSelection, isOptionRequired, listRequiredChoices } from './selections.js';
+import { createChoiceSelection, isOptionRequired, listRequiredChoices } from './model/selections.js';
 
 function groupByOption(selections) {
   const selectionsByOption = new Map();

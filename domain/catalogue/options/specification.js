@@ -1,4 +1,4 @@
-import { listSelectedChoices } from './selections.js';
+import { listSelectedChoices } from './model/selections.js';
 
 /** Returns `base` plus the `field` of each choice, or null when none of them has a figure. */
 function addDeltas(base, chosen, field) {

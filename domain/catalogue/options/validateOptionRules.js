@@ -2,7 +2,7 @@ import { MAX_PRODUCT_CHOICES, MAX_PRODUCT_OPTIONS } from '../../platform/limits.
 import { calculateAvailability } from './availability.js';
 import { isCustomisation } from './customisations.js';
 import { findNegativePrice } from './findNegativePrice.js';
-import { getDefaultSelections, listChoices } from './selections.js';
+import { getDefaultSelections, listChoices } from './model/selections.js';
 import { toChoiceIndexes } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { findConflict } from './solver/findConflict.js';

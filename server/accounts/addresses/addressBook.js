@@ -1,6 +1,6 @@
-import { lockUser } from '../queries.js';
+import { lockUser } from '../users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import {
   clearDefaultAddress,
   deleteAddress,

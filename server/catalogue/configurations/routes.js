@@ -1,9 +1,9 @@
 import { resolveSavedSelections } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { z } from 'zod';
 import { findProduct } from '../products/queries.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
-import { selectionsSchema } from '../../sales/pricing/schemas.js';
+import { selectionsSchema } from '../products/lineSchemas.js';
 import { openConfiguration } from './openConfiguration.js';
 import { saveConfiguration } from './saveConfiguration.js';
 

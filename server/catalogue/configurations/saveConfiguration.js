@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/selections.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { insertConfiguration } from './queries.js';
 
 const SHARE_CODE_BYTES = 16;

@@ -1,10 +1,15 @@
 /** A source is `{ input, problems, notes }`: an unvalidated JSON catalogue, its problem list, and remarks for staff. */
 import { extname } from 'node:path';
-import { createFileError, createProblemList, formatPath, quoteValue } from '../../platform/dataFiles/problems.js';
+import {
+  createFileError,
+  createProblemList,
+  formatPath,
+  quoteValue,
+} from '../../platform/dataFiles/problems.js';
 import { parseJson } from '../../platform/dataFiles/readDataFile.js';
 import { listDepots } from '../../shop/depots/queries.js';
-import { FILE_EXTENSIONS } from './limits.js';
-import { listStoredCategories } from './queries.js';
+import { FILE_EXTENSIONS } from './validation/limits.js';
+import { listStoredCategories } from './storage/queries.js';
 import { convertSheets } from './spreadsheets/convertSheets.js';
 
 export function createJsonSource(input) {

@@ -1,13 +1,13 @@
 import { basename, dirname } from 'node:path';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { readDataFile } from '../../platform/dataFiles/readDataFile.js';
-import { applyPlan } from './applyPlan.js';
+import { applyPlan } from './storage/applyPlan.js';
 import { createJsonSource, readFileSource } from './catalogueSources.js';
-import { MAX_FILE_BYTES } from './limits.js';
+import { MAX_FILE_BYTES } from './validation/limits.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { summarizePlan } from './planning/summarizePlan.js';
-import { lockImports } from './queries.js';
+import { lockImports } from './storage/queries.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
 /**

@@ -2,7 +2,7 @@ import { readFile, realpath, stat } from 'node:fs/promises';
 import { isAbsolute, relative, resolve, sep } from 'node:path';
 import pMap from 'p-map';
 import { quoteValue } from '../../platform/dataFiles/problems.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { createMediaError } from '../../platform/media/images.js';
 import { checkMediaSize, inspectMedia, storeMedia } from '../../platform/media/storeMedia.js';
 

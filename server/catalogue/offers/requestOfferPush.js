@@ -1,6 +1,6 @@
 import { isOfferLive } from '@hobandhatch/domain/catalogue/offers.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
 import { sendOfferPushJob } from './jobs.js';
 import { insertPendingPushes } from './pushQueries.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readSessionTokenHash } from '../../accounts/sessions.js';
+import { readSessionTokenHash } from '../../accounts/sessions/sessions.js';
 import { upsertPushDevice } from './pushQueries.js';
 import { listCurrentOffers } from './queries.js';
 

@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { storeImage } from '../../platform/media/storeMedia.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
 import { findOfferTarget, upsertOffer } from './queries.js';

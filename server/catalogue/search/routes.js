@@ -1,4 +1,4 @@
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage } from '../../platform/http/pagination.js';
 import { listProducts } from './listProducts.js';
 import { findProduct, listCategories, listReviews } from '../products/queries.js';

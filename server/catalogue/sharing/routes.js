@@ -1,4 +1,4 @@
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { findProduct } from '../products/queries.js';
 import { openConfiguration } from '../configurations/openConfiguration.js';
 import { idSchema } from '../../platform/http/schemas.js';

@@ -1,6 +1,9 @@
 import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { listBlockingProblems, resolveSavedSelections } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
+import {
+  listBlockingProblems,
+  resolveSavedSelections,
+} from '@hobandhatch/domain/catalogue/options/savedSelections.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { html } from 'htm/preact';
 import { sendPage } from '../../platform/pages/sendPage.js';
 

@@ -1,8 +1,6 @@
 /** Every statement here locks stock rows in (product_id, location_id) order, which prevents deadlocks. */
 import { queryRows } from '../../platform/database/query.js';
 
-export const WAREHOUSE_ID = 'warehouse';
-
 /** Locks the stock of `productIds` at every location for the rest of `transaction`. */
 export async function lockStock(transaction, productIds) {
   await queryRows(

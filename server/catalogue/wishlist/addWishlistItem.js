@@ -1,10 +1,10 @@
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { buildWishlistItem, MAX_WISHLIST_ITEMS } from '@hobandhatch/domain/catalogue/wishlist.js';
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser } from '../../accounts/users/queries.js';
 import { findProduct } from '../products/queries.js';
 import { saveConfiguration } from '../configurations/saveConfiguration.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { countWishlistEntries, upsertWishlistEntry } from './queries.js';
 
 /** An empty list is a configuration too when the customer has cleared the product's defaults. */

@@ -1,5 +1,5 @@
 import { buildWishlistItem } from '@hobandhatch/domain/catalogue/wishlist.js';
-import { getPricingData } from '../../sales/pricing/queries.js';
+import { getPricingData } from '../products/pricingQueries.js';
 import { listWishlistEntries } from './queries.js';
 
 export async function listWishlistItems({ pool }, userId) {

@@ -1,5 +1,5 @@
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { WAREHOUSE_ID } from '../stock/queries.js';
 
 const COLUMNS = `wishlist_items.id, wishlist_items.product_id AS "productId",
   configuration_id AS "configurationId", added_at AS "addedAt"`;

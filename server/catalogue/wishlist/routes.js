@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
-import { selectionsSchema } from '../../sales/pricing/schemas.js';
+import { selectionsSchema } from '../products/lineSchemas.js';
 import { addWishlistItem } from './addWishlistItem.js';
 import { listWishlistItems } from './listWishlistItems.js';
 import { deleteWishlistEntry } from './queries.js';

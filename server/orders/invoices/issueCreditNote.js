@@ -6,7 +6,7 @@ import {
   sumGrossPence,
 } from '@hobandhatch/domain/orders/invoices.js';
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { insertCreditNote, listOrderInvoices } from './queries.js';
 
 function assertCreditable(amountPence, remainingPence) {

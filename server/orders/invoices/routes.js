@@ -1,4 +1,4 @@
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { findInvoice } from './queries.js';
 import { sendInvoicePdf } from './sendInvoicePdf.js';
 

@@ -1,9 +1,9 @@
 import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { deleteAccountCards, deleteCard, listSavedCards, setDefaultCard } from './queries.js';
-import { cancelAccountSetups } from './setups/queries.js';
-import { enqueueTokenDeletions } from './tokens/deleteTokens.js';
+import { cancelAccountSetups } from './setupQueries.js';
+import { enqueueTokenDeletions } from './deleteTokens.js';
 
 /** Deletes the card and its token, and promotes no other card. Returns the card, or undefined when it is absent. */
 export async function discardCard(context, transaction, userId, cardId) {

@@ -1,14 +1,14 @@
 import { cardRules, isCardExpired } from '@hobandhatch/domain/payments/cards.js';
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { createOptionalRuleSchema, idSchema } from '../../platform/http/schemas.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';
-import { returnUrlSchema, sendBrowserToApp } from '../returnUrl.js';
+import { returnUrlSchema, sendBrowserToApp } from '../gateway/returnUrl.js';
 import { listSavedCards } from './queries.js';
 import { removeCard } from './removeCard.js';
-import { confirmCardSetup } from './setups/confirmCardSetup.js';
-import { findCardSetup } from './setups/queries.js';
-import { startCardSetup } from './setups/startCardSetup.js';
+import { confirmCardSetup } from './confirmCardSetup.js';
+import { findCardSetup } from './setupQueries.js';
+import { startCardSetup } from './startCardSetup.js';
 import { updateCard } from './updateCard.js';
 
 const setupSchema = z

@@ -1,7 +1,7 @@
 import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { lockCard, setCardNickname, setDefaultCard } from './queries.js';
 
 /** Sets the fields of a saved card that are not undefined, and returns the card. */

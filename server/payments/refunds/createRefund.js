@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
-import { enqueueLateCaptureEmail } from '../emails.js';
-import { findActiveAttempt } from '../queries.js';
-import { enqueueSweep } from '../sweeps.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { enqueueLateCaptureEmail } from '../attempts/emails.js';
+import { findActiveAttempt } from '../attempts/queries.js';
+import { enqueueSweep } from '../../platform/jobs/sweeps.js';
 import { insertRefund, listAttemptRefunds } from './queries.js';
 import { sendRefundsJob } from './sendRefund.js';
 

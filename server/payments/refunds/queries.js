@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { claimDueIds } from '../sweepQueries.js';
+import { claimDueIds } from '../../platform/jobs/sweepQueries.js';
 
 const REFUND_COLUMNS = `id, order_id AS "orderId", status, amount_pence AS "amountPence", reason,
   EXISTS (SELECT FROM late_captures WHERE late_captures.attempt_id = refunds.attempt_id) AS "isLateCapture",

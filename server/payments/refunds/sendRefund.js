@@ -1,11 +1,11 @@
 import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { hasRefundTimedOut } from '@hobandhatch/domain/payments/payments.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { enqueueRefundEmail } from '../emails.js';
-import { applyProviderTimeout } from '../providerTimeout.js';
-import { findAttempt } from '../queries.js';
+import { enqueueRefundEmail } from '../attempts/emails.js';
+import { applyProviderTimeout } from '../gateway/providerTimeout.js';
+import { findAttempt } from '../attempts/queries.js';
 import { insertReview } from '../reviews/queries.js';
-import { createSweepJob } from '../sweeps.js';
+import { createSweepJob } from '../../platform/jobs/sweeps.js';
 import {
   claimDueRefundIds,
   findRefund,

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { IS_UNRESOLVED } from '../queries.js';
+import { IS_UNRESOLVED } from '../attempts/queries.js';
 
 const SELECT_REVIEWS = `SELECT review.id, kind, review.status, review.attempt_id AS "attemptId", refund_id AS "refundId",
     description, outcome, review.note, staff_accounts.name AS "staffName", review.created_at AS "createdAt",

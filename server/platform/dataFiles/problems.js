@@ -1,4 +1,4 @@
-import { CommandError } from '../../commands/runCommand.js';
+import { CommandError } from '../runtime/runCommand.js';
 
 const MAX_PROBLEMS = 100;
 const MAX_EXAMPLES = 10;

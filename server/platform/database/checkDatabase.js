@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { CommandError } from '../../commands/runCommand.js';
+import { CommandError } from '../runtime/runCommand.js';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
 export const MIGRATIONS_TABLE = 'schema_migrations';

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../http/ApiError.js';
 
 export const healthRoutes = [
   {

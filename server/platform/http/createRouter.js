@@ -1,15 +1,14 @@
 import express, { Router } from 'express';
-import { authenticateRequest } from '../../accounts/sessions.js';
-import { readIdempotencyKey } from '../idempotency/idempotencyKeys.js';
+import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { createErrorHandler } from './errorHandler.js';
-import { ApiError } from './errors/ApiError.js';
+import { ApiError } from './ApiError.js';
 import { createRateLimits } from './rateLimits.js';
 import { parseRouteInput } from './schemas.js';
 
 const parseJsonBody = express.json({ limit: '1mb' });
 
 async function readRouteInput(context, route, request, response) {
-  const user = route.access === 'public' ? undefined : await authenticateRequest(context, request);
+  const user = route.access === 'public' ? undefined : await context.authenticateRequest(context, request);
   if (route.access === 'customer' && !user) throw new ApiError('unauthenticated');
 
   const { params, query, body } = parseRouteInput(route, request);
@@ -50,7 +49,7 @@ export function createRouter(context, routes) {
       );
     }
     const bodyParser = route.bodyParser ?? (route.body ? parseJsonBody : []);
-    const errorHandler = route.sendError ? createErrorHandler(context.logger, route.sendError) : [];
+    const errorHandler = route.sendError ? createErrorHandler(context, route.sendError) : [];
     router[route.method](route.path, bodyParser, createRouteHandler(context, route), errorHandler);
   }
   return router;

@@ -1,5 +1,5 @@
 import multer from 'multer';
-import { ApiError } from './errors/ApiError.js';
+import { ApiError } from './ApiError.js';
 
 const MAX_TEXT_FIELDS = 20;
 

@@ -1,8 +1,7 @@
 import { isTransientError, isUnstorableTextError } from '../database/errors.js';
-import { ApiError } from './errors/ApiError.js';
+import { ApiError } from './ApiError.js';
 
-/** Translates any thrown value into an entry of the error catalogue. */
-export function toApiError(error) {
+function toApiError(error) {
   if (error instanceof ApiError) return error;
   if (error.type === 'entity.too.large')
     return new ApiError('request_too_large', { limitBytes: error.limit });
@@ -15,16 +14,24 @@ export function toApiError(error) {
   return new ApiError(isTransientError(error) ? 'service_unavailable' : 'internal_error');
 }
 
+/** Translates any thrown value into the `{ code, status, message, details }` that the user receives. */
+export function describeError({ errors }, error) {
+  const { code, details } = toApiError(error);
+  const { status, message } = errors[code];
+  return { code, status, details, message: typeof message === 'function' ? message(details) : message };
+}
+
 function sendJsonError(response, { code, message, details }) {
   response.json({ error: { code, message, details } });
 }
 
 /** Creates the final Express error handler. `sendError(response, apiError)` writes the body. */
-export function createErrorHandler(logger, sendError = sendJsonError) {
+export function createErrorHandler(context, sendError = sendJsonError) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
-    const apiError = toApiError(error);
-    if (apiError.status >= 500) logger.error({ err: error, route: request.route?.path }, 'request failed');
+    const apiError = describeError(context, error);
+    if (apiError.status >= 500)
+      context.logger.error({ err: error, route: request.route?.path }, 'request failed');
     if (apiError.code === 'rate_limited') response.set('Retry-After', apiError.details.retryAfterSeconds);
     sendError(response.status(apiError.status).set('Cache-Control', 'no-store'), apiError);
   };

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { ApiError } from './errors/ApiError.js';
+import { ApiError } from './ApiError.js';
 
 /**
  * Returns `consumeAttempt(key)`, which throws a 429 after `limit` calls with one `key` in `windowSeconds`.

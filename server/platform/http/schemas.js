@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError, requireFound } from './errors/ApiError.js';
+import { ApiError, requireFound } from './ApiError.js';
 
 const MAX_REPORTED_ISSUES = 20;
 

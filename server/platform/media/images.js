@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../http/ApiError.js';
 
 /** The longest side, in pixels, of each stored variant. */
 export const IMAGE_SIZES = { thumbnail: 200, card: 520, full: 1200 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requireFound } from '../http/errors/ApiError.js';
+import { requireFound } from '../http/ApiError.js';
 import { IMAGE_SIZES } from './images.js';
 import { findMediaFile } from './queries.js';
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/platform/limits.js';
-import { ApiError } from '../http/errors/ApiError.js';
+import { ApiError } from '../http/ApiError.js';
 import { createMediaError, readImageFormat, resizeImage } from './images.js';
 import { hasMedia, insertMediaVariants, ORIGINAL_VARIANT } from './queries.js';
 

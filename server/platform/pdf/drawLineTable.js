@@ -1,6 +1,6 @@
 import { formatVatRate, listChargedLines, sumGrossPence } from '@hobandhatch/domain/orders/invoices.js';
 import { calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
 
 const DESCRIPTION_WIDTH = 255;

@@ -24,3 +24,9 @@ export function listStaffEvents(database, resourceId) {
     [resourceId],
   );
 }
+
+export async function deleteStatusEvents(database, resources) {
+  await queryRows(database, 'DELETE FROM status_events WHERE resource_id = ANY($1)', [
+    resources.map(({ id }) => id),
+  ]);
+}

@@ -1,7 +1,7 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { CURRENCY, formatDecimalPounds, parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { z } from 'zod';
-import { fetchJson, parseJson } from '../json.js';
+import { fetchJson, parseJson } from '../http/json.js';
 
 const BASE_PATH = '/api/lending/edge/ecommerce';
 

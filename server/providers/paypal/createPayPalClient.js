@@ -1,4 +1,4 @@
-import { fetchJson } from '../json.js';
+import { fetchJson } from '../http/json.js';
 import { PayPalError } from './PayPalError.js';
 
 const SUCCESS_STATUSES = [200, 201, 204];

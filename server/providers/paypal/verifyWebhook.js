@@ -1,6 +1,6 @@
 import { parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { z } from 'zod';
-import { parseJson } from '../json.js';
+import { parseJson } from '../http/json.js';
 import { handleRefusal } from './PayPalError.js';
 import { findLinkUrl } from './resources.js';
 

@@ -1,6 +1,6 @@
 import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/catalogue/offers.js';
 import { JWT } from 'google-auth-library';
-import { fetchJson } from '../json.js';
+import { fetchJson } from '../http/json.js';
 import { classifyPushFailure } from './classifyPushFailure.js';
 
 function createAuthClient(serviceAccount, timeoutMs) {

@@ -1,8 +1,9 @@
 import { deductLines } from '@hobandhatch/domain/sales/basketEdits.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { priceBasket } from '../pricing/priceBasket.js';
-import { claimUndeductedOrders, lockBasket, updateBasket } from './queries.js';
+import { claimUndeductedOrders } from '../../orders/basketDeductionQueries.js';
+import { lockBasket, updateBasket } from './queries.js';
 
 const RETAINED_EDIT_ID_COUNT = 100;
 

@@ -1,7 +1,7 @@
 import { hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
-import { listUndeductedOrders } from '../baskets/queries.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { listUndeductedOrders } from '../../orders/basketDeductionQueries.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 
 /**
  * Prevents two devices from each buying their copy of the account's basket. The caller has locked the account.

@@ -1,4 +1,4 @@
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { buildPurchaseOrderEmail } from '../../orders/emails.js';

@@ -1,20 +1,22 @@
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { MAX_UNPAID_ORDERS, PAYMENT_WINDOW_MINUTES } from '@hobandhatch/domain/platform/limits.js';
 import { isAwaitingOnlinePayment, ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser } from '../../accounts/users/queries.js';
 import { findAddress } from '../../accounts/addresses/queries.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
-import { findActiveAttempt } from '../../payments/queries.js';
+import { findActiveAttempt } from '../../payments/attempts/queries.js';
 import { priceBasket } from '../pricing/priceBasket.js';
 import { acceptQuote } from '../quotes/decideQuote.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
-import { lockStock, reserveStock, WAREHOUSE_ID } from '../../catalogue/stock/queries.js';
+import { lockStock, reserveStock } from '../../catalogue/stock/queries.js';
 import { assertBasketNotOrdered } from './assertBasketNotOrdered.js';
-import { countUnpaidOrders, insertOrder } from './queries.js';
+import { insertOrder } from '../../orders/insertOrder.js';
+import { countUnpaidOrders } from './queries.js';
 
 /** Returns the locked order that `replacesOrderId` names, or undefined when it is absent or already cancelled. */
 async function lockReplacedOrder(transaction, userId, replacesOrderId) {

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { buildEventsExpression } from '../../platform/statusEvents/queries.js';
+import { buildEventsExpression, deleteStatusEvents } from '../../platform/statusEvents/queries.js';
 
 // Counting stops here, so that a long backlog does not slow every staff page.
 const MAX_REQUEST_COUNT = 1000;
@@ -70,12 +70,11 @@ export function createRequestQueries({ table, columns, joins = '' }) {
     updateStatus: (transaction, id, status) =>
       queryRow(transaction, `UPDATE ${table} SET status = $2 WHERE id = $1`, [id, status]),
 
-    deleteUserRequests: (transaction, userId) =>
-      queryRow(
-        transaction,
-        `WITH deleted AS (DELETE FROM ${table} WHERE user_id = $1 RETURNING id)
-         DELETE FROM status_events WHERE resource_id IN (SELECT id FROM deleted)`,
-        [userId],
-      ),
+    async deleteUserRequests(transaction, userId) {
+      const requests = await queryRows(transaction, `DELETE FROM ${table} WHERE user_id = $1 RETURNING id`, [
+        userId,
+      ]);
+      await deleteStatusEvents(transaction, requests);
+    },
   };
 }

@@ -3,8 +3,8 @@
  * A request type is `{ queries, statuses, initialStatus, canTransition(request, status), buildEmail(request) }`,
  * where `queries` come from `createRequestQueries` and `buildEmail` returns `{ subject, text }`.
  */
-import { findUser } from '../../accounts/queries.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { findUser } from '../../accounts/users/queries.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';

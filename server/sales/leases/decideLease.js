@@ -1,13 +1,12 @@
 import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { reserveOrderStock } from '../checkout/placeOrder.js';
-import { updateEstimatedArrivalDate } from '../checkout/queries.js';
 import { changeRequestStatus, getRequest } from '../customerRequests/requestLifecycle.js';
 import { listStockShortages } from '../customerRequests/stockShortages.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
-import { lockOrder } from '../../orders/queries.js';
-import { getPricingData } from '../pricing/queries.js';
+import { lockOrder, updateEstimatedArrivalDate } from '../../orders/queries.js';
+import { getPricingData } from '../../catalogue/products/pricingQueries.js';
 import { lockStock } from '../../catalogue/stock/queries.js';
 import { leaseType } from './leaseType.js';
 

@@ -4,10 +4,10 @@ import { estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { findAddress } from '../../accounts/addresses/queries.js';
 import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { findDepot } from '../../shop/depots/queries.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { assertQuoteIsOpen } from '../quotes/decideQuote.js';
 import { quoteType } from '../quotes/quoteType.js';
-import { getPricingData } from './queries.js';
+import { getPricingData } from '../../catalogue/products/pricingQueries.js';
 
 async function getOrderableQuote({ clock }, database, userId, { quoteId, replacesOrderId }) {
   const quote = await getRequest(database, quoteType, { id: quoteId, userId });

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+import { linesSchema } from '../../catalogue/products/lineSchemas.js';
+import { idSchema } from '../../platform/http/schemas.js';
+import { listDepotAvailability } from './listDepotAvailability.js';
 import { priceBasket } from './priceBasket.js';
 import { basketSchema } from './schemas.js';
 
@@ -8,5 +12,12 @@ export const pricingRoutes = [
     access: 'optional',
     body: basketSchema,
     handle: (context, { user, body }) => priceBasket(context, context.pool, user?.id, body),
+  },
+  {
+    method: 'post',
+    path: '/depots/availability',
+    access: 'optional',
+    body: z.object({ lines: linesSchema, replacesOrderId: idSchema.nullish() }),
+    handle: async (context, { user, body }) => ({ items: await listDepotAvailability(context, user, body) }),
   },
 ];

@@ -1,7 +1,7 @@
 import { PUBLIC_SECTOR_TRANSITIONS } from '@hobandhatch/domain/sales/publicSector.js';
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser, updatePublicSectorStatus } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/errors/ApiError.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
 import { findRequest, updateRequestStatus } from './queries.js';
@@ -21,6 +21,11 @@ export function decideRequest(context, requestId, { status, note, staffId }) {
       throw new ApiError('invalid_status_change', { currentStatus: request.status, requestedStatus: status });
     }
     await updateRequestStatus(transaction, requestId, status);
+    await updatePublicSectorStatus(
+      transaction,
+      userId,
+      status === 'approved' ? request.organisationName : null,
+    );
     await insertStatusEvent(transaction, {
       resourceId: requestId,
       status,

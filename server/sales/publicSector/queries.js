@@ -43,14 +43,9 @@ export function insertRequest(database, { userId, organisationName, reference, c
   );
 }
 
-/** The account is public sector exactly while its request is approved. Approval also fills an empty company, for invoices. */
 export async function updateRequestStatus(database, requestId, status) {
-  await queryRow(
-    database,
-    `WITH request AS (UPDATE public_sector_requests SET status = $2 WHERE id = $1 RETURNING *)
-     UPDATE users SET is_public_sector = (status = 'approved'),
-       company = coalesce(company, CASE status WHEN 'approved' THEN organisation_name END)
-     FROM request WHERE users.id = user_id`,
-    [requestId, status],
-  );
+  await queryRow(database, 'UPDATE public_sector_requests SET status = $2 WHERE id = $1', [
+    requestId,
+    status,
+  ]);
 }

@@ -1,6 +1,6 @@
-import { lockUser } from '../../accounts/queries.js';
+import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
 import { findRequest, insertRequest, listUserRequests } from './queries.js';
 

@@ -2,7 +2,7 @@ import { applyDestinationVat } from '@hobandhatch/domain/sales/basketTotals.js';
 import { calculateTotals } from '@hobandhatch/domain/platform/money.js';
 import { hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
 import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { getSettings } from '../../shop/settings/queries.js';
 import { updateQuotePrices } from './queries.js';

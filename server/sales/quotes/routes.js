@@ -5,7 +5,7 @@ import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
 import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
-import { linesSchema } from '../pricing/schemas.js';
+import { linesSchema } from '../../catalogue/products/lineSchemas.js';
 import { createQuote } from './createQuote.js';
 import { acceptQuote, declineQuote } from './decideQuote.js';
 import { expireQuotes } from './expireQuotes.js';

@@ -1,7 +1,7 @@
 import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
 import { findPricingEvent } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { sendPdf } from '../../platform/pdf/sendPdf.js';
 import { getSettings } from '../../shop/settings/queries.js';
 

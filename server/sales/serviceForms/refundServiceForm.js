@@ -1,10 +1,10 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { lockOrder } from '../../orders/queries.js';
-import { creditOrder } from '../../orders/refundOrder.js';
+import { creditOrder } from '../../payments/credits/refundOrder.js';
 import { serviceFormType } from './serviceFormType.js';
 
 function describeRefund({ paymentMethod }, amountPence) {

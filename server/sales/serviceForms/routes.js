@@ -1,8 +1,12 @@
-import { MAX_FORM_PHOTOS, SERVICE_FORM_KINDS, serviceFormRules } from '@hobandhatch/domain/sales/serviceForms.js';
+import {
+  MAX_FORM_PHOTOS,
+  SERVICE_FORM_KINDS,
+  serviceFormRules,
+} from '@hobandhatch/domain/sales/serviceForms.js';
 import { getFormWindow } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { z } from 'zod';
 import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { createRuleSchema, idSchema } from '../../platform/http/schemas.js';
 import { findOrder } from '../../orders/queries.js';
 import { createServiceForm } from './createServiceForm.js';

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/platform/limits.js';
 import { MAX_PHOTO_PIXELS, PHOTO_LONG_EDGE_PIXELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { createUploadParser } from '../../platform/http/createUploadParser.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 
 const FILE_SIGNATURES = { jpeg: 'ffd8ff', png: '89504e470d0a1a0a' };
 // Huffman optimisation buffers the whole image, which doubles the peak memory of an upload.

@@ -1,4 +1,4 @@
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { findUpload } from './queries.js';
 
 /** Sends the photo `key`, or throws a 404 unless it belongs to `userId`. */

@@ -1,7 +1,3 @@
-import { z } from 'zod';
-import { idSchema } from '../../platform/http/schemas.js';
-import { linesSchema } from '../../sales/pricing/schemas.js';
-import { listDepotAvailability } from './listDepotAvailability.js';
 import { listDepots } from './queries.js';
 
 export const depotRoutes = [
@@ -10,12 +6,5 @@ export const depotRoutes = [
     path: '/depots',
     access: 'public',
     handle: async ({ pool }) => ({ items: await listDepots(pool) }),
-  },
-  {
-    method: 'post',
-    path: '/depots/availability',
-    access: 'optional',
-    body: z.object({ lines: linesSchema, replacesOrderId: idSchema.nullish() }),
-    handle: async (context, { user, body }) => ({ items: await listDepotAvailability(context, user, body) }),
   },
 ];

@@ -1,3 +1,4 @@
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { accountRules, addressRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { parsePostcode, parsePostcodeRange } from '@hobandhatch/domain/platform/postcodes.js';
 import { z } from 'zod';
@@ -8,7 +9,6 @@ import {
   nameSchema,
   paragraphSchema,
 } from '../../platform/dataFiles/schemas.js';
-import { WAREHOUSE_ID } from '../../catalogue/stock/queries.js';
 
 const VAT_NUMBER_PATTERN = /^(GB|XI)?(\d{9}|\d{12})$/i;
 

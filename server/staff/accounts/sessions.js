@@ -1,7 +1,7 @@
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
-import { generateToken, hashToken, verifyPassword } from '../../accounts/credentials.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
-import { clearCookie, readCookie, setCookie } from '../cookies.js';
+import { generateToken, hashToken, verifyPassword } from '../../accounts/users/credentials.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { clearCookie, readCookie, setCookie } from '../http/cookies.js';
 import {
   deleteStaffSession,
   findEnabledStaffAccount,

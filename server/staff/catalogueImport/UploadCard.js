@@ -1,5 +1,5 @@
 import { html } from 'htm/preact';
-import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogue/import/limits.js';
+import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogue/import/validation/limits.js';
 import { formatCount } from '../../catalogue/import/reports.js';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_FILE_BYTES } from '../../catalogue/import/limits.js';
-import { commitUploadStatus } from '../../catalogue/import/uploads/changeUploadStatus.js';
-import { createUpload } from '../../catalogue/import/uploads/createUpload.js';
+import { MAX_FILE_BYTES } from '../../catalogue/import/validation/limits.js';
+import { commitUploadStatus } from '../../catalogue/importUploads/changeUploadStatus.js';
+import { createUpload } from '../../catalogue/importUploads/createUpload.js';
 import { createUploadParser } from '../../platform/http/createUploadParser.js';
-import { ApiError } from '../../platform/http/errors/ApiError.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { uploadListPage } from './uploadListPage.js';
 import { uploadPage } from './uploadPage.js';
 

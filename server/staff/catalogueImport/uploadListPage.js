@@ -2,7 +2,7 @@ import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { formatCount } from '../../catalogue/import/reports.js';
 import { createDepotColumn } from '../../catalogue/import/spreadsheets/columns.js';
-import { listUploads } from '../../catalogue/import/uploads/queries.js';
+import { listUploads } from '../../catalogue/importUploads/queries.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { Card, Columns, DetailList } from '../components/content.js';

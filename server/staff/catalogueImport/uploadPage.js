@@ -1,9 +1,9 @@
 import { html } from 'htm/preact';
-import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/limits.js';
+import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/validation/limits.js';
 import { formatProgress, listSummaryCounts } from '../../catalogue/import/reports.js';
-import { RUNNING_STATUSES } from '../../catalogue/import/uploads/changeUploadStatus.js';
-import { findUpload } from '../../catalogue/import/uploads/queries.js';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { RUNNING_STATUSES } from '../../catalogue/importUploads/changeUploadStatus.js';
+import { findUpload } from '../../catalogue/importUploads/queries.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, History, Notice } from '../components/content.js';
 import { Form } from '../components/forms.js';

@@ -1,5 +1,5 @@
 import { html } from 'htm/preact';
-import { findUser } from '../../accounts/queries.js';
+import { findUser } from '../../accounts/users/queries.js';
 import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';

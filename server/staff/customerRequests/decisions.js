@@ -3,7 +3,7 @@ import { html } from 'htm/preact';
 import { z } from 'zod';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
-import { noteSchema } from '../schemas.js';
+import { noteSchema } from '../http/schemas.js';
 
 const REFUSAL_STATUSES = ['declined', 'rejected'];
 

@@ -3,8 +3,8 @@ import { getOrderEventLabel, ORDER_GROUPS } from '@hobandhatch/domain/orders/ord
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { findUser } from '../../accounts/queries.js';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { findUser } from '../../accounts/users/queries.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { findHoldingReview, findOrder, findOrderUserId } from '../../orders/queries.js';
 import { listOrderRefunds } from '../../payments/refunds/queries.js';

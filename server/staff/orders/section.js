@@ -1,13 +1,13 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { FULFILMENT_STATUSES } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { findInvoice } from '../../orders/invoices/queries.js';
 import { sendInvoicePdf } from '../../orders/invoices/sendInvoicePdf.js';
 import { advanceOrder } from '../../orders/advanceOrder.js';
-import { cancelOrder } from '../../orders/cancelOrder.js';
-import { refundOrder } from '../../orders/refundOrder.js';
-import { amountSchema, createRequiredNoteSchema, noteSchema } from '../schemas.js';
+import { cancelOrder } from '../../payments/credits/cancelOrder.js';
+import { refundOrder } from '../../payments/credits/refundOrder.js';
+import { amountSchema, createRequiredNoteSchema, noteSchema } from '../http/schemas.js';
 import { orderListPage } from './orderListPage.js';
 import { orderPage } from './orderPage.js';
 import { countWorkLists } from './queries.js';

@@ -1,12 +1,12 @@
 import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
 import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { createRuleSchema } from '../../platform/http/schemas.js';
-import { findAttempt } from '../../payments/queries.js';
+import { findAttempt } from '../../payments/attempts/queries.js';
 import { countOpenReviews, findReview, listReviews } from '../../payments/reviews/queries.js';
-import { resolveReview } from '../../payments/reviews/resolveReview.js';
+import { resolveReview } from '../../payments/settlement/resolveReview.js';
 import { OUTCOME_LABELS, renderReview, renderReviewList, STATUS_LABELS } from './views.js';
 
 const resolutionSchema = z.object({

@@ -3,7 +3,7 @@ import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { listReviewOutcomes } from '../../payments/reviews/resolveReview.js';
+import { listReviewOutcomes } from '../../payments/settlement/resolveReview.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';

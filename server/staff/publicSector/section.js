@@ -1,16 +1,23 @@
-import { PUBLIC_SECTOR_STATUS_LABELS, PUBLIC_SECTOR_TRANSITIONS } from '@hobandhatch/domain/sales/publicSector.js';
+import {
+  PUBLIC_SECTOR_STATUS_LABELS,
+  PUBLIC_SECTOR_TRANSITIONS,
+} from '@hobandhatch/domain/sales/publicSector.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { decideRequest } from '../../sales/publicSector/decideRequest.js';
-import { countSubmittedRequests, findRequest, listRequestsByStatus } from '../../sales/publicSector/queries.js';
+import {
+  countSubmittedRequests,
+  findRequest,
+  listRequestsByStatus,
+} from '../../sales/publicSector/queries.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';
-import { noteSchema } from '../schemas.js';
+import { noteSchema } from '../http/schemas.js';
 
 const DECISION_LABELS = { approved: 'Approve', declined: 'Decline', revoked: 'End public sector status' };
 const statusSchema = z.enum(Object.keys(PUBLIC_SECTOR_STATUS_LABELS));

@@ -3,7 +3,7 @@ import { canTransitionQuote } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { describeStockShortages, listStockShortages } from '../../sales/customerRequests/stockShortages.js';
-import { getPricingData } from '../../sales/pricing/queries.js';
+import { getPricingData } from '../../catalogue/products/pricingQueries.js';
 import { quoteType } from '../../sales/quotes/quoteType.js';
 import { Card, DetailList, Notice } from '../components/content.js';
 import { CollapsedForm } from '../components/forms.js';

@@ -9,7 +9,7 @@ import { priceQuote } from '../../sales/quotes/priceQuote.js';
 import { quoteType } from '../../sales/quotes/quoteType.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
 import { createDecisionRoute } from '../customerRequests/decisions.js';
-import { noteSchema } from '../schemas.js';
+import { noteSchema } from '../http/schemas.js';
 import { quotePage } from './quotePage.js';
 
 const MAX_PRICE_PENCE = 100_000_000;

@@ -2,14 +2,14 @@ import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms
 import { html } from 'htm/preact';
 import { z } from 'zod';
 import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
-import { requireFound } from '../../platform/http/errors/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
 import { decideServiceForm } from '../../sales/serviceForms/decideServiceForm.js';
 import { refundServiceForm } from '../../sales/serviceForms/refundServiceForm.js';
 import { serviceFormType } from '../../sales/serviceForms/serviceFormType.js';
 import { sendUpload } from '../../sales/uploads/sendUpload.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
 import { createDecisionRoute } from '../customerRequests/decisions.js';
-import { amountSchema } from '../schemas.js';
+import { amountSchema } from '../http/schemas.js';
 import { FORM_DECISIONS, formPage } from './formPage.js';
 
 const photoRoute = {

@@ -3,7 +3,7 @@ import { normalizeBarcode } from '../../../domain/catalogue/barcodes.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
 import { createExplainer } from '../../../domain/catalogue/options/createExplainer.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { getDefaultSelections } from '../../../domain/catalogue/options/selections.js';
+import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { setUpShop } from '../../support/setUpShop.js';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { importCatalogue } from '../../../server/catalogue/import/importCatalogue.js';
-import { importSettings } from '../../../server/shop/settings/importSettings.js';
+import { importSettings } from '../../../server/staff/settings/importSettings.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { createProduct } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';

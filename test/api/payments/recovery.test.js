@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals';
 import { startDevServer } from '../../../dev/server/startDevServer.js';
-import { deleteAccount } from '../../../server/accounts/deleteAccount.js';
+import { deleteAccount } from '../../../server/accounts/deletion/deleteAccount.js';
 import { findOrder } from '../../../server/orders/queries.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import { createApiClient } from '../../support/apiClient.js';

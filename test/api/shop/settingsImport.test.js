@@ -1,4 +1,4 @@
-import { importSettings } from '../../../server/shop/settings/importSettings.js';
+import { importSettings } from '../../../server/staff/settings/importSettings.js';
 import { seedSettings } from '../../../dev/demo/seedSettings.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';

@@ -1,4 +1,4 @@
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { Stack } from '../../../components/Stack.js';
 import { createStyles } from '../../../theme/theme.js';
 import { memoizeByValue } from '../../../components/memoizeByValue.js';

@@ -1,4 +1,4 @@
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { isNamedAfterOption } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { memo, useRef } from 'react';
 import { Button } from '../../../components/Button.js';

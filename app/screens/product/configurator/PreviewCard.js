@@ -1,5 +1,5 @@
-import { layOutDrawing } from '@hobandhatch/domain/catalogue/options/layOutDrawing.js';
-import { listChoices } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { layOutDrawing } from '@hobandhatch/domain/catalogue/drawing/layOutDrawing.js';
+import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import {
   calculateSpecification,
   getPendingDimensions,

@@ -1,7 +1,7 @@
 import {
   areDefaultSelections,
   getDefaultSelections,
-} from '@hobandhatch/domain/catalogue/options/selections.js';
+} from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useCallback, useEffect, useState } from 'react';
 import {
   deleteConfiguratorDraft,

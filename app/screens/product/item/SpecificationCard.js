@@ -1,4 +1,4 @@
-import { listChoices } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import {
   calculateSpecification,
   formatDimensions,

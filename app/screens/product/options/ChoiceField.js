@@ -1,4 +1,4 @@
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { Button } from '../../../components/Button.js';
 import { Pill } from '../../../components/Pill.js';
 import { Row, Stack } from '../../../components/Stack.js';

@@ -1,5 +1,5 @@
 import { describeNumberRange, stepNumber } from '@hobandhatch/domain/catalogue/options/customisations.js';
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row, Stack } from '../../../components/Stack.js';

@@ -1,4 +1,4 @@
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { InlineAction } from '../../../components/InlineAction.js';
 import { HelpText } from './HelpText.js';

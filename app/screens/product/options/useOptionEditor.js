@@ -8,7 +8,7 @@ import {
   selectChoice,
   setCustomValue,
   toggleChoice,
-} from '@hobandhatch/domain/catalogue/options/selections.js';
+} from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

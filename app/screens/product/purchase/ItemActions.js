@@ -1,4 +1,4 @@
-import { areDefaultSelections } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { areDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { buildWishlistItem } from '@hobandhatch/domain/catalogue/wishlist.js';
 import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';

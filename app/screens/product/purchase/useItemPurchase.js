@@ -1,6 +1,6 @@
 import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
-import { getSelectionsKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getSelectionsKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { getSaleState } from '@hobandhatch/domain/catalogue/saleState.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { getSelectionsKey } from '@hobandhatch/domain/catalogue/options/selections.js';
+import { getSelectionsKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 

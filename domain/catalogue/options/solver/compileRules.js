@@ -1,4 +1,4 @@
-import { isOptionRequired, listChoices } from '../selections.js';
+import { isOptionRequired, listChoices } from '../model/selections.js';
 
 /** The value of a variable that holds no choice, and the `owner` of a clause that always applies. */
 export const NONE = -1;

@@ -1,5 +1,5 @@
 import { listDepots } from '../../../shop/depots/queries.js';
-import { listStoredCategories, listStoredProducts } from '../queries.js';
+import { listStoredCategories, listStoredProducts } from '../storage/queries.js';
 import { checkCodes } from '../validation/checkCodes.js';
 import { checkReferences } from '../validation/checkReferences.js';
 import { planCategories } from './planCategories.js';

@@ -1,9 +1,9 @@
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { validateOptionRules } from '@hobandhatch/domain/catalogue/options/validateOptionRules.js';
 import { processInBatches } from '../../../platform/database/batches.js';
-import { WAREHOUSE_ID } from '../../stock/queries.js';
-import { listProductValues } from '../queries.js';
+import { listProductValues } from '../storage/queries.js';
 
 /** A change to one of these can break a rule that involves the other, such as a negative unit price. */
 const OPTION_RULE_FIELDS = ['options', 'priceExVatPence'];

@@ -1,5 +1,5 @@
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
-import { normalizeName } from '../normalizeName.js';
+import { normalizeName } from '../validation/normalizeName.js';
 
 /** A stored spelling wins while any product keeps it, so a file can still respell all of a brand's products. */
 function chooseSpellings(products, storedProducts) {

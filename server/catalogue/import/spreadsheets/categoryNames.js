@@ -1,5 +1,5 @@
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
-import { normalizeName } from '../normalizeName.js';
+import { normalizeName } from '../validation/normalizeName.js';
 import { createCellError } from './cells.js';
 
 const MAX_SLUG_LENGTH = 80;

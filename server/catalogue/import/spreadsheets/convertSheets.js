@@ -1,6 +1,15 @@
-import { createFileError, createProblemList, formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
-import { isDecodedText, isPrintableText, UNDECODABLE_TEXT_MESSAGE } from '../../../platform/dataFiles/schemas.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
+import {
+  createFileError,
+  createProblemList,
+  formatExamples,
+  quoteValue,
+} from '../../../platform/dataFiles/problems.js';
+import {
+  isDecodedText,
+  isPrintableText,
+  UNDECODABLE_TEXT_MESSAGE,
+} from '../../../platform/dataFiles/schemas.js';
+import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../validation/limits.js';
 import { createCategoryResolver } from './categoryNames.js';
 import { CellError, isEmptyCell } from './cells.js';
 import { COLUMNS, getFieldLabel } from './columns.js';

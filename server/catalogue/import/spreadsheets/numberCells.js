@@ -1,5 +1,5 @@
 import { formatPence, parsePounds } from '@hobandhatch/domain/platform/money.js';
-import { MAX_PRICE_PENCE } from '../limits.js';
+import { MAX_PRICE_PENCE } from '../validation/limits.js';
 import { createCellError, normalizeKeyword, parseText, SCIENTIFIC_PATTERN } from './cells.js';
 
 const DECIMAL_POINT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.(\d+))?$/;

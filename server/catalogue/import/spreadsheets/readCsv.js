@@ -1,6 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { createFileError, InvalidFileError } from '../../../platform/dataFiles/problems.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
+import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../validation/limits.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './headers.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];

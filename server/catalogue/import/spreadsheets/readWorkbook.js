@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { createFileError, InvalidFileError } from '../../../platform/dataFiles/problems.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
+import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../validation/limits.js';
 import { HEADER_SEARCH_ROWS } from './headers.js';
 
 const MAX_XML_MEGABYTES = 400;

@@ -1,7 +1,7 @@
-import { DRAWING_PARTS } from '@hobandhatch/domain/catalogue/options/drawingParts.js';
+import { DRAWING_PARTS } from '@hobandhatch/domain/catalogue/drawing/drawingParts.js';
 import { z } from 'zod';
 import { codeSchema, createNullableTextSchema, nameSchema } from '../../../platform/dataFiles/schemas.js';
-import { MAX_PRICE_PENCE } from '../limits.js';
+import { MAX_PRICE_PENCE } from './limits.js';
 
 export const MAX_REFERENCE_LENGTH = 2000;
 export const leadTimeSchema = z.int().min(0).max(730);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createFileError } from '../../../platform/dataFiles/problems.js';
 import { createUniquenessCheck, parseValue } from '../../../platform/dataFiles/schemas.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../limits.js';
+import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from './limits.js';
 import { categorySchema, productSchema } from './productSchema.js';
 
 const listSchema = z.custom(Array.isArray, 'must be a list').default([]);

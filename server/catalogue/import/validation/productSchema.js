@@ -9,7 +9,7 @@ import {
   nameSchema,
   paragraphSchema,
 } from '../../../platform/dataFiles/schemas.js';
-import { MAX_PRICE_PENCE } from '../limits.js';
+import { MAX_PRICE_PENCE } from './limits.js';
 import { leadTimeSchema, MAX_REFERENCE_LENGTH, optionSchema } from './optionSchema.js';
 
 const quantitySchema = z.int().min(0).max(1_000_000_000);

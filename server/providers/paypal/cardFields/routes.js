@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
-import { findCardSetup } from '../../../payments/cards/setups/queries.js';
+import { findCardSetup } from '../../../payments/cards/setupQueries.js';
 import { sendErrorPage } from '../../../platform/pages/sendPage.js';
 import { ASSET_PATH, sendCardFieldsPage, sendExpiredPage } from './pages.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { routes } from '../../../../server/features.js';
+import { routes } from '../../../../server/modules.js';
 import { staffRoutes } from '../../../../server/staff/createStaffRouter.js';
 import { createProduct } from '../../../support/factories.js';
 import { setUpShop } from '../../../support/setUpShop.js';

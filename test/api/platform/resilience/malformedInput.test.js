@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import supertest from 'supertest';
 import { z } from 'zod';
-import { routes } from '../../../../server/features.js';
+import { routes } from '../../../../server/modules.js';
 import { staffRoutes } from '../../../../server/staff/createStaffRouter.js';
 import { createProduct, RANGE_OPTIONS } from '../../../support/factories.js';
 import { setUpShop } from '../../../support/setUpShop.js';

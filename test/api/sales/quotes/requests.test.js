@@ -7,7 +7,12 @@ import {
   readRefusal,
   requestQuote,
 } from '../../../support/customerRequests.js';
-import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../../../support/factories.js';
+import {
+  buildRequestLine,
+  createCustomer,
+  createProduct,
+  RANGE_OPTIONS,
+} from '../../../support/factories.js';
 import { readPdfText } from '../../../support/pdf.js';
 import { setUpShop } from '../../../support/setUpShop.js';
 import { createStaffClient } from '../../../support/staffClient.js';

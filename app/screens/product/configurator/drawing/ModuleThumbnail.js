@@ -1,4 +1,4 @@
-import { layOutModule } from '@hobandhatch/domain/catalogue/options/layOutDrawing.js';
+import { layOutModule } from '@hobandhatch/domain/catalogue/drawing/layOutDrawing.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';

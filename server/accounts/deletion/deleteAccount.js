@@ -1,0 +1,29 @@
+import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { enqueueEmail } from '../../platform/mail/jobs.js';
+import { listErasableUsers, markUserDeleted } from './queries.js';
+import { deleteUserSessions } from '../sessions/queries.js';
+
+/** Closes the account at once. `eraseDeletedAccounts` removes its personal data later. */
+export function deleteAccount(context, user) {
+  return runInTransaction(context.pool, async (transaction) => {
+    await markUserDeleted(transaction, user.id, context.clock.now());
+    await deleteUserSessions(transaction, user.id);
+    for (const step of context.erasureSteps) await step.closeAccount?.(context, transaction, user.id);
+    await enqueueEmail(context, transaction, {
+      to: user.email,
+      subject: 'Your Hob & Hatch account has been deleted',
+      text: ACCOUNT_DELETION_EFFECTS.join('\n\n'),
+    });
+  });
+}
+
+export async function eraseDeletedAccounts(context) {
+  const { pool, erasureSteps } = context;
+  const openRecordQueries = erasureSteps.flatMap((step) => step.openRecordQueries ?? []);
+  for (const { id: userId } of await listErasableUsers(pool, openRecordQueries)) {
+    await runInTransaction(pool, async (transaction) => {
+      for (const step of erasureSteps) await step.eraseAccount(context, transaction, userId);
+    });
+  }
+}

@@ -1,0 +1,12 @@
+import { addressRoutes } from './addresses/routes.js';
+import { accountErasure } from './erasure.js';
+import { accountErrors } from './errors.js';
+import { accountJobs } from './jobs.js';
+import { accountRoutes } from './routes.js';
+
+export const accountsModule = {
+  routes: [...accountRoutes, ...addressRoutes],
+  jobs: accountJobs,
+  errors: accountErrors,
+  erasureStep: accountErasure,
+};

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { recordUploadStatus, RUN_UPLOAD_JOB } from './changeUploadStatus.js';
+import { insertUpload } from './queries.js';
+
+/** Stores a catalogue file and queues its preview. Returns the upload's id. */
+export async function createUpload(context, { fileName, bytes, staffId }) {
+  const id = randomUUID();
+  await runInTransaction(context.pool, async (transaction) => {
+    await insertUpload(transaction, { id, fileName, bytes, createdAt: context.clock.now() });
+    await recordUploadStatus(context, transaction, { id, status: 'checking', staffId });
+  });
+  context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);
+  return id;
+}

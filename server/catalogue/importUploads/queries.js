@@ -1,0 +1,77 @@
+import { queryRow, queryRows } from '../../platform/database/query.js';
+
+const CHUNK_BYTES = 2 ** 20;
+
+export async function insertUpload(transaction, { id, fileName, bytes, createdAt }) {
+  await queryRow(
+    transaction,
+    `INSERT INTO catalogue_uploads (id, file_name, status, created_at) VALUES ($1, $2, 'checking', $3)`,
+    [id, fileName, createdAt],
+  );
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    await queryRow(
+      transaction,
+      'INSERT INTO catalogue_upload_chunks (upload_id, chunk_index, content) VALUES ($1, $2, $3)',
+      [id, offset / CHUNK_BYTES, bytes.subarray(offset, offset + CHUNK_BYTES)],
+    );
+  }
+}
+
+export async function readUploadBytes(database, uploadId) {
+  const chunks = [];
+  for (;;) {
+    const chunk = await queryRow(
+      database,
+      'SELECT content FROM catalogue_upload_chunks WHERE upload_id = $1 AND chunk_index = $2',
+      [uploadId, chunks.length],
+    );
+    if (!chunk) return Buffer.concat(chunks);
+    chunks.push(chunk.content);
+  }
+}
+
+export async function deleteUploadBytes(database, uploadId) {
+  await queryRow(database, 'DELETE FROM catalogue_upload_chunks WHERE upload_id = $1', [uploadId]);
+}
+
+export function findUpload(database, uploadId) {
+  return queryRow(
+    database,
+    'SELECT id, file_name AS "fileName", status, progress, summary, problems FROM catalogue_uploads WHERE id = $1',
+    [uploadId],
+  );
+}
+
+export function listUploads(database, { cursor, limit }) {
+  return queryRows(
+    database,
+    `SELECT id, file_name AS "fileName", status, created_at AS "createdAt",
+       summary -> 'newCount' AS "newCount", summary -> 'changedCount' AS "changedCount"
+     FROM catalogue_uploads
+     WHERE $1::uuid IS NULL OR (created_at, id) < (SELECT created_at, id FROM catalogue_uploads WHERE id = $1)
+     ORDER BY created_at DESC, id DESC LIMIT $2`,
+    [cursor, limit + 1],
+  );
+}
+
+export function listReadyUploads(database, createdBefore) {
+  return queryRows(database, `SELECT id FROM catalogue_uploads WHERE status = 'ready' AND created_at < $1`, [
+    createdBefore,
+  ]);
+}
+
+/** Returns false, and changes nothing, unless the status is `expectedStatus`. An approved preview is kept. */
+export async function updateUploadStatus(database, { id, expectedStatus, status, summary, problems }) {
+  const row = await queryRow(
+    database,
+    `UPDATE catalogue_uploads
+     SET status = $3, summary = CASE $3 WHEN 'applying' THEN summary ELSE $4 END, problems = $5, progress = NULL
+     WHERE id = $1 AND status = $2 RETURNING id`,
+    [id, expectedStatus, status, JSON.stringify(summary), JSON.stringify(problems)],
+  );
+  return Boolean(row);
+}
+
+export async function updateUploadProgress(database, uploadId, progress) {
+  await queryRow(database, 'UPDATE catalogue_uploads SET progress = $2 WHERE id = $1', [uploadId, progress]);
+}

@@ -1,0 +1,18 @@
+import { configurationErrors } from './configurations/errors.js';
+import { configurationRoutes } from './configurations/routes.js';
+import { catalogueErasure } from './erasure.js';
+import { catalogueImportJobs } from './importUploads/jobs.js';
+import { offerErrors } from './offers/errors.js';
+import { offerJobs } from './offers/jobs.js';
+import { offerRoutes } from './offers/routes.js';
+import { catalogueRoutes } from './search/routes.js';
+import { sharingRoutes } from './sharing/routes.js';
+import { wishlistErrors } from './wishlist/errors.js';
+import { wishlistRoutes } from './wishlist/routes.js';
+
+export const catalogueModule = {
+  routes: [...catalogueRoutes, ...configurationRoutes, ...wishlistRoutes, ...sharingRoutes, ...offerRoutes],
+  jobs: [...catalogueImportJobs, ...offerJobs],
+  errors: { ...configurationErrors, ...wishlistErrors, ...offerErrors },
+  erasureStep: catalogueErasure,
+};

@@ -1,0 +1,33 @@
+import { accountsModule } from './accounts/module.js';
+import { catalogueModule } from './catalogue/module.js';
+import { ordersModule } from './orders/module.js';
+import { paymentsModule } from './payments/module.js';
+import { platformModule } from './platform/module.js';
+import { salesModule } from './sales/module.js';
+import { shopModule } from './shop/module.js';
+import { staffModule } from './staff/module.js';
+
+/**
+ * The server's modules, in import order. A module has any of:
+ * - `routes` (see `createRouter`) and `jobs` (see `createJobQueue`).
+ * - `errors`, which maps each code to `{ status, message }`. A message is the user's text, or a function of the details.
+ * - `erasureStep`, its part in deleting an account. The optional `closeAccount(context, transaction, userId)` runs at
+ *   once. `eraseAccount`, with the same parameters, runs when none of any module's `openRecordQueries`, which are SQL
+ *   subqueries on `users.id`, finds a row.
+ */
+const modules = [
+  platformModule,
+  accountsModule,
+  shopModule,
+  catalogueModule,
+  ordersModule,
+  paymentsModule,
+  salesModule,
+  staffModule,
+];
+
+export const routes = modules.flatMap((module) => module.routes ?? []);
+export const jobs = modules.flatMap((module) => module.jobs ?? []);
+export const errors = Object.assign({}, ...modules.map((module) => module.errors));
+// A module's rows refer to those of the modules before it.
+export const erasureSteps = modules.flatMap((module) => module.erasureStep ?? []).reverse();

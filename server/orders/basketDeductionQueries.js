@@ -1,0 +1,24 @@
+import { queryRows } from '../platform/database/query.js';
+
+/** Returns the user's placed orders from the basket that were not deducted yet, and marks them with `version`. */
+export function claimUndeductedOrders(transaction, userId, version) {
+  return queryRows(
+    transaction,
+    `UPDATE orders SET deducted_basket_version = $2
+     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled' AND deducted_basket_version IS NULL
+       AND (status <> 'pending' OR payment_deadline IS NULL)
+     RETURNING lines`,
+    [userId, version],
+  );
+}
+
+/** Returns the user's orders from the basket, placed or unpaid, that had not been deducted at `version`. */
+export function listUndeductedOrders(database, userId, version) {
+  return queryRows(
+    database,
+    `SELECT id, number, status, payment_method AS "paymentMethod", lines FROM orders
+     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled'
+       AND (deducted_basket_version IS NULL OR deducted_basket_version > $2)`,
+    [userId, version],
+  );
+}

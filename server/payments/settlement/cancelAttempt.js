@@ -1,0 +1,37 @@
+import { getPaymentProvider } from '../gateway/paymentProvider.js';
+import { applyProviderTimeout } from '../gateway/providerTimeout.js';
+import { findActiveAttempt, findAttempt } from '../attempts/queries.js';
+import { settleAttempt } from './settleAttempt.js';
+
+/** iwocaPay pays without a capture from this server, so only iwocaPay can confirm that its payment is cancelled. */
+export function isCapturedByProvider({ method }) {
+  return method === 'payLater';
+}
+
+/** Returns undefined when the provider gives no answer. */
+async function requestCancellation(context, { id: attemptId, method, providerRef }) {
+  try {
+    const provider = getPaymentProvider(context, method);
+    return await applyProviderTimeout(provider.cancelPayment({ attemptId, providerRef }));
+  } catch (error) {
+    context.logger.warn({ err: error, attemptId }, 'payment cancellation not confirmed');
+    return undefined;
+  }
+}
+
+/** Abandons a `requiresAction` attempt unless a capture starts first. Returns the attempt in its current state. */
+export async function cancelAttempt(context, attempt) {
+  if (attempt.status !== 'requiresAction') return attempt;
+  const payment = await requestCancellation(context, attempt);
+  const isStillOpen = !payment || ['requiresAction', 'approved'].includes(payment.status);
+  if (isStillOpen && !isCapturedByProvider(attempt)) {
+    return settleAttempt(context, attempt, { status: 'cancelled' });
+  }
+  return payment ? settleAttempt(context, attempt, payment) : findAttempt(context.pool, attempt.id);
+}
+
+/** Abandons the order's `requiresAction` attempt, if any. It calls the provider, so hold no lock. */
+export async function cancelOrderAttempt(context, orderId) {
+  const attempt = await findActiveAttempt(context.pool, orderId);
+  if (attempt) await cancelAttempt(context, attempt);
+}

@@ -1,0 +1,33 @@
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
+import { lockOrder } from '../../orders/queries.js';
+import { enqueueExpiryEmail } from '../attempts/emails.js';
+import { findActiveAttempt, findLatestAttempt, listExpiredOrderIds } from '../attempts/queries.js';
+
+const MAX_ORDERS_PER_RUN = 2000;
+
+function expireOrder(context, orderId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const order = await lockOrder(transaction, orderId);
+    if (!isAwaitingOnlinePayment(order) || (await findActiveAttempt(transaction, orderId))) return;
+    await changeOrderStatus(context, transaction, order, {
+      status: 'cancelled',
+      note: "Payment wasn't completed in time.",
+    });
+    // An attempt that outlasted the deadline ended while the customer was away.
+    const attempt = await findLatestAttempt(transaction, orderId);
+    if (attempt?.statusChangedAt > order.paymentDeadline)
+      await enqueueExpiryEmail(context, transaction, attempt);
+  });
+}
+
+/** Cancels the orders that are past their payment deadline and have no active attempt, releasing their stock. */
+export const expireOrdersJob = {
+  name: 'expire-unpaid-orders',
+  cron: '* * * * *',
+  async run(context) {
+    const orderIds = await listExpiredOrderIds(context.pool, context.clock.now(), MAX_ORDERS_PER_RUN);
+    for (const orderId of orderIds) await expireOrder(context, orderId);
+  },
+};

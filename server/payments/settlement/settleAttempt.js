@@ -1,0 +1,94 @@
+import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { discardCard } from '../cards/removeCard.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
+import { lockOrder } from '../../orders/queries.js';
+import { refundLateCapture } from '../refunds/createRefund.js';
+import { findAttempt, insertLateCapture, setMissingProviderRef, updateAttempt } from '../attempts/queries.js';
+import { insertReview } from '../reviews/queries.js';
+
+export function hasExpectedAmount(attempt, payment) {
+  return payment.amountPence === attempt.amountPence && payment.currency === CURRENCY;
+}
+
+/** Stores `payment` on the attempt unless it has been resolved. Returns the updated attempt, or undefined. */
+export function updateUnresolvedAttempt({ clock }, database, attempt, payment) {
+  const expectedStatuses = ['processing', 'requiresAction'];
+  return updateAttempt(database, attempt.id, { payment, expectedStatuses, now: clock.now() });
+}
+
+async function recordLateCapture(context, transaction, { order, attempt, payment }) {
+  const endedAttempt =
+    (await updateUnresolvedAttempt(context, transaction, attempt, { ...payment, status: 'cancelled' })) ??
+    (await findAttempt(transaction, attempt.id));
+  await setMissingProviderRef(transaction, attempt.id, payment.providerRef);
+  if (endedAttempt.status === 'succeeded') return endedAttempt;
+
+  if (await insertLateCapture(transaction, attempt.id, context.clock.now())) {
+    await refundLateCapture(context, transaction, { order, attempt });
+  }
+  return endedAttempt;
+}
+
+async function recordCapture(context, transaction, attempt, payment) {
+  const order = await lockOrder(transaction, attempt.orderId);
+  const succeededAttempt =
+    isAwaitingOnlinePayment(order) && (await updateUnresolvedAttempt(context, transaction, attempt, payment));
+  if (!succeededAttempt) return recordLateCapture(context, transaction, { order, attempt, payment });
+
+  if (attempt.singleUseCardId) await discardCard(context, transaction, order.userId, attempt.singleUseCardId);
+  await changeOrderStatus(context, transaction, order, { status: 'paid' });
+  return succeededAttempt;
+}
+
+/** Keeps the attempt `processing`, so that the order is neither fulfilled nor paid again until staff decide. */
+async function recordAmountMismatch(context, transaction, attempt, payment) {
+  const heldPayment = { ...payment, status: 'processing' };
+  const heldAttempt = await updateUnresolvedAttempt(context, transaction, attempt, heldPayment);
+  await insertReview(transaction, {
+    kind: 'amountMismatch',
+    attemptId: attempt.id,
+    description: `The provider took ${formatDecimalPounds(payment.amountPence)} ${payment.currency}, but the order total is ${formatPence(attempt.amountPence)}.`,
+    createdAt: context.clock.now(),
+  });
+  return heldAttempt;
+}
+
+/** Leaves the order and its attempt as they are, because the goods may already have left. */
+export function recordReversal({ pool, clock }, attempt) {
+  return insertReview(pool, {
+    kind: 'reversal',
+    attemptId: attempt.id,
+    description: 'The provider has taken this payment back, for example after a chargeback.',
+    createdAt: clock.now(),
+  });
+}
+
+function recordPayment(context, attempt, payment) {
+  if (payment.status === 'succeeded') {
+    const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
+    return runInTransaction(context.pool, (transaction) => record(context, transaction, attempt, payment));
+  }
+  if (attempt.status === 'succeeded' && ['declined', 'cancelled'].includes(payment.status)) {
+    return recordReversal(context, attempt);
+  }
+  if (payment.status === 'approved' || !isAttemptUnresolved(attempt)) return undefined;
+  // Any other response is stale if the attempt has changed since it was read: a capture may have started.
+  return updateAttempt(context.pool, attempt.id, {
+    payment,
+    expectedStatuses: [attempt.status],
+    expectsNoProviderRef: !attempt.providerRef,
+    now: context.clock.now(),
+  });
+}
+
+/**
+ * The only function that resolves an attempt. `attempt` is the row as it was read before the provider was asked,
+ * and `payment` is the provider's response. Repeated, concurrent and reordered calls are safe.
+ * Returns the attempt in its current state.
+ */
+export async function settleAttempt(context, attempt, payment) {
+  return (await recordPayment(context, attempt, payment)) ?? findAttempt(context.pool, attempt.id);
+}

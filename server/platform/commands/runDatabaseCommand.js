@@ -1,0 +1,14 @@
+import { loadConfig } from '../runtime/config.js';
+import { checkDatabase } from '../database/checkDatabase.js';
+import { createCommandContext } from './createCommandContext.js';
+import { runCommand } from '../runtime/runCommand.js';
+
+/** Runs `command(context)` against the migrated DATABASE_URL database, then closes the pool. */
+export function runDatabaseCommand(command) {
+  return runCommand(async () => {
+    const context = createCommandContext(loadConfig(process.env));
+    await checkDatabase(context);
+    await command(context);
+    await context.pool.end();
+  });
+}

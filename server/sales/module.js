@@ -1,0 +1,40 @@
+import { basketErrors } from './baskets/errors.js';
+import { basketRoutes } from './baskets/routes.js';
+import { checkoutErrors } from './checkout/errors.js';
+import { checkoutRoutes } from './checkout/routes.js';
+import { salesErasure } from './erasure.js';
+import { leaseErrors } from './leases/errors.js';
+import { leaseRoutes } from './leases/routes.js';
+import { pricingRoutes } from './pricing/routes.js';
+import { publicSectorErrors } from './publicSector/errors.js';
+import { publicSectorRoutes } from './publicSector/routes.js';
+import { quoteErrors } from './quotes/errors.js';
+import { quoteJobs } from './quotes/jobs.js';
+import { quoteRoutes } from './quotes/routes.js';
+import { serviceFormErrors } from './serviceForms/errors.js';
+import { serviceFormRoutes } from './serviceForms/routes.js';
+import { uploadJobs } from './uploads/jobs.js';
+import { uploadRoutes } from './uploads/routes.js';
+
+export const salesModule = {
+  routes: [
+    ...pricingRoutes,
+    ...checkoutRoutes,
+    ...basketRoutes,
+    ...quoteRoutes,
+    ...leaseRoutes,
+    ...serviceFormRoutes,
+    ...uploadRoutes,
+    ...publicSectorRoutes,
+  ],
+  jobs: [...quoteJobs, ...uploadJobs],
+  errors: {
+    ...basketErrors,
+    ...checkoutErrors,
+    ...quoteErrors,
+    ...leaseErrors,
+    ...serviceFormErrors,
+    ...publicSectorErrors,
+  },
+  erasureStep: salesErasure,
+};

@@ -1,0 +1,10 @@
+export const staffErrors = {
+  cross_site_request: {
+    status: 403,
+    message: 'That form was sent from another site, so nothing was changed.',
+  },
+  form_expired: {
+    status: 403,
+    message: 'That form had expired, so nothing was changed. Open the page again.',
+  },
+};

@@ -1,0 +1,5 @@
+import { staffErrors } from './http/errors.js';
+
+export const staffModule = {
+  errors: staffErrors,
+};
