@@ -5,6 +5,17 @@ import globals from 'globals';
 import { noDirectoryCycle } from './test/lint/noDirectoryCycle.js';
 
 const MODULES = ['platform', 'accounts', 'shop', 'catalogue', 'orders', 'payments', 'sales'];
+const APP_LAYERS = [
+  'theme',
+  'services',
+  'stores',
+  'api',
+  'hooks',
+  'components',
+  'purchase',
+  'screens',
+  'navigation',
+];
 
 /** Lets each of `directories` in `root` import only those before it, and none of the files directly in `root`. */
 function createOrderZones(root, directories) {
@@ -17,6 +28,7 @@ function createOrderZones(root, directories) {
 }
 
 const IMPORT_ZONES = [
+  ...createOrderZones('app', APP_LAYERS),
   ...createOrderZones('domain', MODULES),
   ...createOrderZones('server', [...MODULES, 'staff', 'providers']),
   { target: './domain', from: ['./app', './server'] },

@@ -1,7 +1,10 @@
 import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { calculateSpecification, formatDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
+import {
+  calculateSpecification,
+  formatDimensions,
+} from '@hobandhatch/domain/catalogue/options/specification.js';
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
 import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
 import { formatReviewCount } from '../../components/Rating.js';

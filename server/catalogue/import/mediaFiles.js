@@ -3,6 +3,8 @@ import { isAbsolute, relative, resolve, sep } from 'node:path';
 import pMap from 'p-map';
 import { quoteValue } from '../../platform/dataFiles/problems.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { describeError } from '../../platform/http/errorHandler.js';
+import { requestErrors } from '../../platform/http/errors.js';
 import { createMediaError } from '../../platform/media/images.js';
 import { checkMediaSize, inspectMedia, storeMedia } from '../../platform/media/storeMedia.js';
 
@@ -86,7 +88,8 @@ async function processFiles(files, { baseDirectory, problems, onProgress, stage 
     if (!error) return;
     if (!(error instanceof ApiError)) throw error;
     const { reference, fields } = files[index];
-    problems.addProblem([...fields[0].path, fields[0].key], `${quoteValue(reference)}: ${error.message}`);
+    const { message } = describeError({ errors: requestErrors }, error);
+    problems.addProblem([...fields[0].path, fields[0].key], `${quoteValue(reference)}: ${message}`);
   });
 }
 

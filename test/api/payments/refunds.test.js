@@ -43,7 +43,10 @@ describe('createRefund', () => {
     const purchase = await createPaidPurchase(shop);
     const partialRefund = { id: randomUUID(), amountPence: 20_000 };
     await Promise.all([requestRefund(purchase, partialRefund), requestRefund(purchase, partialRefund)]);
-    await expect(requestRefund(purchase, { amountPence: 100_001 })).rejects.toThrow('Only £1,000.00');
+    await expect(requestRefund(purchase, { amountPence: 100_001 })).rejects.toMatchObject({
+      code: 'refund_exceeds_capture',
+      details: { refundablePence: 100_000 },
+    });
     await Promise.all([requestRefund(purchase), requestRefund(purchase)]);
 
     await shop.drainJobs();
