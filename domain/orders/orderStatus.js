@@ -1,3 +1,5 @@
+import { PAYMENT_METHODS } from './paymentMethods.js';
+
 const ORDER_TRANSITIONS = {
   pending: ['paid', 'processing', 'cancelled'],
   paid: ['processing', 'dispatched', 'readyToCollect', 'cancelled'],
@@ -28,17 +30,6 @@ export const ORDER_STATUS_TONES = {
   cancelled: 'secondary',
 };
 
-export const ONLINE_PAYMENT_METHODS = ['card', 'applePay', 'paypal', 'payLater'];
-
-export const PAYMENT_METHOD_LABELS = {
-  card: 'Card',
-  applePay: 'Apple Pay',
-  paypal: 'PayPal',
-  payLater: 'iwocaPay',
-  purchaseOrder: 'Purchase order',
-  lease: 'Lease',
-};
-
 const STATUS_LABELS = {
   paid: 'Paid',
   processing: 'Being prepared',
@@ -47,15 +38,13 @@ const STATUS_LABELS = {
   cancelled: 'Cancelled',
 };
 
-const PENDING_LABELS = { purchaseOrder: 'Purchase order received', lease: 'Lease under review' };
-
 export function isAwaitingOnlinePayment(order) {
-  return order.status === 'pending' && ONLINE_PAYMENT_METHODS.includes(order.paymentMethod);
+  return order.status === 'pending' && Boolean(PAYMENT_METHODS[order.paymentMethod].isOnline);
 }
 
 /** Such an order moves only when its lease request is decided or withdrawn. */
 export function isAwaitingLeaseDecision(order) {
-  return order.status === 'pending' && order.paymentMethod === 'lease';
+  return order.status === 'pending' && Boolean(PAYMENT_METHODS[order.paymentMethod].isFinanced);
 }
 
 /** The goods have been neither dispatched nor collected, and the order is not cancelled. */
@@ -68,9 +57,8 @@ export function canCustomerCancelOrder(order) {
   return ['pending', 'paid'].includes(order.status) && !isAwaitingLeaseDecision(order);
 }
 
-/** A lease order is never invoiced here, because the buyer is the finance company. */
 export function isInvoicingTransition(order, nextStatus) {
-  return nextStatus === (order.paymentMethod === 'purchaseOrder' ? 'processing' : 'paid');
+  return nextStatus === PAYMENT_METHODS[order.paymentMethod].invoicingStatus;
 }
 
 export function canTransitionOrder(order, nextStatus) {
@@ -85,7 +73,7 @@ export function canTransitionOrder(order, nextStatus) {
 
 export function getOrderStatusLabel({ status, paymentMethod, fulfilment }) {
   if (status === 'completed') return fulfilment === 'collect' ? 'Collected' : 'Delivered';
-  return STATUS_LABELS[status] ?? PENDING_LABELS[paymentMethod] ?? 'Awaiting payment';
+  return STATUS_LABELS[status] ?? PAYMENT_METHODS[paymentMethod].pendingLabel;
 }
 
 /** Words the event in the history of `order` that set `status`. */

@@ -1,5 +1,5 @@
+import { PAYMENT_METHODS } from '../orders/paymentMethods.js';
 import { formatPence } from '../platform/money.js';
-import { PAYMENT_METHOD_LABELS } from '../orders/orderStatus.js';
 import { addDuration } from '../platform/ukTime.js';
 
 const ACTION_TIMEOUT = { minutes: 30 };
@@ -19,7 +19,7 @@ const DECLINE_CAUSES = {
 
 /** Returns "card payment", "PayPal payment" and so on, for use inside a sentence. */
 export function describePayment(method) {
-  return `${method === 'card' ? 'card' : PAYMENT_METHOD_LABELS[method]} payment`;
+  return `${method === 'card' ? 'card' : PAYMENT_METHODS[method].label} payment`;
 }
 
 export function getDeclineMessage(reason, method = 'card') {
@@ -37,7 +37,7 @@ export function getAmountLimitMessage(
   { method, minAmountPence = 0, maxAmountPence = Infinity },
   amountPence,
 ) {
-  const label = PAYMENT_METHOD_LABELS[method];
+  const label = PAYMENT_METHODS[method].label;
   if (amountPence < minAmountPence)
     return `${label} is for orders of ${formatPence(minAmountPence)} or more.`;
   if (amountPence > maxAmountPence) return `${label} is for orders of up to ${formatPence(maxAmountPence)}.`;

@@ -1,4 +1,5 @@
 import { queryRows } from '../platform/database/query.js';
+import { IS_AWAITING_ONLINE_PAYMENT } from './conditions.js';
 
 /** Returns the user's placed orders from the basket that were not deducted yet, and marks them with `version`. */
 export function claimUndeductedOrders(transaction, userId, version) {
@@ -6,7 +7,7 @@ export function claimUndeductedOrders(transaction, userId, version) {
     transaction,
     `UPDATE orders SET deducted_basket_version = $2
      WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled' AND deducted_basket_version IS NULL
-       AND (status <> 'pending' OR payment_deadline IS NULL)
+       AND NOT ${IS_AWAITING_ONLINE_PAYMENT}
      RETURNING lines`,
     [userId, version],
   );

@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
@@ -7,6 +8,7 @@ import {
   isInvoicingTransition,
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { buildEmail } from '../platform/mail/buildEmail.js';
 
 const CLOSING = 'The order and its documents are in the Hob & Hatch app, under Account, then Orders.';
 
@@ -28,10 +30,7 @@ function describeArrival({ estimatedArrivalDate }) {
 }
 
 function describeCancellationRefund({ status, paymentMethod }) {
-  if (status === 'pending') return "We haven't charged you.";
-  if (paymentMethod === 'purchaseOrder') return 'We have credited your invoice in full.';
-  if (paymentMethod === 'lease') return 'Please contact us about your lease agreement.';
-  return "We are refunding you the way you paid, and we'll email you once the refund has been sent.";
+  return status === 'pending' ? "We haven't charged you." : PAYMENT_METHODS[paymentMethod].cancellationText;
 }
 
 function describePurchase(order) {
@@ -79,12 +78,8 @@ const STATUS_MESSAGE_BUILDERS = {
   ],
 };
 
-function buildEmail(order, customer, [subjectEnding, ...paragraphs]) {
-  return {
-    to: customer.email,
-    subject: `Order ${order.number} ${subjectEnding}`,
-    text: [`Hello ${customer.name},`, ...paragraphs, CLOSING].filter(Boolean).join('\n\n'),
-  };
+function buildOrderEmail(order, customer, [subjectEnding, ...paragraphs]) {
+  return buildEmail(customer, `Order ${order.number} ${subjectEnding}`, [...paragraphs, CLOSING]);
 }
 
 function requiresEmail(order, { status, staffId }) {
@@ -98,11 +93,11 @@ function requiresEmail(order, { status, staffId }) {
 /** Returns the email for `change` to `order`, which still has its previous status, or null when none is due. */
 export function buildStatusEmail(order, customer, change) {
   if (!requiresEmail(order, change)) return null;
-  return buildEmail(order, customer, [...STATUS_MESSAGE_BUILDERS[change.status](order), change.note]);
+  return buildOrderEmail(order, customer, [...STATUS_MESSAGE_BUILDERS[change.status](order), change.note]);
 }
 
 export function buildCreditEmail(order, customer, { amountPence, reason }) {
-  return buildEmail(order, customer, [
+  return buildOrderEmail(order, customer, [
     'has a credit note',
     `We have credited ${formatPence(amountPence)} against your invoice.`,
     reason,
@@ -110,7 +105,7 @@ export function buildCreditEmail(order, customer, { amountPence, reason }) {
 }
 
 export function buildPurchaseOrderEmail(order, customer) {
-  return buildEmail(order, customer, [
+  return buildOrderEmail(order, customer, [
     'has been received',
     `Thank you. We have your purchase order ${order.poNumber}, and will issue your VAT invoice once we have checked it.`,
     ...describePurchase(order),

@@ -1,6 +1,7 @@
 import { queryRow, queryRows } from '../platform/database/query.js';
 import { ORDER_INVOICES_EXPRESSION } from './invoices/queries.js';
 import { buildEventsExpression, INSERT_STATUS_EVENT } from '../platform/statusEvents/queries.js';
+import { buildPageClause } from '../platform/database/keysetPage.js';
 
 const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", orders.status, lines, fulfilment,
   delivery_address ->> 'id' AS "addressId", depot ->> 'id' AS "depotId", delivery_address AS "deliveryAddress", depot,
@@ -46,13 +47,12 @@ export function listOrders(database, userId, { statuses, q, cursor, limit }) {
     database,
     `SELECT ${ORDER_RESPONSE_COLUMNS} FROM orders
      WHERE user_id = $1
-       AND (created_at, id) < (coalesce((SELECT created_at FROM orders WHERE user_id = $1 AND id = $2), 'infinity'), $2)
        AND ($4::text[] IS NULL OR status = ANY($4))
        AND ($5::text IS NULL OR EXISTS (
          SELECT FROM jsonb_array_elements(lines) AS line
          WHERE strpos(lower(concat_ws(' ', number, po_number, line ->> 'title', line ->> 'sku')), lower($5)) > 0
        ))
-     ORDER BY created_at DESC, id DESC LIMIT $3`,
+       AND ${buildPageClause({ table: 'orders', cursor: '$2', limit: '$3', scope: 'user_id = $1' })}`,
     [userId, cursor, limit + 1, statuses, q],
   );
 }

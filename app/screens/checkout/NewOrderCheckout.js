@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { Keyboard } from 'react-native';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -34,11 +35,11 @@ function NewOrderForm({ source, purchase, selection }) {
   const choice = usePaymentChoice(selection, { totalPence });
   const { poNumber, fieldProps, validateField } = usePurchaseOrderField();
   const openLeaseForm = useOpenLeaseForm(source);
+  const { isOnAccount, isFinanced } = PAYMENT_METHODS[choice.payment?.method] ?? {};
 
   const placeOrder = async () => {
     const paymentMethod = choice.payment.method;
-    const isPurchaseOrder = paymentMethod === 'purchaseOrder';
-    if (isPurchaseOrder && !validateField()) return;
+    if (isOnAccount && !validateField()) return;
     Keyboard.dismiss();
     if (!(await confirmSecondPurchase(source.unresolvedOrders))) return;
     const body = {
@@ -46,7 +47,7 @@ function NewOrderForm({ source, purchase, selection }) {
       ...source.knownState,
       paymentMethod,
       expectedTotalPence: totalPence,
-      ...(isPurchaseOrder && { poNumber }),
+      ...(isOnAccount && { poNumber }),
     };
     const addresses = [fulfilment.deliveryAddress, fulfilment.billingAddress];
     purchase.submitPurchase({ ...choice.payment, checkout: { body, addresses } });
@@ -64,7 +65,7 @@ function NewOrderForm({ source, purchase, selection }) {
           purchase={purchase}
           choice={choice}
           totalPence={totalPence}
-          onPress={choice.payment?.method === 'lease' ? openLeaseForm : placeOrder}
+          onPress={isFinanced ? openLeaseForm : placeOrder}
         />
       }
     >

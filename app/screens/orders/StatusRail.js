@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Stack } from '../../components/Stack.js';
@@ -10,7 +10,7 @@ const MARKER_SIZE = 36;
 
 function listSteps({ paymentMethod, depot }) {
   return [
-    ONLINE_PAYMENT_METHODS.includes(paymentMethod)
+    PAYMENT_METHODS[paymentMethod].isOnline
       ? { status: 'paid', label: 'Paid' }
       : { status: 'pending', label: 'Placed' },
     { status: 'processing', label: 'Preparing' },

@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
@@ -21,8 +22,8 @@ export function getStatusAppearance(order) {
 }
 
 function describePending({ paymentMethod, paymentDeadline, latestPaymentAttempt: attempt }) {
-  if (paymentMethod === 'purchaseOrder') return "We'll check your purchase order, then issue your invoice.";
-  if (paymentMethod === 'lease') return "We'll start on this order once your lease is approved.";
+  const { isOnline, pendingText } = PAYMENT_METHODS[paymentMethod];
+  if (!isOnline) return pendingText;
   if (!isAttemptUnresolved(attempt))
     return `We're holding your items until ${toUkTime(paymentDeadline).toFormat('HH:mm')}.`;
   if (attempt.status === 'processing') return "We're confirming your payment. There's no need to pay again.";

@@ -3,6 +3,7 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { listErasableUsers, markUserDeleted } from './queries.js';
 import { deleteUserSessions } from '../sessions/queries.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 
 /** Closes the account at once. `eraseDeletedAccounts` removes its personal data later. */
 export function deleteAccount(context, user) {
@@ -10,11 +11,8 @@ export function deleteAccount(context, user) {
     await markUserDeleted(transaction, user.id, context.clock.now());
     await deleteUserSessions(transaction, user.id);
     for (const step of context.erasureSteps) await step.closeAccount?.(context, transaction, user.id);
-    await enqueueEmail(context, transaction, {
-      to: user.email,
-      subject: 'Your Hob & Hatch account has been deleted',
-      text: ACCOUNT_DELETION_EFFECTS.join('\n\n'),
-    });
+    const email = buildEmail(user, 'Your Hob & Hatch account has been deleted', ACCOUNT_DELETION_EFFECTS);
+    await enqueueEmail(context, transaction, email);
   });
 }
 

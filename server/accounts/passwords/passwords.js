@@ -6,17 +6,20 @@ import { generateToken, hashPassword, hashToken } from '../users/credentials.js'
 import { lockPasswordResetUser, updatePasswordHash, upsertPasswordReset } from './queries.js';
 import { findUserWithPasswordHash } from '../users/queries.js';
 import { deleteUserSessions } from '../sessions/queries.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 
 const RESET_LINK_MINUTES = 60;
 
 async function replacePassword(context, transaction, { user, newPassword, keptTokenHash }) {
   await updatePasswordHash(transaction, user.id, await hashPassword(newPassword));
   await deleteUserSessions(transaction, user.id, keptTokenHash);
-  await enqueueEmail(context, transaction, {
-    to: user.email,
-    subject: 'Your Hob & Hatch password was changed',
-    text: "Your password has just been changed. If that wasn't you, reset it from the app's sign-in screen and contact us.",
-  });
+  await enqueueEmail(
+    context,
+    transaction,
+    buildEmail(user, 'Your Hob & Hatch password was changed', [
+      "Your password has just been changed. If that wasn't you, reset it from the app's sign-in screen and contact us.",
+    ]),
+  );
 }
 
 /** Sets `change.newPassword`, and ends every session of `change.user` except `change.keptTokenHash`. */
@@ -33,15 +36,13 @@ export const sendPasswordResetJob = {
     const token = generateToken();
     const expiresAt = addDuration(clock.now(), { minutes: RESET_LINK_MINUTES });
     await upsertPasswordReset(pool, { userId: user.id, tokenHash: hashToken(token), expiresAt });
-    await providers.mailSender.sendMail({
-      to: user.email,
-      subject: 'Reset your Hob & Hatch password',
-      text: [
+    await providers.mailSender.sendMail(
+      buildEmail(user, 'Reset your Hob & Hatch password', [
         `Open this link within ${RESET_LINK_MINUTES} minutes to choose a new password:`,
         `${config.publicUrl}/password-reset/${token}`,
         "If you didn't ask for this, ignore this email. Your password stays as it is.",
-      ].join('\n\n'),
-    });
+      ]),
+    );
   },
 };
 

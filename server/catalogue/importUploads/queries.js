@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const CHUNK_BYTES = 2 ** 20;
 
@@ -48,8 +49,7 @@ export function listUploads(database, { cursor, limit }) {
     `SELECT id, file_name AS "fileName", status, created_at AS "createdAt",
        summary -> 'newCount' AS "newCount", summary -> 'changedCount' AS "changedCount"
      FROM catalogue_uploads
-     WHERE $1::uuid IS NULL OR (created_at, id) < (SELECT created_at, id FROM catalogue_uploads WHERE id = $1)
-     ORDER BY created_at DESC, id DESC LIMIT $2`,
+     WHERE ${buildPageClause({ table: 'catalogue_uploads', cursor: '$1', limit: '$2' })}`,
     [cursor, limit + 1],
   );
 }

@@ -1,15 +1,15 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
-import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { sendPdf } from '../../platform/pdf/sendPdf.js';
 
 function describeInvoice({ issuedAt, paymentMethod, seller }) {
-  const isPaid = paymentMethod !== 'purchaseOrder';
+  const { isOnline: isPaid, label } = PAYMENT_METHODS[paymentMethod];
   return {
     details: {
       // The payment or the invoice precedes the supply, so its date is the tax point.
       'Issue date and tax point': formatDate(issuedAt),
-      'Paid by': isPaid && PAYMENT_METHOD_LABELS[paymentMethod],
+      'Paid by': isPaid && label,
     },
     totalLabel: isPaid ? 'Total paid' : 'Total due',
     notes: [isPaid ? 'Paid in full. Thank you for your order.' : seller.paymentTerms],

@@ -1,21 +1,21 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { describePayment } from '@hobandhatch/domain/payments/payments.js';
 import { findUser } from '../../accounts/users/queries.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { findOrderUserId } from '../../orders/queries.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 
 function describeDestination({ method, cardBrand, cardLast4 }) {
   if (method === 'card') return `your ${formatCardName({ brand: cardBrand, last4: cardLast4 })}`;
   if (method === 'applePay') return 'the card that you used with Apple Pay';
-  return `your ${PAYMENT_METHOD_LABELS[method]} account`;
+  return `your ${PAYMENT_METHODS[method].label} account`;
 }
 
 async function enqueueCustomerEmail(context, transaction, { orderId, subject, paragraphs }) {
-  const { name, email } = await findUser(transaction, await findOrderUserId(transaction, orderId));
-  const text = [`Hello ${name},`, ...paragraphs, 'Hob & Hatch'].join('\n\n');
-  await enqueueEmail(context, transaction, { to: email, subject, text });
+  const customer = await findUser(transaction, await findOrderUserId(transaction, orderId));
+  await enqueueEmail(context, transaction, buildEmail(customer, subject, paragraphs));
 }
 
 export function enqueueRefundEmail(context, transaction, { refund, attempt }) {

@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { claimDueIds } from '../../platform/jobs/sweepQueries.js';
+import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
 
 export const IS_UNRESOLVED = `payment_attempts.status IN ('processing', 'requiresAction')`;
 export const WALLET_TOKEN_CONSTRAINT = 'payment_attempts_one_per_wallet_token';
@@ -132,7 +133,7 @@ export function claimDueAttemptIds(database, now) {
 export async function listExpiredOrderIds(database, now, limit) {
   const rows = await queryRows(
     database,
-    `SELECT id FROM orders WHERE status = 'pending' AND payment_deadline <= $1
+    `SELECT id FROM orders WHERE ${IS_AWAITING_ONLINE_PAYMENT} AND payment_deadline <= $1
        AND NOT EXISTS (SELECT FROM payment_attempts WHERE order_id = orders.id AND ${IS_ACTIVE})
      ORDER BY payment_deadline LIMIT $2`,
     [now, limit],

@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { calculateUncreditedBreakdown } from '@hobandhatch/domain/orders/invoices.js';
 import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
 import { findUser } from '../../accounts/users/queries.js';
@@ -26,7 +27,7 @@ export async function creditOrder(context, transaction, { id, orderId, ...credit
   const order = requireFound(await lockOrder(transaction, orderId), { orderId });
   await issueCreditNote(context, transaction, { order, ...credit });
   await assertNoCancellationIsDue(transaction, order);
-  if (order.paymentMethod === 'purchaseOrder') {
+  if (PAYMENT_METHODS[order.paymentMethod].creditAction === 'credit') {
     const customer = await findUser(transaction, order.userId);
     await enqueueEmail(context, transaction, buildCreditEmail(order, customer, credit));
   } else if (!(await createRefund(context, transaction, { id, order, ...credit }))) {

@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { IS_UNRESOLVED } from '../attempts/queries.js';
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const SELECT_REVIEWS = `SELECT review.id, kind, review.status, review.attempt_id AS "attemptId", refund_id AS "refundId",
     description, outcome, review.note, staff_accounts.name AS "staffName", review.created_at AS "createdAt",
@@ -42,12 +43,10 @@ export function findReview(database, reviewId) {
 
 /** Lists open reviews oldest first, and resolved ones newest first. */
 export function listReviews(database, { status, cursor, limit }) {
-  const [comparison, direction] = status === 'open' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const page = { table: 'payment_reviews', alias: 'review', cursor: '$2', limit: '$3' };
   return queryRows(
     database,
-    `${SELECT_REVIEWS} WHERE review.status = $1 AND ($2::uuid IS NULL OR
-       (review.created_at, review.id) ${comparison} (SELECT created_at, id FROM payment_reviews WHERE id = $2))
-     ORDER BY review.created_at ${direction}, review.id ${direction} LIMIT $3`,
+    `${SELECT_REVIEWS} WHERE review.status = $1 AND ${buildPageClause({ ...page, isOldestFirst: status === 'open' })}`,
     [status, cursor, limit + 1],
   );
 }

@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import express from 'express';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';

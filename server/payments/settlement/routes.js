@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';

@@ -1,8 +1,9 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { MAX_UNPAID_ORDERS, PAYMENT_WINDOW_MINUTES } from '@hobandhatch/domain/platform/limits.js';
-import { isAwaitingOnlinePayment, ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { findAddress } from '../../accounts/addresses/queries.js';
@@ -38,10 +39,10 @@ async function assertBelowUnpaidLimit(transaction, userId) {
 }
 
 /** Locks the account, the replaced order, the quote and the stock, in that order, and cancels the replaced order. */
-async function prepareCheckout(context, transaction, { userId, checkout, isPaidOnline }) {
+async function prepareCheckout(context, transaction, { userId, checkout, isOnline }) {
   await lockUser(transaction, userId);
   const replacedOrder = await lockReplacedOrder(transaction, userId, checkout.replacesOrderId);
-  if (isPaidOnline && !replacedOrder) await assertBelowUnpaidLimit(transaction, userId);
+  if (isOnline && !replacedOrder) await assertBelowUnpaidLimit(transaction, userId);
   const { lines } = checkout.quoteId
     ? await acceptQuote(context, transaction, { id: checkout.quoteId, userId })
     : checkout;
@@ -73,9 +74,8 @@ export function reserveOrderStock(transaction, { id, lines, depot }) {
  */
 export async function placeOrder(context, transaction, { orderId, userId, checkout }) {
   const { paymentMethod } = checkout;
-  const isPaidOnline = ONLINE_PAYMENT_METHODS.includes(paymentMethod);
-  const isLease = paymentMethod === 'lease';
-  await prepareCheckout(context, transaction, { userId, checkout, isPaidOnline });
+  const { isOnline, isOnAccount, isFinanced } = PAYMENT_METHODS[paymentMethod];
+  await prepareCheckout(context, transaction, { userId, checkout, isOnline });
   await assertBasketNotOrdered(transaction, userId, checkout);
 
   const basket = await priceBasket(context, transaction, userId, checkout);
@@ -90,15 +90,15 @@ export async function placeOrder(context, transaction, { orderId, userId, checko
     lines: basket.lines.map((line) => ({ lineId: randomUUID(), ...line })),
     fulfilment: checkout.fulfilment,
     paymentMethod,
-    poNumber: paymentMethod === 'purchaseOrder' ? checkout.poNumber : null,
+    poNumber: isOnAccount ? checkout.poNumber : null,
     quoteId: checkout.quoteId,
     billingAddress: await resolveBillingAddress(transaction, userId, checkout, basket.deliveryAddress),
-    estimatedArrivalDate: isLease ? null : basket.delivery?.estimatedArrivalDate,
-    paymentDeadline: isPaidOnline ? addDuration(createdAt, { minutes: PAYMENT_WINDOW_MINUTES }) : null,
+    estimatedArrivalDate: isFinanced ? null : basket.delivery?.estimatedArrivalDate,
+    paymentDeadline: isOnline ? addDuration(createdAt, { minutes: PAYMENT_WINDOW_MINUTES }) : null,
     createdAt,
   };
   const { number } = await insertOrder(transaction, order);
   await insertStatusEvent(transaction, { resourceId: orderId, status: 'pending', createdAt });
-  if (!isLease) await reserveOrderStock(transaction, order);
+  if (!isFinanced) await reserveOrderStock(transaction, order);
   return { ...order, number };
 }

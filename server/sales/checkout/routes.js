@@ -1,5 +1,5 @@
+import { listPaymentMethods, PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { validatePoNumber } from '@hobandhatch/domain/platform/fieldRules.js';
-import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { z } from 'zod';
 import { idSchema } from '../../platform/http/schemas.js';
 import { createOrder } from './createOrder.js';
@@ -8,11 +8,11 @@ import { checkoutSchema } from './schemas.js';
 
 const orderRequestSchema = checkoutSchema
   .safeExtend({
-    paymentMethod: z.enum([...ONLINE_PAYMENT_METHODS, 'purchaseOrder']),
+    paymentMethod: z.enum(listPaymentMethods(({ isFinanced }) => !isFinanced)),
     poNumber: z.string().trim().nullish(),
   })
   .superRefine(({ paymentMethod, poNumber }, context) => {
-    const message = paymentMethod === 'purchaseOrder' && validatePoNumber(poNumber ?? '');
+    const message = PAYMENT_METHODS[paymentMethod].isOnAccount && validatePoNumber(poNumber ?? '');
     if (message) context.addIssue({ code: 'custom', path: ['poNumber'], message });
   });
 

@@ -1,5 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { buildEventsExpression, deleteStatusEvents } from '../../platform/statusEvents/queries.js';
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 // Counting stops here, so that a long backlog does not slow every staff page.
 const MAX_REQUEST_COUNT = 1000;
@@ -7,21 +8,12 @@ const MAX_REQUEST_COUNT = 1000;
 const SEARCH_CONDITION = `(request.number = upper($1)
   OR request.user_id = (SELECT id FROM users WHERE email = $1::citext AND deleted_at IS NULL))`;
 
-/** Returns a condition, ORDER BY and LIMIT for the page of $3 rows that follows the id in $2. */
-function buildPageClause(table, { isOldestFirst }) {
-  const [comparison, direction, start] = isOldestFirst
-    ? ['>', 'ASC', '-infinity']
-    : ['<', 'DESC', 'infinity'];
-  const cursorTime = `coalesce((SELECT created_at FROM ${table} WHERE id = $2), '${start}')`;
-  return `(request.created_at, request.id) ${comparison} (${cursorTime}, $2)
-    ORDER BY request.created_at ${direction}, request.id ${direction} LIMIT $3`;
-}
-
 /**
  * Returns the queries that quotes, lease requests and service forms share.
  * `table` has id, number, user_id, status and created_at. In `columns` and `joins` its alias is `request`.
  */
 export function createRequestQueries({ table, columns, joins = '' }) {
+  const page = { table, alias: 'request', cursor: '$2', limit: '$3' };
   const source = `${table} AS request ${joins}`;
   const requestColumns = `request.id, request.number, request.user_id AS "userId", request.status,
     request.created_at AS "createdAt", ${buildEventsExpression('request.id')} AS events, ${columns}`;
@@ -41,7 +33,7 @@ export function createRequestQueries({ table, columns, joins = '' }) {
         database,
         `${selectRequests}
          WHERE request.user_id = $1 AND coalesce(request.status = $4, true)
-           AND ${buildPageClause(table, { isOldestFirst: false })}`,
+           AND ${buildPageClause({ ...page, scope: 'user_id = $1' })}`,
         [userId, cursor, limit + 1, status],
       ),
 
@@ -51,7 +43,7 @@ export function createRequestQueries({ table, columns, joins = '' }) {
         database,
         `SELECT ${requestColumns}, users.name AS "customerName", users.company
          FROM ${source} JOIN users ON users.id = request.user_id
-         WHERE ${q ? SEARCH_CONDITION : 'request.status = $1'} AND ${buildPageClause(table, { isOldestFirst })}`,
+         WHERE ${q ? SEARCH_CONDITION : 'request.status = $1'} AND ${buildPageClause({ ...page, isOldestFirst })}`,
         [q || status, cursor, limit + 1],
       ),
 

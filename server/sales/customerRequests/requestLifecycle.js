@@ -8,6 +8,7 @@ import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 
 /** Returns the request `id`, or throws a 404 unless the caller is its owner (`userId`) or staff (`staffId`). */
 export async function getRequest(database, type, { id, userId, staffId }) {
@@ -32,13 +33,9 @@ export async function createRequest({ pool, clock }, type, { user, idempotencyKe
 }
 
 async function enqueueDecisionEmail(context, transaction, { userId, subject, text, note }) {
-  const { email, name } = await findUser(transaction, userId);
-  const paragraphs = [`Hello ${name},`, text, note && `A note from our team:\n${note}`, 'Hob & Hatch'];
-  await enqueueEmail(context, transaction, {
-    to: email,
-    subject,
-    text: paragraphs.filter(Boolean).join('\n\n'),
-  });
+  const customer = await findUser(transaction, userId);
+  const paragraphs = [text, note && `A note from our team:\n${note}`];
+  await enqueueEmail(context, transaction, buildEmail(customer, subject, paragraphs));
 }
 
 /** The only way to change the status of a locked `request`. A change by staff is emailed to the customer. */

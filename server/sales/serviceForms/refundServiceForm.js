@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
@@ -8,7 +9,7 @@ import { creditOrder } from '../../payments/credits/refundOrder.js';
 import { serviceFormType } from './serviceFormType.js';
 
 function describeRefund({ paymentMethod }, amountPence) {
-  return paymentMethod === 'purchaseOrder'
+  return PAYMENT_METHODS[paymentMethod].creditAction === 'credit'
     ? `We have credited ${formatPence(amountPence)} against your invoice.`
     : `We are refunding ${formatPence(amountPence)} to the way you paid.`;
 }

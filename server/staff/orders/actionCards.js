@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import {
   calculateUncreditedBreakdown,
   listCreditableLines,
@@ -53,7 +54,7 @@ function buildLineOption({ lineId, qty, title, sku, remainingPence }) {
 }
 
 function RefundForm({ order, invoices, remainingPence }) {
-  const isCreditOnly = order.paymentMethod === 'purchaseOrder';
+  const isCreditOnly = PAYMENT_METHODS[order.paymentMethod].creditAction === 'credit';
   const options = [
     { value: '', label: 'The whole order' },
     ...listCreditableLines(invoices).map(buildLineOption),
@@ -78,7 +79,7 @@ function RefundForm({ order, invoices, remainingPence }) {
 }
 
 function CancellationForm({ order, remainingPence }) {
-  const verb = order.paymentMethod === 'purchaseOrder' ? 'credit' : 'refund';
+  const verb = PAYMENT_METHODS[order.paymentMethod].creditAction;
   return html`<${CollapsedForm}
     summary="Cancel this order"
     action="/staff/orders/${order.id}/cancel"

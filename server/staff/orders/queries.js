@@ -1,4 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { IS_ON_ACCOUNT } from '../../orders/conditions.js';
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "paymentMethod", po_number AS "poNumber",
     lines, fulfilment, depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode,
@@ -8,17 +10,15 @@ const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "pay
 
 const WORK_LIST_CONDITIONS = {
   toPrepare: `status = 'paid'`,
-  toInvoice: `status = 'pending' AND payment_method = 'purchaseOrder'`,
+  toInvoice: `status = 'pending' AND ${IS_ON_ACCOUNT}`,
   processing: `status = 'processing'`,
   readyToCollect: `status = 'readyToCollect'`,
   dispatched: `status = 'dispatched'`,
 };
 
-const CURSOR_TIME = '(SELECT created_at FROM orders WHERE id = $1)';
-const OLDEST_FIRST_PAGE = `(created_at, id) > (coalesce(${CURSOR_TIME}, '-infinity'), $1)
-  ORDER BY created_at, id LIMIT $2`;
-const NEWEST_FIRST_PAGE = `(created_at, id) < (coalesce(${CURSOR_TIME}, 'infinity'), $1)
-  ORDER BY created_at DESC, id DESC LIMIT $2`;
+const PAGE = { table: 'orders', cursor: '$1', limit: '$2' };
+const OLDEST_FIRST_PAGE = buildPageClause({ ...PAGE, isOldestFirst: true });
+const NEWEST_FIRST_PAGE = buildPageClause(PAGE);
 
 /** A work list is oldest first. Any other `list` is every order, newest first. */
 export function listOrderSummaries(database, { list, cursor, limit }) {

@@ -1,6 +1,6 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { listReviewOutcomes } from '../../payments/settlement/resolveReview.js';
@@ -61,7 +61,7 @@ const COLUMNS = [
     renderCell: (review) => html`<a href=${getReviewPath(review)}>${KINDS[review.kind].label}</a>`,
   },
   { heading: 'Order', renderCell: (review) => html`<span class="no-wrap">${review.orderNumber}</span>` },
-  { heading: 'Method', renderCell: (review) => PAYMENT_METHOD_LABELS[review.method] },
+  { heading: 'Method', renderCell: (review) => PAYMENT_METHODS[review.method].label },
   { heading: 'Raised', renderCell: (review) => formatDateTime(review.createdAt) },
   { heading: 'Status', renderCell: renderStatus },
   { heading: 'Amount', isNumeric: true, renderCell: (review) => formatPence(review.amountPence) },
@@ -117,7 +117,7 @@ export function renderReview(review, attempt) {
     Email: review.customerEmail,
     Amount: html`<strong>${formatPence(review.amountPence)}</strong>`,
     'Refund reason': review.refundReason,
-    Method: PAYMENT_METHOD_LABELS[attempt.method],
+    Method: PAYMENT_METHODS[attempt.method].label,
     Card: attempt.cardLast4 && formatCardName({ brand: attempt.cardBrand, last4: attempt.cardLast4 }),
     'Payment started': formatDateTime(attempt.createdAt),
     'Provider’s reference': renderReference(attempt.providerRef),

@@ -1,3 +1,4 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { listCreditableLines } from '@hobandhatch/domain/orders/invoices.js';
 import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
@@ -7,7 +8,8 @@ import { PoundsField } from '../customerRequests/PoundsField.js';
 
 /** Offers to refund what was paid for the items of an accepted `form`, within what is left of `invoices`. */
 export function RefundCard({ form: { id, kind, line, qty }, order, invoices }) {
-  if (order.paymentMethod === 'lease') {
+  const { creditAction } = PAYMENT_METHODS[order.paymentMethod];
+  if (!creditAction) {
     return html`<${Notice}>This order is leased. Settle any refund with the finance company.<//>`;
   }
   const remainingPence = listCreditableLines(invoices).find(
@@ -16,7 +18,7 @@ export function RefundCard({ form: { id, kind, line, qty }, order, invoices }) {
   if (!remainingPence) return html`<${Notice}>There is nothing to refund for this item.<//>`;
 
   const paidPence = addVat(line.unitExVatPence * qty, line.vatRate);
-  const verb = order.paymentMethod === 'purchaseOrder' ? 'Credit' : 'Refund';
+  const verb = creditAction === 'credit' ? 'Credit' : 'Refund';
   const formProps = { action: `/staff/forms/${id}/refund`, submitLabel: `${verb} and close` };
   const amountField = html`<${PoundsField}
     name="amount"

@@ -1,30 +1,23 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../../components/Button.js';
 import { Text } from '../../../components/Text.js';
 import { PurchaseNotice } from './PurchaseNotice.js';
 
-// The button never names Apple Pay or shows its logo, which Apple allows only on its own button.
-const NEXT_STEPS = {
-  card: 'Next, enter your card on a secure page',
-  applePay: 'Next, confirm with Apple Pay',
-  paypal: 'Next, approve it with PayPal',
-  payLater: 'Next, apply to iwocaPay',
-  purchaseOrder: 'Nothing to pay until we invoice you',
-  lease: 'Nothing to pay today',
-};
-
 /** Describes what the button will do, because the selected option may be scrolled out of view. */
 function describeChoice({ options, selectedOption }) {
   if (!selectedOption) return options.length > 0 ? 'Choose a way to pay' : undefined;
   const { card, method } = selectedOption;
-  return card ? `Paying with ${formatCardName(card)}` : NEXT_STEPS[method];
+  return card ? `Paying with ${formatCardName(card)}` : PAYMENT_METHODS[method].nextStepText;
 }
 
+/** The button never names Apple Pay or shows its logo, which Apple allows only on its own button. */
 function describeButton(method, totalPence) {
   const total = totalPence === undefined ? undefined : formatPence(totalPence);
-  if (method === 'lease') return { label: 'Continue to lease request' };
-  if (method === 'purchaseOrder') return { label: total ? `Place order for ${total}` : 'Place order' };
+  const { isFinanced, isOnAccount } = PAYMENT_METHODS[method] ?? {};
+  if (isFinanced) return { label: 'Continue to lease request' };
+  if (isOnAccount) return { label: total ? `Place order for ${total}` : 'Place order' };
   return { label: total ? `Pay ${total}` : 'Pay', icon: 'lock-closed-outline' };
 }
 

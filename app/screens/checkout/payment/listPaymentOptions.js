@@ -1,17 +1,11 @@
+import { ONLINE_PAYMENT_METHODS, PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { ONLINE_PAYMENT_METHODS, PAYMENT_METHOD_LABELS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
 
-const DESCRIPTIONS = {
-  card: 'Credit or debit',
-  payLater: 'Pay later, for limited companies',
-  purchaseOrder: 'We invoice your organisation',
-  lease: 'Spread the cost over monthly payments',
-};
-
 function getLimitMessage(methodOptions, totalPence) {
-  if (methodOptions.method !== 'lease') return getAmountLimitMessage(methodOptions, totalPence);
+  if (!PAYMENT_METHODS[methodOptions.method].isFinanced)
+    return getAmountLimitMessage(methodOptions, totalPence);
   if (totalPence < MIN_LEASE_TOTAL_PENCE) {
     return `For orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more`;
   }
@@ -23,8 +17,8 @@ function buildMethodOption(methodOptions, totalPence) {
   return {
     ...methodOptions,
     id: method,
-    label: method === 'card' ? 'New card' : PAYMENT_METHOD_LABELS[method],
-    description: limitMessage ?? DESCRIPTIONS[method],
+    label: method === 'card' ? 'New card' : PAYMENT_METHODS[method].label,
+    description: limitMessage ?? PAYMENT_METHODS[method].description,
     isDisabled: Boolean(limitMessage),
   };
 }
