@@ -27,7 +27,7 @@ function readReviews(now) {
   }));
 }
 
-function expandProduct({ sizeMm, picture, guide: guideId, ...product }, { reviews, depotIds }) {
+function expandProduct({ sizeMm, illustration, guide: guideId, ...product }, { reviews, depotIds }) {
   const [brand] = product.title.split(' ');
   const dimensionsMm = sizeMm && { w: sizeMm[0], d: sizeMm[1], h: sizeMm[2] };
   const guide = guideId && { id: guideId, ...JSON.parse(readText(`guides/${guideId}.json`)) };
@@ -43,11 +43,11 @@ function expandProduct({ sizeMm, picture, guide: guideId, ...product }, { review
     options: [],
     ...product,
     guide,
-    picture: { ...dimensionsMm, brand: { name: brand, color: BRAND_COLORS[brand] }, ...picture },
+    illustration: { ...dimensionsMm, brand: { name: brand, color: BRAND_COLORS[brand] }, ...illustration },
   };
 }
 
-/** Returns every demo product in the import format, with `picture` and `guide` in place of its files. */
+/** Returns every demo product in the import format, with `illustration` and `guide` in place of its files. */
 export function listProducts(now) {
   const reviews = readReviews(now);
   const depotIds = JSON.parse(readText('settings.json')).depots.map((depot) => depot.id);

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { categories } from './catalogue/categories.js';
 import { renderManual } from './documents/renderManual.js';
 import { renderSpecSheet } from './documents/renderSpecSheet.js';
-import { renderDimensionDrawing, renderPicture } from './drawing/renderPicture.js';
+import { renderDimensionDrawing, renderIllustration } from './drawing/renderIllustration.js';
 import { listProducts } from './listProducts.js';
 
 const MIN_DIMENSION_DRAWING_WEIGHT_KG = 45;
@@ -16,17 +16,17 @@ function rasterizeSvg(svg) {
   return sharp(Buffer.from(svg)).png({ compressionLevel: 1 }).toBuffer();
 }
 
-/** Heavy items get a dimension drawing, provided that their picture is drawn at the listed width and height. */
+/** Heavy items get a dimension drawing, provided that their illustration is drawn at the listed width and height. */
 function hasDimensionDrawing({ weightKg, dimensionsMm }, { w, h }) {
   return (
     weightKg >= MIN_DIMENSION_DRAWING_WEIGHT_KG && w > 0 && dimensionsMm?.w === w && dimensionsMm.h === h
   );
 }
 
-function writeChoicePictures({ sku, options }, productPicture, saveFile) {
-  const writeChoice = async ({ picture, ...choice }) => {
-    if (!picture) return choice;
-    const svg = renderPicture(productPicture.draw({ ...productPicture, ...picture }));
+function writeChoiceImages({ sku, options }, productIllustration, saveFile) {
+  const writeChoice = async ({ illustration, ...choice }) => {
+    if (!illustration) return choice;
+    const svg = renderIllustration(productIllustration.draw({ ...productIllustration, ...illustration }));
     return { ...choice, imageUrl: saveFile(`${sku}.${choice.id}.png`, await rasterizeSvg(svg)) };
   };
   return pMap(options, async (option) => ({
@@ -35,21 +35,21 @@ function writeChoicePictures({ sku, options }, productPicture, saveFile) {
   }));
 }
 
-async function writeProductFiles({ picture, guide, ...product }, saveFile) {
+async function writeProductFiles({ illustration, guide, ...product }, saveFile) {
   const { sku } = product;
-  const shapes = picture.draw(picture);
-  const pictureBytes = await rasterizeSvg(renderPicture(shapes));
-  const images = [saveFile(`${sku}.png`, pictureBytes)];
-  if (hasDimensionDrawing(product, picture)) {
+  const shapes = illustration.draw(illustration);
+  const imageBytes = await rasterizeSvg(renderIllustration(shapes));
+  const images = [saveFile(`${sku}.png`, imageBytes)];
+  if (hasDimensionDrawing(product, illustration)) {
     const svg = renderDimensionDrawing(shapes, product.dimensionsMm);
     images.push(saveFile(`${sku}.dimensions.png`, await rasterizeSvg(svg)));
   }
-  const specSheet = await renderSpecSheet(product, pictureBytes, picture.brand.color);
+  const specSheet = await renderSpecSheet(product, imageBytes, illustration.brand.color);
   const documents = [
     { kind: 'specSheet', title: `${sku} spec sheet`, url: saveFile(`${sku}.pdf`, specSheet) },
   ];
   if (guide) documents.push({ kind: 'manual', title: guide.title, url: `${guide.id}.pdf` });
-  return { ...product, images, documents, options: await writeChoicePictures(product, picture, saveFile) };
+  return { ...product, images, documents, options: await writeChoiceImages(product, illustration, saveFile) };
 }
 
 function listCategories() {
@@ -64,7 +64,7 @@ function listCategories() {
   ]);
 }
 
-/** Writes the demo catalogue with its pictures and PDFs into `outputDirectory`. Returns the JSON file's path. */
+/** Writes the demo catalogue with its illustrations and PDFs into `outputDirectory`. Returns the JSON file's path. */
 export async function writeCatalogue(outputDirectory, now) {
   const saveFile = (fileName, content) => {
     writeFileSync(join(outputDirectory, fileName), content);

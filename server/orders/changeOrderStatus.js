@@ -22,7 +22,7 @@ export async function changeOrderStatus(context, transaction, order, change) {
     createdAt: context.clock.now(),
   });
   if (RESERVATION_ENDING_STATUSES.includes(status)) {
-    await releaseStock(transaction, { orderId: order.id, hasLeftStock: status !== 'cancelled' });
+    await releaseStock(transaction, { orderId: order.id, shouldDeductOnHand: status !== 'cancelled' });
   }
   if (isInvoicingTransition(order, status))
     await issueInvoice(context, transaction, { order, customer, staffId });

@@ -3,12 +3,12 @@ import { fillFields, getScreen, openAsCustomer, pressButton } from './support/ap
 import { expect, test } from './support/fixtures.js';
 import { openBackOffice } from './support/staff.js';
 
-async function optInToPush(page, shop, permissionAnswer) {
+async function optInToPush(page, shop, permissionButtonLabel) {
   await openAsCustomer(page, await createCustomer(shop), '/account/notifications');
   await expect(page.getByRole('checkbox')).not.toBeChecked();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByRole('checkbox').click();
-  await pressButton(page.getByRole('dialog'), permissionAnswer);
+  await pressButton(page.getByRole('dialog'), permissionButtonLabel);
 }
 
 test('staff write and send an offer, and tapping the push opens it', async ({ page, shop }) => {

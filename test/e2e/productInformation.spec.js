@@ -5,12 +5,12 @@ import { getHeading, getProductCards } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 
 const FILE_ORIGIN = 'https://files.example.test';
-const PICTURE = {
+const IMAGE = {
   contentType: 'image/svg+xml',
   body: '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
 };
 
-test.beforeEach(({ context }) => context.route(`${FILE_ORIGIN}/*`, (route) => route.fulfill(PICTURE)));
+test.beforeEach(({ context }) => context.route(`${FILE_ORIGIN}/*`, (route) => route.fulfill(IMAGE)));
 
 test('the product page has reviews, questions, a manual and spares @tablet', async ({ page, shop }) => {
   const model = await createProduct(shop, {
@@ -41,42 +41,42 @@ test('the product page has reviews, questions, a manual and spares @tablet', asy
   await expect(getProductCards(page)).toContainText([model.title]);
 });
 
-test('the gallery keeps its picture through a rotation and when enlarged', async ({ page, shop }) => {
+test('the gallery keeps its image through a rotation and when enlarged', async ({ page, shop }) => {
   const product = await createProduct(shop, {
     images: [1, 2, 3].map((number) => `${FILE_ORIGIN}/${number}.svg`),
   });
-  async function expectSecondPicture(scope) {
-    const picture = scope.getByRole('img', { name: 'picture 2 of 3' });
-    await expect(picture).toBeVisible();
-    await expect(picture).toBeInViewport({ ratio: 0.95 });
+  async function expectSecondImage(scope) {
+    const image = scope.getByRole('img', { name: 'picture 2 of 3' });
+    await expect(image).toBeVisible();
+    await expect(image).toBeInViewport({ ratio: 0.95 });
   }
   await page.goto(`/p/${product.id}`);
   await pressButton(page, 'Show picture 2');
-  await expectSecondPicture(page);
+  await expectSecondImage(page);
   await page.setViewportSize({ width: 700, height: 844 });
-  await expectSecondPicture(page);
+  await expectSecondImage(page);
   await pressButton(page, 'Enlarge picture');
-  await expectSecondPicture(page.getByRole('dialog'));
+  await expectSecondImage(page.getByRole('dialog'));
   await pressButton(page, 'Close pictures');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the gallery falls back to the card picture, and retries when the connection returns', async ({
+test('the gallery falls back to the card image, and retries when the connection returns', async ({
   page,
   context,
   shop,
 }) => {
   const { items } = await readSuccessBody(shop.guest.get('/products', { q: 'ASH-R6G' }));
-  const picture = page.getByRole('img', { name: 'picture 1 of' }).last();
+  const image = page.getByRole('img', { name: 'picture 1 of' }).last();
   await page.route(/size=full/, (route) => route.abort());
   await page.goto(`/p/${items[0].id}`);
-  await expect(picture).toHaveAttribute('src', /size=card/);
-  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(image).toHaveAttribute('src', /size=card/);
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
   await page.unroute(/size=full/);
   await context.setOffline(true);
   await expect(getScreen(page).getByRole('alert')).toContainText("You're offline");
   await context.setOffline(false);
-  await expect(picture).toHaveAttribute('src', /size=full/);
+  await expect(image).toHaveAttribute('src', /size=full/);
 });
 
 test("Help shows the shop's questions, hours and policies, and dials and emails", async ({ page, shop }) => {

@@ -18,7 +18,7 @@ export async function verifyWebhook({ headers, rawBody }) {
   return headers[SIGNATURE_HEADER] === signBody(rawBody) ? JSON.parse(rawBody) : null;
 }
 
-/** Posts `event` once. Returns the HTTP status, or undefined when `webhookUrl` does not answer. */
+/** Posts `event` once. Returns the HTTP status, or undefined when `webhookUrl` does not respond. */
 export async function sendWebhook(webhookUrl, event) {
   const { headers, rawBody } = buildWebhook(event);
   const signal = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);

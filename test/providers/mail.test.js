@@ -50,7 +50,7 @@ test('a refusal throws its reply code without the recipient', async () => {
   expect(errorText).not.toContain(MESSAGE.to);
 });
 
-test('a server that does not answer times out', async () => {
+test('a server that does not respond times out', async () => {
   smtp.greeting = undefined;
   await expect(sendMail(MESSAGE, { PROVIDER_REQUEST_TIMEOUT_MS: '100' })).rejects.toThrow('ETIMEDOUT');
 });

@@ -78,7 +78,7 @@ test('product information', async ({ page, shop }) => {
   const [range] = await listProducts(shop, { q: 'ASH-R6G' });
   await page.goto(`/p/${range.id}`);
   await pressButton(page, 'Enlarge picture');
-  await captureWith(page.getByRole('dialog'), 'product-pictures');
+  await captureWith(page.getByRole('dialog'), 'product-images');
   await pressButton(page, 'Close pictures');
   await expect(page.getByRole('button', { name: 'Close pictures' })).toHaveCount(0);
   await expect(getHeading(page, 'Spares for this model')).toBeVisible();

@@ -1,12 +1,12 @@
 /** A brute-force model of the option rules, written from docs/options.md and sharing no code with the engine. */
 import fc from 'fast-check';
 
-const choiceReferences = (maxLength) => fc.array(fc.nat(), { maxLength });
+const generateChoiceIndexes = (maxLength) => fc.array(fc.nat(), { maxLength });
 
 const choiceArbitrary = fc.record({
   priceDeltaPence: fc.constantFrom(-700, -300, 0, 0, 500, 500, 1200),
-  excludes: fc.oneof(fc.constant([]), choiceReferences(2)),
-  requiresAnyOf: fc.oneof({ arbitrary: fc.constant([]), weight: 2 }, choiceReferences(3)),
+  excludes: fc.oneof(fc.constant([]), generateChoiceIndexes(2)),
+  requiresAnyOf: fc.oneof({ arbitrary: fc.constant([]), weight: 2 }, generateChoiceIndexes(3)),
 });
 
 const optionArbitrary = fc.record({
@@ -64,13 +64,13 @@ export function createOracle(product) {
     listSubsets(option.choices.map((choice) => choice.id)).filter(
       ({ length }) => (length > 0 || !isRequired(option)) && (length < 2 || option.kind === 'addon'),
     );
-  const obeysRules = (ids) =>
+  const satisfiesConstraints = (ids) =>
     ids.every((id) => {
       const { excludes, requiresAnyOf } = entries.get(id).choice;
       const isChosen = (otherId) => ids.includes(otherId);
       return !excludes.some(isChosen) && (requiresAnyOf.length === 0 || requiresAnyOf.some(isChosen));
     });
-  const configurations = listCombinations(product.options.map(listOptionValues)).filter(obeysRules);
+  const configurations = listCombinations(product.options.map(listOptionValues)).filter(satisfiesConstraints);
   const getOption = (id) => entries.get(id).option;
 
   return {

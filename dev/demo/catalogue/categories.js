@@ -13,7 +13,7 @@ import { warewashing } from './warewashing.js';
  * A category is `{ id, name, coverSku, subcategories }`. A subcategory is `{ id, name, products }` and any
  * fields that its products share. A product has the fields of the import format, and these in addition:
  * - `sizeMm`: [width, depth, height].
- * - `picture`: `draw`, a function from illustrations/, and its parameters other than the size and brand.
+ * - `illustration`: `draw`, a function from illustrations/, and its parameters other than the size and brand.
  * - `guide`: the name of the file in guides/ that holds its manual and FAQs.
  */
 export const categories = [

@@ -19,14 +19,14 @@ const espressoColor = {
   kind: 'select',
   choices: [
     { id: 'red', label: 'Racing red', isDefault: true },
-    { id: 'black', label: 'Matt black', skuSuffix: '-BK', picture: { color: IRON } },
+    { id: 'black', label: 'Matt black', skuSuffix: '-BK', illustration: { color: IRON } },
     {
       id: 'sage',
       label: 'Sage green',
       priceDeltaPence: 18_000,
       skuSuffix: '-SG',
       leadTimeDays: 14,
-      picture: { color: '#86A890' },
+      illustration: { color: '#86A890' },
     },
   ],
 };
@@ -41,7 +41,7 @@ const coffee = [
     powerKw: 3.5,
     stock: 12,
     options: [espressoColor, filterKit, ...createSiteOptions(28_000)],
-    picture: { draw: drawEspressoMachine, groupCount: 2 },
+    illustration: { draw: drawEspressoMachine, groupCount: 2 },
     description:
       'An 11 litre copper boiler steams two jugs while both groups pour, for cafés making up to 300 cups a day. Each group has four programmable doses and room for a 12 oz takeaway cup. Needs a 20 A supply, filtered water and a drain.',
   },
@@ -54,7 +54,7 @@ const coffee = [
     powerKw: 2.4,
     stock: 6,
     options: [filterKit, ...createSiteOptions(28_000)],
-    picture: { draw: drawEspressoMachine, groupCount: 1, color: '#E0D6BE' },
+    illustration: { draw: drawEspressoMachine, groupCount: 1, color: '#E0D6BE' },
     description:
       'Proper espresso for a restaurant or pub serving up to 80 cups a day. It has the same brass group and rotary pump as the larger machines, and runs from a 13 A socket.',
   },
@@ -68,7 +68,7 @@ const coffee = [
     isMadeToOrder: true,
     leadTimeDays: 21,
     options: [createSupplyOption(), filterKit, ...createSiteOptions(28_000)],
-    picture: { draw: drawEspressoMachine, groupCount: 3, color: IRON },
+    illustration: { draw: drawEspressoMachine, groupCount: 3, color: IRON },
     description:
       'Each group has its own boiler, held to half a degree, so house, guest and decaf all brew at their best. Shot timers, pre-infusion and cool-touch wands are standard.',
   },
@@ -81,7 +81,7 @@ const coffee = [
     powerKw: 0.35,
     dutyHoursPerDay: 0.5,
     stock: 20,
-    picture: { draw: drawGrinder, color: '#3A3E46' },
+    illustration: { draw: drawGrinder, color: '#3A3E46' },
     description:
       'Grinds a double shot straight into the basket in six seconds. Stepless adjustment and two timed doses make dialling in quick. The hopper holds 1.2 kg.',
   },
@@ -94,7 +94,7 @@ const coffee = [
     powerKw: 2.1,
     dutyHoursPerDay: 1.5,
     stock: 27,
-    picture: { draw: drawFilterBrewer },
+    illustration: { draw: drawFilterBrewer },
     description:
       'Brews a 12-cup jug in six minutes while a second stays warm on top. You fill it by hand, so it goes wherever the meeting is. Two glass jugs are included.',
   },
@@ -110,7 +110,7 @@ const boilers = [
     powerKw: 3,
     stock: 33,
     options: [filterKit],
-    picture: { draw: drawWaterBoiler },
+    illustration: { draw: drawWaterBoiler },
     description:
       'Plumbs into the mains and delivers 28 litres an hour, or about 150 mugs. Set the temperature to the degree for tea or coffee. Eco mode half-fills the tank in quiet spells.',
   },
@@ -123,7 +123,7 @@ const boilers = [
     powerKw: 5.6,
     stock: 0,
     options: [createSupplyOption(), filterKit],
-    picture: { draw: drawWaterBoiler, tapCount: 2 },
+    illustration: { draw: drawWaterBoiler, tapCount: 2 },
     description:
       'Two people can pour at once through an interval rush, with 25 litres ready and another 56 every hour. Hard-wired, with a mains water feed.',
   },
@@ -135,7 +135,7 @@ const boilers = [
     weightKg: 4,
     powerKw: 2.5,
     stock: 71,
-    picture: { draw: drawUrn, hasTap: true },
+    illustration: { draw: drawUrn, hasTap: true },
     description:
       'About 100 cups from one fill, with no plumbing. It has a locking lid, a non-drip tap and a concealed element that cuts out if it boils dry.',
   },
@@ -162,7 +162,7 @@ const bottleCoolers = [
       },
       ...createSiteOptions(),
     ],
-    picture: { draw: drawBottleCooler, doorCount: 2 },
+    illustration: { draw: drawBottleCooler, doorCount: 2 },
     description:
       'Shows 180 bottles under LED light behind lockable double glazing. Choose sliding doors where the space behind the bar is narrow.',
   },
@@ -175,7 +175,7 @@ const bottleCoolers = [
     powerKw: 0.15,
     stock: 19,
     options: createSiteOptions(),
-    picture: { draw: drawBottleCooler, doorCount: 1 },
+    illustration: { draw: drawBottleCooler, doorCount: 1 },
     description:
       'Fits 110 bottles into the last gap behind the bar. The door closes itself, and the light has its own switch for after hours.',
   },
@@ -188,7 +188,7 @@ const bottleCoolers = [
     powerKw: 0.28,
     stock: 5,
     options: createSiteOptions(),
-    picture: { draw: drawBottleCooler, doorCount: 3, color: STEEL },
+    illustration: { draw: drawBottleCooler, doorCount: 3, color: STEEL },
     description:
       'Room for 290 bottles, with fan cooling that brings a warm delivery down before the evening trade. The shelves adjust to stand wine upright.',
   },
@@ -204,7 +204,7 @@ const iceMachines = [
     powerKw: 0.35,
     stock: 13,
     options: [filterKit, ...createSiteOptions(18_000)],
-    picture: { draw: drawIceMachine },
+    illustration: { draw: drawIceMachine },
     description:
       'Sprays water upwards to make clear, slow-melting cubes, and stores 15 kg in an insulated bin. Enough for a 60-seat restaurant. Needs a cold feed and a drain below its outlet.',
   },
@@ -217,7 +217,7 @@ const iceMachines = [
     powerKw: 0.24,
     stock: 2,
     options: [filterKit],
-    picture: { draw: drawIceMachine, color: WHITE },
+    illustration: { draw: drawIceMachine, color: WHITE },
     description:
       'A mains-fed cuber for iced coffees and soft drinks, small enough for a worktop. It stops by itself when the 4 kg bin is full.',
   },

@@ -24,7 +24,7 @@ const fryers = [
     gasKw: 26,
     stock: 16,
     options: floorGasOptions,
-    picture: { draw: drawRange, top: 'tanks', knobCount: 1 },
+    illustration: { draw: drawRange, top: 'tanks', knobCount: 1 },
     description:
       'Three burner tubes recover fast enough to turn out 28 kg of chips an hour. Crumbs sink into a deep cool zone instead of burning, so the oil lasts longer. It needs no electrical supply.',
   },
@@ -37,7 +37,7 @@ const fryers = [
     powerKw: 18,
     stock: 4,
     options: [rangeBase, ...createSiteOptions(24_000)],
-    picture: { draw: drawRange, top: 'tanks', tankCount: 2, doorCount: 2, knobCount: 2 },
+    illustration: { draw: drawRange, top: 'tanks', tankCount: 2, doorCount: 2, knobCount: 2 },
     description:
       'Two 14 litre tanks keep fish away from chips. The built-in pump filters a tank of hot oil in four minutes with nothing to lift. Needs a 400 V three-phase supply.',
   },
@@ -49,7 +49,7 @@ const fryers = [
     weightKg: 7,
     powerKw: 2.9,
     stock: 58,
-    picture: { draw: drawCountertopUnit, top: 'tanks', basketCount: 1 },
+    illustration: { draw: drawCountertopUnit, top: 'tanks', basketCount: 1 },
     description:
       'A plug-in fryer for sides and starters, good for about 7 kg of chips an hour. The element lifts off and the tank goes in the dishwasher. Supplied with a basket and lid.',
   },
@@ -61,7 +61,7 @@ const fryers = [
     weightKg: 13,
     powerKw: 5.8,
     stock: 26,
-    picture: { draw: drawCountertopUnit, top: 'tanks', tankCount: 2, knobCount: 2 },
+    illustration: { draw: drawCountertopUnit, top: 'tanks', tankCount: 2, knobCount: 2 },
     description:
       'Two independent tanks, so one can be kept for vegetarian orders. Each has its own thermostat, safety cut-out and 13 A plug. Use two separate wall sockets, never an extension lead.',
   },
@@ -78,7 +78,7 @@ const griddles = [
     dutyHoursPerDay: 6,
     stock: 6,
     options: countertopGasOptions,
-    picture: { draw: drawCountertopUnit, top: 'chargrill', knobCount: 3 },
+    illustration: { draw: drawCountertopUnit, top: 'chargrill', knobCount: 3 },
     description:
       'Steel radiants turn dripping fat into smoke and flavour, with no lava rock to replace. The cast iron bars reverse from a fine mark for fish to a broad one for steak. Cooks about 120 burgers an hour.',
   },
@@ -92,7 +92,7 @@ const griddles = [
     dutyHoursPerDay: 6,
     stock: 0,
     options: floorGasOptions,
-    picture: { draw: drawRange, top: 'chargrill', doorCount: 2, knobCount: 2 },
+    illustration: { draw: drawRange, top: 'chargrill', doorCount: 2, knobCount: 2 },
     description:
       'A two-zone chargrill on its own cupboard, level with a standard range. Sear on one side and rest on the other. Fat runs to a drawer that empties from the front.',
   },
@@ -105,7 +105,7 @@ const griddles = [
     powerKw: 6.5,
     stock: 7,
     options: [createSupplyOption()],
-    picture: { draw: drawCountertopUnit, top: 'griddle', knobCount: 2, plateColor: '#A9B3C0' },
+    illustration: { draw: drawCountertopUnit, top: 'griddle', knobCount: 2, plateColor: '#A9B3C0' },
     description:
       'A mirror-chrome plate radiates far less heat at the cook and scrapes clean in a minute. Two zones let eggs and burgers cook side by side, each at the right temperature.',
   },
@@ -117,7 +117,7 @@ const griddles = [
     weightKg: 23,
     powerKw: 2.9,
     stock: 29,
-    picture: { draw: drawCountertopUnit, top: 'griddle', isHalfRibbed: true },
+    illustration: { draw: drawCountertopUnit, top: 'griddle', isHalfRibbed: true },
     description:
       'A plug-in breakfast griddle with a 10 mm steel plate: smooth for eggs, ribbed for bacon and burgers. Season it before first use and it improves with age.',
   },
@@ -133,7 +133,7 @@ const salamanders = [
     powerKw: 4,
     stock: 9,
     options: [createSupplyOption()],
-    picture: { draw: drawSalamander },
+    illustration: { draw: drawSalamander },
     description:
       'The hood glides down to glaze and up to hold, and its elements glow within ten seconds, so it can stay off between orders. Open on three sides for use at the pass.',
   },
@@ -146,7 +146,7 @@ const salamanders = [
     gasKw: 8.5,
     stock: 2,
     options: countertopGasOptions,
-    picture: { draw: drawSalamander, hasSides: true },
+    illustration: { draw: drawSalamander, hasSides: true },
     description:
       'Two ceramic plaques give fierce, even top heat for chops, gratins and trays of bacon. Each half has its own control. A branding plate and wall brackets are included.',
   },
@@ -162,7 +162,7 @@ const toasters = [
     powerKw: 1.8,
     stock: 42,
     options: [createExtrasOption([{ id: 'brush', label: 'Brass cleaning brush', priceDeltaPence: 850 }])],
-    picture: { draw: drawContactGrill },
+    illustration: { draw: drawContactGrill },
     description:
       'Cast iron plates toast two panini in three minutes. The sprung lid settles level on anything from a wrap to a ciabatta without squeezing out the filling.',
   },
@@ -174,7 +174,7 @@ const toasters = [
     weightKg: 28,
     powerKw: 2.9,
     stock: 13,
-    picture: { draw: drawContactGrill, lidCount: 2 },
+    illustration: { draw: drawContactGrill, lidCount: 2 },
     description:
       'Two lids and two thermostats, so a new order never interrupts the last one. It keeps up with 70 sandwiches an hour from a single 13 A socket.',
   },
@@ -186,7 +186,7 @@ const toasters = [
     weightKg: 17,
     powerKw: 2.3,
     stock: 12,
-    picture: { draw: drawConveyorToaster },
+    illustration: { draw: drawConveyorToaster },
     description:
       'Up to 400 slices an hour for hotel breakfasts, with cool sides for self-service. Belt speed sets the colour, and standby cuts the power by three quarters between sittings.',
   },
@@ -199,7 +199,7 @@ const toasters = [
     powerKw: 2.8,
     dutyHoursPerDay: 1,
     stock: 35,
-    picture: { draw: drawSlotToaster, slotCount: 6 },
+    illustration: { draw: drawSlotToaster, slotCount: 6 },
     description:
       'Heat two, four or all six slots. The toast stays warm inside until you lift it, and every element can be replaced with a screwdriver.',
   },

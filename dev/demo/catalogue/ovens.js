@@ -31,7 +31,7 @@ const combiOvens = [
     stock: 24,
     configurable: true,
     options: combiOptions,
-    picture: { draw: drawCombiOven, trayCount: 5 },
+    illustration: { draw: drawCombiOven, trayCount: 5 },
     description:
       'Roast, steam, bake and regenerate in one cabinet that holds six 1/1 GN trays, enough for 30 to 100 meals a day. The touchscreen stores 200 recipes, so a new starter gets the same result as the head chef. Choose the steam system, cleaning and stand to suit your kitchen.',
   },
@@ -44,7 +44,7 @@ const combiOvens = [
     powerKw: 18.6,
     stock: 4,
     options: largeCombiOptions,
-    picture: { draw: drawCombiOven, trayCount: 8 },
+    illustration: { draw: drawCombiOven, trayCount: 8 },
     description:
       'Ten 1/1 GN levels, each with its own timer, for à la carte service or 200 school lunches. A steam generator, core probe and overnight wash are standard. Needs a 400 V three-phase supply, a cold feed and a drain.',
   },
@@ -59,7 +59,7 @@ const combiOvens = [
     powerType: 'gas',
     stock: 2,
     options: [gasType, ...largeCombiOptions],
-    picture: { draw: drawCombiOven, trayCount: 7 },
+    illustration: { draw: drawCombiOven, trayCount: 7 },
     description:
       'Full ten-grid output for kitchens with no three-phase power to spare. A modulating burner reaches 200°C in four minutes. The fan and controls need a 13 A socket, and the oven must stand under a canopy.',
   },
@@ -73,7 +73,7 @@ const combiOvens = [
     powerKw: 37,
     isMadeToOrder: true,
     leadTimeDays: 35,
-    picture: { draw: drawCombiOven, trayCount: 15 },
+    illustration: { draw: drawCombiOven, trayCount: 15 },
     description:
       'Wheel in twenty trays or fifty plated meals at once. We survey the floor, drain and power supply before pricing, because the trolley needs a level run into the cabinet.',
   },
@@ -89,7 +89,7 @@ const convectionOvens = [
     powerKw: 2.9,
     stock: 22,
     options: [createStandOption(21_000)],
-    picture: { draw: drawConvectionOven, trayCount: 3 },
+    illustration: { draw: drawConvectionOven, trayCount: 3 },
     description:
       'Bakes 32 croissants from frozen in 18 minutes from an ordinary socket. A reversing fan colours every tray evenly, and the cool-touch glass door is safe beside customers. Four 460 × 330 mm trays are included.',
   },
@@ -102,7 +102,7 @@ const convectionOvens = [
     powerKw: 8.4,
     stock: 5,
     options: [createSupplyOption(), createStandOption(32_000), ...createSiteOptions(24_000)],
-    picture: { draw: drawConvectionOven, trayCount: 4, doorCount: 2 },
+    illustration: { draw: drawConvectionOven, trayCount: 4, doorCount: 2 },
     description:
       'A roasting oven for carveries and schools, with four 2/1 GN shelves and a cook-and-hold setting for overnight joints. The linked doors open with one hand.',
   },
@@ -114,7 +114,7 @@ const convectionOvens = [
     weightKg: 19,
     powerKw: 2.2,
     stock: 0,
-    picture: { draw: drawConvectionOven, trayCount: 2, color: '#3A3E46' },
+    illustration: { draw: drawConvectionOven, trayCount: 2, color: '#3A3E46' },
     description:
       'A small fan oven for jacket potatoes, sausage rolls and a tray of scones. It takes three 1/2 GN trays, heats to 250°C and has a two-hour timer.',
   },
@@ -130,7 +130,7 @@ const pizzaOvens = [
     powerKw: 9.4,
     stock: 7,
     options: [createSupplyOption(), createStandOption(34_000), ...createSiteOptions(24_000)],
-    picture: { draw: drawDeckOven, deckCount: 2 },
+    illustration: { draw: drawDeckOven, deckCount: 2 },
     description:
       'Two stone decks bake eight 13-inch pizzas at a time at up to 450°C. Each deck has separate top and bottom thermostats, so you can run just one on a quiet night.',
   },
@@ -142,7 +142,7 @@ const pizzaOvens = [
     weightKg: 24,
     powerKw: 2,
     stock: 18,
-    picture: { draw: drawDeckOven, deckCount: 1 },
+    illustration: { draw: drawDeckOven, deckCount: 1 },
     description:
       'Puts a stone-baked 16-inch pizza on a bar menu without rewiring anything. It reaches 350°C in 20 minutes and cooks a fresh base in about five.',
   },
@@ -156,7 +156,7 @@ const pizzaOvens = [
     isMadeToOrder: true,
     leadTimeDays: 42,
     options: [gasType, ...createSiteOptions(120_000)],
-    picture: { draw: drawDomeOven },
+    illustration: { draw: drawDomeOven },
     description:
       'A copper-clad refractory dome with a live flame, for Neapolitan pizza in 90 seconds. The 1.2 m hearth holds seven at once. Check that your floor will carry 950 kg and that the way in is at least 1.55 m wide.',
   },
@@ -171,7 +171,7 @@ const microwaves = [
     weightKg: 29,
     powerKw: 2.8,
     stock: 31,
-    picture: { draw: drawMicrowave, control: 'keypad' },
+    illustration: { draw: drawMicrowave, control: 'keypad' },
     description:
       'Twin magnetrons heat from above and below with no turntable, so a 2/3 GN dish sits flat. Thirty one-touch programmes keep portions consistent through a busy service.',
   },
@@ -183,7 +183,7 @@ const microwaves = [
     weightKg: 15,
     powerKw: 1.5,
     stock: 47,
-    picture: { draw: drawMicrowave, control: 'dial' },
+    illustration: { draw: drawMicrowave, control: 'dial' },
     description:
       'Turn the dial and it starts. A light-duty 25 litre microwave with a steel cavity and sealed ceramic base, rated for up to 50 uses a day.',
   },
@@ -197,7 +197,7 @@ const microwaves = [
     dutyHoursPerDay: 3,
     stock: 3,
     options: [createWarrantyOption(34_000)],
-    picture: { draw: drawMicrowave, control: 'touchscreen', color: '#A8332A' },
+    illustration: { draw: drawMicrowave, control: 'touchscreen', color: '#A8332A' },
     description:
       'Combines microwaves with jets of hot air to toast a panini in 45 seconds. A built-in catalytic filter means it needs no extraction, and it runs from a 13 A socket.',
   },

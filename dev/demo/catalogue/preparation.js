@@ -34,7 +34,7 @@ const mixers = [
     powerKw: 1.1,
     stock: 11,
     options: floorMixerOptions,
-    picture: { draw: drawMixer },
+    illustration: { draw: drawMixer },
     description:
       'A three-speed gearbox handles 6 kg of bread dough or 30 egg whites without slowing. The motor stops when the guard opens or the bowl is lowered. Supplied with a hook, beater and whisk.',
   },
@@ -46,7 +46,7 @@ const mixers = [
     weightKg: 18,
     powerKw: 0.5,
     stock: 28,
-    picture: { draw: drawMixer, color: '#4E9A78' },
+    illustration: { draw: drawMixer, color: '#4E9A78' },
     description:
       'A pastry section mixer with a quiet, variable-speed motor that starts slowly enough to keep the icing sugar in the bowl. Mixes up to 1.5 kg of dough.',
   },
@@ -59,7 +59,7 @@ const mixers = [
     powerKw: 1.5,
     stock: 4,
     options: floorMixerOptions,
-    picture: { draw: drawMixer, color: '#B5372F', isSpiral: true },
+    illustration: { draw: drawMixer, color: '#B5372F', isSpiral: true },
     description:
       'The bowl and spiral turn together to develop 25 kg of pizza dough in twelve minutes without warming it. That is about 100 dough balls a batch.',
   },
@@ -75,7 +75,7 @@ const machines = [
     weightKg: 16,
     powerKw: 0.18,
     stock: 17,
-    picture: { draw: drawSlicer },
+    illustration: { draw: drawSlicer },
     description:
       'Slices cooked meats from wafer thin to 12 mm. The sharpener is built in, and the carriage comes off only when the blade is closed.',
   },
@@ -87,7 +87,7 @@ const machines = [
     weightKg: 27,
     powerKw: 0.3,
     stock: 3,
-    picture: { draw: drawSlicer, color: '#B5372F' },
+    illustration: { draw: drawSlicer, color: '#B5372F' },
     description:
       'A red enamel slicer for the front counter, with a fan-cooled motor that runs all day. The hard-chromed blade cuts cured ham thin enough to read through.',
   },
@@ -99,7 +99,7 @@ const machines = [
     weightKg: 13,
     powerKw: 0.65,
     stock: 15,
-    picture: { draw: drawBlender, color: STEEL, contentsColor: '#6FA544', hasFeedTube: true },
+    illustration: { draw: drawBlender, color: STEEL, contentsColor: '#6FA544', hasFeedTube: true },
     description:
       'Chops, emulsifies and kneads with a direct-drive induction motor that has no belt to wear. Slicing and grating discs are included.',
   },
@@ -112,7 +112,7 @@ const machines = [
     powerKw: 1.5,
     dutyHoursPerDay: 0.5,
     stock: 39,
-    picture: { draw: drawBlender, color: IRON, contentsColor: '#D9577E' },
+    illustration: { draw: drawBlender, color: IRON, contentsColor: '#D9577E' },
     description:
       'Turns ice and frozen fruit into a smoothie in 20 seconds. The jug is shatterproof, and its blade and bearing can be replaced as one part.',
   },
@@ -125,7 +125,7 @@ const machines = [
     powerKw: 0.45,
     dutyHoursPerDay: 0.5,
     stock: 24,
-    picture: { draw: drawStickBlender },
+    illustration: { draw: drawStickBlender },
     description:
       'Purées up to 50 litres of soup in the pan it was cooked in. The steel shaft and bell come apart without tools.',
   },
@@ -141,7 +141,7 @@ const packing = [
     powerKw: 0.4,
     dutyHoursPerDay: 1,
     stock: 6,
-    picture: { draw: drawVacuumPacker },
+    illustration: { draw: drawVacuumPacker },
     description:
       'Seals sauces and marinades as easily as steaks, for storage or sous vide. An oil pump draws a 99% vacuum in 30 seconds. Keep separate machines for raw and ready-to-eat food.',
   },
@@ -152,7 +152,7 @@ const packing = [
     sizeMm: [240, 270, 110],
     weightKg: 2.4,
     stock: 83,
-    picture: { draw: drawScale },
+    illustration: { draw: drawScale },
     description:
       'Weighs in 1 g steps and rinses under the tap. It has a tare button and a lift-off steel platform, and runs for months on four AA batteries.',
   },
@@ -166,7 +166,7 @@ const pans = [
     sizeMm: [320, 320, 300],
     weightKg: 4.6,
     stock: 46,
-    picture: { draw: drawPot },
+    illustration: { draw: drawPot },
     description:
       'A stainless pot with a 6 mm sandwich base that will not catch on gas, electric or induction. Litre marks are etched inside.',
   },
@@ -177,7 +177,7 @@ const pans = [
     sizeMm: [360, 360, 140],
     weightKg: 3.9,
     stock: 38,
-    picture: { draw: drawPot },
+    illustration: { draw: drawPot },
     description:
       'Wide enough to brown in one batch and shallow enough for an oven shelf. Works on every hob, including induction.',
   },
@@ -188,7 +188,7 @@ const pans = [
     sizeMm: [280, 280, 52],
     weightKg: 1.2,
     stock: 120,
-    picture: { draw: drawFryingPan },
+    illustration: { draw: drawFryingPan },
     description:
       'Thick aluminium with an induction base and a three-layer coating for eggs and fish. The riveted handle is oven safe to 240°C.',
   },
@@ -199,7 +199,7 @@ const pans = [
     sizeMm: [530, 325, 65],
     weightKg: 1.1,
     stock: 480,
-    picture: { draw: drawGastronormPan },
+    illustration: { draw: drawGastronormPan },
     description:
       'The full-size gastronorm that goes from fridge to oven to servery. It holds 9 litres, has reinforced corners and stacks without jamming.',
   },
@@ -210,7 +210,7 @@ const pans = [
     sizeMm: [530, 325, 40],
     weightKg: 0.9,
     stock: 150,
-    picture: { draw: drawGastronormPan, isPerforated: true },
+    illustration: { draw: drawGastronormPan, isPerforated: true },
     description:
       'For steaming vegetables and fish in a combi oven, or draining inside a deeper pan. The 4 mm holes are smooth on both sides.',
   },
@@ -221,7 +221,7 @@ const pans = [
     sizeMm: [325, 176, 150],
     weightKg: 0.7,
     stock: 310,
-    picture: { draw: drawGastronormPan },
+    illustration: { draw: drawGastronormPan },
     description:
       'Holds 5.7 litres of sauce or toppings. Three sit side by side in a full-size bain-marie well.',
   },

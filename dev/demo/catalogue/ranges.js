@@ -26,7 +26,7 @@ const suites = [
     powerType: 'dualFuel',
     configurable: true,
     options: modularSuiteOptions,
-    picture: { draw: drawSuite, modules: [burnerModule, griddleModule, fryerModule], hasPotRack: true },
+    illustration: { draw: drawSuite, modules: [burnerModule, griddleModule, fryerModule], hasPotRack: true },
     description:
       'Build a heavy-duty cookline around your menu. Choose a range and a grill, then add frying, pasta and holding modules, all joined under one 3 mm worktop with no dirt traps. The starting price covers a four-burner range and a gas griddle. Each suite is assembled and test-fired before it leaves the factory.',
   },
@@ -39,7 +39,7 @@ const suites = [
     powerType: 'electric',
     configurable: true,
     options: electricSuiteOptions,
-    picture: {
+    illustration: {
       draw: drawSuite,
       modules: [inductionModule, griddleModule],
       color: '#27406E',
@@ -55,7 +55,7 @@ const suites = [
     weightKg: 1100,
     powerType: 'dualFuel',
     leadTimeDays: 84,
-    picture: {
+    illustration: {
       draw: drawSuite,
       modules: [burnerModule, solidTopModule, inductionModule],
       d: 1100,
@@ -79,7 +79,7 @@ const gasRanges = [
     gasKw: 42,
     stock: 40,
     options: gasRangeOptions,
-    picture: { draw: drawRange, top: 'burners', doorCount: 2, knobCount: 7 },
+    illustration: { draw: drawRange, top: 'burners', doorCount: 2, knobCount: 7 },
     description:
       'The range that most restaurant kitchens are built around. Six 5.8 kW brass burners turn down to a true simmer, over a 2/1 GN oven with side-hinged doors that keep the aisle clear. Every burner has a flame failure device, and the cast iron pan supports fit in a dishwasher. It must be connected by a Gas Safe registered engineer.',
   },
@@ -92,7 +92,7 @@ const gasRanges = [
     gasKw: 29,
     stock: 14,
     options: gasRangeOptions,
-    picture: { draw: drawRange, top: 'burners', knobCount: 5 },
+    illustration: { draw: drawRange, top: 'burners', knobCount: 5 },
     description:
       'The same burners and castings as the six-burner, in a 610 mm gap. The 1/1 GN oven has a drop-down door strong enough to rest a full roasting tin on. A good fit for pubs and cafés serving up to 60 covers.',
   },
@@ -105,7 +105,7 @@ const gasRanges = [
     gasKw: 19,
     stock: 3,
     options: floorGasOptions,
-    picture: { draw: drawRange, top: 'solid', doorCount: 2, knobCount: 2 },
+    illustration: { draw: drawRange, top: 'solid', doorCount: 2, knobCount: 2 },
     description:
       'A cast iron bullseye top that runs from 450°C at the centre to 200°C at the edge, so you control a dozen pans by sliding them. Lift out the rings for a direct flame. The oven below takes 2/1 GN trays.',
   },
@@ -119,7 +119,7 @@ const gasRanges = [
     powerKw: 2.9,
     stock: 6,
     options: floorGasOptions,
-    picture: { draw: drawRange, top: 'burners', hasWindow: true, knobCount: 8, knobColor: '#2D3037' },
+    illustration: { draw: drawRange, top: 'burners', hasWindow: true, knobCount: 8, knobColor: '#2D3037' },
     description:
       'Gas on top for speed, with an electric fan oven below for even pastry. The oven runs from a 13 A socket and has a lit, double-glazed door and four shelf positions.',
   },
@@ -131,7 +131,7 @@ const gasRanges = [
     weightKg: 122,
     gasKw: 38,
     isDiscontinued: true,
-    picture: { draw: drawRange, top: 'burners', doorCount: 2, color: '#3A3E46', knobCount: 7 },
+    illustration: { draw: drawRange, top: 'burners', doorCount: 2, color: '#3A3E46', knobCount: 7 },
     description:
       'The black-fronted original, now replaced by model ASH-R6G. We still stock its thermocouples, knobs, burner heads and oven thermostat.',
   },
@@ -147,7 +147,7 @@ const electricRanges = [
     powerKw: 17,
     stock: 5,
     options: [rangeBase, ...createSiteOptions(24_000)],
-    picture: { draw: drawRange, top: 'induction', hasWindow: true, knobCount: 5 },
+    illustration: { draw: drawRange, top: 'induction', hasWindow: true, knobCount: 5 },
     description:
       'Four 3.5 kW zones under 6 mm ceramic glass bring ten litres to the boil in about 17 minutes and switch off when the pan lifts. The fan oven takes four 1/1 GN trays. Needs a 400 V three-phase supply.',
   },
@@ -160,7 +160,7 @@ const electricRanges = [
     powerKw: 15.6,
     stock: 9,
     options: [createSupplyOption(), rangeBase, ...createSiteOptions(24_000)],
-    picture: { draw: drawRange, top: 'hotplates', doorCount: 2, knobCount: 7 },
+    illustration: { draw: drawRange, top: 'hotplates', doorCount: 2, knobCount: 7 },
     description:
       'Sealed cast iron hotplates that work with any flat pan and shrug off boil-overs. Simple six-position switches make it a favourite in schools, care homes and village halls.',
   },
@@ -175,7 +175,7 @@ const hobs = [
     weightKg: 6,
     powerKw: 3,
     stock: 64,
-    picture: { draw: drawCountertopUnit, top: 'induction', displayText: 'P9' },
+    illustration: { draw: drawCountertopUnit, top: 'induction', displayText: 'P9' },
     description:
       'An extra ring wherever there is a 13 A socket. It has twenty power levels on a proper dial, a three-hour timer and a washable grease filter. Takes pans from 120 to 280 mm.',
   },
@@ -188,7 +188,7 @@ const hobs = [
     powerKw: 7,
     stock: 11,
     options: [createSupplyOption()],
-    picture: { draw: drawCountertopUnit, top: 'induction', knobCount: 2, displayText: '9  4' },
+    illustration: { draw: drawCountertopUnit, top: 'induction', knobCount: 2, displayText: '9  4' },
     description:
       'Two side-by-side 3.5 kW zones that each hold full power, with no sharing between them. Built for all-day sauté work and theatre cooking. Hard-wired.',
   },
@@ -200,7 +200,7 @@ const hobs = [
     weightKg: 7,
     powerKw: 2.9,
     stock: 36,
-    picture: { draw: drawCountertopUnit, top: 'hotplates', knobCount: 2 },
+    illustration: { draw: drawCountertopUnit, top: 'hotplates', knobCount: 2 },
     description:
       'Two cast iron plates on one 13 A plug, for beans, porridge and poached eggs. It works with any flat pan and stows on a shelf.',
   },
@@ -214,7 +214,7 @@ const hobs = [
     stock: 8,
     options: countertopGasOptions,
     guide: 'gasRange',
-    picture: { draw: drawCountertopUnit, top: 'burners', knobCount: 4 },
+    illustration: { draw: drawCountertopUnit, top: 'burners', knobCount: 4 },
     description:
       'Four 4.5 kW burners for a bench or a refrigerated base. It needs no electricity, so the LPG version suits food trucks and marquees. The spill tray lifts out for cleaning.',
   },

@@ -16,7 +16,7 @@ const counterFront = {
       label: 'Two doors, two drawers',
       priceDeltaPence: 24_000,
       skuSuffix: '-D2',
-      picture: { drawerSectionCount: 1 },
+      illustration: { drawerSectionCount: 1 },
     },
     {
       id: 'six-drawers',
@@ -24,7 +24,7 @@ const counterFront = {
       priceDeltaPence: 66_000,
       skuSuffix: '-D6',
       leadTimeDays: 7,
-      picture: { drawerSectionCount: 3 },
+      illustration: { drawerSectionCount: 3 },
     },
   ],
 };
@@ -39,7 +39,7 @@ const undercounter = [
     powerKw: 0.12,
     stock: 38,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet },
+    illustration: { draw: drawColdCabinet },
     description:
       'Holds 1 to 4°C beside the cookline, in kitchens as hot as 40°C (climate class 5). It breathes from the front, so it can be boxed in under a worktop. Stainless steel inside and out, with two shelves, a self-closing door and a push-in seal.',
   },
@@ -53,7 +53,7 @@ const undercounter = [
     dutyHoursPerDay: 10,
     stock: 17,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet, displayText: '-20°' },
+    illustration: { draw: drawColdCabinet, displayText: '-20°' },
     description:
       'Keeps chips and ice cream within reach of the section that needs them. Automatic defrost and 60 mm insulation hold −18 to −22°C at climate class 5.',
   },
@@ -65,7 +65,7 @@ const undercounter = [
     weightKg: 39,
     powerKw: 0.1,
     stock: 52,
-    picture: { draw: drawColdCabinet, color: WHITE, displayText: '4°' },
+    illustration: { draw: drawColdCabinet, color: WHITE, displayText: '4°' },
     description:
       'A lockable, fan-cooled cabinet for milk and sandwich fillings. Climate class 4 suits a servery or storeroom up to 30°C, rather than a hot kitchen.',
   },
@@ -78,7 +78,7 @@ const undercounter = [
     powerKw: 0.14,
     stock: 2,
     options: cabinetOptions,
-    picture: { draw: drawColdCabinet, drawerCount: 2, displayText: '2°' },
+    illustration: { draw: drawColdCabinet, drawerCount: 2, displayText: '2°' },
     description:
       'Each drawer pulls right out and carries 40 kg of 1/1 GN pans, so nobody kneels during service. It can be set down to −2°C for fish and meat. Climate class 5.',
   },
@@ -94,7 +94,7 @@ const upright = [
     powerKw: 0.25,
     stock: 21,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet },
+    illustration: { draw: drawColdCabinet },
     description:
       'Takes 2/1 GN shelves in 23 positions, with the compressor on top, away from flour and mop water. A door alarm and 30-day temperature log help with food safety records. Climate class 5.',
   },
@@ -107,7 +107,7 @@ const upright = [
     powerKw: 0.45,
     stock: 8,
     options: cabinetOptions,
-    picture: { draw: drawColdCabinet, doorCount: 2 },
+    illustration: { draw: drawColdCabinet, doorCount: 2 },
     description:
       'Bulk storage where there is no room for a cold room. Ducted air keeps all six shelves within a degree of each other, even when full. Climate class 5. Measure your doorways before ordering.',
   },
@@ -120,7 +120,7 @@ const upright = [
     powerKw: 0.18,
     stock: 0,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet, color: WHITE, displayText: '4°' },
+    illustration: { draw: drawColdCabinet, color: WHITE, displayText: '4°' },
     description:
       'A slim storeroom fridge that passes through a domestic doorway. It has four adjustable shelves, a lock and a wipe-clean liner. Climate class 4.',
   },
@@ -136,7 +136,7 @@ const freezers = [
     powerKw: 0.16,
     stock: 15,
     options: createSiteOptions(),
-    picture: { draw: drawChestFreezer },
+    illustration: { draw: drawChestFreezer },
     description:
       'The cheapest way to store frozen stock, with a stainless lid that doubles as a worktop. Left shut, it stays frozen for 30 hours in a power cut. Two baskets and a defrost drain are included.',
   },
@@ -149,7 +149,7 @@ const freezers = [
     powerKw: 0.11,
     stock: 22,
     options: createSiteOptions(),
-    picture: { draw: drawChestFreezer },
+    illustration: { draw: drawChestFreezer },
     description:
       'Overflow storage for a café or kiosk, with a lock and an outside temperature display. It works in unheated stores down to 5°C.',
   },
@@ -162,7 +162,7 @@ const freezers = [
     powerKw: 0.55,
     stock: 12,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet, displayText: '-21°' },
+    illustration: { draw: drawColdCabinet, displayText: '-21°' },
     description:
       'The matching freezer to the R600 fridge. A heated door frame stops the seal from sticking, and hot-gas defrost finishes before the food notices. Climate class 5.',
   },
@@ -176,7 +176,7 @@ const freezers = [
     dutyHoursPerDay: 4,
     stock: 3,
     options: singleDoorOptions,
-    picture: { draw: drawColdCabinet, displayText: '1:30' },
+    illustration: { draw: drawColdCabinet, displayText: '1:30' },
     description:
       'Takes 20 kg of cooked food from 70°C to 3°C in 90 minutes, or freezes 12 kg in four hours. The core probe ends the cycle and switches to holding. Fits five 1/1 GN trays.',
   },
@@ -192,7 +192,7 @@ const counters = [
     powerKw: 0.35,
     stock: 10,
     options: [counterFront, ...cabinetOptions],
-    picture: { draw: drawColdCounter, doorCount: 3 },
+    illustration: { draw: drawColdCounter, doorCount: 3 },
     description:
       'A 1.8 m worktop over 420 litres of 1/1 GN storage. Choose doors for tubs and boxes, or drawers for portioned mise en place. The refrigeration unit slides out for servicing. Climate class 5.',
   },
@@ -205,7 +205,7 @@ const counters = [
     powerKw: 0.26,
     stock: 14,
     options: cabinetOptions,
-    picture: { draw: drawColdCounter, doorCount: 2 },
+    illustration: { draw: drawColdCounter, doorCount: 2 },
     description:
       'A 280 litre prep counter on braked castors, with a top that carries a microwave or contact grill. The doors stay open past 90 degrees for loading. Climate class 4.',
   },
@@ -218,7 +218,7 @@ const counters = [
     powerKw: 0.42,
     stock: 1,
     options: cabinetOptions,
-    picture: { draw: drawColdCounter, doorCount: 2, hasToppingWell: true },
+    illustration: { draw: drawColdCounter, doorCount: 2, hasToppingWell: true },
     description:
       'Cool granite for stretching dough, with a chilled rail of seven 1/3 GN topping pans behind it. The cupboards take fourteen 600 × 400 mm dough trays.',
   },

@@ -17,7 +17,7 @@ const bainsMarie = [
     powerKw: 1.3,
     stock: 30,
     options: [createExtrasOption([{ id: 'lids', label: 'Three notched lids', priceDeltaPence: 1650 }])],
-    picture: { draw: drawCountertopUnit, top: 'foodWells', panColumnCount: 3 },
+    illustration: { draw: drawCountertopUnit, top: 'foodWells', panColumnCount: 3 },
     description:
       'Holds curry, beans or gravy above 63°C over gently heated water. Three 1/3 GN pans are included, and a drain tap saves carrying it to the sink.',
   },
@@ -29,7 +29,13 @@ const bainsMarie = [
     weightKg: 21,
     powerKw: 1.8,
     stock: 9,
-    picture: { draw: drawCountertopUnit, top: 'foodWells', panColumnCount: 3, panRowCount: 2, knobCount: 2 },
+    illustration: {
+      draw: drawCountertopUnit,
+      top: 'foodWells',
+      panColumnCount: 3,
+      panRowCount: 2,
+      knobCount: 2,
+    },
     description:
       'No water to fill, drain or descale, and up to temperature in 15 minutes. Two zones hold a full breakfast in six 1/3 GN pans.',
   },
@@ -41,7 +47,7 @@ const bainsMarie = [
     weightKg: 5,
     powerKw: 0.4,
     stock: 66,
-    picture: { draw: drawUrn, color: IRON },
+    illustration: { draw: drawUrn, color: IRON },
     description:
       'Keeps 30 portions of soup hot in a water jacket, so it never catches. The steel liner lifts out, and the hinged lid has a notch for the ladle.',
   },
@@ -58,7 +64,7 @@ const hotCupboards = [
     dutyHoursPerDay: 8,
     stock: 8,
     options: cupboardOptions,
-    picture: { draw: drawHotCupboard, top: 'foodWells', color: '#8A2F6B', lampColor: STEEL },
+    illustration: { draw: drawHotCupboard, top: 'foodWells', color: '#8A2F6B', lampColor: STEEL },
     description:
       'A complete hot counter for all-day canteens: four 1/1 GN wells under heat lamps, with a cupboard below for the next batch. It wheels into the hall and runs from one 13 A socket.',
   },
@@ -71,7 +77,7 @@ const hotCupboards = [
     powerKw: 2,
     stock: 10,
     options: cupboardOptions,
-    picture: { draw: drawHotCupboard },
+    illustration: { draw: drawHotCupboard },
     description:
       'Warms 300 plates or holds 48 plated meals, with a fan to even out the heat. The sliding doors lift off for cleaning, and the top serves as a pass.',
   },
@@ -84,7 +90,7 @@ const hotCupboards = [
     powerKw: 2.5,
     stock: 0,
     options: cupboardOptions,
-    picture: { draw: drawHotCupboard, top: 'foodWells' },
+    illustration: { draw: drawHotCupboard, top: 'foodWells' },
     description:
       'Sized for a care home dining room or a small lift. The wells and the cupboard have separate thermostats, and corner bumpers protect the door frames.',
   },
@@ -99,7 +105,7 @@ const heatedDisplays = [
     weightKg: 22,
     powerKw: 0.9,
     stock: 16,
-    picture: { draw: drawDisplayCase, shelfCount: 3, isHeated: true },
+    illustration: { draw: drawDisplayCase, shelfCount: 3, isHeated: true },
     description:
       'Shows 40 pies or pasties on three lit shelves. A small water tray keeps the pastry from drying out, and the doors slide open from the staff side.',
   },
@@ -112,7 +118,7 @@ const heatedDisplays = [
     weightKg: 19,
     powerKw: 1,
     stock: 7,
-    picture: { draw: drawCarveryStation, lampColor: STEEL },
+    illustration: { draw: drawCarveryStation, lampColor: STEEL },
     description:
       'A heated base and two infrared lamps keep roasts and vegetables at serving temperature. Takes two 1/1 GN dishes, and comes with a spiked carving tray.',
   },
@@ -125,7 +131,7 @@ const heatedDisplays = [
     weightKg: 27,
     powerKw: 1.5,
     stock: 2,
-    picture: { draw: drawCarveryStation, lampColor: COPPER },
+    illustration: { draw: drawCarveryStation, lampColor: COPPER },
     description:
       'The extended version of the carvery station, with copper shades for hotel breakfasts and weddings. The lamps dim separately from the base.',
   },
@@ -141,7 +147,7 @@ const chilledDisplays = [
     powerKw: 0.49,
     stock: 4,
     options: createSiteOptions(),
-    picture: { draw: drawDisplayCase, shelfCount: 3, color: IRON },
+    illustration: { draw: drawDisplayCase, shelfCount: 3, color: IRON },
     description:
       'Square, heated glass stays clear of mist, and every shelf has its own light. Gentle airflow holds cream cakes at 2 to 6°C without drying them. Climate class 3, for rooms up to 25°C.',
   },
@@ -153,7 +159,7 @@ const chilledDisplays = [
     weightKg: 39,
     powerKw: 0.16,
     stock: 12,
-    picture: { draw: drawDisplayCase, shelfCount: 2, color: WHITE },
+    illustration: { draw: drawDisplayCase, shelfCount: 2, color: WHITE },
     description:
       'Puts 100 litres of cakes and sandwiches at eye level beside the till. It has sliding rear doors and evaporates its own defrost water.',
   },
@@ -167,7 +173,7 @@ const chilledDisplays = [
     dutyHoursPerDay: 14,
     stock: 5,
     options: createSiteOptions(),
-    picture: { draw: drawBottleCooler, doorCount: 0, color: WHITE },
+    illustration: { draw: drawBottleCooler, doorCount: 0, color: WHITE },
     description:
       'Five open, lit decks for drinks, salads and sandwiches, with ticket strips and a night blind. Keep it away from doors and air conditioning, which break its air curtain. Climate class 3.',
   },
@@ -180,7 +186,7 @@ const chilledDisplays = [
     powerKw: 0.26,
     stock: 18,
     options: createSiteOptions(),
-    picture: { draw: drawBottleCooler, doorCount: 1 },
+    illustration: { draw: drawBottleCooler, doorCount: 1 },
     description:
       'Holds 430 cans behind a self-closing door, on a fifth of the electricity of an open multideck. Full-height lighting shows every shelf. Climate class 4.',
   },

@@ -22,7 +22,7 @@ const drainerSide = {
   helpText: 'As you face the sink.',
   choices: [
     { id: 'right', label: 'Right-hand drainer', isDefault: true, skuSuffix: '-R' },
-    { id: 'left', label: 'Left-hand drainer', skuSuffix: '-L', picture: { isDrainerLeft: true } },
+    { id: 'left', label: 'Left-hand drainer', skuSuffix: '-L', illustration: { isDrainerLeft: true } },
   ],
 };
 
@@ -37,7 +37,7 @@ const tables = [
     leadTimeDays: 10,
     configurable: true,
     options: tableOptions,
-    picture: { draw: drawTable, w: 1500, d: 650, h: 900, hasUpstand: true },
+    illustration: { draw: drawTable, w: 1500, d: 650, h: 900, hasUpstand: true },
     description:
       'Fills the awkward gap exactly. Give us the width to the nearest 10 mm, then choose the depth, height, steel and fittings. It arrives fully welded, with a sound-deadened top that carries 250 kg. The starting price is for the smallest size.',
   },
@@ -49,7 +49,7 @@ const tables = [
     weightKg: 22,
     stock: 54,
     options: [tableExtras],
-    picture: { draw: drawTable, hasUpstand: true },
+    illustration: { draw: drawTable, hasUpstand: true },
     description:
       'The everyday prep bench, in 430 grade steel with an upstand to stop spills running down the wall. It comes flat-packed and goes together in ten minutes.',
   },
@@ -61,7 +61,7 @@ const tables = [
     weightKg: 41,
     stock: 18,
     options: [tableExtras],
-    picture: { draw: drawTable, shelfHeights: [160, 480] },
+    illustration: { draw: drawTable, shelfHeights: [160, 480] },
     description:
       'A flat-topped island that two chefs can work from opposite sides. Both shelves adjust, and the reinforced top takes a 20 litre mixer.',
   },
@@ -72,7 +72,7 @@ const tables = [
     sizeMm: [600, 700, 600],
     weightKg: 14,
     stock: 3,
-    picture: { draw: drawTable, shelfHeights: [140] },
+    illustration: { draw: drawTable, shelfHeights: [140] },
     description:
       'Brings a countertop griddle, fryer or boiling top down to working height. It carries 150 kg on adjustable feet.',
   },
@@ -87,7 +87,7 @@ const sinks = [
     weightKg: 36,
     stock: 13,
     options: [drainerSide],
-    picture: { draw: drawSink, bowlCount: 2 },
+    illustration: { draw: drawSink, bowlCount: 2 },
     description:
       'One bowl to wash and one to rinse, each deep enough for a stockpot. Pressed from 304 grade steel, with a mixer tap, standpipe wastes and an undershelf.',
   },
@@ -99,7 +99,7 @@ const sinks = [
     weightKg: 24,
     stock: 21,
     options: [drainerSide],
-    picture: { draw: drawSink, bowlCount: 1 },
+    illustration: { draw: drawSink, bowlCount: 1 },
     description:
       'A separate sink for washing vegetables and salad, with a ribbed drainer and an anti-drip edge. The mixer tap and waste are included.',
   },
@@ -110,7 +110,7 @@ const sinks = [
     sizeMm: [400, 340, 200],
     weightKg: 5,
     stock: 40,
-    picture: { draw: drawHandBasin },
+    illustration: { draw: drawHandBasin },
     description:
       'Press the front panel with a knee for 15 seconds of warm water, with nothing to touch afterwards. The wall bracket and mixing valve are in the box.',
   },
@@ -121,7 +121,7 @@ const sinks = [
     sizeMm: [200, 350, 1000],
     weightKg: 6,
     stock: 26,
-    picture: { draw: drawPreRinseTap },
+    illustration: { draw: drawPreRinseTap },
     description:
       'Blasts plates clean before they reach the dishwasher, so the wash water lasts longer. It mounts on the deck, with a sprung hose and a separate swivel spout.',
   },
@@ -135,7 +135,7 @@ const storage = [
     sizeMm: [1200, 500, 1800],
     weightKg: 26,
     stock: 34,
-    picture: { draw: drawShelving, shelfCount: 4, hasTubs: true },
+    illustration: { draw: drawShelving, shelfCount: 4, hasTubs: true },
     description:
       'Slatted stainless shelves let air move in a dry store or cold room, and carry 120 kg each. They adjust in 25 mm steps without tools. Tubs are not included.',
   },
@@ -146,7 +146,7 @@ const storage = [
     sizeMm: [860, 540, 940],
     weightKg: 13,
     stock: 29,
-    picture: { draw: drawShelving, shelfCount: 3, hasCastors: true },
+    illustration: { draw: drawShelving, shelfCount: 3, hasCastors: true },
     description:
       'Lipped, sound-deadened trays and rubber castors keep it quiet in the dining room. It carries 120 kg and has two brakes.',
   },
@@ -157,7 +157,7 @@ const storage = [
     sizeMm: [710, 410, 820],
     weightKg: 9,
     stock: 4,
-    picture: { draw: drawShelving, shelfCount: 2, hasCastors: true },
+    illustration: { draw: drawShelving, shelfCount: 2, hasCastors: true },
     description:
       'Narrow enough for corridors and small lifts, with room between the trays for a tea urn. It carries 80 kg.',
   },
@@ -168,7 +168,7 @@ const storage = [
     sizeMm: [1000, 400, 600],
     weightKg: 24,
     stock: 0,
-    picture: { draw: drawWallCupboard },
+    illustration: { draw: drawWallCupboard },
     description:
       'Keeps spices and dry goods above the bench and out of the steam. The doors slide, so there are no corners at head height. One adjustable shelf.',
   },
@@ -185,7 +185,7 @@ const extraction = [
     dutyHoursPerDay: 10,
     isMadeToOrder: true,
     leadTimeDays: 12,
-    picture: { draw: drawCanopy },
+    illustration: { draw: drawCanopy },
     description:
       'A wall canopy with four baffle filters, a fan and a speed controller, to cover a cookline up to 1.3 m wide. Ducting is not included. Gas appliances also need an interlock.',
   },
@@ -197,7 +197,7 @@ const extraction = [
     powerType: 'electric',
     isMadeToOrder: true,
     leadTimeDays: 35,
-    picture: { draw: drawCanopy, w: 3000, d: 1200, h: 650 },
+    illustration: { draw: drawCanopy, w: 3000, d: 1200, h: 650 },
     description:
       'Canopy, ductwork, fresh air supply, odour control and gas interlock, designed around your cookline. The quote includes a survey and drawings for your planning application.',
   },

@@ -18,7 +18,7 @@ const dishwashers = [
     powerKw: 2.9,
     stock: 32,
     options: dishwasherOptions,
-    picture: { draw: drawFrontLoader, load: 'plates' },
+    illustration: { draw: drawFrontLoader, load: 'plates' },
     description:
       'Washes 18 plates in a 500 mm rack and rinses at 82°C, so they dry by themselves. A break tank and both chemical pumps are built in, and the double-skinned door keeps it quiet enough for an open kitchen. Choose the supply, boiler and drain to match your site.',
   },
@@ -31,7 +31,7 @@ const dishwashers = [
     powerKw: 2.85,
     stock: 19,
     options: washerOptions,
-    picture: { draw: drawFrontLoader },
+    illustration: { draw: drawFrontLoader },
     description:
       'One button and one three-minute cycle, for cafés and community kitchens washing up to 15 racks an hour. Comes with a plate rack, an open rack and a cutlery basket.',
   },
@@ -45,7 +45,7 @@ const dishwashers = [
     isMadeToOrder: true,
     leadTimeDays: 21,
     options: washerOptions,
-    picture: { draw: drawFrontLoader },
+    illustration: { draw: drawFrontLoader },
     description:
       'A high-pressure pump strips baked-on food from gastronorms, mixer bowls and 600 × 400 mm bakery trays. Cycles last two, four or eight minutes. Needs a 400 V three-phase supply.',
   },
@@ -57,7 +57,7 @@ const dishwashers = [
     weightKg: 51,
     powerKw: 2.9,
     isDiscontinued: true,
-    picture: { draw: drawFrontLoader },
+    illustration: { draw: drawFrontLoader },
     description:
       'This 450 mm rack machine has been replaced by the D50. Its pumps, inlet valve, elements and door seal are still available as spares.',
   },
@@ -73,7 +73,7 @@ const glasswashers = [
     powerKw: 2.8,
     stock: 23,
     options: washerOptions,
-    picture: { draw: drawFrontLoader, load: 'glasses' },
+    illustration: { draw: drawFrontLoader, load: 'glasses' },
     description:
       'Turns round 16 pint glasses every two minutes under a standard bar. The pump starts softly to protect stemware, and an optional cold rinse makes glasses ready to pour into.',
   },
@@ -86,7 +86,7 @@ const glasswashers = [
     powerKw: 5.4,
     stock: 9,
     options: [createSupplyOption(), ...washerOptions],
-    picture: { draw: drawFrontLoader, h: 820, load: 'glasses', hasStand: true },
+    illustration: { draw: drawFrontLoader, h: 820, load: 'glasses', hasStand: true },
     description:
       'For a busy bar with a glass room: 900 pints an hour, loaded at waist height. The stand stores two racks, and the tank filters its own water between cycles.',
   },
@@ -99,7 +99,7 @@ const glasswashers = [
     powerKw: 2.6,
     stock: 3,
     options: washerOptions,
-    picture: { draw: drawFrontLoader, load: 'glasses' },
+    illustration: { draw: drawFrontLoader, load: 'glasses' },
     description:
       'Small enough for a coffee bar or a clubhouse counter. It takes a 350 mm rack and glasses up to 240 mm tall, and connects like a domestic washing machine.',
   },
@@ -115,7 +115,7 @@ const passThrough = [
     powerKw: 7.1,
     stock: 7,
     options: [createSupplyOption(), ...washerOptions],
-    picture: { draw: drawHoodWasher },
+    illustration: { draw: drawHoodWasher },
     description:
       'Lower the hood and it starts; lift it and slide the next rack in. It washes up to 40 racks an hour at waist height, in a straight run or a corner. Allow 1,950 mm of headroom for the open hood.',
   },
@@ -128,7 +128,7 @@ const passThrough = [
     powerKw: 13.5,
     stock: 2,
     options: washerOptions,
-    picture: { draw: drawHoodWasher, w: 700, isOpen: true, hasTabling: true },
+    illustration: { draw: drawHoodWasher, w: 700, isOpen: true, hasTabling: true },
     description:
       'A complete wash-up for 200 covers: a 70-rack-an-hour machine with inlet and outlet tables. The insulated hood holds its steam between cycles. Needs a 400 V three-phase supply.',
   },
@@ -141,7 +141,7 @@ const passThrough = [
     powerKw: 32,
     isMadeToOrder: true,
     leadTimeDays: 42,
-    picture: { draw: drawConveyorWasher, w: 1350 },
+    illustration: { draw: drawConveyorWasher, w: 1350 },
     description:
       'Moves 150 racks an hour for hospitals, universities and stadiums, feeding from the left or the right. We quote after a survey, with tabling and a dryer drawn to fit your room.',
   },
@@ -155,7 +155,7 @@ const waterTreatment = [
     sizeMm: [190, 190, 510],
     weightKg: 12,
     stock: 44,
-    picture: { draw: drawWaterVessel },
+    illustration: { draw: drawWaterVessel },
     description:
       'Protects a dishwasher or glasswasher from limescale, treating about 1,500 litres of hard water between refills. Regenerate it with 1.5 kg of granular salt. Hoses are included.',
   },
@@ -166,7 +166,7 @@ const waterTreatment = [
     sizeMm: [145, 145, 480],
     weightKg: 5,
     stock: 37,
-    picture: { draw: drawWaterVessel, color: WHITE },
+    illustration: { draw: drawWaterVessel, color: WHITE },
     description:
       'Removes scale and chlorine from the feed to an espresso machine, water boiler or combi oven. The cartridge treats about 4,000 litres and twists out without turning off the water.',
   },

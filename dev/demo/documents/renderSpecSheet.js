@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { MARGIN, renderDocument, writeHeading, writeParagraph, writeTable } from './pageLayout.js';
 
-const PICTURE_POINTS = 190;
-const PICTURE_PIXELS = 400;
+const IMAGE_POINTS = 190;
+const IMAGE_PIXELS = 400;
 const RETAILER_OPTION_IDS = ['placement', 'removal', 'warranty', 'asset-tag'];
 
 function formatDimensions({ w, d, h }) {
@@ -36,10 +36,10 @@ function describeOption({ kind, choices, min, max, unit }) {
   return choices.map((choice) => choice.label).join('; ');
 }
 
-/** Returns the PDF spec sheet of `product`, illustrated with the image `pictureBytes` and headed in its brand's `color`. */
-export async function renderSpecSheet(product, pictureBytes, color) {
-  const picture = await sharp(pictureBytes)
-    .resize(PICTURE_PIXELS)
+/** Returns the PDF spec sheet of `product`, illustrated with the image `imageBytes` and headed in its brand's `color`. */
+export async function renderSpecSheet(product, imageBytes, color) {
+  const illustration = await sharp(imageBytes)
+    .resize(IMAGE_PIXELS)
     .flatten({ background: '#F6F2FB' })
     .jpeg({ quality: 88 })
     .toBuffer();
@@ -47,9 +47,9 @@ export async function renderSpecSheet(product, pictureBytes, color) {
     { masthead: product.brand, kind: 'Spec sheet', title: product.title, color },
     (document) => {
       const top = document.y + 14;
-      document.image(picture, MARGIN, top, { width: PICTURE_POINTS });
-      writeParagraph(document, product.description, MARGIN + PICTURE_POINTS + 22, top + 4);
-      document.y = top + PICTURE_POINTS;
+      document.image(illustration, MARGIN, top, { width: IMAGE_POINTS });
+      writeParagraph(document, product.description, MARGIN + IMAGE_POINTS + 22, top + 4);
+      document.y = top + IMAGE_POINTS;
       writeHeading(document, 'Specification', color);
       writeTable(document, listSpecifications(product), 130);
       const options = product.options.filter(({ id }) => !RETAILER_OPTION_IDS.includes(id));

@@ -5,7 +5,7 @@ const font = openSync(
   createRequire(import.meta.url).resolve('@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf'),
 );
 
-/** Renders `text` centred on [x, y] as glyph outlines, so that no picture depends on an installed font. */
+/** Renders `text` centred on [x, y] as glyph outlines, so that no illustration depends on an installed font. */
 export function renderText(text, [x, y], fontSize, color) {
   const scale = fontSize / font.unitsPerEm;
   let advance = 0;

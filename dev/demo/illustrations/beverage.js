@@ -80,7 +80,7 @@ export function drawEspressoMachine({ w, h, d, brand, groupCount, color = brand.
 }
 
 export function drawGrinder({ w, h, d, brand, color }) {
-  const centre = (y) => [w / 2, y, d * 0.62];
+  const getCenter = (y) => [w / 2, y, d * 0.62];
   return [
     drawBox([0, 0, d * 0.28], [w, h * 0.6, d * 0.72], {
       color,
@@ -95,10 +95,10 @@ export function drawGrinder({ w, h, d, brand, color }) {
     drawLathe([w / 2, h * 0.25, d * 0.14], [24, 36, 38], 40, { top: renderCircle([0, 0], 32, COFFEE_COLOR) }),
     drawTube([w / 2, h * 0.29, d * 0.04], [{ y: -8, z: -110 }], 24, { color: IRON }),
     drawLathe([w / 2, h * 0.37, d * 0.2], [14, 28, 28], 55),
-    drawCylinder(centre(h * 0.6), w * 0.34, h * 0.05),
-    drawLathe(centre(h * 0.65), [w * 0.2, w * 0.44, w * 0.48], h * 0.2, { color: COFFEE_COLOR }),
-    drawLathe(centre(h * 0.85), [w * 0.48, w * 0.5], h * 0.12, { color: CLEAR_COLOR }),
-    drawCylinder(centre(h * 0.97), w * 0.52, h * 0.03, { color: IRON }),
+    drawCylinder(getCenter(h * 0.6), w * 0.34, h * 0.05),
+    drawLathe(getCenter(h * 0.65), [w * 0.2, w * 0.44, w * 0.48], h * 0.2, { color: COFFEE_COLOR }),
+    drawLathe(getCenter(h * 0.85), [w * 0.48, w * 0.5], h * 0.12, { color: CLEAR_COLOR }),
+    drawCylinder(getCenter(h * 0.97), w * 0.52, h * 0.03, { color: IRON }),
   ];
 }
 

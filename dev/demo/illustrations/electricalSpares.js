@@ -1,4 +1,4 @@
-/** Spares are drawn at a nominal size, because every picture is scaled to fill its frame. */
+/** Spares are drawn at a nominal size, because every illustration is scaled to fill its frame. */
 import {
   AMBER,
   BLUE,

@@ -13,14 +13,14 @@ function drawToast(origin, size, roundedFace) {
 
 export function drawSalamander({ w, h, d, brand, hasSides }) {
   const hoodBottom = h * 0.68;
-  const wall = (x) => hasSides && drawBox([x, 80, 0], [36, hoodBottom - 80, d]);
+  const drawWall = (x) => hasSides && drawBox([x, 80, 0], [36, hoodBottom - 80, d]);
   return [
     drawFeet({ w, d }, 25),
     drawBox([0, 25, 0], [w, 55, d]),
     drawBox([0, 80, d * 0.75], [w, h - 80, d * 0.25], {
       front: renderRect([0, h * 0.2, w, h * 0.65], getGradient('glow', HEAT_COLOR)),
     }),
-    wall(0),
+    drawWall(0),
     drawBox([45, 80, 10], [w - 90, 22, d * 0.7], {
       color: IRON,
       top: [
@@ -29,7 +29,7 @@ export function drawSalamander({ w, h, d, brand, hasSides }) {
       ],
     }),
     divideRange(3, 70, w - 70).map((x) => drawToast([x - 55, 102, 50], [110, 14, 120], 'top')),
-    wall(w - 36),
+    drawWall(w - 36),
     drawTube([50, hoodBottom - 8, 14], [{ x: w - 100 }], 14, { color: HEAT_COLOR }),
     drawBox([0, hoodBottom, 0], [w, h * (hasSides ? 0.32 : 0.24), d * (hasSides ? 1 : 0.75)], {
       front: renderBadge(brand, [95, h * 0.09], 130),
@@ -46,7 +46,7 @@ export function drawSalamander({ w, h, d, brand, hasSides }) {
 
 export function drawContactGrill({ w, h, d, brand, lidCount = 1 }) {
   const lidWidth = (w - 30) / lidCount - 24;
-  const lidOutline = (offset, thickness) => [
+  const buildLidOutline = (offset, thickness) => [
     [130, h + 70 + offset],
     [d - 30, 135 + offset],
     [d - 30, 135 + offset + thickness],
@@ -75,8 +75,8 @@ export function drawContactGrill({ w, h, d, brand, lidCount = 1 }) {
           }),
         ),
         drawBox([range[0], 100, d - 45], [lidWidth, 85, 45]),
-        drawPrism('side', lidOutline(16, 48), range),
-        drawPrism('side', lidOutline(0, 16), range, IRON),
+        drawPrism('side', buildLidOutline(16, 48), range),
+        drawPrism('side', buildLidOutline(0, 16), range, IRON),
         divideRange(11, ...range).map((ribX) =>
           drawTube([ribX, h + 62, 140], [{ y: 85 - h, z: d - 188 }], 6, { color: '#565C66' }),
         ),

@@ -118,7 +118,7 @@ export function drawBlender({ w, h, d, brand, color, contentsColor, hasFeedTube 
     (factor) => w * factor,
   );
   const jugHeight = h * (hasFeedTube ? 0.32 : 0.5);
-  const centre = (fraction) => [w / 2, baseHeight + 14 + jugHeight * fraction, d / 2];
+  const getCenter = (fraction) => [w / 2, baseHeight + 14 + jugHeight * fraction, d / 2];
   return [
     drawBox([0, 0, 0], [w, baseHeight, d], {
       color,
@@ -131,16 +131,16 @@ export function drawBlender({ w, h, d, brand, color, contentsColor, hasFeedTube 
     }),
     !hasFeedTube && drawKnob([w / 2, baseHeight * 0.38, 0], 26, DARK_STEEL),
     drawCylinder([w / 2, baseHeight, d / 2], lowerRadius + 8, 14, { color: IRON }),
-    drawLathe(centre(0), [lowerRadius, middleRadius], jugHeight * 0.62, { color: contentsColor }),
-    drawLathe(centre(0.62), [middleRadius, upperRadius], jugHeight * 0.38, { color: CLEAR_COLOR }),
+    drawLathe(getCenter(0), [lowerRadius, middleRadius], jugHeight * 0.62, { color: contentsColor }),
+    drawLathe(getCenter(0.62), [middleRadius, upperRadius], jugHeight * 0.38, { color: CLEAR_COLOR }),
     drawTube(
       [w / 2 + upperRadius, baseHeight + jugHeight * 0.92, d / 2],
       [{ x: 58 }, { x: -8, y: -jugHeight * 0.6 }, { x: lowerRadius - upperRadius - 38 }],
       19,
       { color: IRON },
     ),
-    drawCylinder(centre(1), upperRadius + 4, 16, { color: IRON }),
-    drawCylinder(centre(1.08), w * 0.17, h * (hasFeedTube ? 0.24 : 0.04), {
+    drawCylinder(getCenter(1), upperRadius + 4, 16, { color: IRON }),
+    drawCylinder(getCenter(1.08), w * 0.17, h * (hasFeedTube ? 0.24 : 0.04), {
       color: CLEAR_COLOR,
       isOpen: hasFeedTube,
     }),
@@ -148,14 +148,14 @@ export function drawBlender({ w, h, d, brand, color, contentsColor, hasFeedTube 
 }
 
 export function drawStickBlender({ w, h, brand }) {
-  const centre = (fraction) => [w / 2, h * fraction, w / 2];
+  const getCenter = (fraction) => [w / 2, h * fraction, w / 2];
   return [
-    drawLathe(centre(0), [52, 50, 42, 18], h * 0.08),
-    drawCylinder(centre(0.08), 16, h * 0.44),
-    drawLathe(centre(0.52), [22, 36, 46], h * 0.08, { color: IRON }),
-    drawLathe(centre(0.6), [48, 58, 62, 62, 60], h * 0.28, { color: brand.color }),
-    drawLathe(centre(0.88), [60, 54, 36], h * 0.05, { color: IRON }),
-    drawTube(centre(0.93), [{ y: h * 0.07 }, { x: 125 }, { y: -h * 0.26 }, { x: -62, y: -20 }], 30, {
+    drawLathe(getCenter(0), [52, 50, 42, 18], h * 0.08),
+    drawCylinder(getCenter(0.08), 16, h * 0.44),
+    drawLathe(getCenter(0.52), [22, 36, 46], h * 0.08, { color: IRON }),
+    drawLathe(getCenter(0.6), [48, 58, 62, 62, 60], h * 0.28, { color: brand.color }),
+    drawLathe(getCenter(0.88), [60, 54, 36], h * 0.05, { color: IRON }),
+    drawTube(getCenter(0.93), [{ y: h * 0.07 }, { x: 125 }, { y: -h * 0.26 }, { x: -62, y: -20 }], 30, {
       color: IRON,
     }),
     drawDecal(

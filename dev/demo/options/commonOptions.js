@@ -1,4 +1,4 @@
-/** Option sets that many products share. A choice's `picture` overrides parameters of the product's picture. */
+/** Option sets that many products share. A choice's `illustration` overrides parameters of the product's illustration. */
 
 export const gasType = {
   id: 'gas',
@@ -48,7 +48,13 @@ export const rangeBase = {
   kind: 'select',
   choices: [
     { id: 'legs', label: 'Adjustable legs', isDefault: true },
-    { id: 'castors', label: 'Castors', priceDeltaPence: 7500, skuSuffix: '-C', picture: { base: 'castors' } },
+    {
+      id: 'castors',
+      label: 'Castors',
+      priceDeltaPence: 7500,
+      skuSuffix: '-C',
+      illustration: { base: 'castors' },
+    },
   ],
 };
 
@@ -83,7 +89,7 @@ export function createStandOption(priceDeltaPence) {
         label: 'Stainless steel stand',
         priceDeltaPence,
         skuSuffix: '-ST',
-        picture: { hasStand: true },
+        illustration: { hasStand: true },
       },
     ],
   };

@@ -56,7 +56,7 @@ function createEnamelFinish(id, label, skuSuffix, color) {
     priceDeltaPence: 92_000,
     leadTimeDays: 35,
     drawingColor: color,
-    picture: { color },
+    illustration: { color },
   };
 }
 
@@ -71,7 +71,7 @@ const finish = {
       label: 'Brushed steel',
       priceDeltaPence: -45_000,
       skuSuffix: '-SS',
-      picture: { color: '#BEC4CD' },
+      illustration: { color: '#BEC4CD' },
     },
     createEnamelFinish('claret', 'Claret enamel', '-CL', '#7E2233'),
     createEnamelFinish('green', 'Racing green enamel', '-RG', '#1F5340'),

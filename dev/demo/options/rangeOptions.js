@@ -13,7 +13,7 @@ const plinth = {
   label: 'Plinth',
   priceDeltaPence: 14_000,
   skuSuffix: '-PL',
-  picture: { base: 'plinth' },
+  illustration: { base: 'plinth' },
 };
 
 // Indirect conflict: the plate shelf needs the splashback, which excludes castors.

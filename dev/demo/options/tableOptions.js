@@ -60,7 +60,7 @@ export const tableOptions = assignSteps({
       kind: 'select',
       choices: [
         { id: 'upstand', label: 'Wall table with upstand', isDefault: true, drawingParts: ['splashback'] },
-        { id: 'flat', label: 'Centre table, flat', skuSuffix: '-CT', picture: { hasUpstand: false } },
+        { id: 'flat', label: 'Centre table, flat', skuSuffix: '-CT', illustration: { hasUpstand: false } },
       ],
     },
   ],

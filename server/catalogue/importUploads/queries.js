@@ -35,7 +35,7 @@ export async function deleteUploadBytes(database, uploadId) {
   await queryRow(database, 'DELETE FROM catalogue_upload_chunks WHERE upload_id = $1', [uploadId]);
 }
 
-export function findUpload(database, uploadId) {
+export function findCatalogueUpload(database, uploadId) {
   return queryRow(
     database,
     'SELECT id, file_name AS "fileName", status, progress, summary, problems FROM catalogue_uploads WHERE id = $1',

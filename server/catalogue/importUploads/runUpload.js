@@ -3,7 +3,7 @@ import { readFileSource } from '../import/catalogueSources.js';
 import { importSource } from '../import/importCatalogue.js';
 import { throttleProgress } from '../import/reports.js';
 import { changeUploadStatus, commitUploadStatus } from './changeUploadStatus.js';
-import { findUpload, readUploadBytes, updateUploadProgress } from './queries.js';
+import { findCatalogueUpload, readUploadBytes, updateUploadProgress } from './queries.js';
 
 const PROGRESS_INTERVAL_MS = 500;
 const STALE_PREVIEW_NOTE =
@@ -33,7 +33,7 @@ async function applyUpload(context, { id, summary: preview }, { source, onProgre
 /** Previews or imports the upload `id`, unless it has left `status`, as it has when a job is repeated. */
 export async function runUpload(context, { id, status }) {
   const { pool } = context;
-  const upload = await findUpload(pool, id);
+  const upload = await findCatalogueUpload(pool, id);
   if (upload.status !== status) return;
 
   const runStep = status === 'checking' ? previewUpload : applyUpload;

@@ -1,6 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 
-// An offer without a picture of its own shows that of its product or category.
+// An offer without an image of its own shows that of its product or category.
 const SELECT_OFFERS = `SELECT offers.id, offers.title, body, starts_at AS "startsAt", ends_at AS "endsAt",
     product_id AS "productId", products.sku AS "productSku", offers.category_id AS "categoryId",
     coalesce(offers.image_url, products.images ->> 0, categories.image_url) AS "imageUrl",
@@ -23,7 +23,7 @@ export function findOffer(database, offerId) {
   return queryRow(database, `${SELECT_OFFERS} WHERE offers.id = $1`, [offerId]);
 }
 
-/** Creates or replaces the offer `id`. An absent `imageUrl` keeps the stored picture. */
+/** Creates or replaces the offer `id`. An absent `imageUrl` keeps the stored image. */
 export async function upsertOffer(
   database,
   { id, title, body, imageUrl, startsAt, endsAt, productId, categoryId },

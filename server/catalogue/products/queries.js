@@ -16,19 +16,19 @@ export const SUMMARY_COLUMNS = `${SHARED_COLUMNS},
 export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
   ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
 
-/** A category without a picture borrows that of a product in it, or else of its nearest descendant with one. */
+/** A category without an image borrows that of a product in it, or else of its nearest descendant with one. */
 export function listCategories(database) {
   return queryRows(
     database,
-    `WITH RECURSIVE picture (id, parent_id, url, distance) AS (
+    `WITH RECURSIVE image (id, parent_id, url, distance) AS (
        SELECT id, parent_id, coalesce(image_url, (
          SELECT images ->> 0 FROM products WHERE category_id = categories.id AND images <> '[]' ORDER BY type, sku LIMIT 1
        )), 0 FROM categories
        UNION ALL
-       SELECT parent.id, parent.parent_id, url, distance + 1 FROM picture JOIN categories AS parent ON parent.id = picture.parent_id
+       SELECT parent.id, parent.parent_id, url, distance + 1 FROM image JOIN categories AS parent ON parent.id = image.parent_id
      )
      SELECT id, name, parent_id AS "parentId", url AS "imageUrl" FROM categories
-     JOIN (SELECT DISTINCT ON (id) id, url FROM picture ORDER BY id, url IS NULL, distance, url) AS nearest USING (id)
+     JOIN (SELECT DISTINCT ON (id) id, url FROM image ORDER BY id, url IS NULL, distance, url) AS nearest USING (id)
      ORDER BY sort_index, name`,
   );
 }

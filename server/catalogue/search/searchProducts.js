@@ -24,7 +24,7 @@ function listWordSubsets(words) {
 }
 
 /** Lists other word lists to try, closest first. Among subsets of one size, those with fewer corrections win. */
-function listLooserReadings(words, correctedWords) {
+function listFallbackWordLists(words, correctedWords) {
   const countCorrections = (subset) => subset.filter((word) => !words.includes(word)).length;
   const subsets = listWordSubsets(correctedWords.slice(0, MAX_REWRITTEN_WORD_COUNT)).sort(
     (left, right) => right.length - left.length || countCorrections(left) - countCorrections(right),
@@ -49,7 +49,7 @@ async function* generateMatches(database, text) {
 
   // A text without a space is one word or one code, and part of an unknown code is another product.
   if (!text.includes(' ')) return;
-  const matchedWords = await findMatchingWordList(database, listLooserReadings(words, correctedWords));
+  const matchedWords = await findMatchingWordList(database, listFallbackWordLists(words, correctedWords));
   if (matchedWords) yield { match: createWordMatch(matchedWords), matchedWords };
 }
 

@@ -10,7 +10,7 @@ const APP_LINKS_CACHE_CONTROL = 'public, max-age=3600';
 export const sharingRoutes = [
   {
     method: 'get',
-    // The router answers a malformed `…Id` parameter with JSON, and a truncated link needs a page.
+    // The router responds to a malformed `…Id` parameter with JSON, and a truncated link needs a page.
     path: '/p/:productReference',
     access: 'public',
     async handle({ pool, config }, { params, response }) {

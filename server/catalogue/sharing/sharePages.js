@@ -40,8 +40,7 @@ export function sendItemPage({ publicUrl }, response, { path, product, selection
     <meta property="og:title" content=${product.title} />
     ${item.imageUrl && html`<meta property="og:image" content=${new URL(item.imageUrl, publicUrl).href} />`}`;
   const content = html`<p class="secondary">${[product.brand, item.sku].filter(Boolean).join(' · ')}</p>
-    ${item.imageUrl && html`<img class="picture" src=${item.imageUrl} alt="" />`}
-    ${renderPrice(product, item)}
+    ${item.imageUrl && html`<img class="image" src=${item.imageUrl} alt="" />`} ${renderPrice(product, item)}
     <a class="button" href=${`hobandhatch://${path}`}>Open in the app</a>
     ${renderSelections(item.selections)}`;
   sendPage(response, { title: product.title, head, content });

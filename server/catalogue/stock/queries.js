@@ -24,8 +24,8 @@ export async function reserveStock(transaction, { orderId, locationId, quantitie
   );
 }
 
-/** Ends the order's reservations; a repeat does nothing. With `hasLeftStock`, on-hand stock falls too. */
-export async function releaseStock(transaction, { orderId, hasLeftStock }) {
+/** Ends the order's reservations; a repeat does nothing. With `shouldDeductOnHand`, on-hand stock falls too. */
+export async function releaseStock(transaction, { orderId, shouldDeductOnHand }) {
   await queryRows(
     transaction,
     `WITH reservation AS (DELETE FROM stock_reservations WHERE order_id = $1 RETURNING *),
@@ -37,7 +37,7 @@ export async function releaseStock(transaction, { orderId, hasLeftStock }) {
        reserved_quantity = reserved_quantity - quantity,
        on_hand_quantity = CASE WHEN $2 THEN greatest(on_hand_quantity - quantity, 0) ELSE on_hand_quantity END
      FROM locked WHERE (stock_levels.product_id, stock_levels.location_id) = (locked.product_id, locked.location_id)`,
-    [orderId, hasLeftStock],
+    [orderId, shouldDeductOnHand],
   );
 }
 

@@ -11,7 +11,7 @@
  *   cardToken?, applePayToken?, approvalToken?, requestedAt }). `providerRef` may be absent from a decline.
  *   After a lost response the same request is replayed for up to 3 hours, so a token's age is judged at
  *   `requestedAt`, the time of the first request. A provider that cannot use `approvalToken`, an approval that
- *   the app has already obtained, ignores it and answers with an `actionUrl`.
+ *   the app has already obtained, ignores it and responds with an `actionUrl`.
  * - getPayment({ providerRef })
  * - capturePayment({ attemptId, providerRef })
  * - cancelPayment({ attemptId, providerRef }), which returns the actual state when it is too late to cancel.

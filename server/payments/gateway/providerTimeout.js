@@ -1,6 +1,6 @@
 import { ApiError } from '../../platform/http/ApiError.js';
 
-/** Shorter than the app's 15-second request timeout, so that a stalled provider still gets an answer. */
+/** Shorter than the app's 15-second request timeout, so that a stalled provider still gets a response. */
 export const PROVIDER_TIMEOUT_SECONDS = 10;
 
 /** Rejects when `operation`, a promise, takes too long. It keeps running, so a late result is still recorded. */
@@ -8,7 +8,7 @@ export async function applyProviderTimeout(operation) {
   let timeoutId;
   const timeout = new Promise((resolve, reject) => {
     timeoutId = setTimeout(
-      () => reject(new Error(`the payment provider did not answer in ${PROVIDER_TIMEOUT_SECONDS} s`)),
+      () => reject(new Error(`the payment provider did not respond in ${PROVIDER_TIMEOUT_SECONDS} s`)),
       PROVIDER_TIMEOUT_SECONDS * 1000,
     );
   });

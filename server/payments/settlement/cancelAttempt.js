@@ -8,7 +8,7 @@ export function isCapturedByProvider({ method }) {
   return method === 'payLater';
 }
 
-/** Returns undefined when the provider gives no answer. */
+/** Returns undefined when the provider does not respond. */
 async function requestCancellation(context, { id: attemptId, method, providerRef }) {
   try {
     const provider = getPaymentProvider(context, method);

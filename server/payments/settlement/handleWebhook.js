@@ -16,28 +16,33 @@ async function findEventAttempt({ pool }, { providerRef, attemptId }) {
   return findAttemptByProviderRef(pool, providerRef);
 }
 
+/** The event only names the payment. Its state is read from the provider, so the order of events is irrelevant. */
+async function handlePaymentEvent(context, event) {
+  const attempt = await findEventAttempt(context, event);
+  if (attempt && !(await syncAttempt(context, attempt))) throw new ApiError('provider_unavailable');
+}
+
+async function handleRefundEvent(context, event) {
+  const attempt = await findEventAttempt(context, event);
+  if (attempt) await recordProviderRefund(context, await refreshAttempt(context, attempt), event);
+}
+
+async function handleReversalEvent(context, event) {
+  const attempt = await findEventAttempt(context, event);
+  if (attempt) await recordReversal(context, attempt);
+}
+
+async function handleTokenDeletionEvent(context, { processorRef }) {
+  for (const card of await listCardsWithToken(context.pool, processorRef)) {
+    await removeCard(context, card.userId, card.id);
+  }
+}
+
 const EVENT_HANDLERS = {
-  // The event only names the payment. Its state is read from the provider, so the order of events is irrelevant.
-  async payment(context, event) {
-    const attempt = await findEventAttempt(context, event);
-    if (attempt && !(await syncAttempt(context, attempt))) throw new ApiError('provider_unavailable');
-  },
-
-  async refund(context, event) {
-    const attempt = await findEventAttempt(context, event);
-    if (attempt) await recordProviderRefund(context, await refreshAttempt(context, attempt), event);
-  },
-
-  async reversal(context, event) {
-    const attempt = await findEventAttempt(context, event);
-    if (attempt) await recordReversal(context, attempt);
-  },
-
-  async cardTokenDeleted(context, { processorRef }) {
-    for (const card of await listCardsWithToken(context.pool, processorRef)) {
-      await removeCard(context, card.userId, card.id);
-    }
-  },
+  payment: handlePaymentEvent,
+  refund: handleRefundEvent,
+  reversal: handleReversalEvent,
+  cardTokenDeleted: handleTokenDeletionEvent,
 };
 
 /** Verifies and applies a webhook. It throws when the event could not be applied, so the provider resends it. */

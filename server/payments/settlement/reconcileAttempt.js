@@ -17,7 +17,7 @@ async function reconcileAttempt(context, attemptId) {
   const attempt = syncedAttempt ?? storedAttempt;
 
   const now = context.clock.now();
-  // Without the provider's answer, an application may be open that the attempt does not show yet.
+  // Without the provider's response, an application may be open that the attempt does not show yet.
   const isTimeoutKnown = Boolean(syncedAttempt) || !isCapturedByProvider(attempt);
   if (isTimeoutKnown && hasActionTimedOut(attempt, now)) await cancelAttempt(context, attempt);
   if (requiresManualReview(attempt, now)) {

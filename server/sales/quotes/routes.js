@@ -20,7 +20,7 @@ const quoteRequestSchema = z.object({
   note: createOptionalRuleSchema(quoteRules.note),
 });
 
-/** Makes `route` expire the customer's overdue quotes first, so that its answer never waits for the job. */
+/** Makes `route` expire the customer's overdue quotes first, so that its response never waits for the job. */
 function addExpiryCheck(route) {
   return {
     ...route,

@@ -8,7 +8,7 @@ export function insertUpload(database, { userId, content, createdAt }) {
   );
 }
 
-export function findUpload(database, userId, key) {
+export function findPhotoUpload(database, userId, key) {
   return queryRow(database, 'SELECT content FROM uploads WHERE user_id = $1 AND key = $2', [userId, key]);
 }
 

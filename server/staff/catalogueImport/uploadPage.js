@@ -2,7 +2,7 @@ import { html } from 'htm/preact';
 import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/validation/limits.js';
 import { formatProgress, listSummaryCounts } from '../../catalogue/import/reports.js';
 import { RUNNING_STATUSES } from '../../catalogue/importUploads/changeUploadStatus.js';
-import { findUpload } from '../../catalogue/importUploads/queries.js';
+import { findCatalogueUpload } from '../../catalogue/importUploads/queries.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, History, Notice } from '../components/content.js';
@@ -83,7 +83,7 @@ export const uploadPage = {
   method: 'get',
   path: '/catalogue/uploads/:id',
   async handle({ pool }, { params }) {
-    const upload = requireFound(await findUpload(pool, params.id), params);
+    const upload = requireFound(await findCatalogueUpload(pool, params.id), params);
     const events = await listStaffEvents(pool, upload.id);
     return {
       title: upload.fileName,

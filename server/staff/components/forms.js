@@ -3,7 +3,7 @@ import { html } from 'htm/preact';
 import { createContext } from 'preact';
 import { useContext, useId } from 'preact/hooks';
 
-/** Holds `{ path, query, csrfToken, refusedForm? }` for the request that is being answered. */
+/** Holds `{ path, query, csrfToken, refusedForm? }` for the request that is being handled. */
 export const RequestContext = createContext();
 const RefusedFormContext = createContext();
 

@@ -15,7 +15,7 @@ function describeWarning(order, invoices) {
   }
 }
 
-/** Says why the order must not simply be picked. `review` comes from `findHoldingReview`. */
+/** Renders the reason that blocks picking the order. `review` comes from `findHoldingReview`. */
 export function PickingWarning({ order, invoices, review }) {
   if (!review) return html`<${Notice} tone="warning">${describeWarning(order, invoices)}<//>`;
   const link = html`<a href="/staff/payment-reviews/${review.id}">Open the review</a>`;

@@ -83,7 +83,7 @@ describe('category list', () => {
     expect(joinSkus(await getBody('/products', { ...query, cursor: nextCursor }))).toBe('P4');
   });
 
-  test('answers every combination of parameters with a matching count', () => {
+  test('responds to every combination of parameters with a matching count', () => {
     const values = {
       q: ['model', 'modle', '!'],
       barcode: ['C'],
@@ -155,7 +155,7 @@ describe('category list', () => {
   });
 });
 
-test('a category without a picture borrows that of a product below it', async () => {
+test('a category without an image borrows that of a product below it', async () => {
   const imageUrl = 'https://images.example.test/oven.png';
   await importCatalogue(shop.context, { products: [{ ...PRODUCTS[4], images: [imageUrl] }] });
   const { items } = await getBody('/categories');
@@ -200,7 +200,7 @@ describe('product detail', () => {
   });
 
   test.each(['', '/reviews', '/spares', '/models'])(
-    'answers 404 for an unknown product at %j',
+    'responds with 404 for an unknown product at %j',
     async (suffix) => {
       expect((await shop.guest.get(`/products/${randomUUID()}${suffix}`)).status).toBe(404);
     },

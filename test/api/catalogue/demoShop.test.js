@@ -40,7 +40,7 @@ test('has at least 120 products and 40 spares in 10 categories with subcategorie
   expect(categories.filter(({ imageUrl }) => !imageUrl)).toEqual([]);
 });
 
-test('gives every item its own description and picture, and every spare a model that it fits', () => {
+test('gives every item its own description and image, and every spare a model that it fits', () => {
   expect(new Set(products.map(({ description }) => description)).size).toBe(products.length);
   expect(new Set(products.map(({ images }) => images[0])).size).toBe(products.length);
   expect(listSkus(({ type, compatibleWith }) => type === 'spare' && compatibleWith.length === 0)).toEqual([]);
@@ -101,7 +101,7 @@ test.each([
   expect(createExplainer(product, selections)(disabledChoiceId).blockingChoiceIds).toEqual([choiceId]);
 });
 
-test('has four current offers with pictures', async () => {
+test('has four current offers with images', async () => {
   const { items } = await getBody('/offers');
 
   expect(items.map(({ imageUrl }) => imageUrl)).toEqual(Array(4).fill(expect.stringMatching(/^\/media\//)));

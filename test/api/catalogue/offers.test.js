@@ -50,12 +50,12 @@ test.each([
   expect((await shop.guest.get('/offers')).body.items).toHaveLength(expectedCount);
 });
 
-test('an uploaded picture is kept through a later edit', async () => {
+test('an uploaded image is kept through a later edit', async () => {
   const path = `/staff/offers/${randomUUID()}`;
-  const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
     .png()
     .toBuffer();
-  await staff.postMultipart(path, offerFields).attach('file', picture, 'offer.png').expect(303);
+  await staff.postMultipart(path, offerFields).attach('file', image, 'offer.png').expect(303);
   await staff.postMultipart(path, { ...offerFields, title: 'Edited' }).expect(303);
   const { body } = await shop.guest.get('/offers');
   expect(body.items).toMatchObject([{ title: 'Edited', imageUrl: expect.stringMatching(/^\/media\//) }]);

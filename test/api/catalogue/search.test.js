@@ -115,7 +115,7 @@ describe('search', () => {
     expect(await listSkus({ q })).toEqual(expectedSkus);
   });
 
-  test('answers any text without a server error', () =>
+  test('responds to any text without a server error', () =>
     fc.assert(
       fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), async (text) => {
         expect([200, 400]).toContain((await shop.guest.get('/products', { q: text })).status);

@@ -58,7 +58,7 @@ describe('paying with a saved card', () => {
     await expectPaidOnce(purchase);
   });
 
-  test('a repeated key answers after the card is removed, and is refused with another body', async () => {
+  test('a repeated key is replayed after the card is removed, and is refused with another body', async () => {
     const purchase = await createPurchase(shop);
     await purchase.payOrder(undefined, 'key').expect(200);
     await purchase.customer.delete(`/cards/${purchase.card.id}`).expect(204);
@@ -179,7 +179,7 @@ describe('3-D Secure', () => {
     await expectPaidOnce(purchase);
   });
 
-  test('a cancellation that the provider answers after a capture has started loses', async () => {
+  test('a cancellation that the provider confirms after a capture has started loses', async () => {
     const purchase = await startAction(shop, 'card');
     await submitDecision(purchase.actionUrl, 'approve');
     spyOnProvider(shop, 'card', 'capturePayment').mockRejectedValueOnce(new Error('timeout'));

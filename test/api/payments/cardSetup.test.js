@@ -62,7 +62,7 @@ test('concurrent and repeated confirmations store one card, and do not restore i
   expect(await listCards(customer)).toEqual([]);
 });
 
-test('a card whose challenge is unanswered or failed is not saved, and the order stays pending', async () => {
+test('a card whose challenge is incomplete or failed is not saved, and the order stays pending', async () => {
   const purchase = await createPurchase(shop, { shouldSaveCard: false });
   const { actionUrl, confirmSetup } = await startSetup(purchase.customer);
   await submitCardForm(actionUrl, { cardNumber: TEST_CARDS.challenge }).expect('Location', actionUrl);

@@ -121,7 +121,7 @@ test('an account that is deleted during its payment is charged once for a paid o
   expect(await listCustomerTokens(shop.paymentFake.database, card.processorRef)).toEqual([]);
 });
 
-test('a stalled provider gets clear answers, holds no database connection, and is reconciled later', async () => {
+test('a stalled provider gets clear responses, holds no database connection, and is reconciled later', async () => {
   const purchases = [await createPurchase(shop), await createPurchase(shop), await createPurchase(shop)];
   const [{ customer }] = purchases;
   const stalledOperations = ['createPayment', 'createCardSetup'].map((name) =>

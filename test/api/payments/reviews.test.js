@@ -132,7 +132,7 @@ describe.each([{ amountPence: 119_999 }, { currency: 'USD' }])(
 
 test.each([
   ['the provider refuses', undefined, (spy) => spy.mockResolvedValue({ status: 'failed' })],
-  ['the provider never answers', undefined, (spy) => spy.mockRejectedValue(new Error('timeout'))],
+  ['the provider never responds', undefined, (spy) => spy.mockRejectedValue(new Error('timeout'))],
   ['has no refund call', { method: 'payLater', token: 'approval' }, () => {}],
 ])(
   'a refund that %s is sent by staff, and the customer is emailed then',

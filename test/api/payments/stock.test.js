@@ -147,7 +147,7 @@ describe('order expiry', () => {
   });
 
   test.each(['card', 'paypal', 'payLater'])(
-    'an unanswered %s page is cancelled after 30 minutes',
+    'an abandoned %s page is cancelled after 30 minutes',
     async (method) => {
       const purchase = await startAction(shop, method);
       await runPaymentJobsAfter(shop, { minutes: 25 });

@@ -24,7 +24,7 @@ export const FAKE_CAMERA_OPTIONS = {
   },
 };
 
-/** Draws `text` in the bwip-js `symbology` as the camera's picture. Call it before the camera starts. */
+/** Draws `text` in the bwip-js `symbology` as the camera's image. Call it before the camera starts. */
 export async function writeBarcodeVideo(symbology, text) {
   const barcode = await bwipjs.toBuffer({ bcid: symbology, text, scale: 3, height: 16, includetext: true });
   await mkdir(dirname(VIDEO_PATH), { recursive: true });

@@ -14,7 +14,7 @@ import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
 import { ScaleDrawing } from './drawing/ScaleDrawing.js';
 
-const PICTURE_HEIGHTS = { small: 164, medium: 220, large: 300 };
+const IMAGE_HEIGHTS = { small: 164, medium: 220, large: 300 };
 
 /** A total that any option can change is listed from the start, so the card keeps its shape. */
 function listTotals(product, selections) {
@@ -71,7 +71,7 @@ export function PreviewCard({ editor: { product, item }, activeOptions, size }) 
         <PreviewImage
           product={product}
           item={drawnItem}
-          height={PICTURE_HEIGHTS[size]}
+          height={IMAGE_HEIGHTS[size]}
           activeOptions={activeOptions}
         />
       </View>

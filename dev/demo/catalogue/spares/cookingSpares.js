@@ -30,7 +30,7 @@ export const cookingSpares = [
     weightKg: 0.9,
     stock: 34,
     compatibleWith: OPEN_BURNERS,
-    picture: { draw: drawBurnerHead },
+    illustration: { draw: drawBurnerHead },
     description:
       'Replace the head when the flame stays uneven after the ports have been cleaned. It lifts on and off without tools.',
   },
@@ -43,7 +43,7 @@ export const cookingSpares = [
     weightKg: 0.05,
     stock: 210,
     compatibleWith: [...OPEN_BURNERS, 'ASH-RST9', 'ASH-SG75'],
-    picture: { draw: drawProbe },
+    illustration: { draw: drawProbe },
     description:
       'The usual cure for a burner that lights but goes out when you release the knob. M9 × 1 thread. It must be fitted by a Gas Safe registered engineer.',
   },
@@ -54,7 +54,7 @@ export const cookingSpares = [
     weightKg: 0.06,
     stock: 340,
     compatibleWith: [...OPEN_BURNERS, 'ASH-SG75'],
-    picture: { draw: drawControlKnob },
+    illustration: { draw: drawControlKnob },
     description: 'A heat-resistant knob and bezel that push on to an 8 mm D-shaped spindle. Sold singly.',
   },
   {
@@ -64,7 +64,7 @@ export const cookingSpares = [
     weightKg: 4.2,
     stock: 25,
     compatibleWith: ['ASH-R6G', 'ASH-R4G', 'ASH-R6DF'],
-    picture: { draw: drawPanSupport, w: 290, d: 350 },
+    illustration: { draw: drawPanSupport, w: 290, d: 350 },
     description:
       'An enamelled 290 × 350 mm casting that covers one burner. It does not fit the shallower Mk 1 range.',
   },
@@ -75,7 +75,7 @@ export const cookingSpares = [
     weightKg: 0.4,
     stock: 12,
     compatibleWith: GAS_OVENS,
-    picture: { draw: drawThermostat },
+    illustration: { draw: drawThermostat },
     description:
       'For an oven that overheats or will not come off its low flame. It has a 1,050 mm capillary, and must be fitted by a Gas Safe registered engineer.',
   },
@@ -87,7 +87,7 @@ export const cookingSpares = [
     weightKg: 0.1,
     stock: 28,
     compatibleWith: ['ASH-R6G', 'ASH-R4G', 'ASH-R6DF'],
-    picture: { draw: drawGasJets },
+    illustration: { draw: drawGasJets },
     description:
       'Jets, bypass screws and a new rating label to convert a natural gas range to propane. The engineer must be Gas Safe registered for LPG.',
   },
@@ -98,7 +98,7 @@ export const cookingSpares = [
     weightKg: 2.1,
     stock: 48,
     compatibleWith: ['ASH-R6G', 'ASH-R4G', 'ASH-R6DF', 'ASH-RST9'],
-    picture: { draw: drawCastorPair },
+    illustration: { draw: drawCastorPair },
     description:
       'Grease-resistant swivel castors on four-bolt plates, rated at 120 kg each. A mobile gas appliance also needs a restraint cable.',
   },
@@ -109,7 +109,7 @@ export const cookingSpares = [
     weightKg: 0.4,
     stock: 41,
     compatibleWith: ['CAL-C61E'],
-    picture: { draw: drawSeal, w: 480, h: 520, color: '#B5482F', radius: 50 },
+    illustration: { draw: drawSeal, w: 480, h: 520, color: '#B5482F', radius: 50 },
     description:
       'A one-piece silicone seal that presses into its channel by hand. Change it yearly, or when steam escapes round the door.',
   },
@@ -120,7 +120,7 @@ export const cookingSpares = [
     weightKg: 0.2,
     stock: 3,
     compatibleWith: COMBI_OVENS,
-    picture: { draw: drawProbe, leadColor: IRON, tipLength: 110 },
+    illustration: { draw: drawProbe, leadColor: IRON, tipLength: 110 },
     description:
       'Reads four points along the needle and cooks to the coldest. Supplied with a 1.5 m lead and a new cavity gland.',
   },
@@ -131,7 +131,7 @@ export const cookingSpares = [
     weightKg: 0.7,
     stock: 19,
     compatibleWith: ['CAL-CV4', 'CAL-CV170'],
-    picture: { draw: drawRingElement },
+    illustration: { draw: drawRingElement },
     description:
       'A three-turn 230 V ring element, for an oven whose fan runs but which stays cold. The CV170 uses three.',
   },
@@ -142,7 +142,7 @@ export const cookingSpares = [
     weightKg: 2.8,
     stock: 0,
     compatibleWith: ['CAL-CV4', 'CAL-CV170'],
-    picture: { draw: drawFanMotor, bladeCount: 8 },
+    illustration: { draw: drawFanMotor, bladeCount: 8 },
     description:
       'A reversing 120 W motor with its steel impeller and shaft seal. Note that the centre nut has a left-hand thread.',
   },
@@ -154,7 +154,7 @@ export const cookingSpares = [
     weightKg: 0.6,
     stock: 2,
     compatibleWith: COMBI_OVENS,
-    picture: { draw: drawCircuitBoard, color: '#1F7A4D' },
+    illustration: { draw: drawCircuitBoard, color: '#1F7A4D' },
     description:
       'The relay board behind the left panel. Recipes are stored in the touchscreen, so changing this board does not erase them.',
   },
@@ -168,7 +168,7 @@ export const fryerSpares = [
     weightKg: 0.9,
     stock: 96,
     compatibleWith: ['BRZ-FG18', 'BRZ-FE2X14'],
-    picture: { draw: drawFryerBasket, w: 160, h: 135, d: 330, handleColor: '#D9631E' },
+    illustration: { draw: drawFryerBasket, w: 160, h: 135, d: 330, handleColor: '#D9631E' },
     description:
       'A nickel-plated half-size basket with a front hook and a cool-grip handle. Holds 1.2 kg of chips.',
   },
@@ -179,7 +179,7 @@ export const fryerSpares = [
     weightKg: 0.5,
     stock: 74,
     compatibleWith: ['KES-F8', 'KES-F2X8'],
-    picture: { draw: drawFryerBasket, w: 200, h: 110, d: 230, handleColor: '#12837C' },
+    illustration: { draw: drawFryerBasket, w: 200, h: 110, d: 230, handleColor: '#12837C' },
     description: 'A fine-mesh basket for the 8 litre tank. Keep a second one loaded and ready during a rush.',
   },
   {
@@ -189,7 +189,7 @@ export const fryerSpares = [
     weightKg: 0.2,
     stock: 37,
     compatibleWith: ['BRZ-FG18', 'BRZ-FE2X14'],
-    picture: { draw: drawThermostat, isLimiter: true },
+    illustration: { draw: drawThermostat, isLimiter: true },
     description:
       'The manual-reset safety cut-out. If it keeps tripping, have the oil level and control thermostat checked before replacing it.',
   },
@@ -200,7 +200,7 @@ export const fryerSpares = [
     weightKg: 0.8,
     stock: 8,
     compatibleWith: ['BRZ-FG18'],
-    picture: { draw: drawGasValve },
+    illustration: { draw: drawGasValve },
     description:
       'A combined pilot and main valve with ½ inch ports, set for natural gas. It must be fitted by a Gas Safe registered engineer.',
   },
@@ -211,7 +211,7 @@ export const fryerSpares = [
     weightKg: 0.05,
     stock: 88,
     compatibleWith: ['BRZ-FG18', 'BRZ-CG9', 'BRZ-CG6F'],
-    picture: { draw: drawProbe, leadColor: RED, tipColor: WHITE },
+    illustration: { draw: drawProbe, leadColor: RED, tipColor: WHITE },
     description:
       'A ceramic electrode on a 450 mm high-tension lead, for a pilot that lights with a taper but not with the button.',
   },
@@ -222,7 +222,7 @@ export const fryerSpares = [
     weightKg: 0.8,
     stock: 23,
     compatibleWith: ['KES-F8', 'KES-F2X8'],
-    picture: { draw: drawElement, loopCount: 3, length: 240 },
+    illustration: { draw: drawElement, loopCount: 3, length: 240 },
     description:
       'A stainless 230 V immersion element with new fibre washers. Never switch it on out of the oil.',
   },
@@ -234,7 +234,7 @@ export const fryerSpares = [
     weightKg: 2.6,
     stock: 62,
     compatibleWith: ['STM-CN18', 'STM-VENT'],
-    picture: { draw: drawBaffleFilter },
+    illustration: { draw: drawBaffleFilter },
     description:
       'A stainless grease filter and flame barrier that fits a 500 mm dishwasher rack. Wash it at least weekly.',
   },

@@ -17,7 +17,7 @@ export const counterSpares = [
     weightKg: 1.1,
     stock: 16,
     compatibleWith: ['QRN-PM20'],
-    picture: { draw: drawWhisk },
+    illustration: { draw: drawWhisk },
     description:
       'Stainless wires on a bayonet hub. Replace a whisk as soon as one wire breaks, before it ends up in the food.',
   },
@@ -28,7 +28,7 @@ export const counterSpares = [
     weightKg: 1.3,
     stock: 9,
     compatibleWith: ['QRN-SL250'],
-    picture: { draw: drawSlicerBlade },
+    illustration: { draw: drawSlicerBlade },
     description:
       'A hardened three-hole blade, needed once sharpening has opened the gap to the guard beyond 6 mm. Wear cut-resistant gloves to fit it.',
   },
@@ -39,7 +39,7 @@ export const counterSpares = [
     weightKg: 0.02,
     stock: 620,
     compatibleWith: ESPRESSO_MACHINES,
-    picture: { draw: drawSeal, w: 72, h: 72, radius: 36, color: IRON },
+    illustration: { draw: drawSeal, w: 72, h: 72, radius: 36, color: IRON },
     description:
       'Stops coffee leaking round the handle. A busy café should change one on each group every three months.',
   },
@@ -50,7 +50,7 @@ export const counterSpares = [
     weightKg: 0.3,
     stock: 21,
     compatibleWith: ESPRESSO_MACHINES,
-    picture: { draw: drawSolenoidValve, color: BRASS },
+    illustration: { draw: drawSolenoidValve, color: BRASS },
     description: 'A brass valve with a ruby seat, for a group that drips constantly or leaves a soupy puck.',
   },
   {
@@ -60,7 +60,7 @@ export const counterSpares = [
     weightKg: 0.15,
     stock: 175,
     compatibleWith: ['HLD-SV15', 'HLD-CS2E', 'HLD-CS3C'],
-    picture: { draw: drawLamp, color: '#E8743B' },
+    illustration: { draw: drawLamp, color: '#E8743B' },
     description: 'A shatter-resistant screw-fit lamp for use above food. It lasts about 5,000 hours.',
   },
   {
@@ -70,7 +70,7 @@ export const counterSpares = [
     weightKg: 0.6,
     stock: 13,
     compatibleWith: ['HLD-BM3', 'HLD-HC9B'],
-    picture: { draw: drawElement, loopCount: 3, length: 380, color: COPPER },
+    illustration: { draw: drawElement, loopCount: 3, length: 380, color: COPPER },
     description: 'A wet-well element with a boil-dry cut-out and two sealing washers.',
   },
   {
@@ -80,7 +80,7 @@ export const counterSpares = [
     weightKg: 0.03,
     stock: 190,
     compatibleWith: ['KES-F8', 'KES-F2X8', 'KES-G55', 'KES-PG1', 'KES-SK10'],
-    picture: { draw: drawControlKnob },
+    illustration: { draw: drawControlKnob },
     description: 'A push-on knob for a 6 mm spindle, with a sheet of dial labels for each appliance.',
   },
 ];

@@ -12,7 +12,7 @@ export const refrigerationSpares = [
     weightKg: 0.2,
     stock: 22,
     compatibleWith: ISBREKK_CABINETS,
-    picture: { draw: drawController },
+    illustration: { draw: drawController },
     description:
       'Runs the compressor, fan and defrost from a standard 71 × 29 mm cut-out. Choose your model from its menu when you first switch on.',
   },
@@ -23,7 +23,7 @@ export const refrigerationSpares = [
     weightKg: 0.4,
     stock: 85,
     compatibleWith: ['ISB-UR140', 'ISB-UF140'],
-    picture: { draw: drawSeal, w: 570, h: 640, color: DARK_STEEL },
+    illustration: { draw: drawSeal, w: 570, h: 640, color: DARK_STEEL },
     description:
       'A magnetic push-in gasket, 570 × 640 mm. Soak it in warm water to relax the folds, then fit the corners first.',
   },
@@ -34,7 +34,7 @@ export const refrigerationSpares = [
     weightKg: 0.9,
     stock: 47,
     compatibleWith: ['ISB-R600', 'ISB-R1200', 'ISB-F600'],
-    picture: { draw: drawSeal, w: 680, h: 1540, color: IRON },
+    illustration: { draw: drawSeal, w: 680, h: 1540, color: IRON },
     description:
       'A magnetic gasket for one door, 680 × 1,540 mm. If a sheet of paper slides out of the closed door, it is time for a new one.',
   },
@@ -45,7 +45,7 @@ export const refrigerationSpares = [
     weightKg: 0.05,
     stock: 59,
     compatibleWith: [...ISBREKK_CABINETS, 'ISB-BC20'],
-    picture: { draw: drawProbe, leadColor: '#1F5FB5', tipLength: 30 },
+    illustration: { draw: drawProbe, leadColor: '#1F5FB5', tipLength: 30 },
     description:
       'A sealed 10 kilohm NTC sensor on a 1.5 m lead. It clears the E1 and E2 errors on the display.',
   },
@@ -56,7 +56,7 @@ export const refrigerationSpares = [
     weightKg: 1.2,
     stock: 31,
     compatibleWith: ['RIM-C2', 'RIM-PZ2', 'RIM-BB2', 'RIM-BB3S', 'RIM-GD380', 'RIM-PD12'],
-    picture: { draw: drawFanMotor, bladeCount: 5, color: '#3A3E46' },
+    illustration: { draw: drawFanMotor, bladeCount: 5, color: '#3A3E46' },
     description:
       'Comes with a 200 mm blade and foot bracket. Replace a rattling fan promptly, because a stalled one overheats the compressor.',
   },
@@ -67,7 +67,7 @@ export const refrigerationSpares = [
     weightKg: 0.3,
     stock: 1,
     compatibleWith: ['ISB-UF140', 'ISB-BC20'],
-    picture: { draw: drawElement, loopCount: 1, length: 380 },
+    illustration: { draw: drawElement, loopCount: 1, length: 380 },
     description:
       'Clips under the evaporator. Suspect it when ice builds up behind the back panel and the cabinet slowly warms.',
   },
@@ -78,7 +78,7 @@ export const refrigerationSpares = [
     weightKg: 1.4,
     stock: 6,
     compatibleWith: ['ISB-IM30'],
-    picture: { draw: drawPump, motorLength: 80 },
+    illustration: { draw: drawPump, motorLength: 80 },
     description:
       'Feeds the spray bar under the cube moulds. Clean the jets first if the cubes are hollow or cloudy.',
   },

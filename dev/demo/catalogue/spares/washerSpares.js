@@ -19,7 +19,7 @@ export const washerSpares = [
     weightKg: 0.8,
     stock: 44,
     compatibleWith: ALL_WASHERS,
-    picture: { draw: drawPump, color: '#2F7FC0', motorLength: 90 },
+    illustration: { draw: drawPump, color: '#2F7FC0', motorLength: 90 },
     description:
       'Lifts waste water up to 800 mm. Check the old pump for broken glass or a lemon pip before you order.',
   },
@@ -30,7 +30,7 @@ export const washerSpares = [
     weightKg: 6.5,
     stock: 5,
     compatibleWith: ['AQL-D50', 'AQL-D45'],
-    picture: { draw: drawPump, color: '#4A4F59', motorLength: 150 },
+    illustration: { draw: drawPump, color: '#4A4F59', motorLength: 150 },
     description: 'The complete 230 V pump with its capacitor, shaft seal and hose clips, ready to bolt in.',
   },
   {
@@ -40,7 +40,7 @@ export const washerSpares = [
     weightKg: 0.5,
     stock: 27,
     compatibleWith: ['AQL-D50', 'AQL-H60', 'AQL-H80T'],
-    picture: { draw: drawWashArm },
+    illustration: { draw: drawWashArm },
     description:
       'Fits above or below a 500 mm rack with one thumb screw. The end caps come off for flushing.',
   },
@@ -51,7 +51,7 @@ export const washerSpares = [
     weightKg: 0.9,
     stock: 18,
     compatibleWith: FRONT_LOADERS,
-    picture: { draw: drawElement, loopCount: 2, color: STEEL },
+    illustration: { draw: drawElement, loopCount: 2, color: STEEL },
     description:
       'A flanged element with its O-ring, for the standard boiler. If the old one is furred with scale, fit a softener too.',
   },
@@ -62,7 +62,7 @@ export const washerSpares = [
     weightKg: 0.7,
     stock: 0,
     compatibleWith: FRONT_LOADERS,
-    picture: { draw: drawElement, loopCount: 2, length: 220, color: COPPER },
+    illustration: { draw: drawElement, loopCount: 2, length: 220, color: COPPER },
     description:
       'Keeps the wash water at 55°C between cycles. Replace it when the rinse is hot but the tank goes cold.',
   },
@@ -73,7 +73,7 @@ export const washerSpares = [
     weightKg: 0.15,
     stock: 102,
     compatibleWith: [...ALL_WASHERS, 'AQL-WB10', 'AQL-WB25'],
-    picture: { draw: drawSolenoidValve, color: WHITE },
+    illustration: { draw: drawSolenoidValve, color: WHITE },
     description:
       'A ¾ inch, 230 V valve with a mesh strainer, for a machine that will not fill or keeps filling when it is off.',
   },
@@ -84,7 +84,7 @@ export const washerSpares = [
     weightKg: 0.15,
     stock: 39,
     compatibleWith: FRONT_LOADERS,
-    picture: { draw: drawThermostat },
+    illustration: { draw: drawThermostat },
     description:
       'Preset to 82°C. A failed one leaves the machine washing endlessly while it waits for the boiler.',
   },
@@ -95,7 +95,7 @@ export const washerSpares = [
     weightKg: 0.2,
     stock: 14,
     compatibleWith: ['AQL-D45'],
-    picture: { draw: drawSeal, w: 490, h: 360, color: '#3A3E46' },
+    illustration: { draw: drawSeal, w: 490, h: 360, color: '#3A3E46' },
     description:
       'A detergent-resistant rubber seal that stops drips from the door corners. It needs no adhesive.',
   },
@@ -106,7 +106,7 @@ export const washerSpares = [
     weightKg: 0.3,
     isDiscontinued: true,
     compatibleWith: ['AQL-D45'],
-    picture: { draw: drawCircuitBoard, color: '#22579E' },
+    illustration: { draw: drawCircuitBoard, color: '#22579E' },
     description:
       'The maker no longer supplies this board. Call our spares desk, who can arrange a repair of your old one.',
   },

@@ -1,5 +1,5 @@
 import { compileRules, NONE } from './compileRules.js';
-import { MAX_DISTURBANCE, rateDisturbances } from './rateDisturbances.js';
+import { MAX_CONFLICT_COUNT, countConflicts } from './countConflicts.js';
 import { createStepBudget, getCallStepLimit } from './stepBudget.js';
 
 /**
@@ -14,7 +14,7 @@ function createSolver(rules) {
   const blockCounts = variableOf.map(() => 0);
   let solution = variables.map(() => NONE);
   let unsolvedClauses = rules.requiredClauses;
-  let disturbances = rateDisturbances(rules, solution);
+  let conflictCounts = countConflicts(rules, solution);
   let remainingSteps = 0;
 
   function touchClauses(choice, touched) {
@@ -95,10 +95,10 @@ function createSolver(rules) {
 
   /** Tries the candidates of a clause, those that disturb the last solution least first. */
   function tryMembers({ members }, violated, path, onSolution) {
-    for (let level = 0; level <= MAX_DISTURBANCE; level++) {
+    for (let level = 0; level <= MAX_CONFLICT_COUNT; level++) {
       for (let index = 0; index < members.length; index++) {
         const member = members[index];
-        if (disturbances[member] !== level) continue;
+        if (conflictCounts[member] !== level) continue;
         if (assignment[variableOf[member]] !== NONE || blockCounts[member] !== 0) continue;
         if (remainingSteps <= 0) return false;
         if (tryChoice(member, violated, path, onSolution)) return true;
@@ -170,7 +170,7 @@ function createSolver(rules) {
   /** Returns the choices that are unsatisfiable with `selected`, less the selected choice that each replaces. */
   function listUnsatisfiable(selected, budget) {
     isSatisfiable(selected, budget);
-    disturbances = rateDisturbances(rules, solution);
+    conflictCounts = countConflicts(rules, solution);
     const isProven = variableOf.map(() => false);
     const provePath = (path) => {
       for (let index = 0; index < path.length; index++) isProven[path[index]] = true;

@@ -36,7 +36,7 @@
   --info: #1d4fb8;
   --info-fill: #e8f0fe;
   --secondary-fill: #efedf3;
-  --picture-tile: #faf7fe;
+  --image-tile: #faf7fe;
 }
 
 @media screen and (prefers-color-scheme: dark) {

@@ -2,12 +2,12 @@ main p {
   margin: 0 0 12px;
 }
 
-.picture {
+.image {
   display: block;
   width: 100%;
   aspect-ratio: 4 / 3;
   border-radius: 18px;
-  background: var(--picture-tile);
+  background: var(--image-tile);
   object-fit: contain;
 }
 

@@ -147,7 +147,7 @@ test('stops after 100 problems', async () => {
   expect(problems).toHaveLength(101);
 });
 
-test('answers any cell with a preview or a refusal, never another error', async () => {
+test('responds to any cell with a preview or a refusal, never another error', async () => {
   const heading = fc.constantFrom(...COLUMNS.slice(1).map(({ headings }) => headings[0]));
   const cell = fc.string({
     unit: fc.constantFrom(...'019.,-£% >|:/"E+é\0', 'POA', 'x'.repeat(200)),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const AWKWARD_VALUES = [
+const EDGE_CASE_VALUES = [
   ...[
     '',
     ' ',
@@ -31,7 +31,7 @@ const AWKWARD_VALUES = [
 ];
 
 const invalidValue = fc.oneof(
-  { weight: 4, arbitrary: fc.constantFrom(...AWKWARD_VALUES) },
+  { weight: 4, arbitrary: fc.constantFrom(...EDGE_CASE_VALUES) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }) },
   { weight: 1, arbitrary: fc.string({ unit: 'grapheme' }) },
 );

@@ -74,7 +74,7 @@ test('an outage while a job runs leaves the server running', async () => {
   await guest.get('/health').expect(200);
 });
 
-test('a query that gets no answer fails with 503, and the next one succeeds', async () => {
+test('a query that gets no response fails with 503, and the next one succeeds', async () => {
   const { config, pool } = shop.context;
   const shortTimeoutServer = await startServer(
     createContext({ config: { ...config, databaseQueryTimeoutMs: QUERY_TIMEOUT_MS, logLevel: 'silent' } }),

@@ -4,7 +4,7 @@ import { addVectors, divideRange, formatPoint, getBounds, projectPoint } from '.
 import { drawDecal, joinMarkup, mergeShapes } from './solids.js';
 import { renderText } from './text.js';
 
-const PICTURE_SIZE = 800;
+const IMAGE_SIZE = 800;
 const EDGE_WIDTH = 1.3;
 const DIMENSION_COLOR = '#5B12A8';
 const TINT_CHANNELS = [104, 74, 160];
@@ -38,12 +38,12 @@ function fitShapes(shapes, [x, y, width, height]) {
 }
 
 function renderSvg(shapes, margin) {
-  const size = PICTURE_SIZE - 2 * margin;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE_SIZE}" height="${PICTURE_SIZE}" viewBox="0 0 ${PICTURE_SIZE} ${PICTURE_SIZE}">${fitShapes(shapes, [margin, margin, size, size])}</svg>`;
+  const size = IMAGE_SIZE - 2 * margin;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE}" height="${IMAGE_SIZE}" viewBox="0 0 ${IMAGE_SIZE} ${IMAGE_SIZE}">${fitShapes(shapes, [margin, margin, size, size])}</svg>`;
 }
 
 /** Returns a square SVG document of `shapes` with a floor shadow on a transparent background. */
-export function renderPicture(shapes) {
+export function renderIllustration(shapes) {
   const { markup, points } = mergeShapes(shapes);
   return renderSvg([drawShadow(points), { markup: renderGradients(markup) + markup, points }], 72);
 }
