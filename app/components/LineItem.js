@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Fragment, memo } from 'react';
 import { createStyles } from '../theme/theme.js';
 import { ProductImage } from './ProductImage.js';
@@ -43,7 +43,7 @@ export function LineItem({ line, children }) {
           </Text>
           {isPriced && (
             <Text variant="bodyStrong" style={styles.lineTotal}>
-              {formatPence(line.unitExVatPence * line.qty)}
+              {formatPence(calculateLineNet(line))}
             </Text>
           )}
         </Row>

@@ -2,7 +2,7 @@
  * A VAT breakdown is the `[{ vatRate, netPence, vatPence }]` of `calculateVatBreakdown`.
  * `invoices` is an order's invoice followed by its credit notes, and is empty before the order is invoiced.
  */
-import { addVat } from '../platform/money.js';
+import { addVat, calculateLineNet } from '../platform/money.js';
 
 export const INVOICE_KIND_LABELS = { invoice: 'VAT invoice', creditNote: 'Credit note' };
 
@@ -47,7 +47,7 @@ export function listCreditableLines(invoices) {
       .filter(({ lines }) => lines[0].lineId === lineId)
       .flatMap((creditNote) => creditNote.vatBreakdown);
     return Math.min(
-      addVat(unitExVatPence * qty, vatRate) - sumGrossPence(lineCredits),
+      addVat(calculateLineNet({ unitExVatPence, qty }), vatRate) - sumGrossPence(lineCredits),
       sumGrossPence(uncreditedBreakdown.filter((rate) => rate.vatRate === vatRate)),
     );
   };

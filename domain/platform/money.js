@@ -8,6 +8,11 @@ export function calculateVat(netPence, vatRate) {
   return Math.floor((netPence * basisPoints + BASIS_POINTS_PER_UNIT / 2) / BASIS_POINTS_PER_UNIT);
 }
 
+/** Returns a priced line's amount ex VAT. */
+export function calculateLineNet({ unitExVatPence, qty }) {
+  return unitExVatPence * qty;
+}
+
 export function addVat(netPence, vatRate) {
   return netPence + calculateVat(netPence, vatRate);
 }
@@ -19,7 +24,10 @@ export function addVat(netPence, vatRate) {
 export function calculateVatBreakdown(lines, deliveryPence) {
   const netPenceByRate = new Map();
   for (const { vatRate, unitExVatPence, qty } of lines) {
-    netPenceByRate.set(vatRate, (netPenceByRate.get(vatRate) ?? 0) + unitExVatPence * qty);
+    netPenceByRate.set(
+      vatRate,
+      (netPenceByRate.get(vatRate) ?? 0) + calculateLineNet({ unitExVatPence, qty }),
+    );
   }
   return [...netPenceByRate]
     .sort(([leftRate], [rightRate]) => rightRate - leftRate)
@@ -30,7 +38,7 @@ export function calculateVatBreakdown(lines, deliveryPence) {
 }
 
 export function calculateSubtotal(lines) {
-  return lines.reduce((sum, line) => sum + line.unitExVatPence * line.qty, 0);
+  return lines.reduce((sum, line) => sum + calculateLineNet(line), 0);
 }
 
 /** Returns `{ subtotal, delivery, vat, total }` in pence for lines of `{ unitExVatPence, qty, vatRate }`. */

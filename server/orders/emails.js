@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import {
   isAwaitingLeaseDecision,
@@ -14,7 +14,7 @@ const CLOSING = 'The order and its documents are in the Hob & Hatch app, under A
 
 function describeLine({ qty, title, sku, selections, unitExVatPence }) {
   return [
-    `${qty} × ${title} (${sku}): ${formatPence(unitExVatPence * qty)} ex VAT`,
+    `${qty} × ${title} (${sku}): ${formatPence(calculateLineNet({ unitExVatPence, qty }))} ex VAT`,
     ...groupSelectionLabels(selections).map(({ optionName, labels }) => `    ${optionName}: ${labels}`),
   ].join('\n');
 }

@@ -1,5 +1,5 @@
 import { formatVatRate, listChargedLines, sumGrossPence } from '@hobandhatch/domain/orders/invoices.js';
-import { calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineNet, calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
 
@@ -33,7 +33,7 @@ function buildLineRow({ title, sku, selections = [], qty, unitExVatPence, vatRat
     String(qty),
     formatPence(unitExVatPence),
     formatVatRate(vatRate),
-    formatPence(unitExVatPence * qty),
+    formatPence(calculateLineNet({ unitExVatPence, qty })),
   ];
   return buildRow(description, 'body', numbers);
 }

@@ -1,4 +1,4 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { DetailList } from './content.js';
 import { Table } from './lists.js';
@@ -16,7 +16,7 @@ export function LineDescription({ line }) {
 }
 
 function formatLineAmount({ unitExVatPence }, qty) {
-  return unitExVatPence == null ? 'Not priced' : formatPence(unitExVatPence * qty);
+  return unitExVatPence == null ? 'Not priced' : formatPence(calculateLineNet({ unitExVatPence, qty }));
 }
 
 const LINE_COLUMNS = [

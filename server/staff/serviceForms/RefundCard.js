@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { listCreditableLines } from '@hobandhatch/domain/orders/invoices.js';
-import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { addVat, calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Card, Notice } from '../components/content.js';
 import { CollapsedForm, Form } from '../components/forms.js';
@@ -17,7 +17,7 @@ export function RefundCard({ form: { id, kind, line, qty }, order, invoices }) {
   )?.remainingPence;
   if (!remainingPence) return html`<${Notice}>There is nothing to refund for this item.<//>`;
 
-  const paidPence = addVat(line.unitExVatPence * qty, line.vatRate);
+  const paidPence = addVat(calculateLineNet({ ...line, qty }), line.vatRate);
   const verb = creditAction === 'credit' ? 'Credit' : 'Refund';
   const formProps = { action: `/staff/forms/${id}/refund`, submitLabel: `${verb} and close` };
   const amountField = html`<${PoundsField}

@@ -1,3 +1,4 @@
+import { calculateLineNet } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../../components/Button.js';
 import { Price } from '../../../components/Price.js';
 import { Row, Stack } from '../../../components/Stack.js';
@@ -11,7 +12,7 @@ function RunningTotal({ line: { unitExVatPence, qty, vatRate } }) {
   return (
     <Stack testID="running-total" aria-live="polite" gap="xxs" style={styles.total}>
       {qty > 1 && <Text variant="captionStrong">Total for {qty}</Text>}
-      <Price exVatPence={unitExVatPence * qty} vatRate={vatRate} />
+      <Price exVatPence={calculateLineNet({ unitExVatPence, qty })} vatRate={vatRate} />
     </Stack>
   );
 }
