@@ -1,8 +1,6 @@
 /** Building blocks for resources that belong to the signed-in account. Their cache keys carry its id. */
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useSessionStore, useUser } from '../stores/sessionStore.js';
 import { api } from './client.js';
 import { ACCOUNT_QUERY_SCOPE, queryClient } from './queryClient.js';
@@ -46,18 +44,4 @@ export function useAccountListQuery({ path, params, ...options }) {
       ...options,
     }),
   );
-}
-
-/** A mutation that POSTs its variables to `path`. Retries share one idempotency key until one succeeds. */
-export function useIdempotentMutation({ path, ...options }) {
-  const idempotencyKeyRef = useRef(null);
-  return useMutation({
-    ...options,
-    async mutationFn(body) {
-      idempotencyKeyRef.current ??= randomUUID();
-      const resource = await api.post(path, body, { idempotencyKey: idempotencyKeyRef.current });
-      idempotencyKeyRef.current = null;
-      return resource;
-    },
-  });
 }

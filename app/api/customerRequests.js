@@ -1,3 +1,4 @@
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useMutation } from '@tanstack/react-query';
 import {
   getAccountQueryKey,
@@ -7,6 +8,7 @@ import {
 } from './accountQueries.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
+import { useIdempotentMutation } from './useIdempotentMutation.js';
 
 /** Building blocks for quotes, lease requests and service forms. `path` is the collection's API path. */
 
@@ -27,9 +29,27 @@ export function useRequestQuery(path, id) {
 }
 
 /** Stores a request that the server has just created or changed. */
-export function cacheRequest(path, request) {
+function cacheRequest(path, request) {
   queryClient.setQueryData(getAccountQueryKey([path, request.id]), request);
   invalidateAccountQueries([path, 'list']);
+}
+
+/** A request for other goods is a new request, even while the outcome of an earlier one is unknown. */
+function getGoodsFingerprint({ quoteId, lines }) {
+  return quoteId ?? (lines && JSON.stringify(lines.map(getLineKey)));
+}
+
+/** A mutation that creates a request exactly once. `options` are those of `useIdempotentMutation`. */
+export function useCreateRequestMutation(path, { onSuccess, ...options } = {}) {
+  return useIdempotentMutation({
+    ...options,
+    path,
+    getFingerprint: getGoodsFingerprint,
+    onSuccess(request) {
+      cacheRequest(path, request);
+      onSuccess?.(request);
+    },
+  });
 }
 
 /** A mutation that posts `action` for the request `id`. After a failure the request is read again. */

@@ -1,8 +1,7 @@
 import { removePurchasedLines } from '../stores/basketStore.js';
 import { resetCheckoutChoice } from '../stores/checkoutStore.js';
-import { useIdempotentMutation } from './accountQueries.js';
 import {
-  cacheRequest,
+  useCreateRequestMutation,
   useRequestActionMutation,
   useRequestListQuery,
   useRequestQuery,
@@ -19,13 +18,12 @@ export function useLeaseQuery(leaseId) {
 }
 
 function finishLeaseRequest(lease) {
-  cacheRequest(PATH, lease);
   resetCheckoutChoice();
   removePurchasedLines({ id: lease.orderId, lines: lease.lines, quoteId: lease.quoteId });
 }
 
 export function useCreateLeaseMutation() {
-  return useIdempotentMutation({ path: PATH, onSuccess: finishLeaseRequest });
+  return useCreateRequestMutation(PATH, { onSuccess: finishLeaseRequest });
 }
 
 export function useWithdrawLeaseMutation(leaseId) {

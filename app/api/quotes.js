@@ -1,6 +1,5 @@
-import { useIdempotentMutation } from './accountQueries.js';
 import {
-  cacheRequest,
+  useCreateRequestMutation,
   useRequestActionMutation,
   useRequestListQuery,
   useRequestQuery,
@@ -17,7 +16,7 @@ export function useQuoteQuery(quoteId) {
 }
 
 export function useCreateQuoteMutation() {
-  return useIdempotentMutation({ path: PATH, onSuccess: (quote) => cacheRequest(PATH, quote) });
+  return useCreateRequestMutation(PATH);
 }
 
 export function useAcceptQuoteMutation(quoteId) {

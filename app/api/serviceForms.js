@@ -1,7 +1,7 @@
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
+import { getFormScope } from '../stores/formDraftStore.js';
 import { useAccountQuery } from './accountQueries.js';
-import { api } from './client.js';
-import { cacheRequest, useRequestListQuery, useRequestQuery } from './customerRequests.js';
+import { useCreateRequestMutation, useRequestListQuery, useRequestQuery } from './customerRequests.js';
 
 const PATH = '/forms';
 
@@ -27,14 +27,6 @@ export function useOrderFormsQuery(order) {
   });
 }
 
-/** The caller supplies `idempotencyKey`, which is stored with the draft and so survives a restart. */
-export function useCreateServiceFormMutation(options) {
-  return useMutation({
-    ...options,
-    async mutationFn({ idempotencyKey, ...body }) {
-      const form = await api.post(PATH, body, { idempotencyKey });
-      cacheRequest(PATH, form);
-      return form;
-    },
-  });
+export function useCreateServiceFormMutation(orderId, options) {
+  return useCreateRequestMutation(PATH, { ...options, scope: getFormScope(orderId) });
 }

@@ -2,8 +2,12 @@
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
-import { randomUUID } from 'expo-crypto';
-import { getCheckoutDraft, updateCheckoutDraft } from '../stores/checkoutStore.js';
+import { getCheckoutDraft, getOrderScope, updateCheckoutDraft } from '../stores/checkoutStore.js';
+import {
+  findIdempotencyRecord,
+  obtainIdempotencyKey,
+  releaseIdempotencyKey,
+} from '../stores/idempotencyKeyStore.js';
 import { flushBasketEdits } from '../api/basketSync.js';
 import { api } from '../api/client.js';
 
@@ -26,24 +30,19 @@ export function isOrderPlaced(order) {
   return Boolean(order) && order.status !== 'cancelled' && !isAwaitingOnlinePayment(order);
 }
 
-/** Stores the idempotency key as the draft's `requestName`, then posts. The same `fingerprint` reuses the key. */
-export async function postWithStoredKey(sourceId, requestName, { path, body, fingerprint }) {
-  const storedRequest = getCheckoutDraft(sourceId)[requestName];
-  const key = storedRequest?.fingerprint === fingerprint ? storedRequest.key : randomUUID();
-  await updateCheckoutDraft(sourceId, { [requestName]: { key, fingerprint } });
-  return api.post(path, body, { idempotencyKey: key });
-}
-
-function recordCreatedOrder(sourceId, order, orderFingerprint) {
-  return updateCheckoutDraft(sourceId, { orderId: order.id, orderFingerprint, orderRequest: null });
+async function recordCreatedOrder(sourceId, order, orderFingerprint) {
+  await updateCheckoutDraft(sourceId, { orderId: order.id, orderFingerprint });
+  releaseIdempotencyKey(getOrderScope(sourceId));
 }
 
 async function fetchCheckoutOrders(source) {
   const { sourceId } = source;
-  const { orderId = source.orderId, orderRequest } = getCheckoutDraft(sourceId);
+  const { orderId = source.orderId } = getCheckoutDraft(sourceId);
+  const findOrderRequest = () => findIdempotencyRecord(getOrderScope(sourceId));
+  const orderRequest = findOrderRequest();
   const orders = await api.get('/checkout', { params: { orderId, idempotencyKey: orderRequest?.key } });
   const isResponseLost = orders.order && orders.order.id !== orderId;
-  if (isResponseLost && orderRequest && getCheckoutDraft(sourceId).orderRequest === orderRequest) {
+  if (isResponseLost && orderRequest && findOrderRequest() === orderRequest) {
     await recordCreatedOrder(sourceId, orders.order, orderRequest.fingerprint);
   }
   return orders;
@@ -91,11 +90,10 @@ export async function obtainOrder(sourceId, checkout, draftOrder) {
   await flushBasketEdits().catch((error) => {
     if (!error.isRefusal) throw error;
   });
-  const order = await postWithStoredKey(sourceId, 'orderRequest', {
-    path: '/orders',
-    body: checkout.body,
-    fingerprint,
-  });
+  const idempotencyKey = await obtainIdempotencyKey(getOrderScope(sourceId), fingerprint);
+  // After a restart, `recoverDrafts` looks for the order of each stored draft.
+  await updateCheckoutDraft(sourceId, {});
+  const order = await api.post('/orders', checkout.body, { idempotencyKey });
   await recordCreatedOrder(sourceId, order, fingerprint);
   return order;
 }

@@ -1,8 +1,8 @@
 /** Each export resolves to the API's `{ status, order? }` for the attempt, and rejects on a decline. */
-import { markOrderUnreported } from '../stores/checkoutStore.js';
+import { getPaymentScope, markOrderUnreported } from '../stores/checkoutStore.js';
+import { obtainIdempotencyKey } from '../stores/idempotencyKeyStore.js';
 import { addCard } from './addCard.js';
 import { api } from '../api/client.js';
-import { postWithStoredKey } from './draftOrder.js';
 import { getReturnUrl, runPaymentPage } from './paymentPage.js';
 
 const CANCELLED_RESULT = { status: 'cancelled' };
@@ -22,14 +22,12 @@ export async function completeAttempt(order, attempt, onStep) {
   return (await runPaymentPage(attempt, () => confirmAttempt(order), onStep)) ?? cancelAttempt(order);
 }
 
-function postAttempt({ sourceId, order }, body) {
+async function postAttempt({ sourceId, order }, body) {
   // The previous attempt is part of the fingerprint: a retry keeps its key, and a try after a result gets a new one.
   const instrumentId = body.cardId ?? body.token?.transactionIdentifier ?? body.method;
-  return postWithStoredKey(sourceId, 'payRequest', {
-    path: `/orders/${order.id}/pay`,
-    body: { ...body, returnUrl: getReturnUrl() },
-    fingerprint: JSON.stringify([order.id, order.latestPaymentAttempt?.id, instrumentId]),
-  });
+  const fingerprint = JSON.stringify([order.id, order.latestPaymentAttempt?.id, instrumentId]);
+  const idempotencyKey = await obtainIdempotencyKey(getPaymentScope(sourceId), fingerprint);
+  return api.post(`/orders/${order.id}/pay`, { ...body, returnUrl: getReturnUrl() }, { idempotencyKey });
 }
 
 async function startCardAttempt(payment) {

@@ -1,8 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { navigationRef } from '../services/rootNavigation.js';
-import { assignBasketOwner, useBasketStore } from '../stores/basketStore.js';
-import { assignCheckoutOwner } from '../stores/checkoutStore.js';
-import { subscribeToAccountChange, useSessionStore } from '../stores/sessionStore.js';
+import { useBasketStore } from '../stores/basketStore.js';
+import { subscribeToAccountChange } from '../stores/sessionStore.js';
 import { refreshBasket, scheduleBasketFlush } from '../api/basketSync.js';
 import { recoverDrafts } from './recoverDrafts.js';
 
@@ -11,16 +10,10 @@ export function refreshPurchaseState() {
   return refreshBasket();
 }
 
-function applySession(session) {
-  assignBasketOwner(session);
-  assignCheckoutOwner(session);
-  refreshPurchaseState();
-}
-
 /** Keeps the basket and unfinished purchases in step with the session and the server. */
 export function startPurchaseSync() {
-  applySession(useSessionStore.getState());
-  subscribeToAccountChange(applySession);
+  refreshPurchaseState();
+  subscribeToAccountChange(refreshPurchaseState);
   navigationRef.addListener('ready', recoverDrafts);
   focusManager.subscribe((isFocused) => isFocused && refreshPurchaseState());
   onlineManager.subscribe((isOnline) => isOnline && refreshPurchaseState());

@@ -37,6 +37,9 @@ export const useBasketStore = createPersistedStore({
   name: 'basket',
   // `retainedBasket` is the basket of an expired session, hidden until its owner signs in again.
   initialState: { ...GUEST_BASKET, retainedBasket: null },
+  isAccountOwned: true,
+  getExpiredState: ({ retainedBasket, ...basket }) => ({ ...GUEST_BASKET, retainedBasket: basket }),
+  getAdoptedState: adoptGuestBasket,
   isValid: (state) => isValidBasket(state) && (!state.retainedBasket || isValidBasket(state.retainedBasket)),
 });
 
@@ -118,22 +121,13 @@ export function removePurchasedLines(order) {
   useBasketStore.setState(({ lines }) => ({ version: 0, lines: deductLines(lines, order.lines) }));
 }
 
-/** Hands the basket to the session's `user`, or to a guest, by the sign-in and sign-out rules. */
-export function assignBasketOwner({ user, endReason }) {
-  const { retainedBasket, ...basket } = useBasketStore.getState();
-  if (basket.ownerId === (user?.id ?? null)) return;
-  if (!user) {
-    useBasketStore.setState({ ...GUEST_BASKET, retainedBasket: endReason === 'expired' ? basket : null });
-    return;
-  }
+/** Merges a guest's lines into the basket of `ownerId`, which is the retained one if their session had expired. */
+function adoptGuestBasket({ lines, retainedBasket }, ownerId) {
   const accountBasket = {
     ...GUEST_BASKET,
-    ...(retainedBasket?.ownerId === user.id && retainedBasket),
-    ownerId: user.id,
+    ...(retainedBasket?.ownerId === ownerId && retainedBasket),
+    ownerId,
     retainedBasket: null,
   };
-  const hasGuestLines = basket.ownerId === null && basket.lines.length > 0;
-  useBasketStore.setState(
-    hasGuestLines ? recordEdit(accountBasket, { kind: 'merge', lines: basket.lines }) : accountBasket,
-  );
+  return lines.length > 0 ? recordEdit(accountBasket, { kind: 'merge', lines }) : accountBasket;
 }

@@ -1,22 +1,38 @@
 import { createPersistedStore } from './createPersistedStore.js';
+import { releaseIdempotencyKey, saveIdempotencyRecord } from './idempotencyKeyStore.js';
 
 const DEFAULT_CHOICE = { depotId: null, addressId: null, billingAddressId: null, poNumber: '' };
 
-const INITIAL_STATE = { ownerId: null, choice: DEFAULT_CHOICE, drafts: {}, unreportedOrderId: null };
-
 const isObject = (value) => typeof value === 'object' && value !== null;
+
+/** The scopes of a draft's two idempotency keys. */
+export const getOrderScope = (sourceId) => `order:${sourceId}`;
+export const getPaymentScope = (sourceId) => `payment:${sourceId}`;
+
+/** Version 1 kept the idempotency keys inside each draft. */
+async function migrateFromVersion1(state) {
+  const drafts = {};
+  for (const [sourceId, { orderRequest, payRequest, ...draft }] of Object.entries(state.drafts)) {
+    if (orderRequest) await saveIdempotencyRecord(getOrderScope(sourceId), orderRequest);
+    if (payRequest) await saveIdempotencyRecord(getPaymentScope(sourceId), payRequest);
+    drafts[sourceId] = draft;
+  }
+  return { ...state, drafts };
+}
 
 /**
  * What checkout must remember across a restart.
  * - `choice` is the PO number and the fulfilment: collection when it has a `depotId`, else delivery.
  * - `drafts` maps a source, which is 'basket' or the id of a quote or order, to its unfinished purchase:
- *   `{ orderId?, orderFingerprint?, orderRequest?, payRequest? }`. A request is `{ key, fingerprint }`, stored
- *   before it is sent. A fingerprint is text that is equal exactly when two requests mean the same.
+ *   `{ orderId?, orderFingerprint? }`. It is stored before the order is requested.
  * - `unreportedOrderId` is the order of the last payment, until the customer has seen its result.
  */
 export const useCheckoutStore = createPersistedStore({
   name: 'checkout',
-  initialState: INITIAL_STATE,
+  version: 2,
+  migrate: migrateFromVersion1,
+  initialState: { choice: DEFAULT_CHOICE, drafts: {}, unreportedOrderId: null },
+  isAccountOwned: true,
   isValid: ({ choice, drafts }) =>
     isObject(drafts) && typeof choice?.poNumber === 'string' && Object.values(drafts).every(isObject),
 });
@@ -48,6 +64,8 @@ export function updateCheckoutDraft(sourceId, changes) {
 export function deleteCheckoutDraft(sourceId) {
   const { [sourceId]: deletedDraft, ...drafts } = useCheckoutStore.getState().drafts;
   useCheckoutStore.setState({ drafts });
+  releaseIdempotencyKey(getOrderScope(sourceId));
+  releaseIdempotencyKey(getPaymentScope(sourceId));
 }
 
 export function deleteOrderDrafts(orderId) {
@@ -67,14 +85,4 @@ export function isOrderUnreported(orderId) {
 
 export function markOrderReported(orderId) {
   if (isOrderUnreported(orderId)) useCheckoutStore.setState({ unreportedOrderId: null });
-}
-
-/** The state survives an expired session for the same account only. A guest's depot survives signing in. */
-export function assignCheckoutOwner({ user, endReason }) {
-  const { ownerId, choice } = useCheckoutStore.getState();
-  if (user && user.id !== ownerId) {
-    const guestChoice = { ...DEFAULT_CHOICE, depotId: choice.depotId };
-    useCheckoutStore.setState({ ...INITIAL_STATE, ownerId: user.id, choice: guestChoice });
-  }
-  if (ownerId && endReason === 'signedOut') useCheckoutStore.setState(INITIAL_STATE);
 }

@@ -1,9 +1,7 @@
 import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { createPersistedStore } from './createPersistedStore.js';
-import { subscribeToAccountChange, useSessionStore } from './sessionStore.js';
 
 const MAX_DRAFTS = 20;
-const NO_DRAFTS = { drafts: [], ownerId: null };
 
 const isIndex = (value) => Number.isInteger(value) && value >= 0;
 
@@ -13,18 +11,13 @@ function isValidDraft(draft) {
 
 /**
  * The configurator's unfinished work, most recent first: one `{ productId, selections, stepIndex, furthestIndex }`
- * per product. `ownerId` is the last account that saved one. They are deleted when it signs out or another signs in.
+ * per product.
  */
 const useDraftStore = createPersistedStore({
   name: 'drafts',
-  initialState: NO_DRAFTS,
+  initialState: { drafts: [] },
+  isAccountOwned: true,
   isValid: ({ drafts }) => Array.isArray(drafts) && drafts.every(isValidDraft),
-});
-
-subscribeToAccountChange(({ user, endReason }) => {
-  const { ownerId } = useDraftStore.getState();
-  const isOtherAccount = user && ownerId && user.id !== ownerId;
-  if (endReason === 'signedOut' || isOtherAccount) useDraftStore.setState(NO_DRAFTS);
 });
 
 function listOtherDrafts(productId) {
@@ -36,10 +29,7 @@ export function findConfiguratorDraft(productId) {
 }
 
 export function saveConfiguratorDraft(draft) {
-  useDraftStore.setState(({ ownerId }) => ({
-    drafts: [draft, ...listOtherDrafts(draft.productId)].slice(0, MAX_DRAFTS),
-    ownerId: useSessionStore.getState().user?.id ?? ownerId,
-  }));
+  useDraftStore.setState({ drafts: [draft, ...listOtherDrafts(draft.productId)].slice(0, MAX_DRAFTS) });
 }
 
 export function deleteConfiguratorDraft(productId) {

@@ -1,13 +1,22 @@
-import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore.js';
-import { subscribeToAccountChange, useSessionStore } from './sessionStore.js';
+import { releaseIdempotencyKey, saveIdempotencyRecord } from './idempotencyKeyStore.js';
 
-const INITIAL_STATE = { ownerId: null, drafts: {} };
+/** Returns the scope of the idempotency key of a form about the order `orderId`. */
+export const getFormScope = (orderId) => `form:${orderId}`;
+
+/** Version 1 kept the idempotency key inside each draft. */
+async function migrateFromVersion1(state) {
+  const drafts = {};
+  for (const [orderId, { idempotencyKey, ...draft }] of Object.entries(state.drafts)) {
+    if (idempotencyKey) await saveIdempotencyRecord(getFormScope(orderId), { key: idempotencyKey });
+    drafts[orderId] = draft;
+  }
+  return { ...state, drafts };
+}
 
 function isValidDraft(draft) {
   return (
-    typeof draft?.idempotencyKey === 'string' &&
-    typeof draft.values?.description === 'string' &&
+    typeof draft?.values?.description === 'string' &&
     Array.isArray(draft.photos) &&
     draft.photos.every((photo) => typeof photo?.uri === 'string')
   );
@@ -15,11 +24,14 @@ function isValidDraft(draft) {
 
 /**
  * Unsent return and claim forms. `drafts` maps an order id to
- * `{ idempotencyKey, values, photos, isAwaitingPicker? }`. A photo is `{ id, uri, key? }`, with a `key` once it is uploaded.
+ * `{ values, photos, isAwaitingPicker? }`. A photo is `{ id, uri, key? }`, with a `key` once it is uploaded.
  */
 export const useFormDraftStore = createPersistedStore({
   name: 'formDrafts',
-  initialState: INITIAL_STATE,
+  version: 2,
+  migrate: migrateFromVersion1,
+  initialState: { drafts: {} },
+  isAccountOwned: true,
   isValid: ({ drafts }) => Boolean(drafts) && Object.values(drafts).every(isValidDraft),
 });
 
@@ -30,27 +42,13 @@ export function getFormDraft(orderId) {
 /** Merges `changes` into the order's draft, which it creates if necessary, and returns the draft. */
 export function saveFormDraft(orderId, changes) {
   const { drafts } = useFormDraftStore.getState();
-  const previousDraft = drafts[orderId] ?? {
-    idempotencyKey: randomUUID(),
-    values: { description: '' },
-    photos: [],
-  };
-  const draft = { ...previousDraft, ...changes };
-  useFormDraftStore.setState(({ ownerId }) => ({
-    ownerId: ownerId ?? useSessionStore.getState().user?.id,
-    drafts: { ...drafts, [orderId]: draft },
-  }));
+  const draft = { values: { description: '' }, photos: [], ...drafts[orderId], ...changes };
+  useFormDraftStore.setState({ drafts: { ...drafts, [orderId]: draft } });
   return draft;
 }
 
 export function deleteFormDraft(orderId) {
   const { [orderId]: deletedDraft, ...drafts } = useFormDraftStore.getState().drafts;
   useFormDraftStore.setState({ drafts });
+  releaseIdempotencyKey(getFormScope(orderId));
 }
-
-// Drafts outlive an expired session, for the same account only.
-subscribeToAccountChange(({ user, endReason }) => {
-  const { ownerId } = useFormDraftStore.getState();
-  const isOwnerGone = user ? user.id !== ownerId : endReason !== 'expired';
-  if (ownerId && isOwnerGone) useFormDraftStore.setState(INITIAL_STATE);
-});

@@ -1,4 +1,4 @@
-import { createPersistedStore } from './createPersistedStore.js';
+import { assignStoreOwners, createPersistedStore } from './createPersistedStore.js';
 
 /** Holds the profile. The token is kept out of it, because it belongs in the device's secure `tokenStore`. */
 export const useSessionStore = createPersistedStore({
@@ -20,12 +20,17 @@ export function getSessionToken() {
   return token;
 }
 
-/** Call after the stores are hydrated. A token without a profile, or the reverse, is no session. */
+/**
+ * Call after the stores are hydrated. A token without a profile, or the reverse, is no session.
+ * From then on, the account-owned stores follow the session.
+ */
 export async function restoreSession(deviceTokenStore) {
   tokenStore = deviceTokenStore;
   token = useSessionStore.getState().user ? await tokenStore.getToken().catch(() => null) : null;
   if (!token && useSessionStore.getState().user)
     useSessionStore.setState({ user: null, endReason: 'expired' });
+  assignStoreOwners(useSessionStore.getState());
+  subscribeToAccountChange(assignStoreOwners);
 }
 
 export async function startSession(session) {

@@ -1,5 +1,5 @@
 import { findConfiguratorDraft, saveConfiguratorDraft } from '../../app/stores/configuratorDraftStore.js';
-import { useSessionStore } from '../../app/stores/sessionStore.js';
+import { restoreSession, useSessionStore } from '../../app/stores/sessionStore.js';
 
 const DRAFT = {
   productId: 'suite',
@@ -11,6 +11,7 @@ const DRAFT = {
 const signIn = (id) => useSessionStore.setState({ user: { id, name: id }, endReason: null });
 const endSession = (endReason) => useSessionStore.setState({ user: null, endReason });
 
+beforeAll(() => restoreSession());
 afterEach(() => endSession('signedOut'));
 
 test("a guest's draft survives sign-in", () => {

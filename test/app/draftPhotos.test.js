@@ -10,8 +10,8 @@ import { api } from '../../app/api/client.js';
 import { pickDraftPhotos, recoverDraftPhotos } from '../../app/screens/serviceForms/draftPhotos.js';
 import { choosePhotos, takePhoto } from '../../app/screens/serviceForms/photoFiles.js';
 import { useFeedbackStore } from '../../app/stores/feedbackStore.js';
-import { getFormDraft, saveFormDraft, useFormDraftStore } from '../../app/stores/formDraftStore.js';
-import { useSessionStore } from '../../app/stores/sessionStore.js';
+import { getFormDraft, saveFormDraft } from '../../app/stores/formDraftStore.js';
+import { restoreSession, useSessionStore } from '../../app/stores/sessionStore.js';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-image-picker');
@@ -41,9 +41,11 @@ function createManipulatorContext(uri) {
 const buildPickerResult = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
 const waitForUploadCount = (count) => waitFor(() => expect(uploads).toHaveLength(count));
 
+beforeAll(() => restoreSession());
+
 beforeEach(() => {
   uploads = [];
-  useFormDraftStore.setState(useFormDraftStore.getInitialState());
+  useSessionStore.setState({ user: null, endReason: 'signedOut' });
   useSessionStore.setState({ user: { id: 'first-user' } });
   ImageManipulator.manipulate.mockImplementation(createManipulatorContext);
   const appendPart = jest.spyOn(FormData.prototype, 'append').mockImplementation();

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCreateServiceFormMutation } from '../../api/serviceForms.js';
@@ -16,8 +15,6 @@ function getBlankValues({ lines }) {
 
 function recoverDraft(orderId, error) {
   if (error.code === 'photos_missing') clearPhotoKeys(orderId, error.details.photoKeys);
-  // The customer is told that the earlier attempt arrived, so sending again is a deliberate second form.
-  if (error.code === 'idempotency_key_reused') saveFormDraft(orderId, { idempotencyKey: randomUUID() });
 }
 
 /**
@@ -31,7 +28,7 @@ export function useServiceFormDraft(order, initialKind) {
     defaultValues: { ...getBlankValues(order), ...getFormDraft(orderId)?.values, ...kindValue },
   });
   const draftPhotos = useFormDraftStore((state) => state.drafts[orderId]?.photos);
-  const mutation = useCreateServiceFormMutation({
+  const mutation = useCreateServiceFormMutation(orderId, {
     onSuccess: () => deleteFormDraft(orderId),
     onError: (error) => recoverDraft(orderId, error),
   });
@@ -51,11 +48,8 @@ export function useServiceFormDraft(order, initialKind) {
     return pickDraftPhotos(orderId, openPicker);
   };
   const sendForm = (values, options) => {
-    const { idempotencyKey, photos } = saveFormDraft(orderId, { values });
-    mutation.mutate(
-      { ...values, orderId, photoKeys: photos.map((photo) => photo.key), idempotencyKey },
-      options,
-    );
+    const { photos } = saveFormDraft(orderId, { values });
+    mutation.mutate({ ...values, orderId, photoKeys: photos.map((photo) => photo.key) }, options);
   };
   const discardDraft = () => {
     form.reset({ ...getBlankValues(order), ...kindValue });
