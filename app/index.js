@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App.js';
 import { applePay } from './device/applePay.js';
 import { createDepotMap } from './device/createDepotMap.js';
+import { deviceAuthentication } from './device/deviceAuthentication.js';
 import { pdf } from './device/pdf.js';
 import { pushService } from './device/pushService.js';
 import { shareLink } from './device/shareLink.js';
@@ -13,6 +14,7 @@ const services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
   applePay,
   DepotMap: createDepotMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  deviceAuthentication,
   pdf,
   pushService,
   shareLink,

@@ -6,6 +6,7 @@ import { applePay } from './standIns/applePay.js';
 import { configureBarcodeDecoder } from './standIns/barcodeDecoder.js';
 import { createPushServiceFake } from './standIns/createPushServiceFake.js';
 import { DepotMap } from './standIns/DepotMap.js';
+import { deviceAuthentication } from './standIns/deviceAuthentication.js';
 import { pdf } from './standIns/pdf.js';
 import { shareLink } from './standIns/shareLink.js';
 import { speech } from './standIns/speech.js';
@@ -19,7 +20,17 @@ const outboxUrl = globalThis.HOB_AND_HATCH_OUTBOX_URL ?? process.env.EXPO_PUBLIC
 enableScreens();
 configureBarcodeDecoder();
 const pushService = createPushServiceFake(outboxUrl);
-const services = { apiUrl, applePay, DepotMap, pdf, pushService, shareLink, speech, tokenStore };
+const services = {
+  apiUrl,
+  applePay,
+  DepotMap,
+  deviceAuthentication,
+  pdf,
+  pushService,
+  shareLink,
+  speech,
+  tokenStore,
+};
 
 // A payment popup ends on this path, and only has to notify the window that opened it.
 if (globalThis.location.pathname === '/payment-return') maybeCompleteAuthSession();

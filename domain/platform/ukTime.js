@@ -19,7 +19,7 @@ export function formatDate(value) {
 }
 
 export function formatWeekdayDate(value) {
-  return toUkTime(value).toFormat('cccc d MMMM');
+  return toUkTime(value).toFormat('EEEE d MMMM');
 }
 
 export function formatDateTime(value) {

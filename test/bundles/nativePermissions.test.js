@@ -10,7 +10,8 @@ const output = await runExpo('app', ['config', '--type', 'introspect', '--json']
   environment: RELEASE_ENVIRONMENT,
   isQuiet: true,
 });
-const { ios, android } = JSON.parse(output)._internal.modResults;
+const config = JSON.parse(output);
+const { ios, android } = config._internal.modResults;
 
 /** Gradle merges these into the app's manifest. */
 function listLibraryPermissions() {
@@ -24,13 +25,15 @@ function listLibraryPermissions() {
     .map(([, name]) => name);
 }
 
-test('iOS asks for the camera, photos and location in use, each with its own explanation', () => {
+test('iOS has a purpose string for each protected API that the app or its libraries link', () => {
   // A build phase of expo-dev-client removes its local network key from release builds.
   const { NSLocalNetworkUsageDescription, ...releaseInfo } = ios.infoPlist;
   const usageKeys = Object.keys(releaseInfo).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), [
     'NSCameraUsageDescription',
+    'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of usageKeys) assert.match(ios.infoPlist[key], /^Hob & Hatch /);
@@ -52,10 +55,25 @@ test('Android declares only the permissions that the app uses', () => {
     'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'WAKE_LOCK',
     // expo-image-picker needs it to take a photo on Android 9 and older.
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('iOS adopts the scene life cycle', () => {
+  const [scene] =
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
+test('both platforms take their build number from the version and APP_BUILD_REVISION', () => {
+  const parts = [...config.version.split('.'), RELEASE_ENVIRONMENT.APP_BUILD_REVISION];
+  const expectedBuildNumber = Number(parts.map((part) => part.padStart(2, '0')).join(''));
+  assert.equal(ios.infoPlist.CFBundleVersion, String(expectedBuildNumber));
+  assert.equal(config.android.versionCode, expectedBuildNumber);
 });
 
 test('universal links and Apple Pay are in the iOS entitlements', () => {
