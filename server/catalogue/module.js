@@ -7,12 +7,13 @@ import { offerJobs } from './offers/jobs.js';
 import { offerRoutes } from './offers/routes.js';
 import { catalogueRoutes } from './search/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
+import { stockErrors } from './stock/errors.js';
 import { wishlistErrors } from './wishlist/errors.js';
 import { wishlistRoutes } from './wishlist/routes.js';
 
 export const catalogueModule = {
   routes: [...catalogueRoutes, ...configurationRoutes, ...wishlistRoutes, ...sharingRoutes, ...offerRoutes],
   jobs: [...catalogueImportJobs, ...offerJobs],
-  errors: { ...configurationErrors, ...wishlistErrors, ...offerErrors },
+  errors: { ...configurationErrors, ...wishlistErrors, ...offerErrors, ...stockErrors },
   erasureStep: catalogueErasure,
 };
