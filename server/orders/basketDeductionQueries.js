@@ -1,14 +1,17 @@
 import { queryRows } from '../platform/database/query.js';
 import { IS_AWAITING_ONLINE_PAYMENT } from './conditions.js';
+import { ORDER_LINES_EXPRESSION } from './lines/queries.js';
+
+const IS_FROM_BASKET = `quote_id IS NULL AND NOT is_buy_now AND status <> 'cancelled'`;
 
 /** Returns the user's placed orders from the basket that were not deducted yet, and marks them with `version`. */
 export function claimUndeductedOrders(transaction, userId, version) {
   return queryRows(
     transaction,
     `UPDATE orders SET deducted_basket_version = $2
-     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled' AND deducted_basket_version IS NULL
+     WHERE user_id = $1 AND ${IS_FROM_BASKET} AND deducted_basket_version IS NULL
        AND NOT ${IS_AWAITING_ONLINE_PAYMENT}
-     RETURNING lines`,
+     RETURNING ${ORDER_LINES_EXPRESSION} AS lines`,
     [userId, version],
   );
 }
@@ -17,8 +20,8 @@ export function claimUndeductedOrders(transaction, userId, version) {
 export function listUndeductedOrders(database, userId, version) {
   return queryRows(
     database,
-    `SELECT id, number, status, payment_method AS "paymentMethod", lines FROM orders
-     WHERE user_id = $1 AND quote_id IS NULL AND status <> 'cancelled'
+    `SELECT id, number, status, payment_method AS "paymentMethod", ${ORDER_LINES_EXPRESSION} AS lines FROM orders
+     WHERE user_id = $1 AND ${IS_FROM_BASKET}
        AND (deducted_basket_version IS NULL OR deducted_basket_version > $2)`,
     [userId, version],
   );

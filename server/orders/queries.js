@@ -2,18 +2,20 @@ import { queryRow, queryRows } from '../platform/database/query.js';
 import { ORDER_INVOICES_EXPRESSION } from './invoices/queries.js';
 import { buildEventsExpression, INSERT_STATUS_EVENT } from '../platform/statusEvents/queries.js';
 import { buildPageClause } from '../platform/database/keysetPage.js';
+import { LATEST_ATTEMPT_EXPRESSION } from './latestAttemptExpression.js';
+import { ORDER_LINES_EXPRESSION } from './lines/queries.js';
 
-const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", orders.status, lines, fulfilment,
+const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", orders.status, fulfilment,
+  ${ORDER_LINES_EXPRESSION} AS lines,
   delivery_address ->> 'id' AS "addressId", depot ->> 'id' AS "depotId", delivery_address AS "deliveryAddress", depot,
   billing_address AS "billingAddress", payment_method AS "paymentMethod", po_number AS "poNumber", quote_id AS "quoteId",
   json_build_object('subtotal', subtotal_pence, 'delivery', delivery_pence, 'vat', vat_pence, 'total', total_pence) AS totals,
-  estimated_arrival_date AS "estimatedArrivalDate", payment_deadline AS "paymentDeadline", orders.created_at AS "createdAt"`;
+  estimated_arrival_date AS "estimatedArrivalDate", payment_deadline AS "paymentDeadline", orders.created_at AS "createdAt",
+  buyer, customer_reference AS "customerReference", requested_delivery_date AS "requestedDeliveryDate",
+  site_warnings AS "siteWarnings", picking_notes AS "pickingNotes", is_buy_now AS "isBuyNow"`;
 
 const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('orders.id')} AS events,
-  (SELECT json_build_object('id', id, 'method', method, 'status', status, 'cardBrand', card_brand,
-     'cardLast4', card_last4, 'actionUrl', action_url, 'declineReason', decline_reason, 'createdAt', created_at,
-     'isApplicationOpen', is_application_open)
-   FROM payment_attempts WHERE order_id = orders.id ORDER BY sequence_number DESC LIMIT 1) AS "latestPaymentAttempt",
+  ${LATEST_ATTEMPT_EXPRESSION} AS "latestPaymentAttempt",
   (SELECT coalesce(json_agg(json_build_object('id', id, 'status', status, 'amountPence', amount_pence,
      'reason', reason, 'createdAt', created_at, 'completedAt', completed_at) ORDER BY sequence_number), '[]')
    FROM refunds WHERE order_id = orders.id) AS refunds,
@@ -49,8 +51,8 @@ export function listOrders(database, userId, { statuses, q, cursor, limit }) {
      WHERE user_id = $1
        AND ($4::text[] IS NULL OR status = ANY($4))
        AND ($5::text IS NULL OR EXISTS (
-         SELECT FROM jsonb_array_elements(lines) AS line
-         WHERE strpos(lower(concat_ws(' ', number, po_number, line ->> 'title', line ->> 'sku')), lower($5)) > 0
+         SELECT FROM order_lines WHERE order_id = orders.id
+           AND strpos(lower(concat_ws(' ', number, po_number, title, sku)), lower($5)) > 0
        ))
        AND ${buildPageClause({ table: 'orders', cursor: '$2', limit: '$3', scope: 'user_id = $1' })}`,
     [userId, cursor, limit + 1, statuses, q],

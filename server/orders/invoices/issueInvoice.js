@@ -1,5 +1,4 @@
 import { getAddressLines } from '@hobandhatch/domain/accounts/addresses.js';
-import { calculateVatBreakdown } from '@hobandhatch/domain/platform/money.js';
 import { insertInvoice } from './queries.js';
 
 /** The invoice gets its number when `transaction` commits. */
@@ -16,7 +15,6 @@ export function issueInvoice({ clock }, transaction, { order, customer, staffId 
         ...getAddressLines(depot ?? deliveryAddress),
       ],
     },
-    vatBreakdown: calculateVatBreakdown(order.lines, order.totals.delivery),
     staffId,
     issuedAt: clock.now(),
   });

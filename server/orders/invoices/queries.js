@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { ORDER_LINES_EXPRESSION } from '../lines/queries.js';
 
 const ISSUE_ORDER = 'kind DESC, length(invoices.number), invoices.number';
 
@@ -8,15 +9,15 @@ export const ORDER_INVOICES_EXPRESSION = `(SELECT coalesce(json_agg(json_build_o
     ORDER BY ${ISSUE_ORDER}), '[]')
   FROM invoices WHERE order_id = orders.id)`;
 
-export async function insertInvoice(transaction, { orderId, buyer, vatBreakdown, staffId, issuedAt }) {
+export async function insertInvoice(transaction, { orderId, buyer, staffId, issuedAt }) {
   await queryRow(
     transaction,
     `INSERT INTO invoices (kind, order_id, order_number, po_number, payment_method, lines, delivery_pence,
        total_pence, seller, buyer, vat_breakdown, staff_id, issued_at)
-     SELECT 'invoice', id, number, po_number, payment_method, lines, delivery_pence, total_pence,
-       (SELECT value FROM shop_settings WHERE section = 'seller'), $2, $3, $4, $5
+     SELECT 'invoice', id, number, po_number, payment_method, ${ORDER_LINES_EXPRESSION}, delivery_pence, total_pence,
+       (SELECT value FROM shop_settings WHERE section = 'seller'), $2, vat_breakdown, $3, $4
      FROM orders WHERE id = $1`,
-    [orderId, buyer, JSON.stringify(vatBreakdown), staffId, issuedAt],
+    [orderId, buyer, staffId, issuedAt],
   );
 }
 

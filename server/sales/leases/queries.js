@@ -1,11 +1,13 @@
 import { createRequestQueries } from '../customerRequests/queries.js';
 import { queryRow } from '../../platform/database/query.js';
+import { ORDER_LINES_EXPRESSION } from '../../orders/lines/queries.js';
 
 export const leaseQueries = createRequestQueries({
   table: 'lease_requests',
   joins: 'JOIN orders ON orders.id = order_id',
   columns: `coalesce(quote_id, order_id) AS "sourceRef", quote_id AS "quoteId", order_id AS "orderId",
-    orders.number AS "orderNumber", lines, total_pence AS "totalPence", term_months AS "termMonths",
+    orders.number AS "orderNumber", ${ORDER_LINES_EXPRESSION} AS lines, total_pence AS "totalPence",
+    term_months AS "termMonths",
     business_name AS "businessName", company_number AS "companyNumber", years_trading AS "yearsTrading"`,
 });
 

@@ -1,9 +1,10 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { IS_ON_ACCOUNT } from '../../orders/conditions.js';
+import { ORDER_LINES_EXPRESSION } from '../../orders/lines/queries.js';
 import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const SUMMARY_SELECT = `SELECT orders.id, number, status, payment_method AS "paymentMethod", po_number AS "poNumber",
-    lines, fulfilment, depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode,
+    ${ORDER_LINES_EXPRESSION} AS lines, fulfilment, depot ->> 'name' AS "depotName", delivery_address ->> 'postcode' AS postcode,
     total_pence AS "totalPence", orders.created_at AS "createdAt",
     (SELECT coalesce(company, name) FROM users WHERE id = user_id) AS "customerName"
   FROM orders`;
