@@ -1,12 +1,18 @@
-import { canTransitionOrder, isInvoicingTransition } from '@hobandhatch/domain/orders/orderStatus.js';
+import { canTransitionOrder, isAwaitingHandover, isInvoicingTransition } from '@hobandhatch/domain/orders/orderStatus.js';
 import { ApiError } from '../platform/http/ApiError.js';
 import { issueInvoice } from './invoices/issueInvoice.js';
 import { enqueueEmail } from '../platform/mail/jobs.js';
-import { releaseStock } from '../catalogue/stock/queries.js';
+import { assertGoodsOnHand, deductStock, releaseStock } from '../catalogue/stock/reservations.js';
 import { buildStatusEmail } from './emails.js';
 import { recordOrderStatus } from './queries.js';
 
-const RESERVATION_ENDING_STATUSES = ['dispatched', 'completed', 'cancelled'];
+/** What each status does to the reserved stock of an order that has not left. */
+const STOCK_OPERATIONS = {
+  readyToCollect: (transaction, { orderId }) => assertGoodsOnHand(transaction, orderId),
+  dispatched: deductStock,
+  completed: deductStock,
+  cancelled: releaseStock,
+};
 
 /**
  * The only way to change an order's status. `order` comes from `lockOrder` in the same `transaction`.
@@ -21,8 +27,8 @@ export async function changeOrderStatus(context, transaction, order, change) {
     ...change,
     createdAt: context.clock.now(),
   });
-  if (RESERVATION_ENDING_STATUSES.includes(status)) {
-    await releaseStock(transaction, { orderId: order.id, shouldDeductOnHand: status !== 'cancelled' });
+  if (isAwaitingHandover(order)) {
+    await STOCK_OPERATIONS[status]?.(transaction, { orderId: order.id, now: context.clock.now() });
   }
   if (isInvoicingTransition(order, status))
     await issueInvoice(context, transaction, { order, customer, staffId });

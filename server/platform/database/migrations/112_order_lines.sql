@@ -81,10 +81,6 @@ CREATE TABLE order_amendments (
   PRIMARY KEY (order_id, id)
 );
 
--- Units on hand go to the orders that reserved them first.
-ALTER TABLE stock_reservations ADD COLUMN sequence_number bigint GENERATED ALWAYS AS IDENTITY;
-CREATE INDEX stock_reservations_queue ON stock_reservations (product_id, location_id, sequence_number);
-
 ALTER TABLE service_forms
   ADD COLUMN restocked_quantity integer NOT NULL DEFAULT 0 CHECK (restocked_quantity BETWEEN 0 AND quantity);
 
