@@ -1,8 +1,10 @@
 import { isTransientError, isUnstorableTextError } from '../database/errors.js';
+import { OverloadError } from '../runtime/createWorkQueue.js';
 import { ApiError } from './ApiError.js';
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (error instanceof OverloadError) return new ApiError('server_busy', error.details);
   if (error.type === 'entity.too.large')
     return new ApiError('request_too_large', { limitBytes: error.limit });
   if (error.type === 'entity.parse.failed')

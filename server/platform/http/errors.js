@@ -5,6 +5,11 @@ export const requestErrors = {
   forbidden: { status: 403, message: "You don't have permission to do that." },
   not_found: { status: 404, message: "We couldn't find that." },
   idempotency_key_reused: { status: 409, message: 'This request was already sent with different details.' },
+  stale_form: {
+    status: 409,
+    message:
+      'This has changed since you opened the page, so nothing was saved. Check the latest details below, then try again.',
+  },
   request_too_large: {
     status: 413,
     message: ({ limitBytes }) => `That is too large. The limit is ${limitBytes / 2 ** 20} MB.`,
@@ -15,5 +20,9 @@ export const requestErrors = {
       `Too many ${action} attempts. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
   },
   internal_error: { status: 500, message: 'Something went wrong at our end. Please try again.' },
+  server_busy: {
+    status: 503,
+    message: ({ work, limit }) => `We can work on ${limit} ${work} at once. Please try again in a moment.`,
+  },
   service_unavailable: { status: 503, message: "We can't do that just now. Please try again in a moment." },
 };

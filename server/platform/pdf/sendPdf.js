@@ -1,13 +1,9 @@
-/**
- * Sends an invoice, credit note or quote. `content` has:
- * - `title`, `number`, `issuedAt` and `seller`, the section of the shop settings;
- * - `details`, which maps labels to text, and `parties`, a list of `{ heading, lines }`;
- * - `lines`, `deliveryPence` and `notes`, a list of paragraphs;
- * - optionally `vatBreakdown`, which is otherwise calculated from the lines, and `totalLabel`.
- */
-export async function sendPdf(response, content) {
-  // Loaded on first use, because PDFKit and the fonts would add to every start-up's time and memory.
-  const { renderPdf } = await import('./renderPdf.js');
-  const bytes = await renderPdf(content);
-  response.type('pdf').set('Content-Disposition', `inline; filename="${content.number}.pdf"`).send(bytes);
+import { getClientAddress } from '../http/clientAddress.js';
+import { renderPdf } from './renderPdf.js';
+
+/** Sends the document of `renderPdf`, named after `content.number`. */
+export async function sendPdf(response, content, templateUrl) {
+  const bytes = await renderPdf(content, templateUrl, getClientAddress({ request: response.req }));
+  const fileName = `${content.number.replace(/[^\w.-]+/g, '-')}.pdf`;
+  response.type('pdf').set('Content-Disposition', `inline; filename="${fileName}"`).send(bytes);
 }

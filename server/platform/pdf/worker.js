@@ -1,0 +1,25 @@
+/** The entry of the worker thread that `renderPdf` runs. */
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { PAGE_OPTIONS } from './layout.js';
+import { drawPageFooters } from './sections.js';
+
+export default async function renderDocument({ content, templateUrl }) {
+  const { drawDocument } = await import(templateUrl);
+  const pdf = new PDFDocument({
+    ...PAGE_OPTIONS,
+    font: null,
+    bufferPages: true,
+    lang: 'en-GB',
+    displayTitle: true,
+    info: {
+      Title: `${content.title} ${content.number}`,
+      Author: content.seller?.name ?? 'Hob & Hatch',
+      CreationDate: new Date(content.issuedAt),
+    },
+  });
+  await drawDocument(pdf, content);
+  drawPageFooters(pdf, content);
+  pdf.end();
+  return buffer(pdf);
+}

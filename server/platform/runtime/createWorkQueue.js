@@ -1,0 +1,38 @@
+import pLimit from 'p-limit';
+
+/** A work queue refused a task. `details` is `{ work, limit }`. */
+export class OverloadError extends Error {
+  constructor(details) {
+    super(`the queue of ${details.work} is at its limit of ${details.limit} tasks`);
+    this.details = details;
+  }
+}
+
+/**
+ * Returns `runTask(task, clientKey?)`, which runs `concurrency` tasks at once in this process, and refuses one at
+ * once when `maxTaskCount` are unfinished. `work` is the customer's word for the tasks.
+ * The tasks of one `clientKey` join the queue one at a time, so that a client's backlog does not delay another
+ * client, and `maxClientTaskCount` of them may be unfinished.
+ */
+export function createWorkQueue({ work, concurrency, maxTaskCount, maxClientTaskCount = maxTaskCount }) {
+  const limitConcurrency = pLimit(concurrency);
+  const clients = new Map();
+  let taskCount = 0;
+
+  return async function runTask(task, clientKey = Symbol()) {
+    const client = clients.get(clientKey) ?? { taskCount: 0, runInTurn: pLimit(1) };
+    if (taskCount >= maxTaskCount) throw new OverloadError({ work, limit: maxTaskCount });
+    if (client.taskCount >= maxClientTaskCount) throw new OverloadError({ work, limit: maxClientTaskCount });
+
+    clients.set(clientKey, client);
+    taskCount += 1;
+    client.taskCount += 1;
+    try {
+      return await client.runInTurn(() => limitConcurrency(task));
+    } finally {
+      taskCount -= 1;
+      client.taskCount -= 1;
+      if (client.taskCount === 0) clients.delete(clientKey);
+    }
+  };
+}
