@@ -1,6 +1,6 @@
 import { authenticateRequest } from './accounts/sessions/sessions.js';
 import { createPool } from './platform/database/pool.js';
-import { errors, erasureSteps, jobs } from './modules.js';
+import { emailRenderers, errors, erasureSteps, jobs, upgradeSteps } from './modules.js';
 import { createJobQueue } from './platform/jobs/jobQueue.js';
 import { createLogger } from './platform/runtime/logger.js';
 
@@ -25,7 +25,9 @@ export function createContext({
     logger,
     pool,
     errors,
+    emailRenderers,
     erasureSteps,
+    upgradeSteps,
     authenticateRequest,
     jobQueue: createJobQueue({ pool, logger, jobs }),
   };

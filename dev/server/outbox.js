@@ -12,11 +12,18 @@ function recordMessage(messages, message) {
   if (messages.length > MAX_KEPT_MESSAGES) messages.shift();
 }
 
-function renderEmail({ to, subject, text }) {
+function renderAttachment({ filename, content }) {
+  return html`<p>
+    <a download=${filename} href="data:;base64,${content.toString('base64')}">${filename}</a>
+  </p>`;
+}
+
+function renderEmail({ to, subject, text, attachments = [] }) {
   return html`<hr />
     <h2>${subject}</h2>
     <p class="secondary">To ${to}</p>
-    <p style="white-space: pre-wrap">${text}</p>`;
+    <p style="white-space: pre-wrap">${text}</p>
+    ${attachments.map(renderAttachment)}`;
 }
 
 /** Stands in for SMTP and the push transports. Its page lists the emails, and the PushService fake polls /pushes. */

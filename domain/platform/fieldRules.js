@@ -8,12 +8,19 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
 
-/** Creates a rule for free text. The field is optional unless `requiredMessage` is given. */
-export function createTextRule({ requiredMessage, maxLength }) {
+const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]/;
+
+export function validateSingleLine(text) {
+  if (LINE_BREAK_PATTERN.test(text.trim())) return 'Keep this to one line.';
+}
+
+/** Creates a rule for free text: one line unless `isMultiline`, and optional unless `requiredMessage` is given. */
+export function createTextRule({ requiredMessage, maxLength, isMultiline = false }) {
   return (text) => {
     const { length } = text.trim();
     if (length === 0) return requiredMessage;
     if (length > maxLength) return `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`;
+    if (!isMultiline) return validateSingleLine(text);
   };
 }
 
@@ -56,6 +63,7 @@ export const addressRules = {
 export function validatePoNumber(text) {
   const { length } = text.trim();
   if (length < 3 || length > 30) return 'Enter a purchase order number of 3 to 30 characters.';
+  return validateSingleLine(text);
 }
 
 export const publicSectorRules = {

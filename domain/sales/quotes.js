@@ -24,7 +24,7 @@ export const OPEN_QUOTE_STATUSES = ['priced', 'accepted'];
 
 export const quoteRules = {
   postcode: addressRules.postcode,
-  note: createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH }),
+  note: createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH, isMultiline: true }),
 };
 
 /** A quote stays accepted for as long as it has an `order`, which is one that is not cancelled. */

@@ -32,7 +32,11 @@ export const SERVICE_FORM_KINDS = Object.keys(SERVICE_FORM_KIND_LABELS);
 
 export const serviceFormRules = {
   reason: createTextRule({ requiredMessage: 'Choose a reason.', maxLength: 200 }),
-  description: createTextRule({ requiredMessage: 'Tell us what happened.', maxLength: MAX_FREE_TEXT_LENGTH }),
+  description: createTextRule({
+    requiredMessage: 'Tell us what happened.',
+    maxLength: MAX_FREE_TEXT_LENGTH,
+    isMultiline: true,
+  }),
 };
 
 export function canTransitionServiceForm(form, nextStatus) {

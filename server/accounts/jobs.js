@@ -1,9 +1,7 @@
 import { eraseDeletedAccounts } from './deletion/deleteAccount.js';
-import { sendPasswordResetJob } from './passwords/passwords.js';
 import { deleteExpiredSessions } from './sessions/queries.js';
 
 export const accountJobs = [
-  sendPasswordResetJob,
   { name: 'erase-deleted-accounts', cron: '17 * * * *', run: eraseDeletedAccounts },
   {
     name: 'delete-expired-sessions',

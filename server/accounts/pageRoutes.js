@@ -10,21 +10,11 @@ import { parseInput } from '../platform/http/schemas.js';
 import { sendErrorPage, sendPage } from '../platform/pages/sendPage.js';
 import { deleteAccount } from './deletion/deleteAccount.js';
 import { getPasswordResetUser, resetPassword } from './passwords/passwords.js';
-import { SIGN_IN_RATE_LIMITS } from './users/rateLimits.js';
 import { credentialsSchema, newPasswordSchema } from './users/schemas.js';
 import { verifyCredentials } from './sessions/verifyCredentials.js';
 
 /** Builds the GET and POST routes of a form. A refusal from `submitForm` shows the form again, with its message. */
-function createFormRoutes({
-  path,
-  title,
-  body,
-  rateLimits,
-  checkLink,
-  renderFields,
-  submitForm,
-  confirmation,
-}) {
+function createFormRoutes({ path, title, body, checkLink, renderFields, submitForm, confirmation }) {
   const sendForm = (response, values, error) =>
     sendPage(response, {
       title,
@@ -46,7 +36,6 @@ function createFormRoutes({
       method: 'post',
       bodyParser: express.urlencoded({ limit: '1mb' }),
       body,
-      rateLimits,
       async handle(context, input) {
         try {
           await submitForm(context, input);
@@ -94,7 +83,6 @@ const accountDeletionRoutes = createFormRoutes({
   path: '/account-deletion',
   title: 'Delete your account',
   body: z.object({ email: z.string(), password: z.string() }),
-  rateLimits: SIGN_IN_RATE_LIMITS,
   renderFields: ({ email }) =>
     html`<ul>
         ${ACCOUNT_DELETION_EFFECTS.map((effect) => html`<li>${effect}</li>`)}
@@ -104,8 +92,11 @@ const accountDeletionRoutes = createFormRoutes({
         >Password<input name="password" type="password" autocomplete="current-password" required
       /></label>
       <button>Delete my account</button>`,
-  submitForm: async (context, { body }) =>
-    deleteAccount(context, await verifyCredentials(context, parseInput(credentialsSchema, body))),
+  submitForm: async (context, { body, request }) =>
+    deleteAccount(
+      context,
+      await verifyCredentials(context, { ...parseInput(credentialsSchema, body), request }),
+    ),
   confirmation: {
     title: 'Account deleted',
     message: 'Your account is closed and you are signed out everywhere.',

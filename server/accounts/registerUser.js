@@ -7,5 +7,5 @@ export async function registerUser(context, { password, ...profile }) {
   const passwordHash = await hashPassword(password);
   const user = await insertUser(context.pool, { ...profile, passwordHash, createdAt: context.clock.now() });
   if (!user) throw new ApiError('email_taken');
-  return createSession(context, user);
+  return createSession(context, { user, passwordHash });
 }

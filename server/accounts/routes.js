@@ -6,10 +6,11 @@ import { deleteAccount } from './deletion/deleteAccount.js';
 import { accountPageRoutes } from './pageRoutes.js';
 import { changePassword, requestPasswordReset } from './passwords/passwords.js';
 import { updateUser } from './users/queries.js';
-import { PASSWORD_RESET_RATE_LIMITS, SIGN_IN_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './users/rateLimits.js';
+import { PASSWORD_RESET_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './users/rateLimits.js';
 import { registerUser } from './registerUser.js';
 import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './users/schemas.js';
-import { createSession, endSession, readSessionTokenHash } from './sessions/sessions.js';
+import { deleteSession, updateSessionAuthentication } from './sessions/queries.js';
+import { createSession } from './sessions/sessions.js';
 import { confirmPassword, verifyCredentials } from './sessions/verifyCredentials.js';
 
 const profileShape = {
@@ -36,14 +37,14 @@ export const accountRoutes = [
     path: '/auth/login',
     access: 'public',
     body: credentialsSchema,
-    rateLimits: SIGN_IN_RATE_LIMITS,
-    handle: async (context, { body }) => createSession(context, await verifyCredentials(context, body)),
+    handle: async (context, { body, request }) =>
+      createSession(context, await verifyCredentials(context, { ...body, request })),
   },
   {
     method: 'post',
     path: '/auth/logout',
     access: 'customer',
-    handle: (context, { request }) => endSession(context, request),
+    handle: ({ pool }, { session }) => deleteSession(pool, session.tokenHash),
   },
   { method: 'get', path: '/me', access: 'customer', handle: (context, { user }) => user },
   {
@@ -66,14 +67,19 @@ export const accountRoutes = [
     path: '/me/password',
     access: 'customer',
     body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
-    rateLimits: SIGN_IN_RATE_LIMITS,
-    async handle(context, { user, body, request }) {
-      await confirmPassword(context, user, body.currentPassword);
-      await changePassword(context, {
-        user,
-        newPassword: body.newPassword,
-        keptTokenHash: readSessionTokenHash(request),
-      });
+    async handle(context, { body, session, ...input }) {
+      const login = await confirmPassword(context, input, body.currentPassword);
+      await changePassword(context, { login, session, newPassword: body.newPassword });
+    },
+  },
+  {
+    method: 'post',
+    path: '/me/reauthenticate',
+    access: 'customer',
+    body: z.object({ password: currentPasswordSchema }),
+    async handle(context, { body, session, ...input }) {
+      await confirmPassword(context, input, body.password);
+      await updateSessionAuthentication(context.pool, session.tokenHash, context.clock.now());
     },
   },
   {
@@ -81,10 +87,8 @@ export const accountRoutes = [
     path: '/me',
     access: 'customer',
     body: z.object({ password: currentPasswordSchema }),
-    rateLimits: SIGN_IN_RATE_LIMITS,
-    async handle(context, { user, body }) {
-      await confirmPassword(context, user, body.password);
-      await deleteAccount(context, user);
+    async handle(context, { body, ...input }) {
+      await deleteAccount(context, await confirmPassword(context, input, body.password));
     },
   },
   {

@@ -1,12 +1,14 @@
 import { platformErasure } from './erasure.js';
 import { healthRoutes } from './health/routes.js';
 import { requestErrors } from './http/errors.js';
-import { mailJobs } from './mail/jobs.js';
+import { deleteExpiredRateLimitsJob } from './http/rateLimits.js';
+import { deleteExpiredIdempotencyKeysJob } from './idempotency/jobs.js';
+import { sendEmailsJob } from './mail/jobs.js';
 import { mediaRoutes } from './media/routes.js';
 
 export const platformModule = {
   routes: [...mediaRoutes, ...healthRoutes],
-  jobs: mailJobs,
+  jobs: [sendEmailsJob, deleteExpiredIdempotencyKeysJob, deleteExpiredRateLimitsJob],
   errors: requestErrors,
   erasureStep: platformErasure,
 };

@@ -4,7 +4,7 @@ import express from 'express';
 import { z } from 'zod';
 import { describeError } from '../platform/http/errorHandler.js';
 import { ApiError } from '../platform/http/ApiError.js';
-import { createRateLimits } from '../platform/http/rateLimits.js';
+import { enforceRateLimits } from '../platform/http/rateLimits.js';
 import { idSchema, parseInput, parseRouteInput } from '../platform/http/schemas.js';
 import { buildSignInUrl } from './accounts/routes.js';
 import { readStaffSession } from './accounts/sessions.js';
@@ -13,6 +13,7 @@ import { sendRedirect, sendStaffPage } from './sendStaffPage.js';
 
 const parseFormBody = express.urlencoded({ limit: '1mb' });
 const submissionSchema = z.object({ submissionId: idSchema });
+const versionSchema = z.string().optional().catch('');
 
 function readRouteInput(route, { request, response, session }) {
   const { params, query, body } = parseRouteInput(route, request);
@@ -22,7 +23,8 @@ function readRouteInput(route, { request, response, session }) {
     key: parseInput(submissionSchema, request.body).submissionId,
     requestHash: hash('sha256', JSON.stringify({ params, body })),
   };
-  return { request, response, staff: session?.staff, params, query, body, idempotencyKey };
+  const expectedVersion = versionSchema.parse(request.body?.expectedVersion);
+  return { request, response, staff: session?.staff, params, query, body, idempotencyKey, expectedVersion };
 }
 
 /** Renders the page that holds the refused form. Any other failure is left to the error handler. */
@@ -38,14 +40,13 @@ async function sendRefusal(context, pageRoute, exchange, error) {
 export function createStaffHandler(context, route) {
   const isPost = route.method === 'post';
   const parseBody = promisify(route.bodyParser ?? parseFormBody);
-  const enforceRateLimits = createRateLimits(context, route.rateLimits);
 
   async function runRoute(exchange) {
     const { request, response, session } = exchange;
     if (isPost) await parseBody(request, response);
     if (isPost && session) requireCsrfToken(session, request);
     const input = readRouteInput(route, exchange);
-    await enforceRateLimits(input);
+    await enforceRateLimits(context, route, input);
 
     const result = await route.handle(context, input);
     if (response.headersSent) return;

@@ -11,11 +11,11 @@ export const staffRoutes = [...staffAccountRoutes, ...sections.flatMap((section)
 /**
  * Builds the router that is mounted at /staff. A route needs a staff session unless it has `isPublic`. It has:
  * - `method` ('get' or 'post') and `path`, which is relative to /staff.
- * - `handle(context, { staff, params, query, body, idempotencyKey, request, response })`, which returns a page
- *   (see `sendStaffPage`), returns `{ redirectTo, notice? }`, or writes `response` itself.
+ * - `handle(context, { staff, params, query, body, idempotencyKey, expectedVersion, request, response })`, which
+ *   returns a page (see `sendStaffPage`), returns `{ redirectTo, notice? }`, or writes `response` itself.
  * - For a post, `page`: the get route that shows its form. A refusal renders it again with the typed values.
  * - Optionally `query`, `body`, `bodyParser`, `rateLimits` and `requiresIdempotencyKey`, as in `createRouter`.
- *   The idempotency key comes from a hidden field of `Form`.
+ *   The idempotency key and `expectedVersion` (see `assertVersion`) come from hidden fields of `Form`.
  */
 export function createStaffRouter(context) {
   const router = Router();

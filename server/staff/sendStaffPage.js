@@ -42,7 +42,11 @@ export async function sendStaffPage(context, { request, response, session }, pag
     path: request.baseUrl + request.path,
     query: request.query,
     csrfToken: session?.csrfToken,
-    refusedForm: refusal && { values: request.body ?? {}, issues: refusal.details?.issues ?? [] },
+    refusedForm: refusal && {
+      values: request.body ?? {},
+      issues: refusal.details?.issues ?? [],
+      isStale: refusal.code === 'stale_form',
+    },
   };
   const provideRequest = (children) =>
     html`<${RequestContext.Provider} value=${requestState}>${children}<//>`;

@@ -2,6 +2,14 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { testLogins } from '../../dev/demo/accounts.js';
 
+/** Returns the hidden fields of the first form in `pageHtml` that posts to `actionPath`. */
+export function readHiddenFields(pageHtml, actionPath) {
+  const formHtml = pageHtml.split('<form').find((part) => part.includes(` action="${actionPath}"`));
+  if (!formHtml) throw new Error(`the page has no form with action ${actionPath}`);
+  const inputs = formHtml.matchAll(/<input type="hidden" name="(\w+)" value="([^"]*)"/g);
+  return Object.fromEntries([...inputs].map(([, name, value]) => [name, value]));
+}
+
 /**
  * Signs in to the back office and returns Supertest requests that carry the session. Paths start with /staff.
  * A post gets a new `submissionId` unless `fields` holds one; success is a 303.
@@ -11,9 +19,15 @@ export async function signInStaff(url, login = testLogins.staff) {
   await agent.post('/staff/sign-in').type('form').send(login).expect(303);
   const [, csrfToken] = /name="csrfToken" value="(\w+)"/.exec((await agent.get('/staff/orders')).text);
   const addHiddenFields = (fields) => ({ csrfToken, submissionId: randomUUID(), ...fields });
+  const postForm = (path, fields) => agent.post(path).type('form').send(addHiddenFields(fields));
   return {
     get: (path, query = {}) => agent.get(path).query(query),
-    post: (path, fields) => agent.post(path).type('form').send(addHiddenFields(fields)),
+    post: postForm,
+    /** Opens a page. `submit(fields)` posts its form with the version and idempotency key that it had then. */
+    async openForm(pagePath, actionPath) {
+      const hiddenFields = readHiddenFields((await agent.get(pagePath).expect(200)).text, actionPath);
+      return { submit: (fields) => postForm(actionPath, { ...hiddenFields, ...fields }) };
+    },
     /** Add files with `.attach(name, buffer, fileName)`. */
     postMultipart: (path, fields) => agent.post(path).field(addHiddenFields(fields)),
   };

@@ -4,6 +4,7 @@ import { startDevServer } from '../../dev/server/startDevServer.js';
 import { addDuration } from '../../domain/platform/ukTime.js';
 import { jobs } from '../../server/modules.js';
 import { createApiClient } from './apiClient.js';
+import { drainQueues } from './drainQueues.js';
 import { generateDatabaseUrl } from './testDatabases.js';
 
 /** Follows the system clock until `setTime` or `advanceTime` freezes it. */
@@ -37,7 +38,7 @@ export async function startTestShop({ environment, shouldRunJobs = false } = {})
     ...server,
     clock,
     guest: createApiClient(server.url),
-    drainJobs: () => server.context.jobQueue.drainQueues(server.context),
+    drainJobs: () => drainQueues(server.context),
     runJob: (name, data) => jobs.find((job) => job.name === name).run(server.context, data),
     async stop() {
       await server.stop();

@@ -1,13 +1,17 @@
 import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { listErasableUsers, markUserDeleted } from './queries.js';
 import { deleteUserSessions } from '../sessions/queries.js';
+import { lockLogin } from '../users/queries.js';
 import { buildEmail } from '../../platform/mail/buildEmail.js';
 
-/** Closes the account at once. `eraseDeletedAccounts` removes its personal data later. */
-export function deleteAccount(context, user) {
+/** Closes the account of `login` at once. `eraseDeletedAccounts` removes its personal data later. */
+export function deleteAccount(context, login) {
+  const { user } = login;
   return runInTransaction(context.pool, async (transaction) => {
+    if (!(await lockLogin(transaction, login))) throw new ApiError('incorrect_password');
     await markUserDeleted(transaction, user.id, context.clock.now());
     await deleteUserSessions(transaction, user.id);
     for (const step of context.erasureSteps) await step.closeAccount?.(context, transaction, user.id);

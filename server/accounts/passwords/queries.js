@@ -19,11 +19,11 @@ export async function upsertPasswordReset(database, { userId, tokenHash, expires
   );
 }
 
-/** Returns `{ id, email }` of the user whose unexpired reset token this is, and locks the token. */
+/** Returns `{ id, email, name }` of the user whose unexpired reset token this is, and locks the token. */
 export function lockPasswordResetUser(database, tokenHash, now) {
   return queryRow(
     database,
-    `SELECT id, email FROM password_resets JOIN users ON id = user_id
+    `SELECT id, email, name FROM password_resets JOIN users ON id = user_id
      WHERE token_hash = $1 AND expires_at > $2 AND deleted_at IS NULL FOR UPDATE OF password_resets`,
     [tokenHash, now],
   );

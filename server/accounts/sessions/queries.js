@@ -1,18 +1,27 @@
 import { queryRow } from '../../platform/database/query.js';
 import { USER_COLUMNS } from '../users/queries.js';
 
-export async function insertSession(database, tokenHash, userId, expiresAt) {
-  await queryRow(database, 'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [
-    tokenHash,
-    userId,
-    expiresAt,
-  ]);
+/**
+ * Returns false when the account no longer has `passwordHash`. FOR SHARE orders the insertion against a password
+ * change: either the change sees this session and deletes it, or this statement sees the new hash.
+ */
+export async function insertSession(
+  database,
+  { tokenHash, userId, passwordHash, authenticatedAt, expiresAt },
+) {
+  const row = await queryRow(
+    database,
+    `INSERT INTO sessions (token_hash, user_id, authenticated_at, expires_at)
+     SELECT $1, id, $4, $5 FROM users WHERE id = $2 AND password_hash = $3 FOR SHARE RETURNING user_id`,
+    [tokenHash, userId, passwordHash, authenticatedAt, expiresAt],
+  );
+  return Boolean(row);
 }
 
 export function findSessionUser(database, tokenHash, now) {
   return queryRow(
     database,
-    `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt"
+    `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt", authenticated_at AS "authenticatedAt"
      FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1 AND expires_at > $2 AND deleted_at IS NULL`,
     [tokenHash, now],
   );
@@ -22,6 +31,13 @@ export async function extendSession(database, tokenHash, expiresAt) {
   await queryRow(database, 'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [
     tokenHash,
     expiresAt,
+  ]);
+}
+
+export async function updateSessionAuthentication(database, tokenHash, authenticatedAt) {
+  await queryRow(database, 'UPDATE sessions SET authenticated_at = $2 WHERE token_hash = $1', [
+    tokenHash,
+    authenticatedAt,
   ]);
 }
 

@@ -31,6 +31,16 @@ export async function lockUser(transaction, userId) {
   await queryRow(transaction, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
 
+/** Like `lockUser` for a login from `verifyCredentials`. Returns false when its password has changed since. */
+export async function lockLogin(transaction, { user, passwordHash }) {
+  const row = await queryRow(
+    transaction,
+    'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE',
+    [user.id, passwordHash],
+  );
+  return Boolean(row);
+}
+
 /** Sets only the fields that `changes` holds. */
 export function updateUser(database, userId, changes) {
   return queryRow(

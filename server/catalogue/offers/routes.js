@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { readSessionTokenHash } from '../../accounts/sessions/sessions.js';
 import { upsertPushDevice } from './pushQueries.js';
 import { listCurrentOffers } from './queries.js';
 
@@ -15,6 +14,6 @@ export const offerRoutes = [
     path: '/push-device',
     access: 'customer',
     body: z.object({ token: z.string().regex(/^[\w:-]{1,1024}$/), platform: z.enum(['ios', 'android']) }),
-    handle: ({ pool }, { request, body }) => upsertPushDevice(pool, readSessionTokenHash(request), body),
+    handle: ({ pool }, { session, body }) => upsertPushDevice(pool, session.tokenHash, body),
   },
 ];

@@ -1,7 +1,7 @@
 import { runner } from 'node-pg-migrate';
 import { checkConnection, MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './checkDatabase.js';
 
-/** Applies pending migrations, installs the job queues, and returns the names of the applied migrations. */
+/** Applies pending migrations, installs the job queues and runs the upgrade steps. Returns the migrations' names. */
 export async function migrateDatabase(context) {
   await checkConnection(context);
   const migrations = await runner({
@@ -14,5 +14,6 @@ export async function migrateDatabase(context) {
     log: (message) => context.logger.debug(message),
   });
   await context.jobQueue.installQueues();
+  for (const runUpgradeStep of context.upgradeSteps) await runUpgradeStep(context);
   return migrations.map((migration) => migration.name);
 }

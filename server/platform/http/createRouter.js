@@ -2,25 +2,25 @@ import express, { Router } from 'express';
 import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { createErrorHandler } from './errorHandler.js';
 import { ApiError } from './ApiError.js';
-import { createRateLimits } from './rateLimits.js';
+import { enforceRateLimits } from './rateLimits.js';
 import { parseRouteInput } from './schemas.js';
 
 const parseJsonBody = express.json({ limit: '1mb' });
 
 async function readRouteInput(context, route, request, response) {
-  const user = route.access === 'public' ? undefined : await context.authenticateRequest(context, request);
+  const { user, session } =
+    route.access === 'public' ? {} : await context.authenticateRequest(context, request);
   if (route.access === 'customer' && !user) throw new ApiError('unauthenticated');
 
   const { params, query, body } = parseRouteInput(route, request);
-  const idempotencyKey = route.requiresIdempotencyKey && readIdempotencyKey(request, user, { params, body });
-  return { request, response, user, params, query, body, idempotencyKey };
+  const idempotencyKey = readIdempotencyKey(route, { request, user, params, body });
+  return { request, response, user, session, params, query, body, idempotencyKey };
 }
 
 function createRouteHandler(context, route) {
-  const enforceRateLimits = createRateLimits(context, route.rateLimits);
   return async (request, response) => {
     const input = await readRouteInput(context, route, request, response);
-    await enforceRateLimits(input);
+    await enforceRateLimits(context, route, input);
 
     response.status(route.status ?? 200).setHeader('Cache-Control', route.cacheControl ?? 'no-store');
     const result = await route.handle(context, input);
@@ -34,10 +34,10 @@ function createRouteHandler(context, route) {
  * Builds an Express router from a route table. A route has:
  * - `method`, `path`. A path parameter named `id` or `…Id` that is not a UUID gives a 404.
  * - `access`: 'public' (the session is not read), 'optional' or 'customer'.
- * - `handle(context, { user, params, query, body, idempotencyKey, request, response })`, which returns the
- *   JSON body, returns undefined for a 204, or writes `response` itself.
- * - Optionally `query` and `body` (zod schemas), `status`, `cacheControl`, `requiresIdempotencyKey`,
- *   `rateLimits` (see `createRateLimits`), and `bodyParser` and `sendError` in place
+ * - `handle(context, { user, session, params, query, body, idempotencyKey, request, response })`, which returns
+ *   the JSON body, returns undefined for a 204, or writes `response` itself.
+ * - Optionally `query` and `body` (zod schemas), `status`, `cacheControl`, `requiresIdempotencyKey` or
+ *   `acceptsIdempotencyKey`, `rateLimits` (see rateLimits.js), and `bodyParser` and `sendError` in place
  *   of the JSON ones.
  */
 export function createRouter(context, routes) {

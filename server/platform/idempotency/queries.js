@@ -10,3 +10,7 @@ export function upsertIdempotencyKey(database, { userId, route, key, requestHash
     [userId, route, key, requestHash, resourceId],
   );
 }
+
+export async function deleteIdempotencyKeys(database, createdBefore) {
+  await queryRow(database, 'DELETE FROM idempotency_keys WHERE created_at < $1', [createdBefore]);
+}

@@ -1,12 +1,18 @@
-const sendEmailJob = {
-  name: 'send-email',
+import { insertEmail } from './queries.js';
+import { sendDueEmails } from './sendDueEmails.js';
+
+export const sendEmailsJob = {
+  name: 'send-emails',
+  pollIntervalMs: 1000,
   isEnabled: ({ providers }) => Boolean(providers.mailSender),
-  run: ({ providers }, message) => providers.mailSender.sendMail(message),
+  run: sendDueEmails,
 };
 
-export const mailJobs = [sendEmailJob];
-
-/** Queues a plain-text email, which is sent only if `transaction` commits. */
-export function enqueueEmail({ jobQueue }, transaction, { to, subject, text }) {
-  return jobQueue.enqueueJob(transaction, sendEmailJob.name, { to, subject, text });
+/**
+ * Queues `email`, a `{ to, subject, text, deferredContent? }`, which is sent only if `transaction` commits.
+ * With `deferredContent`, a `{ kind, id }`, the result of a module's `emailRenderers[kind](context, id)` is merged
+ * into the message when it is sent. That result may hold `text`, and `attachments: [{ filename, content }]`.
+ */
+export function enqueueEmail({ clock }, transaction, email) {
+  return insertEmail(transaction, email, clock.now());
 }

@@ -3,7 +3,9 @@ import { createTransport } from 'nodemailer';
 /** The text of a server's reply can repeat the login or the recipient. */
 function throwRedactedError(error) {
   const detail = error.response ? `reply code ${error.responseCode}` : error.message;
-  throw new Error(`SMTP ${error.command} failed with ${error.code}: ${detail}`);
+  throw Object.assign(new Error(`SMTP ${error.command} failed with ${error.code}: ${detail}`), {
+    isRecipientRejected: error.command === 'RCPT TO' && error.responseCode >= 500,
+  });
 }
 
 export function createSmtpSender({ url, from, timeoutMs }) {
@@ -16,10 +18,10 @@ export function createSmtpSender({ url, from, timeoutMs }) {
     socketTimeout: timeoutMs,
   });
   return {
-    async sendMail({ to, subject, text }) {
+    async sendMail({ to, subject, text, attachments }) {
       // As an object, `to` is one recipient. As a string it would be parsed as a list.
       await transport
-        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .sendMail({ from, to: { name: '', address: to }, subject, text, attachments })
         .catch(throwRedactedError);
     },
     checkConfiguration: () => transport.verify().catch(throwRedactedError),

@@ -1,12 +1,10 @@
-import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { createRuleSchema } from '../../platform/http/schemas.js';
+import { credentialsSchema } from '../../accounts/users/schemas.js';
 import { Field, Form } from '../components/forms.js';
 import { signInStaff, signOutStaff } from './sessions.js';
 
 const HOME_PATH = '/staff/orders';
-const SIGN_IN_LIMIT = { action: 'staff sign-in', windowSeconds: 900 };
 
 // `next` must be a back-office path, so that sign-in cannot redirect to another site.
 const signInQuerySchema = z.object({
@@ -42,16 +40,9 @@ export const staffAccountRoutes = [
     ...signInPage,
     method: 'post',
     page: signInPage,
-    body: z.object({
-      email: createRuleSchema(accountRules.email).trim(),
-      password: createRuleSchema(accountRules.currentPassword),
-    }),
-    rateLimits: [
-      { ...SIGN_IN_LIMIT, scope: 'address', limit: 50, getKey: ({ request }) => request.ip },
-      { ...SIGN_IN_LIMIT, scope: 'email', limit: 10, getKey: ({ body }) => body.email.toLowerCase() },
-    ],
-    async handle(context, { query, body, response }) {
-      await signInStaff(context, response, body);
+    body: credentialsSchema,
+    async handle(context, { query, ...input }) {
+      await signInStaff(context, input);
       return { redirectTo: query.next };
     },
   },

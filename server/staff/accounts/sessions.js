@@ -1,5 +1,6 @@
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
-import { generateToken, hashToken, verifyPassword } from '../../accounts/users/credentials.js';
+import { checkPassword } from '../../accounts/users/checkPassword.js';
+import { generateToken, hashToken } from '../../accounts/users/credentials.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { clearCookie, readCookie, setCookie } from '../http/cookies.js';
 import {
@@ -12,17 +13,20 @@ import {
 const SESSION_COOKIE = 'staff_session';
 const SESSION_DURATION = { hours: 12 };
 
-export async function signInStaff(context, response, { email, password }) {
-  const account = await findEnabledStaffAccount(context.pool, email);
-  if (!(await verifyPassword(account?.passwordHash, password))) throw new ApiError('invalid_credentials');
+export async function signInStaff(context, { request, response, body }) {
+  const { id: staffId, passwordHash } = (await findEnabledStaffAccount(context.pool, body.email)) ?? {};
+  const isMatch = await checkPassword(context, { ...body, action: 'staff sign-in', request, passwordHash });
+  if (!isMatch) throw new ApiError('invalid_credentials');
   const token = generateToken();
   const now = context.clock.now();
-  await insertStaffSession(context.pool, {
+  const isCreated = await insertStaffSession(context.pool, {
     tokenHash: hashToken(token),
-    staffId: account.id,
+    staffId,
+    passwordHash,
     now,
     expiresAt: addDuration(now, SESSION_DURATION),
   });
+  if (!isCreated) throw new ApiError('invalid_credentials');
   setCookie(context, response, SESSION_COOKIE, token);
 }
 

@@ -10,16 +10,20 @@ const RefusedFormContext = createContext();
 /**
  * A post form with its CSRF token and idempotency key. `submitLabel` adds a button, whose `tone` is primary,
  * tinted or danger. After a refusal of `action`, the fields inside show the posted values and their errors.
+ * `version`, from `computeVersion`, identifies the state that the page shows.
  */
-export function Form({ action, submitLabel, tone, isMultipart, children, ...attributes }) {
+export function Form({ action, version, submitLabel, tone, isMultipart, children, ...attributes }) {
   const { path, csrfToken, refusedForm } = useContext(RequestContext);
   const [actionPath] = action.split('?');
   const isRefused = Boolean(refusedForm) && actionPath === path;
   if (isRefused) refusedForm.isRendered = true;
+  // The posted values belong to the posted version until the user has been told of the change.
+  const postedVersion = isRefused && !refusedForm.isStale ? refusedForm.values.expectedVersion : undefined;
   const encoding = isMultipart ? 'multipart/form-data' : undefined;
   return html`<form method="post" action=${action} enctype=${encoding} ...${attributes}>
     <input type="hidden" name="csrfToken" value=${csrfToken} />
     <input type="hidden" name="submissionId" value=${randomUUID()} />
+    ${version && html`<input type="hidden" name="expectedVersion" value=${postedVersion ?? version} />`}
     <${RefusedFormContext.Provider} value=${isRefused ? refusedForm : undefined}>${children}<//>
     ${submitLabel && html`<button class=${tone}>${submitLabel}</button>`}
   </form>`;
@@ -85,7 +89,7 @@ export function Checkbox({ name, label, isChecked, ...attributes }) {
 
 /** Repeats the text of a posted form that cannot be shown again, so that none is lost. */
 export function PostedValues({ values = {} }) {
-  const { csrfToken, submissionId, password, status, ...fields } = values;
+  const { csrfToken, submissionId, expectedVersion, password, status, ...fields } = values;
   const texts = Object.values(fields).filter((value) => typeof value === 'string' && value.trim());
   if (texts.length === 0) return null;
   return html`<h2>What you entered</h2>

@@ -3,10 +3,14 @@ import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 
-export const noteSchema = createOptionalRuleSchema(createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH }));
+export const noteSchema = createOptionalRuleSchema(
+  createTextRule({ maxLength: MAX_FREE_TEXT_LENGTH, isMultiline: true }),
+);
 
 export function createRequiredNoteSchema(requiredMessage) {
-  return createRuleSchema(createTextRule({ requiredMessage, maxLength: MAX_FREE_TEXT_LENGTH })).trim();
+  return createRuleSchema(
+    createTextRule({ requiredMessage, maxLength: MAX_FREE_TEXT_LENGTH, isMultiline: true }),
+  ).trim();
 }
 
 function validateAmount(text) {

@@ -17,7 +17,7 @@ export const offerSchema = z
       createTextRule({ requiredMessage: 'Enter a title.', maxLength: MAX_TITLE_LENGTH }),
     ).trim(),
     body: createRuleSchema(
-      createTextRule({ requiredMessage: 'Enter the text.', maxLength: MAX_BODY_LENGTH }),
+      createTextRule({ requiredMessage: 'Enter the text.', maxLength: MAX_BODY_LENGTH, isMultiline: true }),
     ).trim(),
     startDate: dateSchema,
     endDate: dateSchema,

@@ -1,0 +1,41 @@
+import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
+import { claimDueEmail, deleteEmail, recordEmailFailure } from './queries.js';
+
+const LEASE_DURATION = { minutes: 10 };
+const FIRST_RETRY_SECONDS = 10;
+export const MAX_RETRY_MINUTES = 15;
+// Frequent attempts at an address that does not exist would harm the sender's reputation.
+const REJECTED_RECIPIENT_RETRY_DELAY = { days: 1 };
+
+function getRetryDelay({ failureCount }, error) {
+  if (error.isRecipientRejected) return REJECTED_RECIPIENT_RETRY_DELAY;
+  return { seconds: Math.min(FIRST_RETRY_SECONDS * 2 ** failureCount, MAX_RETRY_MINUTES * 60) };
+}
+
+async function renderMessage(context, { to, subject, text, deferredContent }) {
+  const renderedParts =
+    deferredContent && (await context.emailRenderers[deferredContent.kind](context, deferredContent.id));
+  return { to, subject, text, ...renderedParts };
+}
+
+async function sendEmail(context, email) {
+  const { pool, clock, logger, providers } = context;
+  try {
+    await providers.mailSender.sendMail(await renderMessage(context, email));
+  } catch (error) {
+    logger.warn({ err: error, id: email.id }, 'email not sent');
+    const nextAttemptAt = addDuration(clock.now(), getRetryDelay(email, error));
+    return recordEmailFailure(pool, email.id, { message: error.message, nextAttemptAt });
+  }
+  await deleteEmail(pool, email.id);
+}
+
+/** Sends emails until none is due or `signal` aborts. One that fails is retried without limit. */
+export async function sendDueEmails(context, { signal } = {}) {
+  while (!signal?.aborted) {
+    const now = context.clock.now();
+    const email = await claimDueEmail(context.pool, { now, leaseEnd: addDuration(now, LEASE_DURATION) });
+    if (!email) return;
+    await sendEmail(context, email);
+  }
+}
