@@ -17,24 +17,32 @@ export function addVat(netPence, vatRate) {
   return netPence + calculateVat(netPence, vatRate);
 }
 
+/** Returns `[vatRate, netPence]` pairs, highest rate first. */
+function sumNetByRate(lines) {
+  const netPenceByRate = new Map();
+  for (const line of lines) {
+    netPenceByRate.set(line.vatRate, (netPenceByRate.get(line.vatRate) ?? 0) + calculateLineNet(line));
+  }
+  return [...netPenceByRate].sort(([leftRate], [rightRate]) => rightRate - leftRate);
+}
+
 /**
  * Returns `[{ vatRate, netPence, vatPence }]`, highest rate first, rounded once per rate.
- * `deliveryPence` is taxed at the highest rate among `lines`.
+ * `deliveryPence` is apportioned over the rates by the net value of their lines, and the shares sum to it exactly.
  */
 export function calculateVatBreakdown(lines, deliveryPence) {
-  const netPenceByRate = new Map();
-  for (const { vatRate, unitExVatPence, qty } of lines) {
-    netPenceByRate.set(
-      vatRate,
-      (netPenceByRate.get(vatRate) ?? 0) + calculateLineNet({ unitExVatPence, qty }),
-    );
-  }
-  return [...netPenceByRate]
-    .sort(([leftRate], [rightRate]) => rightRate - leftRate)
-    .map(([vatRate, goodsPence], index) => {
-      const netPence = goodsPence + (index === 0 ? deliveryPence : 0);
-      return { vatRate, netPence, vatPence: calculateVat(netPence, vatRate) };
-    });
+  let remainingGoodsPence = calculateSubtotal(lines);
+  let remainingDeliveryPence = deliveryPence;
+  return sumNetByRate(lines).map(([vatRate, goodsPence]) => {
+    const deliverySharePence =
+      goodsPence === remainingGoodsPence
+        ? remainingDeliveryPence
+        : Math.round((remainingDeliveryPence * goodsPence) / remainingGoodsPence);
+    remainingGoodsPence -= goodsPence;
+    remainingDeliveryPence -= deliverySharePence;
+    const netPence = goodsPence + deliverySharePence;
+    return { vatRate, netPence, vatPence: calculateVat(netPence, vatRate) };
+  });
 }
 
 export function calculateSubtotal(lines) {

@@ -1,8 +1,9 @@
 import { calculateSubtotal } from '../platform/money.js';
 import { parsePostcode, parsePostcodeRange } from '../platform/postcodes.js';
-import { toUkTime } from '../platform/ukTime.js';
+import { addDays, addWorkingDays, getUkClock, isWorkingDay } from './calendar.js';
+import { classifyOrder } from './deliveryClasses.js';
 
-const WEEKEND_DAY_INDEXES = [0, 6];
+const MAX_DELIVERY_DELAY_DAYS = 60;
 
 function containsPostcode(rangeText, { area, district }) {
   // The prefix test skips the parsing of nearly every range.
@@ -18,18 +19,15 @@ function findDeliveryZone(zones, postcode) {
   return listedZone || zones.find((zone) => zone.postcodes.length === 0);
 }
 
-function formatUtcDate(day) {
-  return day.toISOString().split('T')[0];
-}
-
 /**
  * Prices the delivery of `lines` to `postcode`, or to the default zone when `postcode` is absent.
  * Returns `{ zoneName, isPallet, chargePence, transitDays }`; `chargePence` is null where delivery is by quote.
  */
 export function calculateDelivery(deliverySettings, lines, postcode) {
   const zone = findDeliveryZone(deliverySettings.zones, postcode);
-  const isPallet = lines.some((line) => line.weightKg > deliverySettings.maxParcelWeightKg);
-  const tariff = isPallet ? zone?.pallet : zone?.parcel;
+  const deliveryClass = classifyOrder(deliverySettings, lines);
+  const isPallet = deliveryClass !== 'parcel';
+  const tariff = deliveryClass === 'quote' ? null : zone?.[deliveryClass];
   if (!tariff) return { zoneName: zone?.name ?? null, isPallet, chargePence: null, transitDays: null };
 
   const isFree = lines.length === 0 || calculateSubtotal(lines) >= (zone.freeFromPence ?? Infinity);
@@ -41,24 +39,28 @@ export function calculateDelivery(deliverySettings, lines, postcode) {
   };
 }
 
-/**
- * Returns the ISO arrival date: the longest lead time of `lines` plus `transitDays`, both in working days.
- * Returns null when `transitDays` is null, as it is for a zone without a tariff.
- */
-export function estimateArrivalDate({ cutoffHour, nonWorkingDates }, { lines, transitDays, now }) {
-  if (transitDays === null) return null;
-  const isWorkingDay = (day) =>
-    !WEEKEND_DAY_INDEXES.includes(day.getUTCDay()) && !nonWorkingDates.includes(formatUtcDate(day));
-  const orderTime = toUkTime(now);
-  // Every basket price runs this loop, and a UTC Date steps through days much faster than Luxon.
-  const day = new Date(orderTime.toISODate());
-  const missesTodaysDispatch = !isWorkingDay(day) || orderTime.hour >= cutoffHour;
-  const leadTimeDays = Math.max(0, ...lines.map((line) => line.leadTimeDays ?? 0));
+/** Returns the first working day whose cut-off is after `now`. */
+export function findCutoffDate(deliverySettings, now) {
+  const { date, hour } = getUkClock(now);
+  const isBeforeCutoff = hour < deliverySettings.cutoffHour && isWorkingDay(deliverySettings, date);
+  return isBeforeCutoff ? date : addWorkingDays(deliverySettings, date, 1);
+}
 
-  let remainingDays = leadTimeDays + transitDays + (missesTodaysDispatch ? 1 : 0);
-  while (remainingDays > 0) {
-    day.setUTCDate(day.getUTCDate() + 1);
-    if (isWorkingDay(day)) remainingDays -= 1;
-  }
-  return formatUtcDate(day);
+/**
+ * Returns the earliest ISO arrival date. An order leaves when its last line has waited out its back-order and lead
+ * time. Returns null when `transitDays` is null, as it is for a delivery without a tariff.
+ */
+export function estimateArrivalDate(deliverySettings, { lines, transitDays, now }) {
+  if (transitDays === null) return null;
+  const waitDays = Math.max(0, ...lines.map((line) => (line.leadTimeDays ?? 0) + (line.backorderDays ?? 0)));
+  return addWorkingDays(deliverySettings, findCutoffDate(deliverySettings, now), waitDays + transitDays);
+}
+
+/** Returns the ISO dates that a customer may request for an order that can arrive on `earliestDate`. */
+export function listDeliveryDates(deliverySettings, earliestDate) {
+  if (!earliestDate) return [];
+  const dates = Array.from({ length: MAX_DELIVERY_DELAY_DAYS + 1 }, (_, index) =>
+    addDays(earliestDate, index),
+  );
+  return dates.filter((date) => isWorkingDay(deliverySettings, date));
 }

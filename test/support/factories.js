@@ -45,11 +45,10 @@ export const RANGE_OPTIONS = [
 /** Imports a product and returns it as the API presents it. A repeated `sku` updates that product. */
 export async function createProduct(shop, fields = {}) {
   const sku = fields.sku ?? `TEST-${randomUUID().slice(0, 8).toUpperCase()}`;
+  const defaults = { title: `Fryer ${sku}`, categoryId: 'test', priceExVatPence: 100_000, weightKg: 0.5 };
   await importCatalogue(shop.context, {
     categories: [{ id: 'test', name: 'Test equipment' }],
-    products: [
-      { title: `Fryer ${sku}`, categoryId: 'test', priceExVatPence: 100_000, stock: 50, ...fields, sku },
-    ],
+    products: [{ ...defaults, stock: fields.variants ? 0 : 50, ...fields, sku }],
   });
   const { rows } = await shop.context.pool.query('SELECT id FROM products WHERE sku = $1', [sku]);
   return readSuccessBody(shop.guest.get(`/products/${rows[0].id}`));

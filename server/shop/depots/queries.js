@@ -23,6 +23,14 @@ export async function upsertDepots(database, depots) {
   );
 }
 
+/** Deletes each depot that is not in `depots`, and returns their ids. */
+export async function deleteUnlistedDepots(transaction, depots) {
+  const rows = await queryRows(transaction, 'DELETE FROM depots WHERE id <> ALL($1) RETURNING id', [
+    depots.map(({ id }) => id),
+  ]);
+  return rows.map(({ id }) => id);
+}
+
 /**
  * Returns `[{ depotId, stockByProductId }]` for every depot, with the available quantities of `productIds`.
  * The reservation of `replacesOrderId` counts as available when that order belongs to `userId` and awaits payment.

@@ -1,6 +1,7 @@
 import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { accountRules, addressRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { parsePostcode, parsePostcodeRange } from '@hobandhatch/domain/platform/postcodes.js';
+import { LEASE_TERMS_MONTHS } from '@hobandhatch/domain/sales/leases.js';
 import { z } from 'zod';
 import {
   codeSchema,
@@ -63,6 +64,7 @@ const tariffSchema = z
 
 const deliverySchema = z.strictObject({
   maxParcelWeightKg: z.number().positive().default(30),
+  maxParcelOrderWeightKg: z.number().positive().default(90),
   cutoffHour: z.int().min(0).max(24).default(14),
   nonWorkingDates: z.array(z.iso.date('must be a date such as 2027-12-27')).max(1000).default([]),
   zones: z
@@ -78,6 +80,29 @@ const deliverySchema = z.strictObject({
     .max(100),
 });
 
+const leaseRateSchema = z
+  .strictObject({
+    termMonths: z.literal(LEASE_TERMS_MONTHS),
+    monthlyPencePerThousand: z.int().max(20_000),
+  })
+  // This catches a rate given in pounds, or per week.
+  .refine(({ termMonths, monthlyPencePerThousand }) => termMonths * monthlyPencePerThousand >= 100_000, {
+    path: ['monthlyPencePerThousand'],
+    error: 'must repay at least £1,000 over the term. £33.50 a month is 3350',
+  });
+
+const leaseRatesSchema = z
+  .array(leaseRateSchema)
+  .refine(
+    (rates) => new Set(rates.map(({ termMonths }) => termMonths)).size === rates.length,
+    'must have one rate per term',
+  );
+
+const appVersionSchema = z.strictObject({
+  minimumVersion: codeSchema.regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/, 'must be a version such as 2.0.0'),
+  storeUrl: z.url({ protocol: /^https$/, error: 'must be a URL that starts with https://' }),
+});
+
 /** A section that the file has replaces the stored one. An absent section is left unchanged. */
 export const settingsSchema = z
   .strictObject({
@@ -91,6 +116,9 @@ export const settingsSchema = z
       answer: paragraphSchema,
     }),
     policies: createItemListSchema('policy', { title: nameSchema, body: paragraphSchema }),
+    privacyPolicy: z.array(z.strictObject({ title: nameSchema, body: paragraphSchema })).max(50),
+    leaseRates: leaseRatesSchema,
+    appVersions: z.strictObject({ ios: appVersionSchema, android: appVersionSchema }).partial(),
     searchSynonyms: z.array(z.array(codeSchema).min(2)),
   })
   .partial();

@@ -5,10 +5,11 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { createProblemList, formatPath } from '../../platform/dataFiles/problems.js';
 import { parseJson, readDataFile } from '../../platform/dataFiles/readDataFile.js';
 import { parseValue } from '../../platform/dataFiles/schemas.js';
-import { upsertDepots } from '../../shop/depots/queries.js';
+import { deleteUnlistedDepots, upsertDepots } from '../../shop/depots/queries.js';
 import { checkSettings, REQUIRED_SECTIONS } from '../../shop/settings/checkSettings.js';
-import { deleteUnlistedDepots, getSettings, updateSettings } from '../../shop/settings/queries.js';
+import { getSettings, updateSettings } from '../../shop/settings/queries.js';
 import { settingsSchema } from '../../shop/settings/settingsSchema.js';
+import { listDepotUsage } from './queries.js';
 
 const MAX_FILE_BYTES = 2 ** 20;
 
@@ -25,7 +26,8 @@ export async function importSettings({ pool }, input) {
     await lockImports(transaction);
     const { depots, searchSynonyms } = settings;
     const storedSettings = await getSettings(transaction, [...REQUIRED_SECTIONS, 'searchSynonyms']);
-    const removedDepots = depots ? await deleteUnlistedDepots(transaction, depots) : [];
+    const removedDepotIds = depots ? await deleteUnlistedDepots(transaction, depots) : [];
+    const removedDepots = await listDepotUsage(transaction, removedDepotIds);
     checkSettings(settings, { storedSettings, removedDepots }, problems);
 
     await upsertDepots(transaction, depots ?? []);
@@ -33,7 +35,7 @@ export async function importSettings({ pool }, input) {
     if (searchSynonyms && !isDeepStrictEqual(searchSynonyms, storedSettings.searchSynonyms)) {
       await refreshSearchIndex(transaction);
     }
-    return { sections: Object.keys(settings), removedDepotIds: removedDepots.map(({ id }) => id) };
+    return { sections: Object.keys(settings), removedDepotIds };
   });
 }
 

@@ -47,6 +47,15 @@ test('new zones price the next basket, and new synonyms apply to existing produc
   ]);
 });
 
+test('a delivery section without maxParcelOrderWeightKg takes the default, and lease rates are public', async () => {
+  const leaseRates = [{ termMonths: 36, monthlyPencePerThousand: 3350 }];
+  await importSettings(shop.context, { delivery: { zones: [] }, leaseRates });
+  expect((await shop.guest.get('/shop')).body).toMatchObject({
+    delivery: { maxParcelOrderWeightKg: 90 },
+    leaseRates,
+  });
+});
+
 test('removes a depot only when it has no stock and no open orders', async () => {
   const product = await createProduct(shop, { depotStock: { leeds: 1 } });
   const customer = await createCustomer(shop);
@@ -70,6 +79,10 @@ test('removes a depot only when it has no stock and no open orders', async () =>
 
 test.each([
   [{ faqs: [] }, 'unknown field "faqs"'],
+  [{ leaseRates: [{ termMonths: 30, monthlyPencePerThousand: 4000 }] }, 'must be one of 24, 36, 48, 60'],
+  [{ leaseRates: [{ termMonths: 36, monthlyPencePerThousand: 34 }] }, 'must repay at least £1,000'],
+  [{ leaseRates: Array(2).fill({ termMonths: 36, monthlyPencePerThousand: 3400 }) }, 'one rate per term'],
+  [{ appVersions: { ios: { minimumVersion: '2', storeUrl: 'https://example.test' } } }, 'must be a version'],
   [{ contact: { phone: '12' } }, 'contact.phone: must be a phone number'],
   [{ seller: { vatNumber: 'GB12' } }, 'seller.vatNumber: must be a UK VAT number'],
   [{ depots: [{ ...DEPOT, lat: -1.08, lng: 53.96 }] }, 'depots[0].lat: must be at least 49, received -1.08'],

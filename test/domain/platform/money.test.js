@@ -19,6 +19,13 @@ describe('calculateTotals', () => {
     ['10 × £31.86', [buildLine(10, 3186)], 0, 6372, 38_232],
     ['three lines of £10.02', Array(3).fill(buildLine(1, 1002)), 0, 601, 3607],
     ['£24.99 with £7.50 delivery', [buildLine(1, 2499)], 750, 650, 3899],
+    [
+      '£90 zero-rated, £5 standard and delivery',
+      [buildLine(1, 9000, 0), buildLine(1, 500)],
+      750,
+      108,
+      10_358,
+    ],
     ['no lines', [], 0, 0, 0],
   ])('rounds VAT once for %s', (name, lines, delivery, vat, total) => {
     expect(calculateTotals(lines, delivery)).toEqual({
@@ -29,13 +36,28 @@ describe('calculateTotals', () => {
     });
   });
 
-  test('rounds each rate separately and taxes delivery at the highest', () => {
+  test('rounds each rate separately and apportions delivery by net value', () => {
     const lines = [buildLine(1, 1010, 0.05), buildLine(1, 500, 0), buildLine(1, 1003)];
     expect(calculateVatBreakdown(lines, 750)).toEqual([
-      { vatRate: 0.2, netPence: 1753, vatPence: 351 },
-      { vatRate: 0.05, netPence: 1010, vatPence: 51 },
-      { vatRate: 0, netPence: 500, vatPence: 0 },
+      { vatRate: 0.2, netPence: 1302, vatPence: 260 },
+      { vatRate: 0.05, netPence: 1312, vatPence: 66 },
+      { vatRate: 0, netPence: 649, vatPence: 0 },
     ]);
+  });
+
+  test('the shares of delivery sum to the charge', () => {
+    const lineArbitrary = fc
+      .tuple(fc.integer({ min: 1, max: 99 }), fc.nat(5_000_000), fc.constantFrom(0, 0.05, 0.2))
+      .map((values) => buildLine(...values));
+    const property = fc.property(
+      fc.array(lineArbitrary, { minLength: 1 }),
+      fc.nat(20_000),
+      (lines, delivery) => {
+        const netPence = calculateVatBreakdown(lines, delivery).reduce((sum, rate) => sum + rate.netPence, 0);
+        expect(netPence).toBe(calculateTotals(lines, delivery).subtotal + delivery);
+      },
+    );
+    fc.assert(property);
   });
 });
 
