@@ -4,6 +4,7 @@ import { addDuration } from '../platform/ukTime.js';
 
 const ACTION_TIMEOUT = { minutes: 30 };
 const OPEN_APPLICATION_TIMEOUT = { hours: 72 };
+const ATTENDED_WAIT = { minutes: 1 };
 const PENDING_REFUND_TIMEOUT = { days: 14 };
 const IDEMPOTENCY_KEY_LIFETIME = { hours: 3 };
 
@@ -12,9 +13,18 @@ const DECLINE_CAUSES = {
   expired_card: 'Your card has expired.',
   incorrect_security_code: "The security code didn't match your card.",
   authentication_failed: "Your bank couldn't confirm that it was you.",
+  authentication_required: "Your bank asked to confirm that it's you.",
   card_unusable: 'This card can no longer be used.',
   invalid_token: "We couldn't verify that payment.",
-  application_declined: 'iwocaPay declined your application.',
+  // iwocaPay reports a refusal and an error alike.
+  application_declined: "iwocaPay couldn't complete this payment.",
+};
+
+/** An open application waits for the customer, both before and after iwocaPay's decision. */
+export const OPEN_APPLICATION_WORDING = {
+  title: 'Finish your payment',
+  message: "Your iwocaPay payment isn't finished yet. We're holding your items while you complete it.",
+  actionLabel: 'Finish payment',
 };
 
 /** Returns "card payment", "PayPal payment" and so on, for use inside a sentence. */
@@ -22,13 +32,22 @@ export function describePayment(method) {
   return `${method === 'card' ? 'card' : PAYMENT_METHODS[method].label} payment`;
 }
 
+/** Returns one sentence that says why a payment failed. */
+export function getDeclineCause(reason, method = 'card') {
+  if (reason === 'provider_unavailable') return `We couldn't take your ${describePayment(method)}.`;
+  return (
+    DECLINE_CAUSES[reason] ?? `Your ${method === 'card' ? 'card' : describePayment(method)} was declined.`
+  );
+}
+
+/** Returns the cause of a failed payment, and what to do next. */
 export function getDeclineMessage(reason, method = 'card') {
   if (reason === 'provider_unavailable') {
     return `We can't take ${describePayment(method)}s right now. You haven't been charged. Try again, or pay another way.`;
   }
   const isCard = method === 'card';
-  const subject = isCard ? 'card' : describePayment(method);
-  const cause = DECLINE_CAUSES[reason] ?? `Your ${subject} was declined.`;
+  const cause = getDeclineCause(reason, method);
+  if (isCard && reason === 'authentication_required') return `${cause} Pay again to complete its check.`;
   return `${cause} ${isCard ? 'Try another card or another way to pay.' : 'Try another way to pay.'}`;
 }
 
@@ -48,9 +67,20 @@ export function isAttemptUnresolved(attempt) {
   return attempt?.status === 'processing' || attempt?.status === 'requiresAction';
 }
 
-export function hasActionTimedOut({ status, isApplicationOpen, createdAt }, now) {
-  const timeout = isApplicationOpen ? OPEN_APPLICATION_TIMEOUT : ACTION_TIMEOUT;
-  return status === 'requiresAction' && addDuration(createdAt, timeout) <= now;
+/** Returns when an attempt that waits for the customer is abandoned. */
+export function getActionDeadline({ isApplicationOpen, createdAt }) {
+  return addDuration(createdAt, isApplicationOpen ? OPEN_APPLICATION_TIMEOUT : ACTION_TIMEOUT);
+}
+
+export function hasActionTimedOut(attempt, now) {
+  return attempt.status === 'requiresAction' && getActionDeadline(attempt) <= now;
+}
+
+/** Whether the customer may have left the app before the unresolved `attempt` gets its result. */
+export function isResultUnattended({ method, status, statusChangedAt }, now) {
+  return (
+    method === 'payLater' || (status === 'processing' && addDuration(statusChangedAt, ATTENDED_WAIT) <= now)
+  );
 }
 
 /** A request first sent at `sentAt` is safe to repeat only while the provider keeps its idempotency key. */

@@ -86,7 +86,7 @@ test('an open iwocaPay application shows until it is approved', async ({ page, s
   const { actionUrl } = (await payOrder({ method: 'payLater' })).body;
   await submitDecision(actionUrl, 'hold');
   await openAsCustomer(page, customer, `/orders/${order.id}`);
-  await expect(page.getByText('Your iwocaPay application is open')).toBeVisible();
+  await expect(page.getByText("Your iwocaPay payment isn't finished")).toBeVisible();
   await submitDecision(actionUrl, 'approve');
   await expect(page.getByRole('heading', { name: 'Paid' })).toBeVisible();
 });

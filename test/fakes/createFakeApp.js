@@ -14,6 +14,7 @@ import {
   sendSetupChallengePage,
 } from './pages.js';
 import { findPayment, findSetup, listCharges, updatePayment, updateSetup } from './queries.js';
+import { addReversalRoutes } from './reversalRoutes.js';
 import { buildTestCardValues, parseCardForm } from './testCards.js';
 import { sendWebhook } from './webhooks.js';
 
@@ -111,6 +112,7 @@ export function createFakeApp(fake) {
   });
   addSetupRoutes(app, fake);
   addPaymentRoutes(app, fake);
+  addReversalRoutes(app, fake);
   return app.use(
     createErrorHandler({ logger: fake.logger, errors: requestErrors }, (response, { message }) =>
       sendMessagePage(response, "That didn't work", message),

@@ -79,13 +79,26 @@ function sendDecisionPage(response, { method, returnUrl }, details) {
   sendFakePage(response, title, content);
 }
 
+function renderDisputeForm() {
+  return html`<h2>Disputes and reversals</h2>
+    <form method="post" action="/disputes">
+      <div class="field">
+        <label for="orderNumber">Number of a paid order</label>
+        <input id="orderNumber" name="orderNumber" placeholder="HH-100001" required />
+      </div>
+      <button name="status" value="open">Open a dispute</button>
+      <button name="status" value="won" class="tinted">The shop wins it</button>
+      <button name="status" value="lost" class="tinted">The shop loses it</button>
+      <button formaction="/reversals" class="tinted">Reverse the payment</button>
+    </form>`;
+}
+
 export function sendIndexPage(response) {
   const renderRow = (card) => html`<div>${renderTestCard(card)}</div>`;
-  sendFakePage(
-    response,
-    'Payment fake',
+  sendFakePage(response, 'Payment fake', [
     renderTestCards('Use any future date and any three digits.', renderRow),
-  );
+    renderDisputeForm(),
+  ]);
 }
 
 export function sendCardPage(response, { returnUrl }, { values = {}, errors = {} }) {

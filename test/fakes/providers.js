@@ -29,12 +29,13 @@ function getChargeWithoutCard({ method, applePayToken, approvalToken }) {
 function createPaymentOperations({ database, url }) {
   function presentPayment(payment) {
     if (!payment) throw new Error('the payment fake has no payment with this providerRef');
-    const { id, status, amountPence, currency, declineReason, isApplicationOpen } = payment;
+    const { id, status, amountPence, currency, declineReason, isApplicationOpen, card } = payment;
     return {
       status,
       providerRef: id,
       amountPence,
       currency,
+      ...(card && { card }),
       ...(status === 'requiresAction' && { actionUrl: `${url}/payments/${id}`, isApplicationOpen }),
       ...(status === 'declined' && { declineReason }),
     };

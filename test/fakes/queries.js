@@ -3,7 +3,8 @@ import { queryRow, queryRows } from '../../server/platform/database/query.js';
 
 const PAYMENT_COLUMNS = `id, attempt_id AS "attemptId", order_number AS "orderNumber", method, status,
   amount_pence AS "amountPence", refund_ids AS "refundIds", currency, decline_reason AS "declineReason",
-  is_application_open AS "isApplicationOpen", return_url AS "returnUrl", webhook_url AS "webhookUrl"`;
+  is_application_open AS "isApplicationOpen", return_url AS "returnUrl", webhook_url AS "webhookUrl",
+  renewed_card AS card`;
 
 const SETUP_COLUMNS = 'id, token, customer_ref AS "customerRef", status, card, return_url AS "returnUrl"';
 
@@ -75,15 +76,28 @@ export function insertPayment(database, request, defaultCharge) {
     database,
     `WITH outcome AS (
        SELECT coalesce(
-         (SELECT card -> 'charge' FROM payment_fake.setups WHERE token = $8 AND status = 'tokenised'), $9
+         (SELECT CASE WHEN $10 THEN '{"status": "requiresAction"}' ELSE card -> 'charge' END
+          FROM payment_fake.setups WHERE token = $8 AND status = 'tokenised'), $9
        ) AS charge
      )
      INSERT INTO payment_fake.payments
-       (attempt_id, order_number, method, amount_pence, currency, return_url, webhook_url, status, decline_reason)
-     SELECT $1, $2, $3, $4, $5, $6, $7, charge ->> 'status', charge ->> 'declineReason' FROM outcome
+       (attempt_id, order_number, method, amount_pence, currency, return_url, webhook_url, status, decline_reason,
+        renewed_card)
+     SELECT $1, $2, $3, $4, $5, $6, $7, charge ->> 'status', charge ->> 'declineReason', charge -> 'card' FROM outcome
      ON CONFLICT DO NOTHING
      RETURNING ${PAYMENT_COLUMNS}, (SELECT charge -> 'isResponseLost' FROM outcome) AS "isResponseLost"`,
-    [attemptId, orderNumber, method, amountPence, currency, returnUrl, webhookUrl, cardToken, defaultCharge],
+    [
+      attemptId,
+      orderNumber,
+      method,
+      amountPence,
+      currency,
+      returnUrl,
+      webhookUrl,
+      cardToken,
+      defaultCharge,
+      request.requiresAuthentication,
+    ],
   );
 }
 

@@ -35,3 +35,6 @@ CREATE TABLE IF NOT EXISTS payment_fake.payments (
   webhook_url text,
   UNIQUE (order_number, id)
 );
+
+-- Separate from the table, which an existing dev database already has.
+ALTER TABLE payment_fake.payments ADD IF NOT EXISTS renewed_card jsonb;

@@ -1,6 +1,6 @@
 import { isCardExpired } from '../../domain/payments/cards.js';
 
-/** `charge` is the payment that a charge of the card creates. */
+/** `charge` is the payment that a charge of the card creates, unless the request asks for 3-D Secure. */
 export const TEST_CARD_DEFINITIONS = [
   { number: '4242424242424242', brand: 'visa', description: 'Succeeds', charge: { status: 'succeeded' } },
   {
@@ -33,6 +33,24 @@ export const TEST_CARD_DEFINITIONS = [
     brand: 'visa',
     description: 'Pays, then times out',
     charge: { status: 'succeeded', isResponseLost: true },
+  },
+  {
+    number: '4000000000009979',
+    brand: 'visa',
+    description: 'Reported stolen',
+    charge: { status: 'declined', declineReason: 'card_unusable' },
+  },
+  {
+    number: '4000000000003184',
+    brand: 'visa',
+    description: 'Declined without 3-D Secure',
+    charge: { status: 'declined', declineReason: 'authentication_required' },
+  },
+  {
+    number: '4000000000005126',
+    brand: 'visa',
+    description: 'Pays, and is renewed',
+    charge: { status: 'succeeded', card: { last4: '8210', expMonth: 6, expYear: 2043 } },
   },
 ];
 

@@ -6,6 +6,12 @@ import { sendWebhook } from '../fakes/webhooks.js';
 import { readSuccessBody } from './apiClient.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct, TEST_CARDS } from './factories.js';
 
+export const LIFECYCLE_CARDS = {
+  stolen: '4000000000009979',
+  softDecline: '4000000000003184',
+  renewed: '4000000000005126',
+};
+
 export function submitCardForm(actionUrl, fields) {
   const defaults = { cardNumber: TEST_CARDS.visa, expiry: '12/39', securityCode: '123' };
   return supertest(actionUrl)
@@ -73,6 +79,20 @@ export function sendPaymentWebhook(server, { id, method, attemptId }, type = 'pa
 /** Like `sendPaymentWebhook`, about `refund`, a `{ providerRefundRef, amountPence, refundId? }` of the payment. */
 export function sendRefundWebhook(server, { id, method }, refund) {
   return sendWebhook(`${server.url}/webhooks/${method}`, { ...refund, type: 'refund', providerRef: id });
+}
+
+function postFakeForm(shop, path, fields) {
+  return supertest(shop.paymentFake.url).post(path).type('form').send(fields).expect(200);
+}
+
+/** Has the fake take back `amountPence` of the order's payment, or all of it. */
+export function reversePayment(shop, order, amountPence) {
+  return postFakeForm(shop, '/reversals', { orderNumber: order.number, amountPence });
+}
+
+/** Has the fake report the order's dispute. `fields` are `status` (open, won or lost) and `amountPence`. */
+export function disputePayment(shop, order, fields) {
+  return postFakeForm(shop, '/disputes', { orderNumber: order.number, ...fields });
 }
 
 /** Advances the shop's clock by `duration`, and runs the scheduled payment jobs and then the queued jobs. */

@@ -13,8 +13,7 @@ import { showError, showPrompt, showToast } from '../../stores/feedbackStore.js'
 
 function getPaymentLabel({ totals, latestPaymentAttempt: attempt }) {
   if (!isAttemptUnresolved(attempt)) return `Continue to pay ${formatPence(totals.total)}`;
-  if (attempt.status === 'processing') return 'Check payment';
-  return attempt.isApplicationOpen ? 'View application' : 'Finish payment';
+  return attempt.status === 'processing' ? 'Check payment' : 'Finish payment';
 }
 
 export function MainOrderAction({ order }) {

@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
-import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { isAttemptUnresolved, OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
 import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 
 export const STATUS_ICONS = {
@@ -28,7 +28,7 @@ function describePending({ paymentMethod, paymentDeadline, latestPaymentAttempt:
     return `We're holding your items until ${toUkTime(paymentDeadline).toFormat('HH:mm')}.`;
   if (attempt.status === 'processing') return "We're confirming your payment. There's no need to pay again.";
   return attempt.isApplicationOpen
-    ? "Your iwocaPay application is open. We're holding your items while iwocaPay decides."
+    ? OPEN_APPLICATION_WORDING.message
     : "Your payment still needs your approval. You haven't been charged.";
 }
 

@@ -1,14 +1,20 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { describePayment } from '@hobandhatch/domain/payments/payments.js';
+import {
+  describePayment,
+  getActionDeadline,
+  getDeclineCause,
+  OPEN_APPLICATION_WORDING,
+} from '@hobandhatch/domain/payments/payments.js';
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { findUser } from '../../accounts/users/queries.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { findOrderUserId } from '../../orders/queries.js';
 import { buildEmail } from '../../platform/mail/buildEmail.js';
 
-function describeDestination({ method, cardBrand, cardLast4 }) {
-  if (method === 'card') return `your ${formatCardName({ brand: cardBrand, last4: cardLast4 })}`;
+function describeDestination({ method, cardBrand: brand, cardLast4: last4, cardNickname: nickname }) {
+  if (method === 'card') return `your ${formatCardLabel({ brand, last4, nickname })}`;
   if (method === 'applePay') return 'the card that you used with Apple Pay';
   return `your ${PAYMENT_METHODS[method].label} account`;
 }
@@ -42,12 +48,40 @@ export function enqueueLateCaptureEmail(context, transaction, { order, attempt }
   });
 }
 
-export function enqueueExpiryEmail(context, transaction, { method, orderId, orderNumber }) {
+export function enqueueActionEmail(context, transaction, attempt) {
+  return enqueueCustomerEmail(context, transaction, {
+    orderId: attempt.orderId,
+    subject: `${OPEN_APPLICATION_WORDING.title} for order ${attempt.orderNumber}`,
+    paragraphs: [
+      OPEN_APPLICATION_WORDING.message,
+      `To pay ${formatPence(attempt.amountPence)}, open this link on any device by ${formatDateTime(getActionDeadline(attempt))}:\n${attempt.actionUrl}`,
+      'If you have already finished, there is nothing more to do.',
+    ],
+  });
+}
+
+export function enqueueDeclineEmail(context, transaction, { order, attempt }) {
+  return enqueueCustomerEmail(context, transaction, {
+    orderId: order.id,
+    subject: `Your payment for order ${order.number} didn't go through`,
+    paragraphs: [
+      `${getDeclineCause(attempt.declineReason, attempt.method)} You haven't been charged.`,
+      `We're holding your items until ${formatDateTime(order.paymentDeadline)}. To keep the order, pay another way in the app by then. Otherwise we'll cancel it.`,
+    ],
+  });
+}
+
+export function enqueueExpiryEmail(
+  context,
+  transaction,
+  { attempt: { method, orderId, orderNumber }, cause },
+) {
   return enqueueCustomerEmail(context, transaction, {
     orderId,
     subject: `Order ${orderNumber} has been cancelled`,
     paragraphs: [
-      `Your ${describePayment(method)} didn't go through, so we have cancelled order ${orderNumber}. You haven't been charged.`,
+      `Your ${describePayment(method)} didn't go through, so we have cancelled order ${orderNumber}.`,
+      `${cause} You haven't been charged.`,
       'If you still need these items, please order them again in the app.',
     ],
   });

@@ -4,19 +4,11 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { requireProviderResult } from '../gateway/providerTimeout.js';
-import { lockCard, setCardNickname, setDefaultCard, upsertCard } from './queries.js';
-import { discardCard } from './removeCard.js';
+import { lockCard, upsertCard } from './queries.js';
+import { replaceCard } from './removeCard.js';
 import { enqueueTokenDeletions } from './deleteTokens.js';
 import { findCardSetup, updateCardSetup } from './setupQueries.js';
-
-/** Removes the replaced card. The card `cardId` inherits its default status, and its nickname if it has none. */
-async function replaceCard(context, transaction, { userId, replacesCardId }, cardId) {
-  const replacedCard = await discardCard(context, transaction, userId, replacesCardId);
-  if (!replacedCard) return;
-  if (replacedCard.isDefault) await setDefaultCard(transaction, userId, cardId);
-  const { nickname } = await lockCard(transaction, userId, cardId);
-  await setCardNickname(transaction, cardId, nickname ?? replacedCard.nickname);
-}
+import { exceedsCardLimit } from './startCardSetup.js';
 
 async function storeCard(context, transaction, { id: setupId, userId }, card) {
   await lockUser(transaction, userId);
@@ -24,6 +16,10 @@ async function storeCard(context, transaction, { id: setupId, userId }, card) {
   if (setup?.status === 'succeeded') return;
   // The set-up has expired or been declined, or the account has been deleted.
   if (!isAttemptUnresolved(setup)) return enqueueTokenDeletions(context, transaction, [card]);
+  if (await exceedsCardLimit(transaction, setup)) {
+    await updateCardSetup(transaction, setupId, { status: 'declined', declineReason: 'too_many_cards' });
+    return enqueueTokenDeletions(context, transaction, [card]);
+  }
 
   const { id: cardId, previousProcessorRef } = await upsertCard(transaction, userId, {
     card,
@@ -34,7 +30,7 @@ async function storeCard(context, transaction, { id: setupId, userId }, card) {
     await enqueueTokenDeletions(context, transaction, [{ processorRef: previousProcessorRef }]);
   }
   if (setup.replacesCardId && setup.replacesCardId !== cardId) {
-    await replaceCard(context, transaction, setup, cardId);
+    await replaceCard(context, transaction, { userId, previousCardId: setup.replacesCardId, cardId });
   }
   await updateCardSetup(transaction, setupId, { status: 'succeeded', cardId });
 }
@@ -60,6 +56,7 @@ export async function confirmCardSetup(context, userId, setupId) {
   const { status, cardId, declineReason } = requireFound(await findCardSetup(context.pool, setupId), {
     setupId,
   });
+  if (declineReason === 'too_many_cards') throw new ApiError('too_many_cards');
   if (status === 'declined') throw new ApiError('card_setup_declined', { reason: declineReason });
   if (status !== 'succeeded') throw new ApiError('card_setup_incomplete');
   return requireFound(await lockCard(context.pool, userId, cardId), { cardId });

@@ -1,7 +1,14 @@
-import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
+import { canChargeCard } from '@hobandhatch/domain/payments/cards.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { deleteAccountCards, deleteCard, listSavedCards, setDefaultCard } from './queries.js';
+import {
+  deleteAccountCards,
+  deleteCard,
+  listSavedCards,
+  lockCard,
+  setCardNickname,
+  setDefaultCard,
+} from './queries.js';
 import { cancelAccountSetups } from './setupQueries.js';
 import { enqueueTokenDeletions } from './deleteTokens.js';
 
@@ -12,6 +19,18 @@ export async function discardCard(context, transaction, userId, cardId) {
   return card;
 }
 
+/**
+ * Removes the card `previousCardId`. The card `cardId` inherits its sites and default status, and its nickname if
+ * it has none. The caller holds the account's lock.
+ */
+export async function replaceCard(context, transaction, { userId, previousCardId, cardId }) {
+  const previousCard = await discardCard(context, transaction, userId, previousCardId);
+  if (!previousCard) return;
+  if (previousCard.isDefault) await setDefaultCard(transaction, userId, cardId);
+  const { nickname } = await lockCard(transaction, userId, cardId);
+  await setCardNickname(transaction, cardId, nickname ?? previousCard.nickname);
+}
+
 /** Like `discardCard`, but the newest valid card succeeds a removed default. */
 export function removeCard(context, userId, cardId) {
   return runInTransaction(context.pool, async (transaction) => {
@@ -19,7 +38,7 @@ export function removeCard(context, userId, cardId) {
     const removedCard = await discardCard(context, transaction, userId, cardId);
     if (removedCard?.isDefault) {
       const cards = await listSavedCards(transaction, userId);
-      const newestValidCard = cards.find((card) => !isCardExpired(card, context.clock.now()));
+      const newestValidCard = cards.find((card) => canChargeCard(card, context.clock.now()));
       if (newestValidCard) await setDefaultCard(transaction, userId, newestValidCard.id);
     }
     return removedCard;

@@ -1,6 +1,7 @@
 import { cardRules, isCardExpired } from '@hobandhatch/domain/payments/cards.js';
 import { z } from 'zod';
 import { requireFound } from '../../platform/http/ApiError.js';
+import { getClientAddress } from '../../platform/http/clientAddress.js';
 import { createOptionalRuleSchema, idSchema } from '../../platform/http/schemas.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';
 import { returnUrlSchema, sendBrowserToApp } from '../gateway/returnUrl.js';
@@ -18,7 +19,7 @@ const setupSchema = z
     error: 'A card that replaces another must be saved.',
   });
 
-function presentCard({ clock }, card) {
+function presentCard({ clock }, { enteredAt, ...card }) {
   return { ...card, isExpired: isCardExpired(card, clock.now()) };
 }
 
@@ -38,15 +39,10 @@ export const cardRoutes = [
     access: 'customer',
     body: setupSchema,
     rateLimits: [
-      { action: 'card set-up', limit: 10, windowSeconds: 600, getKey: ({ user }) => user.id },
+      { action: 'card set-up', limit: 10, windowSeconds: 600 },
+      { action: 'card set-up', scope: 'day', limit: 100, windowSeconds: 86_400 },
       // Accounts are free to create, so testing stolen cards is also limited by address.
-      {
-        action: 'card set-up',
-        scope: 'ip',
-        limit: 50,
-        windowSeconds: 600,
-        getKey: ({ request }) => `${request.ip}`,
-      },
+      { action: 'card set-up', scope: 'ip', limit: 50, windowSeconds: 600, getKey: getClientAddress },
     ],
     handle: (context, { user, body }) => startCardSetup(context, user.id, body),
   },
@@ -63,7 +59,7 @@ export const cardRoutes = [
     method: 'post',
     path: '/cards/setup/:setupId/confirm',
     access: 'customer',
-    rateLimits: [{ action: 'card check', limit: 100, windowSeconds: 600, getKey: ({ user }) => user.id }],
+    rateLimits: [{ action: 'card check', limit: 100, windowSeconds: 600 }],
     handle: async (context, { user, params }) =>
       presentCard(context, await confirmCardSetup(context, user.id, params.setupId)),
   },

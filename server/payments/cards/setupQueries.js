@@ -46,6 +46,26 @@ export function findCardSetup(database, setupId) {
   );
 }
 
+/** Returns `{ userId, providerRef, submissionNumber }`, or undefined unless the set-up awaits a card. */
+export function addSetupSubmission(database, setupId) {
+  return queryRow(
+    database,
+    `UPDATE card_setups SET submission_count = submission_count + 1 WHERE id = $1 AND status = 'requiresAction'
+     RETURNING user_id AS "userId", provider_ref AS "providerRef", submission_count AS "submissionNumber"`,
+    [setupId],
+  );
+}
+
+/** Returns whether the set-up still awaited a card. */
+export async function setSetupProviderRef(database, setupId, providerRef) {
+  const rows = await queryRows(
+    database,
+    `UPDATE card_setups SET provider_ref = $2 WHERE id = $1 AND status = 'requiresAction' RETURNING id`,
+    [setupId, providerRef],
+  );
+  return rows.length > 0;
+}
+
 /** Changes nothing once the set-up has been resolved. */
 export async function updateCardSetup(database, setupId, { status, cardId, declineReason }) {
   await queryRows(

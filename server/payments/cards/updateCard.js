@@ -1,7 +1,7 @@
-import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/ApiError.js';
+import { requireFound } from '../../platform/http/ApiError.js';
+import { assertCardChargeable } from './assertCardChargeable.js';
 import { lockCard, setCardNickname, setDefaultCard } from './queries.js';
 
 /** Sets the fields of a saved card that are not undefined, and returns the card. */
@@ -10,8 +10,9 @@ export function updateCard({ pool, clock }, { userId, cardId, isDefault, nicknam
     await lockUser(transaction, userId);
     const card = await lockCard(transaction, userId, cardId);
     requireFound(card?.isSaved, { cardId });
-    if (isDefault !== undefined && isDefault !== card.isDefault) {
-      if (isDefault && isCardExpired(card, clock.now())) throw new ApiError('card_expired', { cardId });
+    if (isDefault && !card.isDefault) assertCardChargeable(card, clock.now());
+    // Choosing the card that is already the default makes that choice explicit.
+    if (isDefault || (isDefault === false && card.isDefault)) {
       await setDefaultCard(transaction, userId, isDefault ? cardId : null);
     }
     if (nickname !== undefined) await setCardNickname(transaction, cardId, nickname);

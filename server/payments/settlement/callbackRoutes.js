@@ -1,6 +1,7 @@
 import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import express from 'express';
 import { requireFound } from '../../platform/http/ApiError.js';
+import { getClientAddress } from '../../platform/http/clientAddress.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';
 import { handleWebhook } from './handleWebhook.js';
 import { findAttempt } from '../attempts/queries.js';
@@ -29,9 +30,7 @@ export const callbackRoutes = [
     access: 'public',
     bodyParser: express.raw({ type: () => true, limit: '1mb' }),
     // Verification can cost a provider call, and the sender is not known until it has passed.
-    rateLimits: [
-      { action: 'webhook', limit: 600, windowSeconds: 60, getKey: ({ request }) => `${request.ip}` },
-    ],
+    rateLimits: [{ action: 'webhook', limit: 600, windowSeconds: 60, getKey: getClientAddress }],
     async handle(context, { params, request }) {
       const { method } = params;
       const provider = ONLINE_PAYMENT_METHODS.includes(method) && context.providers.payments[method];

@@ -1,4 +1,5 @@
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { getDeclineCause } from '@hobandhatch/domain/payments/payments.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
@@ -7,18 +8,23 @@ import { findActiveAttempt, findLatestAttempt, listExpiredOrderIds } from '../at
 
 const MAX_ORDERS_PER_RUN = 2000;
 
+function describeExpiry(attempt) {
+  return attempt?.status === 'declined'
+    ? getDeclineCause(attempt.declineReason, attempt.method)
+    : "Payment wasn't completed in time.";
+}
+
 function expireOrder(context, orderId) {
   return runInTransaction(context.pool, async (transaction) => {
     const order = await lockOrder(transaction, orderId);
     if (!isAwaitingOnlinePayment(order) || (await findActiveAttempt(transaction, orderId))) return;
-    await changeOrderStatus(context, transaction, order, {
-      status: 'cancelled',
-      note: "Payment wasn't completed in time.",
-    });
-    // An attempt that outlasted the deadline ended while the customer was away.
     const attempt = await findLatestAttempt(transaction, orderId);
-    if (attempt?.statusChangedAt > order.paymentDeadline)
-      await enqueueExpiryEmail(context, transaction, attempt);
+    const cause = describeExpiry(attempt);
+    await changeOrderStatus(context, transaction, order, { status: 'cancelled', note: cause });
+    // An attempt that outlasted the deadline ended while the customer was away.
+    if (attempt?.statusChangedAt >= order.paymentDeadline) {
+      await enqueueExpiryEmail(context, transaction, { attempt, cause });
+    }
   });
 }
 

@@ -5,7 +5,7 @@ import { idSchema } from '../../platform/http/schemas.js';
 import { recordProviderRefund } from '../refunds/recordProviderRefund.js';
 import { requireProviderResult } from '../gateway/providerTimeout.js';
 import { findAttemptByProviderRef, setMissingProviderRef } from '../attempts/queries.js';
-import { recordReversal } from './settleAttempt.js';
+import { recordDispute, recordReversal, updateReversedAmount } from './reversals.js';
 import { refreshAttempt, syncAttempt } from './syncAttempt.js';
 
 /** `attemptId` identifies an attempt whose `providerRef` was lost with the provider's response. */
@@ -24,12 +24,20 @@ async function handlePaymentEvent(context, event) {
 
 async function handleRefundEvent(context, event) {
   const attempt = await findEventAttempt(context, event);
-  if (attempt) await recordProviderRefund(context, await refreshAttempt(context, attempt), event);
+  if (!attempt) return;
+  await recordProviderRefund(context, await refreshAttempt(context, attempt), event);
+  // The refund may be how a lost dispute was paid.
+  await updateReversedAmount(context, attempt);
 }
 
 async function handleReversalEvent(context, event) {
   const attempt = await findEventAttempt(context, event);
-  if (attempt) await recordReversal(context, attempt);
+  if (attempt) await recordReversal(context, attempt, event);
+}
+
+async function handleDisputeEvent(context, event) {
+  const attempt = await findEventAttempt(context, event);
+  if (attempt) await recordDispute(context, attempt, event);
 }
 
 async function handleTokenDeletionEvent(context, { processorRef }) {
@@ -42,6 +50,7 @@ const EVENT_HANDLERS = {
   payment: handlePaymentEvent,
   refund: handleRefundEvent,
   reversal: handleReversalEvent,
+  dispute: handleDisputeEvent,
   cardTokenDeleted: handleTokenDeletionEvent,
 };
 

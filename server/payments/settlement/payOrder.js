@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { isCardExpired } from '@hobandhatch/domain/payments/cards.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
+import { assertCardChargeable } from '../cards/assertCardChargeable.js';
 import { lockCard } from '../cards/queries.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
@@ -36,7 +36,7 @@ function checkAmountLimits(provider, method, amountPence) {
 
 async function lockValidCard({ clock }, transaction, { user, cardId }) {
   const card = requireFound(await lockCard(transaction, user.id, cardId), { cardId });
-  if (isCardExpired(card, clock.now())) throw new ApiError('card_expired', { cardId });
+  assertCardChargeable(card, clock.now());
   return card;
 }
 
@@ -52,15 +52,16 @@ function identifyWalletToken(provider, { method, token }) {
 }
 
 async function startAttempt(context, transaction, attemptId, paymentRequest) {
-  const { method, cardId, token, returnUrl } = paymentRequest;
+  const { user, session, method, cardId, token, returnUrl, assertPaymentAllowed } = paymentRequest;
   const provider = getPaymentProvider(context, method);
   const order = await lockPayableOrder(context, transaction, paymentRequest);
   checkAmountLimits(provider, method, order.totals.total);
+  const card = cardId ? await lockValidCard(context, transaction, paymentRequest) : undefined;
   const attempt = await insertAttempt(transaction, {
     id: attemptId,
     order,
     method,
-    card: cardId && (await lockValidCard(context, transaction, paymentRequest)),
+    card,
     wallet: token && identifyWalletToken(provider, paymentRequest),
     returnUrl,
     createdAt: context.clock.now(),
@@ -68,6 +69,7 @@ async function startAttempt(context, transaction, attemptId, paymentRequest) {
     throw error.constraint === WALLET_TOKEN_CONSTRAINT ? createInvalidTokenError(method) : error;
   });
   if (!attempt) throw new ApiError('payment_in_progress');
+  await assertPaymentAllowed(context, transaction, { user, session, order, card });
   if (order.paymentMethod !== method) await updatePaymentMethod(transaction, order.id, method);
   return attempt;
 }

@@ -35,9 +35,8 @@ const paySchema = z
     error: 'token is required with the method applePay, and is not allowed with cardId',
   });
 
-const getUserKey = ({ user }) => user.id;
-const ATTEMPT_RATE_LIMIT = { action: 'payment', limit: 20, windowSeconds: 600, getKey: getUserKey };
-const CHECK_RATE_LIMIT = { action: 'payment check', limit: 600, windowSeconds: 600, getKey: getUserKey };
+const ATTEMPT_RATE_LIMIT = { action: 'payment', limit: 20, windowSeconds: 600 };
+const CHECK_RATE_LIMIT = { action: 'payment check', limit: 600, windowSeconds: 600 };
 
 async function buildAttemptResponse({ pool }, { user, response }, attempt) {
   const { status, method, actionUrl, isApplicationOpen } = attempt;
@@ -66,8 +65,12 @@ function createLatestAttemptRoute(path, operation) {
   };
 }
 
-export const paymentRoutes = [
-  {
+/**
+ * `assertPaymentAllowed(context, transaction, { user, session, order, card? })` throws to refuse a payment.
+ * It runs while the order and the card are locked, before any provider call.
+ */
+export function createPayRoute(assertPaymentAllowed) {
+  return {
     method: 'post',
     path: '/orders/:id/pay',
     access: 'customer',
@@ -75,11 +78,22 @@ export const paymentRoutes = [
     body: paySchema,
     rateLimits: [ATTEMPT_RATE_LIMIT],
     async handle(context, input) {
-      const { user, params, body, idempotencyKey } = input;
-      const attempt = await payOrder(context, { ...body, user, orderId: params.id, idempotencyKey });
-      return buildAttemptResponse(context, input, attempt);
+      const { user, session, params, body, idempotencyKey } = input;
+      const paymentRequest = {
+        ...body,
+        user,
+        session,
+        orderId: params.id,
+        idempotencyKey,
+        assertPaymentAllowed,
+      };
+      return buildAttemptResponse(context, input, await payOrder(context, paymentRequest));
     },
-  },
+  };
+}
+
+export const paymentRoutes = [
+  createPayRoute(() => {}),
   createLatestAttemptRoute('/orders/:id/pay/confirm', refreshAttempt),
   createLatestAttemptRoute('/orders/:id/pay/cancel', cancelAttempt),
   {

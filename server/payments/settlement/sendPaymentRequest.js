@@ -3,19 +3,27 @@ import { addToRequestCount } from '../attempts/queries.js';
 
 const UNAVAILABLE_DECLINE = { status: 'declined', declineReason: 'provider_unavailable' };
 
-function buildPaymentRequest({ publicUrl }, attempt) {
-  const { id, method, orderId, orderNumber, amountPence } = attempt;
+/** Returns the fields that identify the attempt in every call to its provider. */
+export function buildPaymentReference({ publicUrl }, { id, providerRef }) {
+  return { attemptId: id, providerRef, returnUrl: `${publicUrl}/payments/${id}/return` };
+}
+
+function buildPaymentRequest(config, attempt) {
+  const { method, orderId, orderNumber, amountPence, destination, isFirstCardUse, requiresAuthentication } =
+    attempt;
   return {
-    attemptId: id,
+    ...buildPaymentReference(config, attempt),
     method,
     orderId,
     orderNumber,
     amountPence,
     currency: CURRENCY,
-    returnUrl: `${publicUrl}/payments/${id}/return`,
-    webhookUrl: `${publicUrl}/webhooks/${method}`,
+    destination,
+    webhookUrl: `${config.publicUrl}/webhooks/${method}`,
     requestedAt: attempt.createdAt,
     cardToken: attempt.cardToken ?? undefined,
+    isFirstCardUse,
+    requiresAuthentication,
     [method === 'applePay' ? 'applePayToken' : 'approvalToken']: attempt.walletToken ?? undefined,
   };
 }

@@ -1,6 +1,7 @@
 import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { recordCardUse } from '../cards/recordCardUse.js';
 import { discardCard } from '../cards/removeCard.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
@@ -8,6 +9,8 @@ import { lockOrder } from '../../orders/queries.js';
 import { refundLateCapture } from '../refunds/createRefund.js';
 import { findAttempt, insertLateCapture, setMissingProviderRef, updateAttempt } from '../attempts/queries.js';
 import { insertReview } from '../reviews/queries.js';
+import { recordUnpaidState } from './recordUnpaidState.js';
+import { recordReversal } from './reversals.js';
 
 export function hasExpectedAmount(attempt, payment) {
   return payment.amountPence === attempt.amountPence && payment.currency === CURRENCY;
@@ -38,7 +41,8 @@ async function recordCapture(context, transaction, attempt, payment) {
     isAwaitingOnlinePayment(order) && (await updateUnresolvedAttempt(context, transaction, attempt, payment));
   if (!succeededAttempt) return recordLateCapture(context, transaction, { order, attempt, payment });
 
-  if (attempt.singleUseCardId) await discardCard(context, transaction, order.userId, attempt.singleUseCardId);
+  const { card } = succeededAttempt;
+  if (card && !card.isSaved) await discardCard(context, transaction, order.userId, card.id);
   await changeOrderStatus(context, transaction, order, { status: 'paid' });
   return succeededAttempt;
 }
@@ -56,32 +60,25 @@ async function recordAmountMismatch(context, transaction, attempt, payment) {
   return heldAttempt;
 }
 
-/** Leaves the order and its attempt as they are, because the goods may already have left. */
-export function recordReversal({ pool, clock }, attempt) {
-  return insertReview(pool, {
-    kind: 'reversal',
-    attemptId: attempt.id,
-    description: 'The provider has taken this payment back, for example after a chargeback.',
-    createdAt: clock.now(),
-  });
+async function recordSuccess(context, attempt, payment) {
+  const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
+  const settledAttempt = await runInTransaction(context.pool, (transaction) =>
+    record(context, transaction, attempt, payment),
+  );
+  // This takes the account's lock, which must not be requested while an order's lock is held.
+  if (settledAttempt?.status === 'succeeded' && settledAttempt.card?.isSaved) {
+    await recordCardUse(context, settledAttempt.card, payment.card);
+  }
+  return settledAttempt;
 }
 
 function recordPayment(context, attempt, payment) {
-  if (payment.status === 'succeeded') {
-    const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
-    return runInTransaction(context.pool, (transaction) => record(context, transaction, attempt, payment));
-  }
+  if (payment.status === 'succeeded') return recordSuccess(context, attempt, payment);
   if (attempt.status === 'succeeded' && ['declined', 'cancelled'].includes(payment.status)) {
     return recordReversal(context, attempt);
   }
   if (payment.status === 'approved' || !isAttemptUnresolved(attempt)) return undefined;
-  // Any other response is stale if the attempt has changed since it was read: a capture may have started.
-  return updateAttempt(context.pool, attempt.id, {
-    payment,
-    expectedStatuses: [attempt.status],
-    expectsNoProviderRef: !attempt.providerRef,
-    now: context.clock.now(),
-  });
+  return recordUnpaidState(context, attempt, payment);
 }
 
 /**

@@ -2,7 +2,7 @@ import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payme
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
 import { findAttempt } from '../attempts/queries.js';
-import { sendPaymentRequest } from './sendPaymentRequest.js';
+import { buildPaymentReference, sendPaymentRequest } from './sendPaymentRequest.js';
 import { hasExpectedAmount, settleAttempt, updateUnresolvedAttempt } from './settleAttempt.js';
 
 /** A `processing` attempt may already have been sent, and without its idempotency key would be charged again. */
@@ -22,8 +22,8 @@ async function captureApprovedPayment(context, provider, attempt, payment) {
   const claim = { ...payment, status: 'processing' };
   const claimedAttempt = await updateUnresolvedAttempt(context, context.pool, attempt, claim);
   if (!claimedAttempt) return findAttempt(context.pool, attempt.id);
-  const { id: attemptId, providerRef } = claimedAttempt;
-  return settleAttempt(context, claimedAttempt, await provider.capturePayment({ attemptId, providerRef }));
+  const reference = buildPaymentReference(context.config, claimedAttempt);
+  return settleAttempt(context, claimedAttempt, await provider.capturePayment(reference));
 }
 
 async function requestAndSettlePayment(context, attempt) {
@@ -31,7 +31,7 @@ async function requestAndSettlePayment(context, attempt) {
   const { providerRef } = attempt;
   if (!providerRef && !canSendCharge(context, attempt)) return attempt;
   const payment = providerRef
-    ? await provider.getPayment({ providerRef })
+    ? await provider.getPayment(buildPaymentReference(context.config, attempt))
     : await sendPaymentRequest(context, provider, attempt);
   return payment.status === 'approved'
     ? captureApprovedPayment(context, provider, attempt, payment)

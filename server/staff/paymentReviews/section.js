@@ -1,20 +1,15 @@
-import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
-import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
-import { createRuleSchema } from '../../platform/http/schemas.js';
 import { findAttempt } from '../../payments/attempts/queries.js';
 import { countOpenReviews, findReview, listReviews } from '../../payments/reviews/queries.js';
 import { resolveReview } from '../../payments/settlement/resolveReview.js';
+import { createRequiredNoteSchema } from '../http/schemas.js';
 import { OUTCOME_LABELS, renderReview, renderReviewList, STATUS_LABELS } from './views.js';
 
 const resolutionSchema = z.object({
   outcome: z.string().refine((outcome) => Object.hasOwn(OUTCOME_LABELS, outcome), 'Choose an outcome.'),
-  note: createRuleSchema(
-    createTextRule({ requiredMessage: 'Say what you found or did.', maxLength: MAX_FREE_TEXT_LENGTH }),
-    z.string().trim(),
-  ),
+  note: createRequiredNoteSchema('Say what you found or did.'),
 });
 
 const listPage = {

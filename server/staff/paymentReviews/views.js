@@ -1,10 +1,10 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
+import { listReviewOutcomes } from '@hobandhatch/domain/payments/reviews.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { listReviewOutcomes } from '../../payments/settlement/resolveReview.js';
-import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
+import { Card, Columns, DetailList, History, Notice, Pill } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';
 
@@ -15,6 +15,9 @@ export const OUTCOME_LABELS = {
   notPaid: 'Not paid',
   refunded: 'Refund sent',
   acknowledged: 'Dealt with',
+  returned: 'Money returned to us',
+  won: 'Won',
+  lost: 'Lost',
 };
 
 const KINDS = {
@@ -41,7 +44,12 @@ const KINDS = {
   reversal: {
     label: 'Reversed payment',
     instruction:
-      'Answer the case in the provider’s dashboard. An order that has not left is on hold until you resolve this.',
+      'This amount is not refunded again unless you record its return. An order that has not left is on hold until you resolve this: cancel it first if the goods should not go out.',
+  },
+  dispute: {
+    label: 'Dispute',
+    instruction:
+      'Answer it in the provider’s dashboard, and its decision appears here. An order that has not left is on hold until it is won or you resolve this: cancel it first if the goods should not go out.',
   },
 };
 
@@ -49,7 +57,11 @@ const getReviewPath = (review) => `/staff/payment-reviews/${review.id}`;
 const renderOrderLink = ({ orderId, orderNumber }) =>
   html`<a class="no-wrap" href="/staff/orders/${orderId}">${orderNumber}</a>`;
 
-function renderStatus({ status, outcome }) {
+const isResponseDue = ({ status, dueAt }) => status === 'open' && Boolean(dueAt);
+
+function renderStatus(review) {
+  const { status, outcome, dueAt } = review;
+  if (isResponseDue(review)) return html`<${Pill} tone="danger">Answer by ${formatDate(dueAt)}<//>`;
   return html`<${Pill} tone=${status === 'open' ? 'warning' : 'secondary'}>
     ${OUTCOME_LABELS[outcome] ?? STATUS_LABELS[status]}
   <//>`;
@@ -83,6 +95,7 @@ export function renderReviewList({ items, nextCursor }, status) {
 
 function renderResolutionForm(review) {
   const options = listReviewOutcomes(review).map((value) => ({ value, label: OUTCOME_LABELS[value] }));
+  if (options.length === 0) return null;
   if (options.length > 1) options.unshift({ value: '', label: 'Choose…' });
   return html`<${Card} title="Resolve">
     <p>${KINDS[review.kind].instruction}</p>
@@ -109,26 +122,42 @@ function renderHistory({ outcome, note, staffName, createdAt, resolvedAt }) {
   <//>`;
 }
 
+function describeUrgentState(review, { pendingReason, reversedPence }) {
+  if (review.status !== 'open') return null;
+  if (isResponseDue(review)) return `Answer by ${formatDateTime(review.dueAt)}, or the dispute is lost.`;
+  if (review.disputeStatus === 'lost')
+    return `Lost: ${formatPence(review.amountPence)} has gone back to the customer.`;
+  if (review.kind === 'manualRefund' && reversedPence > 0) {
+    return `The provider has already taken back ${formatPence(reversedPence)} of this payment. Do not send that again.`;
+  }
+  return review.kind === 'unknownOutcome' && pendingReason;
+}
+
 export function renderReview(review, attempt) {
   const renderReference = (reference) => reference && html`<code>${reference}</code>`;
+  const { cardBrand: brand, cardLast4: last4, cardNickname: nickname, reversedPence } = attempt;
   const details = {
     Order: renderOrderLink(review),
     Customer: review.customerName,
     Email: review.customerEmail,
     Amount: html`<strong>${formatPence(review.amountPence)}</strong>`,
+    'Taken back in all': reversedPence > 0 && formatPence(reversedPence),
     'Refund reason': review.refundReason,
     Method: PAYMENT_METHODS[attempt.method].label,
-    Card: attempt.cardLast4 && formatCardName({ brand: attempt.cardBrand, last4: attempt.cardLast4 }),
+    Card: last4 && formatCardLabel({ brand, last4, nickname }),
     'Payment started': formatDateTime(attempt.createdAt),
+    'Case reference': renderReference(review.providerRef),
+    'Transaction ID': renderReference(attempt.captureRef),
     'Provider’s reference': renderReference(attempt.providerRef),
     'Our reference': renderReference(attempt.id),
   };
-  const aside = review.status === 'open' ? renderResolutionForm(review) : renderHistory(review);
+  const aside = [review.status !== 'open' && renderHistory(review), renderResolutionForm(review)];
   return {
     title: KINDS[review.kind].label,
     badge: renderStatus(review),
     subtitle: review.description,
     content: html`<${Columns} aside=${aside}>
+      <${Notice} tone="warning">${describeUrgentState(review, attempt)}<//>
       <${Card} title="Details"><${DetailList} details=${details} /><//>
     <//>`,
   };

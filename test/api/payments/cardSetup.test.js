@@ -52,6 +52,7 @@ test('concurrent and repeated confirmations store one card, and do not restore i
     nickname: null,
     isDefault: true,
     isExpired: false,
+    isUnusable: false,
     isSaved: true,
   });
   expect(repeats).toEqual(Array(4).fill(card));
