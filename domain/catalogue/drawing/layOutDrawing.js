@@ -1,4 +1,5 @@
 import { MODULE_FRONTS, MODULE_TOPS } from './drawingParts.js';
+import { isModule } from '../options/model/choices.js';
 import { isOptionRequired, listChoices, listSelectedChoices } from '../options/model/selections.js';
 import { calculateSpecification } from '../options/specification.js';
 
@@ -7,10 +8,6 @@ const DEFAULT_DEPTH_MM = 700;
 // Width that belongs to no module is drawn as end panels up to this, and as a unit of its own above it.
 const MAX_END_PANELS_WIDTH_MM = 200;
 const VACANT_WIDTH_MM = 400;
-
-function isModule({ widthDeltaMm, drawingParts }) {
-  return widthDeltaMm > 0 && !drawingParts?.includes('endPanels');
-}
 
 function findPart(parts, candidates) {
   return parts.find((part) => candidates.includes(part));
@@ -38,7 +35,7 @@ export function layOutModule(choice) {
     vacantWidthMm: 0,
     heightMm: DEFAULT_HEIGHT_MM,
     depthMm: DEFAULT_DEPTH_MM,
-    fittings: new Set(),
+    fittings: [],
   };
 }
 
@@ -102,7 +99,7 @@ export function layOutDrawing(product, selections) {
     vacantWidthMm: lacksRequiredModule(product, chosen) ? VACANT_WIDTH_MM : 0,
     heightMm: h || DEFAULT_HEIGHT_MM,
     depthMm: d || DEFAULT_DEPTH_MM,
-    fittings: new Set(listDrawingParts(chosen)),
+    fittings: [...new Set(listDrawingParts(chosen))],
     finishColor: chosen.findLast(({ choice }) => choice.drawingColor)?.choice.drawingColor,
   };
 }

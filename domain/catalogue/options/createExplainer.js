@@ -1,8 +1,12 @@
 import { formatChoiceNames } from './messages.js';
+import { isChoiceWithdrawn } from './model/choices.js';
+import { isVariantOption, listMatchingVariants } from './model/variantMatching.js';
 import { indexChoiceRequest } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { findConflict } from './solver/findConflict.js';
 import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
+
+const DISCONTINUED_MESSAGE = 'No longer available.';
 
 /** Adds disjoint minimal conflicts to the direct exclusions until `target` is satisfiable with what remains. */
 function listBlockers(solver, { target, others, excluded }, budget) {
@@ -33,9 +37,19 @@ function findConstraintMessage(target, blockers, directBlockers) {
   return choices.find((choice) => choice.constraintMessage && isRelevant(choice))?.constraintMessage;
 }
 
+/** Returns the reason for a choice that no other selection can make available, if it is one. */
+function describeUnsoldChoice(product, entry) {
+  if (isChoiceWithdrawn(entry.choice)) return DISCONTINUED_MESSAGE;
+  if (!isVariantOption(product, entry.option)) return undefined;
+  const [variant] = listMatchingVariants(product, [entry]);
+  if (!variant) return 'Not available for this model.';
+  return variant.isDiscontinued ? DISCONTINUED_MESSAGE : undefined;
+}
+
 /**
  * Returns `explainChoice(choiceId)`, which gives the `blockingChoiceIds` among `selections` that rule out an
  * unavailable choice, and a `message` naming them. A screen can show hundreds, so all share one step budget.
+ * `isUnsold` marks a choice that is discontinued or has no variant, so that no switch allows it.
  */
 export function createExplainer(product, selections) {
   const solver = getSolver(product);
@@ -45,6 +59,8 @@ export function createExplainer(product, selections) {
 
   return function explainChoice(choiceId) {
     const request = indexChoiceRequest(solver.rules, selections, choiceId);
+    const unsoldMessage = describeUnsoldChoice(product, entries[request.target]);
+    if (unsoldMessage) return { blockingChoiceIds: [], message: unsoldMessage, isUnsold: true };
     const blockers = listBlockers(solver, request, budget);
     const names = formatChoiceNames(
       blockers.map((index) => entries[index]),

@@ -1,104 +1,95 @@
 import {
   createChoiceSelection,
-  isOptionRequired,
+  listSelectedChoices,
   removeSelection,
   selectChoice,
 } from './model/selections.js';
-import { indexChoiceRequest, toChoiceIndexes } from './solver/compileRules.js';
+import { findCheapestVariant, listMatchingVariants } from './model/variantMatching.js';
+import { resolveSelections } from './resolveSelections.js';
+import { indexChoiceRequest } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
-import { findCheapestChoices, sumChoicePrices } from './solver/findCheapestChoices.js';
-import { findConflict } from './solver/findConflict.js';
+import { listCompletions } from './solver/listCompletions.js';
+import { listSmallestRemovals } from './solver/listSmallestRemovals.js';
 import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
 
-function omitChoices(choices, omitted) {
-  return choices.filter((choice) => !omitted.includes(choice));
-}
-
-function compareCatalogueOrder(left, right) {
-  return left.map((choice, index) => choice - right[index]).find(Boolean) ?? 0;
-}
-
-/**
- * Returns every smallest subset of `others` whose removal makes `target` satisfiable. The search is breadth
- * first, and branches on the members of one conflict. Past the budget it follows a single branch.
- */
-function listSmallestRemovals(solver, { target, others, excluded }) {
-  const budget = createStepBudget();
-  let frontier = [excluded];
-  while (frontier.length > 0) {
-    const removals = [];
-    const nextFrontier = new Map();
-    for (const removed of frontier) {
-      const kept = omitChoices(others, removed);
-      if (solver.isSatisfiable([target, ...kept], budget)) removals.push(removed);
-      const conflict = removals.length > 0 ? [] : findConflict(solver, [target], kept, budget);
-      for (const choice of conflict) {
-        const extended = [...removed, choice].sort((left, right) => left - right);
-        nextFrontier.set(extended.join(), extended);
-      }
-      if (isBudgetSpent(budget)) break;
-    }
-    if (removals.length > 0) return removals.sort(compareCatalogueOrder);
-    frontier = [...nextFrontier.values()];
-  }
-  return [];
-}
-
-/** A required select without a default, such as the gas type, is for the customer alone to fill. */
-function isRefilled(option) {
-  return (
-    option.kind === 'select' && isOptionRequired(option) && option.choices.some((choice) => choice.isDefault)
+/** Returns what `choices` and their cheapest variant cost, or Infinity when they are sold by quote only. */
+function calculateCost(product, { entries, prices }, choices) {
+  const variant = findCheapestVariant(
+    listMatchingVariants(
+      product,
+      choices.map((choice) => entries[choice]),
+    ),
   );
+  const variantPence = variant ? (variant.priceExVatPence ?? Infinity) : 0;
+  return choices.reduce((sum, choice) => sum + (prices[choice] ?? Infinity), variantPence);
 }
 
-/** Returns the cheapest `{ removed, added }` among `removals`. Past the budget, a select is left empty. */
-function findCheapestChange(solver, { target, others }, removals) {
-  const { rules } = solver;
+/** Returns the `{ removed, added }` that leaves the least to decide, and among those the cheapest. */
+function findBestChange(product, solver, request) {
   const budget = createStepBudget();
-  let cheapest = null;
-  for (const removed of removals) {
-    const fixed = [target, ...omitChoices(others, removed)];
-    const candidateLists = removed
-      .filter((choice) => isRefilled(rules.entries[choice].option))
-      .map((choice) => rules.variables[rules.variableOf[choice]])
-      .map((choices) => choices.filter((choice) => solver.isSatisfiable([...fixed, choice], budget)));
-    const added = findCheapestChoices(solver, { fixed, candidateLists }, budget)?.choices ?? [];
-    if (cheapest && isBudgetSpent(budget)) break;
-    const pricePence = sumChoicePrices(rules, added) - sumChoicePrices(rules, removed);
-    if (!cheapest || pricePence < cheapest.pricePence) cheapest = { removed, added, pricePence };
+  let best = null;
+  for (const removed of listSmallestRemovals(solver, request)) {
+    if (best && isBudgetSpent(budget)) break;
+    const kept = [request.target, ...request.others.filter((choice) => !removed.includes(choice))];
+    for (const { choices, unmetCount } of listCompletions(solver, { kept, removed }, budget)) {
+      const cost = calculateCost(product, solver.rules, choices);
+      if (!best || (unmetCount - best.unmetCount || cost - best.cost) < 0)
+        best = { removed, added: choices.slice(kept.length), unmetCount, cost };
+    }
   }
-  return cheapest;
+  return best;
+}
+
+/** Pairs the `removed` and `added` entries of each select as one change. */
+function listChanges(removed, added) {
+  const findCounterpart = (entries, option) =>
+    (option.kind === 'select' && entries.find((entry) => entry.option === option)?.choice) || null;
+  return [
+    ...removed.map(({ option, choice }) => ({ option, from: choice, to: findCounterpart(added, option) })),
+    ...added
+      .filter(({ option }) => !findCounterpart(removed, option))
+      .map(({ option, choice }) => ({ option, from: null, to: choice })),
+  ];
+}
+
+/** Returns how much more one unit costs with `nextSelections`, or null when either is sold by quote only. */
+export function calculatePriceDifference(product, selections, nextSelections) {
+  const [currentPence, nextPence] = [selections, nextSelections].map(
+    (list) => resolveSelections(product, list).unitExVatPence,
+  );
+  return currentPence === null || nextPence === null ? null : nextPence - currentPence;
 }
 
 /**
- * Plans the fewest changes to `selections` that allow `choiceId`; ties go to the lower price, then to catalogue
- * order. Returns `{ selections, changes, priceDifferencePence }`, or null when nothing allows the choice.
- * A change is `{ option, from, to }`, where `from` is a choice and `to` is its replacement or null.
+ * Plans the fewest removals from `selections` that allow `choiceId`, with each choice that is then the only way to
+ * meet a requirement. Ties go to the plan that leaves the least to decide, then to the lower price.
+ * Returns `{ selections, requestedChange, changes, priceDifferencePence }`, or null when nothing allows the choice.
+ * A change is `{ option, from, to }`, where each of `from` and `to` is a choice or null.
  */
 export function planSwitch(product, selections, choiceId) {
   const solver = getSolver(product);
-  const { rules } = solver;
-  const request = indexChoiceRequest(rules, selections, choiceId);
-  const change = findCheapestChange(solver, request, listSmallestRemovals(solver, request));
+  const { entries } = solver.rules;
+  const request = indexChoiceRequest(solver.rules, selections, choiceId);
+  const change = findBestChange(product, solver, request);
   if (!change) return null;
 
-  const removed = change.removed.map((index) => rules.entries[index]);
-  const added = change.added.map((index) => rules.entries[index]);
+  const target = entries[request.target];
+  const replaced = listSelectedChoices(product, selections).filter(
+    ({ option }) => option === target.option && option.kind === 'select',
+  );
+  const removed = change.removed.map((index) => entries[index]);
+  const added = change.added.map((index) => entries[index]);
   const keptSelections = removed
     .map(({ option, choice }) => createChoiceSelection(option, choice))
     .reduce(removeSelection, selections);
-  const nextSelections = [...added, rules.entries[request.target]].reduce(
+  const nextSelections = [...added, target].reduce(
     (result, { option, choice }) => selectChoice(result, option, choice),
     keptSelections,
   );
-  const sumPrices = (list) => sumChoicePrices(rules, toChoiceIndexes(rules, list));
   return {
     selections: nextSelections,
-    changes: removed.map(({ option, choice }) => ({
-      option,
-      from: choice,
-      to: added.find((entry) => entry.option === option)?.choice ?? null,
-    })),
-    priceDifferencePence: sumPrices(nextSelections) - sumPrices(selections),
+    requestedChange: listChanges(replaced, [target])[0],
+    changes: listChanges(removed, added),
+    priceDifferencePence: calculatePriceDifference(product, selections, nextSelections),
   };
 }

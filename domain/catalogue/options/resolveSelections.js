@@ -1,11 +1,16 @@
+import { buildItem } from './buildItem.js';
 import {
   formatCustomValue,
   isCustomisation,
   priceCustomValue,
   validateCustomValue,
-} from './customisations.js';
+} from './model/customisations.js';
 import { formatChoiceNames } from './messages.js';
+import { isChoiceWithdrawn } from './model/choices.js';
 import { createChoiceSelection, isOptionRequired, listRequiredChoices } from './model/selections.js';
+import { hasVariants, isVariantOption, listMatchingVariants } from './model/variantMatching.js';
+
+const MAX_EXCESS_SELECTIONS = 20;
 
 function groupByOption(selections) {
   const selectionsByOption = new Map();
@@ -17,9 +22,10 @@ function groupByOption(selections) {
   return selectionsByOption;
 }
 
-/** The catalogue no longer has the names, so they come from the selection, as the customer saw them. */
+/** Where the catalogue no longer has the names, they come from the selection, as the customer saw them. */
 function describeUnknown({ optionId, choiceId, value, optionName, label }, option) {
-  const name = `${label ?? choiceId ?? value ?? 'Your choice'} (${option?.name ?? optionName ?? optionId})`;
+  const currentLabel = option?.choices?.find(({ id }) => id === choiceId)?.label;
+  const name = `${currentLabel ?? label ?? choiceId ?? value ?? 'Your choice'} (${option?.name ?? optionName ?? optionId})`;
   return { code: 'unknown', optionId, choiceId, message: `${name} is no longer offered.` };
 }
 
@@ -63,7 +69,7 @@ function resolveChoices(option, requested, { problems, selections, chosenById })
   for (const choice of option.choices) {
     let requestCount = 0;
     for (const { choiceId } of requested) if (choiceId === choice.id) requestCount += 1;
-    if (requestCount === 0) continue;
+    if (requestCount === 0 || isChoiceWithdrawn(choice)) continue;
     if (requestCount > 1 && !isSelect) problems.push(describeDuplicate(option, choice.label));
     chosenById.set(choice.id, { option, choice });
     selections.push(createChoiceSelection(option, choice));
@@ -93,35 +99,35 @@ function checkRules(product, { problems, chosenById }) {
   }
 }
 
-function buildItem(product, { problems, selections, chosenById }) {
-  const deltaPence = selections.reduce((sum, selection) => sum + selection.priceDeltaPence, 0);
-  const item = {
-    problems,
-    selections,
-    unitExVatPence: product.priceExVatPence == null ? null : product.priceExVatPence + deltaPence,
-    sku: product.sku,
-    imageUrl: product.images[0] ?? null,
-    leadTimeDays: product.leadTimeDays ?? 0,
-    deliveryOnlyLabels: [],
-  };
-  for (const { choice } of chosenById.values()) {
-    if (choice.skuSuffix) item.sku += choice.skuSuffix;
-    if (choice.imageUrl) item.imageUrl = choice.imageUrl;
-    if (choice.leadTimeDays > item.leadTimeDays) item.leadTimeDays = choice.leadTimeDays;
-    if (choice.isDeliveryOnly) item.deliveryOnlyLabels.push(choice.label);
-  }
-  return item;
+/** A discontinued product is reported as such by its callers, so its variants raise no problem. */
+function checkVariant(product, { chosen, variants }, problems) {
+  if (!hasVariants(product) || product.isDiscontinued || variants.some((variant) => !variant.isDiscontinued))
+    return;
+  const entries = chosen.filter(({ option }) => isVariantOption(product, option));
+  const { option, choice } = entries.at(-1);
+  const names = formatChoiceNames(entries, 'with');
+  const message = `${names} is ${variants.length > 0 ? 'no longer' : 'not'} available.`;
+  problems.push({ code: 'incompatible', optionId: option.id, choiceId: choice.id, message });
+}
+
+/** A list longer than the product can hold has a problem among the selections that are kept. */
+function limitSelections({ options }, selections) {
+  const capacity = options.reduce(
+    (sum, { kind, choices }) => sum + (kind === 'addon' ? choices.length : 1),
+    0,
+  );
+  return selections.slice(0, capacity + MAX_EXCESS_SELECTIONS);
 }
 
 /**
  * Validates and prices `selections` for `product`, exactly and without a search.
- * Returns the configured item, whose selections are labelled and in catalogue order.
+ * Returns the configured item (see `buildItem`), whose selections are labelled and in catalogue order.
  * It can be ordered exactly when `problems`, a list of `{ code, optionId, choiceId?, message }`, is empty.
  * A code is unknown, duplicate, missing, invalid, incompatible or requirement.
  */
 export function resolveSelections(product, selections) {
   const resolution = { problems: [], selections: [], chosenById: new Map() };
-  const selectionsByOption = groupByOption(selections);
+  const selectionsByOption = groupByOption(limitSelections(product, selections));
   for (const option of product.options) {
     const resolveOption = isCustomisation(option) ? resolveCustomisation : resolveChoices;
     resolveOption(option, selectionsByOption.get(option.id) ?? [], resolution);
@@ -131,5 +137,12 @@ export function resolveSelections(product, selections) {
     for (const selection of unknownSelections) resolution.problems.push(describeUnknown(selection));
   }
   checkRules(product, resolution);
-  return buildItem(product, resolution);
+  const chosen = [...resolution.chosenById.values()];
+  const configuration = {
+    selections: resolution.selections,
+    chosen,
+    variants: listMatchingVariants(product, chosen),
+  };
+  checkVariant(product, configuration, resolution.problems);
+  return { problems: resolution.problems, ...buildItem(product, configuration) };
 }

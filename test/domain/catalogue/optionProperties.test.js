@@ -1,58 +1,81 @@
 import fc from 'fast-check';
+import { assembleProduct } from '../../../domain/catalogue/assembleProduct.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
 import { createExplainer } from '../../../domain/catalogue/options/createExplainer.js';
-import { findNegativePrice } from '../../../domain/catalogue/options/findNegativePrice.js';
 import { planSwitch } from '../../../domain/catalogue/options/planSwitch.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
-import { validateOptionRules } from '../../../domain/catalogue/options/validateOptionRules.js';
-import { createOracle, listCombinations, listSubsets, productArbitrary } from '../../support/optionOracle.js';
-
-const SEED = Number(process.env.SEED ?? 20_270_107);
-const PRODUCT_COUNT = 2000;
+import { checkGeneratedProducts, SALE_DATES } from '../../support/optionArbitraries.js';
+import { createOracle, listCombinations, listSubsets } from '../../support/optionOracle.js';
+import { selectChoices } from '../../support/optionProducts.js';
 
 /**
  * Calls `check` after each of a series of taps on each generated product. A tap may pick an unavailable
  * choice, as selections saved before a catalogue change do.
  */
 function checkAfterEachTap(check) {
-  const tapsArbitrary = fc.array(fc.nat(), { minLength: 3, maxLength: 8 });
-  const property = fc.property(productArbitrary, tapsArbitrary, (product, taps) => {
-    const oracle = createOracle(product);
-    let ids = [];
+  const checkProduct = (source, date, taps) => {
+    const product = assembleProduct(source, date);
+    const oracle = createOracle(source, date);
+    let tappedIds = [];
     for (const tap of taps) {
       const choiceId = oracle.choiceIds[tap % oracle.choiceIds.length];
-      ids = [...oracle.listOthers(ids, choiceId), ...(ids.includes(choiceId) ? [] : [choiceId])].sort();
+      tappedIds = [
+        ...oracle.listOthers(tappedIds, choiceId),
+        ...(tappedIds.includes(choiceId) ? [] : [choiceId]),
+      ].sort();
+      const ids = tappedIds.filter((id) => !oracle.isWithdrawn(id));
       const unavailableIds = oracle.choiceIds.filter(
         (id) => !ids.includes(id) && !oracle.isSatisfiable([id, ...oracle.listOthers(ids, id)]),
       );
-      check({ product, oracle, ids, unavailableIds, selections: oracle.toSelections(ids) });
+      check({
+        product,
+        oracle,
+        tappedIds,
+        ids,
+        unavailableIds,
+        selections: selectChoices(product, ...tappedIds),
+      });
     }
-  });
-  fc.assert(property, { seed: SEED, numRuns: PRODUCT_COUNT });
+  };
+  checkGeneratedProducts(
+    checkProduct,
+    fc.constantFrom(...SALE_DATES),
+    fc.array(fc.nat(), { minLength: 3, maxLength: 8 }),
+  );
 }
 
-function findBestSwitch(oracle, ids, choiceId) {
+/** Adds each choice that alone meets a requirement or fills one of `emptiedOptions`, and counts those left unmet. */
+function addForcedChoices(oracle, ids, emptiedOptions) {
+  const unmetLists = [
+    ...emptiedOptions.map((option) => option.choices.map((choice) => choice.id)),
+    ...ids.map((id) => oracle.getChoice(id).requiresAnyOf),
+  ].filter((memberIds) => memberIds.length > 0 && !memberIds.some((id) => ids.includes(id)));
+  const forcedIds = unmetLists
+    .map((memberIds) => [...new Set(memberIds)].filter((id) => oracle.isSatisfiable([...ids, id])))
+    .find((candidates) => candidates.length === 1);
+  if (forcedIds) return addForcedChoices(oracle, [...ids, ...forcedIds], emptiedOptions);
+  return { ids: ids.toSorted(), unmetCount: unmetLists.length };
+}
+
+function listBestSwitches(oracle, ids, choiceId) {
   const others = oracle.listOthers(ids, choiceId);
   const plans = listSubsets(others).flatMap((removed) => {
-    const refills = removed
-      .map(oracle.getOption)
-      .filter(
-        (option) => option.kind === 'select' && oracle.isRequired(option) && option.choices[0].isDefault,
-      )
+    const emptiedOptions = [...new Set(removed.map(oracle.getOption))].filter(oracle.isRequired);
+    const refills = emptiedOptions
+      .filter((option) => option.kind === 'select' && option.choices[0].isDefault)
       .map((option) => option.choices.map((choice) => [choice.id]));
     const kept = [choiceId, ...others.filter((id) => !removed.includes(id))];
-    return listCombinations(refills).map((added) => ({ removed, added, ids: [...kept, ...added].sort() }));
+    return listCombinations([[kept], ...refills])
+      .filter(oracle.isSatisfiable)
+      .map((refilled) => ({ removed, ...addForcedChoices(oracle, refilled, emptiedOptions) }));
   });
-  const getOrderKey = ({ removed, added }) => [...removed, ...added].join();
-  return plans
-    .filter((plan) => oracle.isSatisfiable(plan.ids))
-    .sort(
-      (left, right) =>
-        left.removed.length - right.removed.length ||
-        oracle.sumPrices(left.ids) - oracle.sumPrices(right.ids) ||
-        (getOrderKey(left) < getOrderKey(right) ? -1 : 1),
-    )[0];
+  const comparePlans = (left, right) =>
+    left.removed.length - right.removed.length ||
+    left.unmetCount - right.unmetCount ||
+    oracle.calculatePrice(left.ids) - oracle.calculatePrice(right.ids) ||
+    0;
+  const [best] = plans.sort(comparePlans);
+  return plans.filter((plan) => comparePlans(plan, best) === 0).map((plan) => plan.ids.join());
 }
 
 describe('the options engine against brute-force enumeration', () => {
@@ -63,11 +86,10 @@ describe('the options engine against brute-force enumeration', () => {
     });
   });
 
-  test('validation accepts exactly the valid, complete configurations, and prices them', () => {
-    checkAfterEachTap(({ product, oracle, ids, selections }) => {
-      const { problems, unitExVatPence } = resolveSelections(product, selections.reverse());
-      const isValid = oracle.configurations.some((valid) => valid.join() === ids.join());
-      expect([problems.length === 0, unitExVatPence]).toEqual([isValid, 1000 + oracle.sumPrices(ids)]);
+  test('validation accepts exactly the valid, complete configurations', () => {
+    checkAfterEachTap(({ product, oracle, tappedIds, selections }) => {
+      const isValid = oracle.configurations.some((valid) => valid.join() === tappedIds.join());
+      expect(resolveSelections(product, selections.reverse()).problems.length === 0).toBe(isValid);
     });
   });
 
@@ -86,32 +108,36 @@ describe('the options engine against brute-force enumeration', () => {
     });
   });
 
-  test('the switch makes the fewest changes, then the cheapest, then the first in catalogue order', () => {
+  test('a switch makes the fewest removals, then leaves the least to decide, then costs least', () => {
     checkAfterEachTap(({ product, oracle, ids, selections, unavailableIds }) => {
-      const plans = unavailableIds.map((choiceId) => {
+      for (const choiceId of unavailableIds) {
         const plan = planSwitch(product, selections, choiceId);
-        const planIds = plan?.selections.map((selection) => selection.choiceId).sort();
-        return plan && [planIds, plan.changes.map(({ from }) => from.id), plan.priceDifferencePence];
-      });
-      const expectedPlans = unavailableIds.map((choiceId) => {
-        const best = findBestSwitch(oracle, ids, choiceId);
-        return best ? [best.ids, best.removed, oracle.sumPrices(best.ids) - oracle.sumPrices(ids)] : null;
-      });
-      expect(plans).toEqual(expectedPlans);
+        const planIds = plan?.selections
+          .map((selection) => selection.choiceId)
+          .filter((id) => !oracle.isWithdrawn(id));
+        const bestSwitches = listBestSwitches(oracle, ids, choiceId);
+        expect(bestSwitches.length > 0 ? bestSwitches : [undefined]).toContain(planIds?.sort().join());
+      }
     });
   });
 
-  test('import accepts exactly the products with usable choices, compatible defaults and no negative price', () => {
-    const property = fc.property(productArbitrary, (product) => {
-      const oracle = createOracle(product);
-      const lowestPence = 1000 + Math.min(...oracle.configurations.map(oracle.sumPrices));
-      const isAcceptable =
-        oracle.choiceIds.every((id) => oracle.isSatisfiable([id])) &&
-        oracle.isSatisfiable(getDefaultSelections(product).map((selection) => selection.choiceId)) &&
-        lowestPence >= 0;
-      expect(validateOptionRules(product).length === 0).toBe(isAcceptable);
-      expect(findNegativePrice(product)?.unitExVatPence).toBe(lowestPence < 0 ? lowestPence : undefined);
+  test('a switch lists every change, and its difference is that of the unit prices', () => {
+    checkAfterEachTap(({ product, oracle, tappedIds, selections, unavailableIds }) => {
+      if (!oracle.isSatisfiable(tappedIds)) return;
+      for (const plan of unavailableIds.flatMap(
+        (choiceId) => planSwitch(product, selections, choiceId) ?? [],
+      )) {
+        const changes = [plan.requestedChange, ...plan.changes];
+        const changedIds = [
+          ...tappedIds.filter((id) => !changes.some(({ from }) => from?.id === id)),
+          ...changes.flatMap(({ to }) => to?.id ?? []),
+        ];
+        const differencePence = oracle.calculatePrice(changedIds) - oracle.calculatePrice(tappedIds);
+        expect([plan.selections.map(({ choiceId }) => choiceId).sort(), plan.priceDifferencePence]).toEqual([
+          changedIds.sort(),
+          Number.isFinite(differencePence) ? differencePence : null,
+        ]);
+      }
     });
-    fc.assert(property, { seed: SEED, numRuns: PRODUCT_COUNT });
   });
 });

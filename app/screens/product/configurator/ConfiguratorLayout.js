@@ -1,4 +1,4 @@
-import { isCustomisation } from '@hobandhatch/domain/catalogue/options/customisations.js';
+import { isCustomisation } from '@hobandhatch/domain/catalogue/options/model/customisations.js';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { FormScrollView } from '../../../components/FormScrollView.js';

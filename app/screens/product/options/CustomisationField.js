@@ -1,4 +1,7 @@
-import { describeNumberRange, stepNumber } from '@hobandhatch/domain/catalogue/options/customisations.js';
+import {
+  describeNumberRange,
+  stepNumber,
+} from '@hobandhatch/domain/catalogue/options/model/customisations.js';
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';

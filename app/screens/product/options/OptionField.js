@@ -1,4 +1,4 @@
-import { isCustomisation } from '@hobandhatch/domain/catalogue/options/customisations.js';
+import { isCustomisation } from '@hobandhatch/domain/catalogue/options/model/customisations.js';
 import { ChoiceField } from './ChoiceField.js';
 import { CustomisationField } from './CustomisationField.js';
 import { ExplainerContext } from './UnavailableReason.js';

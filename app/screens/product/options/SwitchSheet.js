@@ -1,9 +1,6 @@
 import { planSwitch } from '@hobandhatch/domain/catalogue/options/planSwitch.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
-import {
-  isOptionRequired,
-  listSelectedChoices,
-} from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useMemo } from 'react';
 import { Button } from '../../../components/Button.js';
 import { DetailRow } from '../../../components/DetailRow.js';
@@ -38,16 +35,12 @@ function ChangeRow({ option, from, to }) {
   );
 }
 
-function SwitchPreview({ editor, option, choice, onClose }) {
+function SwitchPreview({ editor, choice, onClose }) {
   const styles = useStyles();
   const { product, selections } = editor;
   const plan = useMemo(() => planSwitch(product, selections, choice.id), [product, selections, choice]);
   if (!plan) return <Notice tone="warning" message="No combination of options allows this at the moment." />;
 
-  const replacedChoice =
-    option.kind === 'select'
-      ? listSelectedChoices(product, selections).find((entry) => entry.option === option)?.choice
-      : undefined;
   const requirements = resolveSelections(product, plan.selections).problems.filter(
     ({ code }) => code === 'requirement',
   );
@@ -59,11 +52,11 @@ function SwitchPreview({ editor, option, choice, onClose }) {
     <>
       <Text color="secondary">{editor.explainChoice(choice.id).message}</Text>
       <Stack style={styles.changes}>
-        <ChangeRow option={option} from={replacedChoice} to={choice} />
+        <ChangeRow {...plan.requestedChange} />
         {plan.changes.map((change) => (
-          <ChangeRow key={change.from.id} {...change} />
+          <ChangeRow key={(change.from ?? change.to).id} {...change} />
         ))}
-        {product.priceExVatPence !== null && (
+        {plan.priceDifferencePence !== null && (
           <>
             <Divider />
             <DetailRow

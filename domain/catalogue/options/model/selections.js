@@ -2,6 +2,8 @@
  * A selection is `{ optionId, choiceId }` for a select or add-on, or `{ optionId, value }` for a customisation.
  * A labelled selection adds `optionName`, `label` and `priceDeltaPence`.
  */
+import { isChoiceWithdrawn } from './choices.js';
+import { isVariantOption, listMatchingVariants } from './variantMatching.js';
 
 export function isOptionRequired(option) {
   return option.isRequired ?? option.kind === 'select';
@@ -41,9 +43,14 @@ export function listSelectedChoices(product, selections) {
   );
 }
 
+/** A default is left out while it leads only to a discontinued variant or linked product. */
 export function getDefaultSelections(product) {
-  return listChoices(product)
-    .filter(({ choice }) => choice.isDefault)
+  const defaults = listChoices(product).filter(
+    ({ choice }) => choice.isDefault && !isChoiceWithdrawn(choice),
+  );
+  const isVariantSold = listMatchingVariants(product, defaults).some((variant) => !variant.isDiscontinued);
+  return defaults
+    .filter(({ option }) => isVariantSold || !isVariantOption(product, option))
     .map(({ option, choice }) => createChoiceSelection(option, choice));
 }
 

@@ -1,3 +1,4 @@
+import { memoizeByProduct } from '../model/memoizeByProduct.js';
 import { compileRules, NONE } from './compileRules.js';
 import { MAX_CONFLICT_COUNT, countConflicts } from './countConflicts.js';
 import { createStepBudget, getCallStepLimit } from './stepBudget.js';
@@ -11,7 +12,8 @@ import { createStepBudget, getCallStepLimit } from './stepBudget.js';
 function createSolver(rules) {
   const { variables, variableOf, exclusions, clauseByOwner, clausesByMember } = rules;
   const assignment = variables.map(() => NONE);
-  const blockCounts = variableOf.map(() => 0);
+  const blockCounts = rules.isWithdrawn.map(Number);
+  const visibleVariables = variables.filter((choices) => choices !== rules.variantIndexes);
   let solution = variables.map(() => NONE);
   let unsolvedClauses = rules.requiredClauses;
   let conflictCounts = countConflicts(rules, solution);
@@ -167,6 +169,14 @@ function createSolver(rules) {
     );
   }
 
+  /** Returns the value of each variable in a configuration that holds `choices`, or null when none is found. */
+  function findSolution(choices, budget) {
+    const { exhaustedCallCount } = budget;
+    return isSatisfiable(choices, budget) && budget.exhaustedCallCount === exhaustedCallCount
+      ? solution
+      : null;
+  }
+
   /** Returns the choices that are unsatisfiable with `selected`, less the selected choice that each replaces. */
   function listUnsatisfiable(selected, budget) {
     isSatisfiable(selected, budget);
@@ -179,7 +189,7 @@ function createSolver(rules) {
 
     return assumeChoices(selected, (touched, conflictCount) => {
       const unsatisfiable = [];
-      variables.forEach((choices, variable) => {
+      visibleVariables.forEach((choices, variable) => {
         const replaced = assignment[variable];
         if (replaced !== NONE) unassignChoice(replaced);
         const hasConflict = conflictCount > (replaced === NONE ? 0 : blockCounts[replaced]);
@@ -201,15 +211,8 @@ function createSolver(rules) {
   }
 
   isSatisfiable([], createStepBudget());
-  return { rules, isSatisfiable, listUnsatisfiable };
+  return { rules, isSatisfiable, findSolution, listUnsatisfiable };
 }
 
-const solversByOptions = new WeakMap();
-
-/** Returns the solver of `product`. It is kept with `product.options`, so each tap reuses the last solution. */
-export function getSolver(product) {
-  if (!solversByOptions.has(product.options)) {
-    solversByOptions.set(product.options, createSolver(compileRules(product)));
-  }
-  return solversByOptions.get(product.options);
-}
+/** Returns the solver of a product. It is cached, so each tap reuses the last solution. */
+export const getSolver = memoizeByProduct((product) => createSolver(compileRules(product)));

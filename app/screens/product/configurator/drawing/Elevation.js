@@ -35,7 +35,7 @@ function Module({ module, layout: { heightMm, depthMm, fittings, finishColor = c
 function Equipment({ layout }) {
   const { modules, widthMm, heightMm, depthMm, endPanelWidthMm, fittings } = layout;
   const backEdge = -heightMm - depthMm * DEPTH_RATIO;
-  const hasEndPanels = fittings.has('endPanels');
+  const hasEndPanels = fittings.includes('endPanels');
   const panelWidth = Math.max(endPanelWidthMm, hasEndPanels ? MIN_END_PANEL_WIDTH : 0);
   return (
     <>
@@ -65,7 +65,7 @@ function Equipment({ layout }) {
             fill={hasEndPanels ? fixedColors.brand : colors.steelShade}
           />
         ))}
-      {fittings.has('handrail') && (
+      {fittings.includes('handrail') && (
         <Path
           d={`M-15 ${WORKTOP_THICKNESS / 2 - heightMm}H${widthMm + 15}`}
           stroke={colors.copper}

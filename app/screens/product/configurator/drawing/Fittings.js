@@ -59,18 +59,18 @@ function Salamander({ left, width }) {
 
 /** What stands behind and above the worktop. The origin is the worktop's back left corner. */
 export function OverheadFittings({ fittings, width }) {
-  const salamanderWidth = fittings.has('salamander') ? Math.min(600, width) : 0;
+  const salamanderWidth = fittings.includes('salamander') ? Math.min(600, width) : 0;
   const freeWidth = width - salamanderWidth;
-  const hasShelf = fittings.has('shelf');
+  const hasShelf = fittings.includes('shelf');
   return (
     <>
-      {fittings.has('splashback') && (
+      {fittings.includes('splashback') && (
         <Panel y={-FITTING_HEIGHTS.splashback} width={width} height={FITTING_HEIGHTS.splashback} rx={10} />
       )}
       {(hasShelf || salamanderWidth > 0) && <Shelf left={hasShelf ? 0 : freeWidth} right={width} />}
       {hasShelf && freeWidth >= 400 && <Pans width={freeWidth} />}
       {salamanderWidth > 0 && <Salamander left={freeWidth} width={salamanderWidth} />}
-      {fittings.has('tap') && (
+      {fittings.includes('tap') && (
         <Path
           d={`M${width / 2} 10V-240a85 85 0 0 0 -170 0v40`}
           fill="none"
@@ -109,7 +109,7 @@ function listLegPositions(width) {
 }
 
 export function Base({ fittings, width }) {
-  if (fittings.has('plinth')) {
+  if (fittings.includes('plinth')) {
     return (
       <Rect
         x={width * 0.01}
@@ -121,7 +121,7 @@ export function Base({ fittings, width }) {
       />
     );
   }
-  return listLegPositions(width).map((x) => <Foot key={x} x={x} hasCastor={fittings.has('castors')} />);
+  return listLegPositions(width).map((x) => <Foot key={x} x={x} hasCastor={fittings.includes('castors')} />);
 }
 
 /** The open frame of a table, `height` high. The origin is below the left end of the worktop. */
@@ -129,7 +129,7 @@ export function BenchFrame({ fittings, width, height }) {
   const drawerWidth = Math.min(450, width * 0.6);
   return (
     <>
-      {fittings.has('undershelf') && (
+      {fittings.includes('undershelf') && (
         <G transform={`translate(${width * 0.04} ${height - 190})`}>
           <Rect width={width * 0.92} height={120} fill={colors.steelLight} />
           <Rect y={120} width={width * 0.92} height={WORKTOP_THICKNESS} fill={colors.steel} />
@@ -138,7 +138,7 @@ export function BenchFrame({ fittings, width, height }) {
       {listLegPositions(width).map((x) => (
         <Rect key={x} x={x - POST_WIDTH / 2} width={POST_WIDTH} height={height} fill={colors.steel} />
       ))}
-      {fittings.has('drawers') && (
+      {fittings.includes('drawers') && (
         <G transform={`translate(${(width - drawerWidth) / 2} 0)`}>
           <Panel width={drawerWidth} height={150} rx={8} />
           <Path

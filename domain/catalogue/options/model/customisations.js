@@ -36,6 +36,11 @@ export function stepNumber(option, value, direction) {
   return Number((option.min + clampedStepCount * option.step).toPrecision(12));
 }
 
+/** Returns the largest valid number, which is below `max` when the steps do not reach it. */
+export function getLargestNumber(option) {
+  return stepNumber(option, option.max, 1);
+}
+
 function validateNumber(option, value) {
   const isInRange = typeof value === 'number' && value >= option.min && value <= option.max;
   const stepCount = countSteps(option, value);
@@ -60,8 +65,10 @@ export function priceCustomValue(option, value) {
   return Math.round(countSteps(option, value)) * (option.pricePerStepPence ?? 0);
 }
 
-/** Returns the least that `option` can add to the unit price. */
-export function calculateLowestCustomPrice(option) {
-  if (option.kind === 'number') return Math.min(0, countStepsToMax(option) * (option.pricePerStepPence ?? 0));
-  return Math.min(option.isRequired ? Infinity : 0, priceCustomValue(option));
+/** Returns the least and the most that `option` can add to the unit price, as `{ min, max }`. */
+export function getCustomPriceRange(option) {
+  const isNumber = option.kind === 'number';
+  const prices = [priceCustomValue(option, isNumber ? getLargestNumber(option) : undefined)];
+  if (isNumber || !option.isRequired) prices.push(0);
+  return { min: Math.min(...prices), max: Math.max(...prices) };
 }

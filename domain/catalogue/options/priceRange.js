@@ -1,0 +1,80 @@
+import { getCustomPriceRange, isCustomisation } from './model/customisations.js';
+import { hasVariants } from './model/variantMatching.js';
+import { resolveSelections } from './resolveSelections.js';
+import { toSelections } from './solver/compileRules.js';
+import { getSolver } from './solver/createSolver.js';
+import { minimizeCost } from './solver/minimizeCost.js';
+import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
+
+function listCustomPriceRanges(product) {
+  return product.options.filter(isCustomisation).map(getCustomPriceRange);
+}
+
+/** Returns the lowest unit price before any choice. The price of a variant is that of a choice to the solver. */
+function calculateBasePrice(product) {
+  const productPence = hasVariants(product) ? 0 : product.priceExVatPence;
+  return listCustomPriceRanges(product).reduce((sum, { min }) => sum + min, productPence);
+}
+
+/** Finds the cheapest (`sign` 1) or dearest (-1) configuration. Its `cost` is infinite when all are quote-only. */
+function findPriceExtreme(solver, sign, budget = createStepBudget()) {
+  const costs = solver.rules.prices.map((pricePence) => (pricePence === null ? Infinity : sign * pricePence));
+  return minimizeCost(solver, { costs }, budget);
+}
+
+function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = null }) {
+  return {
+    minPriceExVatPence: priceExVatPence,
+    regularMinPriceExVatPence: regularPriceExVatPence,
+    hasPriceRange: false,
+  };
+}
+
+/**
+ * Returns `minPriceExVatPence`, the lowest unit price that can be ordered (null when sold by quote only), the
+ * `regularMinPriceExVatPence` of that configuration during a sale, and `hasPriceRange`: whether choices can raise it.
+ */
+export function calculateLowestPrice(product) {
+  if (product.priceExVatPence == null || product.options.length === 0) return describeFixedPrice(product);
+  const solver = getSolver(product);
+  const cheapest = findPriceExtreme(solver, 1);
+  if (!cheapest) return describeFixedPrice(product);
+  if (cheapest.cost === Infinity) return describeFixedPrice({});
+
+  const minPriceExVatPence = calculateBasePrice(product) + cheapest.cost;
+  const item = resolveSelections(product, toSelections(solver.rules, cheapest.choices));
+  const savingPence = (item.regularUnitExVatPence ?? item.unitExVatPence) - item.unitExVatPence;
+  return {
+    minPriceExVatPence,
+    regularMinPriceExVatPence: savingPence > 0 ? minPriceExVatPence + savingPence : null,
+    hasPriceRange:
+      listCustomPriceRanges(product).some(({ min, max }) => max > min) ||
+      -findPriceExtreme(solver, -1)?.cost > cheapest.cost,
+  };
+}
+
+/**
+ * Searches for a valid configuration of `product` with a negative unit price. Returns null when there is none,
+ * else `{ choiceIds, unitExVatPence }` with its discounted choices. `unitExVatPence` is null when the step
+ * budget ended before such a price was found or ruled out.
+ */
+export function findNegativePrice(product) {
+  if (product.priceExVatPence == null) return null;
+  const solver = getSolver(product);
+  const { entries, prices } = solver.rules;
+  const toChoiceIds = (choices) => choices.map((choice) => entries[choice].choice.id);
+  const basePence = calculateBasePrice(product);
+  const discounts = [...prices.keys()].filter((choice) => prices[choice] < 0);
+  const cheapestVariantPence = hasVariants(product) ? product.priceExVatPence : 0;
+  if (discounts.reduce((sum, choice) => sum + prices[choice], basePence + cheapestVariantPence) >= 0)
+    return null;
+
+  const budget = createStepBudget();
+  const cheapest = findPriceExtreme(solver, 1, budget);
+  if (cheapest && basePence + cheapest.cost < 0) {
+    const chosenDiscounts = discounts.filter((choice) => cheapest.choices.includes(choice));
+    return { choiceIds: toChoiceIds(chosenDiscounts), unitExVatPence: basePence + cheapest.cost };
+  }
+  const isRuledOut = !isBudgetSpent(budget) && budget.exhaustedCallCount === 0;
+  return isRuledOut ? null : { choiceIds: toChoiceIds(discounts), unitExVatPence: null };
+}

@@ -1,0 +1,91 @@
+import { getLargestNumber } from './model/customisations.js';
+import { toSelections } from './solver/compileRules.js';
+import { getSolver } from './solver/createSolver.js';
+import { minimizeCost } from './solver/minimizeCost.js';
+import { createStepBudget } from './solver/stepBudget.js';
+import { AXES, calculateSpecification, mapAxes } from './specification.js';
+
+function getRange(values) {
+  return values.length === 0 ? null : { min: Math.min(...values), max: Math.max(...values) };
+}
+
+/** Returns the lists of selections that put each made-to-measure size at its limits, or leave it out. */
+function listMeasurementExtremes(product) {
+  const options = product.options.filter((option) => option.dimension);
+  if (options.length === 0) return [[]];
+  const selectValues = (list, getValue) =>
+    list.map((option) => ({ optionId: option.id, value: getValue(option) }));
+  return [
+    selectValues(options, (option) => option.min),
+    selectValues(options, getLargestNumber),
+    selectValues(
+      options.filter((option) => option.isRequired),
+      getLargestNumber,
+    ),
+  ];
+}
+
+/** Returns the selections of the narrowest and the widest configuration of each variant, or of the product. */
+function listWidthExtremes(product) {
+  if (product.options.length === 0) return [[[]]];
+  const solver = getSolver(product);
+  const { rules } = solver;
+  const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
+  const costLists = widths.some(Boolean) ? [widths, widths.map((widthMm) => -widthMm)] : [widths];
+  const fixedLists = rules.variantIndexes.length > 0 ? rules.variantIndexes.map((index) => [index]) : [[]];
+  const budget = createStepBudget();
+  const extremes = fixedLists
+    .map((fixed) => costLists.flatMap((costs) => minimizeCost(solver, { costs, fixed }, budget) ?? []))
+    .filter((results) => results.length > 0)
+    .map((results) => results.map(({ choices }) => toSelections(rules, choices)));
+  return extremes.length > 0 ? extremes : [[[]]];
+}
+
+/** Within one variant the axes vary independently, so a range per axis describes all its sizes. */
+function listVariantRanges(product) {
+  const measurementLists = listMeasurementExtremes(product);
+  return listWidthExtremes(product).map((selectionLists) => {
+    const sizes = selectionLists.flatMap((selections) =>
+      measurementLists.map(
+        (measurements) => calculateSpecification(product, [...selections, ...measurements]).dimensionsMm,
+      ),
+    );
+    return mapAxes((axis) => {
+      const values = sizes.map((size) => size[axis]);
+      return values.includes(null) ? null : getRange(values);
+    });
+  });
+}
+
+/** Returns `{ w, d, h }`, each the `{ min, max }` in mm over all that can be ordered, or null when unknown. */
+export function calculateSizeRanges(product) {
+  const variantRanges = listVariantRanges(product);
+  return mapAxes((axis) => getRange(variantRanges.flatMap((ranges) => Object.values(ranges[axis] ?? {}))));
+}
+
+/**
+ * Returns the sizes `{ w, d, h }` that no other configuration undercuts on every axis, so some configuration fits
+ * a space exactly when one of these does. An unknown dimension is null, and fits nothing.
+ */
+export function listSmallestSizes(product) {
+  const fitsWithin = (inner, outer) =>
+    AXES.every((axis) => (inner[axis] ?? Infinity) <= (outer[axis] ?? Infinity));
+  return listVariantRanges(product)
+    .map((ranges) => mapAxes((axis) => ranges[axis]?.min ?? null))
+    .filter((size) => AXES.some((axis) => size[axis] !== null))
+    .reduce(
+      (smallest, size) =>
+        smallest.some((other) => fitsWithin(other, size))
+          ? smallest
+          : [...smallest.filter((other) => !fitsWithin(size, other)), size],
+      [],
+    );
+}
+
+/** Returns the result of `calculateSizeRanges` as the input of `formatDimensions`: 600, or "600–2400". */
+export function formatSizeRanges(ranges) {
+  return mapAxes((axis) => {
+    const { min = null, max = null } = ranges[axis] ?? {};
+    return min === max ? min : `${min}–${max}`;
+  });
+}

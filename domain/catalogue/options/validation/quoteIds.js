@@ -1,0 +1,3 @@
+export function quoteIds(ids) {
+  return ids.map((id) => `"${id}"`).join(', ');
+}
