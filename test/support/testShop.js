@@ -7,11 +7,11 @@ import { createApiClient } from './apiClient.js';
 import { drainQueues } from './drainQueues.js';
 import { generateDatabaseUrl } from './testDatabases.js';
 
-/** Follows the system clock until `setTime` or `advanceTime` freezes it. */
-function createTestClock() {
+/** Follows the system clock, or stays at `startTime`, until `setTime` or `advanceTime` freezes it elsewhere. */
+function createTestClock(startTime) {
   let frozenTime = null;
   const clock = {
-    now: () => frozenTime ?? new Date(),
+    now: () => frozenTime ?? new Date(startTime ?? Date.now()),
     setTime: (time) => void (frozenTime = new Date(time)),
     advanceTime: (duration) => clock.setTime(addDuration(clock.now(), duration)),
     resetTime: () => void (frozenTime = null),
@@ -19,20 +19,25 @@ function createTestClock() {
   return clock;
 }
 
-/**
- * Starts the server with its stand-ins on a copy of the template database.
- * Without `shouldRunJobs`, a test runs queued jobs with `drainJobs()` and a scheduled one with `runJob(name)`.
- */
-export async function startTestShop({ environment, shouldRunJobs = false } = {}) {
+async function copyTemplateDatabase() {
   const databaseUrl = generateDatabaseUrl();
   await copyDatabase(process.env.TEMPLATE_DATABASE_URL, databaseUrl);
+  return databaseUrl;
+}
+
+/**
+ * Starts the server with its stand-ins on `databaseUrl`, or else on a copy of the template database.
+ * Without `shouldRunJobs`, a test runs queued jobs with `drainJobs()` and a scheduled one with `runJob(name)`.
+ */
+export async function startTestShop({ environment, shouldRunJobs = false, startTime, ...options } = {}) {
+  const databaseUrl = options.databaseUrl ?? (await copyTemplateDatabase());
   const config = loadDevConfig({
     DATABASE_URL: databaseUrl,
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...environment,
   });
-  const clock = createTestClock();
+  const clock = createTestClock(startTime);
   const server = await startDevServer({ config, clock, shouldRunJobs });
   return {
     ...server,
