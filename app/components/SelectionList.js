@@ -1,15 +1,15 @@
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { listSelectionLines } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { View } from 'react-native';
 import { Text } from './Text.js';
 
-/** Lists labelled selections, one line per option. */
+/** Lists labelled selections, one line per choice. */
 export function SelectionList({ selections }) {
   if (selections.length === 0) return null;
   return (
     <View>
-      {groupSelectionLabels(selections).map(({ optionName, labels }, index) => (
-        <Text key={index} variant="caption" color="secondary">
-          {optionName}: <Text variant="captionStrong">{labels}</Text>
+      {listSelectionLines(selections).map(({ key, optionName, label }) => (
+        <Text key={key} variant="caption" color="secondary">
+          {optionName}: <Text variant="captionStrong">{label}</Text>
         </Text>
       ))}
     </View>

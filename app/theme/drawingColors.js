@@ -1,5 +1,9 @@
-/** The materials of the configurator's drawing. Like a product image, it is on a pale tile in both schemes. */
+import { fixedColors } from './colors.js';
+
+/** The palette of `renderDrawing`. Like a product image, a drawing is on a pale tile in both schemes. */
 export const drawingColors = {
+  brand: fixedColors.brand,
+  accent: fixedColors.accent,
   steelHighlight: '#FFFFFF',
   steelLight: '#EDEFF4',
   steel: '#D5D9E2',
@@ -13,7 +17,9 @@ export const drawingColors = {
   oil: '#F5B93B',
   water: '#8FD0F5',
   copper: '#D98549',
-  foods: ['#E8663C', '#7DB954', '#F3D27A'],
-  floorShadow: 'rgba(60, 30, 100, 0.12)',
+  foodRed: '#E8663C',
+  foodGreen: '#7DB954',
+  foodYellow: '#F3D27A',
+  floorShadow: '#3C1E64',
   dimension: '#5A5566',
 };

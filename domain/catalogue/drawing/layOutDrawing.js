@@ -98,6 +98,7 @@ export function layOutDrawing(product, selections) {
     widthMm: sumWidths(modules) + 2 * endPanelWidthMm,
     vacantWidthMm: lacksRequiredModule(product, chosen) ? VACANT_WIDTH_MM : 0,
     heightMm: h || DEFAULT_HEIGHT_MM,
+    isHeightKnown: Boolean(h),
     depthMm: d || DEFAULT_DEPTH_MM,
     fittings: [...new Set(listDrawingParts(chosen))],
     finishColor: chosen.findLast(({ choice }) => choice.drawingColor)?.choice.drawingColor,

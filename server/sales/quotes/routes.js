@@ -5,6 +5,7 @@ import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
 import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
+import { sendLineFitterSheet } from '../../catalogue/fitterSheets/sendFitterSheet.js';
 import { linesSchema } from '../../catalogue/products/lineSchemas.js';
 import { createQuote } from './createQuote.js';
 import { acceptQuote, declineQuote } from './decideQuote.js';
@@ -69,6 +70,15 @@ export const quoteRoutes = [
     async handle({ pool }, { user, params, response }) {
       const quote = await getRequest(pool, quoteType, { id: params.id, userId: user.id });
       await sendQuotePdf(pool, response, { quote, user });
+    },
+  },
+  {
+    method: 'get',
+    path: '/quotes/:id/lines/:lineIndex/fitter-sheet',
+    access: 'customer',
+    async handle(context, { user, params: { id, lineIndex }, response }) {
+      const { lines, number } = await getRequest(context.pool, quoteType, { id, userId: user.id });
+      await sendLineFitterSheet(context, response, { lines, lineIndex, reference: `Quote ${number}` });
     },
   },
 ];

@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { createStyles } from '../../../theme/theme.js';
 import { HelpText } from '../options/HelpText.js';
 import { PriceDelta } from '../options/PriceDelta.js';
-import { ModuleThumbnail } from './drawing/ModuleThumbnail.js';
+import { ModuleThumbnail } from './ModuleThumbnail.js';
 
 const CONTROLS = {
   select: { role: 'radio', checkedIcon: 'checkmark-circle', uncheckedIcon: 'ellipse-outline' },

@@ -7,12 +7,12 @@ import {
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
+import { Drawing } from '../../../components/Drawing.js';
 import { Icon } from '../../../components/Icon.js';
 import { ProductImage } from '../../../components/ProductImage.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
-import { ScaleDrawing } from './drawing/ScaleDrawing.js';
 
 const IMAGE_HEIGHTS = { small: 164, medium: 220, large: 300 };
 
@@ -51,9 +51,13 @@ const Total = memo(({ icon, label, figure, unit }) => {
 });
 
 const PreviewImage = memo(({ product, item, height, activeOptions }) => {
-  const layout = layOutDrawing(product, item.selections);
-  if (layout) return <ScaleDrawing layout={layout} height={height} activeOptions={activeOptions} />;
-  return <ProductImage url={item.imageUrl} size="card" label={product.title} style={{ height }} />;
+  const drawing = layOutDrawing(product, item.selections);
+  if (!drawing)
+    return <ProductImage url={item.imageUrl} size="card" label={product.title} style={{ height }} />;
+  const activeOptionIds = activeOptions.map((option) => option.id);
+  return (
+    <Drawing drawing={drawing} dimensions="modules" activeOptionIds={activeOptionIds} style={{ height }} />
+  );
 });
 
 /**

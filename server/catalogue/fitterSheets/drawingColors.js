@@ -1,0 +1,23 @@
+/** The palette of `renderDrawing` on the shared page and in PDFs. It matches the app's theme. */
+export const DRAWING_COLORS = {
+  brand: '#7A1FD6',
+  accent: '#FFB020',
+  steelHighlight: '#FFFFFF',
+  steelLight: '#EDEFF4',
+  steel: '#D5D9E2',
+  steelShade: '#B4BAC8',
+  outline: '#7E8496',
+  cavity: '#6A7083',
+  iron: '#2C2A36',
+  ironLight: '#575566',
+  flame: '#3D8BFF',
+  heat: '#FF6B3D',
+  oil: '#F5B93B',
+  water: '#8FD0F5',
+  copper: '#D98549',
+  foodRed: '#E8663C',
+  foodGreen: '#7DB954',
+  foodYellow: '#F3D27A',
+  floorShadow: '#3C1E64',
+  dimension: '#5A5566',
+};
