@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform, Text } from 'react-native';
-import { ScaleDrawing } from '../../app/screens/product/configurator/drawing/ScaleDrawing.js';
+import { Drawing } from '../../app/components/Drawing.js';
 import { OptionField } from '../../app/screens/product/options/OptionField.js';
 import { useOptionEditor } from '../../app/screens/product/options/useOptionEditor.js';
 import { DRAWING_PARTS } from '../../domain/catalogue/drawing/drawingParts.js';
@@ -51,8 +51,10 @@ test('the native SVG components accept every drawing part', () => {
   const choices = DRAWING_PARTS.map((id) => ({ id, label: id, widthDeltaMm: 400, drawingParts: [id] }));
   const suite = { ...SUITE, options: [{ id: 'parts', name: 'Parts', kind: 'addon', choices }] };
   const layout = layOutDrawing(suite, selectChoices(suite, ...DRAWING_PARTS));
-  render(<ScaleDrawing layout={layout} height={200} activeOptions={[]} />);
-  fireEvent(screen.getByLabelText(/^Scale drawing/), 'layout', { nativeEvent: { layout: { width: 360 } } });
+  render(<Drawing drawing={layout} dimensions="all" />);
+  fireEvent(screen.getByLabelText(/^Scale drawing/), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 200 } },
+  });
   expect(screen.getAllByTestId('drawn-module')).toHaveLength(layout.modules.length);
   expect(consoleError).not.toHaveBeenCalled();
 });
