@@ -6,6 +6,7 @@ const LOW_STOCK_THRESHOLD = 3;
 const UNSTOCKED_PILLS = {
   discontinued: { label: 'Discontinued', tone: 'secondary' },
   quoteOnly: { label: 'Quote only', tone: 'info' },
+  backorder: { label: 'On back-order', tone: 'info' },
   collectionOnly: { label: 'Collection only', tone: 'info' },
   outOfStock: { label: 'Out of stock', tone: 'danger' },
 };

@@ -1,135 +1,163 @@
-import { formatPence } from '../platform/money.js';
+import { getLineDeliveryFields } from '../shop/deliveryClasses.js';
+import { layOutDrawing } from './drawing/layOutDrawing.js';
+import {
+  buildStockChange,
+  findBlockingChange,
+  findCollectionChange,
+  findPriceChange,
+  findQuoteOnlyChange,
+  UNKNOWN_PRODUCT_CHANGE,
+} from './lineChanges.js';
+import { getLineKey } from './options/model/selections.js';
+import { selectVariant } from './options/model/variants.js';
 import { resolveSelections } from './options/resolveSelections.js';
+import { calculateSpecification } from './options/specification.js';
+import { allocateStock, listStockNeeds, sumQuantitiesByProduct } from './stockAllocation.js';
 
-const UNKNOWN_PRODUCT_CHANGE = { kind: 'unavailable', message: 'This item is no longer available.' };
+function mapConfiguredStockItems(configuredItems) {
+  return new Map(
+    configuredItems.flatMap(({ stockItems }) => stockItems.map(({ product }) => [product.id, product])),
+  );
+}
 
-/** Builds the line that baskets, quotes and orders hold, from a product and its `resolveSelections` result. */
-export function buildLine(product, configuredItem, { qty, configurationId = null }) {
+function listComponents({ stockItems: [, ...linkedItems] }, lineQty) {
+  return linkedItems.map(({ product: { id, sku, title, isMadeToOrder }, qty }) => ({
+    productId: id,
+    sku,
+    title,
+    qty: qty * lineQty,
+    ...(isMadeToOrder && { isMadeToOrder }),
+  }));
+}
+
+function buildUnallocatedLine(product, configuredItem, { qty, configurationId = null }) {
+  const specification = calculateSpecification(product, configuredItem.selections);
   return {
     productId: product.id,
+    variantId: configuredItem.variant?.id ?? null,
     configurationId,
     qty,
-    title: product.title,
+    title: configuredItem.title,
     vatRate: product.vatRate,
-    weightKg: product.weightKg,
-    isMadeToOrder: product.isMadeToOrder,
+    weightKg: configuredItem.weightKg,
+    isMadeToOrder: configuredItem.isMadeToOrder,
     selections: configuredItem.selections,
+    components: listComponents(configuredItem, qty),
     sku: configuredItem.sku,
     imageUrl: configuredItem.imageUrl,
     leadTimeDays: configuredItem.leadTimeDays,
     unitExVatPence: configuredItem.unitExVatPence,
-  };
-}
-
-/** Returns a Map from product id to the quantity summed over `lines`. */
-export function sumQuantitiesByProduct(lines) {
-  const quantities = new Map();
-  for (const { productId, qty } of lines) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
-  return quantities;
-}
-
-/** Returns a Map from product id to the quantity that `lines` take from stock. */
-export function getStockDemand(lines) {
-  return sumQuantitiesByProduct(lines.filter((line) => !line.isMadeToOrder));
-}
-
-/** Returns the change that prevents the sale of an item at any price, if there is one. */
-function findBlockingChange(product, configuredItem) {
-  if (product.isDiscontinued) {
-    return { kind: 'unavailable', message: `${product.title} has been discontinued.` };
-  }
-  if (configuredItem.problems.length > 0) {
-    const { problems } = configuredItem;
-    return { kind: 'selection', message: problems.map((problem) => problem.message).join(' '), problems };
-  }
-}
-
-function findQuoteOnlyChange({ title, unitExVatPence }) {
-  if (unitExVatPence === null) return { kind: 'unavailable', message: `${title} is sold by quote only.` };
-}
-
-function describeShortage({ title, stock }, fulfilment) {
-  const location = fulfilment === 'collect' ? 'at this depot' : 'for delivery';
-  return stock === 0
-    ? `${title} is out of stock ${location}.`
-    : `Only ${stock} of ${title} left ${location}.`;
-}
-
-function findFulfilmentChange(product, configuredItem, { fulfilment, requestedQty }) {
-  const [deliveryOnlyLabel] = configuredItem.deliveryOnlyLabels;
-  if (fulfilment === 'collect' && product.isMadeToOrder) {
-    return {
-      kind: 'stock',
-      message: `${product.title} is made to order, for delivery only.`,
-      availableQty: 0,
-    };
-  }
-  if (fulfilment === 'collect' && deliveryOnlyLabel) {
-    return { kind: 'selection', message: `${deliveryOnlyLabel} is only available with delivery.` };
-  }
-  if (!product.isMadeToOrder && requestedQty > product.stock) {
-    return { kind: 'stock', message: describeShortage(product, fulfilment), availableQty: product.stock };
-  }
-}
-
-function findPriceChange({ title, unitExVatPence }, previousUnitExVatPence) {
-  if (previousUnitExVatPence == null || previousUnitExVatPence === unitExVatPence) return undefined;
-  const message = `The price of ${title} has changed from ${formatPence(previousUnitExVatPence)} to ${formatPence(unitExVatPence)} ex VAT.`;
-  return { kind: 'price', message, previousUnitExVatPence };
-}
-
-function priceLine(requestedLine, product, demand) {
-  if (!product) {
-    const line = { ...requestedLine, unitExVatPence: null };
-    return { line, changes: [UNKNOWN_PRODUCT_CHANGE] };
-  }
-  const configuredItem = resolveSelections(product, requestedLine.selections);
-  const unitExVatPence = requestedLine.quotedUnitExVatPence ?? configuredItem.unitExVatPence;
-  const line = { ...buildLine(product, configuredItem, requestedLine), unitExVatPence };
-
-  const blockingChange = findBlockingChange(product, configuredItem) ?? findQuoteOnlyChange(line);
-  if (blockingChange) {
-    // Invalid selections are returned as requested, so that none is dropped without the customer's decision.
-    const { selections } = configuredItem.problems.length > 0 ? requestedLine : line;
-    return { line: { ...line, selections, unitExVatPence: null }, changes: [blockingChange] };
-  }
-  const changes = [
-    findPriceChange(line, requestedLine.unitExVatPence),
-    findFulfilmentChange(product, configuredItem, demand),
-  ];
-  return { line, changes: changes.filter(Boolean) };
-}
-
-function buildQuoteLine(requestedLine, product) {
-  if (!product) return { line: requestedLine, changes: [UNKNOWN_PRODUCT_CHANGE] };
-  const configuredItem = resolveSelections(product, requestedLine.selections);
-  const line = buildLine(product, configuredItem, requestedLine);
-  return {
-    line: { ...line, unitExVatPence: null, listUnitExVatPence: line.unitExVatPence },
-    changes: [findBlockingChange(product, configuredItem)].filter(Boolean),
-  };
-}
-
-/** Collects `resolveLine(requestedLine, product)`, which returns `{ line, changes }`, over `requestedLines`. */
-function resolveLines(requestedLines, products, resolveLine) {
-  const productsById = new Map(products.map((product) => [product.id, product]));
-  const results = requestedLines.map((line) => resolveLine(line, productsById.get(line.productId)));
-  return {
-    lines: results.map(({ line }) => line),
-    changes: results.flatMap(({ changes }, lineIndex) => changes.map((change) => ({ lineIndex, ...change }))),
+    regularUnitExVatPence: configuredItem.regularUnitExVatPence,
+    warrantyMonths: specification.warrantyMonths,
+    specification,
+    drawing: layOutDrawing(product, configuredItem.selections) ?? undefined,
+    ...getLineDeliveryFields(configuredItem.stockItems),
   };
 }
 
 /**
- * Prices `requestedLines` against `products`, whose `stock` is the quantity available for `fulfilment`.
+ * Builds the line that baskets, quotes and orders hold, from a product and its `resolveSelections` result.
+ * It has `backorderDays` when its delivery, without any other line, would wait for stock.
+ */
+export function buildLine(product, configuredItem, request) {
+  const line = buildUnallocatedLine(product, configuredItem, request);
+  const itemsById = mapConfiguredStockItems([configuredItem]);
+  const [{ backorderDays }] = allocateStock([line], itemsById, { fulfilment: 'delivery' });
+  return { ...line, backorderDays };
+}
+
+/** Returns `line` with `qty` units, and its components in proportion. */
+export function setLineQuantity(line, qty) {
+  const scaleComponent = (component) => ({ ...component, qty: (component.qty * qty) / line.qty });
+  return { ...line, qty, ...(line.components && { components: line.components.map(scaleComponent) }) };
+}
+
+/** Returns a Map from the id of each stock item to the quantity that `lines` and their components take. */
+export function getStockDemand(lines) {
+  return sumQuantitiesByProduct(lines.flatMap(listStockNeeds));
+}
+
+/** A choice that the customer made wins over the variant's, so that grouping products never changes a gas type. */
+function resolveVariantLine(line, products) {
+  const family = products.find(({ variants }) => variants.some(({ id }) => id === line.productId));
+  if (!family) return line;
+  const selections = line.selections ?? [];
+  const impliedSelections = selectVariant(family, line.productId).filter(
+    ({ optionId }) => !selections.some((selection) => selection.optionId === optionId),
+  );
+  return { ...line, productId: family.id, selections: [...impliedSelections, ...selections] };
+}
+
+/** Rewrites each of `lines` whose `productId` is a variant's as its family with that variant's choices. */
+export function resolveVariantLines(lines, products) {
+  const productIds = new Set(products.map(({ id }) => id));
+  return lines.map((line) => (productIds.has(line.productId) ? line : resolveVariantLine(line, products)));
+}
+
+/**
+ * Returns `{ line, changes, configuredItem? }` for each requested line, with the catalogue price.
+ * A line that named a variant gains `requestedLineKey`, by which its sender finds it again.
+ */
+function resolveLines(requestedLines, products) {
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  return resolveVariantLines(requestedLines, products).map((request, index) => {
+    const product = productsById.get(request.productId);
+    if (!product) return { line: { ...request }, changes: [UNKNOWN_PRODUCT_CHANGE] };
+    const configuredItem = resolveSelections(product, request.selections);
+    const line = buildUnallocatedLine(product, configuredItem, request);
+    // Invalid selections are returned as requested, so that none is dropped without the customer's decision.
+    if (configuredItem.problems.length > 0) line.selections = request.selections;
+    if (request !== requestedLines[index]) line.requestedLineKey = getLineKey(requestedLines[index]);
+    return { line, configuredItem, changes: [findBlockingChange(product, configuredItem)].filter(Boolean) };
+  });
+}
+
+const NO_PRICE = { unitExVatPence: null, regularUnitExVatPence: undefined };
+
+/** Sets the price of `result.line` and adds the changes that concern it, in place. */
+function applyPrice({ line, changes }, { quotedUnitExVatPence, listUnitExVatPence, unitExVatPence }) {
+  if (quotedUnitExVatPence != null) {
+    Object.assign(line, NO_PRICE, { unitExVatPence: quotedUnitExVatPence, listUnitExVatPence });
+  }
+  if (changes.length > 0) return void Object.assign(line, NO_PRICE);
+  const change = findQuoteOnlyChange(line) ?? findPriceChange(line, unitExVatPence);
+  if (change) changes.push(change);
+}
+
+/** Sets the `backorderDays` of the lines of `results` and adds the changes that concern stock, in place. */
+function applyStock(results, source) {
+  const itemsById = mapConfiguredStockItems(results.map(({ configuredItem }) => configuredItem));
+  const allocations = allocateStock(
+    results.map(({ line }) => line),
+    itemsById,
+    source,
+  );
+  results.forEach(({ line, changes, configuredItem }, index) => {
+    const { shortages, backorderDays } = allocations[index];
+    const collectionChange = source.fulfilment === 'collect' && findCollectionChange(configuredItem);
+    line.backorderDays = backorderDays;
+    if (collectionChange) changes.push(collectionChange);
+    else changes.push(...shortages.map((shortage) => buildStockChange(shortage, line, source.fulfilment)));
+  });
+}
+
+function listChanges(results) {
+  return results.flatMap(({ changes }, lineIndex) => changes.map((change) => ({ lineIndex, ...change })));
+}
+
+/**
+ * Prices `requestedLines` against the assembled `products`, and checks their stock at `source` (see `allocateStock`).
  * A requested line's `quotedUnitExVatPence` overrides the catalogue price.
  * Returns `{ lines, changes }` with one line per requested line; one that cannot be sold has a null unit price.
  */
-export function priceLines(requestedLines, products, fulfilment) {
-  const quantities = sumQuantitiesByProduct(requestedLines);
-  return resolveLines(requestedLines, products, (line, product) =>
-    priceLine(line, product, { fulfilment, requestedQty: quantities.get(line.productId) }),
+export function priceLines(requestedLines, products, source) {
+  const results = resolveLines(requestedLines, products);
+  results.forEach((result, index) => applyPrice(result, requestedLines[index]));
+  applyStock(
+    results.filter(({ line }) => line.unitExVatPence !== null),
+    source,
   );
+  return { lines: results.map(({ line }) => line), changes: listChanges(results) };
 }
 
 /**
@@ -137,5 +165,24 @@ export function priceLines(requestedLines, products, fulfilment) {
  * The lines are unpriced, with the catalogue price as `listUnitExVatPence`.
  */
 export function buildQuoteLines(requestedLines, products) {
-  return resolveLines(requestedLines, products, buildQuoteLine);
+  const results = resolveLines(requestedLines, products);
+  return {
+    lines: results.map(({ line }) => ({ ...line, ...NO_PRICE, listUnitExVatPence: line.unitExVatPence })),
+    changes: listChanges(results),
+  };
 }
+
+/** Returns `{ depotId, changes }` for each of `depotIds`: what `priceLines` would report there, apart from prices. */
+export function listCollectionChanges(requestedLines, products, { depotIds, stockLevels }) {
+  const resolvedLines = resolveLines(requestedLines, products);
+  return depotIds.map((depotId) => {
+    const results = resolvedLines.map((result) => ({ ...result, changes: [...result.changes] }));
+    applyStock(
+      results.filter(({ changes }) => changes.length === 0),
+      { fulfilment: 'collect', depotId, stockLevels },
+    );
+    return { depotId, changes: listChanges(results) };
+  });
+}
+
+export { sumQuantitiesByProduct };

@@ -1,7 +1,26 @@
-/** Returns how a product is sold: discontinued, quoteOnly, outOfStock, collectionOnly or available. */
-export function getSaleState({ isDiscontinued, priceExVatPence, isMadeToOrder, stock, collectionStock }) {
+import { preferCurrentVariants } from './options/model/variantMatching.js';
+import { inheritFields } from './options/model/variants.js';
+
+/** Returns how an item is sold: discontinued, quoteOnly, outOfStock, collectionOnly, backorder or available. */
+export function getSaleState(item) {
+  const { isDiscontinued, priceExVatPence, stock, collectionStock } = item;
+  const { isMadeToOrder, backorderDays } = getSupplyTerms(item);
   if (isDiscontinued) return 'discontinued';
   if (priceExVatPence === null) return 'quoteOnly';
   if (isMadeToOrder || stock > 0) return 'available';
+  if (backorderDays) return 'backorder';
   return collectionStock > 0 ? 'collectionOnly' : 'outOfStock';
+}
+
+/** Returns how `product` is sold without stock. A family has the best terms among its current variants. */
+export function getSupplyTerms(product) {
+  const variants = preferCurrentVariants(product.variants ?? []).map((variant) =>
+    inheritFields(product, variant),
+  );
+  const items = variants.length > 0 ? variants : [product];
+  const backorderDays = items.flatMap((item) => item.backorderDays ?? []);
+  return {
+    isMadeToOrder: items.some((item) => item.isMadeToOrder),
+    backorderDays: backorderDays.length > 0 ? Math.min(...backorderDays) : null,
+  };
 }

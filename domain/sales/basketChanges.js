@@ -1,10 +1,22 @@
-import { sumQuantitiesByProduct } from '../catalogue/basketPricing.js';
+import { getStockDemand } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
+import { getRequestedLineKey, mergePricedLine } from './basketEdits.js';
 
-function isChangeOpen(change, { line, pricedLine, productQty }) {
-  if (change.kind === 'price') return line.unitExVatPence !== pricedLine.unitExVatPence;
-  if (change.kind === 'stock') return productQty > change.availableQty;
-  return true;
+/** Returns the most units that `line` can have beside the rest of `demand`. Without a stock item, it is none. */
+function calculateMaxQty({ stockItemId, availableQty }, line, demand) {
+  const lineDemand = getStockDemand([line]).get(stockItemId);
+  if (!lineDemand) return 0;
+  const remainingQty = availableQty - (demand.get(stockItemId) - lineDemand);
+  return Math.max(Math.floor((remainingQty * line.qty) / lineDemand), 0);
+}
+
+function listOpenChanges({ line, currentLine, changes }, demand) {
+  return changes.flatMap((change) => {
+    if (change.kind === 'price') return line.unitExVatPence === currentLine.unitExVatPence ? [] : change;
+    if (change.kind !== 'stock') return change;
+    const maxQty = calculateMaxQty(change, currentLine, demand);
+    return line.qty > maxQty ? { ...change, maxQty } : [];
+  });
 }
 
 /**
@@ -13,24 +25,15 @@ function isChangeOpen(change, { line, pricedLine, productQty }) {
  * `changes` omits those that an edit has resolved. A stock change gains `maxQty`, the most that its line can have.
  */
 export function markLineChanges(lines, pricedBasket) {
-  const indexesByKey = new Map(pricedBasket?.lines.map((line, index) => [getLineKey(line), index]));
-  const quantities = sumQuantitiesByProduct(lines);
-  return lines.map((line) => {
+  const indexesByKey = new Map(pricedBasket?.lines.map((line, index) => [getRequestedLineKey(line), index]));
+  const markedLines = lines.map((line) => {
     const lineKey = getLineKey(line);
     const lineIndex = indexesByKey.get(lineKey);
     if (lineIndex === undefined) return { lineKey, line, currentLine: line, changes: [] };
-
-    const pricedLine = pricedBasket.lines[lineIndex];
-    const productQty = quantities.get(line.productId);
-    const addMaxQty = (change) =>
-      change.kind === 'stock'
-        ? { ...change, maxQty: Math.max(change.availableQty - (productQty - line.qty), 0) }
-        : change;
-    const changes = pricedBasket.changes
-      .filter(
-        (change) => change.lineIndex === lineIndex && isChangeOpen(change, { line, pricedLine, productQty }),
-      )
-      .map(addMaxQty);
-    return { lineKey, line, currentLine: { ...line, ...pricedLine, qty: line.qty }, changes };
+    const changes = pricedBasket.changes.filter((change) => change.lineIndex === lineIndex);
+    return { lineKey, line, currentLine: mergePricedLine(line, pricedBasket.lines[lineIndex]), changes };
   });
+  const currentLines = markedLines.map(({ currentLine }) => currentLine);
+  const demand = getStockDemand(currentLines.filter((line) => line.unitExVatPence !== null));
+  return markedLines.map((markedLine) => ({ ...markedLine, changes: listOpenChanges(markedLine, demand) }));
 }

@@ -1,5 +1,6 @@
 /** Edits are data, so that one which lost a version conflict can be applied again to the newer basket. */
 import { MAX_LINE_QUANTITY } from '../platform/limits.js';
+import { setLineQuantity } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
 
 function mapLinesByKey(lines) {
@@ -15,7 +16,7 @@ function upsertLine(lines, line, combineQuantities, index = lines.length) {
   const existingLine = lines[findLineIndex(lines, getLineKey(line))];
   if (!existingLine) return [...lines.slice(0, index), line, ...lines.slice(index)];
   const qty = Math.min(combineQuantities(existingLine.qty, line.qty), MAX_LINE_QUANTITY);
-  return lines.map((other) => (other === existingLine ? { ...line, qty } : other));
+  return lines.map((other) => (other === existingLine ? setLineQuantity(line, qty) : other));
 }
 
 function removeLine(lines, lineKey) {
@@ -24,13 +25,34 @@ function removeLine(lines, lineKey) {
 
 const sumQuantities = (existingQty, newQty) => existingQty + newQty;
 
+/** Joins the lines that have the same product and selections. */
+export function mergeIdenticalLines(lines) {
+  const linesByKey = new Map();
+  for (const line of lines) {
+    const lineKey = getLineKey(line);
+    const qty = Math.min(line.qty + (linesByKey.get(lineKey)?.qty ?? 0), MAX_LINE_QUANTITY);
+    linesByKey.set(lineKey, setLineQuantity(line, qty));
+  }
+  return [...linesByKey.values()];
+}
+
+/** Returns the key of the line that `pricedLine` was requested as, which differs when that named a variant. */
+export function getRequestedLineKey(pricedLine) {
+  return pricedLine.requestedLineKey ?? getLineKey(pricedLine);
+}
+
+/** Returns `line` with the price and details of `pricedLine`. A sale or back-order that has ended is dropped. */
+export function mergePricedLine({ regularUnitExVatPence, backorderDays, ...line }, pricedLine) {
+  return { ...line, ...setLineQuantity(pricedLine, line.qty) };
+}
+
 /** Subtracts the quantities of `purchasedLines`, and drops each line that reaches zero. */
 export function deductLines(lines, purchasedLines) {
   const linesByKey = mapLinesByKey(lines);
   for (const purchasedLine of purchasedLines) {
     const lineKey = getLineKey(purchasedLine);
     const line = linesByKey.get(lineKey);
-    if (line) linesByKey.set(lineKey, { ...line, qty: line.qty - purchasedLine.qty });
+    if (line) linesByKey.set(lineKey, setLineQuantity(line, line.qty - purchasedLine.qty));
   }
   return [...linesByKey.values()].filter((line) => line.qty > 0);
 }
@@ -46,8 +68,12 @@ const EDIT_REDUCERS = {
     return upsertLine(removeLine(lines, lineKey), line, sumQuantities, index < 0 ? lines.length : index);
   },
   reprice(lines, edit) {
-    const pricedLinesByKey = mapLinesByKey(edit.lines);
-    return lines.map((line) => ({ ...line, ...pricedLinesByKey.get(getLineKey(line)), qty: line.qty }));
+    const pricedLinesByKey = new Map(edit.lines.map((line) => [getRequestedLineKey(line), line]));
+    const repriceLine = (line) => {
+      const { requestedLineKey, ...pricedLine } = pricedLinesByKey.get(getLineKey(line)) ?? line;
+      return mergePricedLine(line, pricedLine);
+    };
+    return mergeIdenticalLines(lines.map(repriceLine));
   },
 };
 
@@ -74,7 +100,9 @@ export function countItems(lines) {
   return lines.reduce((itemCount, line) => itemCount + line.qty, 0);
 }
 
+/** A line that was added before its product joined a family names the variant. */
 export function hasCommonProduct(lines, otherLines) {
-  const productIds = new Set(lines.map((line) => line.productId));
-  return otherLines.some((line) => productIds.has(line.productId));
+  const listIds = ({ productId, variantId }) => [productId, variantId ?? productId];
+  const ids = new Set(lines.flatMap(listIds));
+  return otherLines.flatMap(listIds).some((id) => ids.has(id));
 }

@@ -3,7 +3,7 @@ import { parsePostcode, parsePostcodeRange } from '../platform/postcodes.js';
 import { addDays, addWorkingDays, getUkClock, isWorkingDay } from './calendar.js';
 import { classifyOrder } from './deliveryClasses.js';
 
-const MAX_DELIVERY_DELAY_DAYS = 60;
+export const MAX_DELIVERY_DELAY_DAYS = 60;
 
 function containsPostcode(rangeText, { area, district }) {
   // The prefix test skips the parsing of nearly every range.

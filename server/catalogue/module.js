@@ -16,4 +16,6 @@ export const catalogueModule = {
   jobs: [...catalogueImportJobs, ...offerJobs],
   errors: { ...configurationErrors, ...wishlistErrors, ...offerErrors, ...stockErrors },
   erasureStep: catalogueErasure,
+  // The import's modules would slow the server's start.
+  upgradeStep: async (context) => (await import('./import/upgradeCatalogue.js')).upgradeCatalogue(context),
 };

@@ -21,7 +21,7 @@ import { confirmAddition } from '../product/purchase/confirmAddition.js';
 import { useEditOptions } from '../../hooks/useEditOptions.js';
 
 function getMainAction({ product, line, problems }, openItem) {
-  const isOnSale = ['available', 'collectionOnly'].includes(getSaleState(product));
+  const isOnSale = ['available', 'backorder', 'collectionOnly'].includes(getSaleState(product));
   if (isOnSale && problems.length === 0) {
     return { label: 'Add to basket', onPress: () => addBasketLine(line) && confirmAddition() };
   }

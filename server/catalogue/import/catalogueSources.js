@@ -9,13 +9,21 @@ import {
 import { parseJson } from '../../platform/dataFiles/readDataFile.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { FILE_EXTENSIONS } from './validation/limits.js';
-import { listStoredCategories } from './storage/queries.js';
+import { listStoredCategories } from './storage/readQueries.js';
 import { convertSheets } from './spreadsheets/convertSheets.js';
+
+/** Names the variant, product or option set that `path` is in. */
+function describeItem(input, [listName, index, field, variantIndex]) {
+  const item = input?.[listName]?.[index];
+  if (listName === 'optionSets') return typeof item?.id === 'string' && `id ${quoteValue(item.id)}`;
+  const sku = (field === 'variants' && item.variants?.[variantIndex]?.sku) || item?.sku;
+  return typeof sku === 'string' && `SKU ${quoteValue(sku)}`;
+}
 
 export function createJsonSource(input) {
   const problems = createProblemList((path) => {
-    const sku = path[0] === 'products' && input.products?.[path[1]]?.sku;
-    return typeof sku === 'string' ? `${formatPath(path)} (SKU ${quoteValue(sku)})` : formatPath(path);
+    const itemName = describeItem(input, path);
+    return itemName ? `${formatPath(path)} (${itemName})` : formatPath(path);
   });
   return { input, problems, notes: [] };
 }

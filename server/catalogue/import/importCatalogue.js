@@ -1,3 +1,4 @@
+import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { basename, dirname } from 'node:path';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { readDataFile } from '../../platform/dataFiles/readDataFile.js';
@@ -7,7 +8,7 @@ import { MAX_FILE_BYTES } from './validation/limits.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { summarizePlan } from './planning/summarizePlan.js';
-import { lockImports } from './storage/queries.js';
+import { disableJit, lockImports } from './storage/queries.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
 /**
@@ -19,9 +20,9 @@ import { parseCatalogue } from './validation/parseCatalogue.js';
  * - `shouldApply(summary)`, which returns false to write nothing.
  * - `onApplied(transaction, summary)`, which runs before the commit.
  */
-export async function importSource({ pool }, { input, problems, notes }, options = {}) {
+export async function importSource({ pool, clock }, { input, problems, notes }, options = {}) {
   const { baseDirectory, isPreview, onProgress = () => {}, shouldApply = () => true, onApplied } = options;
-  const run = { baseDirectory, problems, onProgress };
+  const run = { baseDirectory, problems, onProgress, today: getUkClock(clock.now()).date };
   const catalogue = parseCatalogue(input, problems);
   const mediaFiles = await resolveMediaFiles(pool, catalogue, run);
   const summarize = (plan) => summarizePlan(plan, { notes, newMediaCount: mediaFiles.length });
@@ -29,6 +30,7 @@ export async function importSource({ pool }, { input, problems, notes }, options
 
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
+    await disableJit(transaction);
     const plan = await planImport(transaction, catalogue, run);
     const summary = summarize(plan);
     if (!shouldApply(summary)) return summary;
@@ -39,7 +41,7 @@ export async function importSource({ pool }, { input, problems, notes }, options
   });
 }
 
-/** Imports `catalogue`, a `{ categories, products }` object. */
+/** Imports `catalogue`, a `{ categories, optionSets, products }` object. */
 export function importCatalogue(context, catalogue, options) {
   return importSource(context, createJsonSource(catalogue), options);
 }

@@ -10,30 +10,33 @@ import { checkMediaSize, inspectMedia, storeMedia } from '../../platform/media/s
 
 const MEDIA_CONCURRENCY = 4;
 
+/** Takes the fields of a product, or an option set. */
+function* listOwnedMediaFields({ images = [], documents = [], options = [] }, path) {
+  for (const key of images.keys()) yield { kind: 'image', container: images, key, path: [...path, 'images'] };
+  for (const [index, container] of documents.entries()) {
+    yield { kind: 'document', container, key: 'url', path: [...path, 'documents', index] };
+  }
+  for (const [optionIndex, { choices }] of options.entries()) {
+    for (const [index, container] of choices.entries()) {
+      if (!container.imageUrl) continue;
+      yield {
+        kind: 'image',
+        container,
+        key: 'imageUrl',
+        path: [...path, 'options', optionIndex, 'choices', index],
+      };
+    }
+  }
+}
+
 /** Yields `{ kind, container, key, path }` for each image and document; `container[key]` is its reference. */
-function* listMediaFields({ categories, products }) {
+function* listMediaFields({ categories, optionSets, entries }) {
   for (const [index, container] of categories.entries()) {
     yield { kind: 'image', container, key: 'imageUrl', path: ['categories', index] };
   }
-  for (const [index, { images = [], documents = [], options = [] }] of products.entries()) {
-    for (const key of images.keys()) {
-      yield { kind: 'image', container: images, key, path: ['products', index, 'images'] };
-    }
-    for (const [documentIndex, container] of documents.entries()) {
-      yield {
-        kind: 'document',
-        container,
-        key: 'url',
-        path: ['products', index, 'documents', documentIndex],
-      };
-    }
-    for (const [optionIndex, { choices }] of options.entries()) {
-      for (const [choiceIndex, container] of choices.entries()) {
-        const path = ['products', index, 'options', optionIndex, 'choices', choiceIndex];
-        yield { kind: 'image', container, key: 'imageUrl', path };
-      }
-    }
-  }
+  for (const [index, optionSet] of optionSets.entries())
+    yield* listOwnedMediaFields(optionSet, ['optionSets', index]);
+  for (const { fields, path } of entries) yield* listOwnedMediaFields(fields, path);
 }
 
 function checkBelowDirectory(directory, filePath) {

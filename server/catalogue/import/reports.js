@@ -3,6 +3,7 @@
 const STAGE_LABELS = {
   checkingMedia: 'Checking images and documents',
   checking: 'Comparing products',
+  checkingOptions: 'Checking options and prices',
   storingMedia: 'Storing images and documents',
   saving: 'Saving products',
   finishing: 'Updating stock and search',
@@ -36,6 +37,8 @@ export function listSummaryCounts(summary) {
   const otherCounts = [
     ['New categories', summary.newCategoryCount],
     ['Changed categories', summary.changedCategoryCount],
+    ['New option sets', summary.newOptionSetCount],
+    ['Changed option sets', summary.changedOptionSetCount],
     ['New images and documents', summary.newMediaCount],
     ...summary.fieldCounts.map(({ label, count }) => [`${label} changes`, count]),
   ];

@@ -1,20 +1,53 @@
+import { selectVariant } from '@hobandhatch/domain/catalogue/options/model/variants.js';
+import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { listProductImages } from './listProductImages.js';
+import { assembleRow, buildProductColumns } from './productRows.js';
 
-const SHARED_COLUMNS = `products.id, sku, type, title, brand, category_id AS "categoryId",
-  price_ex_vat_pence AS "priceExVatPence", vat_rate AS "vatRate", images ->> 0 AS "imageUrl",
-  coalesce(available_quantity, 0) AS stock, rating_avg AS "ratingAvg", rating_count AS "ratingCount", configurable,
-  power_type AS "powerType", is_discontinued AS "isDiscontinued", is_made_to_order AS "isMadeToOrder"`;
+const LISTED_COLUMNS = `type, brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
+const LOWEST_PRICE_FIELDS = ['minPriceExVatPence', 'regularMinPriceExVatPence', 'hasPriceRange', 'isOnSale'];
+const OVERVIEW_FIELDS = [
+  'imageUrl',
+  'isDiscontinued',
+  'isMadeToOrder',
+  'backorderDays',
+  'sizeRanges',
+  'gasTypes',
+  'electricalSupplies',
+];
 
-/** The most that any one depot has available. */
-const COLLECTION_STOCK = `(SELECT coalesce(max(available_quantity), 0) FROM stock_levels
-  WHERE product_id = products.id AND location_id <> 'warehouse')`;
+/** The id of the product $1, or of its family when it is a variant. */
+const LISTED_PRODUCT_ID = '(SELECT coalesce(family_id, id) FROM products WHERE id = (SELECT $1::uuid))';
 
-// A list reads the depots only where they decide the stock status.
-export const SUMMARY_COLUMNS = `${SHARED_COLUMNS},
-  CASE WHEN coalesce(available_quantity, 0) = 0 THEN ${COLLECTION_STOCK} END AS "collectionStock"`;
+const buildJsonColumns = (expression, fields) =>
+  fields.map((field) => `${expression} -> '${field}' AS "${field}"`);
+
+const buildPriceColumns = (todaySql, fields) =>
+  buildJsonColumns(`price_periods -> width_bucket(${todaySql}, price_change_dates)`, fields);
+
+const CURRENT_VARIANT_IDS = `ARRAY(SELECT id FROM products AS variant WHERE family_id = products.id AND NOT is_discontinued)`;
 
 export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
   ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
+
+/**
+ * Returns the select list of a product summary on PRODUCTS_WITH_STOCK, priced on the date `todaySql`.
+ * `collectionStock`, the most that one depot has, is read only where it can decide the stock status.
+ */
+export function buildSummaryColumns(todaySql) {
+  return `products.id, sku, title, ${LISTED_COLUMNS}, vat_rate AS "vatRate", configurable, power_type AS "powerType",
+    warranty_months AS "warrantyMonths", jsonb_path_query_array(specifications, '$[0 to 1]') AS specifications,
+    ${buildPriceColumns(todaySql, ['priceExVatPence', 'regularPriceExVatPence', ...LOWEST_PRICE_FIELDS])},
+    ${buildJsonColumns('overview', OVERVIEW_FIELDS)},
+    CASE WHEN has_variants THEN (
+      SELECT coalesce(sum(available_quantity), 0) FROM stock_levels
+      WHERE product_id = ANY(${CURRENT_VARIANT_IDS}) AND location_id = 'warehouse'
+    ) ELSE available_quantity END AS stock,
+    CASE WHEN has_variants OR available_quantity = 0 THEN (
+      SELECT coalesce(max(available_quantity), 0) FROM stock_levels WHERE location_id <> 'warehouse'
+        AND product_id = ANY(CASE WHEN has_variants THEN ${CURRENT_VARIANT_IDS} ELSE ARRAY[products.id] END)
+    ) END AS "collectionStock"`;
+}
 
 /** A category without an image borrows that of a product in it, or else of its nearest descendant with one. */
 export function listCategories(database) {
@@ -33,35 +66,51 @@ export function listCategories(database) {
   );
 }
 
-export async function findProduct(database, productId) {
-  // One JSON value is faster for the driver to read than 30 typed columns.
-  const row = await queryRow(
-    database,
-    `SELECT to_json(product) AS product FROM (
-       SELECT ${SHARED_COLUMNS}, description, part_number AS "partNumber", barcodes, images,
-         dimensions_mm AS "dimensionsMm", weight_kg AS "weightKg", power_kw AS "powerKw", gas_kw AS "gasKw",
-         duty_hours_per_day AS "dutyHoursPerDay", options, documents, compatible_with AS "compatibleWith",
-         faq_items AS "faqItems", lead_time_days AS "leadTimeDays", ${COLLECTION_STOCK} AS "collectionStock"
-       FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = $1
-     ) AS product`,
-    [productId],
-  );
-  return row?.product;
+const DETAIL_COLUMNS = `description, part_number AS "partNumber", barcodes, documents, specifications,
+  power_type AS "powerType", duty_hours_per_day AS "dutyHoursPerDay", compatible_with AS "compatibleWith"`;
+
+// One JSON value is faster for the driver to read than 40 typed columns.
+const SELECT_PRODUCT = `SELECT to_json(product) AS product FROM (
+  SELECT ${buildProductColumns(DETAIL_COLUMNS)}, ${LISTED_COLUMNS}, faq_items AS "faqItems",
+    ${buildPriceColumns('$2::date', LOWEST_PRICE_FIELDS)}
+  FROM products WHERE id = ${LISTED_PRODUCT_ID}
+) AS product`;
+
+function listVariantChoices(product, variantId) {
+  return selectVariant(product, variantId).map(({ optionId, choiceId }) => ({ optionId, choiceId }));
 }
 
-/** Returns up to `limit + 1` reviews after the review `cursor`, newest first, or undefined for an unknown product. */
+/** Returns the assembled product at `now`. The id of a variant gives its family, with `matchedSelections`. */
+export async function findProduct(database, productId, now) {
+  const today = getUkClock(now ?? new Date()).date;
+  const row = await queryRow(database, SELECT_PRODUCT, [productId, today]);
+  if (!row) return undefined;
+  const product = assembleRow(row.product, today);
+  return Object.assign(product, {
+    imageUrl: listProductImages(product)[0] ?? null,
+    collectionStock: Math.max(0, ...Object.values(product.depotStock)),
+    matchedSelections: product.id === productId ? undefined : listVariantChoices(product, productId),
+  });
+}
+
+/**
+ * Returns up to `limit + 1` reviews after the review `cursor`, newest first, or undefined for an unknown product.
+ * A family has the reviews of its variants too, whose ids start with the variant's to keep them distinct.
+ */
 export async function listReviews(database, productId, { limit, cursor }) {
   const row = await queryRow(
     database,
     `SELECT to_json(ARRAY(
        WITH numbered AS (
-         SELECT review, row_number() OVER (ORDER BY review ->> 'createdAt' DESC NULLS LAST, file_index) AS review_index
-         FROM jsonb_array_elements(reviews) WITH ORDINALITY AS element (review, file_index)
+         SELECT review, CASE WHEN family_id IS NULL THEN '' ELSE id || '-' END || (review ->> 'id') AS review_id,
+           row_number() OVER (ORDER BY review ->> 'createdAt' DESC NULLS LAST, sku, file_index) AS review_index
+         FROM products AS member, jsonb_array_elements(member.reviews) WITH ORDINALITY AS element (review, file_index)
+         WHERE member.id = products.id OR member.family_id = products.id
        )
-       SELECT review || jsonb_build_object('productId', id) FROM numbered
-       WHERE $2::text IS NULL OR review_index > (SELECT max(review_index) FROM numbered WHERE review ->> 'id' = $2)
+       SELECT review || jsonb_build_object('id', review_id, 'productId', id) FROM numbered
+       WHERE $2::text IS NULL OR review_index > (SELECT max(review_index) FROM numbered WHERE review_id = $2)
        ORDER BY review_index LIMIT $3 + 1
-     )) AS reviews FROM products WHERE id = $1`,
+     )) AS reviews FROM products WHERE id = ${LISTED_PRODUCT_ID}`,
     [productId, cursor, limit],
   );
   return row?.reviews;

@@ -1,6 +1,6 @@
 /** Builds the one statement that returns a page of products with its counts. */
 import { queryRow } from '../../platform/database/query.js';
-import { PRODUCTS_WITH_STOCK, SUMMARY_COLUMNS } from '../products/queries.js';
+import { buildSummaryColumns, PRODUCTS_WITH_STOCK } from '../products/queries.js';
 import { buildBarcodeCondition } from './searchQueries.js';
 
 // Filters, sorts and facets combine into thousands of statements, and each prepared one holds database memory.
@@ -74,14 +74,14 @@ function buildFilterConditions(filters, bind) {
   };
 }
 
-function buildItemsColumn({ categoryId, cursor, limit }, conditions, bind) {
+function buildItemsColumn({ categoryId, cursor, limit, today }, conditions, bind) {
   const afterCursor = cursor && `(sort_key, sku) > (${bind(cursor.sortKey, 'bigint')}, ${bind(cursor.sku)})`;
   // OFFSET 0 stops the planner from walking a catalogue-wide sort index in search of one category's products.
   // LIMIT 1000 is never reached. It bounds the estimated cost, which would otherwise switch on JIT compilation.
   return `to_json(ARRAY(
     SELECT (
       SELECT to_json(summary) FROM (
-        SELECT ${SUMMARY_COLUMNS}, sort_key AS "sortKey" FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = page.id
+        SELECT ${buildSummaryColumns(bind(today, 'date'))}, sort_key AS "sortKey" FROM ${PRODUCTS_WITH_STOCK} WHERE products.id = page.id
       ) AS summary
     ) FROM (
       SELECT * FROM (

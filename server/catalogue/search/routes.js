@@ -1,3 +1,4 @@
+import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage } from '../../platform/http/pagination.js';
 import { listProducts } from './listProducts.js';
@@ -9,13 +10,15 @@ import { createModelsMatch, createSparesMatch } from './searchQueries.js';
 // A shared cache may keep a response for one second, which still shows an import within two.
 const CATALOGUE_ROUTE = { method: 'get', access: 'public', cacheControl: 'public, max-age=0, s-maxage=1' };
 
+const addToday = (query, clock) => ({ ...query, today: getUkClock(clock.now()).date });
+
 function createCompatibilityRoute(path, createMatch) {
   return {
     path,
     query: listingQuerySchema,
-    async handle({ pool }, { params, query }) {
-      const list = await listProducts(pool, query, createMatch(params.id));
-      if (list.totalCount === 0) requireFound(await findProduct(pool, params.id), params);
+    async handle({ pool, clock }, { params, query }) {
+      const list = await listProducts(pool, addToday(query, clock), createMatch(params.id));
+      if (list.totalCount === 0) requireFound(await findProduct(pool, params.id, clock.now()), params);
       return list;
     },
   };
@@ -25,11 +28,13 @@ export const catalogueRoutes = [
   {
     path: '/products',
     query: searchQuerySchema,
-    handle: ({ pool }, { query }) => (query.q ? searchProducts(pool, query) : listProducts(pool, query)),
+    handle: ({ pool, clock }, { query }) =>
+      (query.q ? searchProducts : listProducts)(pool, addToday(query, clock)),
   },
   {
     path: '/products/:id',
-    handle: async ({ pool }, { params }) => requireFound(await findProduct(pool, params.id), params),
+    handle: async ({ pool, clock }, { params }) =>
+      requireFound(await findProduct(pool, params.id, clock.now()), params),
   },
   {
     path: '/products/:id/reviews',

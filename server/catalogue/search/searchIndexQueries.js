@@ -19,8 +19,8 @@ export async function listProductTexts(transaction, skus) {
          SELECT title FROM products AS model WHERE product.compatible_with <> '{}' AND sku = ANY(product.compatible_with)
        )) AS "modelTitles"
      FROM products AS product
-     WHERE $1::text[] IS NULL OR sku = ANY($1)
-       OR EXISTS (SELECT FROM unnest(compatible_with) AS model_sku WHERE model_sku = ANY($1))
+     WHERE family_id IS NULL AND ($1::text[] IS NULL OR sku = ANY($1)
+       OR EXISTS (SELECT FROM unnest(compatible_with) AS model_sku WHERE model_sku = ANY($1)))
      ORDER BY category_id, brand`,
     [skus, VARIANT_LABELS_PATH],
   );

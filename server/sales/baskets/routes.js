@@ -2,7 +2,7 @@ import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { z } from 'zod';
 import { idSchema } from '../../platform/http/schemas.js';
-import { lineSchema } from '../../catalogue/products/lineSchemas.js';
+import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
 import { readBasket, saveBasket } from './syncBasket.js';
 
 // Merging two full baskets at sign-in must lose nothing. Checkout still requires MAX_BASKET_LINES.
@@ -11,13 +11,10 @@ const MAX_EDIT_IDS = 5000;
 
 const basketSchema = z.object({
   version: z.int32().min(0),
-  lines: z
-    .array(lineSchema)
-    .max(MAX_STORED_LINES)
-    .refine(
-      (lines) => new Set(lines.map(getLineKey)).size === lines.length,
-      'Two lines have the same product and selections.',
-    ),
+  lines: createLinesSchema({ maxCount: MAX_STORED_LINES }).refine(
+    (lines) => new Set(lines.map(getLineKey)).size === lines.length,
+    'Two lines have the same product and selections.',
+  ),
   editIds: z.array(idSchema).max(MAX_EDIT_IDS).default([]),
 });
 

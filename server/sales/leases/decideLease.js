@@ -1,28 +1,31 @@
+import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { reserveOrderStock } from '../checkout/placeOrder.js';
 import { changeRequestStatus, getRequest } from '../customerRequests/requestLifecycle.js';
-import { listStockShortages } from '../customerRequests/stockShortages.js';
+import { checkLineStock } from '../customerRequests/checkLineStock.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder, updateEstimatedArrivalDate } from '../../orders/queries.js';
-import { getPricingData } from '../../catalogue/products/pricingQueries.js';
-import { lockStock } from '../../catalogue/stock/queries.js';
+import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { leaseType } from './leaseType.js';
 
 /** Reserves the stock of a lease order and estimates its arrival from today. */
 async function allocateOrder({ clock }, transaction, order) {
-  const { lines, depotId, deliveryAddress } = order;
-  const productIds = lines.map((line) => line.productId);
-  await lockStock(transaction, productIds);
-  const { products, deliverySettings } = await getPricingData(transaction, { lines, depotId });
-  const shortages = listStockShortages(lines, products);
+  const { depotId, deliveryAddress } = order;
+  const now = clock.now();
+  await lockStock(transaction, { productIds: [...getStockDemand(order.lines).keys()] });
+  const { lines, shortages, deliverySettings } = await checkLineStock(transaction, {
+    lines: order.lines,
+    depotId,
+    now,
+  });
   if (shortages.length > 0) throw new ApiError('lease_stock_unavailable', { shortages });
   await reserveOrderStock(transaction, order);
 
   if (!deliveryAddress) return;
   const { transitDays } = calculateDelivery(deliverySettings, lines, deliveryAddress.postcode);
-  const arrivalDate = estimateArrivalDate(deliverySettings, { lines, transitDays, now: clock.now() });
+  const arrivalDate = estimateArrivalDate(deliverySettings, { lines, transitDays, now });
   await updateEstimatedArrivalDate(transaction, order.id, arrivalDate);
 }
 

@@ -1,5 +1,5 @@
 import { MIN_LEASE_TOTAL_MESSAGE } from '@hobandhatch/domain/sales/leases.js';
-import { describeStockShortages } from '../customerRequests/stockShortages.js';
+import { describeStockShortages } from '../../catalogue/stock/errors.js';
 
 export const leaseErrors = {
   lease_below_minimum: { status: 422, message: MIN_LEASE_TOTAL_MESSAGE },

@@ -1,13 +1,14 @@
-import { priceLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { getStockDemand, priceLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { listSiteWarnings } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
-import { estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
+import { estimateArrivalDate, listDeliveryDates } from '@hobandhatch/domain/shop/delivery.js';
 import { findAddress } from '../../accounts/addresses/queries.js';
-import { getRequest } from '../customerRequests/requestLifecycle.js';
-import { findDepot } from '../../shop/depots/queries.js';
+import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
+import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { assertQuoteIsOpen } from '../quotes/decideQuote.js';
 import { quoteType } from '../quotes/quoteType.js';
-import { getPricingData } from '../../catalogue/products/pricingQueries.js';
+import { getBasketData } from './queries.js';
 
 async function getOrderableQuote({ clock }, database, userId, { quoteId, replacesOrderId }) {
   const quote = await getRequest(database, quoteType, { id: quoteId, userId });
@@ -18,52 +19,82 @@ async function getOrderableQuote({ clock }, database, userId, { quoteId, replace
   return quote;
 }
 
-async function findDestination(database, userId, { fulfilment, addressId, depotId }) {
-  if (fulfilment === 'collect' && depotId) {
-    return { depot: requireFound(await findDepot(database, depotId), { depotId }) };
+/** Reads all that decides the price of `basket`. Apart from a quote, it comes from one snapshot. */
+async function readBasketData(context, database, userId, basket) {
+  const { fulfilment, replacesOrderId } = basket;
+  const quote = basket.quoteId ? await getOrderableQuote(context, database, userId, basket) : undefined;
+  const lines =
+    quote?.lines.map((line) => ({ ...line, quotedUnitExVatPence: line.unitExVatPence })) ?? basket.lines;
+  const addressId = fulfilment === 'delivery' ? basket.addressId : null;
+  const depotId = fulfilment === 'collect' ? basket.depotId : null;
+  const now = context.clock.now();
+  const data = await getBasketData(database, { lines, now, userId, replacesOrderId, addressId, depotId });
+  if (addressId)
+    data.deliveryAddress = requireFound(await findAddress(database, userId, addressId), { addressId });
+  if (depotId) requireFound(data.depot, { depotId });
+  return { ...data, requestedLines: lines, quote, now };
+}
+
+function priceRequestedLines({ fulfilment }, { requestedLines, products, depot, stockLevels }) {
+  return priceLines(requestedLines, products, { fulfilment, depotId: depot?.id, stockLevels });
+}
+
+function addArrivalDates(delivery, { lines, requestedDeliveryDate }, { deliverySettings, now }) {
+  const earliestArrivalDate = estimateArrivalDate(deliverySettings, {
+    lines,
+    transitDays: delivery.transitDays,
+    now,
+  });
+  if (
+    requestedDeliveryDate &&
+    !listDeliveryDates(deliverySettings, earliestArrivalDate).includes(requestedDeliveryDate)
+  ) {
+    throw new ApiError('delivery_date_unavailable', { requestedDeliveryDate, earliestArrivalDate });
   }
-  if (fulfilment === 'delivery' && addressId) {
-    return { deliveryAddress: requireFound(await findAddress(database, userId, addressId), { addressId }) };
-  }
-  return {};
+  return {
+    ...delivery,
+    earliestArrivalDate,
+    estimatedArrivalDate: requestedDeliveryDate ?? earliestArrivalDate,
+  };
+}
+
+function buildPricedBasket(basket, data) {
+  const { deliverySettings, deliveryAddress, depot, quote } = data;
+  const { lines: currentLines, changes } = priceRequestedLines(basket, data);
+  const postcode = deliveryAddress?.postcode ?? quote?.postcode;
+  const destination = { fulfilment: basket.fulfilment, postcode, quote };
+  const { lines, totals, delivery } = calculateBasketTotals(deliverySettings, currentLines, destination);
+  if (postcode && delivery?.chargePence === null)
+    throw new ApiError('delivery_by_quote', { postcode, ...delivery });
+
+  const requestedDeliveryDate = (delivery && basket.requestedDeliveryDate) ?? null;
+  return {
+    lines,
+    changes,
+    siteWarnings: listSiteWarnings(lines, deliveryAddress),
+    totals,
+    requestedDeliveryDate,
+    delivery: delivery && addArrivalDates(delivery, { lines, requestedDeliveryDate }, data),
+    ...(deliveryAddress && { deliveryAddress }),
+    ...(depot && { depot }),
+  };
 }
 
 /**
  * Prices the `lines` or the quote of `basket` at current stock for `userId`, which is undefined for a guest.
- * Returns `{ lines, changes, totals, delivery, deliveryAddress?, depot? }`. Unpriced lines are not in the totals.
+ * Returns the response of POST /basket/price. Unpriced lines are not in the totals.
  */
 export async function priceBasket(context, database, userId, basket) {
-  const { fulfilment, replacesOrderId } = basket;
-  const quote = basket.quoteId ? await getOrderableQuote(context, database, userId, basket) : undefined;
-  const requestedLines =
-    quote?.lines.map((line) => ({ ...line, quotedUnitExVatPence: line.unitExVatPence })) ?? basket.lines;
-  const destination = await findDestination(database, userId, basket);
-  const { products, deliverySettings } = await getPricingData(database, {
-    lines: requestedLines,
-    depotId: destination.depot?.id,
-    replacesOrderId,
-    userId,
-  });
+  return buildPricedBasket(basket, await readBasketData(context, database, userId, basket));
+}
 
-  const { lines: currentLines, changes } = priceLines(requestedLines, products, fulfilment);
-  const postcode = destination.deliveryAddress?.postcode ?? quote?.postcode;
-  const { lines, totals, delivery } = calculateBasketTotals(deliverySettings, currentLines, {
-    fulfilment,
-    postcode,
-    quote,
-  });
-  if (postcode && delivery?.chargePence === null)
-    throw new ApiError('delivery_by_quote', { postcode, ...delivery });
-
-  const arrival = { lines, transitDays: delivery?.transitDays, now: context.clock.now() };
-  return {
-    lines,
-    changes,
-    totals,
-    delivery: delivery && {
-      ...delivery,
-      estimatedArrivalDate: estimateArrivalDate(deliverySettings, arrival),
-    },
-    ...destination,
-  };
+/**
+ * Like `priceBasket`, with the stock of its variants and components locked for the rest of `transaction`.
+ * The caller has locked the order `basket.replacesOrderId` and checked that it can be replaced, and cancels it next.
+ */
+export async function lockAndPriceBasket(context, transaction, userId, basket) {
+  const data = await readBasketData(context, transaction, userId, basket);
+  const productIds = [...getStockDemand(priceRequestedLines(basket, data).lines).keys()];
+  const stockLevels = await lockStock(transaction, { productIds, orderId: basket.replacesOrderId });
+  return buildPricedBasket(basket, { ...data, stockLevels });
 }

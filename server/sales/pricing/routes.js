@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { linesSchema } from '../../catalogue/products/lineSchemas.js';
+import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
 import { idSchema } from '../../platform/http/schemas.js';
 import { listDepotAvailability } from './listDepotAvailability.js';
 import { priceBasket } from './priceBasket.js';
@@ -17,7 +17,7 @@ export const pricingRoutes = [
     method: 'post',
     path: '/depots/availability',
     access: 'optional',
-    body: z.object({ lines: linesSchema, replacesOrderId: idSchema.nullish() }),
+    body: z.object({ lines: createLinesSchema(), replacesOrderId: idSchema.nullish() }),
     handle: async (context, { user, body }) => ({ items: await listDepotAvailability(context, user, body) }),
   },
 ];

@@ -10,7 +10,7 @@ export function createQuote(context, { user, body, idempotencyKey }) {
   return createRequest(context, quoteType, { user, idempotencyKey }, async (transaction, request) => {
     const postcode = body.postcode ?? (await findAddress(transaction, user.id))?.postcode;
     if (!postcode) throw new ApiError('quote_postcode_required');
-    const { products } = await getPricingData(transaction, { lines: body.lines });
+    const { products } = await getPricingData(transaction, { lines: body.lines, now: context.clock.now() });
     const { lines, changes } = buildQuoteLines(body.lines, products);
     if (changes.length > 0) throw new ApiError('lines_not_quotable', { changes });
     await insertQuote(transaction, { ...request, lines, postcode, note: body.note });

@@ -11,8 +11,8 @@ import { PoundsField } from '../customerRequests/PoundsField.js';
 
 const DEFAULT_VALIDITY_DAYS = 30;
 
-function buildColumns(products) {
-  const getStock = ({ productId }) => products.find(({ id }) => id === productId).stock;
+function buildColumns(stockItemsById) {
+  const getStock = ({ productId, variantId }) => stockItemsById.get(variantId ?? productId).stock;
   return [
     { heading: 'Qty', renderCell: (line) => html`<span class="quantity">${line.qty}</span>` },
     { heading: 'Item', renderCell: (line) => html`<${LineDescription} line=${line} />` },
@@ -70,11 +70,11 @@ function ExpiryField({ quote, now }) {
 }
 
 /** Starts from the quote's prices, or else from the catalogue and the delivery tariff in `pricingData`. */
-export function PricingForm({ quote, pricingData: { products, deliverySettings }, now }) {
+export function PricingForm({ quote, pricingData: { stockItemsById, deliverySettings }, now }) {
   const formProps = { action: `/staff/quotes/${quote.id}/price`, submitLabel: 'Send quote' };
   const fields = html`
     <div class="stack">
-      <${Table} label="Prices" columns=${buildColumns(products)} rows=${quote.lines} />
+      <${Table} label="Prices" columns=${buildColumns(stockItemsById)} rows=${quote.lines} />
       <${DeliveryField} quote=${quote} deliverySettings=${deliverySettings} />
     </div>
     <${ExpiryField} quote=${quote} now=${now} />

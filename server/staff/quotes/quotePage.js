@@ -2,8 +2,8 @@ import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
 import { canTransitionQuote } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { describeStockShortages, listStockShortages } from '../../sales/customerRequests/stockShortages.js';
-import { getPricingData } from '../../catalogue/products/pricingQueries.js';
+import { describeStockShortages } from '../../catalogue/stock/errors.js';
+import { checkLineStock } from '../../sales/customerRequests/checkLineStock.js';
 import { quoteType } from '../../sales/quotes/quoteType.js';
 import { Card, DetailList, Notice } from '../components/content.js';
 import { CollapsedForm } from '../components/forms.js';
@@ -27,8 +27,7 @@ function RequestCard({ quote: { postcode, expiresAt, order, note } }) {
   <//>`;
 }
 
-function ShortageNotice({ quote, products }) {
-  const shortages = listStockShortages(quote.lines, products);
+function ShortageNotice({ quote, shortages }) {
   if (shortages.length === 0 || quote.order || quote.status === 'declined') return null;
   return html`<${Notice} tone="warning">
     ${`This cannot be ordered for delivery until the warehouse has the stock: ${describeStockShortages(shortages)}.`}
@@ -58,11 +57,11 @@ function DeclineCard({ quote }) {
 }
 
 export const quotePage = createRequestPage('/quotes/:id', quoteType, async ({ pool, clock }, quote) => {
-  const pricingData = await getPricingData(pool, { lines: quote.lines });
+  const pricingData = await checkLineStock(pool, { lines: quote.lines, now: clock.now() });
   return {
     title: 'Quote',
     content: html`
-      <${ShortageNotice} quote=${quote} products=${pricingData.products} />
+      <${ShortageNotice} quote=${quote} shortages=${pricingData.shortages} />
       <${RequestCard} quote=${quote} />
       <${PricesCard} quote=${quote} pricingData=${pricingData} now=${clock.now()} />
     `,

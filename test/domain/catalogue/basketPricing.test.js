@@ -9,7 +9,9 @@ const PRODUCT = {
   stock: 3,
   images: [],
   options: [],
+  variants: [],
 };
+const DELIVERY = { fulfilment: 'delivery' };
 const buildLine = (fields) => ({ productId: 'fryer', qty: 1, selections: [], ...fields });
 
 describe('priceLines', () => {
@@ -18,26 +20,28 @@ describe('priceLines', () => {
     ['a discontinued product', { isDiscontinued: true }],
     ['a quote-only product', { priceExVatPence: null }],
   ])('leaves %s without a price', (name, fields) => {
-    expect(priceLines([buildLine()], [{ ...PRODUCT, ...fields }], 'delivery')).toMatchObject({
+    expect(priceLines([buildLine()], [{ ...PRODUCT, ...fields }], DELIVERY)).toMatchObject({
       lines: [{ unitExVatPence: null }],
       changes: [{ lineIndex: 0, kind: 'unavailable' }],
     });
   });
 
   test('checks stock against the sum of the lines of a product', () => {
-    const { changes } = priceLines([buildLine({ qty: 2 }), buildLine({ qty: 2 })], [PRODUCT], 'delivery');
+    const { changes } = priceLines([buildLine({ qty: 2 }), buildLine({ qty: 2 })], [PRODUCT], DELIVERY);
     expect(changes).toMatchObject([0, 1].map((lineIndex) => ({ lineIndex, kind: 'stock', availableQty: 3 })));
   });
 
   test('sells a made-to-order product without stock, for delivery only', () => {
     const products = [{ ...PRODUCT, stock: 0, isMadeToOrder: true }];
-    const { lines, changes } = priceLines([buildLine()], products, 'delivery');
+    const { lines, changes } = priceLines([buildLine()], products, DELIVERY);
     expect([changes, getStockDemand(lines).size]).toEqual([[], 0]);
-    expect(priceLines([buildLine()], products, 'collect').changes).toMatchObject([{ kind: 'stock' }]);
+    expect(priceLines([buildLine()], products, { fulfilment: 'collect' }).changes).toMatchObject([
+      { kind: 'stock' },
+    ]);
   });
 
   test.each([4000, 0])('uses a quoted price of %d', (quotedUnitExVatPence) => {
-    expect(priceLines([buildLine({ quotedUnitExVatPence })], [PRODUCT], 'delivery')).toMatchObject({
+    expect(priceLines([buildLine({ quotedUnitExVatPence })], [PRODUCT], DELIVERY)).toMatchObject({
       lines: [{ unitExVatPence: quotedUnitExVatPence }],
       changes: [],
     });

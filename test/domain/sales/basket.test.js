@@ -61,8 +61,8 @@ describe('markLineChanges', () => {
     lines: [repricedFryer, naturalRange, lpgRange],
     changes: [
       { lineIndex: 0, kind: 'price' },
-      { lineIndex: 1, kind: 'stock', availableQty: 3 },
-      { lineIndex: 2, kind: 'stock', availableQty: 3 },
+      { lineIndex: 1, kind: 'stock', availableQty: 3, stockItemId: 'range' },
+      { lineIndex: 2, kind: 'stock', availableQty: 3, stockItemId: 'range' },
     ],
   };
 

@@ -46,7 +46,7 @@ export function planCategories(categories, storedCategories, problems) {
   return {
     categoriesById,
     newCategories: mergedCategories.filter(({ id }) => !storedById.has(id)),
-    changedCategories: listChanged(['name', 'parentId', 'imageUrl', 'sortIndex']),
+    changedCategories: listChanged(['name', 'parentId', 'imageUrl', 'deliveryClass', 'sortIndex']),
     hasCategoryPathChange: listChanged(['name', 'parentId']).length > 0,
   };
 }

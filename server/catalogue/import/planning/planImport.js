@@ -1,34 +1,58 @@
+import { processInBatches } from '../../../platform/database/batches.js';
 import { listDepots } from '../../../shop/depots/queries.js';
-import { listStoredCategories, listStoredProducts } from '../storage/queries.js';
-import { checkCodes } from '../validation/checkCodes.js';
+import { planRows } from '../derivation/planRows.js';
+import { listBarcodeOwners, listProductsBySkuKey, listStoredCategories } from '../storage/readQueries.js';
+import { checkBarcodes, checkNewSkus, listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
 import { checkReferences } from '../validation/checkReferences.js';
 import { planCategories } from './planCategories.js';
+import { planFamilies } from './planFamilies.js';
+import { planOptionSets } from './planOptionSets.js';
 import { planProducts } from './planProducts.js';
 import { unifyBrands } from './unifyBrands.js';
 
-function listUnknownCompatibleSkus(products, storedProducts) {
-  const fileSkus = new Set(products.map(({ sku }) => sku));
-  const compatibleSkus = new Set(products.flatMap(({ compatibleWith = [] }) => compatibleWith));
-  return [...compatibleSkus].filter((sku) => !fileSkus.has(sku) && !storedProducts.has(sku));
+/** Returns a Map from SKU of the stored products that `skus` name, in any case and with any leading zeros. */
+async function loadStoredProducts(database, skus) {
+  const storedProducts = new Map();
+  await processInBatches(skus.map(normalizeSku), async (skuKeys) => {
+    for (const product of await listProductsBySkuKey(database, skuKeys))
+      storedProducts.set(product.sku, product);
+  });
+  return storedProducts;
 }
 
-/** Validates the parsed catalogue against the database and returns the differences. Writes nothing. */
-export async function planImport(database, { categories, products }, { problems, onProgress }) {
+/** Returns the SKUs that spares fit and that the file does not list. */
+function listExternalModelSkus(entries) {
+  const modelSkus = new Set(entries.flatMap(({ fields }) => fields.compatibleWith ?? []));
+  for (const { fields } of entries) modelSkus.delete(fields.sku);
+  return [...modelSkus];
+}
+
+/** Validates the parsed catalogue against the database on the UK date `today`, and returns the differences. */
+export async function planImport(database, catalogue, { problems, onProgress, today }) {
   const depots = await listDepots(database);
-  const storedProducts = new Map((await listStoredProducts(database)).map((row) => [row.sku, row]));
-  const categoryPlan = planCategories(categories, await listStoredCategories(database), problems);
-  checkCodes(products, storedProducts, problems);
-  checkReferences(products, { storedProducts, depots, ...categoryPlan }, problems);
-  const brandReplacements = unifyBrands(products, storedProducts);
-  const productPlan = await planProducts(database, products, { storedProducts, problems, onProgress });
+  const modelSkus = listExternalModelSkus(catalogue.entries);
+  const skus = catalogue.entries.map(({ fields }) => fields.sku);
+  const storedProducts = await loadStoredProducts(database, [...skus, ...modelSkus]);
+  const categoryPlan = planCategories(catalogue.categories, await listStoredCategories(database), problems);
+  const barcodeKeys = catalogue.entries.flatMap(({ fields }) => listBarcodeKeys(fields));
+  checkNewSkus(catalogue.entries, storedProducts, problems);
+  checkBarcodes(catalogue.entries, await listBarcodeOwners(database, barcodeKeys), problems);
+  checkReferences(catalogue.entries, { storedProducts, depots, ...categoryPlan }, problems);
+  const brandReplacements = await unifyBrands(database, catalogue.entries, storedProducts);
+  const entries = await planFamilies(database, catalogue.entries, { storedProducts, problems });
+  const changes = {
+    ...(await planOptionSets(database, catalogue.optionSets)),
+    ...(await planProducts(database, entries, { problems, onProgress })),
+  };
   problems.throwProblems();
 
   return {
     ...categoryPlan,
-    ...productPlan,
+    ...changes,
+    ...(await planRows(database, changes, { problems, onProgress, today })),
+    entries,
     depots,
     brandReplacements,
-    unknownCompatibleSkus: listUnknownCompatibleSkus(products, storedProducts),
-    productCount: products.length,
+    unknownCompatibleSkus: modelSkus.filter((sku) => !storedProducts.has(sku)),
   };
 }

@@ -1,29 +1,33 @@
 import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { validateOptionRules } from '@hobandhatch/domain/catalogue/options/validateOptionRules.js';
 import { processInBatches } from '../../../platform/database/batches.js';
-import { listProductValues } from '../storage/queries.js';
+import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
+import { listProductValues } from '../storage/readQueries.js';
 
-/** A change to one of these can break a rule that involves the other, such as a negative unit price. */
-const OPTION_RULE_FIELDS = ['options', 'priceExVatPence'];
-
-function calculateRating(reviews) {
-  const ratingSum = reviews.reduce((sum, review) => sum + review.rating, 0);
-  return { ratingCount: reviews.length, ratingAvg: reviews.length && ratingSum / reviews.length };
+/** Returns the stock counts of an entry by location id. The stock of a family is that of its variants. */
+function getStockCounts({ fields: { stock, depotStock }, variantSkus }, stored) {
+  if (variantSkus?.length > 0) return {};
+  // A product that ceases to be a family does not get back the stock that it had before it was one.
+  const clearedLocationIds =
+    variantSkus && stored?.variantSkus.length > 0 ? Object.keys(stored.stockLevels) : [];
+  return {
+    ...Object.fromEntries(clearedLocationIds.map((locationId) => [locationId, 0])),
+    ...(stock !== undefined && { [WAREHOUSE_ID]: stock }),
+    ...depotStock,
+  };
 }
 
-/** Adds the rating of its `reviews`, if it has that field, to `row` in place. */
-function addRating(row) {
-  return row.reviews ? Object.assign(row, calculateRating(row.reviews)) : row;
-}
-
-function planNewProduct({ stock = 0, depotStock, ...fields }) {
+function planNewProduct(entry) {
+  const { stock, depotStock, ...fields } = entry.fields;
   const id = randomUUID();
+  const counts = { [WAREHOUSE_ID]: 0, ...getStockCounts(entry) };
   return {
     sku: fields.sku,
-    row: addRating({ id, ...fields }),
-    stockLevels: Object.entries({ [WAREHOUSE_ID]: stock, ...depotStock }).map(([locationId, quantity]) => ({
+    entry,
+    // A variant's null is its family's value, and false its own.
+    row: { id, ...(fields.familySku && { isMadeToOrder: null }), ...fields },
+    stockLevels: Object.entries(counts).map(([locationId, quantity]) => ({
       productId: id,
       locationId,
       quantity,
@@ -31,25 +35,29 @@ function planNewProduct({ stock = 0, depotStock, ...fields }) {
   };
 }
 
-/** Returns `{ sku, patch?, stockLevels, changes }`. A change is `{ field, locationId?, before, after }`. */
-function planProductUpdate({ sku, stock, depotStock, ...fields }, id, stored) {
+/** Returns `{ sku, entry, patch?, stockLevels, changes }`. A change is `{ field, locationId?, before, after }`. */
+function planProductUpdate(entry, stored) {
+  const { sku, stock, depotStock, ...fields } = entry.fields;
   const fieldChanges = Object.entries(fields)
     .map(([field, after]) => ({ field, before: stored[field], after }))
     .filter(({ before, after }) => after !== undefined && !isDeepStrictEqual(before, after));
-  const stockChanges = Object.entries({ [WAREHOUSE_ID]: stock, ...depotStock })
+  const stockChanges = Object.entries(getStockCounts(entry, stored))
     .map(([locationId, after]) => ({
       field: 'stock',
       locationId,
-      before: stored.onHandQuantities[locationId] ?? 0,
+      before: stored.stockLevels[locationId]?.onHand ?? 0,
       after,
     }))
-    .filter(({ before, after }) => after !== undefined && after !== before);
-  const changedFields = Object.fromEntries(fieldChanges.map(({ field, after }) => [field, after]));
+    .filter(({ before, after }) => after !== before);
   return {
     sku,
-    patch: fieldChanges.length > 0 ? addRating({ id, ...changedFields }) : undefined,
+    entry,
+    patch:
+      fieldChanges.length > 0
+        ? Object.fromEntries(fieldChanges.map(({ field, after }) => [field, after]))
+        : undefined,
     stockLevels: stockChanges.map(({ locationId, after }) => ({
-      productId: id,
+      productId: stored.id,
       locationId,
       quantity: after,
     })),
@@ -57,41 +65,48 @@ function planProductUpdate({ sku, stock, depotStock, ...fields }, id, stored) {
   };
 }
 
-async function loadStoredValues(database, products, storedProducts) {
-  const productIds = products.map(({ sku }) => storedProducts.get(sku)?.id).filter(Boolean);
-  if (productIds.length === 0) return new Map();
-  const fields = new Set([...OPTION_RULE_FIELDS, ...products.flatMap(Object.keys)]);
-  const rows = await listProductValues(database, productIds, fields);
-  return new Map(rows.map((row) => [row.sku, row]));
+function hasReservations({ stockLevels }) {
+  return Object.values(stockLevels).some(({ reserved }) => reserved > 0);
 }
 
-/** Valid options stay valid under a higher price, so they are checked only when they change or the price falls. */
-function listOptionProblems(product, stored) {
-  const { options = stored?.options ?? [], priceExVatPence = stored?.priceExVatPence ?? null } = product;
-  if (options.length === 0) return [];
-  const hasLowerPrice = (priceExVatPence ?? Infinity) < (stored?.priceExVatPence ?? Infinity);
-  if (!hasLowerPrice && isDeepStrictEqual(options, stored?.options)) return [];
-  return validateOptionRules({ options, priceExVatPence });
+/** A family keeps a count only for the orders that were placed before it had variants. */
+function checkFamilyStock({ sku, entry, stockLevels }, stored, problems) {
+  const isFamily = !entry.variantSkus && stored.variantSkus.length > 0;
+  if (!isFamily || hasReservations(stored) || stockLevels.every(({ quantity }) => quantity === 0)) return;
+  problems.addProblem(
+    [...entry.path, 'stock'],
+    `${quoteValue(sku)} is a family. Give the stock of its variants: ${formatExamples(stored.variantSkus)}`,
+  );
 }
 
-/** Compares `products` with the database. Returns `{ newProducts, changedProducts }`; the rest are unchanged. */
-export async function planProducts(database, products, { storedProducts, problems, onProgress }) {
-  const plan = { newProducts: [], changedProducts: [] };
-  await processInBatches(products, async (batch, startIndex) => {
-    await onProgress({ stage: 'checking', completedCount: startIndex, totalCount: products.length });
-    const storedValues = await loadStoredValues(database, batch, storedProducts);
-    batch.forEach((product, offset) => {
-      const stored = storedValues.get(product.sku);
-      for (const message of listOptionProblems(product, stored)) {
-        problems.addProblem(
-          ['products', startIndex + offset, product.options ? 'options' : 'priceExVatPence'],
-          message,
-        );
-      }
-      if (!stored) return void plan.newProducts.push(planNewProduct(product));
-      const update = planProductUpdate(product, storedProducts.get(product.sku).id, stored);
-      if (update.changes.length > 0) plan.changedProducts.push(update);
-    });
+async function loadStoredValues(database, entries) {
+  const fieldNames = ['stockLevels', 'variantSkus', ...entries.flatMap(({ fields }) => Object.keys(fields))];
+  const products = await listProductValues(
+    database,
+    entries.map(({ fields }) => fields.sku),
+    fieldNames,
+  );
+  return new Map(products.map((product) => [product.sku, product]));
+}
+
+/**
+ * Compares `entries` with the database. Returns `newProducts` and `changedProducts`; the rest are unchanged.
+ * `reservedFamilySkus` are the products that gain their first variants while orders reserve them.
+ */
+export async function planProducts(database, entries, { problems, onProgress }) {
+  const plan = { newProducts: [], changedProducts: [], reservedFamilySkus: [] };
+  function planEntry(entry, stored) {
+    if (!stored) return void plan.newProducts.push(planNewProduct(entry));
+    const update = planProductUpdate(entry, stored);
+    checkFamilyStock(update, stored, problems);
+    if (update.changes.length > 0) plan.changedProducts.push(update);
+    const becomesFamily = entry.variantSkus?.length > 0 && stored.variantSkus.length === 0;
+    if (becomesFamily && hasReservations(stored)) plan.reservedFamilySkus.push(stored.sku);
+  }
+  await processInBatches(entries, async (batch, startIndex) => {
+    await onProgress({ stage: 'checking', completedCount: startIndex, totalCount: entries.length });
+    const storedValues = await loadStoredValues(database, batch);
+    for (const entry of batch) planEntry(entry, storedValues.get(entry.fields.sku));
   });
   return plan;
 }

@@ -99,6 +99,17 @@ const FIELD_LABELS = {
   configurable: 'Configurable',
   reviews: 'Reviews',
   faqItems: 'Questions',
+  familySku: 'Family SKU',
+  choiceIds: 'Choices',
+  optionSetIds: 'Option sets',
+  additionalCategoryIds: 'Other categories',
+  specifications: 'Specifications',
+  sale: 'Sale price ex VAT',
+  backorderDays: 'Back-order days',
+  deliveryClass: 'Delivery class',
+  gasType: 'Gas type',
+  electricalSupply: 'Electrical supply',
+  warrantyMonths: 'Warranty months',
 };
 
 /** Returns the name that staff know a product field by. */

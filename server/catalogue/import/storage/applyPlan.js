@@ -1,21 +1,26 @@
 import { refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
-import { insertStockLevels, lockStock, setOnHandStock } from '../../stock/queries.js';
+import { insertStockLevels, setStockCounts } from '../../stock/counts.js';
 import {
   analyzeCatalogueTables,
-  disableJit,
   insertProducts,
   serializeProducts,
+  updateEffectiveDeliveryClasses,
   updateProducts,
   upsertCategories,
+  upsertOptionSets,
 } from './queries.js';
 
-async function saveProducts(transaction, { newProducts, patchedProducts }, onProgress) {
-  const totalCount = newProducts.length + patchedProducts.length;
+async function saveCategories(transaction, categories) {
+  if (categories.length === 0) return;
+  await upsertCategories(transaction, categories);
+  await updateEffectiveDeliveryClasses(transaction);
+}
+
+async function saveProducts(transaction, { newProducts, newRows, patches }, onProgress) {
+  const totalCount = newRows.length + patches.length;
   const reportProgress = (completedCount) => onProgress({ stage: 'saving', completedCount, totalCount });
-  const newRows = newProducts.map(({ row }) => row);
   const newStockLevels = newProducts.flatMap(({ stockLevels }) => stockLevels);
-  const patches = patchedProducts.map(({ patch }) => patch);
 
   await writeInBatches(newRows, serializeProducts, (json, startIndex) =>
     Promise.all([insertProducts(transaction, json), reportProgress(startIndex)]),
@@ -24,33 +29,20 @@ async function saveProducts(transaction, { newProducts, patchedProducts }, onPro
   await writeInBatches(patches, serializeProducts, (json, startIndex) =>
     Promise.all([updateProducts(transaction, json), reportProgress(newRows.length + startIndex)]),
   );
-  if (newProducts.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
+  if (newRows.length + patches.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
 }
 
-/** One statement takes every lock, so that the import and checkout lock rows in the same order. */
-async function saveStockLevels(transaction, levels) {
-  await lockStock(
-    transaction,
-    levels.map(({ productId }) => productId),
-  );
-  await setOnHandStock(transaction, levels);
-}
-
-/** Writes the result of `planImport`. The writes that an order can wait for come last. */
+/** Writes the result of `planImport`. Stock comes last, because orders wait for its locks until the commit. */
 export async function applyPlan(transaction, plan, onProgress) {
-  const { newCategories, changedCategories, newProducts, changedProducts } = plan;
-  const patchedProducts = changedProducts.filter(({ patch }) => patch);
-  await disableJit(transaction);
-  await upsertCategories(transaction, [...newCategories, ...changedCategories]);
-  await saveProducts(transaction, { newProducts, patchedProducts }, onProgress);
+  await saveCategories(transaction, [...plan.newCategories, ...plan.changedCategories]);
+  await processInBatches([...plan.newOptionSets, ...plan.changedOptionSets], (optionSets) =>
+    upsertOptionSets(transaction, optionSets),
+  );
+  await saveProducts(transaction, plan, onProgress);
 
   await onProgress({ stage: 'finishing' });
-  await saveStockLevels(
-    transaction,
-    changedProducts.flatMap(({ stockLevels }) => stockLevels),
-  );
-  // A trigger updates the listing of a product whose only change is its stock.
-  const skus = [...newProducts, ...patchedProducts].map(({ sku }) => sku);
   if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
-  else if (skus.length > 0) await refreshSearchIndex(transaction, skus);
+  else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
+  const stockLevels = plan.changedProducts.flatMap((product) => product.stockLevels);
+  if (stockLevels.length > 0) await setStockCounts(transaction, stockLevels);
 }

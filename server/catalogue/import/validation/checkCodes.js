@@ -2,45 +2,46 @@ import { normalizeBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
 
 /** Spreadsheets and typists change the case of a SKU, and drop the leading zeros of a numeric one. */
-function normalizeSku(sku) {
+export function normalizeSku(sku) {
   return sku.toUpperCase().replace(/^0+(?=\d+$)/, '');
 }
 
-function checkNewSkus(products, storedProducts, problems) {
+/** `storedProducts` is a Map from SKU, and has each product whose normalized SKU is that of an entry. */
+export function checkNewSkus(entries, storedProducts, problems) {
   const storedSkusByKey = new Map([...storedProducts.keys()].map((sku) => [normalizeSku(sku), sku]));
-  products.forEach(({ sku }, index) => {
-    const storedSku = !storedProducts.has(sku) && storedSkusByKey.get(normalizeSku(sku));
-    if (!storedSku) return;
+  for (const { path, fields } of entries) {
+    const storedSku = !storedProducts.has(fields.sku) && storedSkusByKey.get(normalizeSku(fields.sku));
+    if (!storedSku) continue;
     problems.addProblem(
-      ['products', index, 'sku'],
-      `${quoteValue(sku)} differs from the existing SKU ${quoteValue(storedSku)} only in case or leading zeros. Write it as ${quoteValue(storedSku)}`,
+      [...path, 'sku'],
+      `${quoteValue(fields.sku)} differs from the existing SKU ${quoteValue(storedSku)} only in case or leading zeros. Write it as ${quoteValue(storedSku)}`,
     );
-  });
+  }
 }
 
-/** A scan must identify one product. A file may move a barcode by listing both products. */
-function checkBarcodes(products, storedProducts, problems) {
-  const replacedSkus = new Set(products.filter(({ barcodes }) => barcodes).map(({ sku }) => sku));
-  const skusByBarcode = new Map();
-  for (const { sku, barcodes } of storedProducts.values()) {
-    if (!replacedSkus.has(sku))
-      barcodes.forEach((barcode) => skusByBarcode.set(normalizeBarcode(barcode), sku));
-  }
-  products.forEach(({ sku, barcodes = [] }, index) => {
-    for (const barcode of barcodes) {
+export function listBarcodeKeys({ barcodes = [] }) {
+  return barcodes.map(normalizeBarcode);
+}
+
+/**
+ * A scan must identify one product. A file may move a barcode by listing both products.
+ * `storedBarcodes` has `{ value, sku }` for each normalized barcode of `entries` that a stored product has.
+ */
+export function checkBarcodes(entries, storedBarcodes, problems) {
+  const barcodeEntries = entries.filter(({ fields }) => fields.barcodes);
+  const replacedSkus = new Set(barcodeEntries.map(({ fields }) => fields.sku));
+  const skusByKey = new Map(
+    storedBarcodes.filter(({ sku }) => !replacedSkus.has(sku)).map(({ value, sku }) => [value, sku]),
+  );
+  for (const { path, fields } of barcodeEntries) {
+    for (const barcode of fields.barcodes) {
       const key = normalizeBarcode(barcode);
-      if (!skusByBarcode.has(key)) skusByBarcode.set(key, sku);
-      if (skusByBarcode.get(key) === sku) continue;
+      if (!skusByKey.has(key)) skusByKey.set(key, fields.sku);
+      if (skusByKey.get(key) === fields.sku) continue;
       problems.addProblem(
-        ['products', index, 'barcodes'],
-        `barcode ${quoteValue(barcode)} already belongs to SKU ${quoteValue(skusByBarcode.get(key))}`,
+        [...path, 'barcodes'],
+        `barcode ${quoteValue(barcode)} already belongs to SKU ${quoteValue(skusByKey.get(key))}`,
       );
     }
-  });
-}
-
-/** Checks the SKUs and barcodes of `products` against `storedProducts`, a Map from SKU. */
-export function checkCodes(products, storedProducts, problems) {
-  checkNewSkus(products, storedProducts, problems);
-  checkBarcodes(products, storedProducts, problems);
+  }
 }

@@ -1,27 +1,39 @@
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
 
-const NEW_PRODUCT_FIELDS = ['title', 'categoryId'];
+function* checkRequiredFields(fields, stored) {
+  const { sku, familySku } = fields;
+  if (familySku && familySku !== stored?.familySku && !fields.choiceIds) {
+    yield ['choiceIds', `is required, because SKU ${quoteValue(sku)} is not in this family yet`];
+  }
+  for (const field of stored || familySku ? [] : ['title', 'categoryId']) {
+    if (!fields[field])
+      yield [field, `is required, because SKU ${quoteValue(sku)} is not in the catalogue yet`];
+  }
+}
 
-/** Checks that each of `products` names known categories and depots, and that a new one is complete. */
-export function checkReferences(products, { storedProducts, categoriesById, depots }, problems) {
-  const depotIds = depots.map(({ id }) => id);
-  products.forEach((product, index) => {
-    const { sku, categoryId, depotStock = {} } = product;
-    for (const field of storedProducts.has(sku) ? [] : NEW_PRODUCT_FIELDS) {
-      if (product[field] !== undefined) continue;
-      problems.addProblem(
-        ['products', index, field],
-        `is required, because SKU ${quoteValue(sku)} is not in the catalogue yet`,
-      );
+function* checkIds(fields, { categoriesById, depotIds }) {
+  for (const field of ['categoryId', 'additionalCategoryIds']) {
+    for (const id of [fields[field] ?? []].flat()) {
+      if (!categoriesById.has(id)) yield [field, `unknown category ${quoteValue(id)}`];
     }
-    if (categoryId && !categoriesById.has(categoryId)) {
-      problems.addProblem(['products', index, 'categoryId'], `unknown category ${quoteValue(categoryId)}`);
-    }
-    for (const depotId of Object.keys(depotStock).filter((id) => !depotIds.includes(id))) {
-      problems.addProblem(
-        ['products', index, 'depotStock'],
-        `unknown depot ${quoteValue(depotId)}; the shop settings have ${depotIds.join(', ') || 'no depots'}`,
-      );
-    }
-  });
+  }
+  for (const id of Object.keys(fields.depotStock ?? {})) {
+    if (depotIds.includes(id)) continue;
+    yield [
+      'depotStock',
+      `unknown depot ${quoteValue(id)}; the shop settings have ${depotIds.join(', ') || 'no depots'}`,
+    ];
+  }
+}
+
+/** Checks that each of `entries` names known categories and depots, and that a new one is complete. */
+export function checkReferences(entries, { storedProducts, categoriesById, depots }, problems) {
+  const shop = { categoriesById, depotIds: depots.map(({ id }) => id) };
+  for (const { path, fields } of entries) {
+    const faults = [
+      ...checkRequiredFields(fields, storedProducts.get(fields.sku)),
+      ...checkIds(fields, shop),
+    ];
+    for (const [field, message] of faults) problems.addProblem([...path, field], message);
+  }
 }

@@ -20,8 +20,9 @@ ALTER TABLE products
   ADD inherits_price boolean NOT NULL DEFAULT false,
   ALTER title DROP NOT NULL,
   ALTER category_id DROP NOT NULL,
+  ALTER is_made_to_order DROP NOT NULL,
   ADD CHECK ((family_id IS NULL) = (choice_ids IS NULL)),
-  ADD CHECK (family_id IS NOT NULL OR (title IS NOT NULL AND category_id IS NOT NULL AND NOT inherits_price)),
+  ADD CHECK (family_id IS NOT NULL OR (num_nulls(title, category_id, is_made_to_order) = 0 AND NOT inherits_price)),
   ADD option_set_ids text[] NOT NULL DEFAULT '{}',
   ADD additional_category_ids text[] NOT NULL DEFAULT '{}',
   ADD backorder_days integer,
@@ -36,7 +37,7 @@ ALTER TABLE products
 ALTER TABLE products
   -- The normalized codes, which must be unique. sku_key is NULL until the row has been derived.
   ADD sku_key text COLLATE "C",
-  ADD barcode_keys text[] COLLATE "C" NOT NULL DEFAULT '{}',
+  ADD barcode_keys text[] NOT NULL DEFAULT '{}',
   ADD has_variants boolean NOT NULL DEFAULT false,
   -- The labels of a variant's choices.
   ADD variant_label text,

@@ -42,6 +42,7 @@ test('keeps the id and every absent field of an existing SKU, and clears a null 
   expect(await findProductBySku(shop, product.sku)).toEqual({
     ...product,
     priceExVatPence: 110_000,
+    minPriceExVatPence: 110_000,
     weightKg: null,
   });
 });

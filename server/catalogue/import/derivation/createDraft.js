@@ -1,0 +1,90 @@
+import { processInBatches } from '../../../platform/database/batches.js';
+import { DERIVED_FIELDS } from '../storage/productColumns.js';
+import { listProductValues, listStoredOptionSets } from '../storage/readQueries.js';
+import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
+
+/** What the checks and the derived fields read. */
+const DRAFT_FIELDS = [
+  ...DERIVED_FIELDS,
+  ...`familySku variantSkus choiceIds type brand vatRate priceExVatPence sale options optionSetIds configurable
+    barcodes images dimensionsMm gasType electricalSupply backorderDays isDiscontinued isMadeToOrder
+    reviewRatings`.split(/\s+/),
+];
+
+export function listLinkedSkus(options) {
+  return [
+    ...new Set(options.flatMap(({ choices }) => choices.flatMap(({ productSku }) => productSku ?? []))),
+  ];
+}
+
+/**
+ * Returns a view of the catalogue as it would be after `changes`, which reads products on demand.
+ * A product in it adds `patch`, the fields that change, and `stored`, its present values unless it is new.
+ */
+export function createDraft(database, { newProducts = [], changedProducts = [], optionSets = [] } = {}) {
+  const newRowsBySku = new Map(newProducts.map(({ sku, row }) => [sku, row]));
+  const patchesBySku = new Map(changedProducts.map(({ sku, patch }) => [sku, patch]));
+  const optionSetsById = new Map(optionSets.map((set) => [set.id, set]));
+  const productsBySku = new Map();
+  const variantsByFamilySku = new Map();
+
+  const listOptionSets = ({ optionSetIds }) => optionSetIds.flatMap((id) => optionSetsById.get(id) ?? []);
+  const listOptions = (product) => [product, ...listOptionSets(product)].flatMap(({ options }) => options);
+
+  function addProduct(stored, patch = {}) {
+    const product = { ...(stored ?? PRODUCT_DEFAULTS), ...patch, patch, stored };
+    productsBySku.set(product.sku, product);
+    if (product.familySku) {
+      variantsByFamilySku.set(product.familySku, [
+        ...(variantsByFamilySku.get(product.familySku) ?? []),
+        product,
+      ]);
+    }
+    return product;
+  }
+
+  async function addProducts(skus) {
+    for (const sku of skus) productsBySku.set(sku, undefined);
+    const products = skus
+      .filter((sku) => newRowsBySku.has(sku))
+      .map((sku) => addProduct(undefined, newRowsBySku.get(sku)));
+    await processInBatches(
+      skus.filter((sku) => !newRowsBySku.has(sku)),
+      async (storedSkus) => {
+        for (const stored of await listProductValues(database, storedSkus, DRAFT_FIELDS)) {
+          products.push(addProduct(stored, patchesBySku.get(stored.sku)));
+        }
+      },
+    );
+    const setIds = new Set(
+      products.flatMap(({ optionSetIds }) => optionSetIds.filter((id) => !optionSetsById.has(id))),
+    );
+    for (const set of await listStoredOptionSets(database, [...setIds])) optionSetsById.set(set.id, set);
+    return products;
+  }
+
+  function listRelatedSkus(product) {
+    const { familySku, variantSkus = [], stored } = product;
+    return [familySku, stored?.familySku, ...variantSkus, ...listLinkedSkus(listOptions(product))];
+  }
+
+  /** Reads `skus`, and every product that they reach through families and links. */
+  async function loadProducts(skus) {
+    let pendingSkus = skus;
+    while (pendingSkus.length > 0) {
+      const missingSkus = new Set(pendingSkus.filter((sku) => sku && !productsBySku.has(sku)));
+      pendingSkus = (await addProducts([...missingSkus])).flatMap(listRelatedSkus);
+    }
+  }
+
+  return {
+    loadProducts,
+    listOptionSets,
+    listOptions,
+    getProduct: (sku) => productsBySku.get(sku),
+    /** Returns the family of a variant, and any other product itself. */
+    getListedProduct: (sku) => productsBySku.get(productsBySku.get(sku)?.familySku ?? sku),
+    listVariants: ({ sku }) =>
+      (variantsByFamilySku.get(sku) ?? []).sort((left, right) => (left.sku < right.sku ? -1 : 1)),
+  };
+}

@@ -1,0 +1,84 @@
+import { assembleProduct } from '@hobandhatch/domain/catalogue/assembleProduct.js';
+import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
+import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { calculateSizeRanges, listSmallestSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
+import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
+import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
+import { isDeepStrictEqual } from 'node:util';
+import { listProductImages } from '../../products/listProductImages.js';
+import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
+
+function listRatings({ patch, reviewRatings = [] }) {
+  return patch.reviews?.map(({ rating }) => rating) ?? reviewRatings;
+}
+
+/** The rating of a family includes the reviews of its `variants`. */
+function deriveCommonFields(product, variants = []) {
+  const ratings = [product, ...variants].flatMap(listRatings);
+  return {
+    skuKey: normalizeSku(product.sku),
+    barcodeKeys: listBarcodeKeys(product),
+    hasVariants: variants.length > 0,
+    ratingCount: ratings.length,
+    ratingAvg: ratings.length && ratings.reduce((sum, rating) => sum + rating) / ratings.length,
+  };
+}
+
+function deriveListedFields(source, assembledProduct) {
+  const periods = listPricePeriods(source);
+  return {
+    ...deriveCommonFields(source, source.variants),
+    familyId: null,
+    inheritsPrice: false,
+    variantLabel: null,
+    linkedSkus: source.linkedProducts.map(({ sku }) => sku),
+    pricePeriods: periods.map(({ startsOn, endsOn, ...prices }) => prices),
+    priceChangeDates: periods.slice(1).map(({ startsOn }) => startsOn),
+    overview: {
+      imageUrl: listProductImages(assembledProduct)[0] ?? null,
+      isDiscontinued: assembledProduct.isDiscontinued,
+      ...getSupplyTerms(assembledProduct),
+      sizeRanges: calculateSizeRanges(assembledProduct),
+      smallestSizes: listSmallestSizes(assembledProduct),
+      ...listSupplies(assembledProduct),
+    },
+  };
+}
+
+function deriveVariantFields(variant, family) {
+  const ownChoices = listChoices(family).filter(({ choice }) => variant.choiceIds.includes(choice.id));
+  return {
+    ...deriveCommonFields(variant),
+    familyId: family.id,
+    inheritsPrice: variant.priceExVatPence === undefined,
+    variantLabel: ownChoices.map(({ choice }) => choice.label).join(', '),
+    linkedSkus: [],
+    pricePeriods: null,
+    priceChangeDates: [],
+    overview: null,
+    type: family.type,
+    brand: family.brand ?? null,
+    vatRate: family.vatRate,
+  };
+}
+
+function buildWrite({ id, sku, patch, stored }, derivedFields) {
+  if (!stored) return { isNew: true, row: { ...patch, ...derivedFields } };
+  const changedEntries = Object.entries(derivedFields).filter(
+    ([field, value]) => !isDeepStrictEqual(value, stored[field]),
+  );
+  const fields = { ...patch, ...Object.fromEntries(changedEntries) };
+  return Object.keys(fields).length > 0 ? { isNew: false, row: { id, sku, ...fields } } : [];
+}
+
+/**
+ * Returns `{ isNew, row }` for `source` and each of its variants that has to be written. A row has the changed
+ * fields and the derived ones. They hold on every date, so `today` only selects the prices that are ignored.
+ */
+export function listProductWrites(source, today) {
+  const assembledProduct = assembleProduct(source, today);
+  return [
+    buildWrite(source, deriveListedFields(source, assembledProduct)),
+    ...source.variants.map((variant) => buildWrite(variant, deriveVariantFields(variant, assembledProduct))),
+  ].flat();
+}

@@ -1,0 +1,25 @@
+import { listLinkedSkus } from './createDraft.js';
+
+/**
+ * Returns the products of one cycle of links that `products` reach, or undefined when there is none.
+ * The depth-first search keeps its own stack, because a chain of links can be as long as the catalogue.
+ */
+export function findLinkCycle(draft, products) {
+  const listTargets = (product) =>
+    listLinkedSkus(draft.listOptions(product)).flatMap((sku) => draft.getListedProduct(sku) ?? []);
+  const visitedProducts = new Set();
+  const finishedProducts = new Set();
+  const stack = [{ targets: [...products] }];
+  while (stack.length > 0) {
+    const product = stack.at(-1).targets.pop();
+    if (!product) {
+      finishedProducts.add(stack.pop().product);
+    } else if (!visitedProducts.has(product)) {
+      visitedProducts.add(product);
+      stack.push({ product, targets: listTargets(product) });
+    } else if (!finishedProducts.has(product)) {
+      const path = stack.map((frame) => frame.product);
+      return path.slice(path.indexOf(product));
+    }
+  }
+}

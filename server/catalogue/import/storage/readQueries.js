@@ -1,0 +1,80 @@
+/** Each query reads only the products that it is given, so that a small import costs the same in any catalogue. */
+import { queryRows } from '../../../platform/database/query.js';
+import { buildSelectList } from './productColumns.js';
+
+/** Not prepared, because the select list depends on the file. One JSON value is the fastest for the driver to read. */
+async function selectProducts(database, fields, condition, values) {
+  const { rows } = await database.query(
+    `SELECT coalesce(json_agg(product), '[]') AS products
+     FROM (SELECT ${buildSelectList(['id', 'sku', ...fields])} FROM products WHERE ${condition}) AS product`,
+    values,
+  );
+  return rows[0].products;
+}
+
+/** Returns `id`, `sku` and `fields` for each of `skus` that is stored. An inherited price is undefined. */
+export async function listProductValues(database, skus, fields) {
+  if (skus.length === 0) return [];
+  const products = await selectProducts(database, ['inheritsPrice', ...fields], 'sku = ANY($1)', [skus]);
+  for (const product of products) if (product.inheritsPrice) product.priceExVatPence = undefined;
+  return products;
+}
+
+/** Returns `{ id, sku, brand, familySku, variantSkus }` for each product whose normalized SKU is in `skuKeys`. */
+export function listProductsBySkuKey(database, skuKeys) {
+  return selectProducts(database, ['brand', 'familySku', 'variantSkus'], 'sku_key = ANY($1)', [skuKeys]);
+}
+
+export async function listUnderivedSkus(database) {
+  const rows = await queryRows(database, 'SELECT sku FROM products WHERE sku_key IS NULL');
+  return rows.map(({ sku }) => sku);
+}
+
+/** OFFSET 0 keeps it one index search per value. The first condition is that of the column's partial index. */
+function listArrayMatches(database, column, values) {
+  return queryRows(
+    database,
+    `SELECT value, sku FROM unnest($1::text[]) AS value,
+       LATERAL (SELECT sku FROM products WHERE ${column} <> '{}' AND ${column} @> ARRAY[value] OFFSET 0) AS product`,
+    [values],
+  );
+}
+
+/** Each returns `{ value, sku }` for every product that has one of the values. */
+export const listBarcodeOwners = (database, barcodeKeys) =>
+  listArrayMatches(database, 'barcode_keys', barcodeKeys);
+export const listLinkingProducts = (database, skus) => listArrayMatches(database, 'linked_skus', skus);
+export const listOptionSetUsers = (database, setIds) => listArrayMatches(database, 'option_set_ids', setIds);
+
+/** Returns `{ name, isKept }` for each brand. It is kept when a product outside `rebrandedSkus` has it. */
+export async function listStoredBrands(database, rebrandedSkus) {
+  // The recursion skips through the index, one entry per brand. Not prepared, so that the SKUs are hashed.
+  const { rows } = await database.query(
+    `WITH RECURSIVE brands (name) AS (
+       SELECT min(brand COLLATE "C") FROM products
+       UNION ALL
+       SELECT (SELECT min(brand COLLATE "C") FROM products WHERE brand COLLATE "C" > name) FROM brands WHERE name IS NOT NULL
+     )
+     SELECT name, (
+       SELECT brand FROM products WHERE brand COLLATE "C" >= name AND (brand <> name OR (family_id IS NULL AND sku <> ALL($1)))
+       ORDER BY brand COLLATE "C" LIMIT 1
+     ) IS NOT DISTINCT FROM name AS "isKept"
+     FROM brands WHERE name IS NOT NULL`,
+    [rebrandedSkus],
+  );
+  return rows;
+}
+
+export function listStoredCategories(database) {
+  return queryRows(
+    database,
+    `SELECT id, name, parent_id AS "parentId", image_url AS "imageUrl", delivery_class AS "deliveryClass",
+       sort_index AS "sortIndex"
+     FROM categories`,
+  );
+}
+
+export async function listStoredOptionSets(database, setIds) {
+  if (setIds.length === 0) return [];
+  return queryRows(database, 'SELECT id, name, options FROM option_sets WHERE id = ANY($1)', [setIds]);
+}

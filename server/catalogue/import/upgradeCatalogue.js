@@ -1,0 +1,36 @@
+import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
+import { processInBatches } from '../../platform/database/batches.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { refreshSearchIndex } from '../search/searchIndex.js';
+import { buildSource } from './derivation/buildSource.js';
+import { createDraft } from './derivation/createDraft.js';
+import { listProductWrites } from './derivation/deriveFields.js';
+import {
+  analyzeCatalogueTables,
+  disableJit,
+  lockImports,
+  serializeProducts,
+  updateProducts,
+} from './storage/queries.js';
+import { listUnderivedSkus } from './storage/readQueries.js';
+
+async function deriveProducts(transaction, skus, today) {
+  const draft = createDraft(transaction);
+  await draft.loadProducts(skus);
+  const products = [...new Set(skus.map(draft.getListedProduct))];
+  const writes = products.flatMap((product) => listProductWrites(buildSource(draft, product), today));
+  await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
+}
+
+/** Derives and indexes the products whose `sku_key` a migration has left NULL. SQL cannot run the options solver. */
+export function upgradeCatalogue({ pool, clock }) {
+  return runInTransaction(pool, async (transaction) => {
+    await lockImports(transaction);
+    const skus = await listUnderivedSkus(transaction);
+    if (skus.length === 0) return;
+    await disableJit(transaction);
+    await processInBatches(skus, (batch) => deriveProducts(transaction, batch, getUkClock(clock.now()).date));
+    await analyzeCatalogueTables(transaction);
+    await refreshSearchIndex(transaction);
+  });
+}
