@@ -1,17 +1,24 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { useErrorBoundary } from 'react-error-boundary';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient.js';
-import { CrashFallback } from './components/CrashFallback.js';
+import { CrashBoundary } from './components/CrashBoundary.js';
+import { useUpdateUrl } from './hooks/useUpdateUrl.js';
 import { ServicesContext, useServices } from './services/useServices.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
 import { LaunchScreen } from './screens/LaunchScreen.js';
+import { UpdateScreen } from './screens/UpdateScreen.js';
 import { startApp } from './startApp.js';
 import { ThemeProvider } from './theme/theme.js';
+
+function VersionGate() {
+  const storeUrl = useUpdateUrl();
+  return storeUrl ? <UpdateScreen storeUrl={storeUrl} /> : <AppNavigator />;
+}
 
 function AppContent() {
   const services = useServices();
@@ -22,7 +29,7 @@ function AppContent() {
       .then(() => setIsReady(true), showBoundary)
       .finally(hideSplashScreen);
   }, [services, showBoundary]);
-  return isReady ? <AppNavigator /> : <LaunchScreen />;
+  return isReady ? <VersionGate /> : <LaunchScreen />;
 }
 
 export function App({ services }) {
@@ -33,9 +40,9 @@ export function App({ services }) {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashFallback}>
+              <CrashBoundary>
                 <AppContent />
-              </ErrorBoundary>
+              </CrashBoundary>
             </ThemeProvider>
           </QueryClientProvider>
         </ServicesContext>

@@ -1,20 +1,26 @@
 import { loadAsync } from 'expo-font';
 import { configureApiClient } from './api/client.js';
+import { startConnectionMonitor } from './api/connection.js';
+import { startErrorReporting } from './api/errorReports.js';
+import { startTokenRevocation } from './api/signOut.js';
 import { startPurchaseSync } from './purchase/startPurchaseSync.js';
 import { startQueryClient } from './api/queryClient.js';
 import { hydrateStores } from './stores/createPersistedStore.js';
 import { restoreSession } from './stores/sessionStore.js';
 import { fontAssets } from './theme/typography.js';
 
-async function restoreState({ apiUrl, tokenStore }) {
+async function restoreState(services) {
   await hydrateStores();
-  await restoreSession(tokenStore);
-  await startQueryClient(apiUrl);
+  startErrorReporting(services);
+  await restoreSession(services.tokenStore);
+  await startQueryClient();
+  startTokenRevocation(services.tokenStore);
   startPurchaseSync();
 }
 
 /** Prepares everything that the first screen needs. It reads the device only and never waits for the API. */
 export async function startApp(services) {
-  configureApiClient(services.apiUrl);
+  configureApiClient(services.apiUrl, services.appRelease.requestHeaders);
+  startConnectionMonitor(services.apiUrl);
   await Promise.all([loadAsync(fontAssets), restoreState(services)]);
 }

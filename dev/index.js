@@ -3,10 +3,12 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../app/App.js';
 import { applePay } from './standIns/applePay.js';
+import { appRelease } from './standIns/appRelease.js';
 import { configureBarcodeDecoder } from './standIns/barcodeDecoder.js';
 import { createPushServiceFake } from './standIns/createPushServiceFake.js';
 import { DepotMap } from './standIns/DepotMap.js';
 import { deviceAuthentication } from './standIns/deviceAuthentication.js';
+import { observeUncaughtErrors } from './standIns/observeUncaughtErrors.js';
 import { pdf } from './standIns/pdf.js';
 import { shareLink } from './standIns/shareLink.js';
 import { speech } from './standIns/speech.js';
@@ -23,8 +25,10 @@ const pushService = createPushServiceFake(outboxUrl);
 const services = {
   apiUrl,
   applePay,
+  appRelease,
   DepotMap,
   deviceAuthentication,
+  observeUncaughtErrors,
   pdf,
   pushService,
   shareLink,

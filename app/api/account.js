@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { endSession, startSession, updateSessionUser } from '../stores/sessionStore.js';
+import { useServices } from '../services/useServices.js';
+import { startSession, updateSessionUser } from '../stores/sessionStore.js';
 import { useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
+import { signOut } from './signOut.js';
 
 export function useSignInMutation() {
   return useMutation({
@@ -16,11 +18,8 @@ export function useSignUpMutation() {
 }
 
 export function useSignOutMutation() {
-  // The device signs out even when the server cannot be reached.
-  return useMutation({
-    mutationFn: () => api.post('/auth/logout'),
-    onSettled: () => endSession('signedOut'),
-  });
+  const { tokenStore } = useServices();
+  return useMutation({ mutationFn: () => signOut(tokenStore) });
 }
 
 /** Refreshes the session's user, which staff or another device may have changed. */

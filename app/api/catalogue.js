@@ -9,6 +9,7 @@ import {
 import { compareNewestFirst } from './cacheLimits.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
+import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -52,12 +53,13 @@ function useProductListQuery(path, params, options) {
 }
 
 export function useCategoriesQuery() {
-  return useQuery({
+  const query = useQuery({
     queryKey: ['categories'],
     queryFn: () => api.get('/categories'),
     select: (list) => list.items,
     ...PERSISTED,
   });
+  return useRefetchOnFocus(query);
 }
 
 export function useCategoryProductsQuery(params) {
@@ -98,13 +100,15 @@ export function useSearchQuery({ q, type }, options) {
   // The previous results stay while a text is edited, and go when another one starts.
   const placeholderData = (previousData, previousQuery) =>
     previousQuery?.queryKey.at(-1).q.startsWith(q.slice(0, MIN_SEARCH_LENGTH)) ? previousData : undefined;
-  return useInfiniteQuery({ ...getSearchQueryOptions({ q, type }), placeholderData, ...options });
+  return useRefetchOnFocus(
+    useInfiniteQuery({ ...getSearchQueryOptions({ q, type }), placeholderData, ...options }),
+  );
 }
 
 export function useTopRatedQuery() {
   // The default order weighs a rating by its number of reviews.
   const params = { type: 'product', inStock: true, counts: false, limit: SHORT_PAGE_SIZE };
-  return useProductListQuery('/products', params, PERSISTED);
+  return useRefetchOnFocus(useProductListQuery('/products', params, PERSISTED));
 }
 
 /** Lists the spares for a model, or the models that a spare fits. */

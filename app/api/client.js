@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { endSession, getSessionToken } from '../stores/sessionStore.js';
+import { verifyConnection } from './connection.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -34,8 +35,9 @@ const httpClient = axios.create({
   transitional: { silentJSONParsing: false, clarifyTimeoutError: true },
 });
 
-export function configureApiClient(apiUrl) {
+export function configureApiClient(apiUrl, headers) {
   httpClient.defaults.baseURL = apiUrl;
+  Object.assign(httpClient.defaults.headers.common, headers);
 }
 
 /** Makes a path from the API, such as an image's, absolute. An absolute URL is returned unchanged. */
@@ -44,8 +46,7 @@ export function resolveApiUrl(url) {
 }
 
 /** Calls `send(authorizationHeaders)`, and applies the rules for a failed request to whatever it throws. */
-async function runRequest(send) {
-  const token = getSessionToken();
+async function runRequest(send, token = getSessionToken()) {
   try {
     return await send(token ? { Authorization: `Bearer ${token}` } : {});
   } catch (error) {
@@ -54,18 +55,22 @@ async function runRequest(send) {
     // A late 401 for an earlier token must not end a newer session.
     if (status === 401 && token && token === getSessionToken()) await endSession('expired');
     if (data?.error?.message) throw new RequestError(data.error, status);
-    throw new RequestError(error.code === 'ETIMEDOUT' ? TIMEOUT_FAILURE : NETWORK_FAILURE);
+    const verification = verifyConnection();
+    // A timeout is reported at once. Any other failure waits, so that its caller sees the offline state.
+    if (error.code === 'ETIMEDOUT') throw new RequestError(TIMEOUT_FAILURE);
+    await verification;
+    throw new RequestError(NETWORK_FAILURE);
   }
 }
 
-function sendRequest({ idempotencyKey, headers, ...config }) {
+function sendRequest({ idempotencyKey, token, headers, ...config }) {
   return runRequest(async (authorizationHeaders) => {
     const response = await httpClient.request({
       ...config,
       headers: { ...headers, ...authorizationHeaders, 'Idempotency-Key': idempotencyKey },
     });
     return response.data;
-  });
+  }, token);
 }
 
 /** Downloads `url` through a device's `downloadFile({ url, headers, timeoutMs })`, which resolves to `{ status }`. */
@@ -85,7 +90,11 @@ function sendDownloadRequest(url, downloadFile) {
   });
 }
 
-/** Each call resolves to the response body or rejects with a RequestError. `options` are axios's, plus `idempotencyKey`. */
+/**
+ * Each call resolves to the response body or rejects with a RequestError. `options` are axios's, plus
+ * `idempotencyKey`, and `token`, which replaces the session's (null sends none).
+ * The platform's HTTP cache sends If-None-Match and turns a 304 into the stored body. Setting it here would bypass that.
+ */
 export const api = {
   download: sendDownloadRequest,
   get: (url, options) => sendRequest({ ...options, method: 'get', url }),

@@ -1,17 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
+import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
 const OFFERS_KEY = ['offers'];
 
 /** `data` is the array of current offers, newest first. */
 export function useOffersQuery() {
-  return useQuery({
+  const query = useQuery({
     queryKey: OFFERS_KEY,
     queryFn: () => api.get('/offers'),
     select: (list) => list.items,
     meta: { isPersisted: true },
   });
+  return useRefetchOnFocus(query);
 }
 
 export function invalidateOffers() {

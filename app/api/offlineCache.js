@@ -5,7 +5,9 @@ import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/rea
 import { compareNewestFirst, isBrowsingData, isPersisted, truncatePages } from './cacheLimits.js';
 
 // Increase it when the shape of a persisted response changes.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
+// The screens can still read these responses as version 1 stored them.
+const VERSION_1_QUERY_NAMES = ['categories', 'offers', 'wishlist'];
 // Android cannot read a stored value above 2 MB, and a character takes up to 3 bytes.
 const MAX_STORED_CHARACTERS = 650_000;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -37,6 +39,13 @@ function serializeSnapshot({ buster, timestamp, clientState }) {
   return `{"buster":"${buster}","timestamp":${timestamp},"clientState":{"queries":[${serializeQueries(clientState.queries)}]}}`;
 }
 
+/** Returns the usable part of a stored snapshot. The library discards one whose `buster` is not CACHE_VERSION. */
+function migrateSnapshot({ buster, timestamp, clientState: { queries } }) {
+  if (buster !== '1') return { buster, timestamp, queries };
+  const readableQueries = queries.filter(({ queryKey }) => VERSION_1_QUERY_NAMES.includes(queryKey.at(-1)));
+  return { buster: CACHE_VERSION, timestamp, queries: readableQueries };
+}
+
 /** Starting a request, searching and scrolling past the retained pages change nothing that is stored. */
 function changesStoredData({ type, action, query }) {
   const { data } = query.state;
@@ -52,11 +61,8 @@ export async function startOfflineCache(queryClient, { isExcluded }) {
     key: 'hobandhatch.queries',
     serialize: serializeSnapshot,
     deserialize(text) {
-      const { clientState, ...snapshot } = JSON.parse(text);
-      return {
-        ...snapshot,
-        clientState: { queries: clientState.queries.filter((query) => !isExcluded(query)) },
-      };
+      const { queries, ...snapshot } = migrateSnapshot(JSON.parse(text));
+      return { ...snapshot, clientState: { queries: queries.filter((query) => !isExcluded(query)) } };
     },
   });
   const options = { queryClient, persister, buster: CACHE_VERSION };

@@ -24,11 +24,11 @@ export function usePushRegistrationQuery() {
   });
 }
 
-/** Shows the system's permission prompt. */
+/** Shows the system's permission prompt. Takes an optional `{ shouldOpenSettings }`. */
 export function usePushPermissionMutation() {
   const { pushService } = useServices();
   return useMutation({
-    mutationFn: () => pushService.register({ shouldPrompt: true }),
+    mutationFn: (options) => pushService.register({ ...options, shouldPrompt: true }),
     onSuccess: () => invalidateAccountQueries(PUSH_DEVICE_KEY),
   });
 }

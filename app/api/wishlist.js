@@ -1,12 +1,17 @@
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { showError } from '../stores/feedbackStore.js';
+import { useUser } from '../stores/sessionStore.js';
 import { getAccountQueryKey, useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 
 const WISHLIST_KEY = ['wishlist'];
+const WISHLIST_OPTIONS = {
+  queryFn: ({ signal }) => api.get('/wishlist', { signal }),
+  meta: { isPersisted: true },
+};
 
 export function findWishlistItem(items, line) {
   const lineKey = getLineKey(line);
@@ -26,12 +31,18 @@ export function useWishlistQuery(options) {
     select: (mutation) => mutation.state.variables,
   });
   return useAccountQuery({
+    ...WISHLIST_OPTIONS,
     queryKey: WISHLIST_KEY,
-    path: '/wishlist',
-    meta: { isPersisted: true },
     select: useCallback((list) => pendingChanges.reduce(applyChange, list.items), [pendingChanges]),
     ...options,
   });
+}
+
+/** Keeps the wishlist in the offline cache from sign-in, whichever screen is shown. */
+export function useWishlistPrefetch() {
+  const user = useUser();
+  const queryKey = getAccountQueryKey(WISHLIST_KEY, user);
+  useQuery({ ...WISHLIST_OPTIONS, queryKey, enabled: Boolean(user), notifyOnChangeProps: [] });
 }
 
 async function sendChange({ item, isSaved }) {

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { createStyles, useTheme } from '../theme/theme.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -25,11 +26,12 @@ function NoticeActions({ actions }) {
 /** An inline message. `children` follow the text, and then a Button for each truthy item of `actions`. */
 export function Notice({ tone = 'info', icon, title, message, actions = [], children }) {
   const { colors } = useTheme();
+  // The other tones explain the screen, and report no result.
+  useAnnouncement(tone in TONE_ICONS && [title, message].filter(Boolean).join('\n'));
   return (
     <Row
       gap="sm"
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[useStyles().notice, { backgroundColor: colors[`${tone}Fill`] }]}
     >
       <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-circle-outline'} color={tone} />

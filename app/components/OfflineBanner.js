@@ -1,17 +1,22 @@
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
 
+const MESSAGE = "You're offline. Checkout, quotes and forms need a connection.";
+
 export function OfflineBanner() {
   const styles = useStyles();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  useAnnouncement(!isOnline && MESSAGE);
+  if (isOnline) return null;
   return (
     <Row role="alert" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <Text variant="captionStrong" color="warning">
-        You're offline. Checkout, quotes and forms need a connection.
+        {MESSAGE}{' '}
       </Text>
     </Row>
   );

@@ -1,8 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { resolveApiUrl } from '../api/client.js';
+import { useImageRetry } from '../hooks/useImageRetry.js';
 import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 
@@ -19,39 +18,32 @@ function listSources(url, size) {
  */
 export function ProductImage({ url, size = 'thumbnail', label = '', style }) {
   const styles = useStyles();
-  const [failedSources, setFailedSources] = useState([]);
-  const [source, placeholder] = listSources(url, size).filter((address) => !failedSources.includes(address));
-  const hasFailed = failedSources.length > 0;
-  useEffect(() => {
-    if (hasFailed) return onlineManager.subscribe((isOnline) => isOnline && setFailedSources([]));
-  }, [hasFailed]);
+  const { sources, isRetrying, handlers } = useImageRetry(listSources(url, size));
+  const [source, placeholder] = sources;
+  // The icon stays during a retry, so that an image that keeps failing does not flicker.
+  const hasIcon = !source || (isRetrying && !placeholder);
+  const image = source && (
+    <Image
+      {...handlers}
+      source={source}
+      placeholder={placeholder}
+      recyclingKey={url}
+      accessibilityLabel={label}
+      contentFit="contain"
+      placeholderContentFit="contain"
+      style={hasIcon ? StyleSheet.absoluteFill : [styles.tile, style]}
+    />
+  );
+  if (!hasIcon) return image;
   return (
-    <View style={[styles.tile, style]}>
-      {source ? (
-        <Image
-          source={source}
-          placeholder={placeholder}
-          recyclingKey={url}
-          accessibilityLabel={label}
-          contentFit="contain"
-          placeholderContentFit="contain"
-          onError={() => setFailedSources([...failedSources, source])}
-          style={styles.image}
-        />
-      ) : (
-        <Icon name="restaurant-outline" size={size === 'thumbnail' ? 26 : 40} color="brand" />
-      )}
+    <View style={[styles.tile, styles.iconTile, style]}>
+      <Icon name="restaurant-outline" size={size === 'thumbnail' ? 26 : 40} color="brand" />
+      {image}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.field,
-    backgroundColor: colors.imageBackground,
-  },
-  image: { position: 'absolute', width: '100%', height: '100%' },
+  tile: { overflow: 'hidden', borderRadius: radii.field, backgroundColor: colors.imageBackground },
+  iconTile: { alignItems: 'center', justifyContent: 'center' },
 }));

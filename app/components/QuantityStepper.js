@@ -1,4 +1,5 @@
 import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
+import { announceText } from '../hooks/useAnnouncement.js';
 import { createStyles } from '../theme/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
@@ -8,6 +9,10 @@ import { Touchable } from './Touchable.js';
 /** With `onPressValue`, the number is a button too. */
 export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPressValue }) {
   const styles = useStyles();
+  const changeValue = (newValue) => {
+    announceText(`Quantity ${newValue}`);
+    onChange(newValue);
+  };
   const valueText = (
     <Text testID="quantity" aria-live="polite" variant="subheading" isCentered style={styles.value}>
       {value}
@@ -21,7 +26,7 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPr
         label="Decrease quantity"
         color="primary"
         isDisabled={value <= 1}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       {onPressValue ? (
         <Touchable
@@ -40,7 +45,7 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPr
         label="Increase quantity"
         color="primary"
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
+import { FieldError } from './LiveText.js';
 import { RadioRow } from './RadioRow.js';
 import { Stack } from './Stack.js';
-import { Text } from './Text.js';
 
 /** A required radio group bound to a react-hook-form `control`. A choice is a `value` with RadioRow props. */
 export function RadioGroupField({ control, name, label, choices, requiredMessage, onSelect, style }) {
@@ -24,11 +24,7 @@ export function RadioGroupField({ control, name, label, choices, requiredMessage
           />
         ))}
       </Stack>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }

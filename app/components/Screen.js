@@ -42,9 +42,7 @@ export function Screen({
       behavior="padding"
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={styles.decorationClip}>
-        <View style={styles.decoration} />
-      </View>
+      <View style={styles.decoration} />
       {header ?? <ScreenHeader title={title} isTab={isTab} actions={actions} />}
       <OfflineBanner />
       {toolbar && <View style={[paddedColumn, styles.toolbar]}>{toolbar}</View>}
@@ -89,14 +87,15 @@ export function Screen({
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  decorationClip: { position: 'absolute', top: 0, right: 0, width: 170, height: 140, overflow: 'hidden' },
   decoration: {
-    marginTop: -120,
-    width: 260,
-    height: 260,
-    borderRadius: radii.pill,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 170,
+    height: 140,
+    borderBottomLeftRadius: 135,
     backgroundColor: colors.primaryFill,
     opacity: 0.7,
   },

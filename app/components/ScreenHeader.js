@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout.js';
 import { createStyles } from '../theme/theme.js';
@@ -11,10 +10,17 @@ import { Heading } from './Text.js';
 export function ScreenHeader({ title, isTab, actions }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { gutter } = useLayout();
+  const { gutter, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   return (
-    <Row gap="sm" style={[styles.header, { marginTop: insets.top, paddingHorizontal: gutter }]}>
+    <Row
+      gap="sm"
+      style={[
+        styles.header,
+        isShort && styles.shortHeader,
+        { marginTop: insets.top, paddingHorizontal: gutter },
+      ]}
+    >
       {!isTab && (
         <Row style={styles.side}>
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
@@ -29,8 +35,8 @@ export function ScreenHeader({ title, isTab, actions }) {
       >
         {title}
       </Heading>
-      <Row gap="sm" style={[styles.side, styles.actions]}>
-        {actions || <View style={styles.spacer} />}
+      <Row gap="sm" style={[styles.side, styles.actions, !actions && styles.emptyActions]}>
+        {actions}
       </Row>
     </Row>
   );
@@ -38,10 +44,11 @@ export function ScreenHeader({ title, isTab, actions }) {
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   header: { alignSelf: 'center', width: '100%', maxWidth: sizes.wideContent, minHeight: 68 },
+  shortHeader: { minHeight: sizes.button },
   side: { flexGrow: 1, minWidth: sizes.touchTarget },
   actions: { justifyContent: 'flex-end' },
   // As wide as the back button, which centres the title.
-  spacer: { width: sizes.touchTarget },
+  emptyActions: { width: sizes.touchTarget },
   // League Spartan sits high in its line box.
   title: { paddingTop: spacing.xs },
 }));

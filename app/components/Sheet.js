@@ -1,11 +1,14 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { useEffect, useId, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { registerSheet } from '../stores/sheetStore.js';
 import { spacing } from '../theme/metrics.js';
 import { createStyles } from '../theme/theme.js';
+import { AccessibilityLayer } from './AccessibilityLayer.js';
 import { IconButton } from './IconButton.js';
-import { Row, Stack } from './Stack.js';
+import { Row } from './Stack.js';
 import { Heading } from './Text.js';
 
 const MAX_SHEET_WIDTH = 560;
@@ -34,9 +37,14 @@ function OpenSheet({ title, label = title, onClose, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const sheetId = useId();
+  useAnnouncement(label);
+  useEffect(() => registerSheet(sheetId), [sheetId]);
 
   useEffect(() => {
     const sheet = sheetRef.current;
+    // The library avoids the keyboard only for an input inside the sheet.
+    Keyboard.dismiss();
     sheet.present();
     return () => sheet.dismiss();
   }, []);
@@ -66,7 +74,8 @@ function OpenSheet({ title, label = title, onClose, children }) {
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
+        <AccessibilityLayer
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={label}
@@ -80,7 +89,7 @@ function OpenSheet({ title, label = title, onClose, children }) {
             </Row>
           )}
           {children}
-        </Stack>
+        </AccessibilityLayer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -100,5 +109,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { padding: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -2,6 +2,7 @@ import { use, useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { createStyles, useTheme } from '../theme/theme.js';
 import { RevealFieldContext } from './FormScrollView.js';
+import { FieldError } from './LiveText.js';
 import { Row, Stack } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -50,11 +51,7 @@ export function TextField({
         />
         {suffix}
       </Row>
-      {Boolean(error) && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {!error && Boolean(hint) && (
         <Text variant="caption" color="secondary">
           {hint}

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announceText } from '../hooks/useAnnouncement.js';
 import { hideToast, useFeedbackStore } from '../stores/feedbackStore.js';
 import { createStyles } from '../theme/theme.js';
 import { Button } from './Button.js';
@@ -20,7 +21,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceText(toast.message);
     const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);

@@ -1,45 +1,19 @@
-import Mapbox, { Camera, MapView, MarkerView } from '@rnmapbox/maps';
-import { DepotMarker } from '../components/DepotMarker.js';
+import { lazy, Suspense } from 'react';
+import { View } from 'react-native';
 
-// Keeps the markers off the edges, and gives a single depot a sensible zoom level.
-const MARGIN_DEGREES = 0.6;
-
-function calculateBounds(depots) {
-  const longitudes = depots.map((depot) => depot.lng);
-  const latitudes = depots.map((depot) => depot.lat);
-  return {
-    ne: [Math.max(...longitudes) + MARGIN_DEGREES, Math.max(...latitudes) + MARGIN_DEGREES],
-    sw: [Math.min(...longitudes) - MARGIN_DEGREES, Math.min(...latitudes) - MARGIN_DEGREES],
-  };
-}
-
-function DepotMap({ depots, selectedDepotId, onSelectDepot, style }) {
-  return (
-    <MapView
-      style={style}
-      scaleBarEnabled={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      requestDisallowInterceptTouchEvent
-    >
-      {depots.length > 0 && <Camera defaultSettings={{ bounds: calculateBounds(depots) }} />}
-      {depots.map((depot) => (
-        <MarkerView key={depot.id} coordinate={[depot.lng, depot.lat]} allowOverlap>
-          <DepotMarker
-            depot={depot}
-            isSelected={depot.id === selectedDepotId}
-            onSelectDepot={onSelectDepot}
-          />
-        </MarkerView>
-      ))}
-    </MapView>
-  );
-}
-
-/** Returns the Mapbox map component, or null when the build has no `accessToken`. */
+/** Returns the map component, or null when the build has no `accessToken`. Mapbox loads when the map first shows. */
 export function createDepotMap(accessToken) {
   if (!accessToken) return null;
-  Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
-  return DepotMap;
+  const LazyMap = lazy(async () => {
+    const { MapboxDepotMap, startMapbox } = require('./mapbox.js');
+    await startMapbox(accessToken);
+    return { default: MapboxDepotMap };
+  });
+  return function DepotMap(props) {
+    return (
+      <Suspense fallback={<View style={props.style} />}>
+        <LazyMap {...props} />
+      </Suspense>
+    );
+  };
 }

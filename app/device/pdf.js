@@ -1,15 +1,13 @@
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
-import Pdf from 'react-native-pdf';
+import { PdfOverlay, PdfViewer } from './pdfViewer.js';
 
 const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/documents`;
 
-function Viewer({ fileUri, onError, style }) {
-  return <Pdf source={{ uri: fileUri }} trustAllCerts={false} onError={onError} style={style} />;
-}
-
 export const pdf = {
-  Viewer,
+  Viewer: PdfViewer,
+  /** Rendered once, above the navigator. */
+  Overlay: PdfOverlay,
 
   /** Streams `url` to the cache. Resolves to `{ status, fileUri }`, where `status` is the HTTP status. */
   async downloadFile({ url, headers, timeoutMs, fileName }) {

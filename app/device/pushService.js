@@ -1,6 +1,6 @@
 import { OFFER_CHANNEL_ID } from '@hobandhatch/domain/catalogue/offers.js';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -13,20 +13,28 @@ function readOfferId(notification) {
   return notification.request.content.data?.offerId;
 }
 
+async function obtainPermission({ shouldPrompt, shouldOpenSettings }) {
+  const permission = await Notifications.getPermissionsAsync();
+  if (permission.granted || !shouldPrompt) return permission;
+  if (permission.canAskAgain) return Notifications.requestPermissionsAsync();
+  if (shouldOpenSettings) await Linking.openSettings();
+  return permission;
+}
+
 export const pushService = {
-  /** Resolves to `{ token, platform }`, or to null without permission. It asks only when `shouldPrompt` is set. */
-  async register({ shouldPrompt }) {
-    // Android 13 shows the permission prompt only once a channel exists.
-    if (shouldPrompt && Platform.OS === 'android') {
+  /**
+   * Resolves to `{ token, platform }`, or to null without permission. It asks only with `options.shouldPrompt`.
+   * Where the system no longer shows its prompt, `options.shouldOpenSettings` opens the app's settings instead.
+   */
+  async register(options) {
+    // Every push names the channel, and Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
       await Notifications.setNotificationChannelAsync(OFFER_CHANNEL_ID, {
         name: 'Sales and offers',
         importance: Notifications.AndroidImportance.DEFAULT,
       });
     }
-    const permission = await (shouldPrompt
-      ? Notifications.requestPermissionsAsync()
-      : Notifications.getPermissionsAsync());
-    if (!permission.granted) return null;
+    if (!(await obtainPermission(options)).granted) return null;
     const { data: token, type: platform } = await Notifications.getDevicePushTokenAsync();
     return { token, platform };
   },

@@ -1,10 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../theme/metrics.js';
 
-/** `contentWidth` is the width inside the gutters of a wide screen. */
+/**
+ * `isShort` marks a rotated phone, which is as wide as a tablet and has no height for its layout.
+ * `contentWidth` is the width inside the gutters of a wide screen.
+ */
 export function useLayout() {
-  const { width } = useWindowDimensions();
-  const isTablet = width >= sizes.tabletBreakpoint;
+  const { width, height } = useWindowDimensions();
+  const isShort = height < Math.min(width, sizes.minTabletHeight);
+  const isTablet = width >= sizes.tabletBreakpoint && !isShort;
   const gutter = isTablet ? spacing.xl : spacing.lg;
-  return { isTablet, gutter, contentWidth: Math.min(width, sizes.wideContent) - 2 * gutter };
+  return { isTablet, isShort, gutter, contentWidth: Math.min(width, sizes.wideContent) - 2 * gutter };
 }

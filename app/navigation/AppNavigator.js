@@ -3,6 +3,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
+import { useWishlistPrefetch } from '../api/wishlist.js';
+import { AccessibilityLayer } from '../components/AccessibilityLayer.js';
 import { PromptHost } from '../components/PromptHost.js';
 import { ToastHost } from '../components/ToastHost.js';
 import { usePushNotifications } from '../hooks/usePushNotifications.js';
@@ -18,10 +20,12 @@ import { TabBar } from './TabBar.js';
 const RootStack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
+const LAYER_STYLE = { flex: 1 };
 const DOCUMENT_TITLE = { formatter: () => 'Hob & Hatch' };
 
 function TabNavigator() {
   usePushNotifications();
+  useWishlistPrefetch();
   return (
     <Tabs.Navigator
       detachInactiveScreens
@@ -56,17 +60,20 @@ export function AppNavigator() {
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <BottomSheetModalProvider>
-        <RootStack.Navigator
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={({ route, children }) => (
-            <ScreenGuard requiresSignIn={stackScreens[route.name]?.requiresSignIn}>{children}</ScreenGuard>
-          )}
-        >
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(stackScreens).map(([name, { component }]) => (
-            <RootStack.Screen key={name} name={name} component={component} />
-          ))}
-        </RootStack.Navigator>
+        <AccessibilityLayer style={LAYER_STYLE}>
+          <RootStack.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={({ route, children }) => (
+              <ScreenGuard requiresSignIn={stackScreens[route.name]?.requiresSignIn}>{children}</ScreenGuard>
+            )}
+          >
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(stackScreens).map(([name, { component }]) => (
+              <RootStack.Screen key={name} name={name} component={component} />
+            ))}
+          </RootStack.Navigator>
+          <pdf.Overlay />
+        </AccessibilityLayer>
         <ToastHost />
         <PromptHost />
       </BottomSheetModalProvider>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ErrorBoundary } from 'react-error-boundary';
 import { queryClient } from '../api/queryClient.js';
-import { CrashFallback } from '../components/CrashFallback.js';
+import { CrashBoundary } from '../components/CrashBoundary.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { Screen } from '../components/Screen.js';
 import { useUser } from '../stores/sessionStore.js';
@@ -24,16 +23,16 @@ function SignInGate({ children }) {
 /** Wraps every screen: contains a failed render, and keeps guests out where `requiresSignIn` is set. */
 export function ScreenGuard({ requiresSignIn, isTab, children }) {
   return (
-    <ErrorBoundary
+    <CrashBoundary
       // Cached data may be the cause of the failure.
       onReset={() => queryClient.resetQueries()}
-      fallbackRender={(props) => (
+      wrapFallback={(fallback) => (
         <Screen title="Hob & Hatch" isTab={isTab}>
-          <CrashFallback {...props} />
+          {fallback}
         </Screen>
       )}
     >
       {requiresSignIn ? <SignInGate>{children}</SignInGate> : children}
-    </ErrorBoundary>
+    </CrashBoundary>
   );
 }

@@ -7,6 +7,7 @@ export const sizes = {
   button: 52,
   field: 56,
   tabletBreakpoint: 768,
+  minTabletHeight: 560,
   narrowContent: 680,
   wideContent: 1200,
   sidebar: 340,

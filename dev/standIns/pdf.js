@@ -7,6 +7,7 @@ const objectUrls = [];
 /** Shows a PDF in the browser's own viewer, and shares it by saving it. */
 export const pdf = {
   Viewer,
+  Overlay: () => null,
   async downloadFile({ url, headers, timeoutMs }) {
     const response = await fetch(url, { headers, signal: AbortSignal.timeout(timeoutMs) });
     objectUrls.push(URL.createObjectURL(new Blob([await response.blob()], { type: 'application/pdf' })));

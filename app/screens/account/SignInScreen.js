@@ -6,6 +6,7 @@ import { Card } from '../../components/Card.js';
 import { FieldList } from '../../components/FieldList.js';
 import { Logo } from '../../components/Logo.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink.js';
 import { Screen } from '../../components/Screen.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
@@ -62,7 +63,9 @@ export function SignInScreen({ navigation, route }) {
         <FieldList form={form} fields={fields} onSubmit={mutation.isPending ? undefined : submitForm} />
         <ErrorNotice error={mutation.error} />
         <Button label={title} isBusy={mutation.isPending} requiresConnection onPress={submitForm} />
-        {!isSignUp && (
+        {isSignUp ? (
+          <PrivacyPolicyLink />
+        ) : (
           <Button
             label="Forgotten your password?"
             variant="text"

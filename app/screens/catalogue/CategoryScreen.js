@@ -5,10 +5,10 @@ import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { LiveText } from '../../components/LiveText.js';
 import { Screen } from '../../components/Screen.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Row, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
 import { spacing } from '../../theme/metrics.js';
 import { FilterForm } from './FilterForm.js';
 import {
@@ -41,11 +41,7 @@ function SubcategoryRow({ subcategories, selectedId, onChange }) {
 
 function ProductCount({ params }) {
   const totalCount = useCategoryProductsQuery(params).data?.totalCount;
-  return (
-    <Text color="secondary" aria-live="polite">
-      {totalCount !== undefined && formatProductCount(totalCount)}
-    </Text>
-  );
+  return <LiveText color="secondary">{totalCount !== undefined && formatProductCount(totalCount)}</LiveText>;
 }
 
 /** Holds the query, so that loading a page does not render the header and the toolbar again. */

@@ -5,6 +5,7 @@ import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { DisclosureList, FaqList } from '../../components/Disclosure.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Row } from '../../components/Stack.js';
@@ -65,6 +66,7 @@ function HelpContent({ shop: { contact, faqItems, policies } }) {
           message="Please look again later."
         />
       )}
+      <PrivacyPolicyLink />
     </Screen>
   );
 }

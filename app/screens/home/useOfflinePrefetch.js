@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { prefetchCategoryProducts, useCategoriesQuery } from '../../api/catalogue.js';
-import { useWishlistQuery } from '../../api/wishlist.js';
 import { DEFAULT_SORT, listSubcategories, NO_FILTERS } from '../catalogue/filters.js';
 
 const MAX_PREFETCHED_CATEGORIES = 16;
@@ -12,9 +11,8 @@ async function prefetchCategories(categories) {
   }
 }
 
-/** Caches the wishlist and the start of each category, so that they open offline without an earlier visit. */
+/** Caches the start of each category, so that it opens offline without an earlier visit. */
 export function useOfflinePrefetch() {
-  useWishlistQuery();
   const { data: categories } = useCategoriesQuery();
   useEffect(() => {
     if (categories) prefetchCategories(categories);

@@ -49,7 +49,7 @@ export function NotificationsScreen({ navigation }) {
         />
         <ErrorNotice error={profileMutation.error} />
         {pushOptIn && isOnline && !permissionMutation.isPending && (
-          <DeviceStatus onRequestPermission={requestPermission} />
+          <DeviceStatus onRequestPermission={() => permissionMutation.mutate({ shouldOpenSettings: true })} />
         )}
       </Card>
       <Card>

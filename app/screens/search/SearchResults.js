@@ -1,4 +1,5 @@
 import { useSearchQuery } from '../../api/catalogue.js';
+import { LiveText } from '../../components/LiveText.js';
 import { Text } from '../../components/Text.js';
 import { ProductList } from '../catalogue/ProductList.js';
 import { NoResults } from './NoResults.js';
@@ -8,9 +9,9 @@ export function SearchResults({ q, type, onChangeType }) {
   const query = useSearchQuery({ q, type });
   const { typeCounts, correctedQuery } = query.data ?? {};
   const correction = correctedQuery && (
-    <Text color="secondary" aria-live="polite">
+    <LiveText color="secondary" announcement={`Showing results for ${correctedQuery}`}>
       No exact match. Showing results for <Text variant="bodyStrong">{`“${correctedQuery}”`}</Text>
-    </Text>
+    </LiveText>
   );
   const empty = !query.isPlaceholderData && (
     <NoResults text={q} type={type} typeCounts={typeCounts} onChangeType={onChangeType} />

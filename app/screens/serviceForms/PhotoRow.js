@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
+import { FieldError, LiveText } from '../../components/LiveText.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
@@ -42,9 +43,9 @@ export function PhotoRow({ orderId, photo, position }) {
           {isUploading ? (
             <UploadProgress label={`Uploading photo ${position}`} progress={progress} />
           ) : (
-            <Text aria-live="polite" variant="caption" color={hasFailed ? 'danger' : 'success'}>
+            <LiveText variant="caption" color={hasFailed ? 'danger' : 'success'}>
               {hasFailed ? 'Not uploaded' : 'Uploaded'}
-            </Text>
+            </LiveText>
           )}
         </Stack>
         <Row gap="xxs">
@@ -65,11 +66,7 @@ export function PhotoRow({ orderId, photo, position }) {
           />
         </Row>
       </Row>
-      {Boolean(errorMessage) && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} />
     </Stack>
   );
 }

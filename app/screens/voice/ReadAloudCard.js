@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { useProfileQuery } from '../../api/account.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
@@ -6,6 +7,8 @@ import { useReadAloud } from './useReadAloud.js';
 
 /** A card whose Listen button reads `text` with `settings`, a `{ voiceId?, speechRate? }`. */
 export function ReadAloudCard({ title, text, settings, children }) {
+  // Picks up a voice or rate that another device changed.
+  useProfileQuery();
   const { status, startReading, stopReading } = useReadAloud();
   const isReading = status === 'reading';
   const action = (

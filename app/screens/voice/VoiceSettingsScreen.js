@@ -1,7 +1,7 @@
 import { listEnglishVoices } from '@hobandhatch/domain/accounts/speech.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useProfileQuery, useUpdateProfileMutation } from '../../api/account.js';
+import { useUpdateProfileMutation } from '../../api/account.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
@@ -39,7 +39,12 @@ function VoiceCard({ voiceId, onChange }) {
         <Notice message="Your saved voice isn't on this device, so another English voice reads here. Your other devices keep it." />
       )}
       <Stack gap="sm" role="radiogroup" aria-label="Voice">
-        <RadioRow label="Device default" isSelected={!voiceId} onPress={() => onChange(null)} />
+        <RadioRow
+          label="Device default"
+          description="English UK"
+          isSelected={!voiceId}
+          onPress={() => onChange(null)}
+        />
         {voices.map(({ identifier, name, language }, index) => (
           <RadioRow
             key={identifier}
@@ -56,7 +61,6 @@ function VoiceCard({ voiceId, onChange }) {
 }
 
 export function VoiceSettingsScreen({ navigation }) {
-  useProfileQuery();
   const user = useUser();
   const mutation = useUpdateProfileMutation();
   const [changes, setChanges] = useState({});

@@ -4,8 +4,8 @@ import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../services/useServices.js';
 
 async function speakChunks(speech, text, { voiceId, speechRate }, signal) {
-  const voices = voiceId ? await speech.getVoices() : [];
-  const options = { voiceId: resolveVoiceId(voices, voiceId), rate: speechRate ?? 1 };
+  const voices = await speech.getVoices();
+  const options = { voiceId: resolveVoiceId(voices, voiceId), voices, rate: speechRate ?? 1 };
   for (const chunk of splitSpeechText(text, speech.maxTextLength)) {
     if (signal.aborted) return;
     await speech.speakText(chunk, options);

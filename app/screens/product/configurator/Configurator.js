@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Heading, Text } from '../../../components/Text.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { OptionField } from '../options/OptionField.js';
 import { SwitchSheet } from '../options/SwitchSheet.js';
@@ -21,10 +22,14 @@ import { useConfigurator } from './useConfigurator.js';
 const CHOICE_PROMPTS = { select: 'Choose one', addon: 'Choose any' };
 
 const StepHeading = memo(({ title, stepIndex, stepCount, onOpenStep }) => {
+  const position = `Step ${stepIndex + 1} of ${stepCount}`;
+  useAnnouncement(`${position}, ${title}`);
   return (
     <Row isSpread>
-      <Stack gap="xxs" isFlexible aria-live="polite">
-        <Text variant="overline" color="primary">{`Step ${stepIndex + 1} of ${stepCount}`}</Text>
+      <Stack gap="xxs" isFlexible>
+        <Text variant="overline" color="primary">
+          {position}
+        </Text>
         <Heading variant="title">{title}</Heading>
       </Stack>
       {stepIndex > 0 && (

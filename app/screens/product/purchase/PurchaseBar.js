@@ -1,18 +1,21 @@
-import { calculateLineNet } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../../components/Button.js';
 import { Price } from '../../../components/Price.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
 
 function RunningTotal({ line: { unitExVatPence, qty, vatRate } }) {
   const styles = useStyles();
-  if (unitExVatPence === null) return null;
+  const netPence = unitExVatPence === null ? null : calculateLineNet({ unitExVatPence, qty });
+  useAnnouncement(netPence !== null && `Total ${formatPence(netPence)} ex VAT`);
+  if (netPence === null) return null;
   return (
-    <Stack testID="running-total" aria-live="polite" gap="xxs" style={styles.total}>
+    <Stack testID="running-total" gap="xxs" style={styles.total}>
       {qty > 1 && <Text variant="captionStrong">Total for {qty}</Text>}
-      <Price exVatPence={calculateLineNet({ unitExVatPence, qty })} vatRate={vatRate} />
+      <Price exVatPence={netPence} vatRate={vatRate} />
     </Stack>
   );
 }

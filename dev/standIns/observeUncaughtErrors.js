@@ -1,0 +1,3 @@
+export function observeUncaughtErrors(listener) {
+  addEventListener('error', ({ error }) => listener(error, { isFatal: false }));
+}
