@@ -3,6 +3,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import { noDirectoryCycle } from './test/lint/noDirectoryCycle.js';
+import { HERMES_RESTRICTIONS, PHONE_GLOBALS, SCREEN_RESTRICTIONS } from './test/lint/phoneRestrictions.js';
 
 const MODULES = ['platform', 'accounts', 'shop', 'catalogue', 'orders', 'payments', 'sales'];
 const APP_LAYERS = [
@@ -39,6 +40,15 @@ const IMPORT_ZONES = [
   { target: ['./server/!(index).js', './server/!(providers)/**'], from: './server/providers' },
 ];
 
+const ENVIRONMENT_RESTRICTION = {
+  selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+  message: 'Production code must not branch on the environment. Inject a stand-in from dev/.',
+};
+
+function restrictProductionSyntax(files, restrictions) {
+  return { files, rules: { 'no-restricted-syntax': ['error', ENVIRONMENT_RESTRICTION, ...restrictions] } };
+}
+
 export default [
   { ignores: ['build/', '**/.expo/', 'app/android/', 'app/ios/'] },
   js.configs.recommended,
@@ -58,22 +68,13 @@ export default [
       'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
     },
   },
-  {
-    files: ['app/**', 'server/**', 'domain/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
-          message: 'Production code must not branch on the environment. Inject a stand-in from dev/.',
-        },
-      ],
-    },
-  },
+  restrictProductionSyntax(['server/**'], []),
+  restrictProductionSyntax(['app/**', 'domain/**'], HERMES_RESTRICTIONS),
+  restrictProductionSyntax(['app/screens/**'], [...HERMES_RESTRICTIONS, ...SCREEN_RESTRICTIONS]),
   { files: ['app/**', 'dev/index.js', 'dev/standIns/**'], ...reactHooks.configs.flat.recommended },
   {
     files: ['app/**'],
-    languageOptions: { globals: { ...globals['shared-node-browser'], process: 'readonly' } },
+    languageOptions: { globals: PHONE_GLOBALS },
   },
   {
     files: ['app/{screens,components}/**'],

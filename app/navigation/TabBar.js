@@ -46,14 +46,14 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const Tab = name === 'Basket' ? BasketTabButton : TabButton;
           return (
             <Tab
               key={key}
               name={name}
               isSelected={index === state.index}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
             />
           );
         })}

@@ -1,3 +1,4 @@
+import { listAppErrors } from '../../server/platform/appErrors/queries.js';
 import { createCustomer } from '../support/factories.js';
 import { fillFields, getScreen, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
@@ -32,7 +33,6 @@ test('a 401 signs the customer out, and signing in returns to the screen', async
 
 for (const [description, response] of Object.entries({
   'an HTML page': { contentType: 'text/html', body: '<h1>Join our Wi-Fi</h1>' },
-  'JSON of the wrong shape': { json: { items: [null] } },
   'a gateway error': { status: 502, body: 'Bad gateway' },
 })) {
   test(`a response that is ${description} offers a retry`, async ({ page, shop }) => {
@@ -42,6 +42,30 @@ for (const [description, response] of Object.entries({
     await expect(getAddress(page)).toBeVisible();
   });
 }
+
+test.describe('JSON of the wrong shape', () => {
+  test.use({ expectedConsolePattern: /^TypeError: Cannot (read|destructure)/ });
+
+  test('is reported without the session, and offers a retry', async ({ page, shop }) => {
+    const reportResponse = page.waitForResponse(`${shop.url}/app-errors`);
+    await page.route(`${shop.url}/addresses`, (route) => route.fulfill({ json: { items: [null] } }), {
+      times: 1,
+    });
+    await openAsCustomer(page, await createCustomer(shop), '/account/addresses');
+    expect(await (await reportResponse).request().headerValue('Authorization')).toBeNull();
+    expect(await listAppErrors(shop.context.pool)).toMatchObject([
+      {
+        report: {
+          screen: 'Addresses',
+          message: expect.stringMatching(/^TypeError/),
+          stack: expect.stringMatching(/^at /),
+        },
+      },
+    ]);
+    await pressButton(page, 'Try again');
+    await expect(getAddress(page)).toBeVisible();
+  });
+});
 
 for (const storedText of [
   '{"state":',

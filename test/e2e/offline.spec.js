@@ -1,7 +1,8 @@
 import { createCustomer, createProduct } from '../support/factories.js';
+import { deviceStorage } from '../upgrade/releaseFixture.js';
 import { getScreen, openAsCustomer, openTab, pressButton } from './support/app.js';
 import { getHeading, getProductCards } from './support/catalogue.js';
-import { getGroup, openFilledBasket } from './support/checkout.js';
+import { expectText, getGroup, openFilledBasket } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
 
 const CACHE_KEY = 'hobandhatch.queries';
@@ -76,6 +77,22 @@ test("the cache drops one account's data when another signs in", async ({ page, 
   await expect(page.getByText(product.title)).toHaveCount(0);
 });
 
+test("release 1.0.0's cache keeps its wishlist and categories, and loses its product lists", async ({
+  page,
+}) => {
+  const { timestamp, clientState } = JSON.parse(deviceStorage[CACHE_KEY]);
+  const findData = (name) => clientState.queries.find(({ queryKey }) => queryKey.includes(name)).state.data;
+  await page.clock.setFixedTime(timestamp);
+  await page.addInitScript((entries) => Object.assign(localStorage, entries), deviceStorage);
+
+  await startOffline(page, '/');
+  await expectText(page, findData('categories').items.find(({ parentId }) => !parentId).name);
+  await pressButton(page, 'Open wishlist');
+  await expectText(page, findData('wishlist').items[0].line.title);
+  await page.goto('/categories/cooking');
+  await expectText(page, /needs a connection/);
+});
+
 test('the cache is bounded, and drops the oldest products first', async ({ page }) => {
   await page.goto('/');
   await expect.poll(() => readCache(page)).toContain('"categories"');
@@ -105,7 +122,7 @@ test('the cache is bounded, and drops the oldest products first', async ({ page 
 for (const text of [
   '{"clientSta',
   'null',
-  '{"buster":"1","timestamp":1e15,"clientState":{"queries":[{"queryKey":["shop"]}]}}',
+  '{"buster":"2","timestamp":1e15,"clientState":{"queries":[{"queryKey":["shop"]}]}}',
 ]) {
   test(`the corrupt cache ${text} is replaced`, async ({ page }) => {
     await page.addInitScript((entry) => localStorage.setItem(...entry), [CACHE_KEY, text]);

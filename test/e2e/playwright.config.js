@@ -7,8 +7,7 @@ export default defineConfig({
   outputDir: '../../build/test-results',
   reporter: 'list',
   workers: Number(process.env.TEST_WORKERS ?? 2),
-  // Chromium's network emulation is asynchronous. A test that passes only on its retry is reported as flaky.
-  retries: 1,
+  retries: 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

@@ -3,22 +3,27 @@ import { startTestShop } from '../../support/testShop.js';
 
 export { expect };
 
-/** Points every page of `browserContext` at `shop`. */
-export function connectToShop(browserContext, shop) {
-  return browserContext.addInitScript((addresses) => Object.assign(globalThis, addresses), {
-    HOB_AND_HATCH_API_URL: shop.url,
-    HOB_AND_HATCH_OUTBOX_URL: shop.outbox.url,
-  });
-}
+// A worker runs one test at a time, so these belong to the current test.
+const pageErrors = [];
 
 /** Chromium's own messages, such as that of a refused request, have no arguments. */
 function isScriptWarning(message) {
   return ['warning', 'error'].includes(message.type()) && message.args().length > 0;
 }
 
+/** Points every page of `browserContext` at `shop`, and records its errors. */
+export function connectToShop(browserContext, shop) {
+  browserContext.on('weberror', (webError) => pageErrors.push(webError.error().message));
+  browserContext.on('console', (message) => isScriptWarning(message) && pageErrors.push(message.text()));
+  return browserContext.addInitScript((addresses) => Object.assign(globalThis, addresses), {
+    HOB_AND_HATCH_API_URL: shop.url,
+    HOB_AND_HATCH_OUTBOX_URL: shop.outbox.url,
+  });
+}
+
 /**
  * `shop` is the worker's own server on a copy of the demo shop.
- * An uncaught error fails the test, and so does a console warning where `isConsoleChecked` is set.
+ * An uncaught error or a console warning fails the test, unless it matches `expectedConsolePattern`.
  */
 export const test = baseTest.extend({
   shop: [
@@ -33,16 +38,12 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
   baseURL: ({}, provide) => provide(process.env.WEB_APP_URL),
-  isConsoleChecked: [false, { option: true }],
-  async context({ context, shop, isConsoleChecked }, provide) {
-    const pageErrors = [];
-    context.on('weberror', (webError) => pageErrors.push(webError.error().message));
-    context.on('console', (message) => {
-      if (isConsoleChecked && isScriptWarning(message)) pageErrors.push(message.text());
-    });
+  expectedConsolePattern: [null, { option: true }],
+  async context({ context, shop, expectedConsolePattern }, provide) {
     await connectToShop(context, shop);
     await provide(context);
     shop.clock.resetTime();
-    expect(pageErrors).toEqual([]);
+    const unexpectedErrors = pageErrors.splice(0).filter((text) => !expectedConsolePattern?.test(text));
+    expect(unexpectedErrors, 'uncaught errors and console warnings').toEqual([]);
   },
 });
