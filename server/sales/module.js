@@ -1,3 +1,4 @@
+import { addressErrors } from '../accounts/addresses/errors.js';
 import { basketErrors } from './baskets/errors.js';
 import { basketRoutes } from './baskets/routes.js';
 import { checkoutErrors } from './checkout/errors.js';
@@ -29,6 +30,7 @@ export const salesModule = {
   ],
   jobs: [...quoteJobs, ...uploadJobs],
   errors: {
+    ...addressErrors,
     ...basketErrors,
     ...checkoutErrors,
     ...quoteErrors,

@@ -1,19 +1,7 @@
-import { addressRules } from '@hobandhatch/domain/platform/fieldRules.js';
-import { parsePostcode } from '@hobandhatch/domain/platform/postcodes.js';
 import { z } from 'zod';
-import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
-import { removeAddress, saveAddress } from './addressBook.js';
+import { addAddress, changeAddress, removeAddress } from './addressBook.js';
+import { addressSchema } from './addressSchema.js';
 import { listAddresses } from './queries.js';
-
-const addressSchema = z.object({
-  contactName: createRuleSchema(addressRules.contactName).trim(),
-  phone: createRuleSchema(addressRules.phone).trim(),
-  line1: createRuleSchema(addressRules.line1).trim(),
-  line2: createOptionalRuleSchema(addressRules.line2),
-  town: createRuleSchema(addressRules.town).trim(),
-  postcode: createRuleSchema(addressRules.postcode).transform((text) => parsePostcode(text).formatted),
-  isDefault: z.boolean().optional(),
-});
 
 export const addressRoutes = [
   {
@@ -27,16 +15,18 @@ export const addressRoutes = [
     path: '/addresses',
     access: 'customer',
     status: 201,
+    acceptsIdempotencyKey: true,
     body: addressSchema,
-    handle: (context, { user, body }) => saveAddress(context, { userId: user.id, address: body }),
+    handle: (context, { user, body, idempotencyKey }) =>
+      addAddress(context, { userId: user.id, address: body, idempotencyKey }),
   },
   {
     method: 'put',
     path: '/addresses/:id',
     access: 'customer',
-    body: addressSchema,
+    body: addressSchema.extend({ expectedVersion: z.int32().nullish() }),
     handle: (context, { user, params, body }) =>
-      saveAddress(context, { userId: user.id, addressId: params.id, address: body }),
+      changeAddress(context, { ...body, userId: user.id, addressId: params.id }),
   },
   {
     method: 'delete',
