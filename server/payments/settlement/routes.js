@@ -93,7 +93,6 @@ export function createPayRoute(assertPaymentAllowed) {
 }
 
 export const paymentRoutes = [
-  createPayRoute(() => {}),
   createLatestAttemptRoute('/orders/:id/pay/confirm', refreshAttempt),
   createLatestAttemptRoute('/orders/:id/pay/cancel', cancelAttempt),
   {

@@ -7,8 +7,12 @@ import { ApiError } from '../../platform/http/ApiError.js';
  * Prevents two devices from each buying their copy of the account's basket. The caller has locked the account.
  * A device has seen the purchases deducted by its `basketVersion`, and the unpaid orders in `knownOrderIds`.
  */
-export async function assertBasketNotOrdered(transaction, userId, { lines, basketVersion, knownOrderIds }) {
-  if (!lines || !basketVersion) return;
+export async function assertBasketNotOrdered(
+  transaction,
+  userId,
+  { lines, isBuyNow, basketVersion, knownOrderIds },
+) {
+  if (!lines || isBuyNow || !basketVersion) return;
   const isKnownUnpaidOrder = (order) => isAwaitingOnlinePayment(order) && knownOrderIds.includes(order.id);
   const orders = await listUndeductedOrders(transaction, userId, basketVersion);
   const duplicate = orders.find(

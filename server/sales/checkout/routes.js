@@ -2,6 +2,8 @@ import { listPaymentMethods, PAYMENT_METHODS } from '@hobandhatch/domain/orders/
 import { validatePoNumber } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
 import { idSchema } from '../../platform/http/schemas.js';
+import { createPayRoute } from '../../payments/settlement/routes.js';
+import { assertPaymentAllowed } from './assertPaymentAllowed.js';
 import { createOrder } from './createOrder.js';
 import { readCheckoutOrders } from './readCheckoutOrders.js';
 import { checkoutSchema } from './schemas.js';
@@ -15,6 +17,8 @@ const orderRequestSchema = checkoutSchema
     const message = PAYMENT_METHODS[paymentMethod].isOnAccount && validatePoNumber(poNumber ?? '');
     if (message) context.addIssue({ code: 'custom', path: ['poNumber'], message });
   });
+
+export const ORDER_RATE_LIMIT = { action: 'order', limit: 60, windowSeconds: 600 };
 
 export const checkoutRoutes = [
   {
@@ -31,7 +35,8 @@ export const checkoutRoutes = [
     status: 201,
     requiresIdempotencyKey: true,
     body: orderRequestSchema,
-    handle: (context, { user, body, idempotencyKey }) =>
-      createOrder(context, { user, checkout: body, idempotencyKey }),
+    rateLimits: [ORDER_RATE_LIMIT],
+    handle: createOrder,
   },
+  createPayRoute(assertPaymentAllowed),
 ];

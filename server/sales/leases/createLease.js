@@ -11,7 +11,7 @@ export function createLease(context, { user, body, idempotencyKey }) {
   return createRequest(context, leaseType, { user, idempotencyKey }, async (transaction, request) => {
     const orderId = randomUUID();
     const checkout = { ...body, paymentMethod: 'lease' };
-    const { totals } = await placeOrder(context, transaction, { orderId, userId: user.id, checkout });
+    const { totals } = await placeOrder(context, transaction, { orderId, user, checkout });
     if (totals.total < MIN_LEASE_TOTAL_PENCE) {
       throw new ApiError('lease_below_minimum', {
         minTotalPence: MIN_LEASE_TOTAL_PENCE,

@@ -1,5 +1,6 @@
 import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases.js';
 import { z } from 'zod';
+import { ORDER_RATE_LIMIT } from '../checkout/routes.js';
 import { checkoutSchema } from '../checkout/schemas.js';
 import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
 import { getRequest } from '../customerRequests/requestLifecycle.js';
@@ -23,6 +24,7 @@ export const leaseRoutes = [
     status: 201,
     requiresIdempotencyKey: true,
     body: leaseRequestSchema,
+    rateLimits: [ORDER_RATE_LIMIT],
     handle: createLease,
   },
   ...createReadRoutes('/lease-requests', leaseType),

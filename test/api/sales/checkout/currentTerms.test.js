@@ -1,0 +1,98 @@
+import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal } from '../../../support/customerRequests.js';
+import {
+  buildCheckout,
+  buildRequestLine,
+  createCustomer,
+  createOrder,
+  createProduct,
+  saveCard,
+  TEST_ADDRESS,
+  TEST_CARDS,
+} from '../../../support/factories.js';
+import { listOrderCharges } from '../../../support/payments.js';
+import { setUpShop } from '../../../support/setUpShop.js';
+
+const shop = setUpShop();
+let customer, office, product, lines;
+
+beforeEach(async () => {
+  [customer, product] = await Promise.all([createCustomer(shop), createProduct(shop, { stock: 1 })]);
+  office = await readSuccessBody(customer.post('/addresses', { ...TEST_ADDRESS, line1: '5 Office Row' }));
+  lines = [buildRequestLine(product)];
+});
+
+const editProduct = (fields) => createProduct(shop, { sku: product.sku, stock: 1, ...fields });
+const editAddress = (address, changes) =>
+  customer.put(`/addresses/${address.id}`, { ...address, ...changes }).expect(200);
+
+describe('a second Pay after a decline', () => {
+  let order, card;
+  const payOrder = ({ id }) => customer.post(`/orders/${order.id}/pay`, { cardId: id });
+
+  beforeEach(async () => {
+    order = await createOrder(customer, lines, { billingAddressId: office.id });
+    await payOrder(await saveCard(customer, { cardNumber: TEST_CARDS.declined })).expect(402);
+    card = await saveCard(customer);
+  });
+
+  test.each([
+    ['is discontinued', () => editProduct({ isDiscontinued: true }), 'unavailable'],
+    ['costs more', () => editProduct({ priceExVatPence: 110_000 }), 'price'],
+    ['costs less', () => editProduct({ priceExVatPence: 90_000 }), 'price'],
+    ['has been counted out of stock', () => editProduct({ stock: 0 }), 'stock'],
+  ])('is refused when the item %s', async (name, applyChange, kind) => {
+    await applyChange();
+    expect(await readRefusal(payOrder(card))).toMatchObject({
+      status: 409,
+      code: 'basket_changed',
+      details: { changes: [{ lineIndex: 0, kind }] },
+    });
+    expect(await listOrderCharges(shop, order)).toEqual([]);
+  });
+
+  test.each([
+    ['delivery address is edited', () => editAddress(customer.address, { line1: '2 New Street' })],
+    ['delivery address is removed', () => customer.delete(`/addresses/${customer.address.id}`)],
+    ['invoice address is edited', () => editAddress(office, { contactName: 'New Bursar' })],
+  ])('is refused when the %s', async (name, applyChange) => {
+    await applyChange();
+    expect(await readRefusal(payOrder(card))).toMatchObject({ status: 409, code: 'address_changed' });
+    expect(await listOrderCharges(shop, order)).toEqual([]);
+  });
+
+  test('takes the last unit, which the order holds, after changes that do not affect it', async () => {
+    await editProduct({ description: 'Reworded' });
+    await editAddress(customer.address, { name: 'Leeds café', cardId: card.id });
+    await payOrder(card).expect(200);
+  });
+});
+
+test.each([
+  ['expectedAddressVersion', () => customer.address],
+  ['expectedBillingAddressVersion', () => office],
+])('POST /orders refuses an outdated %s', async (field, getAddress) => {
+  const address = getAddress();
+  const checkout = await buildCheckout(customer, lines, {
+    billingAddressId: office.id,
+    [field]: address.version,
+  });
+  const { body: editedAddress } = await editAddress(address, { line1: '2 New Street' });
+  expect(await readRefusal(customer.post('/orders', checkout))).toMatchObject({
+    code: 'address_changed',
+    details: { addressId: address.id },
+  });
+  await customer.post('/orders', { ...checkout, [field]: editedAddress.version }).expect(201);
+});
+
+test('POST /orders refuses an arrival date that is later than the one shown', async () => {
+  const { delivery } = await readSuccessBody(customer.post('/basket/price', { lines }));
+  const checkout = await buildCheckout(customer, lines, {
+    expectedArrivalDate: delivery.estimatedArrivalDate,
+  });
+  shop.clock.advanceTime({ days: 14 });
+  expect(await readRefusal(customer.post('/orders', checkout))).toMatchObject({
+    status: 409,
+    code: 'arrival_date_changed',
+  });
+});
