@@ -1,16 +1,16 @@
 import { registerShutdown, runCommand } from './platform/runtime/runCommand.js';
-import { loadConfig } from './platform/runtime/config.js';
+import { loadProductionConfig } from './platform/runtime/config.js';
 import { createContext } from './createContext.js';
 import { createLogger } from './platform/runtime/logger.js';
 import { createProviders } from './providers/createProviders.js';
 import { startServer } from './startServer.js';
 
 await runCommand(async () => {
-  const config = loadConfig(process.env);
+  const config = loadProductionConfig(process.env);
   const logger = createLogger(config.logLevel);
   const providers = await createProviders(process.env, logger);
   const server = await startServer(createContext({ config, providers, logger }));
   registerShutdown(server.stop);
-  if (!providers.mailSender) logger.warn('SMTP_URL is not set, so emails stay queued');
+  if (!providers.mailSender) logger.warn('SMTP_URL is not set, so emails wait at /staff/emails');
   logger.info({ url: server.url, paymentMethods: Object.keys(providers.payments) }, 'server listening');
 });

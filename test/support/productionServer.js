@@ -7,10 +7,12 @@ import { buildEnvironment } from './commands.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 
+export const REQUIRED_VARIABLES = { PUBLIC_URL: 'http://shop.example.test', TRUSTED_PROXY_COUNT: '0' };
+
 /** Runs the production entry with the environment `variables`. Returns `{ url, guest, logLines, stop }`. */
 export async function startProductionServer(variables) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
-    env: buildEnvironment(variables),
+    env: buildEnvironment({ ...REQUIRED_VARIABLES, ...variables }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const COMMAND_IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 const types = new pg.TypeOverrides();
 // Pence and row counts stay far below 2^53.
@@ -8,17 +9,26 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date has no time zone, so it stays ISO text.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-/** Returns `config` for a migration or an import, whose statements may take any time. */
+/** Returns `config` for a migration or an import, whose statements may run and wait for any time. */
 export function disableQueryTimeout(config) {
-  return { ...config, databaseQueryTimeoutMs: 0 };
+  return {
+    ...config,
+    databaseQueryTimeoutMs: 0,
+    databaseLockTimeoutMs: 0,
+    databaseIdleTransactionTimeoutMs: COMMAND_IDLE_TRANSACTION_TIMEOUT_MS,
+  };
 }
 
-export function createPool({ databaseUrl, databasePoolSize, databaseQueryTimeoutMs }, logger) {
+export function createPool(config, logger) {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: databasePoolSize,
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: databaseQueryTimeoutMs,
+    query_timeout: config.databaseQueryTimeoutMs,
+    // PostgreSQL enforces these three, so they hold when this process has lost its network.
+    statement_timeout: config.databaseQueryTimeoutMs,
+    lock_timeout: config.databaseLockTimeoutMs,
+    idle_in_transaction_session_timeout: config.databaseIdleTransactionTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,

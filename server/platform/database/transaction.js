@@ -1,5 +1,23 @@
-/** Calls `operation(transaction)` and commits, or rolls back when it throws. */
-export async function runInTransaction(pool, operation) {
+import { createWorkQueue } from '../runtime/createWorkQueue.js';
+
+// The other connections keep serving single statements while transactions wait for a lock.
+const TRANSACTION_POOL_SHARE = 0.7;
+const MAX_TRANSACTION_COUNT = 1000;
+
+const queuesByPool = new WeakMap();
+
+function getTransactionQueue(pool) {
+  if (!queuesByPool.has(pool)) {
+    const concurrency = Math.floor(pool.options.max * TRANSACTION_POOL_SHARE);
+    queuesByPool.set(
+      pool,
+      createWorkQueue({ work: 'changes', concurrency, maxTaskCount: MAX_TRANSACTION_COUNT }),
+    );
+  }
+  return queuesByPool.get(pool);
+}
+
+async function executeTransaction(pool, operation) {
   const transaction = await pool.connect();
   let rollbackError;
   try {
@@ -14,4 +32,12 @@ export async function runInTransaction(pool, operation) {
     // Releasing with an error destroys the connection.
     transaction.release(rollbackError);
   }
+}
+
+/**
+ * Calls `operation(transaction)` and commits, or rolls back when it throws. PostgreSQL ends a transaction that is
+ * idle for a few seconds, so `operation` must not wait for a provider, a work queue or another transaction.
+ */
+export function runInTransaction(pool, operation) {
+  return getTransactionQueue(pool)(() => executeTransaction(pool, operation));
 }

@@ -11,16 +11,22 @@ export class OverloadError extends Error {
 /**
  * Returns `runTask(task, clientKey?)`, which runs `concurrency` tasks at once in this process, and refuses one at
  * once when `maxTaskCount` are unfinished. `work` is the customer's word for the tasks.
- * The tasks of one `clientKey` join the queue one at a time, so that a client's backlog does not delay another
- * client, and `maxClientTaskCount` of them may be unfinished.
+ * The tasks of one `clientKey` join the queue `clientConcurrency` at a time, so that a client's backlog does not
+ * delay another client, and `maxClientTaskCount` of them may be unfinished.
  */
-export function createWorkQueue({ work, concurrency, maxTaskCount, maxClientTaskCount = maxTaskCount }) {
+export function createWorkQueue({
+  work,
+  concurrency,
+  clientConcurrency = 1,
+  maxTaskCount = Infinity,
+  maxClientTaskCount = Infinity,
+}) {
   const limitConcurrency = pLimit(concurrency);
   const clients = new Map();
   let taskCount = 0;
 
   return async function runTask(task, clientKey = Symbol()) {
-    const client = clients.get(clientKey) ?? { taskCount: 0, runInTurn: pLimit(1) };
+    const client = clients.get(clientKey) ?? { taskCount: 0, limitConcurrency: pLimit(clientConcurrency) };
     if (taskCount >= maxTaskCount) throw new OverloadError({ work, limit: maxTaskCount });
     if (client.taskCount >= maxClientTaskCount) throw new OverloadError({ work, limit: maxClientTaskCount });
 
@@ -28,7 +34,7 @@ export function createWorkQueue({ work, concurrency, maxTaskCount, maxClientTask
     taskCount += 1;
     client.taskCount += 1;
     try {
-      return await client.runInTurn(() => limitConcurrency(task));
+      return await client.limitConcurrency(() => limitConcurrency(task));
     } finally {
       taskCount -= 1;
       client.taskCount -= 1;
