@@ -15,6 +15,7 @@ export function createApp(context) {
   const { config, logger, providers } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
+  // Only public responses can be revalidated, and createRouter gives those an ETag.
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
@@ -25,7 +26,7 @@ export function createApp(context) {
     }),
   );
   if (config.webAppOrigins.length > 0) {
-    app.use(cors({ origin: config.webAppOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
+    app.use(cors({ origin: config.webAppOrigins, exposedHeaders: 'ETag', maxAge: PREFLIGHT_CACHE_SECONDS }));
   }
 
   // A payment provider may serve pages of its own, such as the page for hosted card fields.

@@ -11,7 +11,7 @@ import { readStaffSession } from './accounts/sessions.js';
 import { requireCsrfToken, requireSameOrigin } from './crossSiteProtection.js';
 import { sendRedirect, sendStaffPage } from './sendStaffPage.js';
 
-const parseFormBody = express.urlencoded({ limit: '1mb' });
+const parseFormBody = promisify(express.urlencoded({ limit: '1mb' }));
 const submissionSchema = z.object({ submissionId: idSchema });
 const versionSchema = z.string().optional().catch('');
 
@@ -39,7 +39,7 @@ async function sendRefusal(context, pageRoute, exchange, error) {
 
 export function createStaffHandler(context, route) {
   const isPost = route.method === 'post';
-  const parseBody = promisify(route.bodyParser ?? parseFormBody);
+  const parseBody = route.bodyParser ?? parseFormBody;
 
   async function runRoute(exchange) {
     const { request, response, session } = exchange;

@@ -14,7 +14,8 @@ export const staffRoutes = [...staffAccountRoutes, ...sections.flatMap((section)
  * - `handle(context, { staff, params, query, body, idempotencyKey, expectedVersion, request, response })`, which
  *   returns a page (see `sendStaffPage`), returns `{ redirectTo, notice? }`, or writes `response` itself.
  * - For a post, `page`: the get route that shows its form. A refusal renders it again with the typed values.
- * - Optionally `query`, `body`, `bodyParser`, `rateLimits` and `requiresIdempotencyKey`, as in `createRouter`.
+ * - Optionally `query`, `body`, `rateLimits` and `requiresIdempotencyKey`, as in `createRouter`, and a `bodyParser`
+ *   from `createUploadParser`.
  *   The idempotency key and `expectedVersion` (see `assertVersion`) come from hidden fields of `Form`.
  */
 export function createStaffRouter(context) {

@@ -4,10 +4,10 @@ import { recordUploadStatus, RUN_UPLOAD_JOB } from './changeUploadStatus.js';
 import { insertUpload } from './queries.js';
 
 /** Stores a catalogue file and queues its preview. Returns the upload's id. */
-export async function createUpload(context, { fileName, bytes, staffId }) {
+export async function createUpload(context, { fileName, filePath, staffId }) {
   const id = randomUUID();
   await runInTransaction(context.pool, async (transaction) => {
-    await insertUpload(transaction, { id, fileName, bytes, createdAt: context.clock.now() });
+    await insertUpload(transaction, { id, fileName, filePath, createdAt: context.clock.now() });
     await recordUploadStatus(context, transaction, { id, status: 'checking', staffId });
   });
   context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);

@@ -1,19 +1,21 @@
+import { createReadStream } from 'node:fs';
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const CHUNK_BYTES = 2 ** 20;
 
-export async function insertUpload(transaction, { id, fileName, bytes, createdAt }) {
+export async function insertUpload(transaction, { id, fileName, filePath, createdAt }) {
   await queryRow(
     transaction,
     `INSERT INTO catalogue_uploads (id, file_name, status, created_at) VALUES ($1, $2, 'checking', $3)`,
     [id, fileName, createdAt],
   );
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+  let chunkIndex = 0;
+  for await (const chunk of createReadStream(filePath, { highWaterMark: CHUNK_BYTES })) {
     await queryRow(
       transaction,
       'INSERT INTO catalogue_upload_chunks (upload_id, chunk_index, content) VALUES ($1, $2, $3)',
-      [id, offset / CHUNK_BYTES, bytes.subarray(offset, offset + CHUNK_BYTES)],
+      [id, chunkIndex++, chunk],
     );
   }
 }

@@ -1,6 +1,7 @@
 import express, { Router } from 'express';
 import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { createErrorHandler } from './errorHandler.js';
+import { sendConditionalJson } from './conditionalResponses.js';
 import { ApiError } from './ApiError.js';
 import { enforceRateLimits } from './rateLimits.js';
 import { parseRouteInput } from './schemas.js';
@@ -17,6 +18,12 @@ async function readRouteInput(context, route, request, response) {
   return { request, response, user, session, params, query, body, idempotencyKey };
 }
 
+function sendResult(route, response, result) {
+  if (result === undefined) response.status(204).end();
+  else if (route.method !== 'get' || route.access !== 'public') response.json(result);
+  else sendConditionalJson(response.setHeader('Cache-Control', route.cacheControl ?? 'no-cache'), result);
+}
+
 function createRouteHandler(context, route) {
   return async (request, response) => {
     const input = await readRouteInput(context, route, request, response);
@@ -24,9 +31,7 @@ function createRouteHandler(context, route) {
 
     response.status(route.status ?? 200).setHeader('Cache-Control', route.cacheControl ?? 'no-store');
     const result = await route.handle(context, input);
-    if (response.headersSent) return;
-    if (result === undefined) response.status(204).end();
-    else response.json(result);
+    if (!response.headersSent) sendResult(route, response, result);
   };
 }
 
@@ -35,7 +40,7 @@ function createRouteHandler(context, route) {
  * - `method`, `path`. A path parameter named `id` or `…Id` that is not a UUID gives a 404.
  * - `access`: 'public' (the session is not read), 'optional' or 'customer'.
  * - `handle(context, { user, session, params, query, body, idempotencyKey, request, response })`, which returns
- *   the JSON body, returns undefined for a 204, or writes `response` itself.
+ *   the JSON body, returns undefined for a 204, or writes `response` itself. The JSON of a public GET has an ETag.
  * - Optionally `query` and `body` (zod schemas), `status`, `cacheControl`, `requiresIdempotencyKey` or
  *   `acceptsIdempotencyKey`, `rateLimits` (see rateLimits.js), and `bodyParser` and `sendError` in place
  *   of the JSON ones.

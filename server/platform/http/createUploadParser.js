@@ -1,18 +1,36 @@
-import multer from 'multer';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { finished } from 'node:stream';
+import { promisify } from 'node:util';
 import { ApiError } from './ApiError.js';
 
 const MAX_TEXT_FIELDS = 20;
 
-/** Creates a `bodyParser` for a multipart body with one file, named "file", which it puts in `request.file`. */
+/** Creates a directory that only this user can read, and removes it when `response` has ended. */
+async function createRequestDirectory(response) {
+  const directory = await mkdtemp(join(tmpdir(), 'hob-and-hatch-upload-'));
+  finished(response, () => Promise.allSettled([rm(directory, { recursive: true, maxRetries: 3 })]));
+  return directory;
+}
+
+/**
+ * Returns `parseUpload(request, response)`, which reads a multipart body with one file, named "file". The file is
+ * never held in memory: it is at `request.file.path` until the response ends.
+ */
 export function createUploadParser({ limitBytes }) {
-  const parseUpload = multer({
-    defParamCharset: 'utf8',
-    limits: { fileSize: limitBytes, files: 1, fields: MAX_TEXT_FIELDS },
-  }).single('file');
-  return (request, response, next) =>
-    parseUpload(request, response, (error) => {
-      if (!error) next();
-      else if (error.code === 'LIMIT_FILE_SIZE') next(new ApiError('request_too_large', { limitBytes }));
-      else next(new ApiError('malformed_request', { reason: error.message }));
+  return async (request, response) => {
+    const { default: multer } = await import('multer');
+    const parseBody = multer({
+      dest: await createRequestDirectory(response),
+      defParamCharset: 'utf8',
+      limits: { fileSize: limitBytes, files: 1, fields: MAX_TEXT_FIELDS },
+    }).single('file');
+    // multer would wait without end for the events of a request that has already closed.
+    if (request.destroyed) throw new ApiError('malformed_request', { reason: 'the connection closed' });
+    await promisify(parseBody)(request, response).catch((error) => {
+      if (error.code === 'LIMIT_FILE_SIZE') throw new ApiError('request_too_large', { limitBytes });
+      throw error.syscall ? error : new ApiError('malformed_request', { reason: error.message });
     });
+  };
 }

@@ -27,10 +27,19 @@ function sendJsonError(response, { code, message, details }) {
   response.json({ error: { code, message, details } });
 }
 
+const CLOSED_RESPONSE_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
+/** Closing the connection tells the client that a body is incomplete. A client that has left is no failure. */
+function abortResponse({ logger }, response, error) {
+  if (!CLOSED_RESPONSE_CODES.includes(error.code)) logger.error({ err: error }, 'response aborted');
+  response.destroy();
+}
+
 /** Creates the final Express error handler. `sendError(response, apiError)` writes the body. */
 export function createErrorHandler(context, sendError = sendJsonError) {
+  // eslint-disable-next-line no-unused-vars -- Express recognises an error handler by its four parameters.
   return (error, request, response, next) => {
-    if (response.headersSent) return next(error);
+    if (response.headersSent) return abortResponse(context, response, error);
     const apiError = describeError(context, error);
     if (apiError.status >= 500)
       context.logger.error({ err: error, route: request.route?.path }, 'request failed');

@@ -14,6 +14,7 @@ export const requestErrors = {
     status: 413,
     message: ({ limitBytes }) => `That is too large. The limit is ${limitBytes / 2 ** 20} MB.`,
   },
+  range_not_satisfiable: { status: 416, message: 'That part of the file does not exist.' },
   rate_limited: {
     status: 429,
     message: ({ action, retryAfterSeconds }) =>

@@ -1,4 +1,5 @@
 import { queryRow } from '../database/query.js';
+import { buildSliceColumns } from '../http/sendStoredFile.js';
 
 /** The only variant of a document. */
 export const ORIGINAL_VARIANT = 'original';
@@ -27,11 +28,11 @@ export async function insertMediaVariants(database, { contentHash, contentType, 
   );
 }
 
-export function findMediaFile(database, { contentHash, size }) {
+export function findMediaSlice(database, { contentHash, size, offset, length }) {
   return queryRow(
     database,
-    `SELECT content_type AS "contentType", content FROM media_files
-     WHERE content_hash = $1 AND variant IN ($2, $3)`,
-    [contentHash, size, ORIGINAL_VARIANT],
+    `SELECT content_type AS "contentType", ${buildSliceColumns('content', { offset: '$4', length: '$5' })}
+     FROM media_files WHERE content_hash = $1 AND variant IN ($2, $3)`,
+    [contentHash, size, ORIGINAL_VARIANT, offset, length],
   );
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { requireFound } from '../http/ApiError.js';
+import { sendStoredFile } from '../http/sendStoredFile.js';
 import { IMAGE_SIZES } from './images.js';
-import { findMediaFile } from './queries.js';
+import { findMediaSlice } from './queries.js';
 
 export const mediaRoutes = [
   {
@@ -11,9 +12,11 @@ export const mediaRoutes = [
     query: z.object({ size: z.enum(Object.keys(IMAGE_SIZES)).default('full') }),
     // The URL holds the content hash, so its response never changes.
     cacheControl: 'public, max-age=31536000, immutable',
-    async handle({ pool }, { params, query, response }) {
-      const file = requireFound(await findMediaFile(pool, { ...params, ...query }), params);
-      response.set('Cross-Origin-Resource-Policy', 'cross-origin').type(file.contentType).send(file.content);
-    },
+    handle: ({ pool }, { params, query, response }) =>
+      sendStoredFile(response.set('Cross-Origin-Resource-Policy', 'cross-origin'), {
+        entityTag: `"${params.contentHash}-${query.size}"`,
+        readSlice: async (slice) =>
+          requireFound(await findMediaSlice(pool, { ...params, ...query, ...slice }), params),
+      }),
   },
 ];

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/platform/limits.js';
 import { ApiError } from '../http/ApiError.js';
-import { createMediaError, readImageFormat, resizeImage } from './images.js';
+import { createMediaError, getPixelLimit, readImageFormat, resizeImage, runImageTask } from './images.js';
 import { hasMedia, insertMediaVariants, ORIGINAL_VARIANT } from './queries.js';
 
 const PDF_HEADER_SEARCH_BYTES = 1024;
@@ -52,6 +52,10 @@ export async function storeMedia(database, kind, bytes) {
   return url;
 }
 
+/** Stores an image that was uploaded to a server process. */
 export function storeImage(database, bytes) {
-  return storeMedia(database, 'image', bytes);
+  return runImageTask(async () => {
+    await readImageFormat(bytes, getPixelLimit);
+    return storeMedia(database, 'image', bytes);
+  });
 }

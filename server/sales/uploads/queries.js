@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { buildSliceColumns } from '../../platform/http/sendStoredFile.js';
 
 export function insertUpload(database, { userId, content, createdAt }) {
   return queryRow(
@@ -8,8 +9,13 @@ export function insertUpload(database, { userId, content, createdAt }) {
   );
 }
 
-export function findPhotoUpload(database, userId, key) {
-  return queryRow(database, 'SELECT content FROM uploads WHERE user_id = $1 AND key = $2', [userId, key]);
+export function findPhotoSlice(database, { userId, key, offset, length }) {
+  return queryRow(
+    database,
+    `SELECT 'image/jpeg' AS "contentType", ${buildSliceColumns('content', { offset: '$3', length: '$4' })}
+     FROM uploads WHERE user_id = $1 AND key = $2`,
+    [userId, key, offset, length],
+  );
 }
 
 /** Keeps the account's uploads `keys` from being deleted as abandoned. Returns the keys that exist. */

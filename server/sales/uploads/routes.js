@@ -8,10 +8,10 @@ export const uploadRoutes = [
     path: '/uploads',
     access: 'customer',
     status: 201,
-    rateLimits: [{ action: 'photo upload', limit: 60, windowSeconds: 3600, getKey: ({ user }) => user.id }],
+    rateLimits: [{ action: 'photo upload', limit: 60, windowSeconds: 3600 }],
     // The handler reads the body, so that nothing is buffered for a guest or past the rate limit.
     async handle({ pool, clock }, { user, request, response }) {
-      const content = await readPhoto(request, response);
+      const content = await readPhoto({ user, request, response });
       return insertUpload(pool, { userId: user.id, content, createdAt: clock.now() });
     },
   },

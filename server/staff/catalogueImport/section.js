@@ -29,7 +29,7 @@ const createUploadRoute = {
       });
     const id = await createUpload(context, {
       fileName: file.originalname,
-      bytes: file.buffer,
+      filePath: file.path,
       staffId: staff.id,
     });
     return { redirectTo: `/staff/catalogue/uploads/${id}` };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/platform/limits.js';
 import { isOfferLive } from '@hobandhatch/domain/catalogue/offers.js';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
@@ -66,7 +67,7 @@ const saveRoute = {
   async handle(context, { staff, params, body, request }) {
     await saveOffer(context, {
       offer: { ...body, id: params.id },
-      imageBytes: request.file?.buffer,
+      imageBytes: request.file && (await readFile(request.file.path)),
       staffId: staff.id,
     });
     return { redirectTo: `/staff/offers/${params.id}`, notice: 'Offer saved.' };

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request as sendHttpRequest } from 'node:http';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '../../../../domain/platform/limits.js';
 import { readSuccessBody } from '../../../support/apiClient.js';
@@ -21,6 +23,14 @@ beforeAll(async () => {
 async function readStoredMetadata(image) {
   const { key } = await readSuccessBody(uploadFile(customer, await image.toBuffer(), 'photo.txt'));
   return sharp((await customer.get(`/uploads/${key}`)).body).metadata();
+}
+
+/** Changes the size in the JPEG frame header that starts with the hexadecimal `marker`. */
+function declareSize(content, marker, { width, height }) {
+  const frameHeaderOffset = content.indexOf(Buffer.from(marker, 'hex'));
+  content.writeUInt16BE(height, frameHeaderOffset + 5);
+  content.writeUInt16BE(width, frameHeaderOffset + 7);
+  return content;
 }
 
 test('accepts a PNG whatever its name, and stores it as a JPEG of bounded size', async () => {
@@ -57,12 +67,34 @@ test('accepts 10 MB and refuses one byte more', async () => {
 });
 
 test('refuses more than 60 megapixels from the header alone', async () => {
-  const content = await createImage().toBuffer();
-  const frameHeaderOffset = content.indexOf(Buffer.from('ffc0', 'hex'));
-  content.writeUInt16BE(6001, frameHeaderOffset + 5);
-  content.writeUInt16BE(10_000, frameHeaderOffset + 7);
+  const content = declareSize(await createImage().toBuffer(), 'ffc0', { width: 10_000, height: 6001 });
   const refusal = await readRefusal(uploadFile(customer, content));
   expect(refusal).toMatchObject({ status: 413, message: expect.stringContaining('60 megapixels') });
+});
+
+test('a progressive image, which is decoded whole, has a lower limit', async () => {
+  const content = await createImage().jpeg({ progressive: true }).toBuffer();
+  const refusal = await readRefusal(
+    uploadFile(customer, declareSize(content, 'ffc2', { width: 7740, height: 7740 })),
+  );
+  expect(refusal).toMatchObject({ status: 413, message: expect.stringContaining('16 megapixels') });
+});
+
+test('abandoned uploads do not hold up the next one', async () => {
+  const headers = {
+    Authorization: `Bearer ${customer.token}`,
+    'Content-Type': 'multipart/form-data; boundary=x',
+    Expect: '100-continue',
+  };
+  const requests = Array.from({ length: 8 }, () =>
+    sendHttpRequest(`${shop.url}/uploads`, { method: 'POST', headers }),
+  );
+  await Promise.all(requests.map((request) => once(request, 'continue')));
+  for (const request of requests)
+    request.write('--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc');
+  await uploadPhoto(await createCustomer(shop));
+  await Promise.all(requests.map((request) => once(request.destroy(), 'error')));
+  await uploadFile(customer, await createImage().toBuffer()).expect(201);
 });
 
 test('refuses a body without a file', async () => {
