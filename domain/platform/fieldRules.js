@@ -51,6 +51,7 @@ export const addressRules = {
     if (!/^\+?\d{10,15}$/.test(text.replace(/[\s().-]/g, '')) || text.length > 30) {
       return 'Enter a phone number with its area code, like 0113 496 0000.';
     }
+    return validateSingleLine(text);
   },
   line1: createTextRule({ requiredMessage: 'Enter the first line of the address.', maxLength: 120 }),
   line2: createTextRule({ maxLength: 120 }),

@@ -1,4 +1,5 @@
 import { catalogueImportSection } from './catalogueImport/section.js';
+import { emailSection } from './emails/section.js';
 import { leaseSection } from './leases/section.js';
 import { offerSection } from './offers/section.js';
 import { orderSection } from './orders/section.js';
@@ -20,4 +21,5 @@ export const sections = [
   publicSectorSection,
   offerSection,
   catalogueImportSection,
+  emailSection,
 ];

@@ -50,6 +50,21 @@ test('a refusal throws its reply code without the recipient', async () => {
   expect(errorText).not.toContain(MESSAGE.to);
 });
 
+test.each([
+  ['450 Mailbox is busy', false],
+  ['550 No such user', true],
+])('the reply "%s" has isRecipientRejected %s', async (reply, isRecipientRejected) => {
+  smtp.replies.RCPT = reply;
+  await expect(sendMail(MESSAGE)).rejects.toMatchObject({ isRecipientRejected });
+});
+
+test('sends an attachment with the type of its file name', async () => {
+  const content = Buffer.from('%PDF-1.4');
+  await sendMail({ ...MESSAGE, attachments: [{ filename: 'INV-1.pdf', content }] });
+  expect(smtp.messages[0]).toContain('Content-Type: application/pdf; name=INV-1.pdf');
+  expect(smtp.messages[0]).toContain(content.toString('base64'));
+});
+
 test('a server that does not respond times out', async () => {
   smtp.greeting = undefined;
   await expect(sendMail(MESSAGE, { PROVIDER_REQUEST_TIMEOUT_MS: '100' })).rejects.toThrow('ETIMEDOUT');

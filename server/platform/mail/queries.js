@@ -14,7 +14,7 @@ export async function insertEmail(database, { to, subject, text, deferredContent
 export function claimDueEmail(database, { now, leaseEnd }) {
   return queryRow(
     database,
-    `UPDATE outgoing_emails SET next_attempt_at = $2
+    `UPDATE outgoing_emails SET next_attempt_at = $2, last_error = NULL
      WHERE id = (
        SELECT id FROM outgoing_emails WHERE next_attempt_at <= $1
        ORDER BY next_attempt_at, sequence_number LIMIT 1 FOR UPDATE SKIP LOCKED
@@ -31,6 +31,14 @@ export async function recordEmailFailure(database, id, { message, nextAttemptAt 
     `UPDATE outgoing_emails SET failure_count = failure_count + 1, last_error = $2, next_attempt_at = $3
      WHERE id = $1`,
     [id, message, nextAttemptAt],
+  );
+}
+
+/** An email that is being sent has no `last_error`, and keeps its lease. */
+export async function makeFailedEmailsDue(database) {
+  await queryRows(
+    database,
+    `UPDATE outgoing_emails SET next_attempt_at = DEFAULT WHERE last_error IS NOT NULL`,
   );
 }
 

@@ -3,7 +3,7 @@ import { claimDueEmail, deleteEmail, recordEmailFailure } from './queries.js';
 
 const LEASE_DURATION = { minutes: 10 };
 const FIRST_RETRY_SECONDS = 10;
-export const MAX_RETRY_MINUTES = 15;
+const MAX_RETRY_MINUTES = 15;
 // Frequent attempts at an address that does not exist would harm the sender's reputation.
 const REJECTED_RECIPIENT_RETRY_DELAY = { days: 1 };
 

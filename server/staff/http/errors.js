@@ -7,4 +7,5 @@ export const staffErrors = {
     status: 403,
     message: 'That form had expired, so nothing was changed. Open the page again.',
   },
+  email_not_waiting: { status: 409, message: 'That email had already been sent or discarded.' },
 };

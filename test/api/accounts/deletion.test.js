@@ -1,23 +1,10 @@
 import supertest from 'supertest';
+import { findTablesContaining } from '../../support/databaseScan.js';
 import { buildRequestLine, createCustomer, createPaidOrder, createProduct } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
 
 const shop = setUpShop();
-
-/** Returns the names of the tables in which any row contains `text`. */
-async function findTablesContaining(text) {
-  const { pool } = shop.context;
-  const { rows } = await pool.query(`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`);
-  const tableNames = [];
-  for (const { name } of rows) {
-    const { rowCount } = await pool.query(`SELECT FROM ${name} AS item WHERE item::text ILIKE $1`, [
-      `%${text}%`,
-    ]);
-    if (rowCount > 0) tableNames.push(name);
-  }
-  return tableNames;
-}
 
 test('deletion ends sessions at once, and erasure waits for the open order and keeps only the invoice', async () => {
   const marker = 'Erasable';
@@ -29,18 +16,20 @@ test('deletion ends sessions at once, and erasure waits for the open order and k
   });
   await customer.post('/public-sector-requests', { organisationName: marker, reference: marker }).expect(201);
   const order = await createPaidOrder(customer, [buildRequestLine(await createProduct(shop))]);
+  await shop.guest.post('/auth/password-reset', { email: customer.email }).expect(204);
+  await shop.drainJobs();
 
   await customer.delete('/me', { password: 'wrong' }).expect(403);
   await customer.delete('/me', { password: customer.password }).expect(204);
   await customer.get('/me').expect(401);
   await shop.guest.post('/auth/login', { email: customer.email, password: customer.password }).expect(401);
-  expect(await findTablesContaining(customer.user.id)).not.toContain('cards');
+  expect(await findTablesContaining(shop, customer.user.id)).not.toContain('cards');
 
   await shop.runJob('erase-deleted-accounts');
-  expect(await findTablesContaining(marker)).toContain('orders');
+  expect(await findTablesContaining(shop, marker)).toContain('orders');
   await advanceOrder(await createStaffClient(shop), order, ['dispatched', 'completed']);
   await shop.runJob('erase-deleted-accounts');
-  expect(await findTablesContaining(marker)).toEqual(['invoices']);
+  expect(await findTablesContaining(shop, marker)).toEqual(['invoices']);
 });
 
 test('the web page deletes an account, whose email can then register again', async () => {
@@ -53,4 +42,16 @@ test('the web page deletes an account, whose email can then register again', asy
 
   const newCustomer = await createCustomer(shop, { email: customer.email });
   expect(newCustomer.user.id).not.toBe(customer.user.id);
+});
+
+test('erasure keeps the unsent emails of a new account with the same address', async () => {
+  const { email, password, ...customer } = await createCustomer(shop);
+  await customer.delete('/me', { password }).expect(204);
+  await createCustomer(shop, { email });
+  await shop.guest.post('/auth/password-reset', { email }).expect(204);
+  await shop.runJob('erase-deleted-accounts');
+  await shop.drainJobs();
+  expect(shop.outbox.emails.filter(({ to }) => to === email)).toMatchObject([
+    { subject: expect.stringMatching(/^Reset/) },
+  ]);
 });

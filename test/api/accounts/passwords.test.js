@@ -41,6 +41,8 @@ test('a reset link survives a refused password, works once and ends every sessio
 
   await customer.get('/me').expect(401);
   await shop.guest.post('/auth/login', { email: customer.email, password: newPassword }).expect(200);
+  await shop.drainJobs();
+  expect(shop.outbox.emails.at(-1).text).toMatch(/^Hello Test Chef,\s+Your password has just been changed/);
 });
 
 test('a reset link expires after an hour', async () => {

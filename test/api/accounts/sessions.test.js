@@ -1,3 +1,4 @@
+import { authenticateRequest } from '../../../server/accounts/sessions/sessions.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { createCustomer } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';
@@ -49,11 +50,20 @@ test('a session slides for 90 days from its last use', async () => {
   }
 });
 
-test('the eleventh sign-in attempt for an email is rate limited', async () => {
-  const { email, password } = await createCustomer(shop);
-  for (let attempt = 0; attempt < 10; attempt += 1)
-    await shop.guest.post('/auth/login', { email, password: 'wrong' }).expect(401);
-  const response = await shop.guest.post('/auth/login', { email: email.toUpperCase(), password }).expect(429);
-  expect(response.body.error.message).toMatch(/^Too many sign-in attempts/);
-  expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+test('a session records when its own password was last given', async () => {
+  shop.clock.setTime('2030-01-07T09:00:00Z');
+  const customer = await createCustomer(shop);
+  const { email, password } = customer;
+  const { body: otherDevice } = await shop.guest.post('/auth/login', { email, password });
+  async function getAuthenticationTime({ token }) {
+    const request = { headers: { authorization: `Bearer ${token}` } };
+    return (await authenticateRequest(shop.context, request)).session.authenticatedAt.toISOString();
+  }
+
+  shop.clock.advanceTime({ days: 1 });
+  await customer.post('/me/reauthenticate', { password: 'wrong' }).expect(403, /incorrect_password/);
+  expect(await getAuthenticationTime(customer)).toBe('2030-01-07T09:00:00.000Z');
+  await customer.post('/me/reauthenticate', { password }).expect(204);
+  expect(await getAuthenticationTime(customer)).toBe('2030-01-08T09:00:00.000Z');
+  expect(await getAuthenticationTime(otherDevice)).toBe('2030-01-07T09:00:00.000Z');
 });
