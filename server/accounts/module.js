@@ -1,3 +1,4 @@
+import { addressErrors } from './addresses/errors.js';
 import { addressRoutes } from './addresses/routes.js';
 import { accountErasure } from './erasure.js';
 import { accountErrors } from './errors.js';
@@ -8,7 +9,7 @@ import { accountRoutes } from './routes.js';
 export const accountsModule = {
   routes: [...accountRoutes, ...addressRoutes],
   jobs: accountJobs,
-  errors: accountErrors,
+  errors: { ...accountErrors, ...addressErrors },
   emailRenderers: { passwordReset: renderPasswordResetEmail },
   erasureStep: accountErasure,
 };

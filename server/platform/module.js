@@ -1,3 +1,5 @@
+import { appErrorJobs } from './appErrors/jobs.js';
+import { appErrorRoutes } from './appErrors/routes.js';
 import { platformErasure } from './erasure.js';
 import { healthRoutes } from './health/routes.js';
 import { requestErrors } from './http/errors.js';
@@ -7,8 +9,8 @@ import { sendEmailsJob } from './mail/jobs.js';
 import { mediaRoutes } from './media/routes.js';
 
 export const platformModule = {
-  routes: [...mediaRoutes, ...healthRoutes],
-  jobs: [sendEmailsJob, deleteExpiredIdempotencyKeysJob, deleteExpiredRateLimitsJob],
+  routes: [...mediaRoutes, ...healthRoutes, ...appErrorRoutes],
+  jobs: [sendEmailsJob, deleteExpiredIdempotencyKeysJob, deleteExpiredRateLimitsJob, ...appErrorJobs],
   errors: requestErrors,
   erasureStep: platformErasure,
 };

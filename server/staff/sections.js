@@ -1,3 +1,4 @@
+import { appErrorSection } from './appErrors/section.js';
 import { catalogueImportSection } from './catalogueImport/section.js';
 import { emailSection } from './emails/section.js';
 import { leaseSection } from './leases/section.js';
@@ -22,4 +23,5 @@ export const sections = [
   offerSection,
   catalogueImportSection,
   emailSection,
+  appErrorSection,
 ];

@@ -51,12 +51,14 @@ export function buildValidFields({ customer, lines, completedOrder, ids }) {
   };
 }
 
+const SITE_PARAMETERS = { cardId: 'card', billingAddressId: 'address' };
 const PRICING_PARAMETERS = { addressId: 'address', quoteId: 'quote', replacesOrderId: 'pendingOrder' };
 const CHECKOUT_PARAMETERS = { ...PRICING_PARAMETERS, billingAddressId: 'address' };
 
 /** For each route, maps every parameter that names a private resource to a key of `ids`. */
 export const OWNED_PARAMETERS = {
-  'put /addresses/:id': { id: 'address' },
+  'post /addresses': SITE_PARAMETERS,
+  'put /addresses/:id': { ...SITE_PARAMETERS, id: 'address' },
   'delete /addresses/:id': { id: 'address' },
   'post /basket/price': PRICING_PARAMETERS,
   'patch /cards/:id': { id: 'card' },
