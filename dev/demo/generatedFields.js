@@ -40,3 +40,17 @@ export function generateDepotStock({ sku, stock = 0 }, depotIds) {
   });
   return Object.fromEntries(quantities);
 }
+
+/** Stocked goods come in one variant for each gas type or supply. The shop holds fewer of all but the first. */
+export function generateVariants({ sku, priceExVatPence, stock, options = [], isMadeToOrder }) {
+  const option = options.find(({ choices }) =>
+    choices?.some((choice) => choice.gasType || choice.electricalSupply),
+  );
+  if (!option || isMadeToOrder) return [];
+  return option.choices.map((choice, index) => ({
+    sku: sku + choice.skuSuffix,
+    choiceIds: [choice.id],
+    priceExVatPence: priceExVatPence + (choice.priceDeltaPence ?? 0),
+    stock: index === 0 ? stock : Math.floor(stock * 0.4),
+  }));
+}

@@ -35,7 +35,8 @@ function writeChoiceImages({ sku, options }, productIllustration, saveFile) {
   }));
 }
 
-async function writeProductFiles({ illustration, guide, ...product }, saveFile) {
+/** Returns the `images` and `documents` of a product or variant. */
+async function writeMedia({ illustration, guide, ...product }, saveFile) {
   const { sku } = product;
   const shapes = illustration.draw(illustration);
   const imageBytes = await rasterizeSvg(renderIllustration(shapes));
@@ -49,7 +50,30 @@ async function writeProductFiles({ illustration, guide, ...product }, saveFile) 
     { kind: 'specSheet', title: `${sku} spec sheet`, url: saveFile(`${sku}.pdf`, specSheet) },
   ];
   if (guide) documents.push({ kind: 'manual', title: guide.title, url: `${guide.id}.pdf` });
-  return { ...product, images, documents, options: await writeChoiceImages(product, illustration, saveFile) };
+  return { images, documents };
+}
+
+async function writeVariantFiles(family, { illustration: overrides, ...variant }, saveFile) {
+  if (!overrides) return variant;
+  const illustration = { ...family.illustration, ...variant.dimensionsMm, ...overrides };
+  return {
+    ...variant,
+    ...(await writeMedia(
+      { ...family, ...variant, illustration, options: [], variants: undefined },
+      saveFile,
+    )),
+  };
+}
+
+async function writeProductFiles(source, saveFile) {
+  const { illustration, guide, optionSets, variants, ...product } = source;
+  return {
+    ...product,
+    ...(await writeMedia(source, saveFile)),
+    options: await writeChoiceImages(product, illustration, saveFile),
+    optionSetIds: optionSets.map(({ id }) => id),
+    variants: variants && (await pMap(variants, (variant) => writeVariantFiles(source, variant, saveFile))),
+  };
 }
 
 function listCategories() {
@@ -76,8 +100,9 @@ export async function writeCatalogue(outputDirectory, now) {
   const products = await pMap(sources, (source) => writeProductFiles(source, saveFile), {
     concurrency: 2 * availableParallelism(),
   });
+  const optionSets = [...new Set(sources.flatMap((source) => source.optionSets))];
   return join(
     outputDirectory,
-    saveFile('catalogue.json', JSON.stringify({ categories: listCategories(), products })),
+    saveFile('catalogue.json', JSON.stringify({ categories: listCategories(), optionSets, products })),
   );
 }

@@ -13,3 +13,7 @@ export const BRAND_COLORS = {
   Torvesco: '#A5222F',
   Voltessa: '#3F4FC4',
 };
+
+export function getWarrantyMonths(brand) {
+  return brand === 'Kestwick' || brand === 'Stellmoor' ? 12 : 24;
+}

@@ -14,6 +14,7 @@ import { warewashing } from './warewashing.js';
  * fields that its products share. A product has the fields of the import format, and these in addition:
  * - `sizeMm`: [width, depth, height].
  * - `illustration`: `draw`, a function from illustrations/, and its parameters other than the size and brand.
+ * - `optionSets`: the sets themselves. A variant may also have a `sizeMm`, and an `illustration` of overrides.
  * - `guide`: the name of the file in guides/ that holds its manual and FAQs.
  */
 export const categories = [

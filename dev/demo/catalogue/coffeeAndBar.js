@@ -162,6 +162,7 @@ const bottleCoolers = [
       },
       ...createSiteOptions(),
     ],
+    additionalCategoryIds: ['undercounter-cabinets'],
     illustration: { draw: drawBottleCooler, doorCount: 2 },
     description:
       'Shows 180 bottles under LED light behind lockable double glazing. Choose sliding doors where the space behind the bar is narrow.',
@@ -175,6 +176,7 @@ const bottleCoolers = [
     powerKw: 0.15,
     stock: 19,
     options: createSiteOptions(),
+    additionalCategoryIds: ['undercounter-cabinets'],
     illustration: { draw: drawBottleCooler, doorCount: 1 },
     description:
       'Fits 110 bottles into the last gap behind the bar. The door closes itself, and the light has its own switch for after hours.',

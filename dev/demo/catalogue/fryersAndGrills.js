@@ -6,13 +6,13 @@ import {
 } from '../illustrations/grills.js';
 import { drawCountertopUnit, drawRange } from '../illustrations/ranges.js';
 import {
-  countertopGasOptions,
   createExtrasOption,
   createSiteOptions,
   createSupplyOption,
-  floorGasOptions,
   rangeBase,
 } from '../options/commonOptions.js';
+import { countertopGasOptions, floorGasOptions } from '../options/gasOptions.js';
+import { gasGriddle } from './gasGriddle.js';
 
 const fryers = [
   {
@@ -22,8 +22,11 @@ const fryers = [
     sizeMm: [400, 760, 1030],
     weightKg: 68,
     gasKw: 26,
-    stock: 16,
-    options: floorGasOptions,
+    ...floorGasOptions,
+    variants: [
+      { sku: 'BRZ-FG1810', choiceIds: ['natural'], priceExVatPence: 139_500, stock: 16 },
+      { sku: 'BRZ-FG1811', choiceIds: ['lpg'], priceExVatPence: 148_000, stock: 0, backorderDays: 5 },
+    ],
     illustration: { draw: drawRange, top: 'tanks', knobCount: 1 },
     description:
       'Three burner tubes recover fast enough to turn out 28 kg of chips an hour. Crumbs sink into a deep cool zone instead of burning, so the oil lasts longer. It needs no electrical supply.',
@@ -61,6 +64,7 @@ const fryers = [
     weightKg: 13,
     powerKw: 5.8,
     stock: 26,
+    electricalSupply: 'plug',
     illustration: { draw: drawCountertopUnit, top: 'tanks', tankCount: 2, knobCount: 2 },
     description:
       'Two independent tanks, so one can be kept for vegetarian orders. Each has its own thermostat, safety cut-out and 13 A plug. Use two separate wall sockets, never an extension lead.',
@@ -76,8 +80,11 @@ const griddles = [
     weightKg: 92,
     gasKw: 24,
     dutyHoursPerDay: 6,
-    stock: 6,
-    options: countertopGasOptions,
+    ...countertopGasOptions,
+    variants: [
+      { sku: 'BRZ-CG9030', choiceIds: ['natural'], priceExVatPence: 240_000, stock: 6 },
+      { sku: 'BRZ-CG9031', choiceIds: ['lpg'], priceExVatPence: 240_000, stock: 1 },
+    ],
     illustration: { draw: drawCountertopUnit, top: 'chargrill', knobCount: 3 },
     description:
       'Steel radiants turn dripping fat into smoke and flavour, with no lava rock to replace. The cast iron bars reverse from a fine mark for fish to a broad one for steak. Cooks about 120 burgers an hour.',
@@ -91,11 +98,12 @@ const griddles = [
     gasKw: 16,
     dutyHoursPerDay: 6,
     stock: 0,
-    options: floorGasOptions,
+    ...floorGasOptions,
     illustration: { draw: drawRange, top: 'chargrill', doorCount: 2, knobCount: 2 },
     description:
       'A two-zone chargrill on its own cupboard, level with a standard range. Sear on one side and rest on the other. Fat runs to a drawer that empties from the front.',
   },
+  gasGriddle,
   {
     sku: 'BRZ-GC75',
     title: 'Brazewell chrome electric griddle, 750 mm',
@@ -145,7 +153,7 @@ const salamanders = [
     weightKg: 39,
     gasKw: 8.5,
     stock: 2,
-    options: countertopGasOptions,
+    ...countertopGasOptions,
     illustration: { draw: drawSalamander, hasSides: true },
     description:
       'Two ceramic plaques give fierce, even top heat for chops, gratins and trays of bacon. Each half has its own control. A branding plate and wall brackets are included.',

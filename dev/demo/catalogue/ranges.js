@@ -1,14 +1,9 @@
 import { drawCountertopUnit, drawRange, drawSuite } from '../illustrations/ranges.js';
-import {
-  countertopGasOptions,
-  createSiteOptions,
-  createSupplyOption,
-  floorGasOptions,
-  rangeBase,
-} from '../options/commonOptions.js';
+import { createSiteOptions, createSupplyOption, rangeBase } from '../options/commonOptions.js';
 import { electricSuiteOptions } from '../options/electricSuiteOptions.js';
 import { modularSuiteOptions } from '../options/modularSuiteOptions.js';
-import { gasRangeOptions } from '../options/rangeOptions.js';
+import { countertopGasOptions, floorGasOptions, gasRangeOptions } from '../options/gasOptions.js';
+import { gasFittings } from './consumables.js';
 
 const burnerModule = { w: 800, top: 'burners', hasWindow: true };
 const inductionModule = { w: 800, top: 'induction', hasWindow: true };
@@ -78,7 +73,7 @@ const gasRanges = [
     weightKg: 128,
     gasKw: 42,
     stock: 40,
-    options: gasRangeOptions,
+    ...gasRangeOptions,
     illustration: { draw: drawRange, top: 'burners', doorCount: 2, knobCount: 7 },
     description:
       'The range that most restaurant kitchens are built around. Six 5.8 kW brass burners turn down to a true simmer, over a 2/1 GN oven with side-hinged doors that keep the aisle clear. Every burner has a flame failure device, and the cast iron pan supports fit in a dishwasher. It must be connected by a Gas Safe registered engineer.',
@@ -91,7 +86,7 @@ const gasRanges = [
     weightKg: 94,
     gasKw: 29,
     stock: 14,
-    options: gasRangeOptions,
+    ...gasRangeOptions,
     illustration: { draw: drawRange, top: 'burners', knobCount: 5 },
     description:
       'The same burners and castings as the six-burner, in a 610 mm gap. The 1/1 GN oven has a drop-down door strong enough to rest a full roasting tin on. A good fit for pubs and cafés serving up to 60 covers.',
@@ -104,7 +99,7 @@ const gasRanges = [
     weightKg: 176,
     gasKw: 19,
     stock: 3,
-    options: floorGasOptions,
+    ...floorGasOptions,
     illustration: { draw: drawRange, top: 'solid', doorCount: 2, knobCount: 2 },
     description:
       'A cast iron bullseye top that runs from 450°C at the centre to 200°C at the edge, so you control a dozen pans by sliding them. Lift out the rings for a direct flame. The oven below takes 2/1 GN trays.',
@@ -118,7 +113,7 @@ const gasRanges = [
     gasKw: 35,
     powerKw: 2.9,
     stock: 6,
-    options: floorGasOptions,
+    ...floorGasOptions,
     illustration: { draw: drawRange, top: 'burners', hasWindow: true, knobCount: 8, knobColor: '#2D3037' },
     description:
       'Gas on top for speed, with an electric fan oven below for even pastry. The oven runs from a 13 A socket and has a lit, double-glazed door and four shelf positions.',
@@ -158,8 +153,11 @@ const electricRanges = [
     sizeMm: [900, 750, 900],
     weightKg: 108,
     powerKw: 15.6,
-    stock: 9,
     options: [createSupplyOption(), rangeBase, ...createSiteOptions(24_000)],
+    variants: [
+      { sku: 'VOL-ER6001', choiceIds: ['single-phase'], priceExVatPence: 289_000, stock: 2 },
+      { sku: 'VOL-ER6003', choiceIds: ['three-phase'], priceExVatPence: 274_000, stock: 9 },
+    ],
     illustration: { draw: drawRange, top: 'hotplates', doorCount: 2, knobCount: 7 },
     description:
       'Sealed cast iron hotplates that work with any flat pan and shrug off boil-overs. Simple six-position switches make it a favourite in schools, care homes and village halls.',
@@ -211,9 +209,12 @@ const hobs = [
     sizeMm: [600, 620, 270],
     weightKg: 34,
     gasKw: 18,
-    stock: 8,
-    options: countertopGasOptions,
+    ...countertopGasOptions,
     guide: 'gasRange',
+    variants: [
+      { sku: 'ASH-BT4-N', choiceIds: ['natural'], priceExVatPence: 94_500, stock: 3 },
+      { sku: 'ASH-BT4-P', choiceIds: ['lpg'], priceExVatPence: 99_500, stock: 0 },
+    ],
     illustration: { draw: drawCountertopUnit, top: 'burners', knobCount: 4 },
     description:
       'Four 4.5 kW burners for a bench or a refrigerated base. It needs no electricity, so the LPG version suits food trucks and marquees. The spill tray lifts out for cleaning.',
@@ -243,5 +244,6 @@ export const ranges = {
       products: electricRanges,
     },
     { id: 'hobs', name: 'Hobs', guide: 'electricHob', dutyHoursPerDay: 2, products: hobs },
+    { id: 'gas-fittings', name: 'Gas hoses', products: gasFittings },
   ],
 };

@@ -90,6 +90,7 @@ const hotCupboards = [
     powerKw: 2.5,
     stock: 0,
     options: cupboardOptions,
+    backorderDays: 10,
     illustration: { draw: drawHotCupboard, top: 'foodWells' },
     description:
       'Sized for a care home dining room or a small lift. The wells and the cupboard have separate thermostats, and corner bumpers protect the door frames.',
@@ -186,6 +187,7 @@ const chilledDisplays = [
     powerKw: 0.26,
     stock: 18,
     options: createSiteOptions(),
+    additionalCategoryIds: ['upright-fridges'],
     illustration: { draw: drawBottleCooler, doorCount: 1 },
     description:
       'Holds 430 cans behind a self-closing door, on a fifth of the electricity of an open multideck. Full-height lighting shows every shelf. Climate class 4.',

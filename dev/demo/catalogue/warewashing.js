@@ -7,6 +7,7 @@ import {
 } from '../illustrations/warewashers.js';
 import { createSupplyOption } from '../options/commonOptions.js';
 import { dishwasherOptions, washerOptions } from '../options/washerOptions.js';
+import { chemicals } from './consumables.js';
 
 const dishwashers = [
   {
@@ -166,6 +167,7 @@ const waterTreatment = [
     sizeMm: [145, 145, 480],
     weightKg: 5,
     stock: 37,
+    additionalCategoryIds: ['water-boilers'],
     illustration: { draw: drawWaterVessel, color: WHITE },
     description:
       'Removes scale and chlorine from the feed to an espresso machine, water boiler or combi oven. The cartridge treats about 4,000 litres and twists out without turning off the water.',
@@ -199,5 +201,6 @@ export const warewashing = {
       products: passThrough,
     },
     { id: 'water-treatment', name: 'Water treatment', products: waterTreatment },
+    { id: 'chemicals', name: 'Chemicals & salt', warrantyMonths: null, products: chemicals },
   ],
 };

@@ -13,6 +13,8 @@ function listSpecifications({
   sku,
   partNumber,
   barcodes,
+  variants,
+  specifications = [],
   dimensionsMm,
   weightKg,
   powerKw,
@@ -21,8 +23,10 @@ function listSpecifications({
 }) {
   return [
     ['Product code', sku],
-    ['Part number', partNumber],
-    ['Barcode', barcodes.join(', ')],
+    variants && ['Models', variants.map((variant) => variant.sku).join(', ')],
+    partNumber && ['Part number', partNumber],
+    barcodes && ['Barcode', barcodes.join(', ')],
+    ...specifications.map(({ name, value }) => [name, value]),
     dimensionsMm && ['Dimensions', formatDimensions(dimensionsMm)],
     ['Weight', `${weightKg} kg`],
     powerKw && ['Electrical load', `${powerKw} kW`],

@@ -42,7 +42,7 @@ export const combiOptions = assignSteps({
       isRequired: false,
       helpText: 'The warranty does not cover limescale damage.',
       choices: [
-        { id: 'cartridge', label: 'Cartridge filter', priceDeltaPence: 18_500 },
+        { id: 'cartridge', label: 'Cartridge filter', productSku: 'AQL-WF60' },
         {
           id: 'reverse-osmosis',
           label: 'Reverse osmosis unit',
@@ -84,7 +84,7 @@ export const combiOptions = assignSteps({
       name: 'Accessories',
       kind: 'addon',
       choices: [
-        { id: 'core-probe', label: 'Four-point core probe', priceDeltaPence: 21_000 },
+        { id: 'core-probe', label: 'Four-point core probe', productSku: 'CAL-SP-CP4' },
         {
           id: 'hood',
           label: 'Condensing hood',
@@ -107,7 +107,14 @@ export const combiOptions = assignSteps({
           requiresAnyOf: ['stand'],
           constraintMessage: 'The castors fit the stand, not the oven.',
         },
-        { id: 'tray-pack', label: 'Six 1/1 GN trays and grids', priceDeltaPence: 14_500 },
+        { id: 'tray-pack', label: 'Six 1/1 GN pans, 65 mm deep', productSku: 'STM-GN11-65', productQty: 6 },
+        {
+          id: 'tablets',
+          label: 'Cleaning tablets, tub of 100',
+          productSku: 'CAL-CT100',
+          requiresAnyOf: ['auto-wash', 'auto-descale'],
+          constraintMessage: 'The tablets are for the automatic wash.',
+        },
       ],
     },
   ],

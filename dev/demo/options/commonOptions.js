@@ -1,4 +1,4 @@
-/** Option sets that many products share. A choice's `illustration` overrides parameters of the product's illustration. */
+/** Options that many products share. A choice's `illustration` overrides parameters of the product's illustration. */
 
 export const gasType = {
   id: 'gas',
@@ -6,13 +6,20 @@ export const gasType = {
   kind: 'select',
   helpText: 'A kitchen with a gas meter uses natural gas. One that runs from bottles or a tank uses LPG.',
   choices: [
-    { id: 'natural', label: 'Natural gas', description: 'G20 mains gas at 20 mbar.', skuSuffix: '-N' },
+    {
+      id: 'natural',
+      label: 'Natural gas',
+      description: 'G20 mains gas at 20 mbar.',
+      skuSuffix: '-N',
+      gasType: 'natural',
+    },
     {
       id: 'lpg',
       label: 'LPG',
       description: 'G31 propane at 37 mbar, which is not for use in basements.',
       priceDeltaPence: 6000,
       skuSuffix: '-P',
+      gasType: 'lpg',
     },
   ],
 };
@@ -22,12 +29,14 @@ export const plugSupply = {
   label: '13 A plug',
   description: 'An ordinary socket, good for about 3 kW.',
   skuSuffix: '-13A',
+  electricalSupply: 'plug',
 };
 export const singlePhaseSupply = {
   id: 'single-phase',
   label: '230 V single phase',
   description: 'Hard-wired to its own isolator.',
   skuSuffix: '-1PH',
+  electricalSupply: 'singlePhase',
 };
 export const threePhaseSupply = {
   id: 'three-phase',
@@ -35,6 +44,7 @@ export const threePhaseSupply = {
   description: 'Hard-wired, for the heaviest loads.',
   priceDeltaPence: 9500,
   skuSuffix: '-3PH',
+  electricalSupply: 'threePhase',
 };
 
 export function createSupplyOption(choices = [singlePhaseSupply, threePhaseSupply]) {
@@ -58,13 +68,9 @@ export const rangeBase = {
   ],
 };
 
-export const gasHose = { id: 'gas-hose', label: 'Gas hose with restraint, 1.25 m', priceDeltaPence: 4500 };
-
 export function createExtrasOption(choices) {
   return { id: 'extras', name: 'Extras', kind: 'addon', choices };
 }
-
-export const countertopGasOptions = [gasType, createExtrasOption([gasHose])];
 
 export const doorHinge = {
   id: 'hinge',
@@ -101,8 +107,8 @@ export function createWarrantyOption(priceDeltaPence) {
     name: 'Warranty',
     kind: 'select',
     choices: [
-      { id: 'two-years', label: '2 years, parts and labour', isDefault: true },
-      { id: 'three-years', label: '3 years, parts and labour', priceDeltaPence },
+      { id: 'two-years', label: '2 years, parts and labour', warrantyMonths: 24, isDefault: true },
+      { id: 'three-years', label: '3 years, parts and labour', warrantyMonths: 36, priceDeltaPence },
     ],
   };
 }
@@ -153,13 +159,6 @@ export function createSiteOptions(installationPence) {
     { id: 'removal', name: 'Recycling', kind: 'addon', choices: [removal] },
   ];
 }
-
-export const floorGasOptions = [
-  gasType,
-  rangeBase,
-  createExtrasOption([gasHose]),
-  ...createSiteOptions(32_500),
-];
 
 /** Flattens `{ stepTitle: options }` into options that carry their configurator step. */
 export function assignSteps(optionsByStepTitle) {

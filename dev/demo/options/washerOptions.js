@@ -27,7 +27,7 @@ const softener = {
   helpText: 'The warranty does not cover limescale damage.',
   choices: [
     { id: 'no-softener', label: 'No softener', isDefault: true },
-    { id: 'external-softener', label: 'External softener, 12 litre', priceDeltaPence: 9500 },
+    { id: 'external-softener', label: 'External softener, 12 litre', productSku: 'AQL-WS12' },
     {
       id: 'integral-softener',
       label: 'Integral softener',
@@ -79,7 +79,8 @@ export const dishwasherOptions = [
         constraintMessage: 'Heat recovery fills from the cold main, so it needs the fast boiler.',
       },
       { id: 'rack-set', label: 'Two extra plate racks', priceDeltaPence: 4200 },
-      { id: 'chemical-pack', label: 'Detergent and rinse aid, 5 litres each', priceDeltaPence: 3600 },
+      { id: 'detergent', label: 'Detergent, 5 litres', productSku: 'AQL-DT5' },
+      { id: 'rinse-aid', label: 'Rinse aid, 5 litres', productSku: 'AQL-RA5' },
     ],
   },
   ...createSiteOptions(22_500),

@@ -2,6 +2,8 @@ import { seedDemoShop } from '../../../dev/demo/seedDemoShop.js';
 import { normalizeBarcode } from '../../../domain/catalogue/barcodes.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
 import { createExplainer } from '../../../domain/catalogue/options/createExplainer.js';
+import { formatStockStatus, getItemStockStatus } from '../../../domain/catalogue/options/stockStatus.js';
+import { selectVariant } from '../../../domain/catalogue/options/model/variants.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
 import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
 import { readSuccessBody } from '../../support/apiClient.js';
@@ -25,7 +27,7 @@ beforeAll(async () => {
   // The template database has the test logins, and seedDemoShop skips a database with accounts.
   await shop.context.pool.query('TRUNCATE users CASCADE');
   await seedDemoShop(shop.context);
-  const { rows } = await shop.context.pool.query('SELECT id FROM products');
+  const { rows } = await shop.context.pool.query('SELECT id FROM products WHERE family_id IS NULL');
   for (const { id } of rows) products.push(await getBody(`/products/${id}`));
 }, SEED_TIMEOUT_MS);
 
@@ -47,10 +49,13 @@ test('gives every item its own description and image, and every spare a model th
 });
 
 test('has valid EAN-13, UPC-A and Code 128 barcodes', async () => {
-  const barcodes = products.flatMap((product) => product.barcodes);
+  const shelfItems = products.flatMap((product) =>
+    product.variants.length > 0 ? product.variants : product,
+  );
+  const barcodes = shelfItems.flatMap((item) => item.barcodes);
   const gtins = barcodes.filter((barcode) => /^\d+$/.test(barcode));
 
-  expect(listSkus((product) => product.barcodes.length === 0)).toEqual([]);
+  expect(shelfItems.filter((item) => item.barcodes.length === 0)).toEqual([]);
   expect(gtins.filter((gtin) => !hasValidCheckDigit(gtin))).toEqual([]);
   expect(new Set(gtins.map((gtin) => gtin.length))).toEqual(new Set([12, 13]));
   expect(gtins.filter((gtin) => gtin.length === 13 && !gtin.startsWith('2'))).toEqual([]);
@@ -99,6 +104,28 @@ test.each([
 
   expect(calculateAvailability(product, selections).unavailableChoiceIds).toContain(disabledChoiceId);
   expect(createExplainer(product, selections)(disabledChoiceId).blockingChoiceIds).toEqual([choiceId]);
+});
+
+test('has a family with every stock state and a missing combination, and a hose that many share', () => {
+  const griddle = findProduct('BRZ-GG');
+  const describeStock = ({ id }) =>
+    formatStockStatus(getItemStockStatus(griddle, selectVariant(griddle, id), 2));
+  const linksHose = ({ options }) =>
+    options.some(({ choices }) => choices[0]?.linkedProduct?.sku === 'STM-GH125');
+
+  expect(new Set(griddle.variants.map(describeStock))).toEqual(
+    new Set(['In stock', 'Only 1 left', 'Back-order, 7 working days', 'Collection only']),
+  );
+  expect(calculateAvailability(griddle, [{ optionId: 'gas', choiceId: 'lpg' }]).unavailableChoiceIds).toEqual(
+    new Set(['width-1200']),
+  );
+  expect(listSkus(linksHose)).toHaveLength(10);
+});
+
+test('has the sales that its offers announce', () => {
+  expect(listSkus((product) => product.regularPriceExVatPence > product.priceExVatPence)).toEqual(
+    expect.arrayContaining(['TOR-E2', 'ISB-UR140', 'CAL-C101G']),
+  );
 });
 
 test('has four current offers with images', async () => {

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { listProducts } from '../../../dev/demo/listProducts.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
 import { planSwitch } from '../../../domain/catalogue/options/planSwitch.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
@@ -9,10 +8,31 @@ import {
   listChoices,
   selectChoice,
 } from '../../../domain/catalogue/options/model/selections.js';
+import { calculateSizeRanges, formatSizeRanges } from '../../../domain/catalogue/options/sizeRanges.js';
+import { addDefaultSelections } from '../../../domain/catalogue/options/addDefaultSelections.js';
+import { listDemoProductsWithChoices } from '../../support/optionDemoProducts.js';
+import { selectChoices } from '../../support/optionProducts.js';
 
-const products = listProducts(new Date())
-  .filter((product) => listChoices(product).length > 0)
-  .map((product) => ({ ...product, images: [] }));
+const products = listDemoProductsWithChoices();
+const findProduct = (sku) => products.find((product) => product.sku === sku);
+
+test('a switch to the pot-filler tap adds the cold feed that it needs', () => {
+  const suite = findProduct('ASH-S900');
+  const choiceIds = ['wall', 'natural', 'plug', 'no-water', 'four-burner', 'gas-griddle', 'castors'];
+  const plan = planSwitch(suite, addDefaultSelections(suite, selectChoices(suite, ...choiceIds)), 'tap');
+  expect([plan.priceDifferencePence, resolveSelections(suite, plan.selections).problems]).toEqual([
+    14_000,
+    [],
+  ]);
+});
+
+test('a made-to-measure table has a range of sizes', () => {
+  expect(formatSizeRanges(calculateSizeRanges(findProduct('STM-MTM')))).toEqual({
+    w: '600–2400',
+    d: '500–900',
+    h: '750–1000',
+  });
+});
 
 test.each(products)('taps and switches on $sku never reach a conflict or the step budget', (product) => {
   const tapsArbitrary = fc.array(fc.constantFrom(...listChoices(product)), { minLength: 20, maxLength: 40 });
