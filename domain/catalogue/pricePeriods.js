@@ -1,4 +1,4 @@
-import { toUkTime } from '../platform/ukTime.js';
+import { addDays } from '../shop/calendar.js';
 import { assembleProduct } from './assembleProduct.js';
 import { preferCurrentVariants } from './options/model/variantMatching.js';
 import { calculateLowestPrice } from './options/priceRange.js';
@@ -6,10 +6,6 @@ import { calculateLowestPrice } from './options/priceRange.js';
 // Sorts before every date that a sale can name.
 const EARLIEST_DATE = '0000-00-00';
 const LATEST_DATE = '9999-12-31';
-
-function addDays(date, days) {
-  return toUkTime(date).plus({ days }).toISODate();
-}
 
 /** Returns the ascending dates on which a sale of the product, a variant or a linked product starts or is over. */
 function listPriceChangeDates(source) {

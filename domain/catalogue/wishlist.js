@@ -1,16 +1,21 @@
 import { buildLine } from './basketPricing.js';
+import { getInitialSelections } from './options/addDefaultSelections.js';
+import { areDefaultSelections } from './options/model/selections.js';
+import { selectVariant } from './options/model/variants.js';
 import { resolveSavedSelections } from './options/savedSelections.js';
-import { areDefaultSelections, getDefaultSelections } from './options/model/selections.js';
+import { getSaleFields } from './options/stockStatus.js';
 
 export const MAX_WISHLIST_ITEMS = 200;
 
 /**
- * Prices a wishlist entry against today's `product`. An entry without `selections` takes the defaults.
- * Its `line` can go in the basket when `problems` is empty.
+ * Prices a wishlist entry against today's `product`. An entry without `selections` takes the defaults, and its
+ * `productId` may name a variant. Its `line` can go in the basket when `problems` is empty.
  */
-export function buildWishlistItem(product, { selections, configurationId = null, ...entry }) {
-  const item = resolveSavedSelections(product, selections ?? getDefaultSelections(product));
-  const { priceExVatPence, stock, collectionStock, isMadeToOrder, isDiscontinued } = product;
+export function buildWishlistItem(product, { selections, productId, configurationId = null, ...entry }) {
+  const item = resolveSavedSelections(
+    product,
+    selections ? selectVariant(product, productId, selections) : getInitialSelections(product, productId),
+  );
   return {
     ...entry,
     productId: product.id,
@@ -18,6 +23,6 @@ export function buildWishlistItem(product, { selections, configurationId = null,
     line: buildLine(product, item, { qty: 1, configurationId }),
     problems: item.problems,
     isCustomised: !areDefaultSelections(product, item.selections),
-    product: { priceExVatPence, stock, collectionStock, isMadeToOrder, isDiscontinued },
+    product: getSaleFields(product, item),
   };
 }

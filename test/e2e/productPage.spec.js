@@ -60,11 +60,11 @@ test('an indirect conflict is explained, and the switch previews and makes the c
   );
 
   await pressButton(page, 'Switch to this: Heat recovery');
-  await expect(page.getByRole('dialog')).toContainText(/You choose again.*Fast boiler.*\+£620\.00/);
+  await expect(page.getByRole('dialog')).toContainText(/Three phase.*Fast boiler.*\+£770\.00/);
   await pressButton(page, 'Make these changes');
   await expect(getAddon(page, 'Heat recovery')).toBeChecked();
-  await expect(getPicker(page, 'Electrical supply')).toHaveValue('');
-  await expectRunningTotal(page, '£2,620.00');
+  await expect(getPicker(page, 'Electrical supply')).toHaveValue('three-phase');
+  await expectRunningTotal(page, '£2,770.00');
 });
 
 test('an unmet requirement is named, blocks the basket and is met with one tap', async ({ page, shop }) => {

@@ -1,4 +1,5 @@
 import { getDefaultSelections } from './model/selections.js';
+import { selectVariant } from './model/variants.js';
 import { toChoiceIndexes } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { createStepBudget } from './solver/stepBudget.js';
@@ -15,4 +16,9 @@ export function addDefaultSelections(product, selections) {
       const extended = [...result, selection];
       return isSatisfiable(toChoiceIndexes(rules, extended), budget) ? extended : result;
     }, selections);
+}
+
+/** Returns the selections that `productId`, the id of `product` or of one of its variants, opens with. */
+export function getInitialSelections(product, productId) {
+  return addDefaultSelections(product, selectVariant(product, productId));
 }

@@ -23,17 +23,27 @@ function previewVariantChoice({ product, lineQty, currentPence }, entry, otherVa
   };
 }
 
-function previewOtherChoice({ product, lineQty, chosen }, { option, choice }) {
-  const getDelta = ({ linkedProduct, priceDeltaPence = 0 }) =>
-    product.priceExVatPence === null || linkedProduct?.priceExVatPence === null ? null : priceDeltaPence;
-  const replaced = chosen.find((entry) =>
-    option.kind === 'select' ? entry.option === option : entry.choice === choice,
-  );
+function getPriceDelta(product, { linkedProduct, priceDeltaPence = 0 }) {
+  return product.priceExVatPence === null || linkedProduct?.priceExVatPence === null ? null : priceDeltaPence;
+}
+
+/** A choice replaces the current one of its select. An add-on replaces only itself. */
+function getReplacementKey({ option, choice }) {
+  return option.kind === 'select' ? option : choice;
+}
+
+function previewOtherChoice({ product, lineQty, chosen, chosenByKey }, entry) {
+  const replaced = chosenByKey.get(getReplacementKey(entry));
+  const priceDeltaPence = getPriceDelta(product, entry.choice);
   const linkedItem =
-    choice.linkedProduct && listLinkedItems([{ choice }, ...chosen.filter((entry) => entry !== replaced)])[0];
+    entry.choice.linkedProduct &&
+    listLinkedItems([entry, ...chosen.filter((other) => other !== replaced)])[0];
   return {
-    priceDeltaPence: getDelta(choice),
-    priceDifferencePence: subtractPrices(getDelta(choice), replaced ? getDelta(replaced.choice) : 0),
+    priceDeltaPence,
+    priceDifferencePence: subtractPrices(
+      priceDeltaPence,
+      replaced ? getPriceDelta(product, replaced.choice) : 0,
+    ),
     stockStatus: linkedItem ? getShelfStatus(linkedItem, lineQty) : null,
   };
 }
@@ -50,6 +60,7 @@ export function createChoicePreviewer(product, selections, lineQty = 1) {
     product,
     lineQty,
     chosen,
+    chosenByKey: new Map(chosen.map((entry) => [getReplacementKey(entry), entry])),
     currentPence: getLowestPrice(listMatchingVariants(product, chosen)),
   };
   const variantsByOption = new Map(

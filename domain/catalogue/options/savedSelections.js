@@ -15,5 +15,5 @@ export function resolveSavedSelections(product, selections) {
   const item = resolveSelections(product, selections);
   return listBlockingProblems(item.problems).length === 0
     ? item
-    : { ...item, selections, unitExVatPence: null };
+    : { ...item, selections, unitExVatPence: null, regularUnitExVatPence: undefined };
 }

@@ -94,6 +94,23 @@ export function getItemStockStatus(product, selections, lineQty = 1) {
   return chosen.some(({ choice }) => choice.isDeliveryOnly) ? { ...status, depotQuantities: {} } : status;
 }
 
+/** Returns the input of `getSaleState` for one configured `item`, in place of that of its whole product. */
+export function getSaleFields(product, item) {
+  const { delivery, availableQty, backorderDays, depotQuantities } = getItemStockStatus(
+    product,
+    item.selections,
+  );
+  const isQuoteOnly = item.stockItems.some((stockItem) => stockItem.product.priceExVatPence === null);
+  return {
+    priceExVatPence: isQuoteOnly ? null : (item.variant ?? product).priceExVatPence,
+    stock: availableQty ?? 0,
+    collectionStock: Math.max(0, ...Object.values(depotQuantities)),
+    backorderDays,
+    isMadeToOrder: delivery === 'madeToOrder',
+    isDiscontinued: item.isDiscontinued,
+  };
+}
+
 /** Returns a few words for a status: for delivery, or for collection from `depotId`. */
 export function formatStockStatus({ delivery, availableQty, backorderDays, depotQuantities }, depotId) {
   const hasDepot = Object.keys(depotQuantities).length > 0;

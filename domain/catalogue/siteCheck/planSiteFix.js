@@ -1,15 +1,17 @@
 import { formatCustomValue, stepNumber } from '../options/model/customisations.js';
 import {
+  isOptionRequired,
   listChoices,
   listSelectedChoices,
   removeSelection,
   setCustomValue,
 } from '../options/model/selections.js';
+import { getSupplyRank } from '../options/model/supplies.js';
 import { isVariantOption } from '../options/model/variantMatching.js';
 import { calculatePriceDifference, planSwitch } from '../options/planSwitch.js';
 import { resolveSelections } from '../options/resolveSelections.js';
-import { calculateSpecification, getPendingDimensions, mapAxes } from '../options/specification.js';
-import { checkSite } from './listSiteMismatches.js';
+import { calculateSpecification } from '../options/specification.js';
+import { checkConfiguration } from './checkConfiguration.js';
 
 const MAX_PLANNED_SWITCHES = 40;
 
@@ -20,15 +22,6 @@ const CAUSES = {
   doorWidth: { field: 'widthDeltaMm', axes: ['w', 'd'], limitField: 'doorWidthMm' },
   wallLength: { field: 'widthDeltaMm', axes: ['w'], limitField: 'wallLengthMm' },
 };
-
-/** Like `checkSite`, for an item that is being configured. A size that has yet to be entered claims nothing. */
-export function checkConfiguration(product, selections, site) {
-  const validSelections = resolveSelections(product, selections).selections;
-  const specification = calculateSpecification(product, validSelections);
-  const pendingDimensions = getPendingDimensions(product, validSelections);
-  const dimensionsMm = mapAxes((axis) => (pendingDimensions[axis] ? null : specification.dimensionsMm[axis]));
-  return checkSite({ ...specification, dimensionsMm }, site);
-}
 
 function planEdit({ product, selections }, nextSelections, { label, ...requestedChange }) {
   const priceDifferencePence = calculatePriceDifference(product, selections, nextSelections);
@@ -51,7 +44,10 @@ function listSwitches({ product, selections, chosen, cause }) {
 
 function listRemovals(request) {
   return request.chosen
-    .filter(({ choice }) => choice[request.cause.field])
+    .filter(
+      ({ option, choice }) =>
+        choice[request.cause.field] && !(option.kind === 'select' && isOptionRequired(option)),
+    )
     .map(({ option, choice }) => {
       const remaining = removeSelection(request.selections, { optionId: option.id, choiceId: choice.id });
       return planEdit(request, remaining, {
@@ -78,31 +74,43 @@ function listReductions(request) {
   });
 }
 
-/** A fix ends the mismatch, starts no other, and leaves the customer nothing new to decide. */
-function isFix({ product, selections, site, kind }, plan) {
-  const listFailedKinds = (list) =>
-    checkConfiguration(product, list, site).flatMap((result) => (result.isMet ? [] : result.kind));
-  const listProblems = (list) => resolveSelections(product, list).problems.map(({ message }) => message);
-  const [failedKinds, problems] = [listFailedKinds(selections), listProblems(selections)];
+function listFailedKinds({ product, site }, selections) {
+  return checkConfiguration(product, selections, site).flatMap(({ kind, isMet }) => (isMet ? [] : kind));
+}
+
+/** A plan that empties an option may have only made the answer unknown. */
+function isKnownToSuit({ product, site }, { selections }, kind) {
+  return checkConfiguration(product, selections, site).some((result) => result.kind === kind);
+}
+
+function comparePlans(left, right) {
+  const getRank = ({ requestedChange }) => getSupplyRank(requestedChange.to?.electricalSupply);
   return (
-    listFailedKinds(plan.selections).every((other) => other !== kind && failedKinds.includes(other)) &&
-    listProblems(plan.selections).every((message) => problems.includes(message))
+    left.problemCount - right.problemCount ||
+    left.changes.length - right.changes.length ||
+    getRank(right) - getRank(left) ||
+    Math.abs(left.priceDifferencePence) - Math.abs(right.priceDifferencePence)
   );
 }
 
 /**
- * Plans the one switch, removal or smaller size that ends the mismatch of `kind` with `site`. Returns the result of
- * `planSwitch` with a `label` for its button, or null. It prefers the fewest changes, then the nearest price.
+ * Plans the one switch, removal or smaller size that ends the mismatch of `kind` with `site` and starts no other.
+ * It prefers the least left to decide, then the fewest changes, the best supply and the nearest price.
+ * Returns the result of `planSwitch` with a `label` for its button and `isComplete`, which is false while the item
+ * has choices left to make; or null.
  */
 export function planSiteFix(product, selections, site, kind) {
   const chosen = listSelectedChoices(product, selections);
-  const request = { product, selections, site, kind, chosen, cause: CAUSES[kind] };
-  const [plan = null] = [...listSwitches(request), ...listRemovals(request), ...listReductions(request)]
-    .filter((candidate) => isFix(request, candidate))
-    .sort(
-      (left, right) =>
-        left.changes.length - right.changes.length ||
-        Math.abs(left.priceDifferencePence) - Math.abs(right.priceDifferencePence),
-    );
-  return plan;
+  const request = { product, selections, site, chosen, cause: CAUSES[kind] };
+  const toleratedKinds = listFailedKinds(request, selections).filter((other) => other !== kind);
+  const [best] = [...listSwitches(request), ...listRemovals(request), ...listReductions(request)]
+    .filter((plan) =>
+      listFailedKinds(request, plan.selections).every((other) => toleratedKinds.includes(other)),
+    )
+    .map((plan) => ({ ...plan, problemCount: resolveSelections(product, plan.selections).problems.length }))
+    .filter((plan) => plan.problemCount === 0 || isKnownToSuit(request, plan, kind))
+    .sort(comparePlans);
+  if (!best) return null;
+  const { problemCount, ...plan } = best;
+  return { ...plan, isComplete: problemCount === 0 };
 }

@@ -1,40 +1,47 @@
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { getInitialSelections } from '@hobandhatch/domain/catalogue/options/addDefaultSelections.js';
 import { findProduct } from '../products/queries.js';
 import { openConfiguration } from '../configurations/openConfiguration.js';
 import { idSchema } from '../../platform/http/schemas.js';
+import { sendErrorPage } from '../../platform/pages/sendPage.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appLinks.js';
 import { sendItemPage, sendUnavailablePage } from './sharePages.js';
 
 const APP_LINKS_CACHE_CONTROL = 'public, max-age=3600';
 
+/** Any path under `prefix` gets a page, because a link may arrive truncated or extended. */
+function createLinkRoute(prefix, sendLinkPage) {
+  return {
+    method: 'get',
+    path: `/${prefix}{/*segments}`,
+    access: 'public',
+    sendError: sendErrorPage,
+    handle: (context, { params: { segments = [''] }, response }) =>
+      sendLinkPage(context, response, segments[0]),
+  };
+}
+
+async function sendProductPage({ pool, clock, config }, response, reference) {
+  const { data: productId } = idSchema.safeParse(reference);
+  const product = productId && (await findProduct(pool, productId, clock.now()));
+  if (!product) return sendUnavailablePage(response);
+  const selections = getInitialSelections(product, productId);
+  sendItemPage(config, response, { path: `p/${productId}`, product, selections });
+}
+
+async function sendConfigurationPage(context, response, shareCode) {
+  const opened = await openConfiguration(context, shareCode);
+  if (!opened) return sendUnavailablePage(response);
+  sendItemPage(context.config, response, {
+    path: `c/${shareCode}`,
+    product: opened.product,
+    selections: opened.configuration.selections,
+    fitterSheetPath: `/configurations/${shareCode}/fitter-sheet`,
+  });
+}
+
 export const sharingRoutes = [
-  {
-    method: 'get',
-    // The router responds to a malformed `…Id` parameter with JSON, and a truncated link needs a page.
-    path: '/p/:productReference',
-    access: 'public',
-    async handle({ pool, config }, { params, response }) {
-      const { data: productId } = idSchema.safeParse(params.productReference);
-      const product = productId && (await findProduct(pool, productId));
-      if (!product) return sendUnavailablePage(response);
-      sendItemPage(config, response, {
-        path: `p/${productId}`,
-        product,
-        selections: getDefaultSelections(product),
-      });
-    },
-  },
-  {
-    method: 'get',
-    path: '/c/:shareCode',
-    access: 'public',
-    async handle({ pool, config }, { params, response }) {
-      const opened = await openConfiguration(pool, params.shareCode);
-      if (!opened) return sendUnavailablePage(response);
-      const { shareCode, selections } = opened.configuration;
-      sendItemPage(config, response, { path: `c/${shareCode}`, product: opened.product, selections });
-    },
-  },
+  createLinkRoute('p', sendProductPage),
+  createLinkRoute('c', sendConfigurationPage),
   {
     method: 'get',
     path: '/.well-known/apple-app-site-association',

@@ -1,54 +1,92 @@
-import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import {
   listBlockingProblems,
   resolveSavedSelections,
 } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { listSelectionLines } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
+import { getPendingDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
+import { listSpecificationRows } from '@hobandhatch/domain/catalogue/options/specificationRows.js';
+import { addVat, formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { sendPage } from '../../platform/pages/sendPage.js';
+import { renderSvg } from './renderSvg.js';
 
-function renderPrice({ isDiscontinued, vatRate }, { unitExVatPence, problems }) {
-  if (isDiscontinued) return html`<p class="notice">This item has been discontinued.</p>`;
+function renderPrice({ vatRate, minPriceExVatPence }, { unitExVatPence, regularUnitExVatPence, problems }) {
   const messages = listBlockingProblems(problems).map(({ message }) => message);
   if (messages.length > 0) {
     return html`<p class="notice danger">${messages.join(' ')} Open the app to choose again.</p>`;
   }
   if (unitExVatPence === null) return html`<p class="price">Price on request</p>`;
-  const note = problems.length > 0 ? 'Options still to choose' : 'Today’s price';
-  return html`<p class="price">${formatPence(unitExVatPence)} <small>ex VAT</small></p>
-    <p class="secondary">${formatPence(addVat(unitExVatPence, vatRate))} inc VAT · ${note}</p>`;
+  const isComplete = problems.length === 0;
+  const pricePence = isComplete ? unitExVatPence : Math.max(unitExVatPence, minPriceExVatPence);
+  const priceNote = regularUnitExVatPence
+    ? `On sale, usually ${formatPence(regularUnitExVatPence)} ex VAT`
+    : 'Today’s price';
+  return html`<p class="price">
+      ${!isComplete && html`<small>From </small>`}${formatPence(pricePence)} <small>ex VAT</small>
+    </p>
+    <p class="secondary">
+      ${`${formatPence(addVat(pricePence, vatRate))} inc VAT · ${isComplete ? priceNote : 'Options still to choose'}`}
+    </p>`;
 }
 
-function renderSelections(selections) {
-  if (selections.length === 0) return null;
-  return html`<dl>
-    ${groupSelectionLabels(selections).map(
-      ({ optionName, labels }) =>
-        html`<div>
-          <dt>${optionName}</dt>
-          <dd>${labels}</dd>
-        </div>`,
-    )}
-  </dl>`;
+function renderRows(heading, rows) {
+  if (rows.length === 0) return null;
+  return html`<h2>${heading}</h2>
+    <dl>
+      ${rows.map(
+        ({ name, value, note }) =>
+          html`<div>
+            <dt>${name}</dt>
+            <dd>${value}${note && html`<small>${note}</small>`}</dd>
+          </div>`,
+      )}
+    </dl>`;
+}
+
+function listChoiceRows({ selections, unitExVatPence }) {
+  return listSelectionLines(selections).map(({ optionName, label, priceDeltaPence }) => ({
+    name: optionName,
+    value: label,
+    note: priceDeltaPence !== 0 && unitExVatPence !== null && formatPenceDelta(priceDeltaPence),
+  }));
+}
+
+function listSizeAndLoadRows(product, { specification, selections }) {
+  const dimensionsMm = { ...specification.dimensionsMm, ...getPendingDimensions(product, selections) };
+  return listSpecificationRows({ ...specification, dimensionsMm });
+}
+
+function renderImage({ drawing, imageUrl }) {
+  if (drawing) return renderSvg(drawing);
+  return imageUrl && html`<img class="image" src=${imageUrl} alt="" />`;
+}
+
+export function sendUnavailablePage(
+  response,
+  message = 'Check that the link is complete, or ask the sender for a new one.',
+) {
+  sendPage(response.status(404), {
+    title: 'Item no longer available',
+    content: html`<p class="secondary">${message}</p>`,
+  });
 }
 
 /** Sends the page that the link at `path` shows on a device without the app. */
-export function sendItemPage({ publicUrl }, response, { path, product, selections }) {
+export function sendItemPage({ publicUrl }, response, { path, product, selections, fitterSheetPath }) {
   const item = resolveSavedSelections(product, selections);
+  if (item.isDiscontinued)
+    return sendUnavailablePage(response, `${item.title} (${item.sku}) has been discontinued.`);
+  const line = buildLine(product, item, { qty: 1 });
   const head = html`<link rel="stylesheet" href="/assets/share.css" />
     <meta name="robots" content="noindex" />
-    <meta property="og:title" content=${product.title} />
-    ${item.imageUrl && html`<meta property="og:image" content=${new URL(item.imageUrl, publicUrl).href} />`}`;
-  const content = html`<p class="secondary">${[product.brand, item.sku].filter(Boolean).join(' · ')}</p>
-    ${item.imageUrl && html`<img class="image" src=${item.imageUrl} alt="" />`} ${renderPrice(product, item)}
+    <meta property="og:title" content=${line.title} />
+    ${line.imageUrl && html`<meta property="og:image" content=${new URL(line.imageUrl, publicUrl).href} />`}`;
+  const content = html`<p class="secondary">${[product.brand, line.sku].filter(Boolean).join(' · ')}</p>
+    ${renderImage(line)} ${renderPrice(product, item)}
     <a class="button" href=${`hobandhatch://${path}`}>Open in the app</a>
-    ${renderSelections(item.selections)}`;
-  sendPage(response, { title: product.title, head, content });
-}
-
-export function sendUnavailablePage(response) {
-  sendPage(response.status(404), {
-    title: 'Item no longer available',
-    content: html`<p class="secondary">Check that the link is complete, or ask the sender for a new one.</p>`,
-  });
+    ${fitterSheetPath && html`<a class="document" href=${fitterSheetPath}>Fitter’s sheet (PDF)</a>`}
+    ${renderRows('Specification', listSizeAndLoadRows(product, line))}
+    ${renderRows('Choices', listChoiceRows(line))}`;
+  sendPage(response, { title: line.title, head, content });
 }

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
+import { sendFitterSheet } from '../fitterSheets/sendFitterSheet.js';
 import { selectionsSchema } from '../products/lineSchemas.js';
-import { addWishlistItem } from './addWishlistItem.js';
-import { listWishlistItems } from './listWishlistItems.js';
-import { deleteWishlistEntry } from './queries.js';
+import { addWishlistItem, removeWishlistItem, updateWishlistItem } from './changeWishlist.js';
+import { getWishlistItem, listWishlistItems } from './readWishlist.js';
 
 export const wishlistRoutes = [
   {
@@ -22,11 +21,26 @@ export const wishlistRoutes = [
     handle: (context, { user, body }) => addWishlistItem(context, user.id, body),
   },
   {
+    method: 'put',
+    path: '/wishlist/:id',
+    access: 'customer',
+    body: z.object({ selections: selectionsSchema.unwrap() }),
+    handle: (context, { user, params, body }) =>
+      updateWishlistItem(context, user.id, { ...body, id: params.id }),
+  },
+  {
     method: 'delete',
     path: '/wishlist/:id',
     access: 'customer',
-    async handle({ pool }, { user, params }) {
-      requireFound(await deleteWishlistEntry(pool, user.id, params.id), params);
+    handle: (context, { user, params }) => removeWishlistItem(context, user.id, params.id),
+  },
+  {
+    method: 'get',
+    path: '/wishlist/:id/fitter-sheet',
+    access: 'customer',
+    async handle(context, { user, params, response }) {
+      const { line, problems } = await getWishlistItem(context, user.id, params.id);
+      await sendFitterSheet(context, response, { line, problems, reference: 'Saved configuration' });
     },
   },
 ];

@@ -6,7 +6,7 @@ import { getRequest } from '../customerRequests/requestLifecycle.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 import { sendLineFitterSheet } from '../../catalogue/fitterSheets/sendFitterSheet.js';
-import { linesSchema } from '../../catalogue/products/lineSchemas.js';
+import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
 import { createQuote } from './createQuote.js';
 import { acceptQuote, declineQuote } from './decideQuote.js';
 import { expireQuotes } from './expireQuotes.js';
@@ -14,7 +14,7 @@ import { quoteType } from './quoteType.js';
 import { sendQuotePdf } from './sendQuotePdf.js';
 
 const quoteRequestSchema = z.object({
-  lines: linesSchema.min(1),
+  lines: createLinesSchema({ minCount: 1 }),
   postcode: createRuleSchema(quoteRules.postcode)
     .transform((text) => parsePostcode(text).formatted)
     .nullish(),

@@ -108,19 +108,25 @@ describe('links without the app', () => {
   test.each([
     [{}, '£1,000.00'],
     [{ priceExVatPence: null }, 'Price on request'],
-    [{ isDiscontinued: true }, 'discontinued'],
+    [{ isDiscontinued: true }, '<h1>Item no longer available</h1>'],
   ])('the page of a product with %j says %s', async (fields, expected) => {
     const { id } = await createProduct(shop, fields);
     expect((await shop.guest.get(`/p/${id}`)).text).toContain(expected);
   });
 
-  test.each(['/c/unknown', '/p/truncated', '/p/00000000-0000-4000-8000-000000000000'])(
-    '%s is no longer available',
-    async (path) => {
-      const { status, text } = await shop.guest.get(path);
-      expect([status, text]).toEqual([404, expect.stringContaining('<h1>Item no longer available</h1>')]);
-    },
-  );
+  test.each([
+    '/c/',
+    '/c',
+    '/c/a/b',
+    '/c/%00',
+    '/c/unknown',
+    '/p/',
+    '/p/truncated',
+    '/p/00000000-0000-4000-8000-000000000000',
+  ])('%s is no longer available', async (path) => {
+    const { status, text } = await shop.guest.get(path);
+    expect([status, text]).toEqual([404, expect.stringContaining('<h1>Item no longer available</h1>')]);
+  });
 
   test('the universal-link files name the configured apps', async () => {
     expect((await shop.guest.get('/.well-known/apple-app-site-association')).body.applinks.details).toEqual([

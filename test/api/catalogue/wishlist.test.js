@@ -80,3 +80,40 @@ test('a full wishlist refuses a new item and accepts one that it holds', async (
   expect((await postTag(0)).status).toBe(201);
   expect(await listItems()).toHaveLength(MAX_WISHLIST_ITEMS);
 });
+
+describe('editing an item', () => {
+  const EDITED_SELECTIONS = selectChoices(DISHWASHER, 'plug', 'standard');
+  const putItem = (id, selections) => customer.put(`/wishlist/${id}`, { selections });
+
+  test('keeps its id and position, and merges it with an equal item', async () => {
+    const { id } = await readSuccessBody(postItem(SELECTIONS));
+    shop.clock.advanceTime({ minutes: 1 });
+    const other = await readSuccessBody(postItem());
+    await readSuccessBody(postItem(EDITED_SELECTIONS));
+    await readSuccessBody(putItem(id, EDITED_SELECTIONS));
+    expect(await listItems()).toMatchObject([{ id: other.id }, { id, line: { unitExVatPence: 200_000 } }]);
+  });
+
+  test('is refused for invalid selections, and once the item has been removed', async () => {
+    const item = await readSuccessBody(postItem(SELECTIONS));
+    await putItem(item.id, selectChoices(DISHWASHER, 'plug', 'fast')).expect(422);
+    expect(await listItems()).toEqual([item]);
+    await customer.delete(`/wishlist/${item.id}`).expect(204);
+    await putItem(item.id, EDITED_SELECTIONS).expect(404);
+  });
+});
+
+test('an edited or removed item leaves no configuration behind, unless it was shared', async () => {
+  for (const value of ['A', 'B', 'C']) {
+    const { id } = await readSuccessBody(postItem([{ optionId: 'tag', value }]));
+    await customer.put(`/wishlist/${id}`, { selections: SELECTIONS }).expect(200);
+    if (value === 'B')
+      await customer.post('/configurations', { productId: product.id, selections: SELECTIONS }).expect(201);
+    await customer.delete(`/wishlist/${id}`).expect(204);
+  }
+  const { rows } = await shop.context.pool.query(
+    'SELECT selections FROM configurations WHERE product_id = $1',
+    [product.id],
+  );
+  expect(rows).toMatchObject([{ selections: SELECTIONS }]);
+});

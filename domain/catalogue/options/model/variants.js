@@ -1,4 +1,4 @@
-import { listChoices, selectChoice } from './selections.js';
+import { createChoiceSelection, listChoices } from './selections.js';
 
 export const MAX_PRODUCT_VARIANTS = 500;
 
@@ -32,11 +32,16 @@ export function inheritFields(product, variant) {
   return completeVariant;
 }
 
-/** Returns `selections` with the choices of the variant `variantId`, or unchanged when the id names none. */
+/**
+ * Returns `selections` with the choices of the variant `variantId`, or unchanged when the id names none.
+ * A choice that the customer made wins over the variant's, so that grouping products never changes a gas type.
+ */
 export function selectVariant(product, variantId, selections = []) {
   const variant = product.variants?.find(({ id }) => id === variantId);
   if (!variant) return selections;
-  return listChoices(product)
+  const impliedSelections = listChoices(product)
     .filter(({ choice }) => variant.choiceIds.includes(choice.id))
-    .reduce((result, { option, choice }) => selectChoice(result, option, choice), selections);
+    .filter(({ option }) => !selections.some(({ optionId }) => optionId === option.id))
+    .map(({ option, choice }) => createChoiceSelection(option, choice));
+  return [...impliedSelections, ...selections];
 }

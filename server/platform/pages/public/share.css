@@ -2,12 +2,16 @@ main p {
   margin: 0 0 12px;
 }
 
-.image {
+.image,
+.drawing {
   display: block;
   width: 100%;
-  aspect-ratio: 4 / 3;
   border-radius: 18px;
   background: var(--image-tile);
+}
+
+.image {
+  aspect-ratio: 4 / 3;
   object-fit: contain;
 }
 
@@ -26,6 +30,14 @@ main .price {
     15px Poppins,
     system-ui,
     sans-serif;
+}
+
+h2 {
+  margin: 20px 0 8px;
+}
+
+dl {
+  margin: 0;
 }
 
 dl div {
@@ -47,7 +59,20 @@ dd {
   overflow-wrap: anywhere;
 }
 
+dd small {
+  display: block;
+  color: var(--text-secondary);
+  font-weight: 400;
+}
+
 .button {
   width: 100%;
   margin-top: 8px;
+}
+
+.document {
+  display: block;
+  padding: 12px;
+  font-weight: 600;
+  text-align: center;
 }
