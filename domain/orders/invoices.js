@@ -2,7 +2,7 @@
  * A VAT breakdown is the `[{ vatRate, netPence, vatPence }]` of `calculateVatBreakdown`.
  * `invoices` is an order's invoice followed by its credit notes, and is empty before the order is invoiced.
  */
-import { addVat, calculateLineNet } from '../platform/money.js';
+import { calculateSubtotal } from '../platform/money.js';
 
 export const INVOICE_KIND_LABELS = { invoice: 'VAT invoice', creditNote: 'Credit note' };
 
@@ -14,14 +14,19 @@ export function sumGrossPence(vatBreakdown) {
   return vatBreakdown.reduce((sum, { netPence, vatPence }) => sum + netPence + vatPence, 0);
 }
 
-/** Returns `lines`, followed by any delivery charge as a line at the highest VAT rate. */
-export function listChargedLines({ lines, deliveryPence }) {
-  if (deliveryPence === 0) return lines;
-  const vatRate = Math.max(...lines.map((line) => line.vatRate));
-  return [
-    ...lines,
-    { lineId: 'delivery', title: 'Delivery', qty: 1, unitExVatPence: deliveryPence, vatRate },
-  ];
+/** Returns a line with `fields` for each rate of `vatBreakdown` whose net amount differs from that of `lines`. */
+export function listDifferenceLines(lines, vatBreakdown, fields) {
+  return vatBreakdown
+    .map(({ vatRate, netPence }) => {
+      const unitExVatPence = netPence - calculateSubtotal(lines.filter((line) => line.vatRate === vatRate));
+      return { ...fields, qty: 1, unitExVatPence, vatRate };
+    })
+    .filter((line) => line.unitExVatPence !== 0);
+}
+
+/** Returns `lines`, followed by the delivery charge as a line for each VAT rate at which it was charged. */
+export function listChargedLines({ lines, vatBreakdown }) {
+  return [...lines, ...listDifferenceLines(lines, vatBreakdown, { lineId: 'delivery', title: 'Delivery' })];
 }
 
 /** Returns the VAT breakdown of what is left of the invoice after its credit notes. */
@@ -37,23 +42,13 @@ export function calculateUncreditedBreakdown([invoice, ...creditNotes]) {
     .filter((rate) => sumGrossPence([rate]) > 0);
 }
 
-/** Returns the invoice's charged lines that are not fully credited, each with `remainingPence` including VAT. */
-export function listCreditableLines(invoices) {
-  const [invoice, ...creditNotes] = invoices;
-  if (!invoice) return [];
-  const uncreditedBreakdown = calculateUncreditedBreakdown(invoices);
-  const calculateRemainingPence = ({ lineId, qty, unitExVatPence, vatRate }) => {
-    const lineCredits = creditNotes
-      .filter(({ lines }) => lines[0].lineId === lineId)
-      .flatMap((creditNote) => creditNote.vatBreakdown);
-    return Math.min(
-      addVat(calculateLineNet({ unitExVatPence, qty }), vatRate) - sumGrossPence(lineCredits),
-      sumGrossPence(uncreditedBreakdown.filter((rate) => rate.vatRate === vatRate)),
-    );
-  };
-  return listChargedLines(invoice)
-    .map((line) => ({ ...line, remainingPence: calculateRemainingPence(line) }))
-    .filter((line) => line.remainingPence > 0);
+/** Returns what is left of the invoice after its credit notes, including VAT. */
+export function calculateUncreditedPence(invoices) {
+  return sumGrossPence(calculateUncreditedBreakdown(invoices));
+}
+
+export function calculateCreditedPence([, ...creditNotes]) {
+  return sumGrossPence(creditNotes.flatMap((creditNote) => creditNote.vatBreakdown));
 }
 
 /**

@@ -52,6 +52,29 @@ export function isAwaitingHandover(order) {
   return ORDER_TRANSITIONS[order.status].includes('cancelled');
 }
 
+function hasOrderDeparted({ status, isLost }) {
+  return ['dispatched', 'completed'].includes(status) || Boolean(isLost);
+}
+
+/** Staff may remove units from such an order, and change its delivery. */
+export function canAmendOrder(order) {
+  return isAwaitingHandover(order) && !isAwaitingOnlinePayment(order) && !isAwaitingLeaseDecision(order);
+}
+
+export function canTrackOrder(order) {
+  return order.fulfilment === 'delivery' && (canAmendOrder(order) || hasOrderDeparted(order));
+}
+
+/** A lost delivery becomes `cancelled` with `isLost`. It is the only cancellation after the goods have left. */
+export function canCloseAsLost(order) {
+  return order.status === 'dispatched';
+}
+
+/** The order has an invoice that is paid outside the shop. */
+export function canRecordPayment({ status, paymentMethod }) {
+  return Boolean(PAYMENT_METHODS[paymentMethod].isOnAccount) && !['pending', 'cancelled'].includes(status);
+}
+
 /** A customer may cancel until staff start on the order. */
 export function canCustomerCancelOrder(order) {
   return ['pending', 'paid'].includes(order.status) && !isAwaitingLeaseDecision(order);
@@ -71,7 +94,8 @@ export function canTransitionOrder(order, nextStatus) {
   return ORDER_TRANSITIONS[order.status].includes(nextStatus) && (guards[nextStatus] ?? true);
 }
 
-export function getOrderStatusLabel({ status, paymentMethod, fulfilment }) {
+export function getOrderStatusLabel({ status, paymentMethod, fulfilment, isLost }) {
+  if (status === 'cancelled' && isLost) return 'Lost in transit';
   if (status === 'completed') return fulfilment === 'collect' ? 'Collected' : 'Delivered';
   return STATUS_LABELS[status] ?? PAYMENT_METHODS[paymentMethod].pendingLabel;
 }

@@ -1,3 +1,4 @@
+import { findCompletionTime } from '../orders/orderLines.js';
 import { addDuration, formatDate, formatDateTime, toUkTime } from '../platform/ukTime.js';
 
 const RETURN_WINDOW_DAYS = 30;
@@ -49,8 +50,8 @@ export function isOrderEligibleForForms(order) {
  * `closesAt` is the last instant at which the form is accepted, or null while there is no deadline.
  */
 export function getFormWindow(kind, order, now) {
-  const completion = order.events.find((event) => event.status === 'completed');
-  const completedAt = completion && new Date(completion.createdAt);
+  const completionTime = findCompletionTime(order);
+  const completedAt = completionTime && new Date(completionTime);
   const formWindow = isOrderEligibleForForms(order)
     ? WINDOW_RULES[kind]({ status: order.status, completedAt, now })
     : { isOpen: false, message: 'Returns and claims are for confirmed orders.' };

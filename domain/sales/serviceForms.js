@@ -1,8 +1,8 @@
+import { getStockDemand } from '../catalogue/basketPricing.js';
 import { createTextRule } from '../platform/fieldRules.js';
 import { MAX_FREE_TEXT_LENGTH } from '../platform/limits.js';
 
 export const MAX_FORM_PHOTOS = 5;
-export const MAX_PHOTO_PIXELS = 60_000_000;
 /** Photos are scaled down to this long edge, at which a rating plate is still legible. */
 export const PHOTO_LONG_EDGE_PIXELS = 2400;
 
@@ -52,5 +52,11 @@ export function wasFormRejected({ events }) {
 export function calculateReturnableQty(line, forms) {
   return forms
     .filter((form) => form.kind === 'return' && form.lineId === line.lineId && !wasFormRejected(form))
-    .reduce((returnableQty, form) => returnableQty - form.qty, line.qty);
+    .reduce((returnableQty, form) => returnableQty - form.qty, line.remainingQty);
+}
+
+/** Returns how many more units of `form` staff may put back into stock. Only an accepted return has any. */
+export function calculateRestockableQty(form, restockedQty) {
+  const isAcceptedReturn = form.kind === 'return' && form.events.some(({ status }) => status === 'accepted');
+  return isAcceptedReturn && getStockDemand([form.line]).size > 0 ? form.qty - restockedQty : 0;
 }

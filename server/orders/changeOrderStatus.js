@@ -1,9 +1,14 @@
-import { canTransitionOrder, isAwaitingHandover, isInvoicingTransition } from '@hobandhatch/domain/orders/orderStatus.js';
-import { ApiError } from '../platform/http/ApiError.js';
-import { issueInvoice } from './invoices/issueInvoice.js';
-import { enqueueEmail } from '../platform/mail/jobs.js';
+import {
+  canCloseAsLost,
+  canTransitionOrder,
+  isAwaitingHandover,
+  isInvoicingTransition,
+} from '@hobandhatch/domain/orders/orderStatus.js';
 import { assertGoodsOnHand, deductStock, releaseStock } from '../catalogue/stock/reservations.js';
+import { ApiError } from '../platform/http/ApiError.js';
+import { enqueueEmail } from '../platform/mail/jobs.js';
 import { buildStatusEmail } from './emails.js';
+import { issueInvoice } from './invoices/issueInvoice.js';
 import { recordOrderStatus } from './queries.js';
 
 /** What each status does to the reserved stock of an order that has not left. */
@@ -17,21 +22,24 @@ const STOCK_OPERATIONS = {
 /**
  * The only way to change an order's status. `order` comes from `lockOrder` in the same `transaction`.
  * `change` is `{ status, note?, staffId? }`; the customer sees the note.
+ * A cancellation may add `isLost`, and the `credit` that it issued.
  */
 export async function changeOrderStatus(context, transaction, order, change) {
-  const { status, staffId } = change;
-  if (!canTransitionOrder(order, status)) {
+  const { status, staffId, isLost } = change;
+  if (isLost ? !canCloseAsLost(order) : !canTransitionOrder(order, status)) {
     throw new ApiError('invalid_status_change', { currentStatus: order.status, requestedStatus: status });
   }
-  const { estimatedArrivalDate, ...customer } = await recordOrderStatus(transaction, order.id, {
+  const now = context.clock.now();
+  const { email, name, ...currentFields } = await recordOrderStatus(transaction, order.id, {
     ...change,
-    createdAt: context.clock.now(),
+    createdAt: now,
   });
-  if (isAwaitingHandover(order)) {
-    await STOCK_OPERATIONS[status]?.(transaction, { orderId: order.id, now: context.clock.now() });
-  }
-  if (isInvoicingTransition(order, status))
-    await issueInvoice(context, transaction, { order, customer, staffId });
-  const email = buildStatusEmail({ ...order, estimatedArrivalDate }, customer, change);
-  if (email) await enqueueEmail(context, transaction, email);
+  if (isAwaitingHandover(order)) await STOCK_OPERATIONS[status]?.(transaction, { orderId: order.id, now });
+
+  const currentOrder = { ...order, ...currentFields };
+  const document = isInvoicingTransition(order, status)
+    ? await issueInvoice(transaction, currentOrder, { staffId, issuedAt: now })
+    : change.credit;
+  const message = buildStatusEmail(currentOrder, { email, name }, { ...change, invoiceId: document?.id });
+  if (message) await enqueueEmail(context, transaction, message);
 }

@@ -1,66 +1,44 @@
-import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
-import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { describeCredit, isCreditOffset } from '@hobandhatch/domain/orders/creditWording.js';
 import {
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
   isInvoicingTransition,
 } from '@hobandhatch/domain/orders/orderStatus.js';
-import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
+import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { buildEmail } from '../platform/mail/buildEmail.js';
+import { describeArrival, describePurchase, describeSite, describeTracking } from './emailParagraphs.js';
 
 const CLOSING = 'The order and its documents are in the Hob & Hatch app, under Account, then Orders.';
 
-function describeLine({ qty, title, sku, selections, unitExVatPence }) {
-  return [
-    `${qty} × ${title} (${sku}): ${formatPence(calculateLineNet({ unitExVatPence, qty }))} ex VAT`,
-    ...groupSelectionLabels(selections).map(({ optionName, labels }) => `    ${optionName}: ${labels}`),
-  ].join('\n');
-}
-
-function describeTotals({ subtotal, delivery, vat, total }) {
-  return Object.entries({ 'Subtotal ex VAT': subtotal, Delivery: delivery, VAT: vat, Total: total })
-    .map(([label, pence]) => `${label}: ${formatPence(pence)}`)
-    .join('\n');
-}
-
-function describeArrival({ estimatedArrivalDate }) {
-  return estimatedArrivalDate && `We expect it to arrive on ${formatWeekdayDate(estimatedArrivalDate)}.`;
-}
-
-function describeCancellationRefund({ status, paymentMethod }) {
-  return status === 'pending' ? "We haven't charged you." : PAYMENT_METHODS[paymentMethod].cancellationText;
-}
-
-function describePurchase(order) {
-  const { lines, totals, depot, deliveryAddress } = order;
-  return [
-    lines.map(describeLine).join('\n'),
-    describeTotals(totals),
-    depot
-      ? `We'll email you when it is ready to collect from our ${depot.name} depot.`
-      : `We'll deliver it to ${formatAddress(deliveryAddress)}.`,
-    describeArrival(order),
-  ];
+function describeCancellationCredit(order, credit) {
+  const { cancellationText, creditAction } = PAYMENT_METHODS[order.paymentMethod];
+  if (order.status === 'pending') return "We haven't charged you.";
+  if (!creditAction) return cancellationText;
+  if (!credit) return 'It has already been credited in full.';
+  return isCreditOffset(order, credit) ? describeCredit(order, credit) : cancellationText;
 }
 
 /** Each builder returns the end of the subject line, followed by the paragraphs. */
 const STATUS_MESSAGE_BUILDERS = {
   paid: (order) => [
     'is confirmed',
-    `Thank you. We have received your payment of ${formatPence(order.totals.total)}.`,
+    `Thank you. We have received your payment of ${formatPence(order.totals.total)}. Your VAT invoice is attached.`,
+    `Paid with: ${describeOrderPayment(order)}`,
     ...describePurchase(order),
   ],
   processing: (order) => [
     'has been invoiced',
-    `We have accepted purchase order ${order.poNumber} and issued your VAT invoice.`,
+    `We have accepted purchase order ${order.poNumber}. Your VAT invoice is attached.`,
     ...describePurchase(order),
   ],
   dispatched: (order) => [
     'is on its way',
-    `We have dispatched your order to ${formatAddress(order.deliveryAddress)}.`,
+    `We have dispatched your order to ${describeSite(order.deliveryAddress)}.`,
     describeArrival(order),
+    describeTracking(order.tracking),
     'Please check it for damage as soon as it arrives.',
   ],
   readyToCollect: ({ depot, number }) => [
@@ -72,14 +50,22 @@ const STATUS_MESSAGE_BUILDERS = {
     depot ? 'has been collected' : 'has been delivered',
     'Thank you for your order. If anything is damaged, please report it from the order in the app straight away.',
   ],
-  cancelled: (order) => [
-    'has been cancelled',
-    `Your order has been cancelled. ${describeCancellationRefund(order)}`,
+  cancelled: (order, { isLost, credit }) => [
+    isLost ? 'was lost in transit' : 'has been cancelled',
+    isLost
+      ? "We're sorry: your order was lost on its way to you, so we have closed it."
+      : 'Your order has been cancelled.',
+    describeCancellationCredit(order, credit),
   ],
 };
 
-function buildOrderEmail(order, customer, [subjectEnding, ...paragraphs]) {
-  return buildEmail(customer, `Order ${order.number} ${subjectEnding}`, [...paragraphs, CLOSING]);
+/** Attaches the invoice or credit note `invoiceId`, if given. */
+export function buildOrderEmail(order, customer, [subjectEnding, ...paragraphs], invoiceId) {
+  const reference = order.customerReference && `Your reference: ${order.customerReference}`;
+  return {
+    ...buildEmail(customer, `Order ${order.number} ${subjectEnding}`, [...paragraphs, reference, CLOSING]),
+    deferredContent: invoiceId && { kind: 'invoice', id: invoiceId },
+  };
 }
 
 function requiresEmail(order, { status, staffId }) {
@@ -93,15 +79,8 @@ function requiresEmail(order, { status, staffId }) {
 /** Returns the email for `change` to `order`, which still has its previous status, or null when none is due. */
 export function buildStatusEmail(order, customer, change) {
   if (!requiresEmail(order, change)) return null;
-  return buildOrderEmail(order, customer, [...STATUS_MESSAGE_BUILDERS[change.status](order), change.note]);
-}
-
-export function buildCreditEmail(order, customer, { amountPence, reason }) {
-  return buildOrderEmail(order, customer, [
-    'has a credit note',
-    `We have credited ${formatPence(amountPence)} against your invoice.`,
-    reason,
-  ]);
+  const message = [...STATUS_MESSAGE_BUILDERS[change.status](order, change), change.note];
+  return buildOrderEmail(order, customer, message, change.invoiceId);
 }
 
 export function buildPurchaseOrderEmail(order, customer) {

@@ -21,6 +21,37 @@ export const orderErrors = {
     status: 422,
     message: "This order hasn't left yet. To give all of it back, cancel it, so that it isn't sent.",
   },
+  credit_needs_removal: {
+    status: 422,
+    message:
+      'That gives back the price of a whole unit, which would still be sent. Use Remove items, or wait until the order has left.',
+  },
+  removal_exceeds_line: {
+    status: 422,
+    message: ({ title, remainingQty }) => `The order has only ${remainingQty} of ${title}.`,
+  },
+  order_not_amendable: {
+    status: 409,
+    message: "Only a confirmed order that hasn't left can be changed.",
+  },
+  order_not_for_delivery: { status: 409, message: "This order isn't a confirmed delivery." },
+  order_not_on_account: { status: 409, message: 'Only an invoiced purchase order can be marked paid.' },
+  order_unchanged: { status: 422, message: 'The order already has those details, so nothing was changed.' },
+  delivery_day_not_possible: {
+    status: 422,
+    message: ({ maxMonths }) => `Choose a working day after today, and within ${maxMonths} months.`,
+  },
+  payment_date_not_possible: { status: 422, message: 'Enter a date from the day of the order up to today.' },
+  address_changes_charge: {
+    status: 422,
+    message: ({ postcode }) =>
+      `Delivery to ${postcode} has a different charge. To send it there, cancel this order and ask the customer to order again.`,
+  },
+  address_changes_vat: {
+    status: 422,
+    message: ({ postcode }) =>
+      `The VAT is different for ${postcode}. To send it there, cancel this order and ask the customer to order again.`,
+  },
   credit_exceeds_invoice: {
     status: 422,
     message: ({ remainingPence }) => `That is more than the ${formatPence(remainingPence)} left to credit.`,

@@ -1,25 +1,23 @@
-import { calculateLineNet, calculateVatBreakdown } from '@hobandhatch/domain/platform/money.js';
+import { calculateVatBreakdown } from '@hobandhatch/domain/platform/money.js';
 import { queryRow } from '../platform/database/query.js';
-import { buildLinesInsertion } from './lines/queries.js';
+import { INSERT_ORDER_LINES, serializeLines } from './lines/queries.js';
 
-const INSERT_ORDER = `WITH inserted_lines AS (${buildLinesInsertion({ orderId: '$1', lines: '$3' })})
+const INSERT_ORDER = `WITH inserted_lines AS (${INSERT_ORDER_LINES})
   INSERT INTO orders (id, user_id, status, fulfilment, delivery_address, depot, billing_address, payment_method,
     po_number, quote_id, subtotal_pence, delivery_pence, vat_pence, total_pence, vat_breakdown,
     estimated_arrival_date, payment_deadline, created_at, buyer, customer_reference, requested_delivery_date,
     site_warnings, picking_notes, is_buy_now)
-  VALUES ($1, $2, 'pending', $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
-    coalesce($19, (SELECT jsonb_build_object('name', coalesce(company, name)) FROM users WHERE id = $2)), $20, $21,
+  VALUES ($1, $3, 'pending', $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21,
     $22, $23, $24)
   RETURNING number`;
 
 /** Inserts a pending order and its lines in one round trip. Returns `{ number }`. */
 export function insertOrder(transaction, order) {
-  const { totals } = order;
-  const lines = order.lines.map((line) => ({ components: [], ...line, netPence: calculateLineNet(line) }));
+  const { lines, totals } = order;
   return queryRow(transaction, INSERT_ORDER, [
     order.id,
+    serializeLines(lines),
     order.userId,
-    JSON.stringify(lines),
     order.fulfilment,
     order.deliveryAddress,
     order.depot,

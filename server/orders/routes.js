@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { requireFound } from '../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../platform/http/pagination.js';
 import { countOrdersByStatus, findOrder, listOrders } from './queries.js';
+import { sendOrderFitterSheet } from './sendOrderFitterSheet.js';
 
 export const orderRoutes = [
   {
@@ -39,5 +40,11 @@ export const orderRoutes = [
     access: 'customer',
     handle: async ({ pool }, { user, params }) =>
       requireFound(await findOrder(pool, user.id, params.id), params),
+  },
+  {
+    method: 'get',
+    path: '/orders/:id/lines/:lineIndex/fitter-sheet',
+    access: 'customer',
+    handle: (context, { user, params, response }) => sendOrderFitterSheet(context, response, user.id, params),
   },
 ];

@@ -80,6 +80,7 @@ test('staff correct a refused part refund, and the customer sees it', async ({ p
   const { customer, order, staffPath } = await placeTestOrder(shop);
   const staffPage = await openBackOffice(page, shop, staffPath);
   await staffPage.getByText('Refund an amount').click();
+  await staffPage.getByLabel('For', { exact: true }).selectOption(order.lines[0].lineId);
   await fillFields(staffPage, { 'Amount inc VAT (£)': '6000', Reason: 'Dented side panel' });
   await pressButton(staffPage, 'Send refund');
   await expect(staffPage.getByRole('alert')).toContainText('more than the £1,200.00 left');

@@ -7,6 +7,7 @@ import {
   createProduct,
   RANGE_OPTIONS,
 } from './factories.js';
+import { buildHoseOption, createHob, GAS_OPTION } from './goods.js';
 
 export const LEEDS_COLLECTION = { fulfilment: 'collect', depotId: 'leeds' };
 export const PURCHASE_ORDER = { paymentMethod: 'purchaseOrder', poNumber: 'PO-7731' };
@@ -15,23 +16,60 @@ export const LPG_WITH_CASTORS = [
   { optionId: 'extras', choiceId: 'castors' },
 ];
 
-/** Creates a customer and a product, and orders it. The order is paid by card unless `checkout` names a method. */
-export async function placeTestOrder(shop, { qty, selections, checkout = {}, ...fields } = {}) {
+/** Orders `lines` for a new customer. The order is paid by card unless `checkout` names a method. */
+async function placeOrder(shop, lines, { checkout = {}, customer: customerFields }) {
   const customer = await createCustomer(shop, {
     isPublicSector: Boolean(checkout.poNumber),
-    ...fields.customer,
+    ...customerFields,
   });
-  const product = await createProduct(shop, { depotStock: { leeds: 50 }, ...fields.product });
-  const placeOrder = checkout.paymentMethod ? createOrder : createPaidOrder;
-  const order = await placeOrder(customer, [buildRequestLine(product, qty, selections)], checkout);
+  const order = await (checkout.paymentMethod ? createOrder : createPaidOrder)(customer, lines, checkout);
   return {
     customer,
-    product,
     order,
     staffPath: `/staff/orders/${order.id}`,
     getOrder: () => readSuccessBody(customer.get(`/orders/${order.id}`)),
     cancelOrder: () => customer.post(`/orders/${order.id}/cancel`),
   };
+}
+
+/** Like `placeOrder`, for one line of a new product. */
+export async function placeTestOrder(shop, { qty, selections, ...fields } = {}) {
+  const product = await createProduct(shop, { depotStock: { leeds: 50 }, ...fields.product });
+  return { product, ...(await placeOrder(shop, [buildRequestLine(product, qty, selections)], fields)) };
+}
+
+/** Like `createHob`, at £900 for natural gas and £1,000 for LPG. Its choice `hose` adds two of `hose`. */
+export function createTwoHoseHob(shop, { hose, stock }) {
+  const fitting = buildHoseOption(hose.sku, { label: 'Two hoses, 1 m', productQty: 2 });
+  fitting.choices.push({ id: 'test', label: 'Leak test, signed' });
+  return createHob(shop, {
+    warrantyMonths: 24,
+    options: [GAS_OPTION, fitting],
+    natural: { priceExVatPence: 90_000, stock },
+    lpg: { priceExVatPence: 100_000, stock },
+  });
+}
+
+/** Like `placeOrder`, for 3 LPG hobs with two £50 hoses each, and a £10 pan. Each item has 10 in stock. */
+export async function placeHobOrder(shop, fields = {}) {
+  const hose = await createProduct(shop, { title: 'Gas hose', priceExVatPence: 5000, stock: 10 });
+  const pan = await createProduct(shop, { title: 'Frying pan', priceExVatPence: 1000, stock: 10 });
+  const hob = await createTwoHoseHob(shop, { hose, stock: 10 });
+  const selections = [
+    { optionId: 'gas', choiceId: 'lpg' },
+    { optionId: 'fitting', choiceId: 'hose' },
+    { optionId: 'fitting', choiceId: 'test' },
+  ];
+  const lines = [buildRequestLine(hob, 3, selections), buildRequestLine(pan)];
+  return { hob, hose, pan, ...(await placeOrder(shop, lines, fields)) };
+}
+
+/** Sends the queued emails, and returns those about `order` whose subject ends with `subjectEnding`. */
+export async function listOrderEmails(shop, order, subjectEnding = '') {
+  await shop.drainJobs();
+  return shop.outbox.emails.filter(
+    ({ subject }) => subject.startsWith(`Order ${order.number}`) && subject.endsWith(subjectEnding),
+  );
 }
 
 /** Imports a product that has RANGE_OPTIONS again, without its castors. */

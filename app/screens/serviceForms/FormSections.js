@@ -1,3 +1,4 @@
+import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
 import {
   calculateReturnableQty,
   SERVICE_FORM_KIND_LABELS,
@@ -49,10 +50,10 @@ function ReturnedQuantity({ line, sentForms }) {
 export function ItemSection({ control, order, sentForms }) {
   const lineId = useWatch({ control, name: 'lineId' });
   const { field: quantityField } = useController({ control, name: 'qty' });
-  const orderedQty = order.lines.find((line) => line.lineId === lineId)?.qty;
-  const isAmbiguous = ({ productId }) =>
-    order.lines.filter((line) => line.productId === productId).length > 1;
-  const choices = order.lines.map((line) => ({
+  const lines = listRemainingLines(order.lines);
+  const orderedQty = lines.find((line) => line.lineId === lineId)?.qty;
+  const isAmbiguous = ({ productId }) => lines.filter((line) => line.productId === productId).length > 1;
+  const choices = lines.map((line) => ({
     value: line.lineId,
     label: line.title,
     description: line.sku,

@@ -1,21 +1,29 @@
 import { getAddressLines } from '@hobandhatch/domain/accounts/addresses.js';
 import { insertInvoice } from './queries.js';
 
-/** The invoice gets its number when `transaction` commits. */
-export function issueInvoice({ clock }, transaction, { order, customer, staffId }) {
-  const { billingAddress, deliveryAddress, depot } = order;
+function buildInvoiceLine({ lineId, title, sku, selections, components, qty, unitExVatPence, vatRate }) {
+  return { lineId, title, sku, selections, components, qty, unitExVatPence, vatRate };
+}
+
+function listDestinationLines({ depot, deliveryAddress }) {
+  const names = depot ? [`${depot.name} depot`] : [deliveryAddress.name, deliveryAddress.contactName];
+  return [...names.filter(Boolean), ...getAddressLines(depot ?? deliveryAddress)];
+}
+
+/** Returns `{ id }`. The invoice gets its number when `transaction` commits. `order` has `latestPaymentAttempt`. */
+export function issueInvoice(transaction, order, { staffId, issuedAt }) {
+  const { cardBrand: brand, cardLast4: last4 } = order.latestPaymentAttempt ?? {};
   return insertInvoice(transaction, {
     orderId: order.id,
+    lines: order.lines.map(buildInvoiceLine),
     buyer: {
-      name: customer.company ?? customer.name,
-      addressLines: getAddressLines(billingAddress),
+      ...order.buyer,
+      addressLines: getAddressLines(order.billingAddress),
       fulfilment: order.fulfilment,
-      destinationLines: [
-        depot ? `${depot.name} depot` : deliveryAddress.contactName,
-        ...getAddressLines(depot ?? deliveryAddress),
-      ],
+      destinationLines: listDestinationLines(order),
     },
+    card: last4 ? { brand, last4 } : null,
     staffId,
-    issuedAt: clock.now(),
+    issuedAt,
   });
 }

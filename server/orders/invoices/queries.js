@@ -1,6 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { ORDER_LINES_EXPRESSION } from '../lines/queries.js';
 
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const ISSUE_ORDER = 'kind DESC, length(invoices.number), invoices.number';
 
 /** An SQL expression for the invoice and credit notes of the row in `orders`, as the API presents them. */
@@ -9,29 +9,38 @@ export const ORDER_INVOICES_EXPRESSION = `(SELECT coalesce(json_agg(json_build_o
     ORDER BY ${ISSUE_ORDER}), '[]')
   FROM invoices WHERE order_id = orders.id)`;
 
-export async function insertInvoice(transaction, { orderId, buyer, staffId, issuedAt }) {
-  await queryRow(
+/** An SQL expression for the invoice's total less its credit notes. It is null without an invoice. */
+export const UNCREDITED_PENCE_EXPRESSION = `(SELECT sum(CASE kind WHEN 'invoice' THEN 1 ELSE -1 END * total_pence)::bigint
+  FROM invoices WHERE order_id = orders.id)`;
+
+/** Copies the order's amounts and references, and the seller. Returns `{ id }`. */
+export function insertInvoice(transaction, { orderId, lines, buyer, card, staffId, issuedAt }) {
+  return queryRow(
     transaction,
-    `INSERT INTO invoices (kind, order_id, order_number, po_number, payment_method, lines, delivery_pence,
-       total_pence, seller, buyer, vat_breakdown, staff_id, issued_at)
-     SELECT 'invoice', id, number, po_number, payment_method, ${ORDER_LINES_EXPRESSION}, delivery_pence, total_pence,
-       (SELECT value FROM shop_settings WHERE section = 'seller'), $2, vat_breakdown, $3, $4
-     FROM orders WHERE id = $1`,
-    [orderId, buyer, staffId, issuedAt],
+    `INSERT INTO invoices (kind, order_id, order_number, po_number, customer_reference, payment_method,
+       delivery_pence, total_pence, vat_breakdown, seller, lines, buyer, card, staff_id, issued_at)
+     SELECT 'invoice', id, number, po_number, customer_reference, payment_method, delivery_pence, total_pence,
+       vat_breakdown, (SELECT value FROM shop_settings WHERE section = 'seller'), $2, $3, $4, $5, $6
+     FROM orders WHERE id = $1 RETURNING id`,
+    [orderId, JSON.stringify(lines), buyer, card, staffId, issuedAt],
   );
 }
 
-/** Copies the parties of invoice `invoiceId`. A credited delivery charge is one of `lines`. */
-export async function insertCreditNote(transaction, creditNote) {
-  const { invoiceId, lines, vatBreakdown, totalPence, reason, staffId, issuedAt } = creditNote;
-  await queryRow(
+/**
+ * Inserts a credit note with the parties of the order's invoice, and raises the order's version. Returns `{ id }`.
+ * A credited delivery charge is among `lines`.
+ */
+export function recordCreditNote(transaction, orderId, creditNote) {
+  const { lines, vatBreakdown, totalPence, reason, staffId, issuedAt } = creditNote;
+  return queryRow(
     transaction,
-    `INSERT INTO invoices (kind, order_id, order_number, po_number, payment_method, seller, buyer,
-       lines, delivery_pence, vat_breakdown, total_pence, reason, staff_id, issued_at)
-     SELECT 'creditNote', order_id, order_number, po_number, payment_method, seller, buyer,
+    `WITH updated AS (UPDATE orders SET version = version + 1 WHERE id = $1)
+     INSERT INTO invoices (kind, order_id, order_number, po_number, customer_reference, payment_method, seller,
+       buyer, lines, delivery_pence, vat_breakdown, total_pence, reason, staff_id, issued_at)
+     SELECT 'creditNote', order_id, order_number, po_number, customer_reference, payment_method, seller, buyer,
        $2, 0, $3, $4, $5, $6, $7
-     FROM invoices WHERE id = $1`,
-    [invoiceId, JSON.stringify(lines), JSON.stringify(vatBreakdown), totalPence, reason, staffId, issuedAt],
+     FROM invoices WHERE order_id = $1 AND kind = 'invoice' RETURNING id`,
+    [orderId, JSON.stringify(lines), JSON.stringify(vatBreakdown), totalPence, reason, staffId, issuedAt],
   );
 }
 
@@ -39,7 +48,7 @@ export async function insertCreditNote(transaction, creditNote) {
 export function listOrderInvoices(database, orderId) {
   return queryRows(
     database,
-    `SELECT invoices.id, kind, number, lines, delivery_pence AS "deliveryPence", vat_breakdown AS "vatBreakdown",
+    `SELECT invoices.id, kind, number, lines, vat_breakdown AS "vatBreakdown",
        total_pence AS "totalPence", reason, staff_accounts.name AS "staffName", issued_at AS "issuedAt"
      FROM invoices LEFT JOIN staff_accounts ON staff_accounts.id = staff_id
      WHERE order_id = $1 ORDER BY ${ISSUE_ORDER}`,
@@ -52,12 +61,28 @@ export function findInvoice(database, invoiceId) {
   return queryRow(
     database,
     `SELECT kind, number, order_number AS "orderNumber", po_number AS "poNumber", payment_method AS "paymentMethod",
-       seller, buyer, lines, delivery_pence AS "deliveryPence", vat_breakdown AS "vatBreakdown",
+       customer_reference AS "customerReference", card, seller, buyer, lines, vat_breakdown AS "vatBreakdown",
        reason, issued_at AS "issuedAt",
        (SELECT json_build_object('number', number, 'issuedAt', issued_at) FROM invoices AS original
         WHERE original.order_id = invoices.order_id AND original.kind = 'invoice') AS "originalInvoice",
        (SELECT user_id FROM orders WHERE id = order_id) AS "userId"
      FROM invoices WHERE id = $1`,
     [invoiceId],
+  );
+}
+
+/** Lists the invoices and credit notes issued from `start` until before `end`, oldest first, after the id `cursor`. */
+export function listIssuedInvoices(database, { start, end, cursor = NIL_UUID, limit }) {
+  return queryRows(
+    database,
+    `SELECT id, kind, number, (issued_at AT TIME ZONE 'Europe/London')::date AS date, order_number AS "orderNumber",
+       buyer ->> 'name' AS "buyerName", po_number AS "poNumber", customer_reference AS "customerReference",
+       payment_method AS "paymentMethod", vat_breakdown AS "vatBreakdown",
+       (SELECT number FROM invoices AS original
+        WHERE original.order_id = invoices.order_id AND original.kind = 'invoice') AS "invoiceNumber"
+     FROM invoices
+     WHERE (issued_at, id) > (coalesce((SELECT issued_at FROM invoices WHERE id = $3), $1), $3) AND issued_at < $2
+     ORDER BY issued_at, id LIMIT $4`,
+    [start, end, cursor, limit],
   );
 }

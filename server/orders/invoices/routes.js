@@ -1,6 +1,6 @@
 import { requireFound } from '../../platform/http/ApiError.js';
 import { findInvoice } from './queries.js';
-import { sendInvoicePdf } from './sendInvoicePdf.js';
+import { sendInvoicePdf } from './invoicePdf.js';
 
 export const invoiceRoutes = [
   {

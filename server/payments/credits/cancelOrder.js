@@ -1,31 +1,25 @@
-import { canCustomerCancelOrder, isAwaitingLeaseDecision } from '@hobandhatch/domain/orders/orderStatus.js';
+import { buildRemainderCredit } from '@hobandhatch/domain/orders/creditNotes.js';
+import { isAwaitingLeaseDecision } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError, requireFound } from '../../platform/http/ApiError.js';
-import { issueCreditNote } from '../../orders/invoices/issueCreditNote.js';
-import { cancelOrderAttempt } from '../settlement/cancelAttempt.js';
-import { findActiveAttempt } from '../attempts/queries.js';
-import { createRefund } from '../refunds/createRefund.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
-import { lockOrder } from '../../orders/queries.js';
+import { listOrderInvoices } from '../../orders/invoices/queries.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { findActiveAttempt } from '../attempts/queries.js';
+import { applyCredit } from './applyCredit.js';
 
 /**
- * Cancels an order, refunds what is left of its payment and credits what is left of its invoice.
- * Without `staffId` it acts for the customer, whose ownership the caller has checked. A repeat does nothing.
+ * Cancels the locked `order`, and credits what is left of its invoice. Returns the result of `applyCredit`.
+ * With `isLost` it closes a dispatched order, whose goods do not come back.
+ * Call `cancelOrderAttempt` before `transaction` begins, to abandon a payment that waits for the customer.
  */
-export async function cancelOrder(context, { orderId, reason, staffId }) {
-  await cancelOrderAttempt(context, orderId);
-  await runInTransaction(context.pool, async (transaction) => {
-    const order = requireFound(await lockOrder(transaction, orderId), { orderId });
-    if (order.status === 'cancelled') return;
-    if (isAwaitingLeaseDecision(order)) throw new ApiError('lease_undecided');
-    if (!staffId && !canCustomerCancelOrder(order))
-      throw new ApiError('order_not_cancellable', { status: order.status });
-    if (isAttemptUnresolved(await findActiveAttempt(transaction, orderId)))
-      throw new ApiError('payment_in_progress');
-
-    await changeOrderStatus(context, transaction, order, { status: 'cancelled', note: reason, staffId });
-    await createRefund(context, transaction, { order, reason, staffId });
-    await issueCreditNote(context, transaction, { order, reason, staffId });
-  });
+export async function cancelOrder(context, transaction, order, { reason, staffId, isLost }) {
+  if (isAwaitingLeaseDecision(order)) throw new ApiError('lease_undecided');
+  if (isAttemptUnresolved(await findActiveAttempt(transaction, order.id))) {
+    throw new ApiError('payment_in_progress');
+  }
+  const remainder = buildRemainderCredit(await listOrderInvoices(transaction, order.id));
+  const credit = await applyCredit(context, transaction, order, { credit: remainder, reason, staffId });
+  const change = { status: 'cancelled', note: reason, staffId, isLost, credit };
+  await changeOrderStatus(context, transaction, order, change);
+  return credit;
 }

@@ -1,45 +1,35 @@
-import { randomUUID } from 'node:crypto';
-import { ApiError } from '../../platform/http/ApiError.js';
+import { calculateCreditedPence } from '@hobandhatch/domain/orders/invoices.js';
+import { listOrderInvoices } from '../../orders/invoices/queries.js';
+import { enqueueSweep } from '../../platform/jobs/sweeps.js';
 import { enqueueLateCaptureEmail } from '../attempts/emails.js';
 import { findActiveAttempt } from '../attempts/queries.js';
-import { enqueueSweep } from '../../platform/jobs/sweeps.js';
-import { insertRefund, listAttemptRefunds } from './queries.js';
+import { insertRefund, sumAttemptRefunds } from './queries.js';
 import { sendRefundsJob } from './sendRefund.js';
 
-export function calculateRefundablePence(attempt, refunds) {
-  return refunds.reduce((pence, refund) => pence - refund.amountPence, attempt.amountPence);
-}
-
-async function enqueueRefund(context, transaction, { id = randomUUID(), ...fields }) {
-  const refund = await insertRefund(transaction, { ...fields, id, createdAt: context.clock.now() });
+/** Records a refund, which a job sends once `transaction` commits. */
+async function enqueueRefund(context, transaction, refund) {
+  await insertRefund(transaction, { ...refund, createdAt: context.clock.now() });
   await enqueueSweep(context, transaction, sendRefundsJob);
-  return refund;
 }
 
 /**
- * Records a refund of the order's payment, which a job sends once `transaction` commits. `order` comes from
- * `lockOrder`. Without `amountPence` it refunds all that remains. Returns the refund, which for a repeated `id` is
- * the first one, or null when nothing was captured or nothing is left.
+ * Refunds the amount by which the credit notes of the locked `order` exceed what has gone back from its payment,
+ * by refund or reversal. Credit notes never exceed the payment, so the shop holds that amount. Returns it.
  */
-export async function createRefund(context, transaction, { id, order, amountPence, reason, staffId }) {
+export async function refundOutstandingCredit(context, transaction, order, staffId) {
   const attempt = await findActiveAttempt(transaction, order.id);
-  if (attempt?.status !== 'succeeded') return null;
-  const refunds = await listAttemptRefunds(transaction, attempt.id);
-  const firstRefund = refunds.find((refund) => refund.id === id);
-  if (firstRefund) return firstRefund;
-
-  const refundablePence = calculateRefundablePence(attempt, refunds);
-  if (refundablePence === 0 || amountPence === 0) return null;
-  if (amountPence > refundablePence) {
-    throw new ApiError('refund_exceeds_capture', { amountPence, refundablePence });
-  }
-  return enqueueRefund(context, transaction, {
-    id,
+  if (attempt?.status !== 'succeeded') return 0;
+  const invoices = await listOrderInvoices(transaction, order.id);
+  const returnedPence = attempt.reversedPence + (await sumAttemptRefunds(transaction, attempt.id));
+  const amountPence = calculateCreditedPence(invoices) - returnedPence;
+  if (amountPence <= 0) return 0;
+  await enqueueRefund(context, transaction, {
     attempt,
-    amountPence: amountPence ?? refundablePence,
-    reason,
+    amountPence,
+    reason: invoices.at(-1).reason,
     staffId,
   });
+  return amountPence;
 }
 
 /** Refunds the whole of a capture that cannot pay its order, and tells the customer. */

@@ -5,8 +5,8 @@ const REFUND_COLUMNS = `id, order_id AS "orderId", status, amount_pence AS "amou
   EXISTS (SELECT FROM late_captures WHERE late_captures.attempt_id = refunds.attempt_id) AS "isLateCapture",
   created_at AS "createdAt", completed_at AS "completedAt"`;
 
-const SELECT_REFUNDS = `SELECT ${REFUND_COLUMNS}, attempt_id AS "attemptId", provider_ref AS "providerRefundRef"
-  FROM refunds`;
+const SELECT_REFUNDS = `SELECT ${REFUND_COLUMNS}, attempt_id AS "attemptId", provider_ref AS "providerRefundRef",
+  is_requested AS "isRequested" FROM refunds`;
 
 export function listOrderRefunds(database, orderId) {
   return queryRows(
@@ -25,13 +25,34 @@ export function listAttemptRefunds(database, attemptId) {
   return queryRows(database, `${SELECT_REFUNDS} WHERE attempt_id = $1 ORDER BY sequence_number`, [attemptId]);
 }
 
-export function insertRefund(transaction, { id, attempt, amountPence, reason, staffId, createdAt }) {
+/** Returns the pence refunded from an attempt, including refunds that are not complete. */
+export async function sumAttemptRefunds(database, attemptId) {
+  const { refundedPence } = await queryRow(
+    database,
+    'SELECT coalesce(sum(amount_pence), 0)::bigint AS "refundedPence" FROM refunds WHERE attempt_id = $1',
+    [attemptId],
+  );
+  return refundedPence;
+}
+
+export function insertRefund(transaction, { attempt, amountPence, reason, staffId, createdAt }) {
   return queryRow(
     transaction,
     `INSERT INTO refunds (id, order_id, attempt_id, status, amount_pence, reason, staff_id, created_at, next_check_at)
-     VALUES ($1, $2, $3, 'processing', $4, $5, $6, $7, $7) RETURNING ${REFUND_COLUMNS}`,
-    [id, attempt.orderId, attempt.id, amountPence, reason, staffId, createdAt],
+     VALUES (gen_random_uuid(), $1, $2, 'processing', $3, $4, $5, $6, $6) RETURNING ${REFUND_COLUMNS}`,
+    [attempt.orderId, attempt.id, amountPence, reason, staffId, createdAt],
   );
+}
+
+export async function markRefundRequested(transaction, refundId, amountPence) {
+  await queryRows(transaction, 'UPDATE refunds SET is_requested = true, amount_pence = $2 WHERE id = $1', [
+    refundId,
+    amountPence,
+  ]);
+}
+
+export async function deleteRefund(transaction, refundId) {
+  await queryRows(transaction, 'DELETE FROM refunds WHERE id = $1', [refundId]);
 }
 
 export async function setProviderRefundRef(database, refundId, providerRefundRef) {

@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { buildOrderCredit } from '@hobandhatch/domain/orders/creditNotes.js';
+import { calculateUncreditedPence } from '@hobandhatch/domain/orders/invoices.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { issueCreditNote } from '../../orders/invoices/issueCreditNote.js';
+import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { lockOrder } from '../../orders/queries.js';
 import { insertReview } from '../reviews/queries.js';
-import { calculateRefundablePence } from './createRefund.js';
-import { insertRefund, listAttemptRefunds, setProviderRefundRef } from './queries.js';
+import { insertRefund, listAttemptRefunds, setProviderRefundRef, sumAttemptRefunds } from './queries.js';
 import { completeRefund } from './sendRefund.js';
 
 /** A refund that staff send by hand from the review queue carries no `refundId`, so its amount identifies it. */
@@ -21,11 +22,20 @@ function findMatchingRefund(refunds, { refundId, providerRefundRef, amountPence 
 }
 
 async function addExternalRefund(context, transaction, { order, attempt, providerRefundRef, amountPence }) {
-  const credit = { amountPence, reason: 'Refunded by our team.' };
-  const createdAt = context.clock.now();
-  const refund = await insertRefund(transaction, { ...credit, id: randomUUID(), attempt, createdAt });
+  const reason = 'Refunded by our team.';
+  const refund = await insertRefund(transaction, {
+    attempt,
+    amountPence,
+    reason,
+    createdAt: context.clock.now(),
+  });
   await completeRefund(context, transaction, { refund, attempt, providerRefundRef });
-  await issueCreditNote(context, transaction, { ...credit, order });
+  // After a reversal, more may have been credited than refunded.
+  const invoices = await listOrderInvoices(transaction, order.id);
+  const credit = buildOrderCredit(invoices, {
+    amountPence: Math.min(amountPence, calculateUncreditedPence(invoices)),
+  });
+  await issueCreditNote(context, transaction, order, { credit, reason });
   return refund;
 }
 
@@ -45,8 +55,8 @@ export function recordProviderRefund(context, attempt, event) {
       return;
     }
 
-    const canAddToOrder =
-      attempt.status === 'succeeded' && amountPence <= calculateRefundablePence(attempt, refunds);
+    const unrefundedPence = attempt.amountPence - (await sumAttemptRefunds(transaction, attempt.id));
+    const canAddToOrder = attempt.status === 'succeeded' && amountPence <= unrefundedPence;
     const addedRefund = canAddToOrder
       ? await addExternalRefund(context, transaction, { ...event, order, attempt })
       : undefined;

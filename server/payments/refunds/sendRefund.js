@@ -3,12 +3,11 @@ import { hasRefundTimedOut } from '@hobandhatch/domain/payments/payments.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { enqueueRefundEmail } from '../attempts/emails.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
-import { findAttempt } from '../attempts/queries.js';
 import { insertReview } from '../reviews/queries.js';
 import { createSweepJob } from '../../platform/jobs/sweeps.js';
+import { prepareRefund } from './prepareRefund.js';
 import {
   claimDueRefundIds,
-  findRefund,
   markRefundSucceeded,
   markRefundUnderReview,
   setProviderRefundRef,
@@ -35,29 +34,42 @@ function referRefundToStaff({ pool, clock }, refund, description) {
   });
 }
 
+/** Returns the sentence that tells staff why the refund is not sent automatically, if it is not. */
+function findReferralReason({ refund, attempt, isExcessive }, provider, now) {
+  if (!provider?.refundPayment || !attempt.providerRef)
+    return 'This payment cannot be refunded automatically.';
+  if (isExcessive && !refund.providerRefundRef) {
+    return 'The provider reversed this payment before it confirmed this refund. Check what the customer has received, and send nothing twice.';
+  }
+  if (hasRefundTimedOut(refund, now)) return 'The provider has not confirmed this refund in time.';
+}
+
 async function sendRefund(context, refundId) {
   const { pool, providers, clock } = context;
-  const refund = await findRefund(pool, refundId);
-  if (refund.status !== 'processing') return undefined;
-  const attempt = await findAttempt(pool, refund.attemptId);
+  const preparedRefund = await prepareRefund(pool, refundId);
+  if (!preparedRefund) return undefined;
+  const { refund, attempt } = preparedRefund;
   const provider = providers.payments[attempt.method];
-  if (!provider?.refundPayment || !attempt.providerRef) {
-    return referRefundToStaff(context, refund, 'This payment cannot be refunded automatically.');
-  }
-  if (hasRefundTimedOut(refund, clock.now())) {
-    return referRefundToStaff(context, refund, 'The provider has not confirmed this refund in time.');
-  }
+  const referralReason = findReferralReason(preparedRefund, provider, clock.now());
+  if (referralReason) return referRefundToStaff(context, refund, referralReason);
 
-  const { status, providerRefundRef } = await applyProviderTimeout(
+  const { status, providerRefundRef, failureReason } = await applyProviderTimeout(
     provider.refundPayment({
       refundId,
       providerRef: attempt.providerRef,
+      captureRef: attempt.captureRef,
       providerRefundRef: refund.providerRefundRef ?? undefined,
       amountPence: refund.amountPence,
       currency: CURRENCY,
     }),
   );
-  if (status === 'failed') return referRefundToStaff(context, refund, 'The provider refused this refund.');
+  if (status === 'failed') {
+    return referRefundToStaff(
+      context,
+      refund,
+      `The provider refused this refund. ${failureReason ?? ''}`.trim(),
+    );
+  }
   if (status === 'processing') return setProviderRefundRef(pool, refundId, providerRefundRef);
   return runInTransaction(pool, (transaction) =>
     completeRefund(context, transaction, { refund, attempt, providerRefundRef }),

@@ -1,6 +1,6 @@
 import { formatVatRate, listChargedLines, sumGrossPence } from '@hobandhatch/domain/orders/invoices.js';
 import { calculateLineNet, calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { groupSelectionLabels } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { listLineDetails } from '@hobandhatch/domain/orders/orderLines.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
 
 const DESCRIPTION_WIDTH = 255;
@@ -20,20 +20,18 @@ function buildRow(descriptionParagraphs, styleName, numbers) {
   ];
 }
 
-function buildLineRow({ title, sku, selections = [], qty, unitExVatPence, vatRate }) {
+function buildLineRow(line) {
+  const { title, sku, qty, unitExVatPence, vatRate } = line;
   const description = [
     ['strong', title],
     ['caption', sku],
-    ...groupSelectionLabels(selections).map(({ optionName, labels }) => [
-      'caption',
-      `${optionName}: ${labels}`,
-    ]),
+    ...listLineDetails(line).map((text) => ['caption', text]),
   ];
   const numbers = [
     String(qty),
     formatPence(unitExVatPence),
     formatVatRate(vatRate),
-    formatPence(calculateLineNet({ unitExVatPence, qty })),
+    formatPence(calculateLineNet(line)),
   ];
   return buildRow(description, 'body', numbers);
 }
@@ -76,7 +74,7 @@ export function drawLineTable(pdf, content) {
   const { lines, deliveryPence, totalLabel = 'Total inc VAT' } = content;
   const vatBreakdown = content.vatBreakdown ?? calculateVatBreakdown(lines, deliveryPence);
   drawColumnHeadings(pdf);
-  for (const line of listChargedLines(content)) {
+  for (const line of listChargedLines({ lines, vatBreakdown })) {
     const row = buildLineRow(line);
     if (reserveHeight(pdf, Math.min(measureRow(pdf, row), MAX_UNBROKEN_ROW_HEIGHT))) drawColumnHeadings(pdf);
     drawRow(pdf, row);

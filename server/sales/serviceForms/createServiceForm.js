@@ -27,8 +27,10 @@ export function createServiceForm(context, { user, body, idempotencyKey }) {
     requireFound(line, { lineId });
     const formWindow = getFormWindow(kind, order, request.createdAt);
     if (!formWindow.isOpen) throw new ApiError('form_not_open', formWindow);
-    const qty = body.qty ?? line.qty;
-    if (qty > line.qty) throw new ApiError('form_quantity_exceeded', { qty, orderedQty: line.qty });
+    const qty = body.qty ?? line.remainingQty;
+    if (qty === 0 || qty > line.remainingQty) {
+      throw new ApiError('form_quantity_exceeded', { qty, orderedQty: line.remainingQty });
+    }
     if (kind === 'return') await assertReturnable(transaction, { orderId, line, qty });
 
     await attachPhotos(transaction, user.id, body.photoKeys);

@@ -18,6 +18,16 @@ export const serviceFormErrors = {
   },
   form_quantity_exceeded: {
     status: 422,
-    message: ({ orderedQty }) => `This order has only ${orderedQty} of that item.`,
+    message: ({ orderedQty }) =>
+      orderedQty === 0
+        ? 'That item was taken off this order.'
+        : `This order has only ${orderedQty} of that item.`,
+  },
+  restock_exceeds_return: {
+    status: 422,
+    message: ({ restockableQty }) =>
+      restockableQty === 0
+        ? 'This form has no accepted units to put back into stock.'
+        : `Only ${restockableQty} of this return can still go back into stock.`,
   },
 };

@@ -32,3 +32,20 @@ export async function insertServiceForm(transaction, form) {
     [id, userId, status, kind, orderId, line, qty, reason, description, photoKeys, createdAt],
   );
 }
+
+export async function getRestockedQty(database, formId) {
+  const { qty } = await queryRow(
+    database,
+    'SELECT restocked_quantity AS qty FROM service_forms WHERE id = $1',
+    [formId],
+  );
+  return qty;
+}
+
+export async function addRestockedQty(transaction, formId, qty) {
+  await queryRow(
+    transaction,
+    'UPDATE service_forms SET restocked_quantity = restocked_quantity + $2 WHERE id = $1',
+    [formId, qty],
+  );
+}

@@ -3,16 +3,34 @@ import { html } from 'htm/preact';
 import { DetailList } from './content.js';
 import { Table } from './lists.js';
 
-/** The title, configured SKU and every selection of an order or quote line. */
+function renderSelection({ optionName, label }) {
+  return html`<li>${`${optionName}: `}<strong>${label}</strong></li>`;
+}
+
+function renderComponent({ qty, sku, title }) {
+  return html`<li>
+    <strong>${`${qty} ×`}</strong><span>${title}<code class="secondary">${sku}</code></span>
+  </li>`;
+}
+
+/** The title, configured SKU, selections and components of an order or quote line, and any `footer` that it has. */
 export function LineDescription({ line }) {
+  const { selections, components = [] } = line;
   return html`<strong>${line.title}</strong>
     <div class="secondary"><code>${line.sku}</code>${line.isMadeToOrder && ' · Made to order'}</div>
     ${
-      line.selections.length > 0 &&
+      selections.length > 0 &&
       html`<ul class="selections">
-        ${line.selections.map(({ optionName, label }) => html`<li>${`${optionName}: `}<strong>${label}</strong></li>`)}
+        ${selections.map(renderSelection)}
       </ul>`
-    }`;
+    }
+    ${
+      components.length > 0 &&
+      html`<ul class="components" aria-label="Includes">
+        ${components.map(renderComponent)}
+      </ul>`
+    }
+    ${line.footer}`;
 }
 
 function formatLineAmount({ unitExVatPence }, qty) {

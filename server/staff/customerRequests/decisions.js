@@ -21,7 +21,7 @@ export function NoteField(props) {
  * Offers a button for each of `decisions`, a map from status to `{ label, tone? }`, that `request` allows.
  * Absent when it allows none. `children` come before the form.
  */
-export function DecisionCard({ title = 'Decide', action, type, request, decisions, children }) {
+export function DecisionCard({ title = 'Decide', action, version, type, request, decisions, children }) {
   const buttons = Object.entries(decisions)
     .filter(([status]) => type.canTransition(request, status))
     .map(
@@ -31,14 +31,14 @@ export function DecisionCard({ title = 'Decide', action, type, request, decision
   if (buttons.length === 0) return null;
   return html`<${Card} title=${title}>
     ${children}
-    <${Form} action=${action}>
+    <${Form} action=${action} version=${version}>
       <${NoteField} hint="Emailed, and shown in the app." />
       <div class="row">${buttons}</div>
     <//>
   <//>`;
 }
 
-/** Builds the route below `page` that calls `decide(context, { id, staffId, status, note })`. */
+/** Builds the route that calls `decide(context, { id, staffId, status, note, idempotencyKey, expectedVersion })`. */
 export function createDecisionRoute({ page, statuses, decide }) {
   return {
     method: 'post',
@@ -50,8 +50,9 @@ export function createDecisionRoute({ page, statuses, decide }) {
         path: ['note'],
         error: 'Give the customer a reason.',
       }),
-    async handle(context, { staff, params: { id }, body }) {
-      await decide(context, { ...body, id, staffId: staff.id });
+    requiresIdempotencyKey: true,
+    async handle(context, { staff, params: { id }, body, idempotencyKey, expectedVersion }) {
+      await decide(context, { ...body, id, staffId: staff.id, idempotencyKey, expectedVersion });
       return {
         redirectTo: `/staff${page.path.replace(':id', id)}`,
         notice: 'Decision saved and sent to the customer.',

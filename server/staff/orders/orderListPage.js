@@ -1,10 +1,12 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
+import { Pill } from '../components/content.js';
 import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
 import { countWorkLists, listOrderSummaries, searchOrderSummaries } from './queries.js';
@@ -15,44 +17,62 @@ const LIST_LABELS = {
   processing: 'Being prepared',
   readyToCollect: 'Ready to collect',
   dispatched: 'Dispatched',
+  unpaid: 'Unpaid',
   all: 'All',
 };
 
 const renderCaption = (text) => text && html`<div class="secondary">${text}</div>`;
 
-const LEADING_COLUMNS = [
-  {
+function renderHoldPill(order) {
+  if (order.hasHoldingReview) {
+    return html`<${Pill} tone="danger">${isAwaitingHandover(order) ? 'On hold' : 'Payment review'}<//>`;
+  }
+  return order.isAwaitingStock && html`<${Pill} tone="warning">Awaiting stock<//>`;
+}
+
+const COLUMNS = {
+  order: {
     heading: 'Order',
-    renderCell: ({ id, number, createdAt }) =>
-      html`<a href="/staff/orders/${id}">${number}</a>
-        <div class="secondary no-wrap">${formatDateTime(createdAt)}</div>`,
+    renderCell: (order) =>
+      html`<a href="/staff/orders/${order.id}">${order.number}</a>
+        <div class="secondary no-wrap">${formatDateTime(order.createdAt)}</div>
+        ${renderHoldPill(order)}`,
   },
-  {
+  customer: {
     heading: 'Customer',
     renderCell: ({ customerName, poNumber }) => [customerName, renderCaption(poNumber)],
   },
-  {
+  fulfilment: {
     heading: 'Fulfilment',
-    renderCell: ({ depotName, postcode }) => [
+    renderCell: ({ depotName, postcode, requestedDeliveryDate }) => [
       depotName ? 'Collection' : 'Delivery',
       renderCaption(depotName ?? postcode),
+      requestedDeliveryDate && html`<strong class="no-wrap">${formatDate(requestedDeliveryDate)}</strong>`,
     ],
   },
-];
-const STATUS_COLUMN = {
-  heading: 'Status',
-  renderCell: (order) => html`<${OrderStatusPill} order=${order} />`,
-};
-const ITEMS_COLUMN = { heading: 'Items', renderCell: ({ lines }) => summariseLines(lines) };
-const TOTAL_COLUMN = {
-  heading: 'Total',
-  isNumeric: true,
-  renderCell: ({ totalPence }) => formatPence(totalPence),
+  status: { heading: 'Status', renderCell: (order) => html`<${OrderStatusPill} order=${order} />` },
+  items: { heading: 'Items', renderCell: ({ lines }) => summariseLines(lines) },
+  invoice: {
+    heading: 'Invoice',
+    renderCell: ({ invoice }) => [invoice.number, renderCaption(formatDate(invoice.issuedAt))],
+  },
+  orderedTotal: {
+    heading: 'Total',
+    isNumeric: true,
+    renderCell: ({ totalPence }) => formatPence(totalPence),
+  },
+  currentTotal: {
+    heading: 'Total',
+    isNumeric: true,
+    renderCell: ({ uncreditedPence, totalPence }) => formatPence(uncreditedPence ?? totalPence),
+  },
 };
 
-/** Every order in a work list has the same status, so its items show instead. */
 function listColumns({ q, list }) {
-  return [...LEADING_COLUMNS, q || list === 'all' ? STATUS_COLUMN : ITEMS_COLUMN, TOTAL_COLUMN];
+  const { order, customer, fulfilment, status, items, invoice, orderedTotal, currentTotal } = COLUMNS;
+  if (q || list === 'all') return [order, customer, fulfilment, status, orderedTotal];
+  if (list === 'unpaid') return [order, customer, invoice, status, { ...currentTotal, heading: 'Due' }];
+  return [order, customer, fulfilment, items, currentTotal];
 }
 
 export const orderListPage = {
@@ -70,15 +90,14 @@ export const orderListPage = {
     ]);
     const { items, nextCursor } = buildPage(rows, limit);
     const emptyText = q
-      ? `No order matches “${q}”. Try part of the customer's name or email.`
+      ? `No order matches “${q}”. Try a whole postcode or phone number, the start of a SKU, or part of a name.`
       : 'No orders in this list.';
     return {
       title: 'Orders',
-      actions: html`<${SearchForm}
-        label="Search orders"
-        placeholder="Order, invoice or PO number, or customer"
-        value=${q}
-      />`,
+      actions: html`
+        <${SearchForm} label="Search orders" placeholder="Number, name, postcode, phone or SKU" value=${q} />
+        <a class="button tinted" href="/staff/orders/invoices">Download invoices</a>
+      `,
       content: html`
         <${StatusFilter}
           name="list"

@@ -1,18 +1,24 @@
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { findCompletionTime } from '@hobandhatch/domain/orders/orderLines.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
-import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { findOrder } from '../../orders/queries.js';
+import { computeVersion } from '../../platform/http/versions.js';
 import { listOrderForms } from '../../sales/serviceForms/queries.js';
+import { getFormState } from '../../sales/serviceForms/runFormAction.js';
 import { serviceFormType } from '../../sales/serviceForms/serviceFormType.js';
+import { listDepots } from '../../shop/depots/queries.js';
 import { Card } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { Table } from '../components/lists.js';
 import { createRequestPage, renderStatusPill } from '../customerRequests/createRequestPage.js';
 import { DecisionCard } from '../customerRequests/decisions.js';
 import { OrderCard } from '../customerRequests/OrderCard.js';
-import { InvoiceCard } from '../orders/accountingCards.js';
+import { InvoiceCard } from '../orders/cards/accountingCards.js';
 import { RefundCard } from './RefundCard.js';
+import { RestockCard } from './RestockCard.js';
 
 export const FORM_DECISIONS = {
   accepted: { label: 'Accept' },
@@ -52,20 +58,30 @@ function RelatedFormsCard({ form, orderForms }) {
 }
 
 function buildOrderDetails(order, form) {
-  const completion = order.events.find((event) => event.status === 'completed');
+  const completedAt = findCompletionTime(order);
+  const { remainingQty, warrantyEndsOn } = order.lines.find(({ lineId }) => lineId === form.lineId);
   return {
     Placed: formatDateTime(order.createdAt),
-    Completed: completion && formatDateTime(completion.createdAt),
-    'Quantity ordered': form.line.qty,
+    Completed: completedAt && formatDateTime(completedAt),
+    'Quantity supplied': remainingQty,
+    'Warranty ends': warrantyEndsOn && formatDate(warrantyEndsOn),
   };
 }
 
-export const formPage = createRequestPage('/forms/:id', serviceFormType, async ({ pool }, form) => {
-  const [order, orderForms, invoices] = await Promise.all([
+async function readFormView(pool, form) {
+  const state = await getFormState(pool, form);
+  const [order, orderForms, invoices, depots] = await Promise.all([
     findOrder(pool, form.userId, form.orderId),
     listOrderForms(pool, form.orderId),
     listOrderInvoices(pool, form.orderId),
+    listDepots(pool),
   ]);
+  return { ...state, version: computeVersion(state), form, order, orderForms, invoices, depots };
+}
+
+export const formPage = createRequestPage('/forms/:id', serviceFormType, async ({ pool }, form) => {
+  const view = await readFormView(pool, form);
+  const { order, orderForms, invoices, version } = view;
   return {
     title: SERVICE_FORM_KIND_LABELS[form.kind],
     content: html`
@@ -73,16 +89,18 @@ export const formPage = createRequestPage('/forms/:id', serviceFormType, async (
         <p class="quoted">${form.description}</p>
         <${Photos} form=${form} />
       <//>
-      <${Card} title="Item"><${LineTable} lines=${[{ ...form.line, qty: form.qty }]} /><//>
+      <${Card} title="Item"><${LineTable} lines=${[setLineQuantity(form.line, form.qty)]} /><//>
       <${RelatedFormsCard} form=${form} orderForms=${orderForms} />
       <${OrderCard} order=${order} details=${buildOrderDetails(order, form)} />
       <${InvoiceCard} invoices=${invoices} />
     `,
     aside: html`
-      ${form.status === 'accepted' && html`<${RefundCard} form=${form} order=${order} invoices=${invoices} />`}
+      ${form.status === 'accepted' && html`<${RefundCard} view=${view} />`}
+      <${RestockCard} view=${view} />
       <${DecisionCard}
         title=${DECISION_TITLES[form.status]}
         action="/staff/forms/${form.id}/decision"
+        version=${version}
         type=${serviceFormType}
         request=${form}
         decisions=${FORM_DECISIONS}

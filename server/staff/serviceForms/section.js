@@ -1,3 +1,4 @@
+import { describeUnits } from '@hobandhatch/domain/orders/orderLines.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
@@ -5,11 +6,14 @@ import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { decideServiceForm } from '../../sales/serviceForms/decideServiceForm.js';
 import { refundServiceForm } from '../../sales/serviceForms/refundServiceForm.js';
+import { restockReturn } from '../../sales/serviceForms/restockReturn.js';
 import { serviceFormType } from '../../sales/serviceForms/serviceFormType.js';
 import { sendUpload } from '../../sales/uploads/sendUpload.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
 import { createDecisionRoute } from '../customerRequests/decisions.js';
 import { amountSchema } from '../http/schemas.js';
+import { REPEATED_FORM_NOTICE } from '../orders/actions/createActionRoute.js';
+import { reportCredit } from '../orders/actions/creditActions.js';
 import { FORM_DECISIONS, formPage } from './formPage.js';
 
 const photoRoute = {
@@ -22,17 +26,47 @@ const photoRoute = {
   },
 };
 
-const refundRoute = {
-  method: 'post',
-  path: '/forms/:id/refund',
-  page: formPage,
-  body: z.object({ amount: amountSchema }),
-  requiresIdempotencyKey: true,
-  async handle(context, { staff, params: { id }, body, idempotencyKey }) {
-    await refundServiceForm(context, { id, staffId: staff.id, idempotencyKey, amountPence: body.amount });
-    return { redirectTo: `/staff/forms/${id}`, notice: 'Credit note issued and form closed.' };
+/** `apply(context, input)` resolves to the notice, or to undefined for a repeated form. */
+function createFormActionRoute(name, bodySchema, apply) {
+  return {
+    method: 'post',
+    path: `/forms/:id/${name}`,
+    page: formPage,
+    body: bodySchema,
+    requiresIdempotencyKey: true,
+    async handle(context, { staff, params: { id }, body, idempotencyKey, expectedVersion }) {
+      const notice = await apply(context, {
+        ...body,
+        id,
+        staffId: staff.id,
+        idempotencyKey,
+        expectedVersion,
+      });
+      return { redirectTo: `/staff/forms/${id}`, notice: notice ?? REPEATED_FORM_NOTICE };
+    },
+  };
+}
+
+const refundRoute = createFormActionRoute(
+  'refund',
+  z.object({ amount: amountSchema }),
+  async (context, { amount, ...input }) => {
+    const result = await refundServiceForm(context, { ...input, amountPence: amount });
+    return result && `Form closed. ${reportCredit(result.order, result.credit)}`;
   },
-};
+);
+
+const restockSchema = z.object({
+  qty: z
+    .custom((text) => /^\s*[1-9]\d{0,5}\s*$/.test(text), 'Enter a whole number of units.')
+    .transform(Number),
+  locationId: z.string(),
+});
+
+const restockRoute = createFormActionRoute('restock', restockSchema, async (context, input) => {
+  const line = await restockReturn(context, input);
+  return line && `${describeUnits(line)} put back into stock.`;
+});
 
 export const serviceFormSection = createRequestSection({
   label: 'Returns and claims',
@@ -52,6 +86,7 @@ export const serviceFormSection = createRequestSection({
     formPage,
     photoRoute,
     refundRoute,
+    restockRoute,
     createDecisionRoute({ page: formPage, statuses: Object.keys(FORM_DECISIONS), decide: decideServiceForm }),
   ],
 });

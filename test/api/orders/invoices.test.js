@@ -12,7 +12,7 @@ import { LEEDS_COLLECTION, LPG_WITH_CASTORS, placeTestOrder, PURCHASE_ORDER } fr
 import { createPurchase, listOrderCharges } from '../../support/payments.js';
 import { readPdfPages, readPdfText } from '../../support/pdf.js';
 import { setUpShop } from '../../support/setUpShop.js';
-import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
+import { createStaffClient } from '../../support/staffClient.js';
 
 const shop = setUpShop();
 
@@ -39,7 +39,7 @@ test('a paid order has a full VAT invoice, dated in UK time', async () => {
     `Order ${order.number}`,
     'Hob & Hatch Demo Ltd Unit 4, Example Trade Park Leeds LS10 1AB VAT number GB',
     'Delivery to Test Chef 1 Test Street Leeds BT1 1AA',
-    "Customer Łukasz's Café & Grill 1 Test Street Leeds BT1 1AA",
+    "Customer Łukasz's Café & Grill Test Chef 1 Test Street Leeds BT1 1AA",
     'Range <b>six</b> (burner) RANGE-6-P Gas type: LPG Extras: Castors 2 £1,135.00 20% £2,270.00',
     'Delivery 1 £20.00 20% £20.00',
     'Total ex VAT £2,290.00 VAT at 20% on £2,290.00 £458.00 Total paid £2,748.00',
@@ -55,7 +55,7 @@ test('a collection invoice prints a Chinese business name and the depot', async 
     checkout: LEEDS_COLLECTION,
   });
   const text = await readPdfText(customer.get(order.invoices[0].url));
-  expect(text).toContain(`Customer ${company} 1 Test Street`);
+  expect(text).toContain(`Customer ${company} Test Chef 1 Test Street`);
   expect(text).toContain('Collection from Leeds depot');
 });
 
@@ -134,9 +134,10 @@ test('invoice numbers have no gaps after a rollback and concurrent payments', as
 
 test('a purchase order is invoiced once, however often staff send the form', async () => {
   const staff = await createStaffClient(shop);
-  const { order, getOrder } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
+  const { order, staffPath, getOrder } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
   expect(order.invoices).toEqual([]);
-  await Promise.all([1, 2, 3].map(() => advanceOrder(staff, order, ['processing'])));
+  const form = await staff.openForm(staffPath, `${staffPath}/status`);
+  await Promise.all([1, 2, 3].map(() => form.submit({ status: 'processing' }).expect(303)));
 
   const { invoices, events } = await getOrder();
   expect(events.map((event) => event.status)).toEqual(['pending', 'processing']);

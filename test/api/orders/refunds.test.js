@@ -13,7 +13,11 @@ let staff;
 beforeAll(async () => void (staff = await createStaffClient(shop)));
 
 function postRefund(order, fields) {
-  return staff.post(`/staff/orders/${order.id}/refunds`, { reason: 'Dented panel', ...fields });
+  return staff.post(`/staff/orders/${order.id}/refunds`, {
+    lineId: 'order',
+    reason: 'Dented panel',
+    ...fields,
+  });
 }
 
 test('a retried refund form creates one refund and one credit note', async () => {
@@ -32,7 +36,7 @@ test('a retried refund form creates one refund and one credit note', async () =>
   expect(text).toContain('VAT at 20% on £100.00 £20.00 Total credited £120.00 Reason: Dented panel');
 });
 
-test('part refunds and a cancellation credit exactly the net and VAT of each rate', async () => {
+test('part refunds and a loss credit exactly the net and VAT of each rate', async () => {
   const customer = await createCustomer(shop, { address: { postcode: 'BT1 1AA' } });
   const lines = [];
   for (const [priceExVatPence, vatRate] of [
@@ -44,10 +48,11 @@ test('part refunds and a cancellation credit exactly the net and VAT of each rat
     lines.push(buildRequestLine(await createProduct(shop, { priceExVatPence, vatRate }), 36));
   }
   const order = await createPaidOrder(customer, lines);
-  for (const lineId of ['', 'delivery', ...order.lines.map((line) => line.lineId)]) {
+  await advanceOrder(staff, order, ['dispatched']);
+  for (const lineId of ['order', 'delivery', ...order.lines.map((line) => line.lineId)]) {
     for (const amount of ['0.01', '0.03', '12.02']) await postRefund(order, { lineId, amount }).expect(303);
   }
-  await customer.post(`/orders/${order.id}/cancel`).expect(200);
+  await staff.post(`/staff/orders/${order.id}/loss`, { reason: 'Never arrived' }).expect(303);
   await shop.drainJobs();
 
   const [invoice, ...creditNotes] = await listOrderInvoices(shop.context.pool, order.id);
@@ -88,7 +93,9 @@ describe('a refund for one line', () => {
     await postRefund(order, { lineId: panLine.lineId, amount: '12' }).expect(303);
     expect(await readLatestCreditNote()).toContain(`Part credit for Pan ${panLine.sku} 1 £10.00 20% £10.00`);
     await postRefund(order, { lineId: 'delivery', amount: '6' }).expect(303);
-    expect(await readLatestCreditNote()).toContain('Part credit for Delivery 1 £5.00 20% £5.00');
+    expect(await readLatestCreditNote()).toContain(
+      'Part credit for Delivery 1 £4.69 20% £4.69 Part credit for Delivery 1 £0.37 0% £0.37',
+    );
   });
 
   test('credits no VAT for zero-rated goods', async () => {
@@ -134,6 +141,15 @@ test.each([
   expect(text).toContain(`value="${amount}"`);
   expect(text.match(/Door &lt;\/textarea> bent/g)).toHaveLength(1);
   expect(await getOrder()).toMatchObject({ refunds: [], invoices: [{ kind: 'invoice' }] });
+});
+
+test('a refund must say what it is for', async () => {
+  const { order, staffPath, getOrder } = await placeTestOrder(shop);
+  await staff.get(staffPath).expect(200, /<option value(="")? selected>Choose…/);
+  for (const lineId of ['', undefined]) {
+    await postRefund(order, { lineId, amount: '10' }).expect(400, /Choose what this is for/);
+  }
+  expect((await getOrder()).refunds).toEqual([]);
 });
 
 test('an unpaid order cannot be refunded', async () => {

@@ -1,4 +1,5 @@
-import { placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
+import { toUkTime } from '../../../domain/platform/ukTime.js';
+import { placeHobOrder, placeTestOrder, PURCHASE_ORDER } from '../../support/orders.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
 
@@ -48,6 +49,43 @@ test('staff find an order by its numbers or its customer', async () => {
     expect(await listStaffOrderNumbers({ q })).toEqual([order.number]);
   }
   expect(await listStaffOrderNumbers({ q: 'absent\\' })).toEqual([]);
+});
+
+test('staff find an order by postcode, phone, SKU and organisation, however they are typed', async () => {
+  const { customer, order, hob, hose } = await placeHobOrder(shop, {
+    customer: {
+      company: 'St Mary’s Kitchen',
+      address: { postcode: 'YO1 7HH', phone: '+44 (0)1904 496 123' },
+    },
+  });
+  await customer.patch('/me', { company: "Bob's Burgers" }).expect(200);
+  const postcodes = ['YO1 7HH', 'yo17hh', 'yo1'];
+  const phoneNumbers = ['01904 496123', '+441904496123'];
+  const skus = [`${hob.sku}-P`, hob.sku.toLowerCase(), hose.sku.toLowerCase()];
+  for (const q of [...postcodes, ...phoneNumbers, ...skus, "st mary's", 'St Marys', 'Bob’s']) {
+    expect([q, await listStaffOrderNumbers({ q })]).toEqual([q, [order.number]]);
+  }
+  expect(await listStaffOrderNumbers({ q: '’' })).toEqual([]);
+});
+
+test('a purchase order is listed as unpaid from its invoice until it is marked paid', async () => {
+  const { order, staffPath, getOrder } = await placeTestOrder(shop, { checkout: PURCHASE_ORDER });
+  const isListed = async () => (await listStaffOrderNumbers({ list: 'unpaid' })).includes(order.number);
+  const paidOn = toUkTime(order.createdAt).toISODate();
+  await staff.post(`${staffPath}/paid`, { paidOn }).expect(409);
+  await advanceOrder(staff, order, ['processing', 'dispatched', 'completed']);
+  await staff.post(`${staffPath}/refunds`, { lineId: 'order', amount: '199', reason: 'Late' }).expect(303);
+  await staff.get('/staff/orders', { list: 'unpaid' }).expect(200, /£1,001\.00/);
+
+  await staff.post(`${staffPath}/paid`, { paidOn: '2099-01-01' }).expect(422);
+  await staff.post(`${staffPath}/paid`, { paidOn }).expect(303);
+  expect([await isListed(), (await getOrder()).paidOn]).toEqual([false, paidOn]);
+  await staff.post(`${staffPath}/unpaid`).expect(303);
+  expect(await isListed()).toBe(true);
+  await staff
+    .post(`${staffPath}/refunds`, { lineId: 'order', amount: '1001', reason: 'Returned' })
+    .expect(303);
+  expect(await isListed()).toBe(false);
 });
 
 test('work lists page from the oldest order, and the full list from the newest', async () => {

@@ -29,7 +29,7 @@ async function refundInDashboard(purchase, amountPence) {
 }
 
 function refundInBackOffice({ order }, amount) {
-  return staff.post(`/staff/orders/${order.id}/refunds`, { amount, reason: 'Dented door.' });
+  return staff.post(`/staff/orders/${order.id}/refunds`, { lineId: 'order', amount, reason: 'Dented door.' });
 }
 
 /** Returns a purchase whose refund of £50.00 is in the review queue. */

@@ -113,6 +113,44 @@ ul.selections:not(:empty) {
   list-style: none;
 }
 
+dd > .quoted + .quoted {
+  margin-top: 8px;
+}
+
+.components {
+  padding: 0;
+  list-style: none;
+}
+
+.components li {
+  display: flex;
+  align-items: baseline;
+  gap: 10px;
+  margin-top: 8px;
+}
+
+.components strong {
+  font-size: 16px;
+  white-space: nowrap;
+}
+
+.components code {
+  display: block;
+}
+
+.line-link {
+  display: inline-block;
+  margin: -6px 0 -12px;
+  padding: 12px 0;
+  font-size: 13px;
+}
+
+@media print {
+  .screen-only {
+    display: none;
+  }
+}
+
 .history {
   padding: 0;
   list-style: none;

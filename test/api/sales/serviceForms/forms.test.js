@@ -96,8 +96,7 @@ test('staff see the text and photos, and each decision is emailed once', async (
   const decideForm = (status) => staff.post(`${path}/decision`, { status });
   await decideForm('closed').expect(409);
   await decideForm('rejected').expect(400);
-  for (const status of ['underReview', 'accepted', 'accepted', 'closed'])
-    await decideForm(status).expect(303);
+  for (const status of ['underReview', 'accepted', 'closed']) await decideForm(status).expect(303);
   const { events } = await readSuccessBody(customer.get(`/forms/${form.id}`));
   expect(events.map(({ status }) => status)).toEqual(['submitted', 'underReview', 'accepted', 'closed']);
   expect(await listEmailsAbout(shop, customer, form.number)).toHaveLength(3);

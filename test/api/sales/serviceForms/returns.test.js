@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readSuccessBody } from '../../../support/apiClient.js';
 import { buildServiceForm, readRefusal, requestLease } from '../../../support/customerRequests.js';
 import { buildRequestLine, createCustomer, createProduct } from '../../../support/factories.js';
+import { readStockLevel } from '../../../support/goods.js';
 import { placeTestOrder, PURCHASE_ORDER } from '../../../support/orders.js';
 import { listOrderCharges } from '../../../support/payments.js';
 import { setUpShop } from '../../../support/setUpShop.js';
@@ -16,12 +17,12 @@ beforeAll(async () => {
 
 /** Delivers 2 units at £1,000 each ex VAT. */
 async function deliverOrder(checkout) {
-  const { customer, order, getOrder } = await placeTestOrder(shop, { qty: 2, checkout });
+  const { customer, product, order, getOrder } = await placeTestOrder(shop, { qty: 2, checkout });
   await advanceOrder(staff, order, ['processing', 'dispatched', 'completed']);
   const postForm = (overrides) =>
     customer.post('/forms', buildServiceForm(order, { kind: 'return', qty: 1, ...overrides }));
   const getForm = ({ id }) => readSuccessBody(customer.get(`/forms/${id}`));
-  return { order, getOrder, postForm, getForm };
+  return { product, order, getOrder, postForm, getForm };
 }
 
 function decideForm({ id }, status) {
@@ -87,9 +88,58 @@ test('two forms about one item cannot refund more than its price, and a refusal 
   const form = await acceptForm(postForm({ qty: 2 }));
   const text = await readStaffPage(form);
   expect(text).toContain(`/staff/forms/${damageReport.id}`);
-  expect(text).toContain('value="2250.00"');
+  expect(text).toContain('This order line has £2,250.00 left');
   await postRefund(form, { amount: '2250.01' }).expect(422);
   expect((await getForm(form)).status).toBe('accepted');
+});
+
+test('the return page shows an earlier refund of the whole order, and fills in no amount', async () => {
+  const { order, postForm } = await deliverOrder();
+  const refund = { lineId: 'order', amount: '1200', reason: 'Agreed by phone' };
+  await staff.post(`/staff/orders/${order.id}/refunds`, refund).expect(303);
+  const text = await readStaffPage(await acceptForm(postForm()));
+  expect(text).toMatch(/£1,200.00 has already gone back for the whole order \(CN-\d+: Agreed by phone\)/);
+  expect(text).not.toContain('value="1200.00"');
+});
+
+test("a return's forms are refused once a colleague has refunded the order or decided the return", async () => {
+  const { order, getOrder, postForm } = await deliverOrder();
+  const form = await readSuccessBody(postForm());
+  const path = `/staff/forms/${form.id}`;
+  const decisionForm = await staff.openForm(path, `${path}/decision`);
+  await decideForm(form, 'accepted');
+  await decisionForm
+    .submit({ status: 'accepted', note: 'Use the blue label' })
+    .expect(409, /Use the blue label/);
+
+  const refundForm = await staff.openForm(path, `${path}/refund`);
+  await staff.post(`/staff/orders/${order.id}/refunds`, {
+    lineId: 'order',
+    amount: '1200',
+    reason: 'Return',
+  });
+  await refundForm.submit({ amount: '1199.99' }).expect(409, /value="1199.99"/);
+  expect((await getOrder()).refunds).toHaveLength(1);
+});
+
+test('returned units go back into stock only when staff say so, and only once', async () => {
+  const { product, postForm } = await deliverOrder();
+  const postRestock = ({ id }, qty, locationId = 'warehouse') =>
+    staff.post(`/staff/forms/${id}/restock`, { qty, locationId });
+  const form = await readSuccessBody(postForm({ qty: 2 }));
+  await postRestock(form, '1').expect(422);
+  await postRestock(await acceptForm(postForm({ kind: 'damage' })), '1').expect(422);
+  await decideForm(form, 'accepted');
+  await postRefund(form).expect(303);
+  expect(await readStockLevel(shop, product.sku)).toEqual({ onHand: 48, reserved: 0 });
+
+  await postRestock(form, '1', 'atlantis').expect(404);
+  await postRestock(form, '1').expect(303);
+  await postRestock(form, '2').expect(422, /Only 1 of this return/);
+  await postRestock(form, '1', 'leeds').expect(303);
+  expect(await readStockLevel(shop, product.sku)).toEqual({ onHand: 49, reserved: 0 });
+  expect(await readStockLevel(shop, product.sku, 'leeds')).toEqual({ onHand: 51, reserved: 0 });
+  expect(await readStaffPage(form)).toContain('2 of 2 put back into stock');
 });
 
 test('a return on a purchase order is credited without a refund', async () => {

@@ -1,9 +1,10 @@
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
+import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { Card, Pill } from '../components/content.js';
-import { Table } from '../components/lists.js';
+import { Card, Pill } from '../../components/content.js';
+import { Table } from '../../components/lists.js';
 
 const REFUND_STATUS_CELLS = {
   processing: html`<${Pill} tone="info">Sending<//>`,
@@ -16,14 +17,12 @@ function renderAuthorship(time, staffName) {
     <div class="secondary">${staffName ?? 'Automatic'}</div>`;
 }
 
-/** Names the item of a credit note that is for one line. */
-function describeCreditedItem([{ lineId, qty, title }, ...otherLines]) {
-  if (!lineId || otherLines.length > 0) return null;
-  return qty > 1 ? `${qty} × ${title}` : title;
-}
-
 function renderCreditDetails({ lines, reason }) {
-  return html`<div>${describeCreditedItem(lines)}</div>
+  const items = lines.filter(({ lineId, unitExVatPence }) => lineId && unitExVatPence > 0);
+  const [firstItem] = items;
+  const summary =
+    items.length === 1 && firstItem.qty === 1 ? firstItem.title : firstItem && summariseLines(items);
+  return html`<div>${summary ?? 'The whole order'}</div>
     <div class="secondary">${reason}</div>`;
 }
 
@@ -54,7 +53,9 @@ const REFUND_COLUMNS = [
 function renderTableCard(title, columns, rows) {
   return (
     rows.length > 0 &&
-    html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`
+    html`<div class="screen-only">
+      <${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>
+    </div>`
   );
 }
 

@@ -1,0 +1,36 @@
+import { buildRemovalCredit } from '@hobandhatch/domain/orders/creditNotes.js';
+import { describeCredit } from '@hobandhatch/domain/orders/creditWording.js';
+import { describeUnits } from '@hobandhatch/domain/orders/orderLines.js';
+import { announceAmendment } from '../../orders/amendments/announceAmendment.js';
+import { reduceOrderLines } from '../../orders/amendments/reduceOrderLines.js';
+import { listOrderInvoices } from '../../orders/invoices/queries.js';
+import { applyCredit } from './applyCredit.js';
+
+/**
+ * Takes `quantities`, a Map from `lineId`, off the locked `order`: releases them, credits them and tells the
+ * customer. Returns `{ removedLines, credit }`, where `credit` is the result of `applyCredit`.
+ */
+export async function removeUnits(context, transaction, order, { quantities, reason, staffId }) {
+  const invoices = await listOrderInvoices(transaction, order.id);
+  const { removedLines, keptQuantities } = await reduceOrderLines(transaction, order, {
+    quantities,
+    isInvoiced: invoices.length > 0,
+  });
+  const credit = await applyCredit(context, transaction, order, {
+    credit: buildRemovalCredit(invoices, keptQuantities),
+    reason,
+    staffId,
+  });
+  const sentences = [
+    ...removedLines.map((line) => `Removed ${describeUnits(line)}.`),
+    credit && describeCredit(order, credit),
+    reason,
+  ];
+  await announceAmendment(context, transaction, order, {
+    kind: 'removal',
+    description: sentences.filter(Boolean).join('\n'),
+    creditNoteId: credit?.id,
+    staffId,
+  });
+  return { removedLines, credit };
+}
