@@ -1,17 +1,22 @@
-import { encodeCursor } from './cursors.js';
-import { queryListing } from './listingQueries.js';
+import { buildProductList } from './lists/buildProductList.js';
+import { queryList } from './lists/queryList.js';
+import { listCodeMatches } from './ranking/codeQueries.js';
+import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
+import { searchProducts } from './searchProducts.js';
 
-const countProducts = (typeCounts, type) => typeCounts[type] ?? typeCounts.product + typeCounts.spare;
+/** A scanner opens what it finds, so only the best kind of match counts. */
+async function findScannedProducts(database, code) {
+  const matches = await resolveCodeMatches(database, code, await listCodeMatches(database, code));
+  const bestRank = Math.min(...matches.map(({ codeRank }) => codeRank));
+  return matches.filter(({ codeRank }) => codeRank === bestRank);
+}
 
-/** Returns the response for `request`, a parsed product list query, within the optional `match`. */
-export async function listProducts(database, request, match) {
-  const { items: rows, typeCounts, ...facets } = await queryListing(database, request, match);
-  const pageRows = rows.slice(0, request.limit);
-  return {
-    items: pageRows.map(({ sortKey, ...summary }) => summary),
-    nextCursor: rows.length > request.limit ? encodeCursor(pageRows.at(-1)) : undefined,
-    totalCount: typeCounts && countProducts(typeCounts, request.type),
-    typeCounts,
-    facets: request.facets ? facets : undefined,
-  };
+/** Returns the response for `request`, a parsed product list query with `today`, within the optional `buildSource`. */
+export async function listProducts(database, { barcode, ...request }, buildSource) {
+  const matches = barcode && (await findScannedProducts(database, barcode));
+  const scopedRequest = { ...request, productIds: matches?.map(({ productId }) => productId) };
+  const list = request.q
+    ? await searchProducts(database, scopedRequest)
+    : buildProductList(await queryList(database, scopedRequest, buildSource), request);
+  return matches ? addMatchedSelections(list, matches) : list;
 }

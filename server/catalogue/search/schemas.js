@@ -1,18 +1,26 @@
 import { validateBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
+import { ELECTRICAL_SUPPLIES } from '@hobandhatch/domain/catalogue/options/model/supplies.js';
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
 import { z } from 'zod';
 import { pageQuerySchema } from '../../platform/http/pagination.js';
 import { createRuleSchema } from '../../platform/http/schemas.js';
-import { cursorSchema } from './cursors.js';
-import { SORT_ORDERS } from './listingQueries.js';
+import { cursorSchema } from './lists/cursors.js';
+import { SORT_ORDERS } from './lists/queryList.js';
 
-const penceSchema = z
-  .string()
-  .regex(/^\d{1,15}$/, 'expected a whole number of pence')
-  .transform(Number);
+const MAX_FILTER_VALUES = 100;
 
-const createRepeatableSchema = (schema) => z.preprocess((value) => [value].flat(), z.array(schema));
+const createWholeNumberSchema = (unit) =>
+  z
+    .string()
+    .regex(/^\d{1,15}$/, `expected a whole number of ${unit}`)
+    .transform(Number);
+
+const penceSchema = createWholeNumberSchema('pence');
+const millimetresSchema = createWholeNumberSchema('millimetres');
+
+const createRepeatableSchema = (schema) =>
+  z.preprocess((value) => [value].flat(), z.array(schema).max(MAX_FILTER_VALUES));
 
 export const listingQuerySchema = pageQuerySchema.extend({
   type: z.enum(['product', 'spare']).optional(),
@@ -23,6 +31,12 @@ export const listingQuerySchema = pageQuerySchema.extend({
   powerType: createRepeatableSchema(z.enum(Object.keys(POWER_TYPE_LABELS))).optional(),
   minPricePence: penceSchema.optional(),
   maxPricePence: penceSchema.optional(),
+  maxWidthMm: millimetresSchema.optional(),
+  maxDepthMm: millimetresSchema.optional(),
+  maxHeightMm: millimetresSchema.optional(),
+  electricalSupply: createRepeatableSchema(z.enum(ELECTRICAL_SUPPLIES)).optional(),
+  depotId: z.string().optional(),
+  onSale: z.stringbool().optional(),
   inStock: z.stringbool().optional(),
   sort: z.enum(SORT_ORDERS).default('relevance'),
   cursor: cursorSchema.optional(),

@@ -1,33 +1,73 @@
 import { BATCH_SIZE, writeInBatches } from '../../platform/database/batches.js';
 import { getSettings } from '../../shop/settings/queries.js';
-import { listCategories } from '../products/queries.js';
-import { createSearchEntryBuilder } from './searchEntries.js';
 import {
+  addEntryWords,
+  deleteEntries,
+  insertEntries,
+  listCategoryNames,
+  listOutdatedEntryIds,
   listProductTexts,
-  lockListings,
   optimizeSearchIndexes,
-  refreshVocabulary,
+} from './indexing/entryQueries.js';
+import {
+  applyAvailabilityChanges,
+  deleteListings,
+  insertCategorySets,
+  listAffectedProducts,
+  listCategorySetIds,
+  lockListings,
+  updateCategorySets,
   upsertListings,
-} from './searchIndexQueries.js';
-import { TRADE_SYNONYMS } from './tradeVocabulary.js';
+} from './indexing/listingQueries.js';
+import { createSearchEntryBuilder } from './indexing/searchEntries.js';
 
-/**
- * Updates the listings of `skus` and their spares. A change of synonyms or categories omits `skus`, to update all.
- * Call it after the last stock write of `transaction`: an order that sells out locks stock and then the listing.
- */
-export async function refreshSearchIndex(transaction, skus) {
+// Bounds the descriptions that are in memory at once.
+const TEXT_CHUNK_SIZE = 10 * BATCH_SIZE;
+
+async function refreshListings(transaction, { listedIds, variantIds }) {
+  const formerSetIds = await listCategorySetIds(transaction, [...listedIds, ...variantIds]);
+  await deleteListings(transaction, variantIds);
+  await insertCategorySets(transaction, listedIds);
+  await upsertListings(transaction, listedIds);
+  await updateCategorySets(transaction, [
+    ...formerSetIds,
+    ...(await listCategorySetIds(transaction, listedIds)),
+  ]);
+}
+
+async function writeEntries(transaction, productIds) {
   const { searchSynonyms } = await getSettings(transaction, ['searchSynonyms']);
   const buildSearchEntry = createSearchEntryBuilder({
-    categories: await listCategories(transaction),
-    synonymGroups: [...TRADE_SYNONYMS, ...searchSynonyms],
+    categories: await listCategoryNames(transaction),
+    synonymGroups: searchSynonyms,
   });
-  const products = await listProductTexts(transaction, skus);
+  for (let startIndex = 0; startIndex < productIds.length; startIndex += TEXT_CHUNK_SIZE) {
+    await writeInBatches(
+      await listProductTexts(transaction, productIds.slice(startIndex, startIndex + TEXT_CHUNK_SIZE)),
+      (batch) => JSON.stringify(batch.map(buildSearchEntry)),
+      (entriesJson) => insertEntries(transaction, entriesJson),
+    );
+  }
+}
+
+/**
+ * Updates the listings and search entries of `skus`, their families and their spares. A change of synonyms or
+ * categories omits `skus`, to update all. It takes no lock that an order waits for.
+ */
+export async function refreshSearchIndex(transaction, skus) {
   await lockListings(transaction);
-  await writeInBatches(
-    products,
-    (batch) => batch.map(buildSearchEntry),
-    (entries) => upsertListings(transaction, entries),
-  );
-  await refreshVocabulary(transaction);
-  await optimizeSearchIndexes(transaction, { shouldAnalyze: products.length >= BATCH_SIZE });
+  const { listedIds, variantIds } = await listAffectedProducts(transaction, skus);
+  await refreshListings(transaction, { listedIds, variantIds });
+
+  const outdatedIds = skus ? await listOutdatedEntryIds(transaction, listedIds) : listedIds;
+  await deleteEntries(transaction, [...outdatedIds, ...variantIds]);
+  await writeEntries(transaction, outdatedIds);
+  await addEntryWords(transaction, outdatedIds);
+  await optimizeSearchIndexes(transaction, { shouldAnalyze: outdatedIds.length >= BATCH_SIZE });
+}
+
+/** Stores the availability of the products that sold out or returned. Until then, lists compute it as they read. */
+export async function refreshAvailability(transaction) {
+  await lockListings(transaction);
+  await applyAvailabilityChanges(transaction);
 }

@@ -1,4 +1,4 @@
-import { refreshSearchIndex } from '../../search/searchIndex.js';
+import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
 import { insertStockLevels, setStockCounts } from '../../stock/counts.js';
 import {
@@ -44,5 +44,7 @@ export async function applyPlan(transaction, plan, onProgress) {
   if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
   else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
   const stockLevels = plan.changedProducts.flatMap((product) => product.stockLevels);
-  if (stockLevels.length > 0) await setStockCounts(transaction, stockLevels);
+  if (stockLevels.length === 0) return;
+  await setStockCounts(transaction, stockLevels);
+  await refreshAvailability(transaction);
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { importCatalogue } from '../../../server/catalogue/import/importCatalogue.js';
-import { importSettings } from '../../../server/staff/settings/importSettings.js';
-import { readSuccessBody } from '../../support/apiClient.js';
-import { createProduct } from '../../support/factories.js';
-import { setUpShop } from '../../support/setUpShop.js';
+import { importCatalogue } from '../../../../server/catalogue/import/importCatalogue.js';
+import { importSettings } from '../../../../server/staff/settings/importSettings.js';
+import { createProduct } from '../../../support/factories.js';
+import { setUpShop } from '../../../support/setUpShop.js';
+import { createSearchClient } from './searchClient.js';
 
 const shop = setUpShop();
 
@@ -35,8 +35,7 @@ const PRODUCTS = [
   { sku: '884422', type: 'spare', title: 'Knob' },
 ];
 
-const getList = (query) => readSuccessBody(shop.guest.get('/products', query));
-const listSkus = async (query) => (await getList(query)).items.map((item) => item.sku);
+const { getList, listSkus } = createSearchClient(shop);
 
 beforeAll(async () => {
   await importCatalogue(shop.context, {
@@ -49,9 +48,9 @@ describe('search', () => {
   test.each([
     ['fry', ['FRY-LP-001', 'FRY-LP-002', 'REG-77', 'SP-THERM']],
     ['FRYERS', ['FRY-LP-001', 'FRY-LP-002', 'SP-THERM']],
-    ['under counter fridge', ['CLD-140']],
+    ['under counter fridge', ['CLD-140', 'CLD-600']],
     ['refrigerator', ['CLD-140', 'CLD-600']],
-    ['fryer twin', ['FRY-LP-002']],
+    ['fryer twin', ['FRY-LP-002', 'FRY-LP-001']],
     ['convection oven', ['OVN-12', 'OVN-11']],
     ['pan', ['TRY-A', 'TRY-B', 'GRL-3']],
     ['crepe', ['CRP-4']],
@@ -63,18 +62,18 @@ describe('search', () => {
 
   test('starts at two characters', async () => {
     expect(await listSkus({ q: 'fr' })).toEqual([
+      'CLD-600',
       'FRY-LP-001',
       'FRY-LP-002',
-      'REG-77',
       'CLD-140',
-      'CLD-600',
+      'REG-77',
       'SP-THERM',
     ]);
   });
 
   test.each([
     ['fry-lp', ['FRY-LP-001', 'FRY-LP-002', 'REG-77']],
-    ['fry lp 001', ['FRY-LP-001', 'REG-77']],
+    ['fry lp 001', ['FRY-LP-001', 'FRY-LP-002', 'REG-77']],
     ['frylp002', ['FRY-LP-002']],
     ['P-002', ['FRY-LP-002']],
     ['th4471b', ['SP-THERM']],
@@ -85,9 +84,9 @@ describe('search', () => {
   });
 
   test('ranks an exact SKU above a longer one', async () => {
-    await createProduct(shop, { sku: 'A-MIX-20', title: 'Large mixer' });
+    await createProduct(shop, { sku: 'L-MIX-20', title: 'Large mixer' });
     await createProduct(shop, { sku: 'MIX-2', title: 'Small mixer', isDiscontinued: true });
-    expect(await listSkus({ q: 'mix2' })).toEqual(['MIX-2', 'A-MIX-20']);
+    expect(await listSkus({ q: 'mix2' })).toEqual(['MIX-2', 'L-MIX-20']);
   });
 
   test.each([
@@ -105,7 +104,7 @@ describe('search', () => {
     ['50%', ['DSC-9']],
     ['a_b', ['CRP-4']],
     ["O'Brien", ['OVN-12']],
-    ['1/1 GN', ['TRY-A']],
+    ['1/1 GN', ['TRY-A', 'TRY-B']],
     ['🔥', ['GRL-3']],
     ['🍟', []],
     ['%%', []],
@@ -128,9 +127,10 @@ describe('search', () => {
     expect(await getList({ q: 'fryr', type: 'spare' })).toMatchObject({
       items: [{ sku: 'SP-THERM' }],
       totalCount: 1,
-      typeCounts: { product: 3, spare: 1 },
+      typeCounts: { product: 2, spare: 1 },
     });
     expect(await getList({ q: 'hinge', type: 'product' })).toEqual({
+      categories: [],
       items: [],
       totalCount: 0,
       typeCounts: { product: 0, spare: 1 },

@@ -1,0 +1,75 @@
+import { SEPARATOR } from '../text/words.js';
+import { LOOSE_FACTORS, parseSearchText } from './parseSearchText.js';
+import { listSpellings, MIN_CORRECTED_LENGTH } from './spellingQueries.js';
+
+// The seller misspells words too. A word that fewer products have is suspect when a neighbour is far commoner.
+const MIN_TRUSTED_COUNT = 3;
+const MIN_FREQUENCY_RATIO = 10;
+
+function listSuspectKeywords({ keywords }, entryCounts) {
+  return keywords
+    .map((keyword, index) => ({ ...keyword, entryCount: entryCounts[index] }))
+    .filter(({ word, entryCount, isCounted, isOptional, isPlain }) => {
+      const isCorrectable = isPlain && word.length >= MIN_CORRECTED_LENGTH;
+      return isCounted && !isOptional && entryCount < (isCorrectable ? MIN_TRUSTED_COUNT : 1);
+    });
+}
+
+/** Returns `{ word, wordIndex, isKnown, texts }`, where `texts` are the likelier spellings, best first. */
+function judgeKeyword({ word, wordIndex, entryCount, isPlain }, { descriptionCount, spellings }) {
+  const usageCount = Math.max(entryCount, descriptionCount);
+  const isLikelier = (spelling) =>
+    isPlain && usageCount < MIN_TRUSTED_COUNT && spelling.entryCount >= usageCount * MIN_FREQUENCY_RATIO;
+  return {
+    word,
+    wordIndex,
+    isKnown: usageCount > 0,
+    texts: spellings.filter(isLikelier).map(({ text }) => text),
+  };
+}
+
+/** Lets each keyword match its other spellings loosely. */
+function addOtherSpellings(search, corrections) {
+  const keywords = search.keywords.map((keyword) => {
+    const correction = corrections.find(
+      ({ word, isKnown, texts }) => keyword.word === (isKnown ? word : texts[0]),
+    );
+    return correction
+      ? { ...keyword, looseTerms: correction.texts, looseFactor: LOOSE_FACTORS.wholeWord }
+      : keyword;
+  });
+  return { ...search, keywords };
+}
+
+/**
+ * Replaces each of `typedWords` that no product has with its likeliest spelling, or drops it. `search` is their
+ * parsed form, and `entryCounts` has the number of entries with each of its keywords.
+ * Returns `{ search, correctedQuery? }`, or undefined when there is nothing better to search for.
+ */
+export async function correctSpelling(database, { typedWords, search, entryCounts }) {
+  const suspects = listSuspectKeywords(search, entryCounts);
+  if (suspects.length === 0) return undefined;
+
+  const rows = await listSpellings(database, {
+    words: suspects.map(({ word }) => word),
+    unknownWords: suspects.filter(({ entryCount }) => entryCount === 0).map(({ word }) => word),
+  });
+  const corrections = suspects
+    .map((keyword, index) => judgeKeyword(keyword, rows[index]))
+    .filter(({ isKnown, texts }) => !isKnown || texts.length > 0);
+  const replacements = new Map(
+    corrections
+      .filter(({ isKnown }) => !isKnown)
+      .map(({ wordIndex, texts }) => [wordIndex, texts[0]?.split(' ') ?? []]),
+  );
+  const words = typedWords.flatMap((word, index) => replacements.get(index) ?? word);
+  const correctedSearch = addOtherSpellings(parseSearchText(words), corrections);
+  // What is left of "xylophone 600" says nothing about what to find.
+  const isWorthSearching = ({ texts }) =>
+    texts.length > 0 || correctedSearch.keywords.some(({ isDescriptive }) => isDescriptive);
+  if (!corrections.some(isWorthSearching)) return undefined;
+
+  const correctedQuery =
+    replacements.size > 0 ? words.filter((word) => word !== SEPARATOR).join(' ') : undefined;
+  return { search: correctedSearch, correctedQuery };
+}

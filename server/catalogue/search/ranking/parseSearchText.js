@@ -1,0 +1,136 @@
+/** Turns what a customer typed into the keywords that the ranking scores. */
+import {
+  getLeadingName,
+  groupPhrases,
+  hasRole,
+  isPlainWord,
+  listNouns,
+  splitSubject,
+} from '../text/phrases.js';
+import { NOISE_WORDS, STOP_WORDS, UNITS_BY_WORD } from '../text/vocabulary/modifiers.js';
+import { isAlphabetic, isCode, SEPARATOR, toSingular } from '../text/words.js';
+
+const MAX_KEYWORD_COUNT = 10;
+// A shorter number is a size or a count.
+const MIN_NUMERIC_CODE_LENGTH = 5;
+
+/** Multiplies a keyword's rarity. Numbers and codes are not counted, so they have the greatest rarity. */
+const IMPORTANCE = { head: 1.3, word: 1, code: 1.5, number: 0.4, generic: 0.3 };
+
+/** What a loose match earns, as a share of an exact one. */
+export const LOOSE_FACTORS = { unfinishedWord: 0.78, wholeWord: 0.6 };
+
+/** A number matches exactly with its unit or noun ("6 burner"), and loosely alone. */
+function buildNumberKeyword({ words, number, quantity }, { isLast }) {
+  return {
+    quantity,
+    exactTerms: [quantity || number],
+    looseTerms: quantity ? [number] : [],
+    prefix: isLast && !quantity ? words[0] : undefined,
+    importance: number.length >= MIN_NUMERIC_CODE_LENGTH ? IMPORTANCE.code : IMPORTANCE.number,
+  };
+}
+
+/** Each word of a name matches the name's concept too, so "panini press" finds a contact grill. */
+function buildNameKeyword(phrase, { word, isLast, isHead }) {
+  const isGeneric = hasRole(groupPhrases([word])[0], 'generic');
+  const role = isHead ? 'head' : 'word';
+  return {
+    exactTerms: [word, phrase.concept.term],
+    prefix: isLast ? word : undefined,
+    importance: IMPORTANCE[isGeneric ? 'generic' : role] / Math.sqrt(phrase.words.length),
+    isOptional: isGeneric,
+    isDescriptive: !isGeneric && !hasRole(phrase, 'modifier'),
+  };
+}
+
+/** A rating plate or an invoice adds letters to a model's code: "ASH-R6G-N" loosely matches "ASH-R6G". */
+function buildCodeKeyword({ word }) {
+  const [suffix] = /\p{L}{0,4}$/u.exec(word);
+  const looseTerms = [...suffix].map((_, index) => [...word].slice(0, -1 - index).join('')).filter(isCode);
+  return { exactTerms: [word], looseTerms, prefix: word, importance: IMPORTANCE.code, isDescriptive: true };
+}
+
+function buildPlainKeyword({ word, typedWord, isLast, isHead }) {
+  return {
+    exactTerms: [word],
+    prefix: isLast || word.length > 2 ? typedWord : undefined,
+    looseFactor: LOOSE_FACTORS.unfinishedWord,
+    importance: isHead ? IMPORTANCE.head : IMPORTANCE.word,
+    // A last stop word may be unfinished: "the" starts "thermostat".
+    isOptional: STOP_WORDS.has(word),
+    isDescriptive: word.length > 2 && !STOP_WORDS.has(word) && !UNITS_BY_WORD.has(word),
+  };
+}
+
+function buildKeyword(phrase, position) {
+  const { word, wordIndex, isHead } = position;
+  const keyword = { word, wordIndex, isHead, looseTerms: [], looseFactor: LOOSE_FACTORS.wholeWord };
+  if (phrase.number) return { ...keyword, ...buildNumberKeyword(phrase, position) };
+  if (isCode(word)) return { ...keyword, ...buildCodeKeyword(position) };
+  keyword.isCounted = isAlphabetic(word);
+  if (phrase.concept) return { ...keyword, ...buildNameKeyword(phrase, position) };
+  return { ...keyword, isPlain: isPlainWord(phrase), ...buildPlainKeyword(position) };
+}
+
+function listKeywords(typedWords, phrases, head) {
+  let startIndex = 0;
+  return phrases.flatMap((phrase) => {
+    const wordIndexes = phrase.words.map(() => startIndex++);
+    return (phrase.number ? wordIndexes.slice(0, 1) : wordIndexes).map((wordIndex, offset) =>
+      buildKeyword(phrase, {
+        word: phrase.words[offset],
+        typedWord: typedWords[wordIndex],
+        wordIndex,
+        isLast: wordIndex === typedWords.length - 1,
+        isHead: phrase === head,
+      }),
+    );
+  });
+}
+
+function isMeaningful({ word, prefix, wordIndex }, index, keywords) {
+  if (STOP_WORDS.has(word)) return index === keywords.length - 1 && prefix !== undefined;
+  return (
+    word !== SEPARATOR && !(NOISE_WORDS.has(word) && keywords.some((other) => other.wordIndex !== wordIndex))
+  );
+}
+
+/** Lets neighbours match as one term: "vee ray" finds "Veeray", "df 33" finds "DF33", and "4 slice" finds "4 slot". */
+function addJoinedTerms(keyword, index, keywords) {
+  const joinedTerms = [keywords.slice(Math.max(index - 1, 0), index + 1), keywords.slice(index, index + 2)]
+    .filter((pair) => pair.length === 2 && pair.some(({ isPlain }) => isPlain))
+    .map(([first, second]) => first.quantity || first.word + second.word);
+  return { ...keyword, exactTerms: [...keyword.exactTerms, ...joinedTerms] };
+}
+
+/** Drops repeats, then all but the head and the first of the rest. */
+function limitKeywords(keywords) {
+  const distinctKeywords = [
+    ...new Map(keywords.map((keyword) => [`${keyword.exactTerms}`, keyword])).values(),
+  ];
+  const keptKeywords = distinctKeywords
+    .toSorted((left, right) => right.isHead - left.isHead)
+    .slice(0, MAX_KEYWORD_COUNT);
+  return distinctKeywords.filter((keyword) => keptKeywords.includes(keyword));
+}
+
+/**
+ * Returns `{ keywords, headTerm?, isForEquipment, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
+ * kind of thing that is asked for. A keyword matches by its `exactTerms`, or loosely by its `looseTerms` and `prefix`.
+ * - `isDescriptive`: it can find products alone, unlike "gas" or "600".
+ * - `isOptional`: a product that lacks it still matches in full.
+ * - `isCounted`: search_words says whether any product has it.
+ * - `isPlain`: the trade vocabulary does not have it, so it may be misspelt, or name a kind.
+ */
+export function parseSearchText(typedWords) {
+  const phrases = groupPhrases(typedWords.map(toSingular));
+  const head = listNouns(getLeadingName(splitSubject(phrases).subject)).at(-1);
+  const keywords = limitKeywords(listKeywords(typedWords, phrases, head).filter(isMeaningful));
+  return {
+    keywords: keywords.map(addJoinedTerms),
+    headTerm: head && (head.concept?.term ?? head.words[0]),
+    isForEquipment: Boolean(head) && !hasRole(head, 'accessory'),
+    wordCount: typedWords.length,
+  };
+}

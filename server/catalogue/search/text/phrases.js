@@ -1,0 +1,95 @@
+/** Finds the structure of a title, a category name or a search text. */
+import { findConcept } from './concepts.js';
+import { FEATURE_ADJECTIVES } from './vocabulary/accessories.js';
+import {
+  CONNECTORS,
+  COUNTED_NOUNS_BY_WORD,
+  NUMBERS_BY_WORD,
+  STOP_WORDS,
+  UNITS_BY_WORD,
+} from './vocabulary/modifiers.js';
+import { isAlphabetic, isNumber, SEPARATOR, splitWords, toSingular } from './words.js';
+
+const MAX_NAME_WORD_COUNT = 4;
+// A larger number before a noun is a size or a model: "600 stand".
+const MAX_FEATURE_COUNT = 40;
+const MILLIMETRES_BY_UNIT = { mm: 1, cm: 10, m: 1000 };
+
+export const hasRole = (phrase, role) => phrase?.concept?.role === role;
+
+const isNoun = (phrase) => hasRole(phrase, 'equipment') || hasRole(phrase, 'accessory');
+
+/** A word that the vocabulary does not have: a brand, a food, or an unlisted noun. */
+export const isPlainWord = ({ words: [word], concept, number }) =>
+  !concept && !number && isAlphabetic(word) && !STOP_WORDS.has(word);
+
+/** `quantity` joins the number to its unit, or to what it counts: "18l", "600mm", "6burner". */
+function readNumber([word, nextWord = ''], number) {
+  const unit = UNITS_BY_WORD.get(nextWord);
+  if (!unit) {
+    const quantity = isAlphabetic(nextWord) && number + (COUNTED_NOUNS_BY_WORD.get(nextWord) ?? nextWord);
+    return { words: [word], number, quantity };
+  }
+  const lengthMm = Math.round(number * MILLIMETRES_BY_UNIT[unit]);
+  const words = [word, nextWord];
+  return lengthMm
+    ? { words, number: `${lengthMm}`, quantity: `${lengthMm}mm` }
+    : { words, number, quantity: number + unit };
+}
+
+/** Reads the longest phrase at the start of `words`. */
+function readPhrase(words) {
+  const number = isNumber(words[0]) ? words[0] : NUMBERS_BY_WORD.get(words[0]);
+  if (number) return readNumber(words, number);
+  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
+    const concept = findConcept(words.slice(0, wordCount));
+    if (concept) return { words: words.slice(0, wordCount), concept };
+  }
+  return { words: [words[0]] };
+}
+
+export function splitSingularWords(text) {
+  return splitWords(text).map(toSingular);
+}
+
+/** Groups the singular `words` into phrases: `{ words, concept?, number?, quantity? }`. */
+export function groupPhrases(words) {
+  const phrases = [];
+  for (let index = 0; index < words.length; index += phrases.at(-1).words.length) {
+    phrases.push(readPhrase(words.slice(index, index + MAX_NAME_WORD_COUNT)));
+  }
+  return phrases;
+}
+
+/** Splits `phrases` at the first connector, into the `subject` and the `mention` of something else. */
+export function splitSubject(phrases) {
+  const connectorIndex = phrases.findIndex(({ words }, index) => index > 0 && CONNECTORS.has(words[0]));
+  if (connectorIndex === -1) return { subject: phrases, mention: [] };
+  return { subject: phrases.slice(0, connectorIndex), mention: phrases.slice(connectorIndex) };
+}
+
+/** "Twin basket fryer" and "Fridge glass door" name a feature. "Fryer basket" and "Set of 4 castors" do not. */
+function isFeature(phrases, index) {
+  if (index === 0 || !hasRole(phrases[index], 'accessory')) return false;
+  const { words, number } = phrases[index - 1];
+  if (number)
+    return words.length === 1 && number <= MAX_FEATURE_COUNT && phrases[index - 2]?.words[0] !== 'of';
+  return (
+    FEATURE_ADJECTIVES.has(words[0]) && phrases.slice(0, index).some((phrase) => hasRole(phrase, 'equipment'))
+  );
+}
+
+/** Lists the phrases that name a kind of product. In "churro machine" that is "churro". */
+export function listNouns(phrases) {
+  return phrases.filter((phrase, index) => {
+    if (isNoun(phrase)) return !isFeature(phrases, index);
+    return hasRole(phrases[index + 1], 'generic') && (isPlainWord(phrase) || hasRole(phrase, 'other'));
+  });
+}
+
+/** Returns `subject` up to the first separator after a noun. The last noun of this name is its head: what the thing is. */
+export function getLeadingName(subject) {
+  const nounIndex = subject.indexOf(listNouns(subject)[0]);
+  const endIndex = subject.findIndex(({ words }, index) => index > nounIndex && words[0] === SEPARATOR);
+  return endIndex === -1 ? subject : subject.slice(0, endIndex);
+}
