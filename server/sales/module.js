@@ -1,4 +1,3 @@
-import { addressErrors } from '../accounts/addresses/errors.js';
 import { basketErrors } from './baskets/errors.js';
 import { basketRoutes } from './baskets/routes.js';
 import { checkoutErrors } from './checkout/errors.js';
@@ -6,6 +5,7 @@ import { checkoutRoutes } from './checkout/routes.js';
 import { salesErasure } from './erasure.js';
 import { leaseErrors } from './leases/errors.js';
 import { leaseRoutes } from './leases/routes.js';
+import { pricingErrors } from './pricing/errors.js';
 import { pricingRoutes } from './pricing/routes.js';
 import { publicSectorErrors } from './publicSector/errors.js';
 import { publicSectorRoutes } from './publicSector/routes.js';
@@ -30,8 +30,8 @@ export const salesModule = {
   ],
   jobs: [...quoteJobs, ...uploadJobs],
   errors: {
-    ...addressErrors,
     ...basketErrors,
+    ...pricingErrors,
     ...checkoutErrors,
     ...quoteErrors,
     ...leaseErrors,

@@ -1,11 +1,13 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
 
-// An offer without an image of its own shows that of its product or category.
+// An offer without an image of its own shows that of its product, that product's family, or its category.
 const SELECT_OFFERS = `SELECT offers.id, offers.title, body, starts_at AS "startsAt", ends_at AS "endsAt",
     product_id AS "productId", products.sku AS "productSku", offers.category_id AS "categoryId",
-    coalesce(offers.image_url, products.images ->> 0, categories.image_url) AS "imageUrl",
-    coalesce(products.title, categories.name) AS "targetName"
-  FROM offers LEFT JOIN products ON products.id = product_id LEFT JOIN categories ON categories.id = offers.category_id`;
+    coalesce(offers.image_url, products.images ->> 0, listed.overview ->> 'imageUrl', categories.image_url) AS "imageUrl",
+    coalesce(products.title, listed.title, categories.name) AS "targetName"
+  FROM offers LEFT JOIN products ON products.id = product_id
+    LEFT JOIN products AS listed ON listed.id = coalesce(products.family_id, products.id)
+    LEFT JOIN categories ON categories.id = offers.category_id`;
 
 export function listCurrentOffers(database, now) {
   return queryRows(

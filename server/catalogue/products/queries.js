@@ -67,11 +67,12 @@ export function listCategories(database) {
 }
 
 const DETAIL_COLUMNS = `description, part_number AS "partNumber", barcodes, documents, specifications,
-  power_type AS "powerType", duty_hours_per_day AS "dutyHoursPerDay", compatible_with AS "compatibleWith"`;
+  power_type AS "powerType", duty_hours_per_day AS "dutyHoursPerDay", compatible_with AS "compatibleWith",
+  faq_items AS "faqItems"`;
 
 // One JSON value is faster for the driver to read than 40 typed columns.
 const SELECT_PRODUCT = `SELECT to_json(product) AS product FROM (
-  SELECT ${buildProductColumns(DETAIL_COLUMNS)}, ${LISTED_COLUMNS}, faq_items AS "faqItems",
+  SELECT ${buildProductColumns(DETAIL_COLUMNS)}, ${LISTED_COLUMNS},
     ${buildPriceColumns('$2::date', LOWEST_PRICE_FIELDS)}
   FROM products WHERE id = ${LISTED_PRODUCT_ID}
 ) AS product`;
@@ -80,14 +81,29 @@ function listVariantChoices(product, variantId) {
   return selectVariant(product, variantId).map(({ optionId, choiceId }) => ({ optionId, choiceId }));
 }
 
+/** A family also answers the questions that its variants had as products of their own. */
+function listFaqItems({ faqItems, variants }) {
+  const items = [...faqItems];
+  for (const variant of variants) {
+    const newItems = variant.faqItems.filter(
+      ({ question }) => !items.some((item) => item.question === question),
+    );
+    items.push(...newItems.map((item) => ({ ...item, id: `${variant.id}-${item.id}` })));
+  }
+  return items;
+}
+
 /** Returns the assembled product at `now`. The id of a variant gives its family, with `matchedSelections`. */
 export async function findProduct(database, productId, now) {
   const today = getUkClock(now ?? new Date()).date;
   const row = await queryRow(database, SELECT_PRODUCT, [productId, today]);
   if (!row) return undefined;
   const product = assembleRow(row.product, today);
+  const images = listProductImages(product);
   return Object.assign(product, {
-    imageUrl: listProductImages(product)[0] ?? null,
+    images,
+    imageUrl: images[0] ?? null,
+    faqItems: listFaqItems(product),
     collectionStock: Math.max(0, ...Object.values(product.depotStock)),
     matchedSelections: product.id === productId ? undefined : listVariantChoices(product, productId),
   });

@@ -7,10 +7,10 @@ import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
 import { findActiveAttempt } from '../../payments/attempts/queries.js';
-import { priceBasket } from '../pricing/priceBasket.js';
+import { lockAndPriceBasket } from '../pricing/priceBasket.js';
 import { acceptQuote } from '../quotes/decideQuote.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
-import { lockStock, reserveStock } from '../../catalogue/stock/queries.js';
+import { reserveStock } from '../../catalogue/stock/reservations.js';
 import { assertBasketNotOrdered } from './assertBasketNotOrdered.js';
 import { insertOrder } from '../../orders/insertOrder.js';
 import { assertDestinationAuthorized } from './assertDestinationAuthorized.js';
@@ -33,22 +33,19 @@ async function lockReplacedOrder(transaction, userId, replacesOrderId) {
 
 /**
  * Locks the account, the replaced order, the quote and the stock, in that order, and cancels the replaced order.
- * Returns `{ quote?, replacedOrder? }`.
+ * Returns `{ basket, quote?, replacedOrder? }`, with the basket priced under those locks.
  */
 async function prepareCheckout(context, transaction, userId, checkout) {
   await lockUser(transaction, userId);
   const replacedOrder = await lockReplacedOrder(transaction, userId, checkout.replacesOrderId);
   const quote =
     checkout.quoteId && (await acceptQuote(context, transaction, { id: checkout.quoteId, userId }));
-  const productIds = [...(quote ?? checkout).lines, ...(replacedOrder?.lines ?? [])].map(
-    (line) => line.productId,
-  );
-  await lockStock(transaction, productIds);
+  const basket = await lockAndPriceBasket(context, transaction, userId, checkout);
   if (replacedOrder) {
     const cancellation = { status: 'cancelled', note: 'Replaced by a newer order.' };
     await changeOrderStatus(context, transaction, replacedOrder, cancellation);
   }
-  return { quote, replacedOrder };
+  return { basket, quote, replacedOrder };
 }
 
 /** Reserves the lines of an order. The caller has locked their stock and checked that it suffices. */
@@ -65,10 +62,9 @@ export async function placeOrder(context, transaction, { orderId, user, session,
   const { isOnAccount, isFinanced } = PAYMENT_METHODS[checkout.paymentMethod];
   const lockedRecords = await prepareCheckout(context, transaction, user.id, checkout);
   await assertBasketNotOrdered(transaction, user.id, checkout);
-  const basket = await priceBasket(context, transaction, user.id, checkout);
-  assertExpectedTerms(checkout, basket);
+  assertExpectedTerms(checkout, lockedRecords.basket);
 
-  const order = await buildOrder(context, transaction, { ...lockedRecords, orderId, user, checkout, basket });
+  const order = await buildOrder(context, transaction, { ...lockedRecords, orderId, user, checkout });
   if (!isFinanced) await assertWithinUnpaidLimits(transaction, order);
   if (isOnAccount) await assertDestinationAuthorized(context, transaction, { session, order });
 

@@ -2,7 +2,6 @@ import { getStockDemand, priceLines } from '@hobandhatch/domain/catalogue/basket
 import { listSiteWarnings } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
 import { estimateArrivalDate, listDeliveryDates } from '@hobandhatch/domain/shop/delivery.js';
-import { findAddress } from '../../accounts/addresses/queries.js';
 import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { getRequest } from '../customerRequests/requestLifecycle.js';
@@ -21,16 +20,23 @@ async function getOrderableQuote({ clock }, database, userId, { quoteId, replace
 
 /** Reads all that decides the price of `basket`. Apart from a quote, it comes from one snapshot. */
 async function readBasketData(context, database, userId, basket) {
-  const { fulfilment, replacesOrderId } = basket;
+  const { fulfilment, replacesOrderId, isOrderKept = false } = basket;
   const quote = basket.quoteId ? await getOrderableQuote(context, database, userId, basket) : undefined;
   const lines =
     quote?.lines.map((line) => ({ ...line, quotedUnitExVatPence: line.unitExVatPence })) ?? basket.lines;
   const addressId = fulfilment === 'delivery' ? basket.addressId : null;
   const depotId = fulfilment === 'collect' ? basket.depotId : null;
   const now = context.clock.now();
-  const data = await getBasketData(database, { lines, now, userId, replacesOrderId, addressId, depotId });
-  if (addressId)
-    data.deliveryAddress = requireFound(await findAddress(database, userId, addressId), { addressId });
+  const data = await getBasketData(database, {
+    lines,
+    now,
+    userId,
+    replacesOrderId,
+    isOrderKept,
+    addressId,
+    depotId,
+  });
+  if (addressId) requireFound(data.deliveryAddress, { addressId });
   if (depotId) requireFound(data.depot, { depotId });
   return { ...data, requestedLines: lines, quote, now };
 }
@@ -83,6 +89,7 @@ function buildPricedBasket(basket, data) {
 /**
  * Prices the `lines` or the quote of `basket` at current stock for `userId`, which is undefined for a guest.
  * Returns the response of POST /basket/price. Unpriced lines are not in the totals.
+ * `basket.isOrderKept` prices the order `replacesOrderId` itself, rather than a replacement for it.
  */
 export async function priceBasket(context, database, userId, basket) {
   return buildPricedBasket(basket, await readBasketData(context, database, userId, basket));

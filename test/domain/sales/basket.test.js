@@ -79,3 +79,42 @@ describe('markLineChanges', () => {
     expect(markedLines.flatMap(({ changes }) => changes)).toEqual([]);
   });
 });
+
+describe('lines with components', () => {
+  const buildHoseComponents = (qty) => [{ productId: 'hose', sku: 'HOSE', title: 'Hose', qty }];
+  const rangeWithHoses = { ...lpgRange, variantId: 'range-lpg', components: buildHoseComponents(6) };
+
+  test('an edit scales the components with the quantity', () => {
+    const [line] = applyBasketEdit([rangeWithHoses], { kind: 'add', line: rangeWithHoses });
+    expect(line).toMatchObject({ qty: 6, components: buildHoseComponents(12) });
+  });
+
+  test('the stock of a component limits each line that takes it', () => {
+    const lines = [rangeWithHoses, createLine('hose', 2)];
+    const changes = [0, 1].map((lineIndex) => ({
+      lineIndex,
+      kind: 'stock',
+      availableQty: 7,
+      stockItemId: 'hose',
+    }));
+    expect(markLineChanges(lines, { lines, changes })).toMatchObject([
+      { changes: [{ maxQty: 2 }] },
+      { changes: [{ maxQty: 1 }] },
+    ]);
+  });
+});
+
+test('a line that names a variant takes the changes and price of its family’s line, without an ended sale', () => {
+  const storedLine = { ...createLine('range-lpg', 1), regularUnitExVatPence: 1200 };
+  const pricedLine = {
+    ...createLine('range', 1, 'lpg'),
+    unitExVatPence: 1200,
+    requestedLineKey: 'range-lpg',
+  };
+  const pricedBasket = { lines: [pricedLine], changes: [{ lineIndex: 0, kind: 'price' }] };
+  const [{ changes, currentLine }] = markLineChanges([storedLine], pricedBasket);
+  expect(changes).toHaveLength(1);
+  expect(applyBasketEdit([lpgRange, storedLine], { kind: 'reprice', lines: [currentLine] })).toEqual([
+    { ...createLine('range', 4, 'lpg'), unitExVatPence: 1200 },
+  ]);
+});

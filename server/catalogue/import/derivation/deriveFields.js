@@ -57,7 +57,7 @@ function deriveVariantFields(variant, family) {
     priceChangeDates: [],
     overview: null,
     type: family.type,
-    brand: family.brand ?? null,
+    brand: family.brand ?? variant.brand ?? null,
     vatRate: family.vatRate,
   };
 }
@@ -73,7 +73,7 @@ function buildWrite({ id, sku, patch, stored }, derivedFields) {
 
 /**
  * Returns `{ isNew, row }` for `source` and each of its variants that has to be written. A row has the changed
- * fields and the derived ones. They hold on every date, so `today` only selects the prices that are ignored.
+ * fields and the derived ones. These hold on every date, whatever `today` is.
  */
 export function listProductWrites(source, today) {
   const assembledProduct = assembleProduct(source, today);

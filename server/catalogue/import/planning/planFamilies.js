@@ -1,7 +1,35 @@
+import { INHERITED_FIELDS } from '@hobandhatch/domain/catalogue/options/model/variants.js';
+import { isDeepStrictEqual } from 'node:util';
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
 import { getInheritedValues } from '../../products/getInheritedValues.js';
 import { FILE_FIELDS } from '../storage/productColumns.js';
 import { listProductValues } from '../storage/readQueries.js';
+
+const SHAREABLE_FIELDS = [...INHERITED_FIELDS, 'type', 'brand', 'vatRate'];
+
+async function mapStoredValues(database, skus, fields) {
+  const products = await listProductValues(database, skus, fields);
+  return new Map(products.map((product) => [product.sku, product]));
+}
+
+/** Gives a new family of existing products each field that they all agree on and that it omits, in place. */
+async function addSharedValues(database, entries, storedProducts) {
+  const groupingEntries = entries.filter(
+    ({ fields, variantSkus }) =>
+      variantSkus?.length > 0 &&
+      !storedProducts.has(fields.sku) &&
+      variantSkus.every((sku) => storedProducts.has(sku)),
+  );
+  const memberSkus = groupingEntries.flatMap(({ variantSkus }) => variantSkus);
+  const membersBySku = await mapStoredValues(database, memberSkus, SHAREABLE_FIELDS);
+  for (const { fields, variantSkus } of groupingEntries) {
+    for (const field of SHAREABLE_FIELDS.filter((name) => fields[name] === undefined)) {
+      const [value, ...otherValues] = variantSkus.map((sku) => membersBySku.get(sku)[field]);
+      if (value !== null && otherValues.every((other) => isDeepStrictEqual(other, value)))
+        fields[field] = value;
+    }
+  }
+}
 
 /** Returns a Map from the SKU of each stored variant that its family's `variants` omits, to the family's entry. */
 function mapUnlistedVariants(entries, storedProducts) {
@@ -30,8 +58,7 @@ function findMembershipProblem({ fields: { sku, familySku }, variantSkus }, stor
  */
 async function buildDetachedEntries(database, familyEntriesBySku, entriesBySku) {
   const skus = [...familyEntriesBySku].flatMap(([sku, { fields }]) => [sku, fields.sku]);
-  const products = await listProductValues(database, skus, [...FILE_FIELDS, 'variantLabel']);
-  const productsBySku = new Map(products.map((product) => [product.sku, product]));
+  const productsBySku = await mapStoredValues(database, skus, [...FILE_FIELDS, 'variantLabel']);
   return [...familyEntriesBySku].map(([sku, familyEntry]) => {
     const variant = productsBySku.get(sku);
     const entry = entriesBySku.get(sku);
@@ -52,6 +79,7 @@ export async function planFamilies(database, entries, { storedProducts, problems
     const message = findMembershipProblem(entry, storedProducts.get(entry.fields.sku), unlistedVariants);
     if (message) problems.addProblem([...entry.path, 'sku'], message);
   }
+  await addSharedValues(database, entries, storedProducts);
   if (unlistedVariants.size === 0) return entries;
 
   const entriesBySku = new Map(entries.map((entry) => [entry.fields.sku, entry]));

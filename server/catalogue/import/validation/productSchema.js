@@ -119,7 +119,7 @@ const itemSchema = z
 
 const VARIANT_FIELDS = [
   ...INHERITED_FIELDS,
-  ...'sku categoryId priceExVatPence sale stock depotStock barcodes compatibleWith reviews isDiscontinued'.split(
+  ...'sku categoryId priceExVatPence sale stock depotStock barcodes compatibleWith reviews faqItems isDiscontinued'.split(
     ' ',
   ),
 ];

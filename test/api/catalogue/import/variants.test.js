@@ -179,7 +179,10 @@ describe('refuses', () => {
     [buildFamily({ sku: 'BAD', choiceIds: ['lpg'] }), 'cannot both have variants and be a variant'],
     [buildFamily(buildVariant('OLD', 'lpg')), 'cannot both have variants and be a variant'],
     [buildFamily(buildVariant('OLD-P', 'lpg')), '"OLD-P" is a variant of "OLD"'],
-    [buildFamily(buildVariant('ZERO', 'lpg')), 'must have the vatRate of its family "BAD"'],
+    [
+      buildFamily(buildVariant('A', 'natural'), buildVariant('ZERO', 'lpg')),
+      'must have the vatRate of its family "BAD"',
+    ],
     [buildFamily({ ...buildVariant('A', 'lpg'), barcodes: ['05012345678900'] }), 'belongs to SKU "OLD-P"'],
     [{ sku: 'OLD', options: [SIZE_OPTION] }, 'variant "OLD-N" names unknown choice "natural"'],
     [{ sku: 'OLD', stock: 5 }, 'Give the stock of its variants'],

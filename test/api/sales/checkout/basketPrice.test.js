@@ -88,6 +88,15 @@ test('counts the reservation of replacesOrderId as available only for its owner'
   expect((await priceBasket(await createCustomer(shop), basket)).changes).toMatchObject([{ kind: 'stock' }]);
 });
 
+test('refuses too many selections before it reads any of them', async () => {
+  const lines = Array(200).fill({ productId: randomUUID(), qty: 1, selections: Array(660).fill({}) });
+  const { status, details } = await readRefusal(shop.guest.post('/basket/price', { lines }));
+  expect([status, details.issues]).toEqual([
+    400,
+    [{ parameter: 'lines', message: 'must have at most 5000 selections in all, received 132000' }],
+  ]);
+});
+
 test.each([
   ['neither lines nor a quote', {}],
   ['both lines and a quote', { lines: [], quoteId: randomUUID() }],
