@@ -77,15 +77,14 @@ export function getStockDemand(lines) {
   return sumQuantitiesByProduct(lines.flatMap(listStockNeeds));
 }
 
-/** A choice that the customer made wins over the variant's, so that grouping products never changes a gas type. */
 function resolveVariantLine(line, products) {
   const family = products.find(({ variants }) => variants.some(({ id }) => id === line.productId));
   if (!family) return line;
-  const selections = line.selections ?? [];
-  const impliedSelections = selectVariant(family, line.productId).filter(
-    ({ optionId }) => !selections.some((selection) => selection.optionId === optionId),
-  );
-  return { ...line, productId: family.id, selections: [...impliedSelections, ...selections] };
+  return {
+    ...line,
+    productId: family.id,
+    selections: selectVariant(family, line.productId, line.selections),
+  };
 }
 
 /** Rewrites each of `lines` whose `productId` is a variant's as its family with that variant's choices. */

@@ -39,6 +39,11 @@ export function calculateDelivery(deliverySettings, lines, postcode) {
   };
 }
 
+/** Returns the working days before `line` can be dispatched. */
+export function countWaitDays({ leadTimeDays, backorderDays }) {
+  return (leadTimeDays ?? 0) + (backorderDays ?? 0);
+}
+
 /** Returns the first working day whose cut-off is after `now`. */
 export function findCutoffDate(deliverySettings, now) {
   const { date, hour } = getUkClock(now);
@@ -47,12 +52,12 @@ export function findCutoffDate(deliverySettings, now) {
 }
 
 /**
- * Returns the earliest ISO arrival date. An order leaves when its last line has waited out its back-order and lead
- * time. Returns null when `transitDays` is null, as it is for a delivery without a tariff.
+ * Returns the earliest ISO arrival date. An order is dispatched complete, when its last line is ready.
+ * Returns null when `transitDays` is null, as it is for a delivery without a tariff.
  */
 export function estimateArrivalDate(deliverySettings, { lines, transitDays, now }) {
   if (transitDays === null) return null;
-  const waitDays = Math.max(0, ...lines.map((line) => (line.leadTimeDays ?? 0) + (line.backorderDays ?? 0)));
+  const waitDays = Math.max(0, ...lines.map(countWaitDays));
   return addWorkingDays(deliverySettings, findCutoffDate(deliverySettings, now), waitDays + transitDays);
 }
 

@@ -68,5 +68,3 @@ export function createLinesSchema({ minCount = 0, maxCount = MAX_BASKET_LINES } 
       describeExcessCount(countSelections(lines), MAX_REQUEST_SELECTIONS, 'selections in all'),
   );
 }
-
-export const linesSchema = z.array(lineSchema).max(MAX_BASKET_LINES);

@@ -19,7 +19,7 @@ export function createPricingQuery(...extraColumns) {
   const text = [SELECT_PRICING_DATA, ...extraColumns].join(', ');
   return async (database, { lines, now }, extraValues = []) => {
     const data = await queryRow(database, text, [lines.map((line) => line.productId), ...extraValues]);
-    const today = getUkClock(now ?? new Date()).date;
+    const today = getUkClock(now).date;
     return { ...data, products: data.products.map((row) => assembleRow(row, today)) };
   };
 }

@@ -95,7 +95,7 @@ function listFaqItems({ faqItems, variants }) {
 
 /** Returns the assembled product at `now`. The id of a variant gives its family, with `matchedSelections`. */
 export async function findProduct(database, productId, now) {
-  const today = getUkClock(now ?? new Date()).date;
+  const today = getUkClock(now).date;
   const row = await queryRow(database, SELECT_PRODUCT, [productId, today]);
   if (!row) return undefined;
   const product = assembleRow(row.product, today);
