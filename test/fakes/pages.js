@@ -83,7 +83,7 @@ function renderDisputeForm() {
   return html`<h2>Disputes and reversals</h2>
     <form method="post" action="/disputes">
       <div class="field">
-        <label for="orderNumber">Number of a paid order</label>
+        <label for="orderNumber">Order number</label>
         <input id="orderNumber" name="orderNumber" placeholder="HH-100001" required />
       </div>
       <button name="status" value="open">Open a dispute</button>

@@ -43,7 +43,7 @@ export const TEST_CARD_DEFINITIONS = [
   {
     number: '4000000000003184',
     brand: 'visa',
-    description: 'Declined without 3-D Secure',
+    description: 'Soft decline',
     charge: { status: 'declined', declineReason: 'authentication_required' },
   },
   {

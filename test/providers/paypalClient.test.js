@@ -36,6 +36,17 @@ describe('the access token', () => {
     expect(countTokenRequests()).toBe(2);
   });
 
+  test('is refreshed once after a 403 NOT_AUTHORIZED', async () => {
+    await createPayment();
+    adapters.paypal.addFault({
+      pathPattern: /orders$/,
+      response: buildErrorResponse(403, 'PERMISSION_DENIED'),
+      count: 1,
+    });
+    expect((await createPayment()).status).toBe('requiresAction');
+    expect(countTokenRequests()).toBe(2);
+  });
+
   test('is requested again after a failure, which is not a decline', async () => {
     adapters.paypal.addFault({
       pathPattern: TOKEN_PATTERN,
@@ -73,14 +84,40 @@ describe('webhooks', () => {
     );
     expect(await verifyEvent('PAYMENT.CAPTURE.DENIED', capture)).toEqual(expectedEvent);
 
-    const refund = {
-      id: 'REFUND',
-      links: [{ rel: 'up', href: `https://paypal.test/v2/payments/captures/${capture.id}` }],
-    };
-    expect(await verifyEvent('PAYMENT.CAPTURE.REVERSED', refund)).toEqual({
+    const reversal = adapters.paypal.reverseCapture(providerRef, '299.05');
+    expect(await verifyEvent('PAYMENT.CAPTURE.REVERSED', reversal)).toEqual({
       ...expectedEvent,
       type: 'reversal',
+      reversalRef: reversal.id,
+      amountPence: 29_905,
+      reportedAt: reversal.create_time,
     });
+  });
+
+  test.each([
+    ['RESOLVED_BUYER_FAVOUR', { status: 'lost', amountPence: 20_000 }],
+    ['RESOLVED_SELLER_FAVOUR', { status: 'won' }],
+    ['RESOLVED_WITH_PAYOUT', { status: 'won' }],
+    ['CANCELED_BY_BUYER', { status: 'won' }],
+    ['NONE', { status: 'open', amountPence: 129_905 }],
+  ])('a dispute that ends as %s gives %j', async (outcomeCode, expectedFields) => {
+    const { providerRef } = await completePayment(
+      createAdapterDriver(adapters, 'paypal'),
+      buildPaymentRequest('paypal'),
+    );
+    adapters.paypal.openDispute(providerRef);
+    const dispute = adapters.paypal.resolveDispute(providerRef, outcomeCode, '200.00');
+    expect(await verifyEvent('CUSTOMER.DISPUTE.RESOLVED', dispute)).toMatchObject({
+      type: 'dispute',
+      providerRef,
+      dueAt: undefined,
+      ...expectedFields,
+    });
+  });
+
+  test("a dispute about another integration's payment is ignored", async () => {
+    const dispute = { disputed_transactions: [{ seller_transaction_id: 'UNKNOWN' }] };
+    expect(await verifyEvent('CUSTOMER.DISPUTE.CREATED', dispute)).toEqual({ type: 'ignored' });
   });
 
   test.each([

@@ -26,7 +26,7 @@ test('a saved card is charged as a customer-initiated payment that names its att
     payment_source: {
       card: {
         vault_id: request.cardToken,
-        stored_credential: { payment_initiator: 'CUSTOMER' },
+        stored_credential: { payment_initiator: 'CUSTOMER', payment_type: 'ONE_TIME' },
         experience_context: { return_url: request.returnUrl, cancel_url: request.returnUrl },
       },
     },
@@ -70,7 +70,8 @@ test.each(['CREATED', 'PAYER_ACTION_REQUIRED'])(
 test.each([
   ['DECLINED', '5400', { status: 'declined', declineReason: 'expired_card' }],
   ['DECLINED', '00N7', { status: 'declined', declineReason: 'incorrect_security_code' }],
-  ['DECLINED', '9520', { status: 'declined', declineReason: 'card_unusable' }],
+  ['DECLINED', '5650', { status: 'declined', declineReason: 'authentication_required' }],
+  ...['5140', '5180', '9500', '9520'].map((code) => ['DECLINED', code, { declineReason: 'card_unusable' }]),
   ['FAILED', undefined, { status: 'declined', declineReason: 'declined' }],
   ['PENDING', '0000', { status: 'processing' }],
   ['REFUNDED', '0000', { status: 'succeeded' }],
@@ -94,8 +95,11 @@ test('the reported amount is the captured one, not the requested one', async () 
 test.each([
   [422, 'NOT_ENABLED_FOR_CARD_PROCESSING'],
   [422, 'PAYEE_ACCOUNT_RESTRICTED'],
+  [422, 'TRANSACTION_RECEIVING_LIMIT_EXCEEDED'],
+  [422, 'DECIMAL_PRECISION'],
+  [400, 'INVALID_PARAMETER_VALUE'],
   [403, 'PERMISSION_DENIED'],
-])("%i %s is a fault of the retailer's account, not of the card", async (status, issue) => {
+])("%i %s is a fault of the retailer's account or request, not of the card", async (status, issue) => {
   const { request, payment, reference } = await startActionPayment(driver);
   driver.decidePayment(payment, 'approve');
   paypal.addFault({ pathPattern: /^POST .*orders/, response: buildErrorResponse(status, issue) });
@@ -106,6 +110,9 @@ test.each([
 test.each([
   [422, 'CARD_EXPIRED', 'expired_card'],
   [422, 'TRANSACTION_REFUSED', 'declined'],
+  [422, 'PAYEE_BLOCKED_TRANSACTION', 'declined'],
+  [422, 'TOKEN_EXPIRED', 'card_unusable'],
+  [422, 'CARD_CLOSED', 'card_unusable'],
 ])('%i %s is a decline, and is logged', async (status, issue, declineReason) => {
   paypal.addFault({ pathPattern: CREATE_PATTERN, response: buildErrorResponse(status, issue) });
   const payment = await provider.createPayment(await prepareRequest(driver));
@@ -135,7 +142,7 @@ test('a capture that asks for a challenge returns its link', async () => {
   paypal.addFault({ pathPattern: CAPTURE_PATTERN, response });
   expect(await provider.capturePayment(reference)).toMatchObject({
     status: 'requiresAction',
-    actionUrl: links[0].href,
+    actionUrl: `${links[0].href}?redirect_uri=${encodeURIComponent(reference.returnUrl)}`,
   });
 });
 

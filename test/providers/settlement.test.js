@@ -95,7 +95,7 @@ test('a capture that is denied after it paid the order reaches the review queue'
   await purchase.sendPayPalEvent('PAYMENT.CAPTURE.COMPLETED', capture).expect(200);
   expect(await listReviews(shop, purchase.order)).toEqual([]);
 
-  mocks.paypal.getOrder(providerRef).purchase_units[0].payments.captures[0].status = 'DECLINED';
+  mocks.paypal.updateCapture(providerRef, { status: 'DECLINED' });
   await purchase.sendPayPalEvent('PAYMENT.CAPTURE.DENIED', capture).expect(200);
   expect(await listReviews(shop, purchase.order)).toMatchObject([{ kind: 'reversal', status: 'open' }]);
 });

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { pressButton } from '../e2e/support/app.js';
-import { failNextSdkLoad, submitCardFields, test } from '../e2e/support/cardFields.js';
+import { failNextSdkLoad, test } from '../e2e/support/cardFields.js';
+import { submitCardPage } from '../e2e/support/checkout.js';
 import { expect } from '../e2e/support/fixtures.js';
 import { TEST_CARDS } from '../support/factories.js';
 import { captureScreen } from './captureScreen.js';
-
-// The page logs why the card fields failed to load.
-test.use({ isConsoleChecked: false });
 
 test("the page for PayPal's card fields", async ({ page, cardSetup }) => {
   await failNextSdkLoad(page);
@@ -18,7 +16,7 @@ test("the page for PayPal's card fields", async ({ page, cardSetup }) => {
   await captureScreen(page, 'card-fields');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'card-fields-errors');
-  await submitCardFields(page, TEST_CARDS.declined);
+  await submitCardPage(page, TEST_CARDS.declined);
   await expect(page.getByText("We couldn't verify this card")).toBeVisible();
   await captureScreen(page, 'card-fields-refused');
   await page.goto(cardSetup.actionUrl.replace(cardSetup.setupId, randomUUID()));

@@ -5,28 +5,35 @@
  * the provider certainly did not act on this request, as with a wrong secret. Every call is safe to repeat: the
  * provider's idempotency key is `attemptId`, `refundId` or `setupId` plus the operation.
  *
- * These return a payment, `{ status, providerRef, amountPence, currency, actionUrl?, declineReason? }`, whose
- * status is processing, requiresAction, approved (ready to capture), succeeded, declined or cancelled:
- * - createPayment({ attemptId, method, orderId, orderNumber, amountPence, currency, returnUrl, webhookUrl,
- *   cardToken?, applePayToken?, approvalToken?, requestedAt }). `providerRef` may be absent from a decline.
+ * These take `{ attemptId, providerRef, returnUrl }` and return a payment:
+ * - createPayment, with no `providerRef` and with `{ method, orderId, orderNumber, amountPence, currency,
+ *   destination: { deliveryAddress, depot }, webhookUrl, requestedAt, cardToken?, isFirstCardUse,
+ *   requiresAuthentication, applePayToken?, approvalToken? }`.
  *   After a lost response the same request is replayed for up to 3 hours, so a token's age is judged at
  *   `requestedAt`, the time of the first request. A provider that cannot use `approvalToken`, an approval that
  *   the app has already obtained, ignores it and responds with an `actionUrl`.
- * - getPayment({ providerRef })
- * - capturePayment({ attemptId, providerRef })
- * - cancelPayment({ attemptId, providerRef }), which returns the actual state when it is too late to cancel.
- * A requiresAction payment has `isApplicationOpen: true` while a credit application is in progress.
+ * - getPayment and capturePayment.
+ * - cancelPayment, which returns the actual state when it is too late to cancel.
+ *
+ * A payment is `{ status, providerRef, amountPence, currency, captureRef?, card? }`, where `card` is the processor's
+ * current `{ last4, expMonth, expYear }`. By status, it adds:
+ * - processing: `pendingReason?`, a sentence for staff, and `requiresRetailerAction?`.
+ * - requiresAction: `actionUrl`, and `isApplicationOpen?` while a credit application is in progress.
+ * - declined: `declineReason`. `providerRef` may be absent.
+ * - approved (ready to capture), succeeded and cancelled: nothing.
  *
  * - verifyWebhook({ headers, rawBody }), where `rawBody` is a Buffer, returns null for an invalid signature,
- *   `{ type: 'ignored' }`, `{ type: 'cardTokenDeleted', processorRef }`, or `{ type, providerRef, attemptId? }`
- *   with the type payment, reversal or refund. A refund has completed, and adds
- *   `{ providerRefundRef, amountPence, refundId? }`.
- * - refundPayment({ refundId, providerRef, providerRefundRef?, amountPence, currency }), where the provider has
- *   it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef }`. Given
- *   `providerRefundRef`, it reads that refund's current status.
+ *   `{ type: 'ignored' }`, `{ type: 'cardTokenDeleted', processorRef }`, or `{ type, providerRef, attemptId? }`.
+ *   The type payment adds nothing; refund, `{ providerRefundRef, amountPence, refundId? }` of a completed one;
+ *   reversal, `{ reversalRef?, amountPence?, reportedAt? }`; and dispute, `{ disputeRef, description, amountPence?,
+ *   status: 'open' | 'won' | 'lost', dueAt?, openedAt, reportedAt }`. Times are the provider's, in ISO 8601.
+ * - refundPayment({ refundId, providerRef, captureRef?, providerRefundRef?, amountPence, currency }), where the
+ *   provider has it, returns `{ status: 'succeeded' | 'processing' | 'failed', providerRefundRef, failureReason? }`.
+ *   Given `providerRefundRef`, it reads that refund's current status.
  *
  * The card provider adds:
- * - createCardSetup({ setupId, customerRef?, returnUrl }) returns `{ providerRef, customerRef, actionUrl }`.
+ * - createCardSetup({ setupId, submissionNumber, customerRef?, returnUrl }) returns
+ *   `{ providerRef, customerRef, actionUrl }`.
  * - confirmCardSetup({ setupId, providerRef }) returns `{ status: 'requiresAction' }`,
  *   `{ status: 'declined', declineReason }` or
  *   `{ status: 'succeeded', card: { processorRef, brand, last4, expMonth, expYear } }`.
@@ -40,7 +47,8 @@
  * the provider accepts the settings.
  *
  * `declineReason` is one of declined, insufficient_funds, expired_card, incorrect_security_code,
- * authentication_failed, card_unusable, invalid_token, application_declined and provider_unavailable.
+ * authentication_required, authentication_failed, card_unusable, invalid_token, application_declined and
+ * provider_unavailable.
  */
 import { ApiError } from '../../platform/http/ApiError.js';
 

@@ -1,6 +1,7 @@
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
 import { findActiveAttempt, findAttempt } from '../attempts/queries.js';
+import { buildPaymentReference } from './sendPaymentRequest.js';
 import { settleAttempt } from './settleAttempt.js';
 
 /** iwocaPay pays without a capture from this server, so only iwocaPay can confirm that its payment is cancelled. */
@@ -9,12 +10,12 @@ export function isCapturedByProvider({ method }) {
 }
 
 /** Returns undefined when the provider does not respond. */
-async function requestCancellation(context, { id: attemptId, method, providerRef }) {
+async function requestCancellation(context, attempt) {
   try {
-    const provider = getPaymentProvider(context, method);
-    return await applyProviderTimeout(provider.cancelPayment({ attemptId, providerRef }));
+    const provider = getPaymentProvider(context, attempt.method);
+    return await applyProviderTimeout(provider.cancelPayment(buildPaymentReference(context.config, attempt)));
   } catch (error) {
-    context.logger.warn({ err: error, attemptId }, 'payment cancellation not confirmed');
+    context.logger.warn({ err: error, attemptId: attempt.id }, 'payment cancellation not confirmed');
     return undefined;
   }
 }

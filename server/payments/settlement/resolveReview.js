@@ -1,6 +1,7 @@
 import { listReviewOutcomes } from '@hobandhatch/domain/payments/reviews.js';
 import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
+import { assertVersion } from '../../platform/http/versions.js';
 import { findRefund } from '../refunds/queries.js';
 import { completeRefund } from '../refunds/sendRefund.js';
 import { findAttempt } from '../attempts/queries.js';
@@ -10,13 +11,19 @@ import { closeReview, findReview } from '../reviews/queries.js';
 
 const ATTEMPT_STATUS_BY_OUTCOME = { paid: 'succeeded', notPaid: 'cancelled' };
 
+/** Returns what a decision on the review depends on, for its form's version. */
+export function getReviewState({ outcome, disputeStatus, amountPence }) {
+  return { outcome, disputeStatus, amountPence };
+}
+
 /** Records what staff found in the provider's own records, and settles the attempt or refund accordingly. */
-export async function resolveReview(context, { reviewId, outcome, note, staffId }) {
+export async function resolveReview(context, { reviewId, outcome, note, staffId, expectedVersion }) {
   const { pool, clock } = context;
   const { attemptId } = requireFound(await findReview(pool, reviewId), { reviewId });
   const attempt = await findAttempt(pool, attemptId);
   await updateReversedAmount(context, attempt, async (transaction) => {
     const review = await findReview(transaction, reviewId);
+    assertVersion(expectedVersion, getReviewState(review));
     const isClosed =
       listReviewOutcomes(review).includes(outcome) &&
       (await closeReview(transaction, review, { outcome, note, staffId, resolvedAt: clock.now() }));

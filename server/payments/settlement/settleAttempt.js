@@ -60,20 +60,11 @@ async function recordAmountMismatch(context, transaction, attempt, payment) {
   return heldAttempt;
 }
 
-async function recordSuccess(context, attempt, payment) {
-  const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
-  const settledAttempt = await runInTransaction(context.pool, (transaction) =>
-    record(context, transaction, attempt, payment),
-  );
-  // This takes the account's lock, which must not be requested while an order's lock is held.
-  if (settledAttempt?.status === 'succeeded' && settledAttempt.card?.isSaved) {
-    await recordCardUse(context, settledAttempt.card, payment.card);
-  }
-  return settledAttempt;
-}
-
 function recordPayment(context, attempt, payment) {
-  if (payment.status === 'succeeded') return recordSuccess(context, attempt, payment);
+  if (payment.status === 'succeeded') {
+    const record = hasExpectedAmount(attempt, payment) ? recordCapture : recordAmountMismatch;
+    return runInTransaction(context.pool, (transaction) => record(context, transaction, attempt, payment));
+  }
   if (attempt.status === 'succeeded' && ['declined', 'cancelled'].includes(payment.status)) {
     return recordReversal(context, attempt);
   }
@@ -87,5 +78,7 @@ function recordPayment(context, attempt, payment) {
  * Returns the attempt in its current state.
  */
 export async function settleAttempt(context, attempt, payment) {
-  return (await recordPayment(context, attempt, payment)) ?? findAttempt(context.pool, attempt.id);
+  const settledAttempt = await recordPayment(context, attempt, payment);
+  if (settledAttempt?.card?.isSaved) await recordCardUse(context, settledAttempt, payment.card);
+  return settledAttempt ?? findAttempt(context.pool, attempt.id);
 }

@@ -5,7 +5,7 @@ import { fetchJson, parseJson } from '../http/json.js';
 
 const BASE_PATH = '/api/lending/edge/ecommerce';
 
-// APPROVED means that credit has been granted. The customer has not yet used it to pay.
+// Both PENDING (signing up) and APPROVED (credit granted, but not used to pay yet) wait for the customer.
 const STATE_BY_ORDER_STATUS = {
   CREATED: { status: 'requiresAction', isApplicationOpen: false },
   PENDING: { status: 'requiresAction', isApplicationOpen: true },

@@ -1,5 +1,6 @@
-const REFUSAL_STATUSES = [400, 403, 404, 422];
-const ACCOUNT_ISSUE_PATTERN = /^(NOT_ENABLED|PAYEE)_/;
+import { isDeclineIssue } from './declineReasons.js';
+
+export const REFUSAL_STATUSES = [400, 403, 404, 422];
 
 /** With these issues an earlier or concurrent request may have succeeded. */
 const UNKNOWN_OUTCOME_ISSUES = [
@@ -13,8 +14,8 @@ const UNKNOWN_OUTCOME_ISSUES = [
 
 /**
  * An unsuccessful response. `isRefusal` means that PayPal has certainly not performed the operation.
- * `isUnprocessed` means that the retailer's credentials or account stopped this request, whatever became of an
- * earlier one with the same request id.
+ * `isUnprocessed` means that this request's content, or the retailer's credentials or account, stopped it,
+ * whatever became of an earlier one with the same request id.
  * Only codes are kept from the body, because its descriptions and values can repeat card data.
  */
 export class PayPalError extends Error {
@@ -27,15 +28,14 @@ export class PayPalError extends Error {
     this.links = body?.links;
     this.isRefusal =
       REFUSAL_STATUSES.includes(status) && Boolean(issue) && !UNKNOWN_OUTCOME_ISSUES.includes(issue);
-    const isAccountIssue = status === 403 || ACCOUNT_ISSUE_PATTERN.test(issue);
-    this.isUnprocessed = status === 401 || (this.isRefusal && isAccountIssue);
+    this.isUnprocessed = status === 401 || (this.isRefusal && !isDeclineIssue(issue));
   }
 }
 
-/** Creates a rejection handler that returns `getResult(error)` for a processed refusal, and rethrows other errors. */
-export function handleRefusal(getResult) {
+/** Creates a rejection handler that returns `getResult(error)` for a refusal with one of `statuses`. */
+export function handleRefusal(statuses, getResult) {
   return (error) => {
-    if (!error.isRefusal || error.isUnprocessed) throw error;
+    if (!error.isRefusal || !statuses.includes(error.status)) throw error;
     return getResult(error);
   };
 }

@@ -1,4 +1,4 @@
-import { EVENT_TYPES } from './verifyWebhook.js';
+import { EVENT_TYPES } from './webhookEvents.js';
 
 /** Throws unless PayPal accepts the credentials and sends every event type that is needed to this server. */
 export async function checkWebhook(client) {

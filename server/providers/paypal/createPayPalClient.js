@@ -37,6 +37,11 @@ function createAccessTokenCache(options) {
   };
 }
 
+/** A token keeps the scopes that it was issued with, so it is also refused after the app gains a feature. */
+function isTokenRefused({ status, body }) {
+  return status === 401 || (status === 403 && body?.name === 'NOT_AUTHORIZED');
+}
+
 export function createPayPalClient(options) {
   const { apiUrl, webhookId, webhookUrls, timeoutMs, logger } = options;
   const getAccessToken = createAccessTokenCache(options);
@@ -65,7 +70,8 @@ export function createPayPalClient(options) {
     async sendRequest(operationName, request) {
       const accessToken = await getAccessToken();
       let response = await sendWithToken(accessToken, request);
-      if (response.status === 401) response = await sendWithToken(await getAccessToken(accessToken), request);
+      if (isTokenRefused(response))
+        response = await sendWithToken(await getAccessToken(accessToken), request);
       if (SUCCESS_STATUSES.includes(response.status)) return response.body;
 
       const error = new PayPalError(operationName, response);

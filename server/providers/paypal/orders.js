@@ -1,7 +1,6 @@
 import { checkWebhook } from './checkWebhook.js';
-import { getRefusalDecline } from './declineReasons.js';
+import { getRefusalDecline, isDeclineIssue } from './declineReasons.js';
 import { parseOrder } from './parseOrder.js';
-import { handleRefusal } from './PayPalError.js';
 import { refundPayment } from './refundPayment.js';
 import { fetchOrder, findLinkUrl, formatAmount } from './resources.js';
 import { verifyWebhook } from './verifyWebhook.js';
@@ -13,7 +12,7 @@ function isAwaitingCapture({ status }) {
 }
 
 /** Creates a PayPal order. One that needs no action from the payer is captured in the same call. */
-export function createOrderPayment(client, paymentRequest, paymentSource) {
+export function createOrderPayment(client, paymentRequest, paymentSource, shipping) {
   const { attemptId, orderNumber, amountPence, currency } = paymentRequest;
   const purchaseUnit = {
     amount: formatAmount(paymentRequest),
@@ -21,6 +20,7 @@ export function createOrderPayment(client, paymentRequest, paymentSource) {
     custom_id: attemptId,
     // PayPal refuses a second charge with the same invoice_id, even after it has discarded the request id.
     invoice_id: `${orderNumber}-${attemptId}`,
+    shipping,
   };
   return client
     .sendRequest('create order', {
@@ -29,8 +29,10 @@ export function createOrderPayment(client, paymentRequest, paymentSource) {
       requestId: `${attemptId}-create`,
       body: { intent: 'CAPTURE', purchase_units: [purchaseUnit], payment_source: paymentSource },
     })
-    .then(parseOrder)
-    .catch(handleRefusal((error) => ({ ...getRefusalDecline(error), amountPence, currency })));
+    .then(parseOrder, (error) => {
+      if (!error.isRefusal || !isDeclineIssue(error.issue)) throw error;
+      return { ...getRefusalDecline(error), amountPence, currency };
+    });
 }
 
 async function getPayment(client, { providerRef }) {

@@ -1,12 +1,17 @@
 import { parsePounds } from '@hobandhatch/domain/platform/money.js';
 import { AUTHENTICATION_DECLINE, getProcessorDecline } from './declineReasons.js';
-import { findCapture, findLinkUrl } from './resources.js';
+import { findCapture, findLinkUrl, parseCardDetails } from './resources.js';
+import { describePendingCapture, requiresRetailerAction } from './staffWording.js';
 import { getAuthenticationOutcome } from './threeDSecure.js';
 
-function getCaptureState({ status, processor_response: processorResponse }) {
+function getCaptureState({ status, status_details: details, processor_response: processorResponse }) {
   if (['COMPLETED', 'PARTIALLY_REFUNDED', 'REFUNDED'].includes(status)) return { status: 'succeeded' };
   if (['DECLINED', 'FAILED'].includes(status)) return getProcessorDecline(processorResponse);
-  return { status: 'processing' };
+  return {
+    status: 'processing',
+    pendingReason: describePendingCapture(details?.reason),
+    requiresRetailerAction: requiresRetailerAction(details?.reason),
+  };
 }
 
 function getUncapturedState(order) {
@@ -32,6 +37,8 @@ export function parseOrder(order) {
   return {
     ...(capture ? getCaptureState(capture) : getUncapturedState(order)),
     providerRef: order.id,
+    captureRef: capture?.id,
+    card: capture && parseCardDetails(order.payment_source?.card),
     amountPence: amount && parsePounds(amount.value),
     currency: amount?.currency_code,
   };

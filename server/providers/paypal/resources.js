@@ -9,6 +9,13 @@ export function buildReturnUrls(returnUrl) {
   return { return_url: returnUrl, cancel_url: returnUrl };
 }
 
+/** Returns `{ last4, expMonth, expYear }`, or undefined unless PayPal's `card` has both its digits and expiry. */
+export function parseCardDetails({ last_digits: last4, expiry } = {}) {
+  if (!last4 || !expiry) return undefined;
+  const [expYear, expMonth] = expiry.split('-').map(Number);
+  return { last4, expMonth, expYear };
+}
+
 export function findLinkUrl({ links }, relation) {
   return links?.find((link) => link.rel === relation)?.href;
 }

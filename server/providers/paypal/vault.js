@@ -1,25 +1,24 @@
 import { AUTHENTICATION_DECLINE, getProcessorDecline, getRefusalDecline } from './declineReasons.js';
 import { handleRefusal } from './PayPalError.js';
-import { buildReturnUrls } from './resources.js';
+import { buildReturnUrls, parseCardDetails } from './resources.js';
 import { getAuthenticationOutcome } from './threeDSecure.js';
 
 // A set-up token that is past APPROVED has been exchanged, and a replay returns the same payment token.
 const APPROVED_STATUSES = ['APPROVED', 'VAULTED', 'TOKENIZED'];
 
-export async function createSetupToken(client, { setupId, customerRef, returnUrl }) {
+export async function createSetupToken(client, { setupId, submissionNumber, customerRef, returnUrl }) {
   const card = { verification_method: 'SCA_WHEN_REQUIRED', experience_context: buildReturnUrls(returnUrl) };
   const setupToken = await client.sendRequest('create setup token', {
     method: 'POST',
     path: '/v3/vault/setup-tokens',
-    requestId: `${setupId}-setup`,
+    requestId: `${setupId}-setup-${submissionNumber}`,
     body: { payment_source: { card }, ...(customerRef && { customer: { id: customerRef } }) },
   });
   return { providerRef: setupToken.id, customerRef: setupToken.customer.id };
 }
 
 function parsePaymentToken({ id, payment_source: { card } }) {
-  const [expYear, expMonth] = card.expiry.split('-').map(Number);
-  return { processorRef: id, brand: card.brand.toLowerCase(), last4: card.last_digits, expMonth, expYear };
+  return { processorRef: id, brand: card.brand.toLowerCase(), ...parseCardDetails(card) };
 }
 
 function createPaymentToken(client, { setupId, providerRef }) {
@@ -31,7 +30,7 @@ function createPaymentToken(client, { setupId, providerRef }) {
       body: { payment_source: { token: { id: providerRef, type: 'SETUP_TOKEN' } } },
     })
     .then((paymentToken) => ({ status: 'succeeded', card: parsePaymentToken(paymentToken) }))
-    .catch(handleRefusal(getRefusalDecline));
+    .catch(handleRefusal([422], getRefusalDecline));
 }
 
 export async function confirmSetupToken(client, request) {
@@ -49,8 +48,7 @@ export async function confirmSetupToken(client, request) {
 
 export async function deletePaymentToken(client, { processorRef }) {
   const path = `/v3/vault/payment-tokens/${encodeURIComponent(processorRef)}`;
-  await client.sendRequest('delete payment token', { method: 'DELETE', path }).catch((error) => {
-    const isAlreadyDeleted = error.isRefusal && error.status === 404;
-    if (!isAlreadyDeleted) throw error;
-  });
+  await client
+    .sendRequest('delete payment token', { method: 'DELETE', path })
+    .catch(handleRefusal([404], () => undefined));
 }

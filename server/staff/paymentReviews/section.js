@@ -34,8 +34,8 @@ const resolveRoute = {
   path: '/payment-reviews/:id/resolve',
   page: reviewPage,
   body: resolutionSchema,
-  async handle(context, { staff, params, body }) {
-    await resolveReview(context, { ...body, reviewId: params.id, staffId: staff.id });
+  async handle(context, { staff, params, body, expectedVersion }) {
+    await resolveReview(context, { ...body, reviewId: params.id, staffId: staff.id, expectedVersion });
     return { redirectTo: `/staff/payment-reviews/${params.id}`, notice: 'Review resolved.' };
   },
 };

@@ -4,8 +4,10 @@ import { listReviewOutcomes } from '@hobandhatch/domain/payments/reviews.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
+import { getReviewState } from '../../payments/settlement/resolveReview.js';
+import { computeVersion } from '../../platform/http/versions.js';
 import { Card, Columns, DetailList, History, Notice, Pill } from '../components/content.js';
-import { Field, Form } from '../components/forms.js';
+import { CollapsedForm, Field, Form } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';
 
 export const STATUS_LABELS = { open: 'Open', resolved: 'Resolved' };
@@ -97,18 +99,26 @@ function renderResolutionForm(review) {
   const options = listReviewOutcomes(review).map((value) => ({ value, label: OUTCOME_LABELS[value] }));
   if (options.length === 0) return null;
   if (options.length > 1) options.unshift({ value: '', label: 'Choose…' });
+  const form = {
+    action: `${getReviewPath(review)}/resolve`,
+    version: computeVersion(getReviewState(review)),
+  };
+  const fields = html`<${Field} name="outcome" label="Outcome" options=${options} required />
+    <${Field}
+      name="note"
+      label="Note"
+      type="textarea"
+      hint="For staff only. Include the provider’s reference."
+      required
+    />`;
+  if (review.status !== 'open') {
+    return html`<${Card}>
+      <${CollapsedForm} ...${form} summary="The money has come back" submitLabel="Record">${fields}<//>
+    <//>`;
+  }
   return html`<${Card} title="Resolve">
     <p>${KINDS[review.kind].instruction}</p>
-    <${Form} action="${getReviewPath(review)}/resolve" submitLabel="Resolve">
-      <${Field} name="outcome" label="Outcome" options=${options} required />
-      <${Field}
-        name="note"
-        label="Note"
-        type="textarea"
-        hint="For staff only. Include the provider’s reference."
-        required
-      />
-    <//>
+    <${Form} ...${form} submitLabel="Resolve">${fields}<//>
   <//>`;
 }
 

@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { createCustomer, TEST_CARDS } from '../../support/factories.js';
-import { addCard, createPurchase, sendPaymentWebhook, submitDecision } from '../../support/payments.js';
+import {
+  addCard,
+  createPurchase,
+  runPaymentJobsAfter,
+  sendPaymentWebhook,
+  submitDecision,
+} from '../../support/payments.js';
 import {
   expectPaidOnce,
   expectRefusal,
   expectUnpaid,
   interceptProviderCall,
+  listEmails,
+  loseProviderResponse,
   setUpPaymentShop,
   spyOnProvider,
   startAction,
@@ -204,4 +212,15 @@ describe('3-D Secure', () => {
     await purchase.confirmPayment().expect(200, { status: 'cancelled' });
     expect(capturePayment).not.toHaveBeenCalled();
   });
+});
+
+test('a decline is emailed only when it arrives after the customer has stopped waiting', async () => {
+  const { customer, payOrder } = await createPurchase(shop, { cardNumber: TEST_CARDS.insufficientFunds });
+  await payOrder().expect(402);
+  loseProviderResponse(shop, 'card', 'createPayment');
+  await payOrder().expect(202);
+  await runPaymentJobsAfter(shop, { minutes: 2 });
+  expect(listEmails(shop, customer, /didn't go through/)).toMatchObject([
+    { text: expect.stringContaining('insufficient funds') },
+  ]);
 });

@@ -94,6 +94,8 @@ test('an Apple Pay token pays one order, even when two accounts send it at once'
 });
 
 describe('iwocaPay', () => {
+  const IWOCAPAY_DECLINE_CAUSE = "iwocaPay couldn't complete this payment.";
+
   test('an order above its limit is refused before an attempt starts', async () => {
     const purchase = await createPurchase(shop, { product: { priceExVatPence: 2_600_000 } });
     const response = await purchase.payOrder({ method: 'payLater' });
@@ -121,6 +123,18 @@ describe('iwocaPay', () => {
     await expectPaidOnce(purchase);
   });
 
+  test('the customer is emailed the link to an open application, once', async () => {
+    const purchase = await startAction(shop, 'payLater');
+    await runPaymentJobsAfter(shop, { minutes: 1 });
+    expect(listEmails(shop, purchase.customer, /^Finish your payment/)).toEqual([]);
+    await submitDecision(purchase.actionUrl, 'hold');
+    await Promise.all([purchase.confirmPayment(), purchase.confirmPayment()]);
+    await runPaymentJobsAfter(shop, { hours: 1 });
+    expect(listEmails(shop, purchase.customer, /^Finish your payment/)).toMatchObject([
+      { text: expect.stringContaining(purchase.actionUrl) },
+    ]);
+  });
+
   test('an open application is cancelled after 72 hours', async () => {
     const purchase = await startAction(shop, 'payLater');
     await submitDecision(purchase.actionUrl, 'hold');
@@ -138,17 +152,23 @@ describe('iwocaPay', () => {
     await runPaymentJobsAfter(shop, { hours: 1 });
     await expectUnpaid(purchase, 'cancelled');
     expect(listEmails(shop, purchase.customer, /cancelled/)).toMatchObject([
-      { text: expect.stringContaining("Your iwocaPay payment didn't go through") },
+      { text: expect.stringContaining(IWOCAPAY_DECLINE_CAUSE) },
     ]);
+    expect(listEmails(shop, purchase.customer, /didn't go through/)).toEqual([]);
   });
 
-  test('a decline that the customer saw at checkout expires its order without an email', async () => {
+  test('a decline before the deadline is emailed once, and is the cause of the cancellation', async () => {
     const purchase = await startAction(shop, 'payLater');
     await submitDecision(purchase.actionUrl, 'reject');
-    await purchase.confirmPayment().expect(402);
+    await sendPaymentWebhook(shop, await purchase.getFakePayment());
     await runPaymentJobsAfter(shop, { minutes: 31 });
-    await expectUnpaid(purchase, 'cancelled');
-    expect(listEmails(shop, purchase.customer, /cancelled/)).toEqual([]);
+    expect(listEmails(shop, purchase.customer, /order/i)).toMatchObject([
+      { text: expect.stringContaining(IWOCAPAY_DECLINE_CAUSE) },
+    ]);
+    expect((await purchase.getOrder()).events.at(-1)).toMatchObject({
+      status: 'cancelled',
+      note: IWOCAPAY_DECLINE_CAUSE,
+    });
   });
 
   test('is cancelled only when iwocaPay confirms it, and is paid when it is too late', async () => {

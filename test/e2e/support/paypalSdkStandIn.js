@@ -1,17 +1,18 @@
 /**
  * Runs in the browser in place of PayPal's Web SDK v6, and follows the types in @paypal/paypal-js 12.
+ * Its events omit the state of the optional name field.
  * The test provides `submitHostedCard(setupToken, cardNumber)`, which returns the submission's state.
  */
-const VALUE_PATTERNS = { name: /\S/, number: /^\d{16}$/, expiry: /^\d\d\/\d\d$/, cvv: /^\d{3,4}$/ };
+const VALUE_PATTERNS = { number: /^\d{16}$/, expiry: /^\d\d\/\d\d$/, cvv: /^\d{3,4}$/ };
 
 function createSession() {
   const inputs = {};
   const listeners = {};
 
   function emitEvent(eventName, sender) {
-    const states = Object.entries(inputs).map(([type, { value }]) => [
+    const states = Object.entries(VALUE_PATTERNS).map(([type, pattern]) => [
       type,
-      { isEmpty: !value, isValid: VALUE_PATTERNS[type].test(value) },
+      { isEmpty: !inputs[type].value, isValid: pattern.test(inputs[type].value) },
     ]);
     listeners[eventName]?.({ sender, data: { ...Object.fromEntries(states), emittedBy: sender } });
   }

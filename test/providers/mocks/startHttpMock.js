@@ -3,8 +3,9 @@ import express from 'express';
 import { bindServer, closeServer } from '../../../server/startServer.js';
 
 /**
- * Serves `routes` on loopback. It maps "METHOD /path" to `handle({ params, headers, body, rawBody })`, which
- * returns `[status, body]`. `observeExchange` receives every request that reaches a route, with its response.
+ * Serves `routes` on loopback. It maps "METHOD /path" to `handle({ params, query, headers, body, rawBody })`, which
+ * returns `[status, body]`; the body of a 303 is its location. `observeExchange` receives every request that
+ * reaches a route, with its response.
  *
  * A fault is `{ pathPattern, count?, response?, isStalled?, isProcessed? }`. It replaces the next `count` matching
  * responses with `response`, `[status, body]`, or with none; with `isProcessed` the route still runs.
@@ -15,9 +16,9 @@ export async function startHttpMock(routes, observeExchange) {
   const app = express().use(express.text({ type: () => true }));
   for (const [routeName, handle] of Object.entries(routes)) {
     const [method, routePath] = routeName.split(' ');
-    app[method.toLowerCase()](routePath, ({ path, params, headers, body: rawBody }, response) => {
+    app[method.toLowerCase()](routePath, ({ path, params, query, headers, body: rawBody }, response) => {
       const body = rawBody && headers['content-type'].includes('json') ? JSON.parse(rawBody) : undefined;
-      const request = { method, routePath, path, params, headers, body, rawBody };
+      const request = { method, routePath, path, params, query, headers, body, rawBody };
       requests.push(request);
       const fault = faults.find(
         ({ pathPattern, count }) => count > 0 && pathPattern.test(`${method} ${path}`),
@@ -28,7 +29,8 @@ export async function startHttpMock(routes, observeExchange) {
       if (routeResponse) observeExchange?.(request, routeResponse);
       if (fault?.isStalled) return;
       const [status, responseBody] = fault?.response ?? routeResponse;
-      response.status(status).send(responseBody);
+      if (status === 303) response.redirect(status, responseBody);
+      else response.status(status).send(responseBody);
     });
   }
 

@@ -1,7 +1,9 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { buildDecisionPage, buildRedirect, readDecision } from './decisionPage.js';
 import { startHttpMock } from './startHttpMock.js';
 
 const BASE_PATH = '/api/lending/edge/ecommerce';
+const STATUS_BY_DECISION = { 'Finish later': 'PENDING', Pay: 'SUCCESSFUL' };
 
 function buildErrorResponse(status, detail) {
   return [status, { errors: [{ detail }] }];
@@ -13,13 +15,13 @@ function createRoutes({ orders, sellerId, accessToken }) {
       ? handle(request)
       : buildErrorResponse(401, 'Invalid token');
 
-  function createOrder({ body: { data } }) {
+  function createOrder({ headers, body: { data } }) {
     if ([...orders.values()].some(({ reference }) => reference === data.reference)) {
       return buildErrorResponse(400, 'The reference is not unique');
     }
-    const order = { id: randomUUID(), amount: data.amount, reference: data.reference, status: 'CREATED' };
+    const order = { ...data, id: randomUUID(), status: 'CREATED' };
     orders.set(order.id, order);
-    return [201, { data: { id: order.id, order_url: `https://iwocapay.test/orders/${order.id}` } }];
+    return [201, { data: { ...order, order_url: `http://${headers.host}/pay/order/${order.id}/landing/` } }];
   }
 
   function cancelOrder({ params }) {
@@ -30,7 +32,21 @@ function createRoutes({ orders, sellerId, accessToken }) {
     return [204];
   }
 
+  function submitLandingPage(request) {
+    const order = Object.assign(orders.get(request.params.id), {
+      status: STATUS_BY_DECISION[readDecision(request)],
+    });
+    return buildRedirect(order.redirect_url, { orderId: order.id });
+  }
+
   return {
+    'GET /pay/order/:id/landing/': ({ params }) =>
+      buildDecisionPage(
+        'iwocaPay',
+        [orders.get(params.id).amount.toFixed(2)],
+        Object.keys(STATUS_BY_DECISION),
+      ),
+    'POST /pay/order/:id/landing/': submitLandingPage,
     [`POST ${BASE_PATH}/seller/${sellerId}/order/`]: requireAccessToken(createOrder),
     [`GET ${BASE_PATH}/order/:id/`]: requireAccessToken(({ params }) => [
       200,
@@ -58,9 +74,9 @@ export async function startIwocaPayMock() {
         .filter(({ status, reference }) => status === 'SUCCESSFUL' && reference.startsWith(`${orderNumber}-`))
         .map(({ amount }) => ({ amountPence: Math.round(amount * 100), refundedPence: 0 })),
     buildWebhook(orderId, eventType = 'ORDER_STATUS_CHANGED') {
-      const { id, ...order } = orders.get(orderId);
+      const { amount, reference, status } = orders.get(orderId);
       const rawBody = Buffer.from(
-        JSON.stringify({ data: { ...order, event_type: eventType, order_id: id } }),
+        JSON.stringify({ data: { event_type: eventType, order_id: orderId, amount, reference, status } }),
       );
       const signature = createHmac('sha256', accessToken).update(rawBody).digest('base64');
       return {

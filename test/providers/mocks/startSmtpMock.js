@@ -7,7 +7,7 @@ function serveConnection(socket, mock) {
   const sendReply = (reply) => socket.write(`${reply}\r\n`);
   let messageLines;
   function handleLine(line) {
-    if (messageLines && line !== '.') return messageLines.push(line);
+    if (messageLines && line !== '.') return messageLines.push(line.replace(/^\./, ''));
     if (messageLines) mock.messages.push(messageLines.join('\n'));
     else mock.commands.push(line);
     messageLines = line === 'DATA' ? [] : undefined;

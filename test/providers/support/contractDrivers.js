@@ -10,13 +10,8 @@ import {
   submitCardForm,
   submitDecision,
 } from '../../support/payments.js';
-import { buildAuthenticationResult } from '../mocks/paypal/responses.js';
+import { AUTHENTICATION_BY_DECISION } from '../mocks/paypal/responses.js';
 import { buildPaymentRequest, startCardSetup } from './setUpAdapters.js';
-
-const AUTHENTICATION_BY_DECISION = {
-  approve: buildAuthenticationResult('POSSIBLE', 'Y', 'Y'),
-  reject: buildAuthenticationResult('NO', 'Y', 'N'),
-};
 
 export function createFakeDriver(shop, method) {
   shop.paymentFake.setWebhooksEnabled(false);
@@ -84,13 +79,17 @@ export async function prepareRequest(driver, cardNumber = TEST_CARDS.visa) {
   return request;
 }
 
+function buildReference({ attemptId, returnUrl }, { providerRef }) {
+  return { attemptId, providerRef, returnUrl };
+}
+
 /** Takes `request` to a final state as the server does. `decision` is made if the customer has to act. */
 export async function completePayment(driver, request, decision = 'approve') {
   const { provider } = driver;
   const createdPayment = await provider.createPayment(request);
   if (createdPayment.status !== 'requiresAction') return createdPayment;
   await driver.decidePayment(createdPayment, decision);
-  const reference = { attemptId: request.attemptId, providerRef: createdPayment.providerRef };
+  const reference = buildReference(request, createdPayment);
   const payment = await provider.getPayment(reference);
   return payment.status === 'approved' ? provider.capturePayment(reference) : payment;
 }
@@ -99,5 +98,5 @@ export async function completePayment(driver, request, decision = 'approve') {
 export async function startActionPayment(driver) {
   const request = await prepareRequest(driver, TEST_CARDS.challenge);
   const payment = await driver.provider.createPayment(request);
-  return { request, payment, reference: { attemptId: request.attemptId, providerRef: payment.providerRef } };
+  return { request, payment, reference: buildReference(request, payment) };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { TEST_ADDRESS } from '../../support/factories.js';
 import { buildProviders } from './buildProviders.js';
 import { startPaymentMocks } from './startPaymentMocks.js';
 
@@ -32,6 +33,7 @@ export function buildPaymentRequest(method, fields) {
     currency: 'GBP',
     returnUrl: `https://shop.test/payments/${attemptId}/return`,
     webhookUrl: `https://shop.test/webhooks/${method}`,
+    destination: { deliveryAddress: { ...TEST_ADDRESS, line2: null }, depot: null },
     requestedAt: new Date(),
     ...fields,
   };
@@ -40,5 +42,8 @@ export function buildPaymentRequest(method, fields) {
 export async function startCardSetup(provider, customerRef) {
   const setupId = randomUUID();
   const returnUrl = `https://shop.test/cards/setup/${setupId}/return`;
-  return { setupId, ...(await provider.createCardSetup({ setupId, customerRef, returnUrl })) };
+  return {
+    setupId,
+    ...(await provider.createCardSetup({ setupId, submissionNumber: 1, customerRef, returnUrl })),
+  };
 }

@@ -3,9 +3,11 @@ import { html } from 'htm/preact';
 import { sendPage } from '../../../platform/pages/sendPage.js';
 
 export const ASSET_PATH = '/assets/card-fields';
+export const MAX_SUBMISSION_COUNT = 10;
 
+/** A field without an `error` is optional. */
 const FIELDS = [
-  { type: 'name', label: 'Name on card', placeholder: '', error: 'Enter the name on your card.' },
+  { type: 'name', label: 'Name on card', placeholder: '' },
   { type: 'number', label: 'Card number', placeholder: '', error: 'Enter the long number on your card.' },
   { type: 'expiry', label: 'Expiry', placeholder: 'MM/YY', error: 'Enter a valid date.' },
   { type: 'cvv', label: 'Security code', placeholder: '', error: 'Enter the 3 or 4 digits.' },
@@ -14,12 +16,13 @@ const FIELDS = [
 function renderField({ type, label, placeholder, error }) {
   return html`<div class="field" data-type=${type} data-label=${label} data-placeholder=${placeholder}>
     <span class="field-label">${label}</span>
+    ${!error && html`<span class="secondary">${' (optional)'}</span>`}
     <div class="field-frame"></div>
-    <p class="field-error" role="alert" hidden>${error}</p>
+    ${error && html`<p class="field-error" role="alert" hidden>${error}</p>`}
   </div>`;
 }
 
-export function sendCardFieldsPage(response, { clientId, sdkUrl, setup, returnPath }) {
+export function sendCardFieldsPage(response, { clientId, sdkUrl, setup, returnPath, tokenPath }) {
   const purpose = setup.shouldSaveCard
     ? "We'll save this card so that you can pay faster next time."
     : "We'll use this card for this order only.";
@@ -34,7 +37,8 @@ export function sendCardFieldsPage(response, { clientId, sdkUrl, setup, returnPa
       <form
         data-client-id=${clientId}
         data-currency=${CURRENCY}
-        data-setup-token=${setup.providerRef}
+        data-token-path=${tokenPath}
+        data-submission-limit=${MAX_SUBMISSION_COUNT}
         data-return-path=${returnPath}
       >
         ${FIELDS.map(renderField)}

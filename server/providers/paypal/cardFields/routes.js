@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { findCardSetup } from '../../../payments/cards/setupQueries.js';
+import { startCardSubmission } from '../../../payments/cards/startCardSetup.js';
 import { sendErrorPage } from '../../../platform/pages/sendPage.js';
-import { ASSET_PATH, sendCardFieldsPage, sendExpiredPage } from './pages.js';
+import { ASSET_PATH, MAX_SUBMISSION_COUNT, sendCardFieldsPage, sendExpiredPage } from './pages.js';
 
 const PAYPAL_SOURCES = 'https://*.paypal.com https://*.paypalobjects.com https://*.venmo.com';
 
@@ -42,6 +43,25 @@ function createAssetRoute(fileName) {
   };
 }
 
+function buildTokenPath(setupId) {
+  return `${buildCardFieldsPath(setupId)}/token`;
+}
+
+const tokenRoute = {
+  method: 'post',
+  path: buildTokenPath(':setupId'),
+  access: 'public',
+  rateLimits: [
+    {
+      action: 'card entry',
+      limit: MAX_SUBMISSION_COUNT,
+      windowSeconds: 3600,
+      getKey: ({ params }) => params.setupId.toLowerCase(),
+    },
+  ],
+  handle: async (context, { params }) => ({ setupToken: await startCardSubmission(context, params.setupId) }),
+};
+
 /** The page that holds PayPal's hosted card fields. The unguessable `setupId` authorises it. */
 export function createCardFieldsRoutes({ clientId, sdkUrl }) {
   const pageRoute = {
@@ -55,8 +75,14 @@ export function createCardFieldsRoutes({ clientId, sdkUrl }) {
       const returnPath = `/cards/setup/${setup.id}/return`;
       if (!isAttemptUnresolved(setup)) return response.redirect(303, returnPath);
       response.set(buildSecurityHeaders(sdkUrl, setup));
-      sendCardFieldsPage(response, { clientId, sdkUrl, setup, returnPath });
+      sendCardFieldsPage(response, {
+        clientId,
+        sdkUrl,
+        setup,
+        returnPath,
+        tokenPath: buildTokenPath(setup.id),
+      });
     },
   };
-  return [pageRoute, createAssetRoute('form.js'), createAssetRoute('form.css')];
+  return [pageRoute, tokenRoute, createAssetRoute('form.js'), createAssetRoute('form.css')];
 }

@@ -1,3 +1,4 @@
+import { buildCard } from './cards.js';
 import { buildErrorResponse, buildReadResponse, generateId, requireRequestId } from './responses.js';
 
 /** `cardNumberByToken` holds the test card behind each payment token. */
@@ -38,7 +39,7 @@ export function createVaultApi(cardNumberByToken) {
 
     /** Does what the hosted fields do on submission. `cardFields` are added to PayPal's `card`. */
     submitCard(setupTokenId, cardNumber, cardFields) {
-      const card = { brand: 'VISA', last_digits: cardNumber.slice(-4), expiry: '2039-12', ...cardFields };
+      const card = { ...buildCard(cardNumber), ...cardFields };
       cardNumberBySetupToken.set(setupTokenId, cardNumber);
       Object.assign(setupTokens.get(setupTokenId), { status: 'APPROVED', payment_source: { card } });
     },

@@ -69,8 +69,8 @@ function listParameterViolations(document, parameters, { params, headers }) {
 }
 
 export function listSchemaViolations(request, [status, responseBody]) {
-  // The files do not describe the OAuth route or its 401 response.
-  if (documents.length === 0 || request.path === '/v1/oauth2/token' || status === 401) return [];
+  // The files describe neither the payer's pages, nor the OAuth route and its 401 response.
+  if (documents.length === 0 || !/^\/v\d\/(?!oauth2)/.test(request.routePath) || status === 401) return [];
   const path = request.routePath.replace(/:(\w+)/g, '{$1}');
   const document = documents.find(({ paths }) => paths[path]);
   const { parameters = [], requestBody, responses } = document.paths[path][request.method.toLowerCase()];

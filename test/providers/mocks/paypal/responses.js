@@ -40,3 +40,8 @@ export function buildAuthenticationResult(liabilityShift, enrollmentStatus, auth
     three_d_secure: { enrollment_status: enrollmentStatus, authentication_status: authenticationStatus },
   };
 }
+
+export const AUTHENTICATION_BY_DECISION = {
+  approve: buildAuthenticationResult('POSSIBLE', 'Y', 'Y'),
+  reject: buildAuthenticationResult('NO', 'Y', 'N'),
+};

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startHttpMock } from '../startHttpMock.js';
 import { createOrdersApi } from './createOrdersApi.js';
+import { createPayerPages } from './createPayerPages.js';
 import { createPaymentsApi } from './createPaymentsApi.js';
 import { createVaultApi } from './createVaultApi.js';
 import { createWebhooksApi } from './createWebhooksApi.js';
@@ -29,13 +30,17 @@ export async function startPayPalMock() {
   const webhookId = generateId();
   const orders = new Map();
   const cardNumberByToken = new Map();
+  const ordersApi = createOrdersApi(orders, cardNumberByToken);
   const apis = [
-    createOrdersApi(orders, cardNumberByToken),
+    ordersApi,
     createPaymentsApi(orders),
     createVaultApi(cardNumberByToken),
     createWebhooksApi(webhookId),
   ];
-  const routes = addAuthentication(Object.assign({}, ...apis.map((api) => api.routes)), account);
+  const routes = {
+    ...addAuthentication(Object.assign({}, ...apis.map((api) => api.routes)), account),
+    ...createPayerPages(orders, ordersApi),
+  };
   const schemaViolations = [];
   const httpMock = await startHttpMock(routes, (request, response) =>
     schemaViolations.push(...listSchemaViolations(request, response)),
@@ -48,6 +53,7 @@ export async function startPayPalMock() {
       PAYPAL_WEBHOOK_ID: webhookId,
     },
     getOrder: (orderId) => orders.get(orderId),
+    getLatestOrder: () => [...orders.values()].at(-1),
     revokeAccessTokens: () => account.accessTokens.clear(),
     takeSchemaViolations: () => schemaViolations.splice(0),
   });

@@ -1,18 +1,24 @@
 /* global document, getComputedStyle, location, paypal */
 
+const form = document.querySelector('form');
+const { clientId, currency, tokenPath, returnPath, submissionLimit } = form.dataset;
+
 const MESSAGES = {
   unavailable:
     "The card form didn't load. Check your connection and try again, or choose another way to pay.",
   canceled: "Your bank's check was cancelled. Select Continue to try again.",
+  unreachable: "We couldn't reach our payment provider. Check your connection and select Continue again.",
+  ended: 'This page can no longer be used. Select Cancel and add your card again from the app.',
   failed: "We couldn't verify this card. Check the details, or try another card.",
+  limited: `You have tried ${submissionLimit} times. Select Cancel and add your card again from the app.`,
 };
+const STATE_BY_HTTP_STATUS = { 404: 'ended', 429: 'limited' };
 
-const form = document.querySelector('form');
 const fields = [...form.querySelectorAll('.field')];
+const requiredFields = fields.filter((field) => field.querySelector('.field-error'));
 const submitButton = form.querySelector('button');
 const reloadButton = document.querySelector('#reload');
 const message = document.querySelector('#message');
-const { clientId, currency, setupToken, returnPath } = form.dataset;
 
 /** The data of PayPal's latest event, which holds `{ isValid, isEmpty }` under each field's type. */
 let fieldStates = {};
@@ -64,23 +70,31 @@ function mountField(session, field) {
 
 function handleChange(event) {
   fieldStates = event.data;
-  fields.filter(isFieldValid).forEach(updateFieldError);
+  requiredFields.filter(isFieldValid).forEach(updateFieldError);
 }
 
 function handleBlur(event) {
   handleChange(event);
-  const field = fields.find(({ dataset }) => dataset.type === event.sender);
-  if (!fieldStates[event.sender].isEmpty) updateFieldError(field);
+  const field = requiredFields.find(({ dataset }) => dataset.type === event.sender);
+  if (field && !fieldStates[event.sender].isEmpty) updateFieldError(field);
+}
+
+/** Submits the fields with a new setup token, and returns 'succeeded' or a key of MESSAGES. */
+async function submitWithNewToken(session) {
+  const response = await fetch(tokenPath, { method: 'POST' }).catch(() => undefined);
+  if (!response?.ok) return STATE_BY_HTTP_STATUS[response?.status] ?? 'unreachable';
+  const { setupToken } = await response.json();
+  return (await session.submit(setupToken)).state;
 }
 
 async function submitCard(session) {
   if (submitButton.disabled) return;
   showMessage('');
-  fields.forEach(updateFieldError);
-  if (!fields.every(isFieldValid)) return;
+  requiredFields.forEach(updateFieldError);
+  if (!requiredFields.every(isFieldValid)) return;
 
   setSubmitting(true);
-  const { state } = await session.submit(setupToken).catch(() => ({ state: 'failed' }));
+  const state = await submitWithNewToken(session).catch(() => 'failed');
   // The server reads the result from PayPal, and trusts nothing from this page.
   if (state === 'succeeded') location.assign(returnPath);
   else showMessage(MESSAGES[state] ?? MESSAGES.failed);
