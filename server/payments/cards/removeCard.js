@@ -1,4 +1,5 @@
 import { canChargeCard } from '@hobandhatch/domain/payments/cards.js';
+import { replaceAddressCard } from '../../accounts/addresses/queries.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import {
@@ -24,6 +25,7 @@ export async function discardCard(context, transaction, userId, cardId) {
  * it has none. The caller holds the account's lock.
  */
 export async function replaceCard(context, transaction, { userId, previousCardId, cardId }) {
+  await replaceAddressCard(transaction, { userId, previousCardId, cardId });
   const previousCard = await discardCard(context, transaction, userId, previousCardId);
   if (!previousCard) return;
   if (previousCard.isDefault) await setDefaultCard(transaction, userId, cardId);

@@ -2,7 +2,13 @@ import { MAX_SAVED_CARD_COUNT } from '../../../domain/payments/cards.js';
 import { findLatestAttempt } from '../../../server/payments/attempts/queries.js';
 import { upsertCard } from '../../../server/payments/cards/queries.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
-import { buildRequestLine, createCustomer, createOrder, TEST_CARDS } from '../../support/factories.js';
+import {
+  buildRequestLine,
+  createCustomer,
+  createOrder,
+  TEST_ADDRESS,
+  TEST_CARDS,
+} from '../../support/factories.js';
 import {
   addCard,
   createPurchase,
@@ -38,14 +44,16 @@ describe('a card that its issuer reports as stolen', () => {
     await expectDecline(purchase.payOrder(), 'card_unusable');
   });
 
-  test('is listed, is never charged again, and can be replaced', async () => {
+  test('is listed, is never charged again, and can be replaced at its sites', async () => {
     const { customer, card } = purchase;
     expect(await listCards(customer)).toEqual([{ ...card, isUnusable: true }]);
     const createPayment = spyOnProvider(shop, 'card', 'createPayment');
     expectRefusal(await purchase.payOrder(), 422, 'card_unusable');
     expect(createPayment).not.toHaveBeenCalled();
 
+    await customer.put(`/addresses/${customer.address.id}`, { ...TEST_ADDRESS, cardId: card.id }).expect(200);
     const newCard = await addCard(customer, { replacesCardId: card.id });
+    expect((await customer.get('/addresses')).body.items).toMatchObject([{ cardId: newCard.id }]);
     await purchase.payOrder({ cardId: newCard.id }).expect(200);
     expect(await listCards(customer)).toMatchObject([{ id: newCard.id, isDefault: true, isUnusable: false }]);
   });
