@@ -1,10 +1,17 @@
 const sumAmounts = (records) => records.reduce((pence, record) => pence + record.amountPence, 0);
 
 /** Returns the outcomes that staff can record on `review`. */
-export function listReviewOutcomes({ kind, status, outcome, disputeStatus, hasUnresolvedAttempt }) {
+export function listReviewOutcomes({
+  kind,
+  status,
+  outcome,
+  disputeStatus,
+  hasUnresolvedAttempt,
+  reversedPence,
+}) {
   // A bank can return reversed money months after staff have dealt with the order.
   if (status !== 'open') return kind === 'reversal' && outcome === 'acknowledged' ? ['returned'] : [];
-  if (kind === 'manualRefund') return ['refunded'];
+  if (kind === 'manualRefund') return reversedPence > 0 ? ['refunded', 'withdrawn'] : ['refunded'];
   if (kind === 'reversal') return ['acknowledged', 'returned'];
   if (kind === 'dispute') return disputeStatus === 'open' ? ['won', 'lost'] : [disputeStatus];
   const isAttemptInDoubt = hasUnresolvedAttempt && ['unknownOutcome', 'amountMismatch'].includes(kind);

@@ -3,7 +3,6 @@ import { cardRoutes } from './cards/routes.js';
 import { creditRoutes } from './credits/routes.js';
 import { paymentErasure } from './erasure.js';
 import { paymentErrors } from './errors.js';
-import { refundErrors } from './refunds/errors.js';
 import { refundJobs } from './refunds/jobs.js';
 import { paymentJobs } from './settlement/jobs.js';
 import { paymentRoutes } from './settlement/routes.js';
@@ -11,6 +10,6 @@ import { paymentRoutes } from './settlement/routes.js';
 export const paymentsModule = {
   routes: [...paymentRoutes, ...cardRoutes, ...creditRoutes],
   jobs: [...paymentJobs, ...cardJobs, ...refundJobs],
-  errors: { ...paymentErrors, ...refundErrors },
+  errors: paymentErrors,
   erasureStep: paymentErasure,
 };

@@ -7,7 +7,7 @@ const SELECT_REVIEWS = `SELECT review.id, kind, review.status, review.attempt_id
     resolved_at AS "resolvedAt", orders.id AS "orderId", orders.number AS "orderNumber", method,
     coalesce(review.amount_pence, refunds.amount_pence, payment_attempts.amount_pence) AS "amountPence",
     review.provider_ref AS "providerRef", review.due_at AS "dueAt", dispute_status AS "disputeStatus",
-    reported_at AS "reportedAt", refunds.reason AS "refundReason",
+    reported_at AS "reportedAt", reversed_pence AS "reversedPence", refunds.reason AS "refundReason",
     ${IS_UNRESOLVED} AS "hasUnresolvedAttempt", users.name AS "customerName", users.email AS "customerEmail"
   FROM payment_reviews review
   JOIN payment_attempts ON payment_attempts.id = review.attempt_id
@@ -92,6 +92,15 @@ export function listReviews(database, { status, cursor, limit }) {
 export async function countOpenReviews(database) {
   const { count } = await queryRow(database, `SELECT count(*) FROM payment_reviews WHERE status = 'open'`);
   return count;
+}
+
+/** Lets the review outlive its refund, whose amount and id it keeps. */
+export async function detachReviewRefund(transaction, { id, amountPence }) {
+  await queryRows(
+    transaction,
+    'UPDATE payment_reviews SET refund_id = NULL, provider_ref = refund_id, amount_pence = $2 WHERE id = $1',
+    [id, amountPence],
+  );
 }
 
 /** Returns false when `review` has changed since it was read. An earlier note is kept. */

@@ -3,6 +3,7 @@ import { calculateReversedPence, isReversalReturned } from '@hobandhatch/domain/
 import { lockOrder } from '../../orders/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { findAttempt, setReversedPence } from '../attempts/queries.js';
+import { refundOutstandingCredit } from '../refunds/createRefund.js';
 import { listAttemptRefunds } from '../refunds/queries.js';
 import { closeReview, insertReview, listAttemptReviews, upsertDisputeReview } from '../reviews/queries.js';
 
@@ -19,10 +20,13 @@ async function closeSettledReviews({ clock }, transaction, reviews) {
   }
 }
 
-/** Runs the optional `changeReviews(transaction)` under the order's lock, and recalculates the reversed amount. */
+/**
+ * Runs the optional `changeReviews(transaction)` under the order's lock, recalculates the reversed amount, and
+ * refunds any credit that it no longer covers.
+ */
 export function updateReversedAmount(context, { id: attemptId, orderId }, changeReviews) {
   return runInTransaction(context.pool, async (transaction) => {
-    await lockOrder(transaction, orderId);
+    const order = await lockOrder(transaction, orderId);
     await changeReviews?.(transaction);
     const attempt = await findAttempt(transaction, attemptId);
     const reviews = await listAttemptReviews(transaction, attemptId);
@@ -32,6 +36,7 @@ export function updateReversedAmount(context, { id: attemptId, orderId }, change
     const reversedPence = calculateReversedPence({ amountPence: attempt.amountPence, reviews, refunds });
     if (reversedPence !== attempt.reversedPence)
       await setReversedPence(transaction, attemptId, reversedPence);
+    await refundOutstandingCredit(context, transaction, order);
   });
 }
 

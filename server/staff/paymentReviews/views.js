@@ -16,6 +16,7 @@ export const OUTCOME_LABELS = {
   paid: 'Paid in full',
   notPaid: 'Not paid',
   refunded: 'Refund sent',
+  withdrawn: 'Not sent: already taken back',
   acknowledged: 'Dealt with',
   returned: 'Money returned to us',
   won: 'Won',
@@ -138,7 +139,7 @@ function describeUrgentState(review, { pendingReason, reversedPence }) {
   if (review.disputeStatus === 'lost')
     return `Lost: ${formatPence(review.amountPence)} has gone back to the customer.`;
   if (review.kind === 'manualRefund' && reversedPence > 0) {
-    return `The provider has already taken back ${formatPence(reversedPence)} of this payment. Do not send that again.`;
+    return `The provider has already taken back ${formatPence(reversedPence)} of this payment. Choose “Not sent”, and only what is still owed will be refunded.`;
   }
   return review.kind === 'unknownOutcome' && pendingReason;
 }
