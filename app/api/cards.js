@@ -1,10 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { invalidateAccountQueries, useAccountQuery } from './accountQueries.js';
+import { invalidateAddresses } from './addresses.js';
 import { api } from './client.js';
 
 const CARDS_KEY = ['cards'];
 
-export const invalidateCards = () => invalidateAccountQueries(CARDS_KEY);
+/** Sites name cards, so they are read again too. */
+export const invalidateCards = () =>
+  Promise.all([invalidateAccountQueries(CARDS_KEY), invalidateAddresses()]);
+
+/** True for a card that the server has declared expired or unusable. */
+export const needsReplacement = (card) => card.isExpired || card.isUnusable;
 
 /** `data` is the array of saved cards, default first. */
 export function useCardsQuery() {

@@ -1,5 +1,3 @@
-import { removePurchasedLines } from '../stores/basketStore.js';
-import { resetCheckoutChoice } from '../stores/checkoutStore.js';
 import {
   useCreateRequestMutation,
   useRequestActionMutation,
@@ -17,13 +15,8 @@ export function useLeaseQuery(leaseId) {
   return useRequestQuery(PATH, leaseId);
 }
 
-function finishLeaseRequest(lease) {
-  resetCheckoutChoice();
-  removePurchasedLines({ id: lease.orderId, lines: lease.lines, quoteId: lease.quoteId });
-}
-
-export function useCreateLeaseMutation() {
-  return useCreateRequestMutation(PATH, { onSuccess: finishLeaseRequest });
+export function useCreateLeaseMutation(options) {
+  return useCreateRequestMutation(PATH, options);
 }
 
 export function useWithdrawLeaseMutation(leaseId) {

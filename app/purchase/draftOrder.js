@@ -1,5 +1,4 @@
 /** A draft order is the one that an unfinished checkout has created. app/stores/checkoutStore.js records it. */
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { getCheckoutDraft, getOrderScope, updateCheckoutDraft } from '../stores/checkoutStore.js';
@@ -10,9 +9,7 @@ import {
 } from '../stores/idempotencyKeyStore.js';
 import { flushBasketEdits } from '../api/basketSync.js';
 import { api } from '../api/client.js';
-
-// Leaves time to type a new card before the order's payment deadline.
-const MIN_REMAINING_WINDOW_MS = 5 * 60_000;
+import { getOrderFingerprint, isOrderForCheckout } from './checkoutRequest.js';
 
 export function hasUnresolvedPayment(order) {
   return Boolean(order) && isAwaitingOnlinePayment(order) && isAttemptUnresolved(order.latestPaymentAttempt);
@@ -30,8 +27,8 @@ export function isOrderPlaced(order) {
   return Boolean(order) && order.status !== 'cancelled' && !isAwaitingOnlinePayment(order);
 }
 
-async function recordCreatedOrder(sourceId, order, orderFingerprint) {
-  await updateCheckoutDraft(sourceId, { orderId: order.id, orderFingerprint });
+async function recordCreatedOrder(sourceId, order) {
+  await updateCheckoutDraft(sourceId, { orderId: order.id });
   releaseIdempotencyKey(getOrderScope(sourceId));
 }
 
@@ -43,7 +40,7 @@ async function fetchCheckoutOrders(source) {
   const orders = await api.get('/checkout', { params: { orderId, idempotencyKey: orderRequest?.key } });
   const isResponseLost = orders.order && orders.order.id !== orderId;
   if (isResponseLost && orderRequest && findOrderRequest() === orderRequest) {
-    await recordCreatedOrder(sourceId, orders.order, orderRequest.fingerprint);
+    await recordCreatedOrder(sourceId, orders.order);
   }
   return orders;
 }
@@ -57,43 +54,24 @@ export async function readCheckoutOrders(source) {
   return fetchCheckoutOrders(source);
 }
 
-/** Covers all that an order copies. The online payment method is left out, because an attempt sets it. */
-function getOrderFingerprint({ body, addresses }) {
-  const lines = body.lines?.map((line) => [getLineKey(line), line.qty, line.unitExVatPence]);
-  return JSON.stringify([
-    lines,
-    body.quoteId,
-    body.depotId,
-    addresses,
-    body.poNumber,
-    body.expectedTotalPence,
-  ]);
-}
-
-function isStillPayable(order) {
-  return (
-    isAwaitingOnlinePayment(order) && Date.parse(order.paymentDeadline) - Date.now() > MIN_REMAINING_WINDOW_MS
-  );
-}
-
-/** Returns `draftOrder` when `checkout`, a `{ body, addresses }`, is unchanged, and otherwise creates an order. */
-export async function obtainOrder(sourceId, checkout, draftOrder) {
-  const fingerprint = getOrderFingerprint(checkout);
-  if (
-    draftOrder &&
-    isStillPayable(draftOrder) &&
-    getCheckoutDraft(sourceId).orderFingerprint === fingerprint
-  ) {
-    return draftOrder;
-  }
+export async function createOrder(sourceId, checkout) {
   // An edit that reached the server after the purchase would put the purchased goods back in the basket.
   await flushBasketEdits().catch((error) => {
     if (!error.isRefusal) throw error;
   });
-  const idempotencyKey = await obtainIdempotencyKey(getOrderScope(sourceId), fingerprint);
+  const idempotencyKey = await obtainIdempotencyKey(getOrderScope(sourceId), getOrderFingerprint(checkout));
   // After a restart, `recoverDrafts` looks for the order of each stored draft.
   await updateCheckoutDraft(sourceId, {});
   const order = await api.post('/orders', checkout.body, { idempotencyKey });
-  await recordCreatedOrder(sourceId, order, fingerprint);
+  await recordCreatedOrder(sourceId, order);
   return order;
+}
+
+/** Returns `draftOrder` when it is still the order for `checkout`, and otherwise creates an order. */
+export async function obtainOrder(sourceId, checkout, draftOrder) {
+  if (!draftOrder || !isAwaitingOnlinePayment(draftOrder) || !isOrderForCheckout(draftOrder, checkout)) {
+    return createOrder(sourceId, checkout);
+  }
+  await updateCheckoutDraft(sourceId, { orderId: draftOrder.id });
+  return draftOrder;
 }

@@ -1,5 +1,11 @@
 import { removePurchasedLines } from '../stores/basketStore.js';
-import { deleteOrderDrafts, markOrderReported, resetCheckoutChoice } from '../stores/checkoutStore.js';
+import {
+  BASKET_SOURCE_ID,
+  clearOrderSources,
+  getOrderSourceId,
+  markOrderReported,
+  resetCheckoutChoice,
+} from '../stores/checkoutStore.js';
 import { getAccountQueryKey } from '../api/accountQueries.js';
 import { queryClient } from '../api/queryClient.js';
 
@@ -10,15 +16,21 @@ function omitOrder({ order, unpaidOrders }, orderId) {
   };
 }
 
+/** Resets the source that `order`, a `{ lines, quoteId, isBuyNow }`, was placed from. */
+export function consumeOrderSource(order) {
+  const sourceId = getOrderSourceId(order);
+  resetCheckoutChoice(sourceId);
+  if (sourceId === BASKET_SOURCE_ID) removePurchasedLines(order);
+}
+
 /** Clears what checkout holds for a placed `order`, and caches it for the confirmation screen. */
 export function finishPurchase(order) {
   queryClient.setQueryData(getAccountQueryKey(['orders', order.id]), order);
-  deleteOrderDrafts(order.id);
+  clearOrderSources(order.id);
   markOrderReported(order.id);
   queryClient.setQueriesData(
     { queryKey: getAccountQueryKey(['checkout']) },
     (orders) => orders && omitOrder(orders, order.id),
   );
-  resetCheckoutChoice();
-  removePurchasedLines(order);
+  consumeOrderSource(order);
 }

@@ -1,11 +1,10 @@
-/** Each export resolves to the API's `{ status, order? }` for the attempt, and rejects on a decline. */
+/** Each function resolves to the API's `{ status, order? }` for the attempt, and rejects on a decline. */
 import { getPaymentScope, markOrderUnreported } from '../stores/checkoutStore.js';
 import { obtainIdempotencyKey } from '../stores/idempotencyKeyStore.js';
-import { addCard } from './addCard.js';
 import { api } from '../api/client.js';
 import { getReturnUrl, runPaymentPage } from './paymentPage.js';
 
-const CANCELLED_RESULT = { status: 'cancelled' };
+export const CANCELLED_RESULT = { status: 'cancelled' };
 
 export function cancelAttempt(order) {
   return api.post(`/orders/${order.id}/pay/cancel`);
@@ -22,21 +21,30 @@ export async function completeAttempt(order, attempt, onStep) {
   return (await runPaymentPage(attempt, () => confirmAttempt(order), onStep)) ?? cancelAttempt(order);
 }
 
-async function postAttempt({ sourceId, order }, body) {
+async function postAttempt({ sourceId, order, isAuthenticationRetry, sendAuthenticated }, body) {
   // The previous attempt is part of the fingerprint: a retry keeps its key, and a try after a result gets a new one.
   const instrumentId = body.cardId ?? body.token?.transactionIdentifier ?? body.method;
-  const fingerprint = JSON.stringify([order.id, order.latestPaymentAttempt?.id, instrumentId]);
+  const fingerprint = JSON.stringify([
+    order.id,
+    order.latestPaymentAttempt?.id,
+    instrumentId,
+    isAuthenticationRetry,
+  ]);
   const idempotencyKey = await obtainIdempotencyKey(getPaymentScope(sourceId), fingerprint);
-  return api.post(`/orders/${order.id}/pay`, { ...body, returnUrl: getReturnUrl() }, { idempotencyKey });
+  return sendAuthenticated(() =>
+    api.post(`/orders/${order.id}/pay`, { ...body, returnUrl: getReturnUrl() }, { idempotencyKey }),
+  );
 }
 
+/** When the bank asks for authentication, the server requests 3-D Secure on the card's next attempt. */
 async function startCardAttempt(payment) {
-  const { cardId, shouldSaveCard, onStep, onCardSaved } = payment;
-  if (cardId) return postAttempt(payment, { cardId });
-  const card = await addCard({ shouldSaveCard }, onStep);
-  if (!card) return CANCELLED_RESULT;
-  if (card.isSaved) onCardSaved(card);
-  return postAttempt(payment, { cardId: card.id });
+  const body = { cardId: payment.cardId };
+  try {
+    return await postAttempt(payment, body);
+  } catch (error) {
+    if (error.details?.reason !== 'authentication_required') throw error;
+    return postAttempt({ ...payment, isAuthenticationRetry: true }, body);
+  }
 }
 
 async function startApplePayAttempt(payment) {
@@ -61,8 +69,8 @@ function startAttempt(payment) {
 }
 
 /**
- * `payment` is `{ sourceId, order, method, onStep }` plus, for a saved card, `cardId`; for a new card,
- * `shouldSaveCard` and `onCardSaved`; for Apple Pay, the `applePay` service and `merchantIdentifier`.
+ * `payment` is `{ sourceId, order, method, onStep, sendAuthenticated }` plus, for a card, `cardId`, and for
+ * Apple Pay, the `applePay` service and `merchantIdentifier`.
  */
 export async function payOrder(payment) {
   const { order, method, onStep } = payment;

@@ -15,6 +15,7 @@ import { isAwaitingProvider, isOrderPlaced, readCheckoutOrders } from './draftOr
 import { finishPurchase } from './finishPurchase.js';
 
 export const PURCHASE_MUTATION_KEY = ['purchase'];
+export const INTERRUPTED_PAYMENT_MESSAGE = "The payment didn't finish, and you haven't been charged.";
 
 function describePlacedOrder({ number, totals }) {
   return {
@@ -31,7 +32,7 @@ function describeUnpaidOrder({ number, latestPaymentAttempt: attempt }) {
   const cause =
     attempt?.status === 'declined'
       ? getDeclineMessage(attempt.declineReason, attempt.method)
-      : "The payment didn't finish, and you haven't been charged.";
+      : INTERRUPTED_PAYMENT_MESSAGE;
   return {
     icon: 'card-outline',
     tone: 'warning',

@@ -1,15 +1,17 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../services/useServices.js';
-import { deleteCheckoutDraft } from '../stores/checkoutStore.js';
+import { deleteCheckoutDraft, useCheckoutStore } from '../stores/checkoutStore.js';
 import { getAccountQueryKey, invalidateAccountQueries } from '../api/accountQueries.js';
 import { refreshBasket } from '../api/basketSync.js';
+import { invalidateCards } from '../api/cards.js';
 import { REMOTE_POLL_INTERVAL_MS, useCheckoutOrdersQuery } from './checkoutQueries.js';
 import { queryClient } from '../api/queryClient.js';
 import { hasUnresolvedPayment, isOrderPlaced } from './draftOrder.js';
 import { cancelAttempt, completeAttempt } from './payOrder.js';
 import { PURCHASE_MUTATION_KEY, recoverDrafts } from './recoverDrafts.js';
 import { submitPurchase } from './submitPurchase.js';
+import { usePasswordRequest } from './usePasswordRequest.js';
 
 const PAYMENT_POLL_INTERVAL_MS = 3000;
 
@@ -20,10 +22,12 @@ function getPollInterval({ state }) {
   return order.latestPaymentAttempt.isApplicationOpen ? REMOTE_POLL_INTERVAL_MS : PAYMENT_POLL_INTERVAL_MS;
 }
 
-/** A refusal can mean that another device has changed the basket, a card or an address. */
-function refreshAfterRefusal(error) {
-  if (!error.isRefusal || error.code === 'payment_declined') return;
+/** A decline can change a card. Any other refusal can mean that the basket, a price or an address has changed. */
+export function refreshAfterRefusal(error) {
+  if (!error.isRefusal) return undefined;
+  if (error.code === 'payment_declined') return invalidateCards();
   refreshBasket();
+  queryClient.invalidateQueries({ queryKey: ['basketPrice'] });
   invalidateAccountQueries([]);
 }
 
@@ -31,10 +35,13 @@ function refreshAfterRefusal(error) {
  * Runs the purchase of `source`. After any result but success, it forgets the order and reads it again, so
  * `ordersQuery.data` is absent for as long as the outcome is unknown.
  * `step` is null, 'submitting', 'awaitingCustomer' or 'confirming'.
+ * `wasInterrupted` when the screen opened on a payment whose end the customer had not seen.
  */
 export function usePurchase(source) {
-  const { applePay } = useServices();
+  const { applePay, deviceAuthentication } = useServices();
+  const { passwordRequest, sendAuthenticated } = usePasswordRequest();
   const [step, onStep] = useState(null);
+  const [interruptedOrderId] = useState(() => useCheckoutStore.getState().unreportedOrderId);
   const queryKey = getAccountQueryKey(['checkout', source.sourceId]);
   const mutation = useMutation({
     mutationKey: PURCHASE_MUTATION_KEY,
@@ -67,10 +74,20 @@ export function usePurchase(source) {
     order,
     mutation,
     step: mutation.isPending ? step : backgroundStep,
-    /** `purchase` holds the fields of a payment and, unless an existing order is being paid, `checkout`. */
+    wasInterrupted: mutation.isIdle && order?.id === interruptedOrderId,
+    passwordRequest,
+    /** `purchase` holds `checkout` and the fields of a payment. */
     submitPurchase: (purchase) =>
       runOperation(() =>
-        submitPurchase({ ...purchase, sourceId: source.sourceId, draftOrder: order, applePay, onStep }),
+        submitPurchase({
+          ...purchase,
+          ...source,
+          draftOrder: order,
+          applePay,
+          deviceAuthentication,
+          sendAuthenticated,
+          onStep,
+        }),
       ),
     reopenPaymentPage: () => runOperation(() => completeAttempt(order, order.latestPaymentAttempt, onStep)),
     cancelPayment: () => runOperation(() => cancelAttempt(order)),

@@ -7,6 +7,7 @@ import {
   findLineIndex,
 } from '@hobandhatch/domain/sales/basketEdits.js';
 import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore.js';
@@ -92,7 +93,7 @@ export function replaceBasketLine(lineKey, line) {
 }
 
 export function setBasketLineQuantity(line, qty) {
-  editBasket({ kind: 'setQuantity', line: { ...line, qty } });
+  editBasket({ kind: 'setQuantity', line: setLineQuantity(line, qty) });
 }
 
 /** Removes `line` and offers to undo that. */
@@ -113,11 +114,10 @@ export function acceptBasketPrices(pricedLines) {
 }
 
 /**
- * Shows the basket without the quantities of a placed `order`, unless that came from a quote. The deduction that
+ * Shows the basket without the quantities of an `order` that was placed from it. The deduction that
  * counts is the server's, so the version is reset: this copy is never accepted, and the server's replaces it.
  */
 export function removePurchasedLines(order) {
-  if (order.quoteId) return;
   useBasketStore.setState(({ lines }) => ({ version: 0, lines: deductLines(lines, order.lines) }));
 }
 

@@ -1,7 +1,9 @@
 import { createPersistedStore } from './createPersistedStore.js';
 import { releaseIdempotencyKey, saveIdempotencyRecord } from './idempotencyKeyStore.js';
 
-const DEFAULT_CHOICE = { depotId: null, addressId: null, billingAddressId: null, poNumber: '' };
+export const BASKET_SOURCE_ID = 'basket';
+const BUY_NOW_PREFIX = 'buyNow:';
+const EMPTY_CHOICE = {};
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
@@ -9,45 +11,77 @@ const isObject = (value) => typeof value === 'object' && value !== null;
 export const getOrderScope = (sourceId) => `order:${sourceId}`;
 export const getPaymentScope = (sourceId) => `payment:${sourceId}`;
 
-/** Version 1 kept the idempotency keys inside each draft. */
-async function migrateFromVersion1(state) {
+/** Version 1 had one choice, and kept the idempotency keys inside each draft. */
+async function migrateFromVersion1({ choice, ...state }) {
   const drafts = {};
-  for (const [sourceId, { orderRequest, payRequest, ...draft }] of Object.entries(state.drafts)) {
+  for (const [sourceId, { orderRequest, payRequest, orderId }] of Object.entries(state.drafts)) {
     if (orderRequest) await saveIdempotencyRecord(getOrderScope(sourceId), orderRequest);
     if (payRequest) await saveIdempotencyRecord(getPaymentScope(sourceId), payRequest);
-    drafts[sourceId] = draft;
+    drafts[sourceId] = { orderId };
   }
-  return { ...state, drafts };
+  return { ...state, choices: { [BASKET_SOURCE_ID]: choice }, drafts };
 }
 
 /**
- * What checkout must remember across a restart.
- * - `choice` is the PO number and the fulfilment: collection when it has a `depotId`, else delivery.
- * - `drafts` maps a source, which is 'basket' or the id of a quote or order, to its unfinished purchase:
- *   `{ orderId?, orderFingerprint? }`. It is stored before the order is requested.
+ * What checkout must remember across a restart. A source is the basket, a quote, an unpaid order or a Buy now.
+ * - `choices` maps a source to what the customer chose for it, all optional: `depotId` (collection), `addressId`,
+ *   `billingAddressId`, `requestedDeliveryDate`, `poNumber`, `customerReference`, `acknowledgedWarningsKey`,
+ *   `previousPayment` (how the order that it repeats was paid) and, outside the basket and quotes, `lines`.
+ * - `drafts` maps a source to its unfinished purchase, `{ orderId? }`. It is stored before the order is requested.
  * - `unreportedOrderId` is the order of the last payment, until the customer has seen its result.
  */
 export const useCheckoutStore = createPersistedStore({
   name: 'checkout',
   version: 2,
   migrate: migrateFromVersion1,
-  initialState: { choice: DEFAULT_CHOICE, drafts: {}, unreportedOrderId: null },
+  initialState: { choices: {}, drafts: {}, unreportedOrderId: null },
   isAccountOwned: true,
-  isValid: ({ choice, drafts }) =>
-    isObject(drafts) && typeof choice?.poNumber === 'string' && Object.values(drafts).every(isObject),
+  isValid: ({ choices, drafts }) =>
+    [choices, drafts].every((entries) => isObject(entries) && Object.values(entries).every(isObject)),
 });
 
 /** Returns the source that the checkout's route parameters name. */
-export function getSource({ orderId, quoteId }) {
-  return { sourceId: orderId ?? quoteId ?? 'basket', orderId };
+export function getSource({ orderId, quoteId, productId }) {
+  return {
+    sourceId: orderId ?? quoteId ?? (productId ? BUY_NOW_PREFIX + productId : BASKET_SOURCE_ID),
+    orderId,
+  };
 }
 
-export function updateCheckoutChoice(changes) {
-  useCheckoutStore.setState(({ choice }) => ({ choice: { ...choice, ...changes } }));
+/** Returns the id of the source that `order` was first placed from. */
+export function getOrderSourceId({ quoteId, isBuyNow, lines }) {
+  return getSource({ quoteId, productId: isBuyNow && lines[0].productId }).sourceId;
 }
 
-export function resetCheckoutChoice() {
-  updateCheckoutChoice(DEFAULT_CHOICE);
+export function useCheckoutChoice(sourceId) {
+  return useCheckoutStore(({ choices }) => choices[sourceId] ?? EMPTY_CHOICE);
+}
+
+export function updateCheckoutChoice(sourceId, changes) {
+  useCheckoutStore.setState(({ choices }) => ({
+    choices: { ...choices, [sourceId]: { ...choices[sourceId], ...changes } },
+  }));
+}
+
+/** Sets `idField`, which is 'addressId' or 'billingAddressId'. A site brings its own invoice address and card. */
+export function chooseCheckoutAddress(sourceId, idField, addressId) {
+  const siteChoice = { addressId, billingAddressId: null, previousPayment: null };
+  updateCheckoutChoice(sourceId, idField === 'addressId' ? siteChoice : { billingAddressId: addressId });
+}
+
+export function resetCheckoutChoice(sourceId) {
+  const { [sourceId]: deletedChoice, ...choices } = useCheckoutStore.getState().choices;
+  useCheckoutStore.setState({ choices });
+}
+
+/** Starts a Buy now of `line` for the basket's site, and forgets those that were abandoned. */
+export function saveBuyNowLine(line) {
+  const { choices } = useCheckoutStore.getState();
+  Object.keys(choices)
+    .filter((sourceId) => sourceId.startsWith(BUY_NOW_PREFIX))
+    .forEach(resetCheckoutChoice);
+  const { sourceId } = getSource({ productId: line.productId });
+  updateCheckoutChoice(sourceId, { lines: [line], addressId: choices[BASKET_SOURCE_ID]?.addressId });
 }
 
 export function getCheckoutDraft(sourceId) {
@@ -68,9 +102,12 @@ export function deleteCheckoutDraft(sourceId) {
   releaseIdempotencyKey(getPaymentScope(sourceId));
 }
 
-export function deleteOrderDrafts(orderId) {
+/** Forgets the draft and the choice of each source whose draft is the order `orderId`. */
+export function clearOrderSources(orderId) {
   for (const [sourceId, draft] of Object.entries(useCheckoutStore.getState().drafts)) {
-    if (draft.orderId === orderId) deleteCheckoutDraft(sourceId);
+    if (draft.orderId !== orderId) continue;
+    deleteCheckoutDraft(sourceId);
+    resetCheckoutChoice(sourceId);
   }
 }
 

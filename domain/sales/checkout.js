@@ -1,24 +1,26 @@
+import { getStockDemand } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
 import { createTextRule } from '../platform/fieldRules.js';
+import { getRequestedLineKey } from './basketEdits.js';
 
 export const checkoutRules = { customerReference: createTextRule({ maxLength: 60 }) };
 
 /** True when the line and kind of each of `siteWarnings` are among `acknowledgedWarnings`. */
-export function areWarningsAcknowledged(siteWarnings = [], acknowledgedWarnings) {
+export function areWarningsAcknowledged(siteWarnings, acknowledgedWarnings) {
   return siteWarnings.every(({ lineIndex, kind }) =>
     acknowledgedWarnings.some((warning) => warning.lineIndex === lineIndex && warning.kind === kind),
   );
 }
 
 function describeGoods(line) {
-  const components = (line.components ?? []).map(({ sku, qty }) => [sku, qty]);
-  return JSON.stringify([getLineKey(line), line.sku, line.qty, line.unitExVatPence, components]);
+  return JSON.stringify([line.qty, line.unitExVatPence, [...getStockDemand([line])]]);
 }
 
 function isLineAsOrdered(line, orderedLine) {
   return (
+    [getLineKey(line), getRequestedLineKey(line)].includes(getLineKey(orderedLine)) &&
     describeGoods(line) === describeGoods(orderedLine) &&
-    (line.leadTimeDays ?? 0) <= (orderedLine.leadTimeDays ?? 0)
+    ['leadTimeDays', 'backorderDays'].every((field) => (line[field] ?? 0) <= (orderedLine[field] ?? 0))
   );
 }
 

@@ -71,7 +71,7 @@ test('edits to the profile and addresses show at once, and typed text is not los
   await pressButton(page, 'Save profile');
   await expect(getScreen(page).getByText("Łukasz's Café & Grill")).toBeVisible();
 
-  await pressButton(page, 'Addresses');
+  await pressButton(page, 'Sites and addresses');
   await pressButton(page, 'Edit');
   await fillFields(page, { Postcode: 'bs15tr' });
   await pressButton(page, 'Save address');

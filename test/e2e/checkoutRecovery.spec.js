@@ -1,9 +1,9 @@
-import { listBasketQuantities } from '../support/baskets.js';
-import { TEST_CARDS } from '../support/factories.js';
+import { fillBasket, listBasketQuantities } from '../support/baskets.js';
+import { buildRequestLine, createProduct, TEST_CARDS } from '../support/factories.js';
 import { submitDecision } from '../support/payments.js';
-import { pressButton } from './support/app.js';
+import { getScreen, pressButton } from './support/app.js';
 import {
-  chooseRadio,
+  choosePayment,
   dropNextResponse,
   expectNoCharge,
   expectOneCharge,
@@ -110,7 +110,7 @@ test('a reload during a challenge offers to reopen it', async ({ page, shop }) =
 test('a PayPal approval made while the app was closed is captured once at launch', async ({ page, shop }) => {
   shop.paymentFake.setWebhooksEnabled(false);
   const { customer } = await openCheckout(page, shop);
-  await chooseRadio(page, 'PayPal');
+  await choosePayment(page, 'PayPal');
   const popup = await openProviderPage(page);
   await page.goto('about:blank');
   await submitDecision(popup.url(), 'approve');
@@ -123,21 +123,33 @@ test('a PayPal approval made while the app was closed is captured once at launch
   await expectOneCharge(shop, customer);
 });
 
-test('a second purchase during an unresolved payment needs confirmation', async ({ page, shop }) => {
-  const { customer } = await openCheckout(page, shop);
-  await chooseRadio(page, 'iwocaPay');
+test('a separate order leaves out the items whose payment is unresolved', async ({ page, shop }) => {
+  const { customer, product } = await openCheckout(page, shop, { product: { stock: 1 } });
+  await choosePayment(page, 'iwocaPay');
   await pressButton(await openProviderPage(page), 'Decide later');
+  await expectText(page, 'Finish your payment');
+  const pan = await createProduct(shop, { priceExVatPence: 50_000 });
+  await fillBasket(customer, [buildRequestLine(product), buildRequestLine(pan)]);
+  await pressButton(page, 'Back');
+  await expect(getScreen(page).getByTestId('total')).toHaveText('£600.00');
+  await pressButton(page, 'Checkout');
   await pressButton(page, 'Start a separate order');
   await expectText(page, 'A payment is in progress');
-  await chooseRadio(page, 'Visa ending 4242');
-  await pressPay(page);
-  await pressButton(page, 'Not now');
-  await expectNoCharge(shop, customer);
-
-  await pressPay(page);
-  await pressButton(page, 'Yes, this is a separate order');
+  await pressButton(page, 'Pay £600.00');
   await waitForConfirmation(page);
-  expect((await listOrders(customer)).map((order) => order.status)).toEqual(['paid', 'pending']);
+  expect(await listOrders(customer)).toMatchObject([
+    { status: 'paid', lines: [{ productId: pan.id }] },
+    { status: 'pending', lines: [{ productId: product.id }] },
+  ]);
+});
+
+test('a restart during card entry says that the payment did not finish', async ({ page, shop }) => {
+  const { customer } = await openCheckout(page, shop, { cardNumber: null });
+  const popup = await openProviderPage(page);
+  await page.reload();
+  await popup.close();
+  await expect(page.getByText("The payment didn't finish")).toBeInViewport();
+  await expectNoCharge(shop, customer);
 });
 
 test('Back is ignored while a payment is being sent, so its decline is seen', async ({ page, shop }) => {
@@ -158,7 +170,7 @@ test('Back is ignored while a payment is being sent, so its decline is seen', as
 
 test('a purchase cut off at the card page is reported as unpaid at launch', async ({ page, shop }) => {
   const { customer } = await openCheckout(page, shop);
-  await chooseRadio(page, 'New card');
+  await choosePayment(page, 'New card');
   const popup = await openProviderPage(page);
   await page.goto('/');
   await popup.close();

@@ -3,7 +3,7 @@ import { fillBasket } from '../support/baskets.js';
 import { buildRequestLine, createCustomer, createProduct, TEST_CARDS } from '../support/factories.js';
 import { openAsCustomer, pressButton, submitSignIn } from './support/app.js';
 import {
-  chooseRadio,
+  choosePayment,
   expectOneCharge,
   expectText,
   holdRequests,
@@ -55,7 +55,8 @@ test('a card that was removed on another device is named and leaves the list', a
   await customer.delete(`/cards/${card.id}`);
   releaseRequests();
   await expectText(page, 'That card is no longer saved.');
-  await expect(page.getByRole('radio', { name: 'New card' })).toBeChecked();
+  await pressButton(page, 'Choose a way to pay');
+  await expect(page.getByRole('radio').first()).toHaveText(/New card/);
 });
 
 test.describe('with a second device', () => {
@@ -107,12 +108,12 @@ test.describe('with a second device', () => {
     await expectText(page, 'Your card was declined.');
 
     await openAsCustomer(tablet, customer, '/checkout');
-    await chooseRadio(tablet, 'PayPal');
+    await choosePayment(tablet, 'PayPal');
     await pressButton(await openProviderPage(tablet), 'Approve');
     await waitForConfirmation(tablet);
 
     await createProduct(shop, { sku: product.sku, stock: 2 });
-    await chooseRadio(page, 'PayPal');
+    await choosePayment(page, 'PayPal');
     await pressPay(page);
     await expectText(page, 'already on your order');
     expect((await listOrders(customer)).map((order) => order.status)).toEqual(['paid', 'cancelled']);

@@ -1,9 +1,16 @@
 import { listBasketQuantities } from '../support/baskets.js';
 import { createPricedQuote, getAvailableStock, requestLease } from '../support/customerRequests.js';
-import { buildRequestLine, createCustomer, createProduct, TEST_CARDS } from '../support/factories.js';
+import {
+  buildRequestLine,
+  createCustomer,
+  createPaidOrder,
+  createProduct,
+  TEST_CARDS,
+} from '../support/factories.js';
 import { createStaffClient } from '../support/staffClient.js';
 import { fillFields, openAsCustomer, pressButton } from './support/app.js';
 import {
+  choosePayment,
   chooseRadio,
   dropNextResponse,
   expectText,
@@ -52,7 +59,7 @@ test('a lease from checkout replaces the order that a card was declined for', as
   });
   await pressPay(page);
   await expectText(page, 'declined');
-  await chooseRadio(page, 'Lease');
+  await choosePayment(page, 'Lease');
   await pressButton(page, 'Continue to lease request');
   await sendLeaseRequest(page);
   await expectText(page, 'Lease requested');
@@ -60,6 +67,17 @@ test('a lease from checkout replaces the order that a card was declined for', as
   await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Basket', exact: true })).toBeVisible();
   await expectText(page, 'Your basket is empty');
+});
+
+test('a basket that another device has paid for is not leased', async ({ page, shop }) => {
+  const { customer, product } = await openFilledBasket(page, shop);
+  await pressButton(page, /^Lease this basket/);
+  await expectText(page, '£1,200.00 inc VAT');
+  const { number } = await createPaidOrder(customer, [buildRequestLine(product)]);
+  await sendLeaseRequest(page);
+  await expectText(page, 'Your basket is empty');
+  await expectText(page, `already on your order ${number}`);
+  expect(await listOrders(customer)).toHaveLength(1);
 });
 
 test('a lease request on a quote can be retried, and withdrawn', async ({ page, shop }) => {

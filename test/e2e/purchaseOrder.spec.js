@@ -12,7 +12,7 @@ import { expect, test } from './support/fixtures.js';
 const KEYBOARD_HEIGHT = 340;
 
 test('acceptance 8: only a public sector account can order by purchase order', async ({ page, shop }) => {
-  const { customer } = await openCheckout(page, shop);
+  const { customer } = await openCheckout(page, shop, { cardNumber: null });
   await expect(page.getByRole('radio', { name: 'PayPal' })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Purchase order|Lease/ })).toHaveCount(0);
 

@@ -1,28 +1,22 @@
-import { getDefaultSelections } from '../../domain/catalogue/options/model/selections.js';
 import { toUkTime } from '../../domain/platform/ukTime.js';
 import { getScreen, openAsCustomer, pressButton } from '../e2e/support/app.js';
 import {
   chooseDepot,
+  choosePayment,
   chooseRadio,
   dropNextResponse,
-  expectText,
   getGroup,
   openProviderPage,
   placePurchaseOrder,
   pressPay,
 } from '../e2e/support/checkout.js';
-import { expect, test } from '../e2e/support/fixtures.js';
+import { test } from '../e2e/support/fixtures.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { fillBasket } from '../support/baskets.js';
 import { buildRequestLine, createCustomer, TEST_CARDS } from '../support/factories.js';
 import { addCard } from '../support/payments.js';
 import { captureScreen } from './captureScreen.js';
-
-async function buildDemoLine(shop, sku, selections = []) {
-  const { items } = await readSuccessBody(shop.guest.get('/products', { q: sku }));
-  const product = await readSuccessBody(shop.guest.get(`/products/${items[0].id}`));
-  return buildRequestLine(product, 1, [...getDefaultSelections(product), ...selections]);
-}
+import { buildDemoLine, captureSheet, captureText } from './checkoutSupport.js';
 
 async function createShopper(shop, profile) {
   const customer = await createCustomer(shop, { email: `chef${Date.now() % 1e6}@example.test`, ...profile });
@@ -31,16 +25,6 @@ async function createShopper(shop, profile) {
     await buildDemoLine(shop, 'KES-F8'),
   ]);
   return { customer, basket };
-}
-
-async function captureText(page, text, name) {
-  await expectText(page, text);
-  await captureScreen(page, name);
-}
-
-async function captureSheet(page, name) {
-  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
-  await captureScreen(page, name);
 }
 
 test('basket and depots', async ({ page, shop }) => {
@@ -78,17 +62,17 @@ test('checkout', async ({ page, shop, context }) => {
   await pressButton(page, 'Close');
   await placePurchaseOrder(page, 'P');
   await captureText(page, '3 to 30 characters', 'checkout-purchase-order');
-  await chooseRadio(page, 'Visa ending 0002');
+  await choosePayment(page, 'Visa ending 0002');
   await pressPay(page);
   await captureText(page, 'was declined', 'checkout-declined');
 
-  await chooseRadio(page, 'iwocaPay');
+  await choosePayment(page, 'iwocaPay');
   const popup = await openProviderPage(page);
   await captureText(page, 'Continue on the secure page', 'payment-page-open');
   await pressButton(popup, 'Decide later');
-  await captureText(page, 'application is open', 'payment-application-open');
+  await captureText(page, "isn't finished yet", 'payment-application-open');
   await pressButton(page, 'Withdraw and pay another way');
-  await chooseRadio(page, 'Mastercard');
+  await choosePayment(page, 'Mastercard');
   await context.setOffline(true);
   await getScreen(page).getByTestId('total').scrollIntoViewIfNeeded();
   await captureText(page, "You're offline", 'checkout-offline');
@@ -107,7 +91,7 @@ test('collection with an interrupted payment', async ({ page, shop }) => {
   await chooseDepot(page, 'Bristol');
   await captureText(page, 'Paying with', 'checkout-collection');
 
-  await chooseRadio(page, 'PayPal');
+  await choosePayment(page, 'PayPal');
   const popup = await openProviderPage(page);
   await page.goto('/basket');
   await popup.close();
@@ -117,6 +101,7 @@ test('collection with an interrupted payment', async ({ page, shop }) => {
   await pressButton(page, 'Cancel and pay another way');
   await captureText(page, 'Payment cancelled', 'checkout-pending-order');
 
+  await choosePayment(page, 'Visa');
   await dropNextResponse(page, 'POST', '**/pay');
   await page.route(`${shop.url}/checkout*`, (route) => route.abort());
   await pressPay(page);

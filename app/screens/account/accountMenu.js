@@ -29,7 +29,7 @@ const CHECKOUT_SECTION = {
   title: 'Payment and delivery',
   rows: [
     { screen: 'Cards', icon: 'card-outline', label: 'Saved cards' },
-    { screen: 'Addresses', icon: 'location-outline', label: 'Addresses' },
+    { screen: 'Addresses', icon: 'location-outline', label: 'Sites and addresses' },
     { screen: 'PublicSector', icon: 'business-outline', label: 'Public sector ordering' },
   ],
 };

@@ -1,6 +1,6 @@
 import { AccountScreen } from './AccountScreen.js';
-import { AddressesScreen } from './AddressesScreen.js';
-import { AddressFormScreen } from './AddressFormScreen.js';
+import { AddressesScreen } from './sites/AddressesScreen.js';
+import { AddressFormScreen } from './sites/AddressFormScreen.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 import { PasswordChangeScreen } from './PasswordChangeScreen.js';
 import { PasswordResetScreen } from './PasswordResetScreen.js';

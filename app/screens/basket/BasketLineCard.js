@@ -1,6 +1,8 @@
-import { memo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, use, useEffect, useRef, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { RevealFieldContext } from '../../components/FormScrollView.js';
 import { IconButton } from '../../components/IconButton.js';
 import { LineItem } from '../../components/LineItem.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
@@ -12,13 +14,30 @@ import { useEditOptions } from '../../hooks/useEditOptions.js';
 import { LineChange } from './LineChange.js';
 import { QuantitySheet } from './QuantitySheet.js';
 
-function LineCard({ lineKey, line, currentLine, changes }) {
+/** Returns the ref of a view that is scrolled into view when `shouldReveal` on the focused screen. */
+function useRevealedView(shouldReveal) {
+  const viewRef = useRef(null);
+  const revealView = use(RevealFieldContext);
+  const isRevealed = useIsFocused() && shouldReveal;
+  useEffect(() => {
+    if (isRevealed) revealView(viewRef.current);
+  }, [isRevealed, revealView]);
+  return viewRef;
+}
+
+function LineCard({ lineKey, line, currentLine, changes, shouldReveal }) {
+  const cardRef = useRevealedView(shouldReveal);
   const styles = useStyles();
   const [isTypingQuantity, setIsTypingQuantity] = useState(false);
   const editOptions = useEditOptions();
   const editLine = () => editOptions({ ...line, lineKey });
   return (
-    <Card role="group" aria-label={currentLine.title} style={changes.length > 0 && styles.marked}>
+    <Card
+      ref={cardRef}
+      role="group"
+      aria-label={currentLine.title}
+      style={changes.length > 0 && styles.marked}
+    >
       <Touchable onPress={editLine}>
         <LineItem line={currentLine} />
       </Touchable>

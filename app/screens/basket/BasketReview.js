@@ -5,17 +5,19 @@ import { createContext, use } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
 import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
+import { buildPriceRequest } from '../../purchase/checkoutRequest.js';
 import { useShopQuery } from '../../api/shop.js';
 import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
-import { useFulfilment } from '../checkout/useFulfilment.js';
+import { useBasketLines } from '../../stores/basketStore.js';
+import { describeDestination, useFulfilment } from '../checkout/fulfilment/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };
 
 const BasketReviewContext = createContext(null);
 
-function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }, isTariffKnown) {
-  if (isCollection) return { deliveryLabel: depot ? `Collect from ${depot.name}` : 'Collection' };
-  const destination = deliveryAddress?.postcode ?? delivery.zoneName;
+function describeDelivery({ delivery }, fulfilment, isTariffKnown) {
+  if (fulfilment.isCollection) return { deliveryLabel: describeDestination(fulfilment) };
+  const destination = fulfilment.deliveryAddress?.postcode ?? delivery.zoneName;
   const unpricedText = isTariffKnown ? 'By quote' : 'At checkout';
   return {
     deliveryLabel: destination ? `Delivery to ${destination}` : 'Delivery',
@@ -27,10 +29,12 @@ function describeDelivery({ delivery }, { isCollection, depot, deliveryAddress }
  * Returns the basket's `markedLines` and `summary`, the props of Totals. The totals are calculated on the device,
  * so they follow an edit at once; the server supplies only the changes.
  */
-function useReviewedLines({ lines, replacesOrderId }) {
-  const fulfilment = useFulfilment();
+function useReviewedLines(source) {
+  const { lines } = source;
+  const basketLines = useBasketLines();
+  const fulfilment = useFulfilment(source);
   const deliverySettings = useShopQuery().data?.delivery;
-  const { fulfilment: method, depotId } = fulfilment.request;
+  const { fulfilment: method, depotId, replacesOrderId } = buildPriceRequest(source, fulfilment);
   const postcode = fulfilment.deliveryAddress?.postcode;
   const excessLineCount = Math.max(lines.length - MAX_BASKET_LINES, 0);
   const [settledLines] = useDebounce(lines, EDIT_DEBOUNCE_MS);
@@ -39,10 +43,12 @@ function useReviewedLines({ lines, replacesOrderId }) {
     { enabled: settledLines.length <= MAX_BASKET_LINES },
   );
 
-  const markedLines = markLineChanges(lines, priceQuery.data);
+  const markedLines = markLineChanges(basketLines, priceQuery.data);
+  // Items whose payment is under way stay listed, and are not in the totals.
+  const totalledLines = lines === basketLines ? markedLines : markLineChanges(lines, priceQuery.data);
   const basket = calculateBasketTotals(
     deliverySettings ?? UNKNOWN_TARIFF,
-    markedLines.map(({ currentLine }) => currentLine),
+    totalledLines.map(({ currentLine }) => currentLine),
     { fulfilment: method, postcode },
   );
   return {

@@ -22,7 +22,11 @@ function BasketLines() {
       <UnresolvedOrders orders={source.unresolvedOrders} />
       <PriceChangesNotice changedLines={changedLines} />
       {markedLines.map((markedLine) => (
-        <BasketLineCard key={markedLine.lineKey} {...markedLine} />
+        <BasketLineCard
+          key={markedLine.lineKey}
+          {...markedLine}
+          shouldReveal={markedLine === changedLines[0]}
+        />
       ))}
     </>
   );
@@ -30,19 +34,14 @@ function BasketLines() {
 
 /** `children` go between the totals and the other ways to buy. */
 function BasketSummary({ children }) {
-  const { source, postcode, summary } = useBasketReview();
+  const { postcode, summary } = useBasketReview();
   return (
     <>
       <Card title="Summary">
         <Totals {...summary} />
       </Card>
       {children}
-      <QuoteAndLeaseCard
-        postcode={postcode}
-        isLeasable={summary.totals.total >= MIN_LEASE_TOTAL_PENCE}
-        replacesOrderId={source.replacesOrderId}
-        unresolvedOrders={source.unresolvedOrders}
-      />
+      <QuoteAndLeaseCard postcode={postcode} isLeasable={summary.totals.total >= MIN_LEASE_TOTAL_PENCE} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useCardsQuery } from '../../api/cards.js';
 import { usePaymentMethodsQuery } from '../../purchase/checkoutQueries.js';
 import { Button } from '../../components/Button.js';
+import { LiveText } from '../../components/LiveText.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -47,9 +48,9 @@ export function CheckoutBar() {
   return (
     <>
       {Boolean(requirement) && (
-        <Text aria-live="polite" variant="captionStrong" color="warning" isCentered>
+        <LiveText variant="captionStrong" color="warning" isCentered>
           {requirement}
-        </Text>
+        </LiveText>
       )}
       <Row gap="lg" isWrapping>
         {!isTablet && (

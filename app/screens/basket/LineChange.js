@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice.js';
 import { acceptBasketPrices, removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
-import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
+import { BASKET_SOURCE_ID, updateCheckoutChoice, useCheckoutChoice } from '../../stores/checkoutStore.js';
 
 /** Marks one `change` of a line from `markLineChanges`, with the buttons that resolve it. */
 export function LineChange({ change, line, currentLine, onEditOptions }) {
   const navigation = useNavigation();
-  const isCollection = useCheckoutStore((state) => Boolean(state.choice.depotId));
+  const isCollection = Boolean(useCheckoutChoice(BASKET_SOURCE_ID).depotId);
   const removeFix = { label: 'Remove it', onPress: () => removeBasketLine(line) };
   const reduceFix = {
     label: `Reduce to ${change.maxQty}`,
@@ -16,7 +16,10 @@ export function LineChange({ change, line, currentLine, onEditOptions }) {
     label: isCollection ? 'Choose another depot' : 'Check the depots',
     onPress: () => navigation.navigate('DepotPicker'),
   };
-  const deliveryFix = { label: 'Switch to delivery', onPress: () => updateCheckoutChoice({ depotId: null }) };
+  const deliveryFix = {
+    label: 'Switch to delivery',
+    onPress: () => updateCheckoutChoice(BASKET_SOURCE_ID, { depotId: null }),
+  };
   const fixesByKind = {
     price: [{ label: 'Accept new price', onPress: () => acceptBasketPrices([currentLine]) }],
     stock: [

@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Card } from '../../components/Card.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { useBasketStore } from '../../stores/basketStore.js';
-import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
 import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
-function QuoteAndLeaseRows({ postcode, isLeasable, replacesOrderId, unresolvedOrders }) {
+function QuoteAndLeaseRows({ postcode, isLeasable }) {
   const requireSignIn = useRequireSignIn();
   const requestQuote = useRequestQuote();
-  const openLeaseForm = useOpenLeaseForm({ replacesOrderId, unresolvedOrders });
+  const navigation = useNavigation();
   return (
     <Card>
       <MenuRow
@@ -23,7 +23,7 @@ function QuoteAndLeaseRows({ postcode, isLeasable, replacesOrderId, unresolvedOr
           icon="calendar-outline"
           label="Lease this basket"
           description="Spread the cost over monthly payments"
-          onPress={() => requireSignIn(openLeaseForm)}
+          onPress={() => requireSignIn(() => navigation.navigate('LeaseRequest'))}
         />
       )}
     </Card>

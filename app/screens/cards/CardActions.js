@@ -1,6 +1,6 @@
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { useState } from 'react';
-import { useRemoveCardMutation, useUpdateCardMutation } from '../../api/cards.js';
+import { needsReplacement, useRemoveCardMutation, useUpdateCardMutation } from '../../api/cards.js';
 import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
@@ -26,18 +26,19 @@ function ActionTile({ icon, tone, label, isDisabled, onPress }) {
   );
 }
 
-function confirmRemoval(card) {
+function confirmRemoval(card, siteNames) {
+  const siteNote = siteNames ? ` You'll need to choose another card for ${siteNames}.` : '';
   return showPrompt({
     icon: 'trash-outline',
     tone: 'danger',
     title: 'Remove this card?',
-    message: `${formatCardName(card)} will no longer be offered at checkout. Refunds for past orders still reach it.`,
+    message: `${formatCardName(card)} will no longer be offered at checkout.${siteNote} Refunds for past orders still reach it.`,
     confirmLabel: 'Remove card',
     cancelLabel: 'Keep it',
   });
 }
 
-export function CardActions({ card, isBusy, onReplace }) {
+export function CardActions({ card, siteNames, isBusy, onReplace }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -51,7 +52,7 @@ export function CardActions({ card, isBusy, onReplace }) {
       (error) => showError("We couldn't change your default", error),
     );
   const removeCard = async () => {
-    if (!(await confirmRemoval(card))) return;
+    if (!(await confirmRemoval(card, siteNames))) return;
     await removeMutation.mutateAsync(card.id).then(
       () => showToast('Card removed'),
       (error) => showError("We couldn't remove that card", error),
@@ -63,7 +64,7 @@ export function CardActions({ card, isBusy, onReplace }) {
         icon="star-outline"
         tone="warning"
         label="Make default"
-        isDisabled={isDisabled || card.isDefault || card.isExpired}
+        isDisabled={isDisabled || card.isDefault || needsReplacement(card)}
         onPress={makeDefault}
       />
       <ActionTile

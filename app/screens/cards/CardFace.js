@@ -1,13 +1,14 @@
 import { formatCardExpiry, formatCardName, getCardBrandLabel } from '@hobandhatch/domain/payments/cards.js';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
+import { needsReplacement } from '../../api/cards.js';
 import { Pill } from '../../components/Pill.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { paymentColors } from '../../theme/paymentColors.js';
 import { createStyles, useTheme } from '../../theme/theme.js';
 import { CardBrandMark } from './PaymentMarks.js';
-import { CardExpiryPill } from './SavedCardRow.js';
+import { CardStatusPill } from './SavedCardRow.js';
 
 export function CardFace({ card }) {
   const { colors } = useTheme();
@@ -16,7 +17,7 @@ export function CardFace({ card }) {
     <LinearGradient
       role="group"
       aria-label={formatCardName(card)}
-      colors={card.isExpired ? paymentColors.expiredCardGradient : colors.brandGradient}
+      colors={needsReplacement(card) ? paymentColors.expiredCardGradient : colors.brandGradient}
       start={{ x: 0, y: 1 }}
       end={{ x: 1, y: 0 }}
       style={styles.face}
@@ -41,7 +42,7 @@ export function CardFace({ card }) {
           </Text>
         </Stack>
         <Row gap="xs">
-          <CardExpiryPill card={card} />
+          <CardStatusPill card={card} />
           {card.isDefault && <Pill label="Default" icon="star" />}
         </Row>
       </Row>

@@ -11,8 +11,8 @@ import { Stack } from '../../components/Stack.js';
 import { Heading } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { showToast } from '../../stores/feedbackStore.js';
-import { CardActions } from './CardActions.js';
-import { CardFace } from './CardFace.js';
+import { CardDetails } from './CardDetails.js';
+import { PaymentLockSetting } from './PaymentLockSetting.js';
 import { SavedCardRow } from './SavedCardRow.js';
 
 const TITLE = 'Saved cards';
@@ -60,15 +60,12 @@ function Wallet({ cards }) {
     );
   }
   const details = (
-    <>
-      <CardFace card={selectedCard} />
-      <CardActions
-        key={selectedCard.id}
-        card={selectedCard}
-        isBusy={saveMutation.isPending}
-        onReplace={() => saveCard(selectedCard.id)}
-      />
-    </>
+    <CardDetails
+      key={selectedCard.id}
+      card={selectedCard}
+      isBusy={saveMutation.isPending}
+      onReplace={() => saveCard(selectedCard.id)}
+    />
   );
   return (
     <Screen title={TITLE} scrollRef={scrollRef} sidebar={isTablet && details} footer={footer}>
@@ -86,6 +83,7 @@ function Wallet({ cards }) {
           />
         ))}
       </Stack>
+      <PaymentLockSetting />
       <Notice tone="secondary" icon="lock-closed-outline" message={SECURITY_MESSAGE} />
     </Screen>
   );

@@ -8,7 +8,7 @@ const MARK_SIZE = { width: 48, height: 32 };
 
 const METHOD_ICONS = {
   card: { name: 'card-outline' },
-  applePay: { name: 'logo-apple' },
+  applePay: { name: 'wallet-outline' },
   paypal: { name: 'logo-paypal', color: paymentColors.paypal },
   payLater: { name: 'time-outline' },
   purchaseOrder: { name: 'document-text-outline' },

@@ -4,26 +4,27 @@ import { RadioRow } from '../../components/RadioRow.js';
 import { CardBrandMark } from './PaymentMarks.js';
 
 /** Only the server's clock declares a card expired. The device's clock adds the early warning. */
-export function CardExpiryPill({ card }) {
+export function CardStatusPill({ card }) {
+  if (card.isUnusable) return <Pill label="Can't be used" icon="ban-outline" tone="danger" />;
   if (card.isExpired) return <Pill label="Expired" icon="alert-circle-outline" tone="danger" />;
   if (getCardExpiryState(card, new Date()) === 'valid') return null;
   return <Pill label="Expires soon" icon="time-outline" tone="warning" />;
 }
 
-export function SavedCardRow({ card, ...props }) {
+/** Returns the `{ label, description }` of a saved card. */
+export function describeCard(card) {
   const details = [
     card.nickname && formatCardName(card),
     `Expiry\u00A0${formatCardExpiry(card)}`,
     card.isDefault && 'Default',
   ];
+  return { label: card.nickname ?? formatCardName(card), description: details.filter(Boolean).join(' · ') };
+}
+
+export function SavedCardRow({ card, ...props }) {
   return (
-    <RadioRow
-      label={card.nickname ?? formatCardName(card)}
-      description={details.filter(Boolean).join(' · ')}
-      leading={<CardBrandMark brand={card.brand} />}
-      {...props}
-    >
-      <CardExpiryPill card={card} />
+    <RadioRow {...describeCard(card)} leading={<CardBrandMark brand={card.brand} />} {...props}>
+      <CardStatusPill card={card} />
     </RadioRow>
   );
 }

@@ -1,38 +1,40 @@
-import { countItems } from '@hobandhatch/domain/sales/basketEdits.js';
 import { Card } from '../../components/Card.js';
-import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { Totals } from '../../components/Totals.js';
 import { createStyles } from '../../theme/theme.js';
+import { CheckoutSiteWarnings } from './CheckoutSiteWarnings.js';
+import { ItemsPreview } from './ItemsCard.js';
+import { LineChanges } from './LineChanges.js';
+import { UnresolvedOrders } from './UnresolvedOrders.js';
 
-export function ItemsCard({ lines }) {
-  const itemCount = countItems(lines);
-  const countText = <Text color="secondary">{itemCount === 1 ? '1 item' : `${itemCount} items`}</Text>;
+/** A total that could not be refreshed is not shown. */
+function Summary({ priceQuery: { isSuccess, data } }) {
   return (
-    <Card title="Your order" action={countText}>
-      <LineItemList lines={lines} />
+    <Card title="Summary">
+      {isSuccess ? (
+        <Totals totals={data.totals} deliveryLabel={data.delivery ? 'Delivery' : 'Collection'} />
+      ) : (
+        <Text color="secondary">Your total will show here before you order.</Text>
+      )}
     </Card>
   );
 }
 
-/** The checkout's sections beside its `summary` and `lines`. `isLocked` ignores touches while a payment is sent. */
-export function CheckoutLayout({ title, lines, summary, footer, isLocked, children }) {
+/** The items, warnings and total of a `usePricedCheckout` result. `isLocked` ignores touches while it is sent. */
+export function CheckoutLayout({ title, checkout, footer, isLocked, children }) {
   const styles = useStyles();
-  const { isTablet } = useLayout();
-  const items = <ItemsCard lines={lines} />;
-  const sidebar = (
-    <>
-      {!isTablet && items}
-      <Card title="Summary">{summary}</Card>
-      {isTablet && footer}
-      {isTablet && items}
-    </>
-  );
+  const { lines, unresolvedOrders } = checkout.source;
   return (
-    <Screen title={title} sidebar={sidebar} footer={!isTablet && footer}>
-      <Stack style={isLocked && styles.locked}>{children}</Stack>
+    <Screen title={title} sidebar={<Summary priceQuery={checkout.priceQuery} />} footer={footer}>
+      <Stack style={isLocked && styles.locked}>
+        <ItemsPreview lines={lines} />
+        <UnresolvedOrders orders={unresolvedOrders} />
+        <LineChanges checkout={checkout} />
+        <CheckoutSiteWarnings checkout={checkout} />
+        {children}
+      </Stack>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { navigateToTab } from '../../services/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles } from '../../theme/theme.js';
 import { createDirectionsAction } from '../collection/createDirectionsAction.js';
-import { ItemsCard } from './CheckoutLayout.js';
+import { ItemsCard } from './ItemsCard.js';
 import { OrderDetailRows, OrderTotals } from './OrderDetails.js';
 
 function describeOutcome(order, user) {
@@ -69,6 +69,9 @@ export function ConfirmationScreen({ navigation, route }) {
             <OrderDetailRows order={order} />
             <DetailRow label="Payment" value={describeOrderPayment(order)} />
             {Boolean(order.poNumber) && <DetailRow label="PO number" value={order.poNumber} />}
+            {Boolean(order.customerReference) && (
+              <DetailRow label="Your reference" value={order.customerReference} />
+            )}
             {order.depot && isOrderPlaced(order) && <CollectionNotice depot={order.depot} />}
           </Receipt>
           <ItemsCard lines={order.lines} />

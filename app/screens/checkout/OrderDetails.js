@@ -12,7 +12,10 @@ export function OrderDetailRows({ order }) {
       {depot ? (
         <DetailRow label="Collect from" value={`${depot.name} depot, ${depot.postcode}`} />
       ) : (
-        <DetailRow label="Deliver to" value={formatAddress(deliveryAddress)} />
+        <DetailRow
+          label="Deliver to"
+          value={[deliveryAddress.name, formatAddress(deliveryAddress)].filter(Boolean).join('\n')}
+        />
       )}
       {Boolean(estimatedArrivalDate) && !hasUnresolvedPayment(order) && (
         <DetailRow label="Expected" value={formatWeekdayDate(estimatedArrivalDate)} />

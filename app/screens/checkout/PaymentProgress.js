@@ -1,13 +1,14 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
 import { Button } from '../../components/Button.js';
+import { LiveText } from '../../components/LiveText.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
 import { Row } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
-import { ItemsCard } from './CheckoutLayout.js';
+import { ItemsCard } from './ItemsCard.js';
 import { OrderDetailRows } from './OrderDetails.js';
 
 const STATES = {
@@ -33,10 +34,9 @@ const STATES = {
   },
   applicationOpen: {
     icon: 'time-outline',
-    title: 'Your iwocaPay application is open',
-    message:
-      "We're holding your order while iwocaPay decides, for up to 3 days. We'll email you once it's paid.",
-    reopenLabel: 'Continue with iwocaPay',
+    title: OPEN_APPLICATION_WORDING.title,
+    message: OPEN_APPLICATION_WORDING.message,
+    reopenLabel: OPEN_APPLICATION_WORDING.actionLabel,
     cancelLabel: 'Withdraw and pay another way',
   },
 };
@@ -78,9 +78,9 @@ export function PaymentProgress({ purchase, onStartSeparateOrder }) {
       <Receipt {...summary} tone="info" amount={order && formatPence(order.totals.total)}>
         {order && <OrderDetailRows order={order} />}
         {activity && (
-          <Row role="status" gap="sm" style={styles.activity}>
+          <Row gap="sm" style={styles.activity}>
             <Spinner />
-            <Text color="secondary">{activity}</Text>
+            <LiveText color="secondary">{activity}</LiveText>
           </Row>
         )}
         <ErrorNotice error={ordersQuery.error} />

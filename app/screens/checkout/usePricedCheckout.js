@@ -1,38 +1,47 @@
-import { useEffect } from 'react';
 import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
-import { navigateToTab } from '../../services/rootNavigation.js';
+import { buildOrderRequest, buildPriceRequest } from '../../purchase/checkoutRequest.js';
+import { acknowledgeSiteWarnings } from './CheckoutSiteWarnings.js';
+import { useFulfilment } from './fulfilment/useFulfilment.js';
+import { confirmSecondPurchase } from './UnresolvedOrders.js';
 
-/** Describes what the customer must change before this checkout can be paid, if anything. */
+/** Describes what the customer must change before this checkout can be ordered, if anything. */
 function describeRequirement(fulfilment, { isDeliveryByQuote, hasChanges }) {
   if (!fulfilment.addressesQuery.data) return undefined;
   if (!fulfilment.isComplete)
     return `We need your ${fulfilment.isCollection ? 'billing' : 'delivery'} address first`;
   if (isDeliveryByQuote) return 'This address needs a quote first';
-  if (hasChanges) return "Some items aren't available";
+  if (hasChanges) return 'Check what has changed in your order';
 }
 
-/** Prices the checkout, and returns to the basket, where they are marked, when its lines have changed. */
-export function usePricedCheckout(source, fulfilment, purchase) {
-  const { quoteId, lines, replacesOrderId } = source;
-  const request = { ...(quoteId ? { quoteId } : { lines }), ...fulfilment.request, replacesOrderId };
-  const enabled = Boolean(fulfilment.addressesQuery.data && purchase.ordersQuery.data && !purchase.step);
-  const priceQuery = useBasketPriceQuery(request, { enabled });
-  const isCurrent = priceQuery.isSuccess && !priceQuery.isPlaceholderData;
-  const hasChanges = isCurrent && priceQuery.data.changes.length > 0;
+/**
+ * Prices `source`, from `useCheckoutSource`, for the checkout or the lease form. `basket` is absent until the price
+ * is current. With `allowsStalePrice`, it is the last price also when that could not be refreshed.
+ * `confirmOrder()` asks what has to be asked, and resolves to the fields of the request, or to null.
+ */
+export function usePricedCheckout(source, { isEnabled, allowsStalePrice }) {
+  const { ordersQuery } = source;
+  const fulfilment = useFulfilment(source);
+  const enabled = isEnabled && Boolean(ordersQuery.data && fulfilment.addressesQuery.data);
+  const priceQuery = useBasketPriceQuery(buildPriceRequest(source, fulfilment), { enabled });
+  const isCurrent = (priceQuery.isSuccess || allowsStalePrice) && !priceQuery.isPlaceholderData;
+  const basket = isCurrent ? priceQuery.data : undefined;
+  const hasChanges = basket?.changes.length > 0;
   const isDeliveryByQuote = priceQuery.error?.code === 'delivery_by_quote';
-
-  const shouldReturnToBasket = hasChanges && !quoteId && !priceQuery.isFetching;
-  useEffect(() => {
-    if (shouldReturnToBasket) navigateToTab('Basket');
-  }, [shouldReturnToBasket]);
   return {
-    request,
+    source,
+    fulfilment,
     priceQuery,
-    // A total that could not be refreshed is not shown.
-    totalPence: priceQuery.isError ? undefined : priceQuery.data?.totals.total,
-    failedQuery: priceQuery.isError && !isDeliveryByQuote ? priceQuery : undefined,
+    basket,
+    hasChanges,
+    isDeliveryByQuote,
+    failedQuery: [ordersQuery, !isDeliveryByQuote && priceQuery].find((query) => query.isError),
+    isPricing: !basket && (priceQuery.isFetching || ordersQuery.isLoading),
     requirement: describeRequirement(fulfilment, { isDeliveryByQuote, hasChanges }),
-    isPricing: !isCurrent && (priceQuery.isFetching || purchase.ordersQuery.isLoading),
-    isPayable: isCurrent && !hasChanges && fulfilment.isComplete,
+    isOrderable: Boolean(basket) && !hasChanges && fulfilment.isComplete,
+    async confirmOrder() {
+      const isConfirmed =
+        (await confirmSecondPurchase(source)) && (await acknowledgeSiteWarnings(source, basket));
+      return isConfirmed ? buildOrderRequest(source, fulfilment, basket) : null;
+    },
   };
 }

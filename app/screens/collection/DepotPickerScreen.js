@@ -1,20 +1,18 @@
-import { updateCheckoutChoice, useCheckoutStore } from '../../stores/checkoutStore.js';
 import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { DepotBrowser } from './DepotBrowser.js';
 
-/** Chooses the depot that the basket, or the quote `quoteId`, is collected from. */
+/** Chooses the depot that an order is collected from. Its route parameters are those of the checkout. */
 export function DepotPickerScreen({ navigation, route }) {
-  const { lines, replacesOrderId } = useCheckoutSource(route.params?.quoteId);
-  const depotId = useCheckoutStore((state) => state.choice.depotId);
+  const { lines, replacesOrderId, choice, updateChoice } = useCheckoutSource(route.params);
   const chooseDepot = (depot) => {
-    updateCheckoutChoice({ depotId: depot.id });
+    updateChoice({ depotId: depot.id });
     navigation.goBack();
   };
   return (
     <DepotBrowser
       title="Choose a depot"
       basket={{ lines, replacesOrderId }}
-      initialDepotId={depotId}
+      initialDepotId={choice.depotId}
       onChoose={chooseDepot}
     />
   );

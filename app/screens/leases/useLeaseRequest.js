@@ -1,50 +1,41 @@
-import { MIN_LEASE_TOTAL_MESSAGE, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
-import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { useState } from 'react';
 import { useCreateLeaseMutation } from '../../api/leases.js';
-import { useBasketLines } from '../../stores/basketStore.js';
-import { useFulfilment } from '../checkout/useFulfilment.js';
+import { consumeOrderSource } from '../../purchase/finishPurchase.js';
+import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
+import { refreshAfterRefusal } from '../../purchase/usePurchase.js';
+import { usePricedCheckout } from '../checkout/usePricedCheckout.js';
 
-function findBasketProblem({ changes, totals }) {
-  if (changes.length > 0) return changes[0].message;
-  if (totals.total < MIN_LEASE_TOTAL_PENCE) return MIN_LEASE_TOTAL_MESSAGE;
-}
-
-/**
- * Prices and sends a lease request for `quote`, or without one the basket.
- * `totalPence` is undefined until the price is current. `basketProblem` says why the items cannot be leased.
- */
-export function useLeaseRequest({ quote, replacesOrderId }) {
-  const basketLines = useBasketLines();
-  const fulfilment = useFulfilment({ quote });
-  const mutation = useCreateLeaseMutation();
+/** Prices and sends a lease request for the source that the route parameters `params` name. */
+export function useLeaseRequest(params) {
+  const currentSource = useCheckoutSource(params);
+  const [sentSource, setSentSource] = useState(null);
+  const mutation = useCreateLeaseMutation({
+    onSuccess: ({ lines, quoteId }) =>
+      consumeOrderSource({ lines, quoteId, isBuyNow: currentSource.isBuyNow }),
+    onError: refreshAfterRefusal,
+  });
   const isSending = mutation.isPending || mutation.isSuccess;
   // A request whose response was lost may have emptied the basket or taken the quote. It must stay retryable.
   const isOutcomeUnknown = mutation.isError && !mutation.error.isRefusal;
-  const sentLines = isSending || isOutcomeUnknown ? mutation.variables.lines : undefined;
-  const lines = quote?.lines ?? sentLines ?? basketLines;
+  const retriedSource = isOutcomeUnknown ? { ...sentSource, choice: currentSource.choice } : currentSource;
+  const source = (isSending && sentSource) || retriedSource;
+  const checkout = usePricedCheckout(source, {
+    isEnabled: source.lines.length > 0 && !isSending,
+    allowsStalePrice: isOutcomeUnknown,
+  });
 
-  const checkout = { ...(quote ? { quoteId: quote.id } : { lines }), ...fulfilment.request, replacesOrderId };
-  const priceQuery = useBasketPriceQuery(checkout, { enabled: lines.length > 0 && !isSending });
-  const isPriceCurrent = (priceQuery.isSuccess || isOutcomeUnknown) && !priceQuery.isPlaceholderData;
-  const basket = isPriceCurrent ? priceQuery.data : undefined;
-  const totalPence = basket?.totals.total;
-  const basketProblem = basket && findBasketProblem(basket);
-
-  const sendRequest = (application, onSuccess) =>
-    mutation.mutate(
-      { ...checkout, ...application, expectedTotalPence: totalPence },
-      { onSuccess, onError: (error) => error.code === 'basket_changed' && priceQuery.refetch() },
-    );
-  const canSend = Boolean(basket) && !basketProblem && fulfilment.isComplete;
+  async function sendRequest(application, onSuccess) {
+    const request = await checkout.confirmOrder();
+    if (!request) return;
+    setSentSource(source);
+    mutation.mutate({ ...request, ...application }, { onSuccess });
+  }
   return {
-    lines,
-    fulfilment,
-    priceQuery,
-    totalPence,
-    basketProblem,
+    checkout,
     mutation,
     isSending,
-    canSend,
+    isBelowMinimum: checkout.basket?.totals.total < MIN_LEASE_TOTAL_PENCE,
     sendRequest,
   };
 }

@@ -1,11 +1,14 @@
-import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { addBasketLine, useBasketStore } from '../../stores/basketStore.js';
+import { BASKET_SOURCE_ID, updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { useEditOptions } from '../../hooks/useEditOptions.js';
+import { buildReorderChoice } from '../../purchase/orderChoice.js';
 
 function confirmOmission(items) {
   return showPrompt({
@@ -23,7 +26,7 @@ function getBasketQuantity(productId) {
 }
 
 /** `chooseOptions(line)` opens the line's options. It counts as replaced if the customer adds it before returning. */
-function useLineReplacement() {
+function useLineReplacement(onReplaced) {
   const editOptions = useEditOptions();
   const [replacedLineIds, setReplacedLineIds] = useState([]);
   const openedLineRef = useRef(null);
@@ -33,8 +36,9 @@ function useLineReplacement() {
       openedLineRef.current = null;
       if (openedLine && getBasketQuantity(openedLine.productId) > openedLine.basketQty) {
         setReplacedLineIds((lineIds) => [...lineIds, openedLine.lineId]);
+        onReplaced();
       }
-    }, []),
+    }, [onReplaced]),
   );
   const chooseOptions = (line) => {
     openedLineRef.current = { ...line, basketQty: getBasketQuantity(line.productId) };
@@ -48,13 +52,17 @@ function useLineReplacement() {
  * An item without a price today is never added as it was.
  */
 export function useReorder(order, pricedBasket) {
-  const { replacedLineIds, chooseOptions } = useLineReplacement();
   const [editsByLineId, setEditsByLineId] = useState({});
+  const restoreOrderChoice = useCallback(
+    () => updateCheckoutChoice(BASKET_SOURCE_ID, buildReorderChoice(order)),
+    [order],
+  );
+  const { replacedLineIds, chooseOptions } = useLineReplacement(restoreOrderChoice);
 
   const items = order.lines.map((orderedLine, index) => {
     const { lineId } = orderedLine;
     const { qty = orderedLine.qty, isSelected = true } = editsByLineId[lineId] ?? {};
-    const line = { ...pricedBasket.lines[index], qty };
+    const line = setLineQuantity(pricedBasket.lines[index], qty);
     const isAvailable = line.unitExVatPence !== null;
     return {
       lineId,
@@ -74,6 +82,7 @@ export function useReorder(order, pricedBasket) {
   async function addSelectedItems() {
     const omittedItems = items.filter((item) => !item.isAvailable && !item.isReplaced);
     if (omittedItems.length > 0 && !(await confirmOmission(omittedItems))) return;
+    restoreOrderChoice();
     for (const { line, updateItem } of selectedItems) {
       if (!addBasketLine(line)) return;
       // If a later line exceeds a basket limit, another try must not add this one again.

@@ -7,8 +7,6 @@ import { Button } from '../../components/Button.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Divider } from '../../components/Stack.js';
 import { showError } from '../../stores/feedbackStore.js';
-import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
-import { useOpenLeaseForm } from '../checkout/useOpenLeaseForm.js';
 import { EndRequestButton } from '../customerRequests/EndRequestButton.js';
 import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
@@ -75,11 +73,6 @@ export function QuoteActions({ quote }) {
   );
 }
 
-function LeaseLink({ quoteId }) {
-  const openLeaseForm = useOpenLeaseForm(useCheckoutSource(quoteId));
-  return <MenuRow icon="calendar-outline" label="Lease it instead" onPress={openLeaseForm} />;
-}
-
 /** The PDF of a priced `quote`, and its lease option. */
 export function QuoteLinks({ quote: { id, number, status, order, totalPence } }) {
   const navigation = useNavigation();
@@ -94,7 +87,13 @@ export function QuoteLinks({ quote: { id, number, status, order, totalPence } })
           navigation.navigate('Document', { title: `Quote ${number}`, url: getQuotePdfPath(id) })
         }
       />
-      {isOrderable && totalPence >= MIN_LEASE_TOTAL_PENCE && <LeaseLink quoteId={id} />}
+      {isOrderable && totalPence >= MIN_LEASE_TOTAL_PENCE && (
+        <MenuRow
+          icon="calendar-outline"
+          label="Lease it instead"
+          onPress={() => navigation.navigate('LeaseRequest', { quoteId: id })}
+        />
+      )}
     </>
   );
 }

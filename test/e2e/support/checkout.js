@@ -46,6 +46,19 @@ export function chooseRadio(page, name) {
   return page.getByRole('radio', { name }).click();
 }
 
+/** Chooses a way to pay, from the sheet where the checkout does not list them all. */
+export async function choosePayment(page, name) {
+  const changeButton = page.getByRole('button', { name: 'Change payment method' });
+  await changeButton.or(getScreen(page).getByRole('radiogroup', { name: 'Ways to pay' })).waitFor();
+  if (await changeButton.isVisible()) await changeButton.click();
+  await chooseInSheet(page, name);
+}
+
+export async function chooseInSheet(page, name) {
+  await chooseRadio(page, name);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 export async function chooseDepot(page, name) {
   await pressButton(page, 'Click and collect');
   await pressButton(getGroup(page, name), 'Collect here');
@@ -66,7 +79,7 @@ export function pressPay(page) {
 }
 
 export async function placePurchaseOrder(page, poNumber) {
-  await chooseRadio(page, 'Purchase order');
+  await choosePayment(page, 'Purchase order');
   await fillFields(page, { 'Purchase order number': poNumber });
   await pressButton(page, /^Place order/);
 }

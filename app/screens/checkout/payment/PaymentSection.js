@@ -1,65 +1,83 @@
-import { Fragment } from 'react';
 import { Card } from '../../../components/Card.js';
 import { Checkbox } from '../../../components/Checkbox.js';
 import { Notice } from '../../../components/Notice.js';
 import { QueryState } from '../../../components/QueryState.js';
-import { RadioRow } from '../../../components/RadioRow.js';
-import { Stack } from '../../../components/Stack.js';
-import { createStyles } from '../../../theme/theme.js';
-import { MethodMark } from '../../cards/PaymentMarks.js';
-import { SavedCardRow } from '../../cards/SavedCardRow.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { Divider } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { TextField } from '../../../components/TextField.js';
+import { CardBrandMark, MethodMark } from '../../cards/PaymentMarks.js';
+import { CardStatusPill, describeCard } from '../../cards/SavedCardRow.js';
+import { ChoiceSummary } from '../fulfilment/ChoiceSummary.js';
+import { PaymentOptionList } from './PaymentOptionList.js';
 
-/** Lists the options of `usePaymentChoice`. `purchaseOrderField` shows below that option once it is selected. */
-export function PaymentSection({ choice, purchaseOrderField }) {
-  const styles = useStyles();
-  const detailsByOptionId = {
-    purchaseOrder: purchaseOrderField,
-    card: (
-      <Checkbox
-        label="Save this card"
-        description="Pay in two taps next time"
-        isChecked={choice.shouldSaveCard}
-        onChange={choice.setShouldSaveCard}
-      />
-    ),
+const CAPTION = 'Pay with';
+
+function summarizeOption(option) {
+  if (!option) return { title: 'Not chosen yet' };
+  const { card, method } = option;
+  const { label, description } = card ? describeCard(card) : option;
+  return {
+    title: label,
+    note: description,
+    leading: card ? <CardBrandMark brand={card.brand} /> : <MethodMark method={method} />,
+    children: card && <CardStatusPill card={card} />,
   };
-  const renderOption = (option) => {
-    const { id, card, method, label, description, isDisabled } = option;
-    const isSelected = option === choice.selectedOption;
-    const rowProps = { isSelected, isDisabled, onPress: () => choice.selectOption(id) };
-    if (card) return <SavedCardRow key={id} card={card} {...rowProps} />;
+}
+
+/** A customer without a saved card sees every option at once, so that a first purchase takes no extra step. */
+function PaymentMethod({ choice }) {
+  const { options, selectedOption } = choice;
+  if (options.length === 0) {
     return (
-      <Fragment key={id}>
-        <RadioRow
-          label={label}
-          description={description}
-          leading={<MethodMark method={method} />}
-          {...rowProps}
-        />
-        {isSelected && detailsByOptionId[id] && <Stack style={styles.details}>{detailsByOptionId[id]}</Stack>}
-      </Fragment>
+      <Notice
+        tone="warning"
+        message="We can't take payments in the app just now. Please contact us to order."
+      />
     );
-  };
+  }
+  if (selectedOption && !options.some(({ card }) => card)) {
+    return (
+      <>
+        <Text variant="overline" color="secondary">
+          {CAPTION}
+        </Text>
+        <PaymentOptionList choice={choice} />
+      </>
+    );
+  }
   return (
-    <Card title="Payment">
-      <QueryState query={choice.query} offlineTitle="Paying needs a connection">
-        {() =>
-          choice.options.length === 0 ? (
-            <Notice
-              tone="warning"
-              message="We can't take payments in the app just now. Please contact us to order."
-            />
-          ) : (
-            <Stack role="radiogroup" aria-label="Ways to pay" gap="sm">
-              {choice.options.map(renderOption)}
-            </Stack>
-          )
-        }
-      </QueryState>
-    </Card>
+    <ChoiceSummary
+      caption={CAPTION}
+      {...summarizeOption(selectedOption)}
+      changeLabel="Change payment method"
+      onChange={() => choice.setIsSheetOpen(true)}
+    />
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  details: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-}));
+/** Shows and changes the result of `usePaymentChoice`, above the `fields` of `useReferenceFields`. */
+export function PaymentSection({ choice, fields }) {
+  return (
+    <Card>
+      <QueryState query={choice.query} offlineTitle="Paying needs a connection">
+        {() => <PaymentMethod choice={choice} />}
+      </QueryState>
+      {choice.selectedOption?.id === 'card' && (
+        <Checkbox
+          label="Save this card"
+          description="Pay in two taps next time"
+          isChecked={choice.shouldSaveCard}
+          onChange={choice.setShouldSaveCard}
+        />
+      )}
+      <Divider />
+      {fields.map((fieldProps) => (
+        <TextField key={fieldProps.label} {...fieldProps} />
+      ))}
+      <Sheet isOpen={choice.isSheetOpen} title="Payment method" onClose={() => choice.setIsSheetOpen(false)}>
+        <PaymentOptionList choice={choice} />
+      </Sheet>
+    </Card>
+  );
+}

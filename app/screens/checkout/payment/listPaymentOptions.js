@@ -1,7 +1,9 @@
 import { ONLINE_PAYMENT_METHODS, PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
+import { needsReplacement } from '../../../api/cards.js';
 
 function getLimitMessage(methodOptions, totalPence) {
   if (!PAYMENT_METHODS[methodOptions.method].isFinanced)
@@ -23,7 +25,7 @@ function buildMethodOption(methodOptions, totalPence) {
   };
 }
 
-/** Returns the ways to pay `totalPence`, saved cards first, as `{ id, method, isDisabled, card? }`. */
+/** Returns the ways to pay `totalPence`, saved cards first, as `{ id, method, label, isDisabled, card? }`. */
 export function listPaymentOptions({ cards, methods, totalPence, hasAccountTerms }) {
   const onlineMethods = ONLINE_PAYMENT_METHODS.flatMap((name) =>
     methods.filter(({ method }) => method === name),
@@ -33,7 +35,13 @@ export function listPaymentOptions({ cards, methods, totalPence, hasAccountTerms
     : onlineMethods;
   const usableCards = methods.some(({ method }) => method === 'card') ? cards : [];
   return [
-    ...usableCards.map((card) => ({ id: card.id, method: 'card', card, isDisabled: card.isExpired })),
+    ...usableCards.map((card) => ({
+      id: card.id,
+      method: 'card',
+      card,
+      label: formatCardName(card),
+      isDisabled: needsReplacement(card),
+    })),
     ...allMethods.map((method) => buildMethodOption(method, totalPence)),
   ];
 }

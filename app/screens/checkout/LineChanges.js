@@ -1,0 +1,41 @@
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { markLineChanges } from '@hobandhatch/domain/sales/basketChanges.js';
+import { useNavigation } from '@react-navigation/native';
+import { Notice } from '../../components/Notice.js';
+import { navigateToTab } from '../../services/rootNavigation.js';
+
+const REVIEW_BASKET_ACTION = { label: 'Review basket', onPress: () => navigateToTab('Basket') };
+
+/** Lists the buttons that resolve a change to a line that only this checkout holds. */
+function listOwnLineFixes({ lines, replaceLine, updateChoice }, { line, currentLine }, { kind, maxQty }) {
+  if (kind === 'price') return [{ label: 'Accept new price', onPress: () => replaceLine(line, currentLine) }];
+  const otherLines = lines.filter((other) => other !== line);
+  return [
+    maxQty > 0 && {
+      label: `Reduce to ${maxQty}`,
+      onPress: () => replaceLine(line, setLineQuantity(line, maxQty)),
+    },
+    otherLines.length > 0 && { label: 'Leave it out', onPress: () => updateChoice({ lines: otherLines }) },
+  ];
+}
+
+/** What has changed about the lines of a `usePricedCheckout` result, each with the way to resolve it. */
+export function LineChanges({ checkout: { source, basket, hasChanges } }) {
+  const navigation = useNavigation();
+  if (!hasChanges) return null;
+  const listFixes = (markedLine, change) => {
+    if (source.isBasket) return [REVIEW_BASKET_ACTION];
+    if (source.quoteId) return [{ label: 'Contact us', onPress: () => navigation.navigate('Help') }];
+    return listOwnLineFixes(source, markedLine, change);
+  };
+  return markLineChanges(source.lines, basket).flatMap((markedLine, lineIndex) =>
+    markedLine.changes.map((change) => (
+      <Notice
+        key={`${lineIndex} ${change.message}`}
+        tone="warning"
+        message={change.message}
+        actions={listFixes(markedLine, change)}
+      />
+    )),
+  );
+}
