@@ -15,8 +15,9 @@ test('there is no map without an access token', () => {
   expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
 });
 
-test('each depot is a marker at its longitude and latitude, and telemetry is off', async () => {
+test('Mapbox starts with the map, without telemetry, and each depot is a marker', async () => {
   const DepotMap = createDepotMap('pk.example');
+  expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
   const onSelectDepot = jest.fn();
   render(
     <DepotMap
@@ -28,5 +29,6 @@ test('each depot is a marker at its longitude and latitude, and telemetry is off
 
   expect(onSelectDepot).toHaveBeenCalledWith('leeds');
   expect(screen.root.findByType('MarkerView').props.coordinate).toEqual([-1.53, 53.78]);
+  expect(Mapbox.setAccessToken).toHaveBeenCalledWith('pk.example');
   expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });

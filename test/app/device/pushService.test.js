@@ -6,7 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(),
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -19,10 +19,11 @@ const buildNotification = (offerId) => ({ request: { content: { data: { offerId 
 
 beforeEach(() => jest.clearAllMocks());
 
-test('without shouldPrompt it neither asks for permission nor fetches a token', async () => {
+test('without shouldPrompt it creates the Android channel, and neither asks nor fetches a token', async () => {
   expect(await pushService.register({ shouldPrompt: false })).toBeNull();
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   expect(Notifications.getDevicePushTokenAsync).not.toHaveBeenCalled();
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('with permission it returns the native token, after creating the Android channel', async () => {

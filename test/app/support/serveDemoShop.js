@@ -1,4 +1,4 @@
-/** A child process for tests that run under a React Native preset, where the server cannot load. */
+/** A script for `setUpShopProcess`: the demo shop, and a customer with one record of every kind. */
 import { once } from 'node:events';
 import { createAccountResources } from '../../api/platform/access/ownershipCases.js';
 import { readSuccessBody } from '../../support/apiClient.js';
@@ -28,7 +28,7 @@ try {
     customer.post('/configurations', { productId: range.id, selections: LPG_WITH_CASTORS }),
   );
   process.send({
-    apiUrl: shop.url,
+    url: shop.url,
     session: { token: customer.token, user: customer.user },
     ids: {
       ...ids,
