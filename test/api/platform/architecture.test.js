@@ -33,6 +33,12 @@ test('a module defines every error code that is thrown', () => {
   expect(thrownCodes.filter(({ name }) => !errors[name])).toEqual([]);
 });
 
+test("only getClientAddress reads a request's IP address", () => {
+  expect(new Set(findNames(/\b(request|req)\.ip\b/g).map(({ path }) => path))).toEqual(
+    new Set([join('platform', 'http', 'clientAddress.js')]),
+  );
+});
+
 test('the lint rule reports a cycle of directories whose files form none', () => {
   const config = {
     plugins: { local: { rules: { 'no-directory-cycle': noDirectoryCycle } } },

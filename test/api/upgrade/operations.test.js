@@ -1,6 +1,6 @@
 import { readSuccessBody } from '../../support/apiClient.js';
 import { buildServiceForm, getAvailableStock } from '../../support/customerRequests.js';
-import { createOrder } from '../../support/factories.js';
+import { buildRequestLine, createOrder } from '../../support/factories.js';
 import { listOrderCharges, submitDecision } from '../../support/payments.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { advanceOrder, createStaffClient } from '../../support/staffClient.js';
@@ -102,4 +102,15 @@ test('a submitted lease is approved and reserves its units', async () => {
   const expectedStock = (await getAvailableStock(shop, hob)) - 4;
   await staff.post(`/staff/leases/${records.leases.submitted}/decision`, { status: 'approved' }).expect(303);
   expect(await getAvailableStock(shop, hob)).toBe(expectedStock);
+});
+
+test('a session of release 1.0.0 needs the password for a new destination', async () => {
+  const [, otherAddress] = releaseResponses.cafe['/addresses'].items;
+  const lines = [buildRequestLine({ id: records.products.thermocouple })];
+  const order = await createOrder(cafe, lines, { addressId: otherAddress.id });
+  await cafe
+    .post(`/orders/${order.id}/pay`, { cardId: records.cards.cafe })
+    .expect(403, /reauthentication_required/);
+  await cafe.post('/me/reauthenticate', { password: cafe.password }).expect(204);
+  expect(await payOrder(cafe, order, records.cards.cafe)).toMatchObject({ status: 'succeeded' });
 });

@@ -77,6 +77,7 @@ export const OWNED_PARAMETERS = {
   'get /orders/:id': { id: 'pendingOrder' },
   'post /orders/:id/cancel': { id: 'pendingOrder' },
   'get /orders/:id/form-windows': { id: 'completedOrder' },
+  'get /orders/:id/lines/:lineIndex/fitter-sheet': { id: 'completedOrder' },
   'post /orders/:id/pay': { id: 'pendingOrder', cardId: 'card' },
   'post /orders/:id/pay/cancel': { id: 'completedOrder' },
   'post /orders/:id/pay/confirm': { id: 'completedOrder' },
@@ -86,6 +87,8 @@ export const OWNED_PARAMETERS = {
   'get /quotes/:id/lines/:lineIndex/fitter-sheet': { id: 'quote' },
   'get /quotes/:id/pdf': { id: 'quote' },
   'get /uploads/:id': { id: 'upload' },
+  'put /wishlist/:id': { id: 'wishlistItem' },
+  'get /wishlist/:id/fitter-sheet': { id: 'wishlistItem' },
   'delete /wishlist/:id': { id: 'wishlistItem' },
 };
 

@@ -75,6 +75,10 @@ describe('API routes', () => {
     await shop.guest[route.method](buildPath(route)).expect(401);
   });
 
+  test('every guest route exists', () => {
+    expect(GUEST_ROUTES.filter((name) => !routes.map(getRouteName).includes(name))).toEqual([]);
+  });
+
   const ownershipCases = listNamedRoutes(routes.filter((route) => route.access !== 'public')).flatMap(
     ([name, route]) => listOwnedParameters(route).map((parameter) => [name, parameter, route]),
   );
