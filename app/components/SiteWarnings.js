@@ -1,8 +1,10 @@
 import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { planSiteFix } from '@hobandhatch/domain/catalogue/siteCheck/planSiteFix.js';
 import { formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { useProductQuery } from '../api/catalogue.js';
+import { useEditOptions } from '../hooks/useEditOptions.js';
 import { InlineAction } from './InlineAction.js';
 import { LiveText } from './LiveText.js';
 import { Notice } from './Notice.js';
@@ -35,8 +37,17 @@ function SiteFix({ fix, onPress }) {
 /**
  * Names the `mismatches`, each a `{ kind, message }`, between an item and `site`. Given the `product`, its
  * `selections` and `onApplyFix(fix)`, it offers the result of `planSiteFix` under each one that has a fix.
+ * With `requiresCompleteFix`, it leaves out a fix after which the item still has a choice to make.
  */
-export function SiteWarnings({ title, mismatches, site, product, selections, onApplyFix }) {
+export function SiteWarnings({
+  title,
+  mismatches,
+  site,
+  product,
+  selections,
+  onApplyFix,
+  requiresCompleteFix,
+}) {
   if (mismatches.length === 0) return null;
   return (
     <Notice tone="warning" title={title}>
@@ -46,7 +57,9 @@ export function SiteWarnings({ title, mismatches, site, product, selections, onA
           return (
             <Stack key={kind} gap="xxs">
               <LiveText color="warning">{message}</LiveText>
-              {fix && <SiteFix fix={fix} onPress={() => onApplyFix(fix)} />}
+              {fix && (fix.isComplete || !requiresCompleteFix) && (
+                <SiteFix fix={fix} onPress={() => onApplyFix(fix)} />
+              )}
             </Stack>
           );
         })}
@@ -55,18 +68,25 @@ export function SiteWarnings({ title, mismatches, site, product, selections, onA
   );
 }
 
-/** SiteWarnings for a `line` that has `mismatches`. A fix is passed to the optional `onReplaceLine(line, newLine)`. */
-export function LineSiteWarnings({ line, onReplaceLine, ...props }) {
+/**
+ * SiteWarnings for a `line` that has `mismatches`. A fix is passed to the optional `onReplaceLine(line, newLine)`.
+ * With `isInBasket`, one that leaves a choice to make opens the line's options instead.
+ */
+export function LineSiteWarnings({ line, isInBasket, onReplaceLine, ...props }) {
+  const editOptions = useEditOptions();
   const { data, isPlaceholderData } = useProductQuery(line.productId);
   const product = isPlaceholderData ? undefined : data;
-  const applyFix = ({ selections }) =>
-    onReplaceLine(line, buildLine(product, resolveSelections(product, selections), { qty: line.qty }));
+  const applyFix = ({ selections, isComplete }) =>
+    isComplete
+      ? onReplaceLine(line, buildLine(product, resolveSelections(product, selections), { qty: line.qty }))
+      : editOptions({ ...line, selections, lineKey: getLineKey(line) });
   return (
     <SiteWarnings
       {...props}
       product={product}
       selections={line.selections}
       onApplyFix={onReplaceLine && applyFix}
+      requiresCompleteFix={!isInBasket}
     />
   );
 }

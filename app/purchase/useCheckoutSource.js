@@ -70,7 +70,8 @@ export function useCheckoutSource(params = {}) {
   const draftOrderId = useCheckoutStore((state) => state.drafts[sourceId]?.orderId);
 
   const isBasket = sourceId === BASKET_SOURCE_ID;
-  const ownLines = quoteId ? quoteQuery.data?.lines : choice.lines;
+  const chosenLines = orderId && !order ? undefined : choice.lines;
+  const ownLines = quoteId ? quoteQuery.data?.lines : chosenLines;
   const goods = {
     sourceId,
     quoteId,

@@ -1,6 +1,7 @@
 import { getStockDemand } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
 import { createTextRule } from '../platform/fieldRules.js';
+import { countWaitDays } from '../shop/delivery.js';
 import { getRequestedLineKey } from './basketEdits.js';
 
 export const checkoutRules = { customerReference: createTextRule({ maxLength: 60 }) };
@@ -20,7 +21,7 @@ function isLineAsOrdered(line, orderedLine) {
   return (
     [getLineKey(line), getRequestedLineKey(line)].includes(getLineKey(orderedLine)) &&
     describeGoods(line) === describeGoods(orderedLine) &&
-    ['leadTimeDays', 'backorderDays'].every((field) => (line[field] ?? 0) <= (orderedLine[field] ?? 0))
+    countWaitDays(line) <= countWaitDays(orderedLine)
   );
 }
 

@@ -83,7 +83,7 @@ test('a site whose card was removed selects no card, and says why', async ({ pag
   await customer.delete(`/cards/${personalCard.id}`);
   await openWithBasket(page, '/checkout');
   await chooseSite(page, 'York café');
-  await expectText(page, 'The card for York café is no longer saved.');
+  await expectText(page, "The card for York café isn't among your saved cards.");
   await expect(page.getByRole('button', { name: /^Pay/ })).toHaveCount(0);
   await pressButton(page, 'Choose a way to pay');
   await chooseInSheet(page, 'Company card');
@@ -102,7 +102,7 @@ test("a reorder restores the order's site and card, and never substitutes either
   await customer.delete(`/cards/${personalCard.id}`);
   await customer.delete(`/addresses/${york.id}`);
   await page.reload();
-  await expectText(page, 'Personal (Mastercard ending 4444), is no longer saved.');
+  await expectText(page, "Personal (Mastercard ending 4444), isn't among your saved cards.");
   await expectText(page, 'The address for this order has been removed.');
   await expect(page.getByRole('button', { name: /^Pay/ })).toHaveCount(0);
 });

@@ -13,7 +13,7 @@ import {
 import { test } from '../e2e/support/fixtures.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { fillBasket } from '../support/baskets.js';
-import { buildRequestLine, createCustomer, TEST_CARDS } from '../support/factories.js';
+import { createCustomer, TEST_CARDS } from '../support/factories.js';
 import { addCard } from '../support/payments.js';
 import { captureScreen } from './captureScreen.js';
 import { buildDemoLine, captureSheet, captureText } from './checkoutSupport.js';

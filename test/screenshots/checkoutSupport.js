@@ -2,6 +2,7 @@ import { getDefaultSelections } from '../../domain/catalogue/options/model/selec
 import { expectText } from '../e2e/support/checkout.js';
 import { expect } from '../e2e/support/fixtures.js';
 import { readSuccessBody } from '../support/apiClient.js';
+import { buildRequestLine } from '../support/factories.js';
 import { captureScreen } from './captureScreen.js';
 
 export async function buildDemoLine(shop, sku, selections = []) {

@@ -46,6 +46,7 @@ export function CheckoutSiteWarnings({ checkout: { source, basket } }) {
       line={line}
       mismatches={mismatches}
       site={basket.deliveryAddress}
+      isInBasket={source.isBasket}
       onReplaceLine={source.replaceLine}
     />
   ));

@@ -14,6 +14,7 @@ function repriceOrder(context, transaction, order) {
     depotId,
     requestedDeliveryDate,
     replacesOrderId: id,
+    isOrderKept: true,
   };
   return priceBasket(context, transaction, userId, basket).catch((error) => {
     const isAddressDeleted = error.code === 'not_found' && error.details.addressId;

@@ -6,7 +6,7 @@ import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
 function preselectCard(option, role, card = option?.card) {
   if (option && !option.isDisabled) return { option };
   const subject = card ? `${role}, ${formatCardLabel(card)},` : role;
-  if (!option) return { problem: `${subject} is no longer saved.` };
+  if (!option) return { problem: `${subject} isn't among your saved cards.` };
   return { problem: `${subject} ${card.isUnusable ? 'can no longer be used' : 'has expired'}.` };
 }
 
