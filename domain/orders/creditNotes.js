@@ -58,6 +58,18 @@ export function findCreditableLine(invoices, lineId) {
   return listCreditableLines(invoices).find((line) => line.lineId === lineId);
 }
 
+/** Returns the credit notes that may be for the remaining units of an order's `line`, and not for its removed ones. */
+export function listCreditNotesForUnits([, ...creditNotes], { lineId, title, qty, remainingQty }) {
+  let creditedQty = 0;
+  return creditNotes.filter(({ lines }) => {
+    const credit = lines.find((line) => line.lineId === lineId);
+    if (!credit) return lines.some((line) => !line.lineId);
+    if (credit.title !== title) return true;
+    creditedQty += credit.qty;
+    return creditedQty > qty - remainingQty;
+  });
+}
+
 /**
  * Credits `amountPence`, which includes VAT and is at most the line's `remainingPence`.
  * It names whole units where the amount equals their price.

@@ -47,6 +47,10 @@ export function calculateUncreditedPence(invoices) {
   return sumGrossPence(calculateUncreditedBreakdown(invoices));
 }
 
+export function isFullyCredited(invoices) {
+  return invoices.length > 1 && calculateUncreditedPence(invoices) === 0;
+}
+
 export function calculateCreditedPence([, ...creditNotes]) {
   return sumGrossPence(creditNotes.flatMap((creditNote) => creditNote.vatBreakdown));
 }

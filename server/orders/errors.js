@@ -13,6 +13,10 @@ export const orderErrors = {
     status: 409,
     message: 'This order is on hold until its payment review is resolved.',
   },
+  order_fully_credited: {
+    status: 409,
+    message: "This order has been refunded in full, so it can't be sent. Cancel it.",
+  },
   lease_undecided: {
     status: 409,
     message: 'This order is waiting on its lease request, which must be decided or withdrawn first.',

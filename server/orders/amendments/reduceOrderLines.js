@@ -16,25 +16,25 @@ function listRemovedLines(order, quantities) {
   });
 }
 
-/** An order without an invoice becomes an order for `lines`, with the same delivery charge. */
+/** An order without an invoice becomes an order for `lines`, with the same delivery charge. Returns its totals. */
 async function rewriteOrder(transaction, order, lines) {
   const { delivery } = order.totals;
   await replaceOrderLines(transaction, order.id, lines);
-  await updateTotals(transaction, order.id, {
-    totals: calculateTotals(lines, delivery),
-    vatBreakdown: calculateVatBreakdown(lines, delivery),
-  });
+  const totals = calculateTotals(lines, delivery);
+  await updateTotals(transaction, order.id, { totals, vatBreakdown: calculateVatBreakdown(lines, delivery) });
   const findNewIndex = (lineIndex) =>
     lines.findIndex(({ lineId }) => lineId === order.lines[lineIndex].lineId);
   const siteWarnings = order.siteWarnings
     .map((warning) => ({ ...warning, lineIndex: findNewIndex(warning.lineIndex) }))
     .filter(({ lineIndex }) => lineIndex >= 0);
   await updateSiteWarnings(transaction, order.id, siteWarnings);
+  return totals;
 }
 
 /**
  * Takes `quantities`, a Map from `lineId`, off the locked `order`, and puts them and their components back on sale.
- * Returns the `removedLines`, and `keptQuantities`, a Map from every `lineId`. The caller credits an invoiced order.
+ * Returns the `removedLines`, and `keptQuantities`, a Map from every `lineId`.
+ * The caller credits an invoiced order. Any other has `newTotals`.
  */
 export async function reduceOrderLines(transaction, order, { quantities, isInvoiced }) {
   assertAmendable(order);
@@ -47,8 +47,9 @@ export async function reduceOrderLines(transaction, order, { quantities, isInvoi
   if (keptLines.length === 0) throw new ApiError('full_credit_needs_cancellation', { status: order.status });
 
   const keptQuantities = new Map(lines.map((line) => [line.lineId, line.remainingQty]));
-  if (isInvoiced) await updateRemainingQuantities(transaction, order.id, keptQuantities);
-  else await rewriteOrder(transaction, order, keptLines);
   await releaseStock(transaction, { orderId: order.id, quantities: getStockDemand(removedLines) });
+  if (!isInvoiced)
+    return { removedLines, keptQuantities, newTotals: await rewriteOrder(transaction, order, keptLines) };
+  await updateRemainingQuantities(transaction, order.id, keptQuantities);
   return { removedLines, keptQuantities };
 }

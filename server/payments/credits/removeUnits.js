@@ -1,6 +1,7 @@
 import { buildRemovalCredit } from '@hobandhatch/domain/orders/creditNotes.js';
 import { describeCredit } from '@hobandhatch/domain/orders/creditWording.js';
 import { describeUnits } from '@hobandhatch/domain/orders/orderLines.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { announceAmendment } from '../../orders/amendments/announceAmendment.js';
 import { reduceOrderLines } from '../../orders/amendments/reduceOrderLines.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
@@ -12,7 +13,7 @@ import { applyCredit } from './applyCredit.js';
  */
 export async function removeUnits(context, transaction, order, { quantities, reason, staffId }) {
   const invoices = await listOrderInvoices(transaction, order.id);
-  const { removedLines, keptQuantities } = await reduceOrderLines(transaction, order, {
+  const { removedLines, keptQuantities, newTotals } = await reduceOrderLines(transaction, order, {
     quantities,
     isInvoiced: invoices.length > 0,
   });
@@ -24,6 +25,7 @@ export async function removeUnits(context, transaction, order, { quantities, rea
   const sentences = [
     ...removedLines.map((line) => `Removed ${describeUnits(line)}.`),
     credit && describeCredit(order, credit),
+    newTotals && `Your order total is now ${formatPence(newTotals.total)}.`,
     reason,
   ];
   await announceAmendment(context, transaction, order, {

@@ -27,17 +27,21 @@ const PAGE = { table: 'orders', cursor: '$1', limit: '$2' };
 const OLDEST_FIRST_PAGE = buildPageClause({ ...PAGE, isOldestFirst: true });
 const NEWEST_FIRST_PAGE = buildPageClause(PAGE);
 
+/** Text shorter than a trigram can use the index only as the start of a word. */
+const TEXT_PATTERN = `CASE WHEN length(normalize_order_text($3)) < 3 THEN '% ' ELSE '%' END
+  || nullif(normalize_order_text($4), '') || '%'`;
+
 /** Each has an index with the same expression. $3 is the search text, and $4 is that text escaped for LIKE. */
-const TEXT_PATTERN = `'%' || nullif(normalize_order_text($4), '') || '%'`;
 const SEARCH_CONDITIONS = [
   `number IN (upper($3), 'HH-' || $3)`,
   'id IN (SELECT order_id FROM invoices WHERE number = upper($3))',
   `normalize_order_text(
-     (buyer ->> 'name') || ' ' || coalesce(po_number, '') || ' ' || coalesce(customer_reference, '')
+     ' ' || (buyer ->> 'name') || ' ' || coalesce(po_number, '') || ' ' || coalesce(customer_reference, '')
    ) LIKE ${TEXT_PATTERN}`,
   // The subquery hides the pattern from the planner, which would scan every user for a long one.
   `user_id IN (SELECT id FROM users
-     WHERE normalize_order_text(name || ' ' || coalesce(company, '') || ' ' || email::text) LIKE (SELECT ${TEXT_PATTERN}))`,
+     WHERE normalize_order_text(' ' || name || ' ' || coalesce(company, '') || ' ' || email::text)
+       LIKE (SELECT ${TEXT_PATTERN}))`,
   `list_address_keys(delivery_address) || list_address_keys(billing_address)
      && ARRAY[upper(replace($3, ' ', '')), normalize_phone_number($3)]`,
   `id IN (SELECT order_id FROM order_lines WHERE upper(sku) LIKE upper($4) || '%')`,

@@ -1,4 +1,4 @@
-import { findCreditableLine } from '@hobandhatch/domain/orders/creditNotes.js';
+import { findCreditableLine, listCreditNotesForUnits } from '@hobandhatch/domain/orders/creditNotes.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { addVat, calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
@@ -6,18 +6,13 @@ import { Card, Notice } from '../components/content.js';
 import { CollapsedForm, Form } from '../components/forms.js';
 import { PoundsField } from '../customerRequests/PoundsField.js';
 
-/** Returns a sentence for each amount that has gone back and may have been for the form's item. */
-function listEarlierReturns({ form, invoices: [, ...creditNotes], reversedPence }) {
-  const describeCreditNote = ({ number, lines, totalPence, reason }) => {
-    const subject = lines[0].lineId ? 'this item' : 'the whole order';
-    const scope = lines.some(({ lineId }) => lineId && lineId !== form.lineId)
-      ? `${subject} and others`
-      : subject;
-    return `${formatPence(totalPence)} has already gone back for ${scope} (${number}: ${reason})`;
-  };
-  const isRelevant = ({ lines }) => lines.some(({ lineId }) => !lineId || lineId === form.lineId);
+/** Returns a sentence for each amount that has gone back and may have been for the form's units. */
+function describeEarlierRefunds({ form, order, invoices, reversedPence }) {
+  const line = order.lines.find(({ lineId }) => lineId === form.lineId);
+  const describeCreditNote = ({ number, lines, totalPence, reason }) =>
+    `${formatPence(totalPence)} has already gone back for ${lines[0].lineId ? 'this item' : 'the whole order'} (${number}: ${reason})`;
   return [
-    ...creditNotes.filter(isRelevant).map(describeCreditNote),
+    ...listCreditNotesForUnits(invoices, line).map(describeCreditNote),
     ...(reversedPence > 0
       ? [`The provider has taken back ${formatPence(reversedPence)} of the payment.`]
       : []),
@@ -40,15 +35,15 @@ export function RefundCard({ view }) {
   if (!remainingPence) return html`<${Notice}>There is nothing to refund for this item.<//>`;
 
   const paidPence = addVat(calculateLineNet({ ...line, qty }), line.vatRate);
-  const earlierReturns = listEarlierReturns(view);
+  const earlierRefunds = describeEarlierRefunds(view);
   const verb = creditAction === 'credit' ? 'Credit' : 'Refund';
   const formProps = { action: `/staff/forms/${id}/refund`, version, submitLabel: `${verb} and close` };
   const fields = html`
-    ${earlierReturns.map((text) => html`<${Notice} tone="warning">${text}<//>`)}
+    ${earlierRefunds.map((text) => html`<${Notice} tone="warning">${text}<//>`)}
     <${PoundsField}
       name="amount"
       label="Amount inc VAT (£)"
-      pence=${earlierReturns.length > 0 ? null : Math.min(paidPence, remainingPence)}
+      pence=${earlierRefunds.length > 0 ? null : Math.min(paidPence, remainingPence)}
       hint="Charged ${formatPence(paidPence)} for ${qty}. This order line has ${formatPence(remainingPence)} left."
     />
   `;

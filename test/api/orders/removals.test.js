@@ -55,7 +55,7 @@ test('removing units refunds them, releases them with their components and corre
   expect(levels).toEqual([8, 6, 10].map((onHand) => ({ onHand, reserved: 0 })));
 });
 
-test('removed units cannot be returned', async () => {
+test('removed units cannot be returned, and do not reduce the refund for the others', async () => {
   const { customer, order } = await placeHobOrder(shop);
   await postRemoval(order, ['1', '1']).expect(303);
   await advanceOrder(staff, order, ['dispatched', 'completed']);
@@ -63,7 +63,10 @@ test('removed units cannot be returned', async () => {
     customer.post('/forms', buildServiceForm(order, { kind: 'return', ...fields }));
   await postReturn({ lineId: order.lines[1].lineId }).expect(422, /taken off this order/);
   await postReturn({ qty: 3 }).expect(422, /only 2/);
-  expect((await postReturn().expect(201)).body.qty).toBe(2);
+  const { body: form } = await postReturn().expect(201);
+  expect(form.qty).toBe(2);
+  await staff.post(`/staff/forms/${form.id}/decision`, { status: 'accepted' }).expect(303);
+  await staff.get(`/staff/forms/${form.id}`).expect(200, /value="2640.00"/);
 });
 
 test('before dispatch, a refund of a whole line removes it, and one of some units is refused', async () => {
@@ -84,6 +87,7 @@ test('a purchase order that loses units before its invoice is invoiced for the r
     lines: [{ lineId: order.lines[0].lineId, qty: 1, netPence: 110_000, components: [{ qty: 2 }] }],
     totals: { subtotal: 110_000, total: 132_000 },
     invoices: [{ totalPence: 132_000 }],
+    amendments: [{ description: expect.stringContaining('Your order total is now £1,320.00') }],
   });
   expect(await readStockLevel(shop, hose.sku)).toEqual({ onHand: 10, reserved: 2 });
 });

@@ -43,12 +43,13 @@ test('staff find an order by its numbers or its customer', async () => {
     invoice.number,
     'sch/2027',
     'zebra',
-    '%',
+    'ze',
+    '100%',
     customer.email,
   ]) {
     expect(await listStaffOrderNumbers({ q })).toEqual([order.number]);
   }
-  expect(await listStaffOrderNumbers({ q: 'absent\\' })).toEqual([]);
+  for (const q of ['absent\\', '%%%']) expect(await listStaffOrderNumbers({ q })).toEqual([]);
 });
 
 test('staff find an order by postcode, phone, SKU and organisation, however they are typed', async () => {

@@ -70,6 +70,18 @@ test("a dashboard refund beside the shop's own full refund is reviewed, and not 
   expect(await listReviews(shop, purchase.order)).toMatchObject([{ kind: 'externalRefund' }]);
 });
 
+test('an order that was refunded in full in the dashboard cannot be dispatched after its review', async () => {
+  const purchase = await createPaidPurchase(shop);
+  await reportRefund(purchase, await refundInDashboard(purchase, 120_000));
+  const [review] = await listReviews(shop, purchase.order);
+  await staff
+    .post(`/staff/payment-reviews/${review.id}/resolve`, { outcome: 'acknowledged', note: 'Seen.' })
+    .expect(303);
+  await staff
+    .post(`/staff/orders/${purchase.order.id}/status`, { status: 'dispatched' })
+    .expect(409, /refunded in full/);
+});
+
 describe('a manual refund', () => {
   test.each([
     ['before', false],

@@ -15,11 +15,11 @@ CREATE FUNCTION list_address_keys(jsonb) RETURNS text[] LANGUAGE sql IMMUTABLE P
 
 DROP INDEX users_staff_search, orders_po_number_idx;
 CREATE INDEX users_staff_search ON users
-  USING gin (normalize_order_text(name || ' ' || coalesce(company, '') || ' ' || email::text) gin_trgm_ops);
+  USING gin (normalize_order_text(' ' || name || ' ' || coalesce(company, '') || ' ' || email::text) gin_trgm_ops);
 
 -- Every search reads a pending list whole, so these are kept short.
 CREATE INDEX orders_text_search ON orders USING gin (normalize_order_text(
-  (buyer ->> 'name') || ' ' || coalesce(po_number, '') || ' ' || coalesce(customer_reference, '')
+  ' ' || (buyer ->> 'name') || ' ' || coalesce(po_number, '') || ' ' || coalesce(customer_reference, '')
 ) gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 CREATE INDEX orders_address_search ON orders
   USING gin ((list_address_keys(delivery_address) || list_address_keys(billing_address)))

@@ -1,10 +1,11 @@
 import { listLineBalances } from '@hobandhatch/domain/orders/creditNotes.js';
-import { calculateUncreditedPence } from '@hobandhatch/domain/orders/invoices.js';
+import { isFullyCredited } from '@hobandhatch/domain/orders/invoices.js';
 import {
   isAwaitingHandover,
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
 } from '@hobandhatch/domain/orders/orderStatus.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { describeStockShortages } from '../../../catalogue/stock/errors.js';
@@ -19,8 +20,13 @@ function hasUnexplainedCredit({ order, invoices }) {
 }
 
 function listWarnings(view) {
-  const { order, invoices, shortfalls } = view;
-  const isFullyCredited = invoices.length > 0 && calculateUncreditedPence(invoices) === 0;
+  const {
+    order,
+    invoices,
+    shortfalls,
+    review,
+    state: { reversedPence },
+  } = view;
   return [
     isAwaitingLeaseDecision(order) && 'Do not pick this order yet. Decide its lease request first.',
     isAwaitingOnlinePayment(order) && 'Do not pick this order yet. It has not been paid.',
@@ -29,8 +35,12 @@ function listWarnings(view) {
     isAwaitingHandover(order) &&
       hasUnexplainedCredit(view) &&
       'This order has a credit note. Read it before you pick.',
+    isAwaitingHandover(order) &&
+      !review &&
+      reversedPence > 0 &&
+      `The provider has taken back ${formatPence(reversedPence)} of this payment. Check before you pick.`,
     order.status === 'dispatched' &&
-      isFullyCredited &&
+      isFullyCredited(invoices) &&
       'This order has been credited in full. Close it as lost, or mark it delivered.',
   ].filter(Boolean);
 }

@@ -63,7 +63,7 @@ export function NextStepCard({ view }) {
     </button>`;
   return html`<${Card} title="Next step">
     <${OrderForm} view=${view} name="status">
-      ${statuses.includes('dispatched') && html`<${TrackingFields} tracking=${order.tracking} />`}
+      ${statuses.includes('dispatched') && !order.tracking && html`<${TrackingFields} />`}
       <${Field} name="note" type="textarea" rows="2" label="Note to the customer (optional)" />
       <div class="row">${statuses.map(renderButton)}</div>
     <//>
