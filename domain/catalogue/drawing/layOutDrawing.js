@@ -83,7 +83,7 @@ export function layOutDrawing(product, selections) {
   const chosen = listSelectedChoices(product, selections);
   const modules = listChosenModules(chosen);
   const { w, h, d } = calculateSpecification(product, selections).dimensionsMm;
-  const baseWidthMm = Math.max(0, (w ?? 0) - sumWidths(modules));
+  const baseWidthMm = w === null ? (product.dimensionsMm?.w ?? 0) : Math.max(0, w - sumWidths(modules));
   const hasBaseModule = baseWidthMm > (isModular ? MAX_END_PANELS_WIDTH_MM : 0);
   if (hasBaseModule) modules.unshift(buildBaseModule(product, baseWidthMm, isModular));
   if (modules.length === 0) return null;
@@ -98,6 +98,7 @@ export function layOutDrawing(product, selections) {
     widthMm: sumWidths(modules) + 2 * endPanelWidthMm,
     vacantWidthMm: lacksRequiredModule(product, chosen) ? VACANT_WIDTH_MM : 0,
     heightMm: h || DEFAULT_HEIGHT_MM,
+    isWidthKnown: w !== null,
     isHeightKnown: Boolean(h),
     depthMm: d || DEFAULT_DEPTH_MM,
     fittings: [...new Set(listDrawingParts(chosen))],

@@ -31,8 +31,10 @@ function applyColors({ attributes, children, ...shape }, colors) {
   return { ...shape, attributes: colored, children: children?.map((child) => applyColors(child, colors)) };
 }
 
-function drawModuleDimensions({ modules }, scale, activeOptionIds) {
-  return modules.map(({ optionId, offsetMm, widthMm }) =>
+/** The module without an `optionId` is the product itself, whose width may not have been given yet. */
+function drawModuleDimensions({ modules, isWidthKnown }, scale, activeOptionIds) {
+  const measuredModules = modules.filter(({ optionId }) => optionId || isWidthKnown);
+  return measuredModules.map(({ optionId, offsetMm, widthMm }) =>
     drawHorizontalDimension({
       x: offsetMm * scale,
       y: DIMENSION_OFFSET,
@@ -43,10 +45,14 @@ function drawModuleDimensions({ modules }, scale, activeOptionIds) {
   );
 }
 
-function drawOverallDimensions({ modules, widthMm, vacantWidthMm, heightMm, isHeightKnown }, scale) {
+function drawOverallDimensions(
+  { modules, widthMm, vacantWidthMm, heightMm, isWidthKnown, isHeightKnown },
+  scale,
+) {
   const heightLineX = (widthMm + vacantWidthMm) * scale + DIMENSION_OFFSET;
   return [
-    widthMm > modules[0].widthMm &&
+    isWidthKnown &&
+      widthMm > modules[0].widthMm &&
       drawHorizontalDimension({
         x: 0,
         y: OVERALL_DIMENSION_OFFSET,

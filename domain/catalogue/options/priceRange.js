@@ -6,6 +6,9 @@ import { getSolver } from './solver/createSolver.js';
 import { minimizeCost } from './solver/minimizeCost.js';
 import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
 
+// The lowest price is found once, at import, so it may take longer than a tap.
+const LOWEST_PRICE_OPERATION_COUNT = 15;
+
 function listCustomPriceRanges(product) {
   return product.options.filter(isCustomisation).map(getCustomPriceRange);
 }
@@ -37,7 +40,7 @@ function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = n
 export function calculateLowestPrice(product) {
   if (product.priceExVatPence == null || product.options.length === 0) return describeFixedPrice(product);
   const solver = getSolver(product);
-  const cheapest = findPriceExtreme(solver, 1);
+  const cheapest = findPriceExtreme(solver, 1, createStepBudget(LOWEST_PRICE_OPERATION_COUNT));
   if (!cheapest) return describeFixedPrice(product);
   if (cheapest.cost === Infinity) return describeFixedPrice({});
 

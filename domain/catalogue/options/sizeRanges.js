@@ -5,6 +5,8 @@ import { minimizeCost } from './solver/minimizeCost.js';
 import { createStepBudget } from './solver/stepBudget.js';
 import { AXES, calculateSpecification, mapAxes } from './specification.js';
 
+const VARIANTS_PER_OPERATION = 50;
+
 function getRange(values) {
   return values.length === 0 ? null : { min: Math.min(...values), max: Math.max(...values) };
 }
@@ -33,7 +35,7 @@ function listWidthExtremes(product) {
   const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
   const costLists = widths.some(Boolean) ? [widths, widths.map((widthMm) => -widthMm)] : [widths];
   const fixedLists = rules.variantIndexes.length > 0 ? rules.variantIndexes.map((index) => [index]) : [[]];
-  const budget = createStepBudget();
+  const budget = createStepBudget(Math.ceil(fixedLists.length / VARIANTS_PER_OPERATION));
   const extremes = fixedLists
     .map((fixed) => costLists.flatMap((costs) => minimizeCost(solver, { costs, fixed }, budget) ?? []))
     .filter((results) => results.length > 0)

@@ -49,8 +49,16 @@ function listPossibleValues({ product, chosen, chosenBesideVariant, variants }, 
   return [...new Set(values)];
 }
 
+function findPendingMeasurement({ product, selections }, axis) {
+  return product.options.find(
+    ({ id, dimension, isRequired }) =>
+      dimension === axis && isRequired && !selections.some(({ optionId }) => optionId === id),
+  );
+}
+
 function listPossibleDimensions(configuration, axis) {
   const { product, selections } = configuration;
+  if (findPendingMeasurement(configuration, axis)) return [];
   const measurementMm = product.options
     .filter(({ dimension }) => dimension === axis)
     .map(({ id }) => selections.find(({ optionId }) => optionId === id)?.value)
@@ -90,7 +98,7 @@ function describeModules({ product, chosen }, widthMm) {
 /**
  * Returns `{ dimensionsMm: { w, d, h }, powerKw, gasKw, gasType, electricalSupply, warrantyMonths }` for the
  * `selections` of a configured item, and for a suite the `moduleWidthMm` of its widest module.
- * A value is null when the catalogue does not give it, or when it depends on a variant or supply yet to be chosen.
+ * A value is null when the catalogue does not give it, or when it depends on a variant, supply or measurement yet to be given.
  */
 export function calculateSpecification(product, selections) {
   const configuration = describeConfiguration(product, selections);
@@ -121,11 +129,9 @@ export function getPendingDimensions(product, selections) {
   const ranges = {};
   for (const axis of AXES) {
     const values = listPossibleDimensions(configuration, axis).filter((value) => value !== null);
+    const measurement = findPendingMeasurement(configuration, axis);
+    if (measurement) values.push(measurement.min, measurement.max);
     if (values.length > 1) ranges[axis] = `${Math.min(...values)}–${Math.max(...values)}`;
-  }
-  for (const { id, dimension, isRequired, min, max } of product.options) {
-    if (dimension && isRequired && !selections.some(({ optionId }) => optionId === id))
-      ranges[dimension] = `${min}–${max}`;
   }
   return ranges;
 }

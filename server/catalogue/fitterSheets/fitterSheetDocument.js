@@ -1,3 +1,4 @@
+import { getOverheadHeight } from '@hobandhatch/domain/catalogue/drawing/elevation/drawFittings.js';
 import { renderDrawing, renderOutline } from '@hobandhatch/domain/catalogue/drawing/renderDrawing.js';
 import { listSelectionLines } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { AXES } from '@hobandhatch/domain/catalogue/options/specification.js';
@@ -44,6 +45,8 @@ function drawSpecification(pdf, specification) {
 function listNotes({ line, problems }) {
   const usesGas = line.specification?.gasType || line.specification?.gasKw;
   const advice = [
+    getOverheadHeight(line.drawing?.fittings ?? []) > 0 &&
+      'The height is to the worktop, and fittings stand above it.',
     'Check the manual for clearances and connections.',
     usesGas && 'Gas must be connected by a Gas Safe registered engineer.',
   ];

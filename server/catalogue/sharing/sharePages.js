@@ -11,6 +11,8 @@ import { html } from 'htm/preact';
 import { sendPage } from '../../platform/pages/sendPage.js';
 import { renderSvg } from './renderSvg.js';
 
+const UNAVAILABLE_TITLE = 'Item no longer available';
+
 function renderPrice({ vatRate, minPriceExVatPence }, { unitExVatPence, regularUnitExVatPence, problems }) {
   const messages = listBlockingProblems(problems).map(({ message }) => message);
   if (messages.length > 0) {
@@ -62,29 +64,35 @@ function renderImage({ drawing, imageUrl }) {
   return imageUrl && html`<img class="image" src=${imageUrl} alt="" />`;
 }
 
-export function sendUnavailablePage(
-  response,
-  message = 'Check that the link is complete, or ask the sender for a new one.',
-) {
+export function sendUnavailablePage(response) {
   sendPage(response.status(404), {
-    title: 'Item no longer available',
-    content: html`<p class="secondary">${message}</p>`,
+    title: UNAVAILABLE_TITLE,
+    content: html`<p class="secondary">Check that the link is complete, or ask the sender for a new one.</p>`,
   });
+}
+
+function renderAppLink(path) {
+  return html`<a class="button" href=${`hobandhatch://${path}`}>Open in the app</a>`;
+}
+
+/** The app still has the documents and spares of a discontinued item. */
+function sendDiscontinuedPage(response, path, { title, sku }) {
+  const content = html`<p class="secondary">${`${title} (${sku}) has been discontinued.`}</p>
+    ${renderAppLink(path)}`;
+  sendPage(response, { title: UNAVAILABLE_TITLE, content });
 }
 
 /** Sends the page that the link at `path` shows on a device without the app. */
 export function sendItemPage({ publicUrl }, response, { path, product, selections, fitterSheetPath }) {
   const item = resolveSavedSelections(product, selections);
-  if (item.isDiscontinued)
-    return sendUnavailablePage(response, `${item.title} (${item.sku}) has been discontinued.`);
+  if (item.isDiscontinued) return sendDiscontinuedPage(response, path, item);
   const line = buildLine(product, item, { qty: 1 });
   const head = html`<link rel="stylesheet" href="/assets/share.css" />
     <meta name="robots" content="noindex" />
     <meta property="og:title" content=${line.title} />
     ${line.imageUrl && html`<meta property="og:image" content=${new URL(line.imageUrl, publicUrl).href} />`}`;
   const content = html`<p class="secondary">${[product.brand, line.sku].filter(Boolean).join(' · ')}</p>
-    ${renderImage(line)} ${renderPrice(product, item)}
-    <a class="button" href=${`hobandhatch://${path}`}>Open in the app</a>
+    ${renderImage(line)} ${renderPrice(product, item)} ${renderAppLink(path)}
     ${fitterSheetPath && html`<a class="document" href=${fitterSheetPath}>Fitter’s sheet (PDF)</a>`}
     ${renderRows('Specification', listSizeAndLoadRows(product, line))}
     ${renderRows('Choices', listChoiceRows(line))}`;

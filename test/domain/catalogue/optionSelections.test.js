@@ -145,6 +145,8 @@ test('the specification follows choices and made-to-measure sizes', () => {
 
 test('a made-to-measure size is a range until the customer gives it', () => {
   expect(getPendingDimensions(table, [])).toEqual({ w: '600–2400' });
+  expect(calculateSpecification(table, []).dimensionsMm).toEqual({ w: null, d: 650, h: 900 });
+  expect(layOutDrawing(table, [])).toMatchObject({ widthMm: 600, isWidthKnown: false });
   expect(getPendingDimensions(table, [{ optionId: 'width', value: 1450 }])).toEqual({});
 });
 

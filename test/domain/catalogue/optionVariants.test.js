@@ -3,6 +3,7 @@ import { calculateAvailability } from '../../../domain/catalogue/options/availab
 import { createExplainer } from '../../../domain/catalogue/options/createExplainer.js';
 import { findSkuSelections } from '../../../domain/catalogue/options/findSkuSelections.js';
 import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
+import { selectVariant } from '../../../domain/catalogue/options/model/variants.js';
 import { planSwitch } from '../../../domain/catalogue/options/planSwitch.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
 import {
@@ -131,6 +132,12 @@ test.each([
   ['GR630', null],
 ])('the SKU %j names the choices %j', (sku, choiceIds) => {
   expect(findSkuSelections(griddle, sku)).toEqual(choiceIds && selectGriddle(...choiceIds));
+});
+
+test("a variant's id supplies only the choices that the customer has not made", () => {
+  expect(selectVariant(griddle, 'id-GR6300', selectGriddle('lpg'))).toMatchObject(
+    selectGriddle('narrow', 'lpg'),
+  );
 });
 
 describe('sales and lowest prices', () => {

@@ -83,16 +83,6 @@ export function setCustomValue(selections, option, value) {
   return [...otherSelections, { optionId: option.id, value, optionName: option.name }];
 }
 
-/** Returns `[{ optionName, labels }]`, one entry per option, with its labels joined for display. */
-export function groupSelectionLabels(selections) {
-  const groups = new Map();
-  for (const { optionId, optionName = optionId, choiceId, value, label = choiceId ?? value } of selections) {
-    const group = groups.get(optionId);
-    groups.set(optionId, { optionName, labels: group ? `${group.labels}, ${label}` : String(label) });
-  }
-  return [...groups.values()];
-}
-
 /** Returns the identity of `selections`, whatever their order and labels. */
 export function getSelectionsKey(selections) {
   const parts = selections.map(({ optionId, choiceId, value }) =>

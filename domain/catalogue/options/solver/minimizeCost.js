@@ -38,15 +38,25 @@ function calculateLowerBound({ rules, costs, assignment, group }) {
   return bound;
 }
 
-/** Returns the free members of the unmet clause that has the fewest, or null when every clause is met. */
-function findNeededChoices({ assignment, clauses }) {
-  let fewest = null;
+function sortByCost(choices, costs) {
+  // The difference of two infinite costs is NaN.
+  return choices.sort((left, right) => costs[left] - costs[right] || 0);
+}
+
+/**
+ * Returns the free members, cheapest first, of the unmet clause with the greatest regret: the extra cost of not
+ * taking its cheapest. Returns null when every clause is met.
+ */
+function findNeededChoices({ assignment, clauses, costs }) {
+  let best = { candidates: null, regret: -1 };
   for (const { owner, members } of clauses) {
     if ((owner !== NONE && !assignment.isChosen(owner)) || members.some(assignment.isChosen)) continue;
-    const candidates = members.filter(assignment.isFree);
-    if (fewest === null || candidates.length < fewest.length) fewest = candidates;
+    const candidates = sortByCost(members.filter(assignment.isFree), costs);
+    if (candidates.length < 2) return candidates;
+    const regret = costs[candidates[1]] - costs[candidates[0]] || 0;
+    if (regret > best.regret) best = { candidates, regret };
   }
-  return fewest;
+  return best.candidates;
 }
 
 /** Branches on an unmet clause, or else on taking or leaving a choice of negative cost. Updates `search.best`. */
@@ -64,7 +74,7 @@ function extendAssignment(search) {
     search.best = { choices: groupChoices.filter(assignment.isChosen), cost: bound };
     return;
   }
-  for (const choice of candidates.sort((left, right) => costs[left] - costs[right] || 0)) {
+  for (const choice of sortByCost(candidates, costs)) {
     if (canImprove()) {
       assignment.assignChoice(choice);
       extendAssignment(search);

@@ -4,9 +4,9 @@ const MAX_CALL_STEPS = 200_000;
 // Every call keeps enough steps to settle an easy question after a hard one has spent the rest.
 const MIN_CALL_STEPS = 500;
 
-/** Bounds one operation, such as an availability pass, and each solver call within it. */
-export function createStepBudget() {
-  return { remainingSteps: OPERATION_STEPS, exhaustedCallCount: 0 };
+/** Bounds `operationCount` operations, such as availability passes, and each solver call within them. */
+export function createStepBudget(operationCount = 1) {
+  return { remainingSteps: operationCount * OPERATION_STEPS, exhaustedCallCount: 0 };
 }
 
 export function getCallStepLimit(budget) {
