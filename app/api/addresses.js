@@ -10,6 +10,9 @@ const selectItems = (list) => list.items;
 
 export const invalidateAddresses = () => invalidateAccountQueries(ADDRESSES_KEY);
 
+/** A refusal can mean that another device has changed the address, or removed a card or address that it names. */
+const refreshAccountAfterRefusal = (error) => error.isRefusal && invalidateAccountQueries([]);
+
 /** `data` is the array of addresses, default first. */
 export function useAddressesQuery() {
   return useAccountQuery({ queryKey: ADDRESSES_KEY, path: '/addresses', select: selectItems });
@@ -20,6 +23,7 @@ export function useAddAddressMutation() {
     path: '/addresses',
     getFingerprint: ({ postcode }) => parsePostcode(postcode).formatted,
     onSuccess: invalidateAddresses,
+    onError: refreshAccountAfterRefusal,
   });
 }
 
@@ -29,7 +33,7 @@ export function useUpdateAddressMutation() {
     mutationFn: ({ id, version, ...fields }) =>
       api.put(`/addresses/${id}`, { ...fields, expectedVersion: version }),
     onSuccess: invalidateAddresses,
-    onError: (error) => error.isRefusal && invalidateAddresses(),
+    onError: refreshAccountAfterRefusal,
   });
 }
 

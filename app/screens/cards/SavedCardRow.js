@@ -21,6 +21,16 @@ export function describeCard(card) {
   return { label: card.nickname ?? formatCardName(card), description: details.filter(Boolean).join(' · ') };
 }
 
+/** Returns the props of a ChoiceSummary that shows `card`. */
+export function summarizeCard(card) {
+  return {
+    title: card.nickname ?? formatCardName(card),
+    note: card.nickname && formatCardName(card),
+    leading: <CardBrandMark brand={card.brand} />,
+    children: <CardStatusPill card={card} />,
+  };
+}
+
 export function SavedCardRow({ card, ...props }) {
   return (
     <RadioRow {...describeCard(card)} leading={<CardBrandMark brand={card.brand} />} {...props}>

@@ -13,6 +13,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { createStyles } from '../../theme/theme.js';
 
 const MAX_TILES = { phone: 3, tablet: 4 };
+const MAX_EXPANDED_LINES = 2;
 
 function formatItemCount(lines) {
   const itemCount = countItems(lines);
@@ -41,10 +42,11 @@ function Thumbnails({ lines }) {
   );
 }
 
-/** The thumbnails of `lines`, which expand to their choices and prices. */
+/** The thumbnails of `lines`, which expand to their choices and prices. A tablet starts a short list expanded. */
 export function ItemsPreview({ lines }) {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isTablet } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(isTablet && lines.length <= MAX_EXPANDED_LINES);
   return (
     <Card style={styles.preview}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>

@@ -10,10 +10,11 @@ import { ApiError } from '../../platform/http/ApiError.js';
 export async function assertBasketNotOrdered(
   transaction,
   userId,
-  { lines, isBuyNow, basketVersion, knownOrderIds },
+  { lines, isBuyNow, basketVersion, knownOrderIds, replacesOrderId },
 ) {
   if (!lines || isBuyNow || !basketVersion) return;
-  const isKnownUnpaidOrder = (order) => isAwaitingOnlinePayment(order) && knownOrderIds.includes(order.id);
+  const isKnownUnpaidOrder = (order) =>
+    isAwaitingOnlinePayment(order) && [...knownOrderIds, replacesOrderId].includes(order.id);
   const orders = await listUndeductedOrders(transaction, userId, basketVersion);
   const duplicate = orders.find(
     (order) => !isKnownUnpaidOrder(order) && hasCommonProduct(order.lines, lines),

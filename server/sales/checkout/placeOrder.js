@@ -17,6 +17,7 @@ import { assertDestinationAuthorized } from './assertDestinationAuthorized.js';
 import { assertExpectedTerms } from './assertExpectedTerms.js';
 import { assertWithinUnpaidLimits } from './assertWithinUnpaidLimits.js';
 import { buildOrder } from './buildOrder.js';
+import { summarizeUnpaidOrders } from './queries.js';
 
 /** Returns the locked order that `replacesOrderId` names, or undefined when it is absent or already cancelled. */
 async function lockReplacedOrder(transaction, userId, replacesOrderId) {
@@ -33,19 +34,22 @@ async function lockReplacedOrder(transaction, userId, replacesOrderId) {
 
 /**
  * Locks the account, the replaced order, the quote and the stock, in that order, and cancels the replaced order.
- * Returns `{ basket, quote?, replacedOrder? }`, with the basket priced under those locks.
+ * Returns `{ basket, unpaidSummary, quote?, replacedOrder? }`, with the basket priced under those locks.
+ * Other customers wait for the stock's lock, so the account's orders are read before it is taken.
  */
 async function prepareCheckout(context, transaction, userId, checkout) {
   await lockUser(transaction, userId);
   const replacedOrder = await lockReplacedOrder(transaction, userId, checkout.replacesOrderId);
   const quote =
     checkout.quoteId && (await acceptQuote(context, transaction, { id: checkout.quoteId, userId }));
+  await assertBasketNotOrdered(transaction, userId, checkout);
+  const unpaidSummary = await summarizeUnpaidOrders(transaction, userId, replacedOrder?.id);
   const basket = await lockAndPriceBasket(context, transaction, userId, checkout);
   if (replacedOrder) {
     const cancellation = { status: 'cancelled', note: 'Replaced by a newer order.' };
     await changeOrderStatus(context, transaction, replacedOrder, cancellation);
   }
-  return { basket, quote, replacedOrder };
+  return { basket, unpaidSummary, quote, replacedOrder };
 }
 
 /** Reserves the lines of an order. The caller has locked their stock and checked that it suffices. */
@@ -61,11 +65,10 @@ export function reserveOrderStock(transaction, { id, lines, depot }) {
 export async function placeOrder(context, transaction, { orderId, user, session, checkout }) {
   const { isOnAccount, isFinanced } = PAYMENT_METHODS[checkout.paymentMethod];
   const lockedRecords = await prepareCheckout(context, transaction, user.id, checkout);
-  await assertBasketNotOrdered(transaction, user.id, checkout);
   assertExpectedTerms(checkout, lockedRecords.basket);
 
   const order = await buildOrder(context, transaction, { ...lockedRecords, orderId, user, checkout });
-  if (!isFinanced) await assertWithinUnpaidLimits(transaction, order);
+  if (!isFinanced) assertWithinUnpaidLimits(order, lockedRecords.unpaidSummary);
   if (isOnAccount) await assertDestinationAuthorized(context, transaction, { session, order });
 
   const { number } = await insertOrder(transaction, order);

@@ -5,13 +5,13 @@ import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
 const INVOICED_METHODS = listPaymentMethods(({ invoicingStatus }) => invoicingStatus);
 
 /** Returns the number of orders that await online payment, and the total of those and of uninvoiced purchase orders. */
-export function summarizeUnpaidOrders(database, userId) {
+export function summarizeUnpaidOrders(database, userId, excludedOrderId) {
   return queryRow(
     database,
     `SELECT count(*) FILTER (WHERE ${IS_AWAITING_ONLINE_PAYMENT}) AS "onlineOrderCount",
        coalesce(sum(total_pence) FILTER (WHERE quote_id IS NULL), 0)::bigint AS "unpaidTotalPence"
-     FROM orders WHERE user_id = $1 AND status = 'pending' AND payment_method = ANY($2)`,
-    [userId, INVOICED_METHODS],
+     FROM orders WHERE user_id = $1 AND status = 'pending' AND payment_method = ANY($2) AND id IS DISTINCT FROM $3`,
+    [userId, INVOICED_METHODS, excludedOrderId],
   );
 }
 

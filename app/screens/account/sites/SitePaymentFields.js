@@ -5,29 +5,18 @@ import { Card } from '../../../components/Card.js';
 import { RadioRow } from '../../../components/RadioRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Divider, Stack } from '../../../components/Stack.js';
-import { CardBrandMark } from '../../cards/PaymentMarks.js';
-import { CardStatusPill, describeCard, SavedCardRow } from '../../cards/SavedCardRow.js';
+import { SavedCardRow, summarizeCard } from '../../cards/SavedCardRow.js';
 import { AddressSheet, describeAddress } from '../../checkout/fulfilment/AddressSheet.js';
 import { ChoiceSummary } from '../../checkout/fulfilment/ChoiceSummary.js';
 
 const DEFAULT_CARD_LABEL = 'My default card';
 const OWN_ADDRESS_LABEL = 'This address';
 
-function summarizeCard(card, cardId) {
-  if (!card) return { title: cardId ? 'The card was removed' : DEFAULT_CARD_LABEL };
-  const { label, description } = describeCard(card);
-  return {
-    title: label,
-    note: description,
-    leading: <CardBrandMark brand={card.brand} />,
-    children: <CardStatusPill card={card} />,
-  };
-}
-
 function CardField({ control, cards }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { field } = useController({ control, name: 'cardId' });
   const selectedCard = cards.find(({ id }) => id === field.value);
+  const emptyTitle = field.value ? 'The card was removed' : DEFAULT_CARD_LABEL;
   const selectCard = (cardId) => {
     field.onChange(cardId);
     setIsSheetOpen(false);
@@ -36,7 +25,7 @@ function CardField({ control, cards }) {
     <>
       <ChoiceSummary
         caption="Pay with"
-        {...summarizeCard(selectedCard, field.value)}
+        {...(selectedCard ? summarizeCard(selectedCard) : { title: emptyTitle })}
         changeLabel="Change card"
         onChange={() => setIsSheetOpen(true)}
       />
@@ -62,11 +51,12 @@ function BillingAddressField({ control, addresses }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { field } = useController({ control, name: 'billingAddressId' });
   const address = addresses.find(({ id }) => id === field.value);
+  const emptyTitle = field.value ? 'The address was removed' : OWN_ADDRESS_LABEL;
   return (
     <>
       <ChoiceSummary
         caption="Invoice to"
-        {...(address ? describeAddress(address) : { title: OWN_ADDRESS_LABEL })}
+        {...(address ? describeAddress(address) : { title: emptyTitle })}
         changeLabel="Change invoice address"
         onChange={() => setIsSheetOpen(true)}
       />

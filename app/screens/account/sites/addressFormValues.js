@@ -20,6 +20,7 @@ export function convertToFormValues(address) {
   return {
     ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, String(address[field] ?? '')])),
     ...Object.fromEntries(CHOICE_FIELDS.map((field) => [field, address[field] ?? null])),
+    ...(address.billingAddressId === address.id && { billingAddressId: null }),
     ...(address.isCardRemoved && { cardId: REMOVED_CARD_ID }),
   };
 }

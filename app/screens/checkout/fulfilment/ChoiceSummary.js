@@ -1,6 +1,7 @@
 import { Button } from '../../../components/Button.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { createStyles } from '../../../theme/theme.js';
 
 /** Something that has been chosen. With `onChange` it has a Change button, whose accessible name is `changeLabel`. */
 export function ChoiceSummary({
@@ -13,8 +14,9 @@ export function ChoiceSummary({
   onChange,
   children,
 }) {
+  const styles = useStyles();
   return (
-    <Row>
+    <Row gap="xs">
       <Stack gap="xs" isFlexible>
         <Text variant="overline" color="secondary">
           {caption}
@@ -34,8 +36,18 @@ export function ChoiceSummary({
         </Row>
       </Stack>
       {onChange && (
-        <Button label="Change" aria-label={changeLabel} variant="tinted" isCompact onPress={onChange} />
+        <Button
+          label="Change"
+          aria-label={changeLabel}
+          variant="text"
+          style={styles.changeButton}
+          isCompact
+          onPress={onChange}
+        />
       )}
     </Row>
   );
 }
+
+// The touch target extends into the card's padding.
+const useStyles = createStyles(({ spacing }) => ({ changeButton: { marginRight: -spacing.md } }));

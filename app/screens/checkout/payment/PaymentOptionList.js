@@ -1,4 +1,5 @@
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
+import { Fragment } from 'react';
 import { Button } from '../../../components/Button.js';
 import { RadioRow } from '../../../components/RadioRow.js';
 import { RowLabel } from '../../../components/RowLabel.js';
@@ -34,26 +35,41 @@ function UnchargeableCardRow({ card, onReplaced }) {
   );
 }
 
-/** Lists the options of `usePaymentChoice`, and then the cards that have to be replaced. */
-export function PaymentOptionList({ choice: { options, selectedOption, selectOption } }) {
+/**
+ * Lists the options of `usePaymentChoice`, and then the cards that have to be replaced.
+ * In a Card, `isInline` drops the rows' borders, and `newCardDetails` follows the New card row.
+ */
+export function PaymentOptionList({
+  choice: { options, selectedOption, selectOption },
+  isInline,
+  newCardDetails,
+}) {
+  const styles = useStyles();
   const unchargeableOptions = options.filter(({ card, isDisabled }) => card && isDisabled);
   const renderOption = (option) => {
     const { id, card, method, label, description, isDisabled } = option;
-    const rowProps = { isSelected: option === selectedOption, isDisabled, onPress: () => selectOption(id) };
+    const rowProps = {
+      isSelected: option === selectedOption,
+      isDisabled,
+      onPress: () => selectOption(id),
+      style: isInline && styles.inlineRow,
+    };
     if (card) return <SavedCardRow key={id} card={card} {...rowProps} />;
     return (
-      <RadioRow
-        key={id}
-        label={label}
-        description={description}
-        leading={<MethodMark method={method} />}
-        {...rowProps}
-      />
+      <Fragment key={id}>
+        <RadioRow
+          label={label}
+          description={description}
+          leading={<MethodMark method={method} />}
+          {...rowProps}
+        />
+        {id === 'card' && newCardDetails && <Stack style={styles.details}>{newCardDetails}</Stack>}
+      </Fragment>
     );
   };
   return (
     <>
-      <Stack role="radiogroup" aria-label="Ways to pay" gap="sm">
+      <Stack role="radiogroup" aria-label="Ways to pay" gap={isInline ? 'xs' : 'sm'}>
         {options.filter((option) => !unchargeableOptions.includes(option)).map(renderOption)}
       </Stack>
       {unchargeableOptions.map(({ card }) => (
@@ -63,4 +79,8 @@ export function PaymentOptionList({ choice: { options, selectedOption, selectOpt
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ unchargeableCard: { paddingLeft: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  inlineRow: { marginHorizontal: -spacing.sm, padding: spacing.sm, borderWidth: 0 },
+  details: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  unchargeableCard: { paddingLeft: spacing.md },
+}));

@@ -6,8 +6,8 @@ import { Sheet } from '../../../components/Sheet.js';
 import { Divider } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { TextField } from '../../../components/TextField.js';
-import { CardBrandMark, MethodMark } from '../../cards/PaymentMarks.js';
-import { CardStatusPill, describeCard } from '../../cards/SavedCardRow.js';
+import { MethodMark } from '../../cards/PaymentMarks.js';
+import { summarizeCard } from '../../cards/SavedCardRow.js';
 import { ChoiceSummary } from '../fulfilment/ChoiceSummary.js';
 import { PaymentOptionList } from './PaymentOptionList.js';
 
@@ -15,19 +15,23 @@ const CAPTION = 'Pay with';
 
 function summarizeOption(option) {
   if (!option) return { title: 'Not chosen yet' };
-  const { card, method } = option;
-  const { label, description } = card ? describeCard(card) : option;
-  return {
-    title: label,
-    note: description,
-    leading: card ? <CardBrandMark brand={card.brand} /> : <MethodMark method={method} />,
-    children: card && <CardStatusPill card={card} />,
-  };
+  const { card, method, label, description } = option;
+  return card
+    ? summarizeCard(card)
+    : { title: label, note: description, leading: <MethodMark method={method} /> };
 }
 
 /** A customer without a saved card sees every option at once, so that a first purchase takes no extra step. */
 function PaymentMethod({ choice }) {
   const { options, selectedOption } = choice;
+  const saveCardField = selectedOption?.id === 'card' && (
+    <Checkbox
+      label="Save this card"
+      description="Pay in two taps next time"
+      isChecked={choice.shouldSaveCard}
+      onChange={choice.setShouldSaveCard}
+    />
+  );
   if (options.length === 0) {
     return (
       <Notice
@@ -42,17 +46,20 @@ function PaymentMethod({ choice }) {
         <Text variant="overline" color="secondary">
           {CAPTION}
         </Text>
-        <PaymentOptionList choice={choice} />
+        <PaymentOptionList choice={choice} isInline newCardDetails={saveCardField} />
       </>
     );
   }
   return (
-    <ChoiceSummary
-      caption={CAPTION}
-      {...summarizeOption(selectedOption)}
-      changeLabel="Change payment method"
-      onChange={() => choice.setIsSheetOpen(true)}
-    />
+    <>
+      <ChoiceSummary
+        caption={CAPTION}
+        {...summarizeOption(selectedOption)}
+        changeLabel="Change payment method"
+        onChange={() => choice.setIsSheetOpen(true)}
+      />
+      {saveCardField}
+    </>
   );
 }
 
@@ -63,14 +70,6 @@ export function PaymentSection({ choice, fields }) {
       <QueryState query={choice.query} offlineTitle="Paying needs a connection">
         {() => <PaymentMethod choice={choice} />}
       </QueryState>
-      {choice.selectedOption?.id === 'card' && (
-        <Checkbox
-          label="Save this card"
-          description="Pay in two taps next time"
-          isChecked={choice.shouldSaveCard}
-          onChange={choice.setShouldSaveCard}
-        />
-      )}
       <Divider />
       {fields.map((fieldProps) => (
         <TextField key={fieldProps.label} {...fieldProps} />

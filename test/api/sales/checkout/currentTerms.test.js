@@ -61,6 +61,14 @@ describe('a second Pay after a decline', () => {
     expect(await listOrderCharges(shop, order)).toEqual([]);
   });
 
+  test('is refused when the item has gone on back-order', async () => {
+    await editProduct({ stock: 0, backorderDays: 10 });
+    expect(await readRefusal(payOrder(card))).toMatchObject({
+      code: 'basket_changed',
+      details: { lines: [{ backorderDays: 10 }] },
+    });
+  });
+
   test('takes the last unit, which the order holds, after changes that do not affect it', async () => {
     await editProduct({ description: 'Reworded' });
     await editAddress(customer.address, { name: 'Leeds café', cardId: card.id });
@@ -95,4 +103,34 @@ test('POST /orders refuses an arrival date that is later than the one shown', as
     status: 409,
     code: 'arrival_date_changed',
   });
+});
+
+test('an order stores its site warnings, and is refused for one that the customer has not seen', async () => {
+  await editProduct({ gasType: 'natural', electricalSupply: 'threePhase' });
+  await editAddress(customer.address, { gasType: 'lpg' });
+  const checkout = await buildCheckout(customer, lines, { acknowledgedSiteWarnings: [] });
+  const { code, details } = await readRefusal(customer.post('/orders', checkout));
+  expect([code, details.siteWarnings]).toMatchObject(['basket_changed', [{ lineIndex: 0, kind: 'gasType' }]]);
+
+  const order = await createOrder(customer, lines, { acknowledgedSiteWarnings: details.siteWarnings });
+  const replacement = await createOrder(customer, lines, { replacesOrderId: order.id });
+  expect([order.siteWarnings, replacement.siteWarnings]).toEqual([
+    details.siteWarnings,
+    details.siteWarnings,
+  ]);
+
+  await editAddress(customer.address, { gasType: 'lpg', electricalSupply: 'plug' });
+  const payment = customer.post(`/orders/${replacement.id}/pay`, { method: 'paypal' });
+  expect(await readRefusal(payment)).toMatchObject({ code: 'basket_changed' });
+});
+
+test('Pay is refused once the cut-off hour has passed for the requested day', async () => {
+  const { cutoffHour } = (await readSuccessBody(shop.guest.get('/shop'))).delivery;
+  shop.clock.setTime(new Date(Date.UTC(2026, 1, 3, cutoffHour - 1, 55)));
+  const { delivery } = await readSuccessBody(customer.post('/basket/price', { lines }));
+  const order = await createOrder(customer, lines, { requestedDeliveryDate: delivery.earliestArrivalDate });
+  expect(order.requestedDeliveryDate).toBe(delivery.earliestArrivalDate);
+  shop.clock.advanceTime({ minutes: 10 });
+  const payment = customer.post(`/orders/${order.id}/pay`, { method: 'paypal' });
+  expect(await readRefusal(payment)).toMatchObject({ status: 422, code: 'delivery_date_unavailable' });
 });
