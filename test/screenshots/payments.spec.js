@@ -2,11 +2,13 @@ import { fillFields, pressButton } from '../e2e/support/app.js';
 import { expect, test } from '../e2e/support/fixtures.js';
 import { openBackOffice } from '../e2e/support/staff.js';
 import { TEST_CARDS } from '../support/factories.js';
-import { createPurchase, sendPaymentWebhook, sendRefundWebhook } from '../support/payments.js';
+import { createPurchase, disputePayment, reversePayment, sendRefundWebhook } from '../support/payments.js';
 import { captureScreen } from './captureScreen.js';
 
 test("the payment fake's pages", async ({ page, shop }) => {
   const { customer, payOrder, cancelPayment } = await createPurchase(shop);
+  await page.goto(shop.paymentFake.url);
+  await captureScreen(page, 'fake-index');
   await page.goto((await customer.post('/cards/setup', { shouldSaveCard: true })).body.actionUrl);
   await captureScreen(page, 'fake-card');
   await fillFields(page, { 'Card number': '1234', Expiry: '01/20' });
@@ -35,7 +37,8 @@ test("the payment fake's pages", async ({ page, shop }) => {
 test('payment reviews', async ({ page, shop }) => {
   const reversedPurchase = await createPurchase(shop);
   await reversedPurchase.payOrder();
-  await sendPaymentWebhook(shop, await reversedPurchase.getFakePayment(), 'reversal');
+  await disputePayment(shop, reversedPurchase.order);
+  await reversePayment(shop, reversedPurchase.order);
   const refundedPurchase = await createPurchase(shop);
   await refundedPurchase.payOrder();
   await sendRefundWebhook(shop, await refundedPurchase.getFakePayment(), {
@@ -54,6 +57,15 @@ test('payment reviews', async ({ page, shop }) => {
   await expect(staffPage.getByRole('heading', { name: 'Outside refund' })).toBeVisible();
   await captureScreen(staffPage, 'staff-payment-review-outside-refund');
   await staffPage.goBack();
+  await staffPage.getByRole('link', { name: 'Dispute' }).last().click();
+  await captureScreen(staffPage, 'staff-payment-review-dispute');
+  await staffPage.goBack();
+  await staffPage.getByRole('link', { name: 'Reversed payment' }).last().click();
+  await staffPage.getByLabel('Outcome').selectOption('acknowledged');
+  await fillFields(staffPage, { Note: 'Sent the proof of delivery.' });
+  await pressButton(staffPage, 'Resolve');
+  await captureScreen(staffPage, 'staff-payment-review-reversal');
+  await staffPage.goto(`${shop.url}/staff/payment-reviews`);
   await reviewLink.click();
   await fillFields(staffPage, { Note: 'Refunded from the iwocaPay dashboard.' });
   await captureScreen(staffPage, 'staff-payment-review');

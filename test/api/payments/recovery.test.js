@@ -1,6 +1,5 @@
 import { jest } from '@jest/globals';
 import { startDevServer } from '../../../dev/server/startDevServer.js';
-import { deleteAccount } from '../../../server/accounts/deletion/deleteAccount.js';
 import { findOrder } from '../../../server/orders/queries.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import { createApiClient } from '../../support/apiClient.js';
@@ -114,7 +113,7 @@ test('an account that is deleted during its payment is charged once for a paid o
     cardNumber: TEST_CARDS.timeout,
   });
   await payOrder().expect(202);
-  await deleteAccount(shop.context, customer.user);
+  await customer.delete('/me', { password: customer.password }).expect(204);
   await runPaymentJobsAfter(shop, { minutes: 1 });
   expect((await findOrder(shop.context.pool, customer.user.id, order.id)).status).toBe('paid');
   expect(await listCharges()).toHaveLength(1);
