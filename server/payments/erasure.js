@@ -14,5 +14,10 @@ export const paymentErasure = {
 
   async eraseAccount(context, transaction, userId) {
     await queryRows(transaction, 'DELETE FROM payment_customers WHERE user_id = $1', [userId]);
+    await queryRows(
+      transaction,
+      'UPDATE payment_attempts SET card_nickname = NULL FROM orders WHERE orders.id = order_id AND user_id = $1',
+      [userId],
+    );
   },
 };

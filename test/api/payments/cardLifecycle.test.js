@@ -1,6 +1,7 @@
 import { MAX_SAVED_CARD_COUNT } from '../../../domain/payments/cards.js';
 import { findLatestAttempt } from '../../../server/payments/attempts/queries.js';
 import { upsertCard } from '../../../server/payments/cards/queries.js';
+import { paymentErasure } from '../../../server/payments/erasure.js';
 import { listCustomerTokens } from '../../fakes/queries.js';
 import {
   buildRequestLine,
@@ -181,4 +182,12 @@ test('at the limit of saved cards, a card can be replaced or used once, but not 
   await addCard(customer, { shouldSaveCard: false });
   await addCard(customer, { cardNumber: TEST_CARDS.mastercard, replacesCardId: savedCard.id });
   expect(await listCards(customer)).toHaveLength(MAX_SAVED_CARD_COUNT);
+});
+
+test("erasing an account removes the card's nickname from its payments", async () => {
+  const { customer, card, payOrder, getOrder } = await createPurchase(shop);
+  await customer.patch(`/cards/${card.id}`, { nickname: "Priya's card" });
+  await payOrder().expect(200);
+  await paymentErasure.eraseAccount(shop.context, shop.context.pool, customer.user.id);
+  expect((await getOrder()).latestPaymentAttempt).toMatchObject({ cardLast4: '4242', cardNickname: null });
 });
