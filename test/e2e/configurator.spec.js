@@ -134,6 +134,7 @@ test('a shared configuration goes from a guest to a paid order with the same cho
   await saveCard(customer);
   await pressButton(guestPage, 'Checkout');
   await submitSignIn(guestPage, customer);
+  await pressButton(guestPage, /^1 item/);
   await expectText(guestPage, 'Four burners');
   await pressPay(guestPage);
   await waitForConfirmation(guestPage);

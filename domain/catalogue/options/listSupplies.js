@@ -1,3 +1,4 @@
+import { listChoices } from './model/selections.js';
 import { ELECTRICAL_SUPPLIES, GAS_TYPES } from './model/supplies.js';
 import { isVariantOption } from './model/variantMatching.js';
 import { toSelections } from './solver/compileRules.js';
@@ -44,7 +45,10 @@ function canBeOrderedWith({ product, field, allValues, value, budget }, variantI
 }
 
 function listValues(product, field, allValues) {
-  if (product.options.length === 0) return allValues.filter((value) => product[field] === value);
+  const isFixed =
+    !listChoices(product).some(({ choice }) => choice[field]) &&
+    !product.variants?.some((variant) => variant[field]);
+  if (isFixed) return allValues.filter((value) => product[field] === value);
   const { variantIndexes } = getSolver(product).rules;
   return allValues.filter((value) => {
     const search = { product, field, allValues, value, budget: createStepBudget() };

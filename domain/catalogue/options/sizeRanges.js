@@ -1,4 +1,5 @@
 import { getLargestNumber } from './model/customisations.js';
+import { listChoices } from './model/selections.js';
 import { toSelections } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { minimizeCost } from './solver/minimizeCost.js';
@@ -29,7 +30,10 @@ function listMeasurementExtremes(product) {
 
 /** Returns the selections of the narrowest and the widest configuration of each variant, or of the product. */
 function listWidthExtremes(product) {
-  if (product.options.length === 0) return [[[]]];
+  const hasOneSize =
+    !listChoices(product).some(({ choice }) => choice.widthDeltaMm) &&
+    !product.variants?.some((variant) => variant.dimensionsMm);
+  if (hasOneSize) return [[[]]];
   const solver = getSolver(product);
   const { rules } = solver;
   const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
@@ -59,20 +63,10 @@ function listVariantRanges(product) {
   });
 }
 
-/** Returns `{ w, d, h }`, each the `{ min, max }` in mm over all that can be ordered, or null when unknown. */
-export function calculateSizeRanges(product) {
-  const variantRanges = listVariantRanges(product);
-  return mapAxes((axis) => getRange(variantRanges.flatMap((ranges) => Object.values(ranges[axis] ?? {}))));
-}
-
-/**
- * Returns the sizes `{ w, d, h }` that no other configuration undercuts on every axis, so some configuration fits
- * a space exactly when one of these does. An unknown dimension is null, and fits nothing.
- */
-export function listSmallestSizes(product) {
+function findSmallestSizes(variantRanges) {
   const fitsWithin = (inner, outer) =>
     AXES.every((axis) => (inner[axis] ?? Infinity) <= (outer[axis] ?? Infinity));
-  return listVariantRanges(product)
+  return variantRanges
     .map((ranges) => mapAxes((axis) => ranges[axis]?.min ?? null))
     .filter((size) => AXES.some((axis) => size[axis] !== null))
     .reduce(
@@ -84,7 +78,26 @@ export function listSmallestSizes(product) {
     );
 }
 
-/** Returns the result of `calculateSizeRanges` as the input of `formatDimensions`: 600, or "600–2400". */
+/**
+ * Describes the sizes, in mm, of all configurations that can be ordered. An unknown dimension is null.
+ * - `sizeRanges`: `{ w, d, h }`, each a `{ min, max }`.
+ * - `smallestSizes`: the `{ w, d, h }` that no other undercuts on every axis, so some configuration fits a space
+ *   exactly when one of these does.
+ */
+export function calculateSizes(product) {
+  const variantRanges = listVariantRanges(product);
+  return {
+    sizeRanges: mapAxes((axis) =>
+      getRange(variantRanges.flatMap((ranges) => Object.values(ranges[axis] ?? {}))),
+    ),
+    smallestSizes: findSmallestSizes(variantRanges),
+  };
+}
+
+export const calculateSizeRanges = (product) => calculateSizes(product).sizeRanges;
+export const listSmallestSizes = (product) => calculateSizes(product).smallestSizes;
+
+/** Returns `sizeRanges` as the input of `formatDimensions`: 600, or "600–2400". */
 export function formatSizeRanges(ranges) {
   return mapAxes((axis) => {
     const { min = null, max = null } = ranges[axis] ?? {};

@@ -8,7 +8,7 @@ import {
   listChoices,
   selectChoice,
 } from '../../../domain/catalogue/options/model/selections.js';
-import { calculateSizeRanges, formatSizeRanges } from '../../../domain/catalogue/options/sizeRanges.js';
+import { calculateSizes, formatSizeRanges } from '../../../domain/catalogue/options/sizeRanges.js';
 import { addDefaultSelections } from '../../../domain/catalogue/options/addDefaultSelections.js';
 import { listDemoProductsWithChoices } from '../../support/optionDemoProducts.js';
 import { selectChoices } from '../../support/optionProducts.js';
@@ -27,7 +27,7 @@ test('a switch to the pot-filler tap adds the cold feed that it needs', () => {
 });
 
 test('a made-to-measure table has a range of sizes', () => {
-  expect(formatSizeRanges(calculateSizeRanges(findProduct('STM-MTM')))).toEqual({
+  expect(formatSizeRanges(calculateSizes(findProduct('STM-MTM')).sizeRanges)).toEqual({
     w: '600–2400',
     d: '500–900',
     h: '750–1000',

@@ -4,7 +4,7 @@ import { findSkuSelections } from '../../../domain/catalogue/options/findSkuSele
 import { listSupplies } from '../../../domain/catalogue/options/listSupplies.js';
 import { findNegativePrice } from '../../../domain/catalogue/options/priceRange.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { calculateSizeRanges, listSmallestSizes } from '../../../domain/catalogue/options/sizeRanges.js';
+import { calculateSizes } from '../../../domain/catalogue/options/sizeRanges.js';
 import { calculateSpecification } from '../../../domain/catalogue/options/specification.js';
 import { listPricePeriods } from '../../../domain/catalogue/pricePeriods.js';
 import { validateProductOptions } from '../../../domain/catalogue/validateProductOptions.js';
@@ -77,10 +77,10 @@ describe('a whole product against brute-force enumeration', () => {
     checkOrderableProducts(({ product, oracle }) => {
       const sizes = oracle.configurations.map(oracle.calculateSize);
       const getRange = (values) => ({ min: Math.min(...values), max: Math.max(...values) });
-      expect(calculateSizeRanges(product)).toEqual(
+      const { sizeRanges, smallestSizes } = calculateSizes(product);
+      expect(sizeRanges).toEqual(
         Object.fromEntries(AXES.map((axis) => [axis, getRange(sizes.map((size) => size[axis]))])),
       );
-      const smallestSizes = listSmallestSizes(product);
       const isCovered = (size) =>
         smallestSizes.some((smallest) => AXES.every((axis) => smallest[axis] <= size[axis]));
       expect(sizes.every(isCovered)).toBe(true);

@@ -23,6 +23,7 @@ const choicesByOptions = new WeakMap();
 
 /** Returns `{ option, choice }` for every choice of a product, in catalogue order. The array is shared. */
 export function listChoices({ options }) {
+  if (options.length === 0) return [];
   if (!choicesByOptions.has(options)) {
     const entries = options.flatMap((option) => (option.choices ?? []).map((choice) => ({ option, choice })));
     choicesByOptions.set(options, entries);
