@@ -32,8 +32,11 @@ export async function signOut(tokenStore) {
   if (onlineManager.isOnline()) await flushBasketEdits().catch(noop);
   if (useBasketStore.getState().pendingEdits.length > 0 && !(await showPrompt(UNSYNCED_BASKET_PROMPT)))
     return;
-  await tokenStore.setPendingRevocations([...(await tokenStore.getPendingRevocations()), token]);
-  await endSession('signedOut');
+  try {
+    await tokenStore.setPendingRevocations([...(await tokenStore.getPendingRevocations()), token]);
+  } finally {
+    await endSession('signedOut');
+  }
   revokePendingTokens(tokenStore).catch(noop);
 }
 

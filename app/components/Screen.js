@@ -12,6 +12,7 @@ import { ScreenHeader } from './ScreenHeader.js';
  * - `title` and `actions` fill the standard header, and `header` replaces it. `isTab` marks a tab's screen.
  * - `toolbar` stays fixed below the header, and `footer` at the bottom.
  * - `sidebar` is a fixed column with the footer below it on a tablet, and follows the content on a phone.
+ *   `isSidebarPinned` keeps it a column on a rotated phone too.
  * - `isWide` lifts the reading-width limit. With `isScrollable={false}`, the content brings its own list and gutters.
  */
 export function Screen({
@@ -22,15 +23,16 @@ export function Screen({
   toolbar,
   footer,
   sidebar,
+  isSidebarPinned,
   isWide,
   isScrollable = true,
   scrollRef,
   children,
 }) {
   const styles = useStyles();
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, isShort, gutter } = useLayout();
   const insets = useSafeAreaInsets();
-  const hasSideColumn = isTablet && Boolean(sidebar);
+  const hasSideColumn = Boolean(sidebar) && (isTablet || (isShort && isSidebarPinned));
   const hasBottomBar = Boolean(footer) && !hasSideColumn;
   const bottomInset = isTab ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: isWide || sidebar ? sizes.wideContent : sizes.narrowContent }];

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme/metrics.js';
 
 /**
@@ -7,8 +8,14 @@ import { sizes, spacing } from '../theme/metrics.js';
  */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   const isShort = height < Math.min(width, sizes.minTabletHeight);
   const isTablet = width >= sizes.tabletBreakpoint && !isShort;
   const gutter = isTablet ? spacing.xl : spacing.lg;
-  return { isTablet, isShort, gutter, contentWidth: Math.min(width, sizes.wideContent) - 2 * gutter };
+  return {
+    isTablet,
+    isShort,
+    gutter,
+    contentWidth: Math.min(width - left - right, sizes.wideContent) - 2 * gutter,
+  };
 }

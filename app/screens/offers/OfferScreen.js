@@ -10,16 +10,18 @@ import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
 import { Heading, Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { markOfferRead } from '../../stores/readOffersStore.js';
 import { createStyles } from '../../theme/theme.js';
 
 function OfferCard({ offer, navigation }) {
   const styles = useStyles();
+  const { isShort } = useLayout();
   const { id, productId, categoryId } = offer;
   useEffect(() => markOfferRead(id), [id]);
   return (
     <Card>
-      <ProductImage url={offer.imageUrl} size="full" style={styles.image} />
+      <ProductImage url={offer.imageUrl} size="full" style={isShort ? styles.shortImage : styles.image} />
       <Pill icon="time-outline" tone="warning" label={`Until ${formatDate(offer.endsAt)}`} />
       <Heading variant="title">{offer.title}</Heading>
       <Text>{offer.body}</Text>
@@ -58,4 +60,4 @@ export function OfferScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(() => ({ image: { aspectRatio: 4 / 3 } }));
+const useStyles = createStyles(() => ({ image: { aspectRatio: 4 / 3 }, shortImage: { aspectRatio: 4 } }));

@@ -41,7 +41,7 @@ export function ScannerScreen() {
     </>
   );
   return (
-    <Screen title="Scanner" isTab sidebar={sidebar}>
+    <Screen title="Scanner" isTab sidebar={sidebar} isSidebarPinned>
       {cameraAccess && (cameraAccess === 'granted' ? <Viewfinder onScan={handleScan} /> : <CameraDenied />)}
     </Screen>
   );

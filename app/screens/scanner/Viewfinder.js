@@ -5,18 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { createStyles } from '../../theme/theme.js';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['ean13', 'upc_a', 'code128'] };
 
-function ActiveCamera({ onScan }) {
+function ActiveCamera({ onScan, style }) {
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed)
     return <Notice tone="warning" message="The camera didn't start. You can type the code instead." />;
   return (
-    <View style={styles.frame}>
+    <View style={style}>
       <CameraView
         facing="back"
         enableTorch={isTorchOn}
@@ -45,7 +46,8 @@ function ActiveCamera({ onScan }) {
 /** Runs the camera and its torch only while the screen has focus. */
 export function Viewfinder({ onScan }) {
   const styles = useStyles();
-  return useIsFocused() ? <ActiveCamera onScan={onScan} /> : <View style={styles.frame} />;
+  const style = [styles.frame, useLayout().isShort && styles.shortFrame];
+  return useIsFocused() ? <ActiveCamera onScan={onScan} style={style} /> : <View style={style} />;
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
@@ -58,6 +60,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.onAccent,
   },
+  shortFrame: { aspectRatio: 2 },
   target: {
     width: '80%',
     height: '44%',
