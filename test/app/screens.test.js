@@ -14,7 +14,7 @@ const SCREEN_CASES = {
   Configurator: [/Step 1 of/i, (ids) => ({ productId: ids.suite })],
   EditOptions: [/Gas type/, (ids) => ({ productId: ids.gasRange })],
   SharedConfiguration: ['Test range', ({ shareCode }) => ({ shareCode })],
-  Document: ['PDF viewer', (ids) => ({ title: 'Invoice', url: `/invoices/${ids.invoice}/pdf` })],
+  Document: ['Invoice', (ids) => ({ title: 'Invoice', url: `/invoices/${ids.invoice}/pdf` })],
   Wishlist: ['Test fryer'],
   Checkout: [/Pay £1,200.00/],
   Confirmation: [/HH-\d+/, (ids) => ({ orderId: ids.completedOrder })],
@@ -92,7 +92,8 @@ test('every registered screen has a case', () => {
 test.each(SCREEN_NAMES)('%s renders with data from the server', async (name) => {
   openScreen(name);
 
-  expect(await app.screen.findAllByText(SCREEN_CASES[name][0])).not.toHaveLength(0);
+  await app.expectText(SCREEN_CASES[name][0]);
+  await app.waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
   expect(app.screen.queryByText(/That didn't load/)).toBeNull();
   expectCleanRender(name);
 });

@@ -11,6 +11,12 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
+/** Reloads once the address is `url`. After a screen closes, the browser's history follows asynchronously. */
+export async function reloadAtUrl(page, url) {
+  await page.waitForURL(url);
+  await page.reload();
+}
+
 /** Fills text fields from `values`, which maps each exact label to its text. */
 export async function fillFields(scope, values) {
   for (const [label, text] of Object.entries(values)) {
