@@ -1,16 +1,23 @@
+import { MAX_SUMMARY_LABELS } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { Fragment, memo } from 'react';
+import { Fragment, memo, useState } from 'react';
+import { View } from 'react-native';
 import { createStyles } from '../theme/theme.js';
+import { Drawing } from './Drawing.js';
+import { ComponentList, LineDetails } from './LineDetails.js';
+import { memoizeByValue } from './memoizeByValue.js';
+import { Saving } from './Price.js';
 import { ProductImage } from './ProductImage.js';
 import { SelectionList } from './SelectionList.js';
-import { Divider, Row, Stack } from './Stack.js';
+import { Divider } from './Stack.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
-function LineImage({ url }) {
-  return <ProductImage url={url} style={useStyles().image} />;
-}
+// A change of quantity renders only the amounts.
+const MemoizedImage = memo(ProductImage);
+const MemoizedDrawing = memoizeByValue(Drawing);
 
-function LineDescription({ title, sku, selections }) {
+const LineDescription = memoizeByValue(({ title, sku, selections }) => {
   return (
     <>
       <Text variant="bodyStrong" numberOfLines={4}>
@@ -22,34 +29,75 @@ function LineDescription({ title, sku, selections }) {
       <SelectionList selections={selections} />
     </>
   );
+});
+
+function LineAmounts({ line }) {
+  const styles = useStyles();
+  const { qty, unitExVatPence, regularUnitExVatPence, listUnitExVatPence } = line;
+  if (unitExVatPence == null) {
+    return <Text variant="caption" color="secondary">{`Quantity ${qty}`}</Text>;
+  }
+  const netPence = calculateLineNet(line);
+  return (
+    <>
+      <View style={styles.amounts}>
+        <Text variant="caption" color="secondary">{`${qty} × ${formatPence(unitExVatPence)} ex VAT`}</Text>
+        <Text variant="bodyStrong" style={styles.lineTotal}>
+          {formatPence(netPence)}
+        </Text>
+      </View>
+      <Saving
+        pence={netPence}
+        regularPence={qty * (regularUnitExVatPence ?? listUnitExVatPence ?? 0)}
+        label={regularUnitExVatPence ? 'Was' : 'List price'}
+      />
+    </>
+  );
 }
 
-// A change of quantity renders only the amounts.
-const MemoizedLineImage = memo(LineImage);
-const MemoizedLineDescription = memo(LineDescription);
-
-/** A line of a basket, order or quote, with every selection. `children` follow the price. */
-export function LineItem({ line, children }) {
+/**
+ * A line of a basket, wishlist, order or quote. A long or drawn configuration has one summary line, which expands
+ * to its details and `detailsAction`. `price` replaces the amounts, and `children` follow it.
+ * With `onPress`, the picture and text are one control with the optional `role`.
+ */
+export function LineItem({
+  line,
+  price = <LineAmounts line={line} />,
+  detailsAction,
+  children,
+  ...controlProps
+}) {
   const styles = useStyles();
-  const isPriced = line.unitExVatPence != null;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { drawing, selections } = line;
+  const isSummarised = selections.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
+  const Container = controlProps.onPress ? Touchable : View;
   return (
-    <Row style={styles.row}>
-      <MemoizedLineImage url={line.imageUrl} />
-      <Stack gap="xxs" isFlexible>
-        <MemoizedLineDescription title={line.title} sku={line.sku} selections={line.selections} />
-        <Row gap="xs" isWrapping style={styles.amounts}>
-          <Text variant="caption" color="secondary">
-            {isPriced ? `${line.qty} × ${formatPence(line.unitExVatPence)} ex VAT` : `Quantity ${line.qty}`}
-          </Text>
-          {isPriced && (
-            <Text variant="bodyStrong" style={styles.lineTotal}>
-              {formatPence(calculateLineNet(line))}
-            </Text>
-          )}
-        </Row>
-        {children}
-      </Stack>
-    </Row>
+    <View style={styles.column}>
+      <Container {...controlProps} style={drawing ? styles.column : styles.row}>
+        {drawing ? (
+          <MemoizedDrawing
+            drawing={drawing}
+            dimensions={isExpanded ? 'all' : 'none'}
+            isDecorative
+            style={isExpanded ? styles.dimensionedDrawing : styles.drawing}
+          />
+        ) : (
+          <MemoizedImage url={line.imageUrl} style={styles.image} />
+        )}
+        <View style={[styles.text, !drawing && styles.flexible]}>
+          <LineDescription title={line.title} sku={line.sku} selections={isSummarised ? [] : selections} />
+          {!isSummarised && <ComponentList components={line.components} />}
+          {price}
+          {children}
+        </View>
+      </Container>
+      {isSummarised && (
+        <LineDetails line={line} isExpanded={isExpanded} onExpandedChange={setIsExpanded}>
+          {detailsAction}
+        </LineDetails>
+      )}
+    </View>
   );
 }
 
@@ -63,8 +111,13 @@ export function LineItemList({ lines }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { alignItems: 'flex-start' },
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { gap: spacing.xxs },
+  flexible: { flex: 1 },
   image: { width: 72, height: 72 },
-  amounts: { marginTop: spacing.xs },
+  drawing: { height: 124 },
+  dimensionedDrawing: { height: 200 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   lineTotal: { marginLeft: 'auto' },
 }));

@@ -1,18 +1,50 @@
 import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatDeliveryDate } from '@hobandhatch/domain/shop/describeDeliveryEstimate.js';
 import { View } from 'react-native';
+import { createStyles } from '../theme/theme.js';
 import { Text } from './Text.js';
 
-/** A unit price ex VAT over its price inc VAT. A null `exVatPence` means quote-only. */
-export function Price({ exVatPence, vatRate, variant = 'heading', isStartingPrice }) {
+/**
+ * The saving on `regularPence`, and nothing unless `pence` is below it.
+ * `label` names the higher price, and `endsOn` is the last date of a sale.
+ */
+export function Saving({ pence, regularPence, label = 'Was', endsOn }) {
+  const styles = useStyles();
+  if (!(regularPence > pence)) return null;
+  return (
+    <View style={styles.saving}>
+      <Text variant="captionStrong" color="onAccent" style={styles.badge}>
+        {`Save ${formatPence(regularPence - pence)}`}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {`${label} ${formatPence(regularPence)}${endsOn ? ` · Ends ${formatDeliveryDate(endsOn)}` : ''}`}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * A unit price ex VAT over its price inc VAT. A null `exVatPence` means quote-only.
+ * `isStartingPrice` adds "From". A sale adds `regularExVatPence` and, optionally, `saleEndsOn`.
+ */
+export function Price({
+  exVatPence,
+  regularExVatPence,
+  saleEndsOn,
+  vatRate,
+  variant = 'heading',
+  isStartingPrice,
+  ...viewProps
+}) {
   if (exVatPence === null) {
     return (
-      <Text variant="heading" color="primary">
+      <Text {...viewProps} variant="heading" color="primary">
         Price on request
       </Text>
     );
   }
   return (
-    <View>
+    <View {...viewProps}>
       <Text variant={variant} color="primary">
         {isStartingPrice && (
           <Text variant="caption" color="secondary">
@@ -24,10 +56,38 @@ export function Price({ exVatPence, vatRate, variant = 'heading', isStartingPric
           {' ex\u00A0VAT'}
         </Text>
       </Text>
-      <Text
-        variant="caption"
-        color="secondary"
-      >{`${formatPence(addVat(exVatPence, vatRate))} inc\u00A0VAT`}</Text>
+      <Text variant="caption" color="secondary">
+        {`${formatPence(addVat(exVatPence, vatRate))} inc\u00A0VAT`}
+      </Text>
+      {Boolean(regularExVatPence) && (
+        <Saving pence={exVatPence} regularPence={regularExVatPence} endsOn={saleEndsOn} />
+      )}
     </View>
   );
 }
+
+/** Returns the props of Price for the lowest price at which `product`, or its summary, can be ordered. */
+export function getLowestPriceProps(product) {
+  return {
+    exVatPence: product.minPriceExVatPence,
+    regularExVatPence: product.regularMinPriceExVatPence,
+    vatRate: product.vatRate,
+    isStartingPrice: product.hasPriceRange,
+  };
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  saving: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xxs,
+  },
+  badge: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,13 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+/** Returns the params of the Product route. They are strings, as in a link, so `selections` becomes JSON. */
+export function buildProductParams({ productId, selections, wishlistItemId }) {
+  return {
+    productId,
+    ...(selections && { selections: JSON.stringify(selections) }),
+    ...(wishlistItemId && { wishlistItemId }),
+  };
+}
+
 /**
- * Returns `editOptions({ productId, selections, qty?, lineKey? })`, which opens the product page, or the
- * configurator, with those selections. With `lineKey`, saving replaces that basket line.
+ * Returns `editOptions({ productId, selections, qty?, lineKey?, wishlistItemId? })`, which opens the product page,
+ * or the configurator, with exactly those selections. Saving replaces the basket line `lineKey`, or the wishlist item.
  */
 export function useEditOptions() {
   const navigation = useNavigation();
-  return ({ productId, selections, qty = 1, lineKey }) => {
-    const params = { productId, selections: JSON.stringify(selections), qty: String(qty) };
-    navigation.dispatch(StackActions.push('EditOptions', lineKey ? { ...params, lineKey } : params));
+  return ({ qty = 1, lineKey, ...item }) => {
+    const params = { ...buildProductParams(item), qty: String(qty), ...(lineKey && { lineKey }) };
+    navigation.dispatch(StackActions.push('EditOptions', params));
   };
 }

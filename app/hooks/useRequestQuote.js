@@ -7,16 +7,19 @@ const SIGN_IN_PROMPT = {
   message: 'We keep your quotes in your account and email you when they are priced.',
 };
 
-/** Carries the lines to the form, because route parameters are strings. */
+/** Carries `lines` and `onSent` to the form, because route parameters are strings. */
 export const useQuoteRequestStore = create(() => ({ lines: [] }));
 
-/** Returns `requestQuote(lines, { postcode? })`, which opens the form, after sign-in, for lines from `buildLine`. */
+/**
+ * Returns `requestQuote(lines, { postcode?, onSent? })`, which opens the form, after sign-in, for lines from
+ * `buildLine`. The form calls `onSent()` once the server has the request.
+ */
 export function useRequestQuote() {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  return (lines, params) =>
+  return (lines, { onSent, ...params } = {}) =>
     requireSignIn(() => {
-      useQuoteRequestStore.setState({ lines });
+      useQuoteRequestStore.setState({ lines, onSent });
       navigation.navigate('QuoteRequest', params);
     }, SIGN_IN_PROMPT);
 }

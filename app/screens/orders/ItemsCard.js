@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { LineItem } from '../../components/LineItem.js';
 import { Divider } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
+import { buildProductParams } from '../../hooks/useEditOptions.js';
 
 export function ItemsCard({ lines }) {
   const { navigate } = useNavigation();
@@ -13,13 +13,11 @@ export function ItemsCard({ lines }) {
       {lines.map((line, index) => (
         <Fragment key={line.lineId}>
           {index > 0 && <Divider />}
-          <Touchable role="link" onPress={() => navigate('Product', { productId: line.productId })}>
-            <LineItem line={line}>
-              <Text variant="captionStrong" color="primary">
-                View product
-              </Text>
-            </LineItem>
-          </Touchable>
+          <LineItem line={line} role="link" onPress={() => navigate('Product', buildProductParams(line))}>
+            <Text variant="captionStrong" color="primary">
+              View product
+            </Text>
+          </LineItem>
         </Fragment>
       ))}
     </Card>

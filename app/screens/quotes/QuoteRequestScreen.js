@@ -24,7 +24,10 @@ function QuoteRequestForm({ navigation, lines, initialPostcode }) {
   });
   const leaveScreen = useDiscardGuard(Object.values(formState.dirtyFields).some(Boolean));
   const mutation = useCreateQuoteMutation();
-  const openQuote = (quote) => leaveScreen(() => navigation.replace('Quote', { quoteId: quote.id }));
+  const openQuote = (quote) => {
+    useQuoteRequestStore.getState().onSent?.();
+    leaveScreen(() => navigation.replace('Quote', { quoteId: quote.id }));
+  };
   const submitForm = handleSubmit((values) =>
     mutation.mutate({ ...values, lines }, { onSuccess: openQuote }),
   );

@@ -1,4 +1,4 @@
-const MAX_SUMMARY_LABELS = 3;
+export const MAX_SUMMARY_LABELS = 3;
 
 /**
  * Returns `{ key, optionName, label, priceDeltaPence, isFirstOfOption }` for each labelled selection.
@@ -23,4 +23,10 @@ export function summariseSelections({ selections, drawing }) {
   }
   const shownLabels = labels.slice(0, MAX_SUMMARY_LABELS - 1);
   return [...shownLabels, `${labels.length - shownLabels.length} more`].join(' · ');
+}
+
+/** Returns the part of a unit price that belongs to no selection: that of the product or its variant. */
+export function calculateBaseUnitPrice({ unitExVatPence, selections }) {
+  if (unitExVatPence == null) return null;
+  return selections.reduce((rest, { priceDeltaPence }) => rest - (priceDeltaPence ?? 0), unitExVatPence);
 }
