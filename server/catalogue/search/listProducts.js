@@ -1,12 +1,12 @@
 import { buildProductList } from './lists/buildProductList.js';
 import { queryList } from './lists/queryList.js';
-import { listCodeMatches } from './ranking/codeQueries.js';
+import { findCodeMatches } from './ranking/codeQueries.js';
 import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
 import { searchProducts } from './searchProducts.js';
 
 /** A scanner opens what it finds, so only the best kind of match counts. */
 async function findScannedProducts(database, code) {
-  const matches = await resolveCodeMatches(database, code, await listCodeMatches(database, code));
+  const matches = await resolveCodeMatches(database, code, await findCodeMatches(database, code));
   const bestRank = Math.min(...matches.map(({ codeRank }) => codeRank));
   return matches.filter(({ codeRank }) => codeRank === bestRank);
 }

@@ -18,15 +18,15 @@ export async function searchProducts(database, request) {
   const rankProducts = (reading) =>
     queryList(database, { ...request, counts: true }, createRankingSource({ text, search, ...reading }));
 
-  let result = await rankProducts();
-  const matches = await resolveCodeMatches(database, text, result.codeMatches);
+  let result = await rankProducts({ configuredIds: [] });
+  const matches = await resolveCodeMatches(database, text, result.lookup);
   const configuredIds = matches
     .filter(({ codeRank }) => codeRank === CODE_RANKS.configuredSku)
     .map(({ productId }) => productId);
   const correction =
     matches.length > 0
       ? undefined
-      : await correctSpelling(database, { typedWords, search, entryCounts: result.entryCounts });
+      : await correctSpelling(database, { typedWords, search, entryCounts: result.lookup.entryCounts });
   if (correction || configuredIds.length > 0) result = await rankProducts({ ...correction, configuredIds });
 
   const list = addMatchedSelections(buildProductList(result, request), matches);

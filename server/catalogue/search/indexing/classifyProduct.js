@@ -1,5 +1,5 @@
 /** Decides what kind of thing a product is, from the phrases of its title and of its categories' names. */
-import { getLeadingName, hasRole, isPlainWord, listNouns } from '../text/phrases.js';
+import { getLeadingName, hasRole, isPlainWord, listNouns, listSplitNames } from '../text/phrases.js';
 import { isCode } from '../text/words.js';
 
 const isAccessoryNoun = (phrase) => hasRole(phrase, 'accessory');
@@ -15,18 +15,15 @@ function isForAppliance({ mention }) {
  * Whether `name` ends in an accessory. The words after an appliance's name are ambiguous: "Pizza oven stone base" is an
  * oven and "Fryer flue deflector" is no fryer. The price and the category decide.
  */
-function namesAccessory(name, { isLowPriced, categoryPhrases }) {
+function namesAccessory(name, { isLowPriced, category }) {
   const nouns = listNouns(name);
+  if (nouns.length === 0) return Boolean(isLowPriced) && category.kinds.length === 0;
   const appliance = nouns.findLast(isEquipmentNoun);
   if (!appliance) return isAccessoryNoun(nouns.at(-1));
   if (appliance === nouns.at(-1))
     return isLowPriced && isPlainWord(name.at(-1)) && /^(?!.*ed$).{4}/.test(name.at(-1).words[0]);
-  const isFiledAsAppliance = categoryPhrases.some(({ concept }) => concept === appliance.concept);
+  const isFiledAsAppliance = category.phrases.some(({ concept }) => concept === appliance.concept);
   return isLowPriced || !isFiledAsAppliance || name.indexOf(nouns.at(-1)) === name.indexOf(appliance) + 1;
-}
-
-function isAccessoryCategory({ phrases }) {
-  return listNouns(phrases).some((noun) => isAccessoryNoun(noun) && noun.concept.isBroad);
 }
 
 /** An accessory is never of the kind that it is for, which its `contextPhrases` name. */
@@ -42,28 +39,28 @@ function listAccessoryKinds({ subject }, contextPhrases) {
 }
 
 /** A "Bain marie hot cupboard" is both. A "Grill" in the category "Salamanders" is a salamander. */
-function listEquipmentKinds(nouns, categoryKinds) {
+function listEquipmentKinds(name, categoryKinds) {
+  const nouns = listNouns(name);
   const specificNouns = nouns.filter((noun) => isEquipmentNoun(noun) && !noun.concept.isBroad);
-  return [...nouns.slice(-1), ...(specificNouns.length > 0 ? specificNouns : categoryKinds)];
+  return nouns
+    .slice(-1)
+    .concat(specificNouns.length > 0 ? specificNouns : [...listSplitNames(name), ...categoryKinds]);
 }
 
 /**
- * Returns `{ isAccessory, kinds }` for `title`, a result of `splitSubject`. `kinds` are phrases.
- * `categoryPath` is the product's category and its ancestors, and `modelPhrases` the titles of the models that it fits.
+ * Returns `{ isAccessory, kinds }`, where `kinds` are phrases. `title` is a result of `splitSubject`, `category` one of
+ * `describeCategory`, and `modelPhrases` are the titles of the models that the product fits.
  */
-export function classifyProduct(title, { isSpare, isLowPriced, categoryPath, modelPhrases }) {
+export function classifyProduct({ type, isLowPriced }, { title, category, modelPhrases }) {
   const name = getLeadingName(title.subject);
-  const nouns = listNouns(name);
-  const categoryPhrases = categoryPath.flatMap(({ phrases }) => phrases);
-  const categoryKinds = categoryPath.find(({ hasNoun }) => hasNoun)?.kinds ?? [];
   const isAccessory =
-    isSpare ||
-    isAccessoryNoun(categoryKinds[0]) ||
-    namesAccessory(name, { isLowPriced, categoryPhrases }) ||
-    isForAppliance(title) ||
-    categoryPath.some(isAccessoryCategory);
-  if (!isAccessory) return { isAccessory, kinds: listEquipmentKinds(nouns, categoryKinds) };
+    type === 'spare' ||
+    isAccessoryNoun(category.kinds[0]) ||
+    category.nouns.some((noun) => isAccessoryNoun(noun) && noun.concept.isBroad) ||
+    namesAccessory(name, { isLowPriced, category }) ||
+    isForAppliance(title);
+  if (!isAccessory) return { isAccessory, kinds: listEquipmentKinds(name, category.kinds) };
 
-  const kinds = listAccessoryKinds(title, [...categoryPhrases, ...modelPhrases]);
-  return { isAccessory, kinds: [...kinds, ...categoryKinds.filter(isAccessoryNoun)] };
+  const kinds = listAccessoryKinds(title, [...category.phrases, ...modelPhrases]);
+  return { isAccessory, kinds: [...kinds, ...category.kinds.filter(isAccessoryNoun)] };
 }

@@ -19,7 +19,6 @@ const GIN_INDEXES = [
 /** One row: all that the entry of the product `listed_id` is derived from, apart from synonyms and category names. */
 const PRODUCT_TEXT = `
   SELECT type, title, description, brand, ${CATEGORY_IDS} AS "categoryIds",
-    (SELECT default_rank FROM product_listings WHERE product_id = listed_id) AS "defaultRank",
     overview -> 'isDiscontinued' AS "isDiscontinued",
     (price_periods -> 0 ->> 'priceExVatPence')::integer < ${MIN_APPLIANCE_PRICE_PENCE} AS "isLowPriced",
     jsonb_build_array(power_type) || (overview -> 'gasTypes') || (overview -> 'electricalSupplies') AS supplies,
@@ -75,13 +74,13 @@ export async function insertEntries(transaction, entriesJson) {
     `WITH entries AS (
        SELECT * FROM json_to_recordset($1) AS entry (id uuid, "textHash" uuid, "titleWordCount" smallint,
          "isAccessory" boolean, "isDiscontinued" boolean, "categoryId" text, "kindTerms" tsvector, "titleTerms" tsvector,
-         terms tsvector, "descriptionTerms" tsvector, "partialCodes" text, "codeKeys" text[])
+         "relatedTerms" tsvector, "descriptionTerms" tsvector, "partialCodes" text, "codeKeys" text[])
      ), descriptions AS (INSERT INTO search_descriptions SELECT id, "descriptionTerms" FROM entries),
      codes AS (INSERT INTO search_codes SELECT id, unnest("codeKeys") FROM entries)
-     INSERT INTO search_entries (product_id, text_hash, default_rank, category_set_id, title_word_count, is_accessory,
-       is_discontinued, type, sku, category_id, kind_terms, title_terms, terms, partial_codes)
-     SELECT id, "textHash", default_rank, category_set_id, "titleWordCount", "isAccessory",
-       "isDiscontinued", type, sku, "categoryId", "kindTerms", "titleTerms", terms, "partialCodes"
+     INSERT INTO search_entries (product_id, text_hash, category_set_id, title_word_count, is_accessory,
+       is_discontinued, is_spare, category_id, kind_terms, title_terms, terms, partial_codes)
+     SELECT id, "textHash", category_set_id, "titleWordCount", "isAccessory",
+       "isDiscontinued", type = 'spare', "categoryId", "kindTerms", "titleTerms", "kindTerms" || "titleTerms" || "relatedTerms", "partialCodes"
      FROM entries CROSS JOIN LATERAL (SELECT * FROM product_listings WHERE product_id = id LIMIT 1) AS listing`,
     [entriesJson],
   );
@@ -92,17 +91,17 @@ function buildWordCountUpdate(sign) {
   const counts = ['entry_count', 'title_count', 'kind_count'];
   return `INSERT INTO search_words AS stored (word, ${counts}) SELECT * FROM (
       SELECT word, ${counts.map((_, index) => `${sign} * count(*) FILTER (WHERE count_index = ${index})`)} FROM (
-        SELECT unnest(tsvector_to_array(terms) || '{*}') COLLATE "C" AS word, 0 AS count_index FROM entries
+        SELECT unnest(tsvector_to_array(terms) || ARRAY['*', '#' || category_id]) COLLATE "C" AS word, 0 AS count_index FROM entries
         UNION ALL SELECT unnest(tsvector_to_array(title_terms)), 1 FROM entries
         UNION ALL SELECT unnest(tsvector_to_array(kind_terms)), 2 FROM entries
       ) AS term GROUP BY word OFFSET 0
-    ) AS counted WHERE word !~ '[0-9]' ORDER BY word
+    ) AS counted WHERE word !~ '^[^#]*[0-9]' ORDER BY word
     ON CONFLICT (word) DO UPDATE SET ${counts.map((column) => `${column} = stored.${column} + excluded.${column}`)}`;
 }
 
 export async function deleteEntries(transaction, productIds) {
   await transaction.query(
-    `WITH entries AS (DELETE FROM search_entries WHERE product_id = ANY($1) RETURNING terms, title_terms, kind_terms),
+    `WITH entries AS (DELETE FROM search_entries WHERE product_id = ANY($1) RETURNING category_id, terms, title_terms, kind_terms),
      descriptions AS (DELETE FROM search_descriptions WHERE product_id = ANY($1)),
      codes AS (DELETE FROM search_codes WHERE product_id = ANY($1))
      ${buildWordCountUpdate(-1)}`,
@@ -113,7 +112,7 @@ export async function deleteEntries(transaction, productIds) {
 /** Counts the words of the new entries of `productIds`, and deletes the words that no entry has any more. */
 export async function addEntryWords(transaction, productIds) {
   await transaction.query(
-    `WITH entries AS NOT MATERIALIZED (SELECT terms, title_terms, kind_terms FROM search_entries WHERE product_id = ANY($1))
+    `WITH entries AS NOT MATERIALIZED (SELECT category_id, terms, title_terms, kind_terms FROM search_entries WHERE product_id = ANY($1))
      ${buildWordCountUpdate(1)}`,
     [productIds],
   );

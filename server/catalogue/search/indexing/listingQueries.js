@@ -86,10 +86,11 @@ const buildPeriodValues = (field, type) =>
 export async function upsertListings(transaction, productIds) {
   await transaction.query(
     `INSERT INTO product_listings AS listing (${LISTING_COLUMNS})
-     SELECT id, -(round(rating_avg * 1e6) * 1e6 + rating_count),
+     SELECT listed_id, -(round(rating_avg * 1e6) * 1e6 + rating_count),
        (overview -> 'isDiscontinued')::boolean::integer * 20000 + (type = 'spare')::integer * 10000
          + 5000 - round(1000 * (rating_avg * rating_count + 17.5) / (rating_count + 5)),
-       (SELECT id FROM category_sets WHERE category_ids = ${CATEGORY_IDS}), type, sku, brand, power_type,
+       ((SELECT jsonb_object_agg(category_ids::text, id) FROM category_sets) -> (${CATEGORY_IDS})::text)::integer,
+       type, sku, brand, power_type,
        price_change_dates, ${buildPeriodValues('minPriceExVatPence', 'bigint')}, ${buildPeriodValues('isOnSale', 'boolean')},
        list_stocked_locations(id), ARRAY(SELECT jsonb_array_elements_text(overview -> 'electricalSupplies')),
        overview -> 'smallestSizes'

@@ -1,45 +1,66 @@
 /** Lists the index terms of phrases. */
 import { findConcept } from '../text/concepts.js';
+import { buildKindTerm } from '../text/markerTerms.js';
 import { hasRole } from '../text/phrases.js';
 import { STOP_WORDS } from '../text/vocabulary/modifiers.js';
 import { isAlphabetic, SEPARATOR } from '../text/words.js';
+import { memoize } from './memoize.js';
+
+// An import makes millions of these calls, and flatMap is several times slower.
+const concatLists = (lists) => [].concat(...lists);
 
 const listAncestry = (concept) => (concept ? [concept, ...listAncestry(concept.parent)] : []);
 
+const listConceptTerms = memoize((concept) => listAncestry(concept).map(({ term }) => term));
+
+const listSingleWordNames = memoize((concept) =>
+  listAncestry(concept).flatMap(({ names }) => names.filter(({ length }) => length === 1).flat()),
+);
+
+/** Leaves out the words that name something else, such as the "grill" of "flat top grill". */
+const listNameWords = memoize((concept) =>
+  [...new Set(concept.names.flat())].filter((word) => (findConcept([word]) ?? concept) === concept),
+);
+
 /** A "Table top fryer" is no table, so a modifier of several words is found by its concept. */
-function listOwnTerms(phrase, previousPhrase) {
+function listOwnTerms(phrase, index, phrases) {
   const { words, concept, number, quantity } = phrase;
   if (number) {
-    const previousWord = previousPhrase?.words.at(-1) ?? '';
+    const previousWord = phrases[index - 1]?.words.at(-1) ?? '';
     const modelCode = isAlphabetic(previousWord) && /^\d{2,}$/.test(words.join('')) && previousWord + number;
-    return [words[0], number, quantity, modelCode].filter(Boolean);
+    return [...words, number, quantity, modelCode].filter(Boolean);
   }
   if (!concept) return STOP_WORDS.has(words[0]) || words[0] === SEPARATOR ? [] : words;
-  const conceptTerms = listAncestry(concept).map(({ term }) => term);
-  return hasRole(phrase, 'modifier') && words.length > 1 ? conceptTerms : [...words, ...conceptTerms];
+  if (!hasRole(phrase, 'modifier')) return [concept.term, ...words];
+  return listConceptTerms(concept).concat(words.length > 1 ? [] : words);
 }
 
 /** Lists the words, quantities and concepts of `phrases`. "Opus 800" also gives "opus800". */
 export function listTerms(phrases) {
-  return phrases.flatMap((phrase, index) => listOwnTerms(phrase, phrases[index - 1]));
+  return concatLists(phrases.map(listOwnTerms));
 }
 
 /** Lists the terms that name the `kinds`. A "soup kettle" is no kettle, but half-typed "sou" should find it first. */
 export function listKindTerms(kinds) {
-  return kinds.flatMap(({ words, concept }) => [
+  const listNames = ({ words, concept }) => [
     ...(words.length === 1 || !findConcept([words[0]]) ? [words[0]] : []),
-    ...listAncestry(concept).flatMap(({ term, names }) => [
-      term,
-      ...names.filter(({ length }) => length === 1).flat(),
-    ]),
-  ]);
+    ...listConceptTerms(concept),
+    ...listSingleWordNames(concept),
+  ];
+  return concatLists(kinds.map(listNames));
 }
 
-/** Lists the words by which a half-typed or misspelt synonym finds `phrases`. Words that name something else are left out. */
+/** Lists the concepts of the `kinds`, broader ones included, and their markers. */
+export function listKindConceptTerms(kinds) {
+  const terms = concatLists(kinds.map(({ concept }) => listConceptTerms(concept)));
+  return terms.concat(terms.map(buildKindTerm));
+}
+
+/** Lists the words by which a half-typed or misspelt synonym finds `phrases`. */
 export function listSynonymWords(phrases) {
-  return phrases.flatMap(({ words, concept }) => {
-    if (!concept) return [];
-    const synonymWords = concept.names.flat().filter((word) => (findConcept([word]) ?? concept) === concept);
-    return [...words, words.join(''), ...synonymWords];
-  });
+  return concatLists(
+    phrases.map(({ words, concept }) =>
+      concept ? words.concat(words.join(''), listNameWords(concept)) : [],
+    ),
+  );
 }

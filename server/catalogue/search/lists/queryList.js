@@ -8,6 +8,7 @@ import {
   buildPossibleSizeCondition,
   joinConditions,
 } from './filters.js';
+import { buildLeadingGroups, buildScopeExpressions } from './scopeQueries.js';
 
 // Filters, sorts and facets combine into thousands of statements, and each prepared one holds database memory.
 const MAX_PREPARED_STATEMENTS = 100;
@@ -23,27 +24,8 @@ const SORT_KEYS = {
 
 export const SORT_ORDERS = Object.keys(SORT_KEYS);
 
-const LOCATION_IDS = `CASE
-  WHEN product_id IN (TABLE changed_listings) THEN list_stocked_locations(product_id) ELSE location_ids END`;
-
-const CHANGED_LISTINGS_EXPRESSION = `changed_listings AS MATERIALIZED (
-  SELECT (SELECT coalesce(family_id, id) FROM products WHERE id = product_id)
-  FROM unnest(ARRAY(TABLE availability_changes)) AS product_id
-)`;
-
-/** Defines `scope`, the products that the filters narrow and that the counts range over. Unused columns cost nothing. */
-function buildScopeExpression({ results, condition }, { scopeCondition, today }) {
-  const periodIndex = `width_bucket(${today}, price_change_dates) + 1`;
-  const columns = `product_id, rating_rank, category_set_id, brand, power_type, electrical_supplies, smallest_sizes,
-    min_prices_pence[${periodIndex}] AS min_price_pence, sale_flags[${periodIndex}] AS is_on_sale,
-    'warehouse' = ANY(${LOCATION_IDS}) AS is_in_stock, array_remove(${LOCATION_IDS}, 'warehouse') AS depot_ids`;
-  const query = results
-    ? `SELECT ${columns}, result.type, result.sku, relevance_key, is_close
-       FROM ${results} AS result LEFT JOIN product_listings USING (product_id)`
-    : `SELECT ${columns}, type, sku, default_rank AS relevance_key, true AS is_close
-       FROM product_listings WHERE ${joinConditions([scopeCondition, condition])}`;
-  return `scope AS NOT MATERIALIZED (${query})`;
-}
+const ROW_COUNTER = { table: 'filtered', aggregate: 'count(*)' };
+const GROUP_COUNTER = { table: 'result_groups', aggregate: 'sum(product_count)' };
 
 /** Defines `filtered`, the products that pass every filter but `type`. Facets share one reading of them. */
 function buildFilteredExpression({ sort, facets }, conditions) {
@@ -72,11 +54,11 @@ function buildItemsColumn({ categoryId, cursor, limit }, conditions, { bindHidde
   )) AS items`;
 }
 
-function buildCountsColumn(conditions) {
-  const buildCount = (condition) => `count(*) FILTER (WHERE ${condition})`;
+function buildCountsColumn(conditions, { table, aggregate }) {
+  const buildCount = (condition) => `coalesce(${aggregate} FILTER (WHERE ${condition}), 0)`;
   return `(SELECT json_build_object('totalCount', ${buildCount(conditions.type)}, 'typeCounts',
     json_build_object('product', ${buildCount("type = 'product'")}, 'spare', ${buildCount("type = 'spare'")})
-  ) FROM filtered) AS counts`;
+  ) FROM ${table}) AS counts`;
 }
 
 function buildUnknownSizeColumn(request, conditions, parameters) {
@@ -89,25 +71,36 @@ function createParameters({ categoryId, productIds, today }, values) {
   // The subquery hides the value from the planner, so it keeps one generic plan. Planning each request for its
   // own values takes longer than running it.
   const bindHidden = (value, type = 'text') => `(SELECT ${bind(value, type)})::${type}`;
-  const scopeCondition = joinConditions([
+  const scopeConditions = [
     categoryId && buildCategoryCondition(categoryId, { bindHidden }),
     productIds && `product_id = ANY(${bindHidden(productIds, 'uuid[]')})`,
-  ]);
+  ].filter(Boolean);
+  const scopeCondition = scopeConditions.length > 0 ? joinConditions(scopeConditions) : undefined;
   return { bind, bindHidden, scopeCondition, today: bind(today, 'date') };
+}
+
+/** The typeahead's request, which needs only the counts of a ranking's groups and the listings of its first few. */
+function isPlainFirstPage({ sort, cursor, facets }, conditions) {
+  return (
+    sort === 'relevance' && !cursor && !facets && !Object.values({ ...conditions, type: null }).some(Boolean)
+  );
 }
 
 function buildListStatement(request, source, parameters) {
   const conditions = buildFilterConditions(request, parameters);
   conditions.type ??= 'is_close';
+  const isGroupPage = source.hasResultGroups && isPlainFirstPage(request, conditions);
+  const groups = isGroupPage
+    ? buildLeadingGroups(conditions.type, parameters.bind(request.limit + 1, 'integer'))
+    : source.hasResultGroups && 'result_groups';
   const expressions = [
     ...(source.expressions ?? []),
-    CHANGED_LISTINGS_EXPRESSION,
-    buildScopeExpression(source, parameters),
+    ...buildScopeExpressions({ groups, condition: source.condition }, parameters),
     buildFilteredExpression(request, conditions),
   ];
   const columns = [
     buildItemsColumn(request, conditions, parameters),
-    request.counts && buildCountsColumn(conditions),
+    request.counts && buildCountsColumn(conditions, isGroupPage ? GROUP_COUNTER : ROW_COUNTER),
     request.counts && conditions.size && buildUnknownSizeColumn(request, conditions, parameters),
     request.facets && buildFacetGroupsColumn(conditions),
     ...(source.columns ?? []),
@@ -118,8 +111,8 @@ function buildListStatement(request, source, parameters) {
 /**
  * Returns `{ items, counts?, unknownSizeCount?, facetGroups? }` for `request`: a parsed product list query, `today`
  * and optional `productIds`. `items` holds up to `limit + 1` summaries, each with its `sortKey`.
- * `buildSource(parameters)` narrows the list. It returns a `condition` on product_listings, or else `results`, a
- * subquery of ranked products, with the `expressions` that it reads and more `columns` to return.
+ * `buildSource(parameters)` narrows the list. It returns a `condition` on product_listings, or else
+ * `hasResultGroups`, the `expressions` that define result_groups, and more `columns` to return.
  */
 export async function queryList(database, request, buildSource = () => ({})) {
   const values = [];

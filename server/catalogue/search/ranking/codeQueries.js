@@ -1,4 +1,4 @@
-import { queryRows } from '../../../platform/database/query.js';
+import { queryRow, queryRows } from '../../../platform/database/query.js';
 import { listLookupKeys } from '../text/codes.js';
 
 // Many products can share a part number, such as "N/A".
@@ -10,11 +10,12 @@ export function buildCodeMatchQuery(keysSql) {
     WHERE code_key = ANY(${keysSql}) ORDER BY code_key LIMIT ${MAX_CODE_MATCHES}`;
 }
 
-/** Lists `{ productId, codeRank }` for the codes that `text` may be, best first. */
-export function listCodeMatches(database, text) {
-  return queryRows(
+/** Returns the `codedIds` of the products of which `text` may be a code, best first, and their `codeRanks`. */
+export function findCodeMatches(database, text) {
+  return queryRow(
     database,
-    `SELECT product_id AS "productId", code_rank AS "codeRank" FROM (${buildCodeMatchQuery('$1')}) AS code_match`,
+    `SELECT json_agg(product_id) AS "codedIds", json_agg(code_rank) AS "codeRanks"
+     FROM (${buildCodeMatchQuery('$1')}) AS code_match`,
     [listLookupKeys(text)],
   );
 }

@@ -1,6 +1,9 @@
-import { SEPARATOR } from '../text/words.js';
-import { LOOSE_FACTORS, parseSearchText } from './parseSearchText.js';
+import { isVocabularyWord } from '../text/concepts.js';
+import { groupPhrases } from '../text/phrases.js';
+import { SEPARATOR, toSingular } from '../text/words.js';
+import { parseSearchText } from './parseSearchText.js';
 import { listSpellings, MIN_CORRECTED_LENGTH } from './spellingQueries.js';
+import { LOOSE_FACTORS } from './weights.js';
 
 // The seller misspells words too. A word that fewer products have is suspect when a neighbour is far commoner.
 const MIN_TRUSTED_COUNT = 3;
@@ -16,15 +19,23 @@ function listSuspectKeywords({ keywords }, entryCounts) {
 }
 
 /** Returns `{ word, wordIndex, isKnown, texts }`, where `texts` are the likelier spellings, best first. */
-function judgeKeyword({ word, wordIndex, entryCount, isPlain }, { descriptionCount, spellings }) {
+function judgeKeyword({ word, wordIndex, entryCount, isPlain }, { descriptionCount, spellings }, typedWords) {
+  // A spelling that completes a name comes first: "bane marie" is not "base marie".
+  const countPhrases = (text) => groupPhrases(typedWords.with(wordIndex, text).map(toSingular)).length;
   const usageCount = Math.max(entryCount, descriptionCount);
   const isLikelier = (spelling) =>
-    isPlain && usageCount < MIN_TRUSTED_COUNT && spelling.entryCount >= usageCount * MIN_FREQUENCY_RATIO;
+    isPlain &&
+    !isVocabularyWord(word) &&
+    usageCount < MIN_TRUSTED_COUNT &&
+    spelling.entryCount >= usageCount * MIN_FREQUENCY_RATIO;
   return {
     word,
     wordIndex,
     isKnown: usageCount > 0,
-    texts: spellings.filter(isLikelier).map(({ text }) => text),
+    texts: spellings
+      .filter(isLikelier)
+      .map(({ text }) => text)
+      .sort((left, right) => countPhrases(left) - countPhrases(right)),
   };
 }
 
@@ -35,7 +46,11 @@ function addOtherSpellings(search, corrections) {
       ({ word, isKnown, texts }) => keyword.word === (isKnown ? word : texts[0]),
     );
     return correction
-      ? { ...keyword, looseTerms: correction.texts, looseFactor: LOOSE_FACTORS.wholeWord }
+      ? {
+          ...keyword,
+          looseTerms: correction.texts.filter((text) => text !== keyword.word),
+          looseFactor: LOOSE_FACTORS.wholeWord,
+        }
       : keyword;
   });
   return { ...search, keywords };
@@ -52,10 +67,11 @@ export async function correctSpelling(database, { typedWords, search, entryCount
 
   const rows = await listSpellings(database, {
     words: suspects.map(({ word }) => word),
+    typedWords: suspects.map(({ wordIndex }) => typedWords[wordIndex]),
     unknownWords: suspects.filter(({ entryCount }) => entryCount === 0).map(({ word }) => word),
   });
   const corrections = suspects
-    .map((keyword, index) => judgeKeyword(keyword, rows[index]))
+    .map((keyword, index) => judgeKeyword(keyword, rows[index], typedWords))
     .filter(({ isKnown, texts }) => !isKnown || texts.length > 0);
   const replacements = new Map(
     corrections

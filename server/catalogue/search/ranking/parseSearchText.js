@@ -1,24 +1,23 @@
 /** Turns what a customer typed into the keywords that the ranking scores. */
+import { buildKindTerm } from '../text/markerTerms.js';
 import {
   getLeadingName,
   groupPhrases,
   hasRole,
   isPlainWord,
   listNouns,
+  listSplitNames,
   splitSubject,
 } from '../text/phrases.js';
 import { NOISE_WORDS, STOP_WORDS, UNITS_BY_WORD } from '../text/vocabulary/modifiers.js';
 import { isAlphabetic, isCode, SEPARATOR, toSingular } from '../text/words.js';
+import { IMPORTANCE, LOOSE_FACTORS } from './weights.js';
 
 const MAX_KEYWORD_COUNT = 10;
 // A shorter number is a size or a count.
 const MIN_NUMERIC_CODE_LENGTH = 5;
-
-/** Multiplies a keyword's rarity. Numbers and codes are not counted, so they have the greatest rarity. */
-const IMPORTANCE = { head: 1.3, word: 1, code: 1.5, number: 0.4, generic: 0.3 };
-
-/** What a loose match earns, as a share of an exact one. */
-export const LOOSE_FACTORS = { unfinishedWord: 0.78, wholeWord: 0.6 };
+// A shorter name may start another word: "pan" and "panini".
+const MIN_FINISHED_NAME_LENGTH = 5;
 
 /** A number matches exactly with its unit or noun ("6 burner"), and loosely alone. */
 function buildNumberKeyword({ words, number, quantity }, { isLast }) {
@@ -32,12 +31,11 @@ function buildNumberKeyword({ words, number, quantity }, { isLast }) {
 }
 
 /** Each word of a name matches the name's concept too, so "panini press" finds a contact grill. */
-function buildNameKeyword(phrase, { word, isLast, isHead }) {
+function buildNameKeyword(phrase, { word, isLast, role }) {
   const isGeneric = hasRole(groupPhrases([word])[0], 'generic');
-  const role = isHead ? 'head' : 'word';
   return {
     exactTerms: [word, phrase.concept.term],
-    prefix: isLast ? word : undefined,
+    prefix: isLast && word.length < MIN_FINISHED_NAME_LENGTH ? word : undefined,
     importance: IMPORTANCE[isGeneric ? 'generic' : role] / Math.sqrt(phrase.words.length),
     isOptional: isGeneric,
     isDescriptive: !isGeneric && !hasRole(phrase, 'modifier'),
@@ -51,12 +49,12 @@ function buildCodeKeyword({ word }) {
   return { exactTerms: [word], looseTerms, prefix: word, importance: IMPORTANCE.code, isDescriptive: true };
 }
 
-function buildPlainKeyword({ word, typedWord, isLast, isHead }) {
+function buildPlainKeyword({ word, typedWord, isLast, role }) {
   return {
     exactTerms: [word],
     prefix: isLast || word.length > 2 ? typedWord : undefined,
     looseFactor: LOOSE_FACTORS.unfinishedWord,
-    importance: isHead ? IMPORTANCE.head : IMPORTANCE.word,
+    importance: IMPORTANCE[role],
     // A last stop word may be unfinished: "the" starts "thermostat".
     isOptional: STOP_WORDS.has(word),
     isDescriptive: word.length > 2 && !STOP_WORDS.has(word) && !UNITS_BY_WORD.has(word),
@@ -64,8 +62,14 @@ function buildPlainKeyword({ word, typedWord, isLast, isHead }) {
 }
 
 function buildKeyword(phrase, position) {
-  const { word, wordIndex, isHead } = position;
-  const keyword = { word, wordIndex, isHead, looseTerms: [], looseFactor: LOOSE_FACTORS.wholeWord };
+  const { word, wordIndex, role } = position;
+  const keyword = {
+    word,
+    wordIndex,
+    isHead: role === 'head',
+    looseTerms: [],
+    looseFactor: LOOSE_FACTORS.wholeWord,
+  };
   if (phrase.number) return { ...keyword, ...buildNumberKeyword(phrase, position) };
   if (isCode(word)) return { ...keyword, ...buildCodeKeyword(position) };
   keyword.isCounted = isAlphabetic(word);
@@ -73,7 +77,7 @@ function buildKeyword(phrase, position) {
   return { ...keyword, isPlain: isPlainWord(phrase), ...buildPlainKeyword(position) };
 }
 
-function listKeywords(typedWords, phrases, head) {
+function listKeywords(typedWords, phrases, getRole) {
   let startIndex = 0;
   return phrases.flatMap((phrase) => {
     const wordIndexes = phrase.words.map(() => startIndex++);
@@ -83,7 +87,7 @@ function listKeywords(typedWords, phrases, head) {
         typedWord: typedWords[wordIndex],
         wordIndex,
         isLast: wordIndex === typedWords.length - 1,
-        isHead: phrase === head,
+        role: getRole(phrase),
       }),
     );
   });
@@ -115,8 +119,16 @@ function limitKeywords(keywords) {
   return distinctKeywords.filter((keyword) => keptKeywords.includes(keyword));
 }
 
+/** Gives "heated" and "trolley" in "heated food trolley" the concept that they name together. */
+function joinSplitName(phrases) {
+  const splitName = listSplitNames(splitSubject(phrases).subject).at(-1);
+  return phrases.map((phrase) =>
+    splitName?.parts.includes(phrase) ? { ...phrase, concept: splitName.concept } : phrase,
+  );
+}
+
 /**
- * Returns `{ keywords, headTerm?, isForEquipment, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
+ * Returns `{ keywords, headTerm?, isForEquipment, kindTerm?, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
  * kind of thing that is asked for. A keyword matches by its `exactTerms`, or loosely by its `looseTerms` and `prefix`.
  * - `isDescriptive`: it can find products alone, unlike "gas" or "600".
  * - `isOptional`: a product that lacks it still matches in full.
@@ -124,13 +136,20 @@ function limitKeywords(keywords) {
  * - `isPlain`: the trade vocabulary does not have it, so it may be misspelt, or name a kind.
  */
 export function parseSearchText(typedWords) {
-  const phrases = groupPhrases(typedWords.map(toSingular));
-  const head = listNouns(getLeadingName(splitSubject(phrases).subject)).at(-1);
-  const keywords = limitKeywords(listKeywords(typedWords, phrases, head).filter(isMeaningful));
+  const phrases = joinSplitName(groupPhrases(typedWords.map(toSingular)));
+  const { subject, mention } = splitSubject(phrases);
+  const head = listNouns(getLeadingName(subject)).at(-1);
+  const isForEquipment = Boolean(head) && !hasRole(head, 'accessory');
+  // The last words of "fryer for a chip shop" matter less than those of "basket for a chip fryer".
+  const getOtherRole = (phrase) => (isForEquipment && mention.includes(phrase) ? 'purpose' : 'word');
+  const keywords = listKeywords(typedWords, phrases, (phrase) =>
+    phrase === head ? 'head' : getOtherRole(phrase),
+  );
   return {
-    keywords: keywords.map(addJoinedTerms),
+    keywords: limitKeywords(keywords.filter(isMeaningful)).map(addJoinedTerms),
     headTerm: head && (head.concept?.term ?? head.words[0]),
-    isForEquipment: Boolean(head) && !hasRole(head, 'accessory'),
+    isForEquipment,
+    kindTerm: hasRole(head, 'equipment') ? buildKindTerm(head.concept.term) : undefined,
     wordCount: typedWords.length,
   };
 }

@@ -10,14 +10,12 @@ function findCodeSelections(product, text, codeRank) {
 }
 
 /**
- * Resolves `codeMatches`, the result of `listCodeMatches` for `text`, to one `{ productId, codeRank, selections }`
+ * Resolves the result of `findCodeMatches` for `text` to one `{ productId, codeRank, selections }`
  * for each product that `text` is a code of.
  */
-export async function resolveCodeMatches(database, text, codeMatches) {
-  if (codeMatches.length === 0) return [];
-  const ranksByProductId = new Map(
-    codeMatches.map(({ productId, codeRank }) => [productId, codeRank]).reverse(),
-  );
+export async function resolveCodeMatches(database, text, { codedIds, codeRanks }) {
+  if (!codedIds) return [];
+  const ranksByProductId = new Map(codedIds.map((id, index) => [id, codeRanks[index]]).reverse());
   const products = await listCodedProducts(database, [...ranksByProductId.keys()]);
   return products.flatMap((product) => {
     const codeRank = ranksByProductId.get(product.id);

@@ -15,16 +15,14 @@ export function buildLooseQuery({ looseTerms, prefix }) {
   return [...looseTerms.map(quoteTerm), ...(prefix ? [`${quoteTerm(prefix)}:*`] : [])].join('|') || null;
 }
 
-const buildKeywordQuery = (keyword) => joinQueries([buildExactQuery(keyword), buildLooseQuery(keyword)], '|');
+export function buildKeywordQuery({ exactTerms, looseTerms, prefix }) {
+  const terms = [...exactTerms, ...looseTerms].filter((term) => !prefix || !term.startsWith(prefix));
+  return buildLooseQuery({ looseTerms: terms, prefix });
+}
 
 export function buildAllKeywordsQuery({ keywords }) {
   const requiredKeywords = keywords.filter(({ isOptional }) => !isOptional);
   return joinQueries((requiredKeywords.length > 0 ? requiredKeywords : keywords).map(buildKeywordQuery), '&');
-}
-
-export function buildAnyKeywordQuery(search) {
-  const descriptiveKeywords = search.keywords.filter(({ isDescriptive }) => isDescriptive);
-  return joinQueries(descriptiveKeywords.map(buildKeywordQuery), '|') ?? buildAllKeywordsQuery(search);
 }
 
 /** The kinds that are asked for: the head, and any word that may be a noun that the vocabulary lacks. */

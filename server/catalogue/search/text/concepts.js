@@ -13,6 +13,9 @@ import { GENERIC_NOUNS, MODIFIERS, MODIFIERS_BY_PARENT, OTHER_SYNONYMS } from '.
 import { toSingular } from './words.js';
 
 const conceptsByName = new Map();
+const nameWords = new Set();
+
+export const isVocabularyWord = (word) => nameWords.has(word);
 
 /** Returns the concept that the singular `words` name, however they are spaced: "hotdog" is "hot dog". */
 export function findConcept(words) {
@@ -24,6 +27,7 @@ function defineConcepts(nameLists, properties) {
     const names = nameList.split(', ').map((name) => name.split(' ').map(toSingular));
     const concept = { ...properties, term: `=${names[0].join('')}`, names };
     for (const words of names) conceptsByName.set(words.join(''), concept);
+    for (const word of names.flat()) nameWords.add(word);
   }
 }
 

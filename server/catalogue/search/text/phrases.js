@@ -27,7 +27,10 @@ export const isPlainWord = ({ words: [word], concept, number }) =>
 function readNumber([word, nextWord = ''], number) {
   const unit = UNITS_BY_WORD.get(nextWord);
   if (!unit) {
-    const quantity = isAlphabetic(nextWord) && number + (COUNTED_NOUNS_BY_WORD.get(nextWord) ?? nextWord);
+    const quantity =
+      /^\d\d?(\/\d)?$/.test(number) &&
+      isAlphabetic(nextWord) &&
+      number + (COUNTED_NOUNS_BY_WORD.get(nextWord) ?? nextWord);
     return { words: [word], number, quantity };
   }
   const lengthMm = Math.round(number * MILLIMETRES_BY_UNIT[unit]);
@@ -92,4 +95,23 @@ export function getLeadingName(subject) {
   const nounIndex = subject.indexOf(listNouns(subject)[0]);
   const endIndex = subject.findIndex(({ words }, index) => index > nounIndex && words[0] === SEPARATOR);
   return endIndex === -1 ? subject : subject.slice(0, endIndex);
+}
+
+/**
+ * Lists the kinds whose names have other words inside them in `name`: "pizza conveyor oven", "heated food trolley".
+ * Each is a phrase with the two `parts` that it joins.
+ */
+export function listSplitNames(name) {
+  const lastIndex = name.findLastIndex(
+    (phrase) => hasRole(phrase, 'equipment') || hasRole(phrase, 'generic'),
+  );
+  const lastPart = name[lastIndex];
+  if (!lastPart?.concept.isBroad && !hasRole(lastPart, 'generic')) return [];
+  return name
+    .slice(0, lastIndex)
+    .map((firstPart) => {
+      const words = [...firstPart.words, ...lastPart.words];
+      return { words, concept: findConcept(words), parts: [firstPart, lastPart] };
+    })
+    .filter((phrase) => hasRole(phrase, 'equipment'));
 }

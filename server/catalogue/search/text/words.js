@@ -40,6 +40,7 @@ export const isAlphabetic = (word) => /^\p{L}+$/u.test(word);
 export const isCode = (word) => /\d/.test(word) && /\p{L}/u.test(word);
 
 function foldText(text) {
+  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase();
   return text
     .replace(/[™®©]/g, ' ')
     .replace(/[”″]/g, '"')
@@ -85,7 +86,7 @@ function listTokens(text) {
 
 /** Lists the words, numbers, codes and separators of `text`, in lower case and without accents. */
 export function splitWords(text) {
-  return listTokens(text).flatMap(splitToken);
+  return [].concat(...listTokens(text).map(splitToken));
 }
 
 /** Lists the other readings of the punctuated tokens in `text`: "ASH-R6G" gives "ash" and "r6g", and "Vee-Ray" "veeray". */

@@ -16,7 +16,6 @@ CREATE TABLE category_sets (
   product_count integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON category_sets USING gin (path_ids) WITH (fastupdate = off);
-CREATE INDEX ON category_sets ((category_ids[1]));
 
 -- What filters and sorts read. The rows are narrow and inserted by category, so a long list occupies few pages.
 CREATE TABLE product_listings (
@@ -89,13 +88,11 @@ CREATE TABLE search_entries (
   product_id uuid PRIMARY KEY,
   -- Of everything that the entry is derived from.
   text_hash uuid NOT NULL,
-  default_rank integer NOT NULL,
   category_set_id integer NOT NULL,
   title_word_count smallint NOT NULL,
   is_accessory boolean NOT NULL,
   is_discontinued boolean NOT NULL,
-  type text COLLATE "C" NOT NULL,
-  sku text COLLATE "C" NOT NULL,
+  is_spare boolean NOT NULL,
   category_id text NOT NULL,
   -- What the product is; what describes it; and both of those with what is only related to it.
   kind_terms tsvector NOT NULL,
@@ -104,19 +101,20 @@ CREATE TABLE search_entries (
   -- The SKUs and part numbers without punctuation, each between spaces.
   partial_codes text COLLATE "C" NOT NULL
 );
-CREATE INDEX search_entries_terms ON search_entries USING gin (terms);
+CREATE INDEX search_entries_terms ON search_entries USING gin (terms) WITH (gin_pending_list_limit = 32768);
 CREATE INDEX search_entries_codes ON search_entries USING gin (partial_codes gin_trgm_ops);
 
 -- The terms of the title and the description.
 CREATE TABLE search_descriptions (product_id uuid PRIMARY KEY, terms tsvector NOT NULL);
-CREATE INDEX search_descriptions_terms ON search_descriptions USING gin (terms);
+CREATE INDEX search_descriptions_terms ON search_descriptions USING gin (terms) WITH (gin_pending_list_limit = 32768);
 
 -- The keys of server/catalogue/search/text/codes.js.
 CREATE TABLE search_codes (product_id uuid NOT NULL, code_key text COLLATE "C" NOT NULL);
 CREATE INDEX ON search_codes (product_id);
 CREATE INDEX ON search_codes (code_key);
 
--- How many entries have each word or concept in terms, title_terms and kind_terms. The word '*' counts all entries.
+-- How many entries have each word or concept in terms, title_terms and kind_terms.
+-- The word '*' counts all entries, and '#' before a category's id those with that main category.
 CREATE TABLE search_words (
   word text COLLATE "C" PRIMARY KEY,
   entry_count integer NOT NULL,

@@ -39,6 +39,7 @@ beforeAll(() =>
       'Three Door Refrigerated Counter',
       { title: 'Shelf for undercounter fridge 600mm', type: 'spare' },
     ],
+    Transport: ['Clearing trolley', 'Banquet cart'],
     Containers: ['Baking tray', 'Gastronorm lid', '1/1 GN pan'],
     Speciality: ['Rice Cooker', 'Six Burner Range', { title: 'Birch Smoker', description: 'Burns hickory.' }],
   }),
@@ -57,6 +58,7 @@ test.each([
   ['undercounter fridge 600mm', 'Under Counter Fridge, white'],
   ['hotdog machine', 'Hot Dog Roller'],
   ['panini press', 'Contact Grill Ribbed Plates'],
+  ['heated food trolley', 'Banquet cart'],
   ['cooker', 'Six Burner Range'],
   ['birch hickory', 'Birch Smoker'],
 ])('%j finds %j first', async (q, expectedTitle) => {

@@ -30,6 +30,8 @@ const PRODUCTS = [
   { sku: 'C-2', title: 'Upright fridge' },
   { sku: 'E-1', title: 'Two-group espresso maker', categoryId: 'coffee' },
   { sku: 'W-1', title: 'Food waste sack' },
+  { sku: 'W-3', title: 'Parasol base' },
+  { sku: 'W-4', title: 'Sign base' },
   { sku: 'W-2', title: 'Cheesecake ring' },
   { sku: 'S-1', title: 'Door gasket', type: 'spare', compatibleWith: ['C-2'] },
 ].map((product) => ({ categoryId: 'other', ...product }));
@@ -67,6 +69,7 @@ test.each([
 
 test.each([
   ['marvellous twin fryr', 'twin fryer', ['F-1', 'F-2']],
+  ['bane marie', 'bain marie', ['B-1']],
   ['foodwaste', 'food waste', ['W-1']],
   ['xylophone 600', undefined, []],
   ['fryer-9000', undefined, []],

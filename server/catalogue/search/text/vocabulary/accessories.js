@@ -9,9 +9,9 @@ export const ACCESSORY_CATEGORY_NOUNS = [
 
 const SINGLE_NAMES = `adaptor bag base belt blade board bowl bracket brick brush bucket cable carrier cartridge chute clip
   compressor connector controller disc divider door drawer fan filter flue frame fuse gauge glove grate grid guard handle
-  hinge holder hook hose insert jet jug kit knob leg liner lock mat motor mould nozzle pad paddle panel paper part
-  pedestal peel pipe plate plinth pole pot powder probe pump rack rail regulator relay runner scoop scraper screen sensor
-  shelf shovel skewer skimmer spatula spit spray spring stand stone strainer strip support switch tablet tank tape
+  hinge holder hook hose insert jet jug kit knob leg liner lock mat motor mould nozzle pad panel paper part
+  pedestal pipe plate plinth pole pot powder probe pump rack rail regulator relay runner scoop scraper screen sensor
+  shelf skewer skimmer spatula spit spray spring stand stone strainer strip support switch tablet tank tape
   thermocouple thermometer timer tong tool tray trivet tube valve whisk basket oil pan`;
 
 export const ACCESSORIES = [
@@ -25,6 +25,7 @@ export const ACCESSORIES = [
   'igniter, ignitor',
   'lamp, bulb',
   'lid, cover',
+  'peel, paddle, shovel',
   'rinse aid',
   'splashback, splash guard',
   'tap, faucet',

@@ -42,6 +42,10 @@ export const OTHER_SYNONYMS = [
   'gn, gastronorm, gastro',
   'hot dog',
   'candy floss, cotton candy',
+  'heated, hot, warming',
+  'bakery, baking, bake',
+  'chip, french fry',
+  'potato, spud',
   'popcorn',
   'doughnut, donut',
   'doner, donner, shawarma',
@@ -66,6 +70,14 @@ export const NOISE_WORDS = new Set(
 export const CONNECTORS = new Set(['for', 'fit', 'suit', 'with', 'without', 'on', 'inc', 'including']);
 
 export const STOP_WORDS = new Set(['an', 'and', 'in', 'my', 'of', 'or', 'the', 'to', 'x', ...CONNECTORS]);
+
+/** Nearly every description has these, and nobody searches for them. */
+export const DESCRIPTION_STOP_WORDS = new Set(
+  `a all also any are as at be been but by can each every from has have if into is it more must no not only our out so
+  such than that their them there these they this up use used very was we when where which while will you your`.split(
+    /\s+/,
+  ),
+);
 
 const NUMBER_WORDS = {
   1: 'one single',
