@@ -1,6 +1,14 @@
 import { createApiClient } from '../support/apiClient.js';
 import { createCustomer } from '../support/factories.js';
-import { fillFields, getScreen, openAsCustomer, openTab, pressButton, submitSignIn } from './support/app.js';
+import {
+  fillFields,
+  getScreen,
+  openAsCustomer,
+  openTab,
+  pressButton,
+  reloadAtUrl,
+  submitSignIn,
+} from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { openBackOffice } from './support/staff.js';
 
@@ -13,11 +21,11 @@ test('the customer stays signed in across a restart, until they sign out', async
   await submitSignIn(page, customer);
   await expect(getScreen(page).getByText(customer.email)).toBeVisible();
 
-  await page.reload();
+  await reloadAtUrl(page, '/account');
   const deviceToken = await page.evaluate(() => localStorage.getItem('hobandhatch.token'));
   await pressButton(page, 'Sign out');
   await expect(page.getByRole('button', { name: 'Create an account' })).toBeVisible();
-  await createApiClient(shop.url, deviceToken).get('/me').expect(401);
+  await expect.poll(async () => (await createApiClient(shop.url, deviceToken).get('/me')).status).toBe(401);
 });
 
 test('the return key moves through the sign-up form and sends it', async ({ page }) => {

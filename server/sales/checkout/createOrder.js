@@ -12,6 +12,7 @@ export async function createOrder(context, { user, session, body: checkout, idem
   const { isOnline, isOnAccount } = PAYMENT_METHODS[checkout.paymentMethod];
   const id = await createResourceOnce(context.pool, idempotencyKey, async (transaction, orderId) => {
     if (isOnAccount && !user.isPublicSector) throw new ApiError('purchase_order_not_allowed');
+    // Throws for a method without a provider, whose order would only hold stock.
     if (isOnline) getPaymentProvider(context, checkout.paymentMethod);
     const order = await placeOrder(context, transaction, { orderId, user, session, checkout });
     if (isOnAccount) await enqueueEmail(context, transaction, buildPurchaseOrderEmail(order, user));
