@@ -2,7 +2,6 @@ import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { refreshSearchIndex } from '../search/searchIndex.js';
-import { buildSource } from './derivation/buildSource.js';
 import { createDraft } from './derivation/createDraft.js';
 import { listProductWrites } from './derivation/deriveFields.js';
 import {
@@ -18,7 +17,7 @@ async function deriveProducts(transaction, skus, today) {
   const draft = createDraft(transaction);
   await draft.loadProducts(skus);
   const products = [...new Set(skus.map(draft.getListedProduct))];
-  const writes = products.flatMap((product) => listProductWrites(buildSource(draft, product), today));
+  const writes = products.flatMap((product) => listProductWrites(draft, product, today));
   await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
 }
 

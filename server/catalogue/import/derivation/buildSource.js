@@ -1,15 +1,31 @@
 import { getInheritedValues } from '../../products/getInheritedValues.js';
-import { listLinkedSkus } from './createDraft.js';
+
+/** Assembling copies each object several times, so it gets only the fields that the options engine reads. */
+function pickItemFields(product) {
+  return {
+    id: product.id,
+    sku: product.sku,
+    choiceIds: product.choiceIds,
+    priceExVatPence: product.priceExVatPence,
+    sale: product.sale,
+    vatRate: product.vatRate,
+    images: product.images,
+    dimensionsMm: product.dimensionsMm,
+    gasType: product.gasType,
+    electricalSupply: product.electricalSupply,
+    backorderDays: product.backorderDays,
+    isDiscontinued: product.isDiscontinued,
+    isMadeToOrder: product.isMadeToOrder,
+  };
+}
 
 /** A linked variant has its family's options, less those that it determines. */
 function buildLinkedProduct(draft, product) {
-  if (!product.familySku) return { ...product, options: draft.listOptions(product) };
+  if (!product.familySku) return { ...pickItemFields(product), options: draft.listOptions(product) };
   const family = draft.getProduct(product.familySku);
   const isUndetermined = ({ choices }) => !choices.some(({ id }) => product.choiceIds.includes(id));
   return {
-    ...product,
-    ...getInheritedValues(product, family),
-    vatRate: family.vatRate,
+    ...pickItemFields({ ...product, ...getInheritedValues(product, family), vatRate: family.vatRate }),
     options: draft.listOptions(family).filter(isUndetermined),
   };
 }
@@ -17,11 +33,12 @@ function buildLinkedProduct(draft, product) {
 /** Returns the input of `assembleProduct` for a product of `draft` that is not a variant. */
 export function buildSource(draft, product) {
   return {
-    ...product,
-    variants: draft.listVariants(product),
+    ...pickItemFields(product),
+    options: product.options,
     optionSets: draft.listOptionSets(product),
-    linkedProducts: listLinkedSkus(draft.listOptions(product))
-      .flatMap((sku) => draft.getProduct(sku) ?? [])
+    variants: draft.listVariants(product).map(pickItemFields),
+    linkedProducts: draft
+      .listLinkedProducts(product)
       .map((linkedProduct) => buildLinkedProduct(draft, linkedProduct)),
   };
 }

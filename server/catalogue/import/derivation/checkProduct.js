@@ -2,6 +2,7 @@ import { validateProductOptions } from '@hobandhatch/domain/catalogue/validatePr
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isDeepStrictEqual } from 'node:util';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
+import { buildSource } from './buildSource.js';
 
 /** A variant always has its family's value for these. */
 const FAMILY_FIELDS = ['type', 'brand', 'vatRate', 'options', 'optionSetIds'];
@@ -27,25 +28,25 @@ function* checkVariant(variant, family, today) {
 }
 
 /** Refuses a price or sale that no variant would take. A price beside the list of `variants` is their default. */
-function* checkFamilyPrices({ sku, patch, variants }, entry) {
+function* checkFamilyPrices({ sku, patch }, variants, entry) {
   if (variants.length === 0 || variants.some(({ priceExVatPence }) => priceExVatPence === undefined)) return;
   const field = (entry?.variantSkus ? ['sale'] : ['sale', 'priceExVatPence']).find((name) => patch[name]);
   const variantSkus = formatExamples(variants.map((variant) => variant.sku));
   if (field) yield { sku, field, message: `each variant has its own price. Set this on ${variantSkus}` };
 }
 
-function* checkOptions(source) {
-  const { sku, optionSetIds, optionSets } = source;
-  const unknownIds = optionSetIds.filter((id) => !optionSets.some((set) => set.id === id));
+function* checkOptions({ sku, optionSetIds }, source) {
+  const unknownIds = optionSetIds.filter((id) => !source.optionSets.some((set) => set.id === id));
   for (const id of unknownIds)
     yield { sku, field: 'optionSetIds', message: `unknown option set ${quoteValue(id)}` };
   if (unknownIds.length === 0) yield* validateProductOptions(source).map((message) => ({ sku, message }));
 }
 
-/** Yields `{ sku, field?, message }` for each reason to refuse `source`. `entry` is its entry in the file, if any. */
-export function* checkProduct(source, { entry, today }) {
-  const familyFaults = [...checkFamilyPrices(source, entry)];
-  yield* familyFaults.length > 0 ? familyFaults : checkSale(source, source.priceExVatPence, today);
-  for (const variant of source.variants) yield* checkVariant(variant, source, today);
-  yield* checkOptions(source);
+/** Yields `{ sku, field?, message }` for each reason to refuse `product`. `entry` is its entry in the file, if any. */
+export function* checkProduct(draft, product, { entry, today }) {
+  const variants = draft.listVariants(product);
+  const familyFaults = [...checkFamilyPrices(product, variants, entry)];
+  yield* familyFaults.length > 0 ? familyFaults : checkSale(product, product.priceExVatPence, today);
+  for (const variant of variants) yield* checkVariant(variant, product, today);
+  yield* checkOptions(product, buildSource(draft, product));
 }

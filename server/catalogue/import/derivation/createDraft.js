@@ -6,7 +6,7 @@ import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 /** What the checks and the derived fields read. */
 const DRAFT_FIELDS = [
   ...DERIVED_FIELDS,
-  ...`familySku variantSkus choiceIds type brand vatRate priceExVatPence sale options optionSetIds configurable
+  ...`familySku variantSkus choiceIds type brand vatRate priceExVatPence sale options optionSetIds
     barcodes images dimensionsMm gasType electricalSupply backorderDays isDiscontinued isMadeToOrder
     reviewRatings`.split(/\s+/),
 ];
@@ -32,7 +32,7 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
   const listOptions = (product) => [product, ...listOptionSets(product)].flatMap(({ options }) => options);
 
   function addProduct(stored, patch = {}) {
-    const product = { ...(stored ?? PRODUCT_DEFAULTS), ...patch, patch, stored };
+    const product = Object.assign({ patch, stored }, stored ?? PRODUCT_DEFAULTS, patch);
     productsBySku.set(product.sku, product);
     if (product.familySku) {
       variantsByFamilySku.set(product.familySku, [
@@ -81,6 +81,8 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
     loadProducts,
     listOptionSets,
     listOptions,
+    listLinkedProducts: (product) =>
+      listLinkedSkus(listOptions(product)).flatMap((sku) => productsBySku.get(sku) ?? []),
     getProduct: (sku) => productsBySku.get(sku),
     /** Returns the family of a variant, and any other product itself. */
     getListedProduct: (sku) => productsBySku.get(productsBySku.get(sku)?.familySku ?? sku),

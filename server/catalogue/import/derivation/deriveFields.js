@@ -7,6 +7,7 @@ import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
 import { isDeepStrictEqual } from 'node:util';
 import { listProductImages } from '../../products/listProductImages.js';
 import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
+import { buildSource } from './buildSource.js';
 
 function listRatings({ patch, reviewRatings = [] }) {
   return patch.reviews?.map(({ rating }) => rating) ?? reviewRatings;
@@ -27,12 +28,11 @@ function deriveCommonFields(product, variants = []) {
 function deriveListedFields(source, assembledProduct) {
   const periods = listPricePeriods(source);
   return {
-    ...deriveCommonFields(source, source.variants),
     familyId: null,
     inheritsPrice: false,
     variantLabel: null,
     linkedSkus: source.linkedProducts.map(({ sku }) => sku),
-    pricePeriods: periods.map(({ startsOn, endsOn, ...prices }) => prices),
+    pricePeriods: periods.map(({ startsOn, endsOn, product, ...prices }) => prices),
     priceChangeDates: periods.slice(1).map(({ startsOn }) => startsOn),
     overview: {
       imageUrl: listProductImages(assembledProduct)[0] ?? null,
@@ -45,10 +45,11 @@ function deriveListedFields(source, assembledProduct) {
   };
 }
 
-function deriveVariantFields(variant, family) {
-  const ownChoices = listChoices(family).filter(({ choice }) => variant.choiceIds.includes(choice.id));
+function deriveVariantFields(variant, family, assembledFamily) {
+  const ownChoices = listChoices(assembledFamily).filter(({ choice }) =>
+    variant.choiceIds.includes(choice.id),
+  );
   return {
-    ...deriveCommonFields(variant),
     familyId: family.id,
     inheritsPrice: variant.priceExVatPence === undefined,
     variantLabel: ownChoices.map(({ choice }) => choice.label).join(', '),
@@ -62,8 +63,10 @@ function deriveVariantFields(variant, family) {
   };
 }
 
-function buildWrite({ id, sku, patch, stored }, derivedFields) {
-  if (!stored) return { isNew: true, row: { ...patch, ...derivedFields } };
+function buildWrite(product, ownFields, variants) {
+  const { id, sku, patch, stored } = product;
+  const derivedFields = Object.assign(deriveCommonFields(product, variants), ownFields);
+  if (!stored) return { isNew: true, row: Object.assign({}, patch, derivedFields) };
   const changedEntries = Object.entries(derivedFields).filter(
     ([field, value]) => !isDeepStrictEqual(value, stored[field]),
   );
@@ -72,13 +75,17 @@ function buildWrite({ id, sku, patch, stored }, derivedFields) {
 }
 
 /**
- * Returns `{ isNew, row }` for `source` and each of its variants that has to be written. A row has the changed
+ * Returns `{ isNew, row }` for `product` and each of its variants that has to be written. A row has the changed
  * fields and the derived ones. These hold on every date, whatever `today` is.
  */
-export function listProductWrites(source, today) {
+export function listProductWrites(draft, product, today) {
+  const source = buildSource(draft, product);
   const assembledProduct = assembleProduct(source, today);
+  const variants = draft.listVariants(product);
   return [
-    buildWrite(source, deriveListedFields(source, assembledProduct)),
-    ...source.variants.map((variant) => buildWrite(variant, deriveVariantFields(variant, assembledProduct))),
+    buildWrite(product, deriveListedFields(source, assembledProduct), variants),
+    ...variants.map((variant) =>
+      buildWrite(variant, deriveVariantFields(variant, product, assembledProduct)),
+    ),
   ].flat();
 }

@@ -1,12 +1,10 @@
-import { listLinkedSkus } from './createDraft.js';
-
 /**
  * Returns the products of one cycle of links that `products` reach, or undefined when there is none.
  * The depth-first search keeps its own stack, because a chain of links can be as long as the catalogue.
  */
 export function findLinkCycle(draft, products) {
   const listTargets = (product) =>
-    listLinkedSkus(draft.listOptions(product)).flatMap((sku) => draft.getListedProduct(sku) ?? []);
+    draft.listLinkedProducts(product).map(({ sku }) => draft.getListedProduct(sku));
   const visitedProducts = new Set();
   const finishedProducts = new Set();
   const stack = [{ targets: [...products] }];

@@ -1,6 +1,5 @@
 import { processInBatches } from '../../../platform/database/batches.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
-import { buildSource } from './buildSource.js';
 import { checkProduct } from './checkProduct.js';
 import { createDraft, listLinkedSkus } from './createDraft.js';
 import { listProductWrites } from './deriveFields.js';
@@ -58,13 +57,12 @@ export async function planRows(database, changes, { problems, onProgress, today 
       totalCount: causesByProduct.size,
     });
     for (const [product, cause] of batch) {
-      const source = buildSource(draft, product);
-      const faults = [...checkProduct(source, { entry: entriesBySku.get(source.sku), today })];
+      const faults = [...checkProduct(draft, product, { entry: entriesBySku.get(product.sku), today })];
       for (const fault of faults) reportFault(fault, { entry: entriesBySku.get(fault.sku), cause }, problems);
       if (faults.length > 0) continue;
-      for (const { isNew, row } of listProductWrites(source, today))
+      for (const { isNew, row } of listProductWrites(draft, product, today))
         (isNew ? plan.newRows : plan.patches).push(row);
-      plan.affectedSkus.push(source.sku, ...source.variants.map(({ sku }) => sku));
+      plan.affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));
     }
   });
   problems.throwProblems();
