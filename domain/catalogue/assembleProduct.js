@@ -11,14 +11,15 @@ function isSaleActive({ sale, priceExVatPence }, date) {
  * the sale price, beside `regularPriceExVatPence` and `saleEndsOn`.
  */
 export function applySale(item, date) {
-  const { sale, ...pricedItem } = item;
+  // In V8 a plain copy that is then assigned to is many times faster than a rest pattern or an extended spread.
+  const pricedItem = { ...item };
+  pricedItem.sale = undefined;
   if (!isSaleActive(item, date)) return pricedItem;
-  return {
-    ...pricedItem,
-    priceExVatPence: sale.priceExVatPence,
+  return Object.assign(pricedItem, {
+    priceExVatPence: item.sale.priceExVatPence,
     regularPriceExVatPence: item.priceExVatPence,
-    saleEndsOn: sale.endsOn ?? null,
-  };
+    saleEndsOn: item.sale.endsOn ?? null,
+  });
 }
 
 function assembleVariant(family, variant, date) {
@@ -26,15 +27,14 @@ function assembleVariant(family, variant, date) {
     priceExVatPence: family.priceExVatPence ?? null,
     sale: variant.sale ?? family.sale,
   };
-  const assembled = applySale({ ...variant, ...inheritedPrice }, date);
-  const givenEntries = Object.entries(assembled).filter(
-    ([field, value]) => (value != null && value.length !== 0) || !INHERITED_FIELDS.includes(field),
-  );
-  return {
-    ...Object.fromEntries(givenEntries),
-    stock: variant.stock ?? 0,
-    depotStock: variant.depotStock ?? {},
-  };
+  const priced = applySale(inheritedPrice ? { ...variant, ...inheritedPrice } : variant, date);
+  const assembled = { stock: 0, depotStock: {} };
+  for (const field in priced) {
+    const value = priced[field];
+    const isInherited = (value === null || value?.length === 0) && INHERITED_FIELDS.includes(field);
+    if (value !== undefined && !isInherited) assembled[field] = value;
+  }
+  return assembled;
 }
 
 /** Returns the fields that a family derives from its assembled `variants`. */
@@ -70,26 +70,29 @@ function assembleChoice(choice, { variantChoiceIds, linkedProductsBySku }) {
   return linkedChoice ?? choice;
 }
 
-/**
- * Builds the product that the options engine takes, priced on the UK `date` (YYYY-MM-DD).
- * `optionSets` are in the product's order, and `linkedProducts` are those that any of the choices name.
- */
-export function assembleProduct({ variants: ownVariants, optionSets, linkedProducts, ...family }, date) {
-  const variants = (ownVariants ?? []).map((variant) => assembleVariant(family, variant, date));
+function assembleOptions({ options: ownOptions, optionSets, linkedProducts }, variants, date) {
+  const options = (ownOptions ?? []).concat(...(optionSets ?? []).map((set) => set.options));
+  if (options.length === 0) return options;
   const references = {
     variantChoiceIds: new Set(variants.flatMap((variant) => variant.choiceIds)),
     linkedProductsBySku: new Map(linkedProducts?.map((linked) => [linked.sku, applySale(linked, date)])),
   };
-  const options = [family, ...(optionSets ?? [])]
-    .flatMap((owner) => owner.options ?? [])
-    .map((option) => ({
-      ...option,
-      choices: (option.choices ?? []).map((choice) => assembleChoice(choice, references)),
-    }));
-  return {
-    ...applySale(family, date),
-    ...(variants.length > 0 && summariseVariants(family, variants)),
-    options,
+  return options.map((option) => ({
+    ...option,
+    choices: (option.choices ?? []).map((choice) => assembleChoice(choice, references)),
+  }));
+}
+
+/**
+ * Builds the product that the options engine takes, priced on the UK `date` (YYYY-MM-DD).
+ * `optionSets` are in the product's order, and `linkedProducts` are those that any of the choices name.
+ */
+export function assembleProduct(source, date) {
+  const variants = (source.variants ?? []).map((variant) => assembleVariant(source, variant, date));
+  return Object.assign(applySale(source, date), variants.length > 0 && summariseVariants(source, variants), {
+    options: assembleOptions(source, variants, date),
     variants,
-  };
+    optionSets: undefined,
+    linkedProducts: undefined,
+  });
 }

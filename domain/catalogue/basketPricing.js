@@ -183,5 +183,3 @@ export function listCollectionChanges(requestedLines, products, { depotIds, stoc
     return { depotId, changes: listChanges(results) };
   });
 }
-
-export { sumQuantitiesByProduct };

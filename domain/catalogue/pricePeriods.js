@@ -1,5 +1,6 @@
 import { addDays } from '../shop/calendar.js';
 import { assembleProduct } from './assembleProduct.js';
+import { findFirstSaleEnd } from './expireSales.js';
 import { preferCurrentVariants } from './options/model/variantMatching.js';
 import { calculateLowestPrice } from './options/priceRange.js';
 
@@ -33,10 +34,13 @@ export function assemblePeriods(source) {
 
 /** Returns what a list shows, sorts and filters by in each period, so that no sale date needs an import. */
 export function listPricePeriods(source) {
-  return assemblePeriods(source).map(({ product, ...dates }) => ({
-    ...dates,
+  return assemblePeriods(source).map(({ product, startsOn, endsOn }) => ({
+    startsOn,
+    endsOn,
+    product,
     priceExVatPence: product.priceExVatPence ?? null,
     regularPriceExVatPence: product.regularPriceExVatPence ?? null,
+    saleEndsOn: findFirstSaleEnd(product),
     isOnSale: [product, ...preferCurrentVariants(product.variants)].some(
       (item) => item.regularPriceExVatPence !== undefined,
     ),

@@ -42,7 +42,10 @@ export function getRequestedLineKey(pricedLine) {
 }
 
 /** Returns `line` with the price and details of `pricedLine`. A sale or back-order that has ended is dropped. */
-export function mergePricedLine({ regularUnitExVatPence, backorderDays, ...line }, pricedLine) {
+export function mergePricedLine(
+  { regularUnitExVatPence, backorderDays, requestedLineKey, ...line },
+  pricedLine,
+) {
   return { ...line, ...setLineQuantity(pricedLine, line.qty) };
 }
 

@@ -16,21 +16,26 @@ export function getUkClock(now) {
   return lastClock;
 }
 
+const formatDay = (day) => new Date(day).toISOString().slice(0, 10);
+
 export function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatDay(Date.parse(date) + dayCount * DAY_MS);
 }
 
-export function isWorkingDay({ nonWorkingDates }, date) {
-  const day = Date.parse(date);
-  return !isWeekend(day) && !isBankHoliday(day) && !nonWorkingDates.includes(date);
+function isOpen({ nonWorkingDates }, day) {
+  return !isWeekend(day) && !isBankHoliday(day) && !nonWorkingDates.includes(formatDay(day));
+}
+
+export function isWorkingDay(deliverySettings, date) {
+  return isOpen(deliverySettings, Date.parse(date));
 }
 
 export function addWorkingDays(deliverySettings, startDate, dayCount) {
-  let date = startDate;
+  let day = Date.parse(startDate);
   let remainingCount = dayCount;
   while (remainingCount > 0) {
-    date = addDays(date, 1);
-    if (isWorkingDay(deliverySettings, date)) remainingCount -= 1;
+    day += DAY_MS;
+    if (isOpen(deliverySettings, day)) remainingCount -= 1;
   }
-  return date;
+  return formatDay(day);
 }

@@ -94,9 +94,6 @@ export function calculateSizes(product) {
   };
 }
 
-export const calculateSizeRanges = (product) => calculateSizes(product).sizeRanges;
-export const listSmallestSizes = (product) => calculateSizes(product).smallestSizes;
-
 /** Returns `sizeRanges` as the input of `formatDimensions`: 600, or "600–2400". */
 export function formatSizeRanges(ranges) {
   return mapAxes((axis) => {

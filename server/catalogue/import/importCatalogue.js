@@ -8,7 +8,7 @@ import { MAX_FILE_BYTES } from './validation/limits.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { summarizePlan } from './planning/summarizePlan.js';
-import { disableJit, lockImports } from './storage/queries.js';
+import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
 /**
@@ -31,7 +31,7 @@ export async function importSource({ pool, clock }, { input, problems, notes }, 
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
     await disableJit(transaction);
-    const plan = await planImport(transaction, catalogue, run);
+    const plan = await runWithLongIdleTimeout(transaction, () => planImport(transaction, catalogue, run));
     const summary = summarize(plan);
     if (!shouldApply(summary)) return summary;
     await storeMediaFiles(transaction, mediaFiles, run);

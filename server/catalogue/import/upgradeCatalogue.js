@@ -1,4 +1,3 @@
-import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { refreshSearchIndex } from '../search/searchIndex.js';
@@ -13,22 +12,22 @@ import {
 } from './storage/queries.js';
 import { listUnderivedSkus } from './storage/readQueries.js';
 
-async function deriveProducts(transaction, skus, today) {
+async function deriveProducts(transaction, skus) {
   const draft = createDraft(transaction);
   await draft.loadProducts(skus);
   const products = [...new Set(skus.map(draft.getListedProduct))];
-  const writes = products.flatMap((product) => listProductWrites(draft, product, today));
+  const writes = products.flatMap((product) => listProductWrites(draft, product));
   await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
 }
 
 /** Derives and indexes the products whose `sku_key` a migration has left NULL. SQL cannot run the options solver. */
-export function upgradeCatalogue({ pool, clock }) {
+export function upgradeCatalogue({ pool }) {
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
     const skus = await listUnderivedSkus(transaction);
     if (skus.length === 0) return;
     await disableJit(transaction);
-    await processInBatches(skus, (batch) => deriveProducts(transaction, batch, getUkClock(clock.now()).date));
+    await processInBatches(skus, (batch) => deriveProducts(transaction, batch));
     await analyzeCatalogueTables(transaction);
     await refreshSearchIndex(transaction);
   });

@@ -20,7 +20,7 @@ export function createPricingQuery(...extraColumns) {
   return async (database, { lines, now }, extraValues = []) => {
     const data = await queryRow(database, text, [lines.map((line) => line.productId), ...extraValues]);
     const today = getUkClock(now).date;
-    return { ...data, products: data.products.map((row) => assembleRow(row, today)) };
+    return Object.assign(data, { products: data.products.map((row) => assembleRow(row, today)) });
   };
 }
 

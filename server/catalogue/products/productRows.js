@@ -50,21 +50,24 @@ export function buildProductColumns(...extraColumns) {
     ) END AS "linkedProducts"`;
 }
 
-function parseItem({ inheritsPrice, ...item }) {
-  const { [WAREHOUSE_ID]: stock, ...depotStock } = item.stock;
-  return Object.assign(item, { stock, depotStock }, inheritsPrice && { priceExVatPence: undefined });
+/** Converts the stock and price of a row in place. Copying the rows would take longer than pricing them. */
+function parseItem(row) {
+  const { [WAREHOUSE_ID]: stock, ...depotStock } = row.stock;
+  if (row.inheritsPrice) row.priceExVatPence = undefined;
+  return Object.assign(row, { stock, depotStock, inheritsPrice: undefined });
 }
 
 /** The `family` of a linked product that is not a variant is that product. */
-function parseLinkedProduct({ family, variantLabel, ...row }) {
-  const item = parseItem(row);
-  return { ...item, ...getInheritedValues({ ...item, variantLabel }, family) };
+function parseLinkedProduct(row) {
+  Object.assign(row, getInheritedValues(parseItem(row), row.family), {
+    family: undefined,
+    variantLabel: undefined,
+  });
 }
 
-/** Returns the assembled product for a row of `buildProductColumns`, priced on the UK date `today`. */
+/** Consumes a row of `buildProductColumns`, and returns its assembled product, priced on the UK date `today`. */
 export function assembleRow(row, today) {
-  const source = parseItem(row);
-  source.variants = row.variants?.map(parseItem);
-  source.linkedProducts = row.linkedProducts?.map(parseLinkedProduct);
-  return assembleProduct(source, today);
+  row.variants?.forEach(parseItem);
+  row.linkedProducts?.forEach(parseLinkedProduct);
+  return assembleProduct(parseItem(row), today);
 }

@@ -37,7 +37,7 @@ export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
 export function buildSummaryColumns(todaySql) {
   return `products.id, sku, title, ${LISTED_COLUMNS}, vat_rate AS "vatRate", configurable, power_type AS "powerType",
     warranty_months AS "warrantyMonths", jsonb_path_query_array(specifications, '$[0 to 1]') AS specifications,
-    ${buildPriceColumns(todaySql, ['priceExVatPence', 'regularPriceExVatPence', ...LOWEST_PRICE_FIELDS])},
+    ${buildPriceColumns(todaySql, ['priceExVatPence', 'regularPriceExVatPence', 'saleEndsOn', ...LOWEST_PRICE_FIELDS])},
     ${buildJsonColumns('overview', OVERVIEW_FIELDS)},
     CASE WHEN has_variants THEN (
       SELECT coalesce(sum(available_quantity), 0) FROM stock_levels

@@ -38,7 +38,7 @@ async function readBasketData(context, database, userId, basket) {
   });
   if (addressId) requireFound(data.deliveryAddress, { addressId });
   if (depotId) requireFound(data.depot, { depotId });
-  return { ...data, requestedLines: lines, quote, now };
+  return { requestedLines: lines, quote, now, ...data };
 }
 
 function priceRequestedLines({ fulfilment }, { requestedLines, products, depot, stockLevels }) {

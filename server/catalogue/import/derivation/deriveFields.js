@@ -1,7 +1,6 @@
-import { assembleProduct } from '@hobandhatch/domain/catalogue/assembleProduct.js';
 import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
 import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { calculateSizeRanges, listSmallestSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
+import { calculateSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
 import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
 import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
 import { isDeepStrictEqual } from 'node:util';
@@ -25,8 +24,9 @@ function deriveCommonFields(product, variants = []) {
   };
 }
 
-function deriveListedFields(source, assembledProduct) {
-  const periods = listPricePeriods(source);
+/** Only prices differ between `periods`, so the first gives the overview. */
+function deriveListedFields(source, periods) {
+  const assembledProduct = periods[0].product;
   return {
     familyId: null,
     inheritsPrice: false,
@@ -38,8 +38,7 @@ function deriveListedFields(source, assembledProduct) {
       imageUrl: listProductImages(assembledProduct)[0] ?? null,
       isDiscontinued: assembledProduct.isDiscontinued,
       ...getSupplyTerms(assembledProduct),
-      sizeRanges: calculateSizeRanges(assembledProduct),
-      smallestSizes: listSmallestSizes(assembledProduct),
+      ...calculateSizes(assembledProduct),
       ...listSupplies(assembledProduct),
     },
   };
@@ -76,16 +75,16 @@ function buildWrite(product, ownFields, variants) {
 
 /**
  * Returns `{ isNew, row }` for `product` and each of its variants that has to be written. A row has the changed
- * fields and the derived ones. These hold on every date, whatever `today` is.
+ * fields and the derived ones.
  */
-export function listProductWrites(draft, product, today) {
+export function listProductWrites(draft, product) {
   const source = buildSource(draft, product);
-  const assembledProduct = assembleProduct(source, today);
+  const periods = listPricePeriods(source);
   const variants = draft.listVariants(product);
   return [
-    buildWrite(product, deriveListedFields(source, assembledProduct), variants),
+    buildWrite(product, deriveListedFields(source, periods), variants),
     ...variants.map((variant) =>
-      buildWrite(variant, deriveVariantFields(variant, product, assembledProduct)),
+      buildWrite(variant, deriveVariantFields(variant, product, periods[0].product)),
     ),
   ].flat();
 }

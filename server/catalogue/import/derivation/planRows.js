@@ -60,7 +60,7 @@ export async function planRows(database, changes, { problems, onProgress, today 
       const faults = [...checkProduct(draft, product, { entry: entriesBySku.get(product.sku), today })];
       for (const fault of faults) reportFault(fault, { entry: entriesBySku.get(fault.sku), cause }, problems);
       if (faults.length > 0) continue;
-      for (const { isNew, row } of listProductWrites(draft, product, today))
+      for (const { isNew, row } of listProductWrites(draft, product))
         (isNew ? plan.newRows : plan.patches).push(row);
       plan.affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));
     }

@@ -17,6 +17,17 @@ export async function disableJit(transaction) {
   await transaction.query('SET LOCAL jit = off');
 }
 
+/**
+ * Runs `operation`, which may compute for minutes between statements, without PostgreSQL ending `transaction` as
+ * abandoned. The caller must hold no lock that a customer can wait for.
+ */
+export async function runWithLongIdleTimeout(transaction, operation) {
+  await transaction.query(`SET LOCAL idle_in_transaction_session_timeout = '30min'`);
+  const result = await operation();
+  await transaction.query('SET LOCAL idle_in_transaction_session_timeout TO DEFAULT');
+  return result;
+}
+
 export async function upsertCategories(transaction, categories) {
   await queryRows(
     transaction,

@@ -105,7 +105,11 @@ test('a price file and a stock file change only their own fields', async () => {
     depotStock: { leeds: 4, bristol: 5 },
   });
   await importFile('SKU,Price ex VAT\nRG-6,1099.99');
-  expect(await findProductBySku(shop, 'RG-6')).toEqual({ ...product, priceExVatPence: 109_999 });
+  expect(await findProductBySku(shop, 'RG-6')).toEqual({
+    ...product,
+    priceExVatPence: 109_999,
+    minPriceExVatPence: 109_999,
+  });
 
   await importFile('SKU,Stock (Leeds),london stock\nRG-6,0,7');
   const { rows } = await shop.context.pool.query(
