@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { refreshSearchIndex } from '../../catalogue/search/searchIndex.js';
-import { lockImports } from '../../catalogue/import/storage/queries.js';
+import { disableJit, lockImports } from '../../catalogue/import/storage/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createProblemList, formatPath } from '../../platform/dataFiles/problems.js';
 import { parseJson, readDataFile } from '../../platform/dataFiles/readDataFile.js';
@@ -33,6 +33,7 @@ export async function importSettings({ pool }, input) {
     await upsertDepots(transaction, depots ?? []);
     await updateSettings(transaction, settings);
     if (searchSynonyms && !isDeepStrictEqual(searchSynonyms, storedSettings.searchSynonyms)) {
+      await disableJit(transaction);
       await refreshSearchIndex(transaction);
     }
     return { sections: Object.keys(settings), removedDepotIds };
