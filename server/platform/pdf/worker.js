@@ -1,8 +1,12 @@
-/** The entry of the worker thread that `renderPdf` runs. */
+/** The entry of the worker process that `renderPdf` runs. */
+import { constants, getPriority, setPriority } from 'node:os';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { PAGE_OPTIONS } from './layout.js';
 import { drawPageFooters } from './sections.js';
+
+// A higher value is a lower priority, and only a privileged process may reduce it.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 export default async function renderDocument({ content, templateUrl }) {
   const { drawDocument } = await import(templateUrl);
