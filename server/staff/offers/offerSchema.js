@@ -2,14 +2,11 @@ import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
 import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { z } from 'zod';
 import { createRuleSchema } from '../../platform/http/schemas.js';
+import { dateSchema } from '../http/schemas.js';
 
 // Both fit a banner, and together they stay within the 4,096-byte payload of a push.
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_BODY_LENGTH = 300;
-
-const dateSchema = createRuleSchema((text) =>
-  /^2\d{3}-\d\d-\d\d$/.test(text) && toUkTime(text).isValid ? undefined : 'Choose a date.',
-);
 
 export const offerSchema = z
   .object({

@@ -7,7 +7,7 @@ import { writeInvoiceCsv } from '../../orders/invoices/writeInvoiceCsv.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { Card, Columns } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
-import { dateSchema } from './actions/fulfilmentActions.js';
+import { dateSchema } from '../http/schemas.js';
 
 const MAX_EXPORT_MONTHS = 24;
 

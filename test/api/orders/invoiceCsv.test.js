@@ -80,5 +80,5 @@ test('a download of many batches holds each document once', async () => {
 test('an impossible range is refused beside its field', async () => {
   await postExport('2027-02-01', '2027-01-31').expect(400, /must not be before/);
   await postExport('2020-01-01', '2027-01-31').expect(400, /up to 24 months/);
-  await postExport('01/02/2027', '').expect(400, /Enter a date/);
+  await postExport('01/02/2027', '').expect(400, /Choose a date/);
 });

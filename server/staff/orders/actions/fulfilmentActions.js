@@ -7,7 +7,7 @@ import { changeDeliveryAddress, changeDeliveryDate } from '../../../orders/amend
 import { changeTracking } from '../../../orders/amendments/changeTracking.js';
 import { recordInvoicePayment } from '../../../orders/amendments/recordInvoicePayment.js';
 import { createOptionalRuleSchema } from '../../../platform/http/schemas.js';
-import { noteSchema } from '../../http/schemas.js';
+import { dateSchema, noteSchema } from '../../http/schemas.js';
 
 const MAX_CARRIER_LENGTH = 100;
 const MAX_TRACKING_URL_LENGTH = 1000;
@@ -19,8 +19,6 @@ function validateTrackingUrl(text) {
     return 'Paste the whole tracking link, starting with https:// or http://.';
   }
 }
-
-export const dateSchema = z.custom((value) => z.iso.date().safeParse(value).success, 'Enter a date.');
 
 const trackingFields = {
   carrier: createOptionalRuleSchema(createTextRule({ maxLength: MAX_CARRIER_LENGTH })),
