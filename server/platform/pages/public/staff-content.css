@@ -146,6 +146,10 @@ dd > .quoted + .quoted {
 }
 
 @media print {
+  .shell {
+    display: block;
+  }
+
   .screen-only {
     display: none;
   }
