@@ -1,6 +1,6 @@
 import { fillFields, getScreen, pressButton } from '../e2e/support/app.js';
 import { chooseInSheet, chooseRadio, expectText, getGroup, pressPay } from '../e2e/support/checkout.js';
-import { test } from '../e2e/support/fixtures.js';
+import { expect, test } from '../e2e/support/fixtures.js';
 import { chooseSite, createCafeOwner } from '../e2e/support/sites.js';
 import { addCard, LIFECYCLE_CARDS } from '../support/payments.js';
 import { captureScreen } from './captureScreen.js';
@@ -34,8 +34,9 @@ test('sites at checkout and in the account', async ({ page, shop }) => {
   await pressPay(page);
   await captureSheet(page, 'checkout-acknowledgement');
   await pressButton(page, 'I understand, order anyway');
+  await expect(page.getByRole('button', { name: 'Forgotten your password?' })).toBeInViewport();
+  await captureScreen(page, 'checkout-password');
   await fillFields(page, { Password: customer.password });
-  await captureSheet(page, 'checkout-password');
   await pressButton(page, 'Confirm order');
   await pressButton(page, 'Choose a way to pay');
   await captureSheet(page, 'checkout-methods');

@@ -23,8 +23,11 @@ function useReturnToBasket({ source, hasChanges, priceQuery }) {
 }
 
 function describeOrder({ source, fulfilment }) {
+  const orderNumber = source.params.orderId && source.ordersQuery.data?.order?.number;
   const reference = source.choice.customerReference?.trim();
-  return [describeDestination(fulfilment), reference && `Ref ${reference}`].filter(Boolean).join(' · ');
+  return [orderNumber, describeDestination(fulfilment), reference && `Ref ${reference}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Orders and pays for `source`, from `useCheckoutSource`. */
