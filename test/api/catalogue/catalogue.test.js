@@ -85,7 +85,7 @@ describe('category list', () => {
 
   test('responds to every combination of parameters with a matching count', () => {
     const values = {
-      q: ['model', 'modle', '!'],
+      q: ['model', 'modle', 'mo', 'alder model', '!'],
       barcode: ['C'],
       type: ['product'],
       categoryId: ['cooking'],
@@ -95,6 +95,8 @@ describe('category list', () => {
       minPricePence: [0],
       maxPricePence: [25_000],
       inStock: [true],
+      maxWidthMm: [600],
+      depotId: ['leeds'],
       sort: ['priceAsc', 'priceDesc', 'rating'],
       facets: [true],
     };
@@ -144,6 +146,8 @@ describe('category list', () => {
     ['minPricePence', '1.5'],
     ['powerType', 'steam'],
     ['inStock', 'perhaps'],
+    ['maxWidthMm', '60cm'],
+    ['electricalSupply', 'battery'],
   ])('refuses an invalid %s by name', async (name, value) => {
     const response = await shop.guest.get('/products', { [name]: value });
     expect(response.status).toBe(400);

@@ -1,17 +1,42 @@
 /** Decides what a product's categories say about it. */
-import { getLeadingName, groupPhrases, listNouns, splitSubject } from '../text/phrases.js';
+import {
+  getLeadingName,
+  groupPhrases,
+  hasRole,
+  listNouns,
+  splitSingularWords,
+  splitSubject,
+} from '../text/phrases.js';
+import { FEATURE_ADJECTIVES } from '../text/vocabulary/accessories.js';
 import { memoize } from './memoize.js';
 import { listSynonymWords, listTerms } from './phraseTerms.js';
 
 /** A name such as "Slicers & blenders" lists several kinds, and does not describe each of its products. */
 const ENUMERATION_PATTERN = /[&,/]|\band\b/i;
 
+/** "Griddles > Chrome plate" names a feature, not a kind. */
+function findHead(phrases) {
+  const head = listNouns(getLeadingName(splitSubject(phrases).subject)).at(-1);
+  const previousWord = phrases[phrases.indexOf(head) - 1]?.words[0];
+  return hasRole(head, 'accessory') && FEATURE_ADJECTIVES.has(previousWord) ? undefined : head;
+}
+
+/** "Fryer spares & baskets" holds only accessories. "Barbecues & barbecue accessories" does not. */
+function namesAccessories(name) {
+  const [firstPart] = name.split(ENUMERATION_PATTERN);
+  return groupPhrases(splitSingularWords(firstPart)).some(
+    (phrase) => hasRole(phrase, 'accessory') && phrase.concept.isBroad,
+  );
+}
+
 function parseCategory({ name }, listWordings) {
   const wordings = listWordings(name).map(groupPhrases);
-  const heads = wordings.flatMap((phrases) =>
-    listNouns(getLeadingName(splitSubject(phrases).subject)).slice(-1),
-  );
-  return { phrases: wordings.flat(), heads, isEnumeration: ENUMERATION_PATTERN.test(name) };
+  return {
+    phrases: wordings.flat(),
+    heads: wordings.map(findHead).filter(Boolean),
+    isEnumeration: ENUMERATION_PATTERN.test(name),
+    isForAccessories: namesAccessories(name),
+  };
 }
 
 /** In "Fryers > Chip scuttles > Countertop", the last two names describe the product, and the first is related to it. */
@@ -21,19 +46,20 @@ function describePath(path) {
     .slice(0, Math.max(headIndex, 0) + 1)
     .filter(({ isEnumeration }) => !isEnumeration);
   const describingPhrases = describingCategories.flatMap(({ phrases }) => phrases);
+  const kinds = describingCategories.flatMap(({ heads }) => heads);
   const phrases = path.flatMap((category) => category.phrases);
   return {
     phrases,
-    nouns: path.flatMap((category) => listNouns(category.phrases)),
-    kinds: describingCategories.flatMap(({ heads }) => heads),
+    kinds,
+    isForAccessories: hasRole(kinds[0], 'accessory') || path.some((category) => category.isForAccessories),
     titleTerms: listTerms(describingPhrases),
     relatedTerms: [...new Set([...listTerms(phrases), ...listSynonymWords(describingPhrases)])],
   };
 }
 
 /**
- * Returns `describeCategory(id, brand)`, which gives `{ phrases, nouns, kinds, titleTerms, relatedTerms }` for that
- * category and its ancestors. A category that is named after `brand` says only what its parent does.
+ * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, isForAccessories, titleTerms, relatedTerms }`
+ * for that category and its ancestors. A category that is named after `brand` says only what its parent does.
  */
 export function createCategoryDescriber(categories, listWordings) {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));

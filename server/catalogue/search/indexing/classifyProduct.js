@@ -5,6 +5,12 @@ import { isCode } from '../text/words.js';
 const isAccessoryNoun = (phrase) => hasRole(phrase, 'accessory');
 const isEquipmentNoun = (phrase) => hasRole(phrase, 'equipment');
 
+/** "Deflector" may be a noun. "XL" and "polished" are not. */
+function isUnlistedNoun(phrase) {
+  const [word] = phrase.words;
+  return isPlainWord(phrase) && word.length > 3 && !word.endsWith('ed');
+}
+
 /** "Side screen for Zenbar fryers", but not "Oven for 4 pizzas" or "Range with oven". */
 function isForAppliance({ mention }) {
   const namesAppliance = (phrase) => isEquipmentNoun(phrase) || isCode(phrase.words[0]);
@@ -20,9 +26,10 @@ function namesAccessory(name, { isLowPriced, category }) {
   if (nouns.length === 0) return Boolean(isLowPriced) && category.kinds.length === 0;
   const appliance = nouns.findLast(isEquipmentNoun);
   if (!appliance) return isAccessoryNoun(nouns.at(-1));
-  if (appliance === nouns.at(-1))
-    return isLowPriced && isPlainWord(name.at(-1)) && /^(?!.*ed$).{4}/.test(name.at(-1).words[0]);
-  const isFiledAsAppliance = category.phrases.some(({ concept }) => concept === appliance.concept);
+  if (appliance === nouns.at(-1)) return isLowPriced && isUnlistedNoun(name.at(-1));
+  const isFiledAsAppliance = category.phrases.some(
+    ({ concept }) => concept && [appliance.concept, appliance.concept.parent].includes(concept),
+  );
   return isLowPriced || !isFiledAsAppliance || name.indexOf(nouns.at(-1)) === name.indexOf(appliance) + 1;
 }
 
@@ -55,8 +62,7 @@ export function classifyProduct({ type, isLowPriced }, { title, category, modelP
   const name = getLeadingName(title.subject);
   const isAccessory =
     type === 'spare' ||
-    isAccessoryNoun(category.kinds[0]) ||
-    category.nouns.some((noun) => isAccessoryNoun(noun) && noun.concept.isBroad) ||
+    category.isForAccessories ||
     namesAccessory(name, { isLowPriced, category }) ||
     isForAppliance(title);
   if (!isAccessory) return { isAccessory, kinds: listEquipmentKinds(name, category.kinds) };

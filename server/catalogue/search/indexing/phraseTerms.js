@@ -28,7 +28,13 @@ function listOwnTerms(phrase, index, phrases) {
   if (number) {
     const previousWord = phrases[index - 1]?.words.at(-1) ?? '';
     const modelCode = isAlphabetic(previousWord) && /^\d{2,}$/.test(words.join('')) && previousWord + number;
-    return [...words, number, quantity, modelCode].filter(Boolean);
+    // Half of all titles have a unit symbol such as "mm", so it is not a term.
+    return [
+      ...words.filter(({ length }, wordIndex) => wordIndex === 0 || length > 2),
+      number,
+      quantity,
+      modelCode,
+    ].filter(Boolean);
   }
   if (!concept) return STOP_WORDS.has(words[0]) || words[0] === SEPARATOR ? [] : words;
   if (!hasRole(phrase, 'modifier')) return [concept.term, ...words];

@@ -1,5 +1,4 @@
 /** Builds the one statement that returns a page of products with its counts. */
-import { queryRow } from '../../../platform/database/query.js';
 import { buildSummaryColumns, PRODUCTS_WITH_STOCK } from '../../products/queries.js';
 import { buildFacetGroupsColumn, FACET_COLUMNS } from './facets.js';
 import {
@@ -8,11 +7,8 @@ import {
   buildPossibleSizeCondition,
   joinConditions,
 } from './filters.js';
+import { runListStatement } from './runListStatement.js';
 import { buildLeadingGroups, buildScopeExpressions } from './scopeQueries.js';
-
-// Filters, sorts and facets combine into thousands of statements, and each prepared one holds database memory.
-const MAX_PREPARED_STATEMENTS = 100;
-const preparedTexts = new Set();
 
 // Every key ascends, so one cursor comparison serves all. Quote-only products come last in both price orders.
 const SORT_KEYS = {
@@ -114,11 +110,9 @@ function buildListStatement(request, source, parameters) {
  * `buildSource(parameters)` narrows the list. It returns a `condition` on product_listings, or else
  * `hasResultGroups`, the `expressions` that define result_groups, and more `columns` to return.
  */
-export async function queryList(database, request, buildSource = () => ({})) {
+export function queryList(database, request, buildSource = () => ({})) {
   const values = [];
   const parameters = createParameters(request, values);
   const text = buildListStatement(request, buildSource(parameters), parameters);
-  if (preparedTexts.size < MAX_PREPARED_STATEMENTS) preparedTexts.add(text);
-  if (preparedTexts.has(text)) return queryRow(database, text, values);
-  return (await database.query(text, values)).rows[0];
+  return runListStatement(database, text, values);
 }

@@ -40,6 +40,7 @@ beforeAll(() =>
       { title: 'Shelf for undercounter fridge 600mm', type: 'spare' },
     ],
     Transport: ['Clearing trolley', 'Banquet cart'],
+    'Barbecues & BBQ Accessories': ['BBQ cover', 'Folding barbecue'],
     Containers: ['Baking tray', 'Gastronorm lid', '1/1 GN pan'],
     Speciality: ['Rice Cooker', 'Six Burner Range', { title: 'Birch Smoker', description: 'Burns hickory.' }],
   }),
@@ -59,6 +60,7 @@ test.each([
   ['hotdog machine', 'Hot Dog Roller'],
   ['panini press', 'Contact Grill Ribbed Plates'],
   ['heated food trolley', 'Banquet cart'],
+  ['bbq', 'Folding barbecue'],
   ['cooker', 'Six Burner Range'],
   ['birch hickory', 'Birch Smoker'],
 ])('%j finds %j first', async (q, expectedTitle) => {
