@@ -3,7 +3,7 @@ import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { showError } from '../stores/feedbackStore.js';
 import { useUser } from '../stores/sessionStore.js';
-import { getAccountQueryKey, useAccountQuery } from './accountQueries.js';
+import { getAccountQueryKey, invalidateAccountQueries, useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 
@@ -18,10 +18,13 @@ export function findWishlistItem(items, line) {
   return items?.find((item) => item.productId === line.productId && getLineKey(item.line) === lineKey);
 }
 
-function applyChange(items, { item, isSaved }) {
-  const existingItem = findWishlistItem(items, item.line);
-  const otherItems = items.filter((other) => other !== existingItem);
-  return isSaved ? [item, ...otherItems] : otherItems;
+function applyChange(items, { item, isSaved, replacedId }) {
+  const isReplaced = ({ id }) => Boolean(replacedId) && id === replacedId;
+  const equalItem = findWishlistItem(items, item.line);
+  const otherItems = items.filter((other) => other !== equalItem || isReplaced(other));
+  if (!isSaved) return otherItems;
+  if (!otherItems.some(isReplaced)) return [item, ...otherItems];
+  return otherItems.map((other) => (isReplaced(other) ? { id: replacedId, ...item } : other));
 }
 
 /** `data` is the array of items, newest first, as it will be once the changes under way have succeeded. */
@@ -45,34 +48,56 @@ export function useWishlistPrefetch() {
   useQuery({ ...WISHLIST_OPTIONS, queryKey, enabled: Boolean(user), notifyOnChangeProps: [] });
 }
 
-async function sendChange({ item, isSaved }) {
-  if (isSaved) return api.post('/wishlist', { productId: item.productId, selections: item.line.selections });
+/** A 404 means that another device removed the item first. */
+function ignoreMissingItem(error) {
+  if (error.status !== 404) throw error;
+}
+
+const addLine = ({ productId, selections }) => api.post('/wishlist', { productId, selections });
+
+async function saveLine(line, replacedId) {
+  const updatedItem =
+    replacedId &&
+    (await api.put(`/wishlist/${replacedId}`, { selections: line.selections }).catch(ignoreMissingItem));
+  return updatedItem ?? addLine(line);
+}
+
+async function sendChange({ item, isSaved, replacedId }) {
+  if (isSaved) return saveLine(item.line, replacedId);
   // `item` has no id if it was removed while being saved. Changes run in order, so the cache has the id by now.
   const savedItem = findWishlistItem(
     queryClient.getQueryData(getAccountQueryKey(WISHLIST_KEY))?.items,
     item.line,
   );
-  try {
-    if (savedItem) await api.delete(`/wishlist/${savedItem.id}`);
-  } catch (error) {
-    // A 404 means that another device removed it first.
-    if (error.status !== 404) throw error;
-  }
+  if (savedItem) await api.delete(`/wishlist/${savedItem.id}`).catch(ignoreMissingItem);
   return item;
 }
 
-/** Takes `{ item, isSaved }`, where `item` comes from the wishlist or from `buildWishlistItem`. */
+/** Takes a basket line, and saves its product and selections. */
+export function useSaveLineMutation(options) {
+  return useMutation({
+    mutationFn: addLine,
+    scope: { id: 'wishlist' },
+    onSettled: () => void invalidateAccountQueries(WISHLIST_KEY),
+    ...options,
+  });
+}
+
+/**
+ * Takes `{ item, isSaved, replacedId? }`, where `item` comes from the wishlist or from `buildWishlistItem`.
+ * A save with `replacedId` updates that wishlist item.
+ */
 export function useWishlistMutation() {
   return useMutation({
     mutationKey: WISHLIST_KEY,
     scope: { id: 'wishlist' },
     mutationFn: sendChange,
     onMutate: () => ({ queryKey: getAccountQueryKey(WISHLIST_KEY) }),
-    async onSuccess(item, { isSaved }, { queryKey }) {
+    async onSuccess(item, change, { queryKey }) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(
         queryKey,
-        (list) => list && { items: applyChange(list.items, { item, isSaved }) },
+        (list) => list && { items: applyChange(list.items, { ...change, item }) },
       );
       // Not awaited, or the confirmation and the next change would wait for a second round trip.
       queryClient.invalidateQueries({ queryKey });

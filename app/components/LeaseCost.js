@@ -46,7 +46,7 @@ export const LeaseCost = memo(({ netPence, hint }) => {
       />
       {isSheetOpen && (
         <Sheet isOpen title="Lease costs" onClose={() => setIsSheetOpen(false)}>
-          <Text color="secondary">{`For ${formatPence(netPence)} of equipment. ${LEASE_COST_NOTE}`}</Text>
+          <Text color="secondary">{`To lease ${formatPence(netPence)}. ${LEASE_COST_NOTE}`}</Text>
           <View>
             {listLeaseCosts(leaseRates, netPence).map((cost) => (
               <TermRow key={cost.termMonths} {...cost} />

@@ -69,8 +69,8 @@ export function LineItem({
 }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { drawing, selections } = line;
-  const isSummarised = selections.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
+  const { drawing, selections, components = [] } = line;
+  const isSummarised = selections.length + components.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
   const Container = controlProps.onPress ? Touchable : View;
   return (
     <View style={styles.column}>
@@ -87,7 +87,7 @@ export function LineItem({
         )}
         <View style={[styles.text, !drawing && styles.flexible]}>
           <LineDescription title={line.title} sku={line.sku} selections={isSummarised ? [] : selections} />
-          {!isSummarised && <ComponentList components={line.components} />}
+          {!isSummarised && <ComponentList components={components} />}
           {price}
           {children}
         </View>

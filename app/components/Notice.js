@@ -23,16 +23,20 @@ function NoticeActions({ actions }) {
   );
 }
 
-/** An inline message. `children` follow the text, and then a Button for each truthy item of `actions`. */
-export function Notice({ tone = 'info', icon, title, message, actions = [], children }) {
+/**
+ * An inline message. `children` follow the text, and then a Button for each truthy item of `actions`.
+ * `isPlain` leaves out the tinted box, for use inside a card.
+ */
+export function Notice({ tone = 'info', icon, title, message, actions = [], isPlain, children }) {
   const { colors } = useTheme();
+  const styles = useStyles();
   // The other tones explain the screen, and report no result.
   useAnnouncement(tone in TONE_ICONS && [title, message].filter(Boolean).join('\n'));
   return (
     <Row
       gap="sm"
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[useStyles().notice, { backgroundColor: colors[`${tone}Fill`] }]}
+      style={[styles.notice, !isPlain && [styles.box, { backgroundColor: colors[`${tone}Fill`] }]]}
     >
       <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
       <Stack gap="xs" isFlexible>
@@ -55,7 +59,8 @@ export function ErrorNotice({ error }) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.tile },
+  notice: { alignItems: 'flex-start' },
+  box: { padding: spacing.md, borderRadius: radii.tile },
   actions: { marginTop: spacing.xs },
   action: { flexShrink: 1 },
 }));

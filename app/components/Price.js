@@ -25,12 +25,11 @@ export function Saving({ pence, regularPence, label = 'Was', endsOn }) {
 
 /**
  * A unit price ex VAT over its price inc VAT. A null `exVatPence` means quote-only.
- * `isStartingPrice` adds "From". A sale adds `regularExVatPence` and, optionally, `saleEndsOn`.
+ * `isStartingPrice` adds "From". `regularExVatPence` adds the saving of a sale.
  */
 export function Price({
   exVatPence,
   regularExVatPence,
-  saleEndsOn,
   vatRate,
   variant = 'heading',
   isStartingPrice,
@@ -59,9 +58,7 @@ export function Price({
       <Text variant="caption" color="secondary">
         {`${formatPence(addVat(exVatPence, vatRate))} inc\u00A0VAT`}
       </Text>
-      {Boolean(regularExVatPence) && (
-        <Saving pence={exVatPence} regularPence={regularExVatPence} endsOn={saleEndsOn} />
-      )}
+      {Boolean(regularExVatPence) && <Saving pence={exVatPence} regularPence={regularExVatPence} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { planSiteFix } from '@hobandhatch/domain/catalogue/siteCheck/planSiteFix.js';
 import { formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
+import { getRequestedLineKey } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useProductQuery } from '../api/catalogue.js';
 import { useEditOptions } from '../hooks/useEditOptions.js';
 import { InlineAction } from './InlineAction.js';
@@ -47,10 +47,11 @@ export function SiteWarnings({
   selections,
   onApplyFix,
   requiresCompleteFix,
+  isPlain,
 }) {
   if (mismatches.length === 0) return null;
   return (
-    <Notice tone="warning" title={title}>
+    <Notice tone="warning" title={title} isPlain={isPlain}>
       <Stack gap="sm">
         {mismatches.map(({ kind, message }) => {
           const fix = product && onApplyFix && planSiteFix(product, selections, site, kind);
@@ -79,7 +80,7 @@ export function LineSiteWarnings({ line, isInBasket, onReplaceLine, ...props }) 
   const applyFix = ({ selections, isComplete }) =>
     isComplete
       ? onReplaceLine(line, buildLine(product, resolveSelections(product, selections), { qty: line.qty }))
-      : editOptions({ ...line, selections, lineKey: getLineKey(line) });
+      : editOptions({ ...line, selections, lineKey: getRequestedLineKey(line) });
   return (
     <SiteWarnings
       {...props}

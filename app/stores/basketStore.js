@@ -96,8 +96,13 @@ export function setBasketLineQuantity(line, qty) {
   editBasket({ kind: 'setQuantity', line: setLineQuantity(line, qty) });
 }
 
-/** Removes `line` and offers to undo that. */
-export function removeBasketLine(line) {
+export function findBasketLine(lineKey) {
+  const { lines } = useBasketStore.getState();
+  return lines[findLineIndex(lines, lineKey)];
+}
+
+/** Removes `line`, and shows `message` with an offer to put it back. */
+export function removeBasketLine(line, message = 'Removed from your basket') {
   const lineKey = getLineKey(line);
   const { ownerId, lines } = useBasketStore.getState();
   const index = findLineIndex(lines, lineKey);
@@ -105,7 +110,7 @@ export function removeBasketLine(line) {
     if (useBasketStore.getState().ownerId === ownerId) editBasket({ kind: 'restore', line, index });
   };
   editBasket({ kind: 'remove', lineKey });
-  showToast('Removed from your basket', { label: 'Undo', onPress: restoreLine });
+  showToast(message, { label: 'Undo', onPress: restoreLine });
 }
 
 /** Records that the customer has seen the current prices of `pricedLines`. */

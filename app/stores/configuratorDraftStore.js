@@ -1,4 +1,5 @@
 import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
+import { MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
 import { createPersistedStore } from './createPersistedStore.js';
 
 const MAX_DRAFTS = 20;
@@ -6,12 +7,14 @@ const MAX_DRAFTS = 20;
 const isIndex = (value) => Number.isInteger(value) && value >= 0;
 
 function isValidDraft(draft) {
-  return isSelectionList(draft?.selections) && isIndex(draft.stepIndex) && isIndex(draft.furthestIndex);
+  const { selections, stepIndex, furthestIndex, qty = 1 } = draft ?? {};
+  const isValidQty = Number.isInteger(qty) && qty >= 1 && qty <= MAX_LINE_QUANTITY;
+  return isSelectionList(selections) && isIndex(stepIndex) && isIndex(furthestIndex) && isValidQty;
 }
 
 /**
- * The configurator's unfinished work, most recent first: one `{ productId, selections, stepIndex, furthestIndex }`
- * per product.
+ * The configurator's unfinished work, most recent first: for each product, one
+ * `{ productId, selections, stepIndex, furthestIndex, qty?, wallLengthMm? }`.
  */
 const useDraftStore = createPersistedStore({
   name: 'drafts',

@@ -1,12 +1,8 @@
-import { pressButton } from '../e2e/support/app.js';
+import { fillFields, pressButton } from '../e2e/support/app.js';
 import { chooseRadio, expectText } from '../e2e/support/checkout.js';
 import { test } from '../e2e/support/fixtures.js';
-import { findProductId, getAddon, scrollToText, shareItem } from '../e2e/support/options.js';
+import { findProductId, getAddon, openStep, scrollToText, shareItem } from '../e2e/support/options.js';
 import { captureScreen } from './captureScreen.js';
-
-function openStep(page, title) {
-  return pressButton(page, new RegExp(`^Step \\d+, ${title},`));
-}
 
 test('cooking suite', async ({ page, shop }) => {
   await page.goto(`/p/${await findProductId(shop, 'ASH-S900')}`);
@@ -32,10 +28,14 @@ test('cooking suite', async ({ page, shop }) => {
   await pressButton(page, /^Add Overhead pot rack/);
   await openStep(page, 'Review');
   await captureScreen(page, 'configurator-review');
+  await pressButton(page, 'Add your wall length');
+  await fillFields(page, { 'Wall length (mm)': '2600' });
+  await pressButton(page, 'Save wall length');
   const link = await shareItem(page);
+  await scrollToText(page, 'Will it work in my kitchen?');
   await captureScreen(page, 'configurator-review-actions');
   await pressButton(page, 'Back');
-  await scrollToText(page, 'Starting price');
+  await scrollToText(page, /^SKU/);
   await captureScreen(page, 'configurator-draft');
   await page.goto(link.href);
   await captureScreen(page, 'configurator-shared-page');

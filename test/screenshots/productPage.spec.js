@@ -25,8 +25,35 @@ test('product page', async ({ page, shop }) => {
   await fillFields(page, { 'Pence per kWh': '24.5' });
   await captureScreen(page, 'product-kwh-price');
   await pressButton(page, 'Save price');
-  await scrollToText(page, /^Asset tag|^Engraved/);
+  await scrollToText(page, 'Specifications');
   await captureScreen(page, 'product-running-cost');
+});
+
+test('family and kitchen check', async ({ page, shop }) => {
+  const address = { name: 'The Old Railway Station Tea Rooms', gasType: 'lpg', doorWidthMm: 900 };
+  await openAsCustomer(
+    page,
+    await createCustomer(shop, { address }),
+    `/p/${await findProductId(shop, 'BRZ-GG')}`,
+  );
+  await expectText(page, /^Collect from/);
+  await captureScreen(page, 'family');
+  await getPicker(page, /width/i).selectOption('width-900');
+  await getPicker(page, 'Gas type').selectOption('natural');
+  await scrollToText(page, 'Choose your options');
+  await captureScreen(page, 'family-mismatch');
+  await pressButton(page, /^This runs on natural gas/);
+  await captureScreen(page, 'family-kitchen');
+  await pressButton(page, /^Switch to LPG/);
+  await scrollToText(page, 'Choose your options');
+  await captureScreen(page, 'family-back-order');
+
+  await page.goto(`/p/${await findProductId(shop, 'ISB-UR140')}`);
+  await expectText(page, /^Collect from/);
+  await captureScreen(page, 'product-sale');
+  await pressButton(page, /^Collect from/);
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await captureScreen(page, 'product-depots');
 });
 
 test('product states', async ({ page, shop }) => {
@@ -39,7 +66,7 @@ test('product states', async ({ page, shop }) => {
   };
   for (const [name, fields] of Object.entries(states)) {
     await page.goto(`/p/${(await createProduct(shop, fields)).id}`);
-    await expectText(page, 'Set your kWh price');
+    await expectText(page, 'Specifications');
     await captureScreen(page, `product-${name}`);
   }
   await page.goto('/c/unknown');

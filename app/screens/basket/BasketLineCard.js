@@ -1,16 +1,19 @@
+import { formatWorkingDays } from '@hobandhatch/domain/catalogue/options/stockStatus.js';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, use, useEffect, useRef, useState } from 'react';
-import { Button } from '../../components/Button.js';
+import { use, useEffect, useRef, useState } from 'react';
 import { Card } from '../../components/Card.js';
+import { FitterSheetLink } from '../../components/FitterSheetLink.js';
 import { RevealFieldContext } from '../../components/FormScrollView.js';
-import { IconButton } from '../../components/IconButton.js';
 import { LineItem } from '../../components/LineItem.js';
+import { memoizeByValue } from '../../components/memoizeByValue.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
+import { LineSiteWarnings } from '../../components/SiteWarnings.js';
 import { Row } from '../../components/Stack.js';
-import { Touchable } from '../../components/Touchable.js';
-import { removeBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
-import { createStyles } from '../../theme/theme.js';
+import { Text } from '../../components/Text.js';
 import { useEditOptions } from '../../hooks/useEditOptions.js';
+import { replaceBasketLine, setBasketLineQuantity } from '../../stores/basketStore.js';
+import { createStyles } from '../../theme/theme.js';
+import { LineActions } from './LineActions.js';
 import { LineChange } from './LineChange.js';
 import { QuantitySheet } from './QuantitySheet.js';
 
@@ -25,59 +28,68 @@ function useRevealedView(shouldReveal) {
   return viewRef;
 }
 
-function LineCard({ lineKey, line, currentLine, changes, shouldReveal }) {
-  const cardRef = useRevealedView(shouldReveal);
-  const styles = useStyles();
-  const [isTypingQuantity, setIsTypingQuantity] = useState(false);
-  const editOptions = useEditOptions();
-  const editLine = () => editOptions({ ...line, lineKey });
+function WaitNote({ line: { backorderDays, leadTimeDays } }) {
+  const notes = [
+    backorderDays > 0 && `Back-order, ${formatWorkingDays(backorderDays)}`,
+    leadTimeDays > 0 && `Lead time ${formatWorkingDays(leadTimeDays)}`,
+  ].filter(Boolean);
+  if (notes.length === 0) return null;
   return (
-    <Card
-      ref={cardRef}
-      role="group"
-      aria-label={currentLine.title}
-      style={changes.length > 0 && styles.marked}
-    >
-      <Touchable onPress={editLine}>
-        <LineItem line={currentLine} />
-      </Touchable>
-      <Row gap="xxs" isSpread isWrapping>
-        <QuantityStepper
-          value={line.qty}
-          onChange={(qty) => setBasketLineQuantity(line, qty)}
-          onPressValue={() => setIsTypingQuantity(true)}
-        />
-        <Row gap="xxs">
-          {line.selections.length > 0 && (
-            <Button label="Edit" aria-label="Edit options" variant="text" isCompact onPress={editLine} />
-          )}
-          <IconButton
-            isPlain
-            icon="trash-outline"
-            label="Remove"
-            color="secondary"
-            onPress={() => removeBasketLine(line)}
-          />
-        </Row>
-      </Row>
-      {changes.map((change) => (
-        <LineChange
-          key={change.kind}
-          change={change}
-          line={line}
-          currentLine={currentLine}
-          onEditOptions={editLine}
-        />
-      ))}
-      {isTypingQuantity && <QuantitySheet line={line} onClose={() => setIsTypingQuantity(false)} />}
-    </Card>
+    <Text variant="captionStrong" color="info">
+      {notes.join(' · ')}
+    </Text>
   );
 }
 
-/** A line from `markLineChanges`. Its props are rebuilt on every edit, so they are compared by value. */
-export const BasketLineCard = memo(
-  LineCard,
-  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+/** A line from `markLineChanges`, with its `mismatches` with `site`. */
+export const BasketLineCard = memoizeByValue(
+  ({ lineKey, line, currentLine, changes, mismatches, site, shouldReveal }) => {
+    const cardRef = useRevealedView(shouldReveal);
+    const styles = useStyles();
+    const [isTypingQuantity, setIsTypingQuantity] = useState(false);
+    const editOptions = useEditOptions();
+    const editLine = () => editOptions({ ...line, lineKey });
+    const isMarked = changes.length > 0 || mismatches.length > 0;
+    return (
+      <Card ref={cardRef} role="group" aria-label={currentLine.title} style={isMarked && styles.marked}>
+        <LineItem
+          line={currentLine}
+          detailsAction={<FitterSheetLink line={currentLine} />}
+          onPress={editLine}
+        >
+          <WaitNote line={currentLine} />
+        </LineItem>
+        <Row gap="xxs" isSpread isWrapping>
+          <QuantityStepper
+            value={line.qty}
+            onChange={(qty) => setBasketLineQuantity(line, qty)}
+            onPressValue={() => setIsTypingQuantity(true)}
+          />
+          <LineActions lineKey={lineKey} hasOptions={currentLine.selections.length > 0} />
+        </Row>
+        {changes.map((change) => (
+          <LineChange
+            key={change.message}
+            change={change}
+            line={line}
+            currentLine={currentLine}
+            onEditOptions={editLine}
+          />
+        ))}
+        {mismatches.length > 0 && (
+          <LineSiteWarnings
+            isPlain
+            isInBasket
+            line={currentLine}
+            mismatches={mismatches}
+            site={site}
+            onReplaceLine={(replacedLine, newLine) => replaceBasketLine(lineKey, newLine)}
+          />
+        )}
+        {isTypingQuantity && <QuantitySheet line={line} onClose={() => setIsTypingQuantity(false)} />}
+      </Card>
+    );
+  },
 );
 
 const useStyles = createStyles(({ colors }) => ({ marked: { borderColor: colors.warning } }));

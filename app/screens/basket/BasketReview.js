@@ -1,19 +1,22 @@
+import { listSiteMismatches } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { markLineChanges } from '@hobandhatch/domain/sales/basketChanges.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
 import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
-import { createContext, use } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
 import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 import { buildPriceRequest } from '../../purchase/checkoutRequest.js';
 import { useShopQuery } from '../../api/shop.js';
+import { createDeferredContext } from '../../components/createDeferredContext.js';
+import { useSite } from '../../hooks/useSite.js';
 import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { useBasketLines } from '../../stores/basketStore.js';
 import { describeDestination, useFulfilment } from '../checkout/fulfilment/useFulfilment.js';
 
 const UNKNOWN_TARIFF = { zones: [] };
+const NO_LINES = [];
 
-const BasketReviewContext = createContext(null);
+const reviewContext = createDeferredContext();
 
 function describeDelivery({ delivery }, fulfilment, isTariffKnown) {
   if (fulfilment.isCollection) return { deliveryLabel: describeDestination(fulfilment) };
@@ -33,17 +36,20 @@ function useReviewedLines(source) {
   const { lines } = source;
   const basketLines = useBasketLines();
   const fulfilment = useFulfilment(source);
+  const { site } = useSite();
   const deliverySettings = useShopQuery().data?.delivery;
   const { fulfilment: method, depotId, replacesOrderId } = buildPriceRequest(source, fulfilment);
   const postcode = fulfilment.deliveryAddress?.postcode;
   const excessLineCount = Math.max(lines.length - MAX_BASKET_LINES, 0);
   const [settledLines] = useDebounce(lines, EDIT_DEBOUNCE_MS);
-  const priceQuery = useBasketPriceQuery(
-    { lines: settledLines, fulfilment: method, depotId, replacesOrderId },
-    { enabled: settledLines.length <= MAX_BASKET_LINES },
-  );
+  const isPriceable = settledLines.length <= MAX_BASKET_LINES;
+  const stockRequest = { lines: isPriceable ? settledLines : NO_LINES, depotId, replacesOrderId };
+  const priceQuery = useBasketPriceQuery({ ...stockRequest, fulfilment: method }, { enabled: isPriceable });
 
-  const markedLines = markLineChanges(basketLines, priceQuery.data);
+  const markedLines = markLineChanges(basketLines, priceQuery.data).map((markedLine) => ({
+    ...markedLine,
+    mismatches: listSiteMismatches(markedLine.currentLine.specification, site),
+  }));
   // Items whose payment is under way stay listed, and are not in the totals.
   const totalledLines = lines === basketLines ? markedLines : markLineChanges(lines, priceQuery.data);
   const basket = calculateBasketTotals(
@@ -53,9 +59,12 @@ function useReviewedLines(source) {
   );
   return {
     markedLines,
+    orderedLines: basket.lines,
     changedLines: markedLines.filter(({ changes }) => changes.length > 0),
     excessLineCount,
+    site,
     postcode,
+    stockRequest,
     summary: { totals: basket.totals, ...describeDelivery(basket, fulfilment, Boolean(deliverySettings)) },
   };
 }
@@ -64,10 +73,8 @@ function useReviewedLines(source) {
 export function BasketReviewProvider({ children }) {
   const source = useCheckoutSource();
   const review = useReviewedLines(source);
-  return <BasketReviewContext value={{ ...review, source }}>{children}</BasketReviewContext>;
+  return <reviewContext.Provider value={{ ...review, source }}>{children}</reviewContext.Provider>;
 }
 
-/** Returns `{ source, markedLines, changedLines, excessLineCount, postcode, summary }`. */
-export function useBasketReview() {
-  return use(BasketReviewContext);
-}
+/** Each returns the result of `useReviewedLines`, with its `source`. */
+export const { useCurrent: useBasketReview, useDeferred: useDeferredBasketReview } = reviewContext;

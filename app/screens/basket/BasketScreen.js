@@ -1,6 +1,7 @@
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useBasketSyncQuery } from '../../purchase/checkoutQueries.js';
 import { Card } from '../../components/Card.js';
+import { Pill } from '../../components/Pill.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Totals } from '../../components/Totals.js';
@@ -8,15 +9,17 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { useBasketStore } from '../../stores/basketStore.js';
 import { UnresolvedOrders } from '../checkout/UnresolvedOrders.js';
 import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
+import { BasketKitchenCheck } from './BasketKitchenCheck.js';
 import { BasketLineCard } from './BasketLineCard.js';
 import { BasketReviewProvider, useBasketReview } from './BasketReview.js';
 import { CheckoutBar } from './CheckoutBar.js';
 import { EmptyBasket } from '../../components/EmptyBasket.js';
+import { FulfilmentCard } from './FulfilmentCard.js';
 import { PriceChangesNotice } from './PriceChangesNotice.js';
 import { QuoteAndLeaseCard } from './QuoteAndLeaseCard.js';
 
 function BasketLines() {
-  const { source, markedLines, changedLines } = useBasketReview();
+  const { source, markedLines, changedLines, site } = useBasketReview();
   return (
     <>
       <UnresolvedOrders orders={source.unresolvedOrders} />
@@ -25,6 +28,7 @@ function BasketLines() {
         <BasketLineCard
           key={markedLine.lineKey}
           {...markedLine}
+          site={site}
           shouldReveal={markedLine === changedLines[0]}
         />
       ))}
@@ -32,27 +36,40 @@ function BasketLines() {
   );
 }
 
-/** `children` go between the totals and the other ways to buy. */
-function BasketSummary({ children }) {
-  const { postcode, summary } = useBasketReview();
+function calculateSaleSaving(lines) {
+  return lines
+    .filter((line) => line.regularUnitExVatPence)
+    .reduce((sum, line) => sum + line.regularUnitExVatPence * line.qty - calculateLineNet(line), 0);
+}
+
+function SummaryCard() {
+  const { summary, orderedLines } = useBasketReview();
+  const savingPence = calculateSaleSaving(orderedLines);
   return (
-    <>
-      <Card title="Summary">
-        <Totals {...summary} />
-      </Card>
-      {children}
-      <QuoteAndLeaseCard postcode={postcode} isLeasable={summary.totals.total >= MIN_LEASE_TOTAL_PENCE} />
-    </>
+    <Card
+      title="Summary"
+      action={savingPence > 0 && <Pill label={`You save ${formatPence(savingPence)}`} tone="warning" />}
+    >
+      <Totals {...summary} />
+    </Card>
   );
 }
 
 function FilledBasketScreen() {
   const { isTablet } = useLayout();
-  const sidebar = <BasketSummary>{isTablet && <CheckoutBar />}</BasketSummary>;
+  const sidebar = (
+    <>
+      <SummaryCard />
+      {isTablet && <CheckoutBar />}
+      <QuoteAndLeaseCard />
+    </>
+  );
   return (
     <BasketReviewProvider>
       <Screen title="Basket" isTab sidebar={sidebar} footer={!isTablet && <CheckoutBar />}>
         <BasketLines />
+        <FulfilmentCard />
+        <BasketKitchenCheck />
       </Screen>
     </BasketReviewProvider>
   );

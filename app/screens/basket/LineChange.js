@@ -31,5 +31,5 @@ export function LineChange({ change, line, currentLine, onEditOptions }) {
     selection: [!change.problems && deliveryFix, { label: 'Choose again', onPress: onEditOptions }],
     unavailable: [removeFix],
   };
-  return <Notice tone="warning" message={change.message} actions={fixesByKind[change.kind]} />;
+  return <Notice isPlain tone="warning" message={change.message} actions={fixesByKind[change.kind]} />;
 }

@@ -1,15 +1,19 @@
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Card } from '../../components/Card.js';
+import { LeaseCost } from '../../components/LeaseCost.js';
 import { MenuRow } from '../../components/MenuRow.js';
+import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { useBasketStore } from '../../stores/basketStore.js';
-import { useRequestQuote } from '../../hooks/useRequestQuote.js';
+import { useDeferredBasketReview } from './BasketReview.js';
 
-function QuoteAndLeaseRows({ postcode, isLeasable }) {
+export function QuoteAndLeaseCard() {
   const requireSignIn = useRequireSignIn();
   const requestQuote = useRequestQuote();
   const navigation = useNavigation();
+  const { postcode, summary } = useDeferredBasketReview();
+  const { total, vat } = summary.totals;
   return (
     <Card>
       <MenuRow
@@ -18,7 +22,7 @@ function QuoteAndLeaseRows({ postcode, isLeasable }) {
         description="A written price for this basket"
         onPress={() => requestQuote(useBasketStore.getState().lines, postcode && { postcode })}
       />
-      {isLeasable && (
+      {total >= MIN_LEASE_TOTAL_PENCE && (
         <MenuRow
           icon="calendar-outline"
           label="Lease this basket"
@@ -26,8 +30,7 @@ function QuoteAndLeaseRows({ postcode, isLeasable }) {
           onPress={() => requireSignIn(() => navigation.navigate('LeaseRequest'))}
         />
       )}
+      <LeaseCost netPence={total - vat} />
     </Card>
   );
 }
-
-export const QuoteAndLeaseCard = memo(QuoteAndLeaseRows);

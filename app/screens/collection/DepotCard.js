@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
 import { createDirectionsAction } from './createDirectionsAction.js';
 
-function formatDistance(distanceMiles) {
+export function formatDistance(distanceMiles) {
   return `${distanceMiles.toFixed(distanceMiles < 10 ? 1 : 0)} miles`;
 }
 

@@ -1,97 +1,126 @@
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { BasketButton } from '../../components/BasketButton.js';
+import { getLowestPriceProps } from '../../components/Price.js';
 import { Screen } from '../../components/Screen.js';
-import { ProductGallery } from './information/ProductGallery.js';
-import { ProductInformation } from './information/ProductInformation.js';
-import { memoizeByValue } from '../../components/memoizeByValue.js';
-import { SwitchSheet } from './options/SwitchSheet.js';
+import { buildProductParams, useEditOptions } from '../../hooks/useEditOptions.js';
+import { BuyingPanel } from './BuyingPanel.js';
+import { ItemGallery } from './information/ItemGallery.js';
+import { ItemInformation } from './information/ItemInformation.js';
+import { CurrentItem, DeferredItem, ItemProvider } from './item/ItemContext.js';
+import { useCheckedSite } from './kitchen/useCheckedSite.js';
 import { useOptionEditor } from './options/useOptionEditor.js';
-import { WithdrawnNotices } from './options/WithdrawnNotices.js';
-import { PresetNotice } from './item/PresetNotice.js';
-import { PendingDetails, ProductDetails } from './ProductDetails.js';
 import { ProductLayout } from './ProductLayout.js';
-import { ProductSummary } from './item/ProductSummary.js';
 import { ShareButton, WishlistButton } from './purchase/ItemActions.js';
-import { PriceCard } from './purchase/PriceCard.js';
+import { getItemPriceProps } from './purchase/PriceCard.js';
 import { PurchaseBar } from './purchase/PurchaseBar.js';
+import { PurchaseNotices } from './purchase/PurchaseNotices.js';
 import { useItemPurchase } from './purchase/useItemPurchase.js';
+import { usePageInput } from './usePageInput.js';
 
-const MemoizedGallery = memoizeByValue(ProductGallery);
-const MemoizedInformation = memo(ProductInformation);
-const MemoizedBasketButton = memo(BasketButton);
+const PENDING_ACTION = { label: 'Add to basket', isDisabled: true };
 
-/** The defaults arrive after the placeholder, so they apply for as long as the customer has changed nothing. */
-function usePageSelections(product, preset) {
-  const defaultSelections = useMemo(() => getDefaultSelections(product), [product]);
-  const [selections = defaultSelections, setSelections] = useState(preset?.selections);
-  const updateSelections = useCallback(
-    (update) => setSelections((current) => update(current ?? defaultSelections)),
-    [defaultSelections],
-  );
-  return { selections, updateSelections };
+function getBarActions({ purchase, build }, isPlaceholder) {
+  if (build) return { action: { label: 'Configure', onPress: build.openConfigurator } };
+  if (isPlaceholder) return { action: PENDING_ACTION };
+  return { action: purchase.mainAction, secondaryAction: purchase.buyNowAction };
 }
 
-/** With `isPlaceholder`, `product` is a list's summary: enough for the image, title and price, but not to buy. */
-export function ProductPage({ product, preset, isPlaceholder }) {
-  const navigation = useNavigation();
-  const scrollRef = useRef(null);
-  const editor = useOptionEditor({ product, scrollRef, ...usePageSelections(product, preset) });
-  const purchase = useItemPurchase(editor, { preset, onProblems: editor.actions.reportProblems });
+const PageScreen = memo(({ product, preset, isPlaceholder, scrollRef }) => {
+  const kitchenCheckRef = useRef(null);
   // The first frame holds only the image, title and price.
-  const hasDetails = useDeferredValue(!isPlaceholder, false);
-
-  const needsConfigurator = product.configurable && !product.isDiscontinued;
-  const openConfigurator = () => navigation.navigate('Configurator', { productId: product.id });
-  const mainAction = needsConfigurator
-    ? { label: 'Configure', onPress: openConfigurator }
-    : { ...purchase.mainAction, isDisabled: isPlaceholder };
-  const images = [...new Set([editor.item.imageUrl, ...product.images])].filter(Boolean);
+  const hasDetails = useDeferredValue(!isPlaceholder, false) && !isPlaceholder;
   const isBasketEdit = Boolean(preset?.lineKey);
   const typeName = product.type === 'spare' ? 'Spare' : 'Product';
 
-  const buyingPanel = (
+  const renderSaveActions = ({ purchase }) => (
     <>
-      <ProductSummary product={product} sku={editor.item.sku} />
-      <PresetNotice preset={preset} />
-      <WithdrawnNotices editor={editor} />
-      <PriceCard purchase={purchase} isStartingPrice={needsConfigurator} />
-      {isPlaceholder && <PendingDetails />}
-      {hasDetails && (
-        <ProductDetails
-          editor={editor}
-          purchase={purchase}
-          onConfigure={needsConfigurator && openConfigurator}
-        />
-      )}
+      <WishlistButton purchase={purchase} isDisabled={isPlaceholder} />
+      <ShareButton purchase={purchase} isDisabled={isPlaceholder} />
     </>
   );
-  const headerActions = (
+  const renderFooter = (page) => (
     <>
-      <WishlistButton purchase={purchase} isIconOnly isDisabled={isPlaceholder} />
-      <ShareButton purchase={purchase} isIconOnly />
-      {!isBasketEdit && <MemoizedBasketButton />}
+      {hasDetails && <PurchaseNotices purchase={page.purchase} kitchenCheckRef={kitchenCheckRef} />}
+      <PurchaseBar
+        purchase={page.purchase}
+        price={page.price}
+        {...getBarActions(page, isPlaceholder)}
+        isWide={!isBasketEdit}
+      />
     </>
   );
+  const buyingPanel = <BuyingPanel {...{ product, preset, isPlaceholder, hasDetails, kitchenCheckRef }} />;
   return (
     <Screen
       isWide={!isBasketEdit}
       title={isBasketEdit ? 'Edit item' : typeName}
       scrollRef={scrollRef}
-      actions={headerActions}
-      footer={<PurchaseBar purchase={purchase} action={mainAction} isWide={!isBasketEdit} />}
+      actions={
+        <>
+          <CurrentItem>{renderSaveActions}</CurrentItem>
+          {!isBasketEdit && <BasketButton />}
+        </>
+      }
+      footer={<CurrentItem>{renderFooter}</CurrentItem>}
     >
       {isBasketEdit ? (
         buyingPanel
       ) : (
         <ProductLayout
-          gallery={<MemoizedGallery images={images} title={product.title} />}
+          gallery={
+            <DeferredItem>
+              {({ editor }) => <ItemGallery product={editor.product} item={editor.item} />}
+            </DeferredItem>
+          }
           buyingPanel={buyingPanel}
-          information={hasDetails && <MemoizedInformation product={product} />}
+          information={
+            hasDetails && (
+              <DeferredItem>
+                {({ editor }) => <ItemInformation product={editor.product} item={editor.item} />}
+              </DeferredItem>
+            )
+          }
         />
       )}
-      <SwitchSheet editor={editor} />
     </Screen>
+  );
+});
+
+/** For a product that is bought through the configurator, returns the `source` of its choices and how to open it. */
+function useBuild(product, { draft, selections }, isRequested) {
+  const navigation = useNavigation();
+  const editOptions = useEditOptions();
+  const target = { productId: product.id, wishlistItemId: useRoute().params.wishlistItemId };
+  if (!product.configurable || product.isDiscontinued) return undefined;
+  if (isRequested)
+    return { source: 'request', openConfigurator: () => editOptions({ ...target, selections }) };
+  return {
+    source: draft && 'draft',
+    openConfigurator: () => navigation.navigate('Configurator', buildProductParams(target)),
+  };
+}
+
+/** With `isPlaceholder`, `product` is a list's summary: enough for the image, title and price, but not to buy. */
+export function ProductPage({ product, preset, requestedSelections, isPlaceholder }) {
+  const scrollRef = useRef(null);
+  const input = usePageInput(product, { requestedSelections, initialQty: preset?.qty });
+  const build = useBuild(product, input, Boolean(requestedSelections));
+  const site = useCheckedSite(input.draft?.wallLengthMm);
+  const editor = useOptionEditor({ ...input, product, site, scrollRef });
+  const purchase = useItemPurchase(editor, {
+    ...input,
+    preset,
+    isDraftSaved: Boolean(input.draft),
+    onProblems: build ? build.openConfigurator : editor.actions.reportProblems,
+  });
+  const price = useMemo(
+    () => (isPlaceholder ? getLowestPriceProps(product) : getItemPriceProps(product, editor.item)),
+    [isPlaceholder, product, editor.item],
+  );
+  return (
+    <ItemProvider value={{ editor, purchase, price, build }}>
+      <PageScreen product={product} preset={preset} isPlaceholder={isPlaceholder} scrollRef={scrollRef} />
+    </ItemProvider>
   );
 }

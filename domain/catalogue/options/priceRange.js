@@ -1,7 +1,7 @@
 import { getCustomPriceRange, isCustomisation } from './model/customisations.js';
 import { hasVariants } from './model/variantMatching.js';
 import { resolveSelections } from './resolveSelections.js';
-import { toSelections } from './solver/compileRules.js';
+import { toChoiceIndexes, toSelections } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
 import { minimizeCost } from './solver/minimizeCost.js';
 import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
@@ -19,10 +19,13 @@ function calculateBasePrice(product) {
   return listCustomPriceRanges(product).reduce((sum, { min }) => sum + min, productPence);
 }
 
-/** Finds the cheapest (`sign` 1) or dearest (-1) configuration. Its `cost` is infinite when all are quote-only. */
-function findPriceExtreme(solver, sign, budget = createStepBudget()) {
+/**
+ * Finds the cheapest (`sign` 1) or dearest (-1) configuration that holds the choice indexes `fixed`.
+ * Its `cost` is infinite when all are quote-only.
+ */
+function findPriceExtreme(solver, sign, { fixed, budget = createStepBudget() } = {}) {
   const costs = solver.rules.prices.map((pricePence) => (pricePence === null ? Infinity : sign * pricePence));
-  return minimizeCost(solver, { costs }, budget);
+  return minimizeCost(solver, { costs, fixed }, budget);
 }
 
 function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = null }) {
@@ -40,7 +43,7 @@ function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = n
 export function calculateLowestPrice(product) {
   if (product.priceExVatPence == null || product.options.length === 0) return describeFixedPrice(product);
   const solver = getSolver(product);
-  const cheapest = findPriceExtreme(solver, 1, createStepBudget(LOWEST_PRICE_OPERATION_COUNT));
+  const cheapest = findPriceExtreme(solver, 1, { budget: createStepBudget(LOWEST_PRICE_OPERATION_COUNT) });
   if (!cheapest) return describeFixedPrice(product);
   if (cheapest.cost === Infinity) return describeFixedPrice({});
 
@@ -53,6 +56,33 @@ export function calculateLowestPrice(product) {
     hasPriceRange:
       listCustomPriceRanges(product).some(({ min, max }) => max > min) ||
       -findPriceExtreme(solver, -1)?.cost > cheapest.cost,
+  };
+}
+
+/**
+ * Returns the `{ unitExVatPence, regularUnitExVatPence, saleEndsOn }` of the cheapest way to finish `item`, a result
+ * of `resolveSelections`. An item that cannot be finished keeps its own price.
+ */
+export function calculateStartingPrice(product, item) {
+  const solver = getSolver(product);
+  const cheapest = findPriceExtreme(solver, 1, { fixed: toChoiceIndexes(solver.rules, item.selections) });
+  if (!cheapest) return item;
+  const customValues = item.selections.filter(({ choiceId }) => choiceId === undefined);
+  const { unitExVatPence, regularUnitExVatPence, saleEndsOn } = resolveSelections(product, [
+    ...toSelections(solver.rules, cheapest.choices),
+    ...customValues,
+  ]);
+  const emptyOptions = product.options.filter(
+    ({ id }) => !customValues.some(({ optionId }) => optionId === id),
+  );
+  const pendingPence = listCustomPriceRanges({ options: emptyOptions }).reduce(
+    (sum, { min }) => sum + min,
+    0,
+  );
+  return {
+    unitExVatPence: unitExVatPence === null ? null : unitExVatPence + pendingPence,
+    regularUnitExVatPence: regularUnitExVatPence && regularUnitExVatPence + pendingPence,
+    saleEndsOn,
   };
 }
 
@@ -73,7 +103,7 @@ export function findNegativePrice(product) {
     return null;
 
   const budget = createStepBudget();
-  const cheapest = findPriceExtreme(solver, 1, budget);
+  const cheapest = findPriceExtreme(solver, 1, { budget });
   if (cheapest && basePence + cheapest.cost < 0) {
     const chosenDiscounts = discounts.filter((choice) => cheapest.choices.includes(choice));
     return { choiceIds: toChoiceIds(chosenDiscounts), unitExVatPence: basePence + cheapest.cost };

@@ -8,23 +8,47 @@ export function formatWarranty(warrantyMonths) {
   return `${count} ${unit}${count === 1 ? '' : 's'}`;
 }
 
+const SHORT_SUPPLY_LABELS = {
+  ...GAS_TYPE_LABELS,
+  plug: '13 A plug',
+  singlePhase: '1-phase',
+  threePhase: '3-phase',
+};
+
+/** Formats the supplies that are still to be chosen from as "13 A plug, 1-phase or 3-phase". */
+function formatAlternatives(supplies) {
+  const labels = supplies.map((supply) => SHORT_SUPPLY_LABELS[supply]);
+  return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' or ');
+}
+
 function formatLoad(supplyLabel, loadKw) {
   return [supplyLabel, loadKw && `${loadKw} kW`].filter(Boolean).join(' · ');
 }
 
-/** Returns `{ name, value }` for the size, gas, electricity and warranty of a specification, where known. */
+/**
+ * Returns `{ name, value }` for the size, gas, electricity and warranty of a specification, where known.
+ * `gasTypes` and `electricalSupplies` are the alternatives for a supply that is not chosen yet.
+ */
 export function listSpecificationRows({
   dimensionsMm,
   gasType,
+  gasTypes = [],
   gasKw,
   electricalSupply,
+  electricalSupplies = [],
   powerKw,
   warrantyMonths,
 }) {
   return [
     { name: 'Size', value: formatDimensions(dimensionsMm) },
-    { name: 'Gas', value: formatLoad(GAS_TYPE_LABELS[gasType], gasKw) },
-    { name: 'Electricity', value: formatLoad(ELECTRICAL_SUPPLY_LABELS[electricalSupply], powerKw) },
+    { name: 'Gas', value: formatLoad(GAS_TYPE_LABELS[gasType] ?? formatAlternatives(gasTypes), gasKw) },
+    {
+      name: 'Electricity',
+      value: formatLoad(
+        ELECTRICAL_SUPPLY_LABELS[electricalSupply] ?? formatAlternatives(electricalSupplies),
+        powerKw,
+      ),
+    },
     { name: 'Warranty', value: formatWarranty(warrantyMonths) },
   ].filter(({ value }) => value);
 }

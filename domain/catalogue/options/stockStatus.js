@@ -111,15 +111,22 @@ export function getSaleFields(product, item) {
   };
 }
 
-/** Returns a few words for a status: for delivery, or for collection from `depotId`. */
-export function formatStockStatus({ delivery, availableQty, backorderDays, depotQuantities }, depotId) {
-  const hasDepot = Object.keys(depotQuantities).length > 0;
-  if (depotId && hasDepot) return depotId in depotQuantities ? 'In stock at this depot' : 'At another depot';
-  if (depotId && delivery !== 'soldOut') return 'Delivery only';
+export function formatWorkingDays(dayCount) {
+  return `${dayCount} working ${dayCount === 1 ? 'day' : 'days'}`;
+}
+
+/** Returns a few words for the collection of an item with this status, or null when it is sold out everywhere. */
+export function formatDepotStatus({ delivery, depotQuantities }) {
+  const depotCount = Object.keys(depotQuantities).length;
+  if (depotCount > 0) return `At ${depotCount} ${depotCount === 1 ? 'depot' : 'depots'}`;
+  return delivery === 'soldOut' ? null : 'Delivery only';
+}
+
+/** Returns a few words for the delivery of an item with this status. */
+export function formatStockStatus({ delivery, availableQty, backorderDays, depotQuantities }) {
   if (delivery === 'inStock') return 'In stock';
   if (delivery === 'madeToOrder') return 'Made to order';
-  if (delivery === 'backorder')
-    return `Back-order, ${backorderDays} working ${backorderDays === 1 ? 'day' : 'days'}`;
-  if (hasDepot) return 'Collection only';
+  if (delivery === 'backorder') return `Back-order, ${formatWorkingDays(backorderDays)}`;
+  if (Object.keys(depotQuantities).length > 0) return 'Collection only';
   return availableQty > 0 ? `Only ${availableQty} left` : 'Sold out';
 }

@@ -40,3 +40,11 @@ export function scrollToText(page, text) {
     .first()
     .evaluate((element) => element.scrollIntoView());
 }
+
+export function openStep(page, title) {
+  return pressButton(page, new RegExp(`^Step \\d+, ${title},`));
+}
+
+export function expandChoices(scope) {
+  return pressButton(scope, /^Choices: /);
+}

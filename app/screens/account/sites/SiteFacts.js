@@ -16,7 +16,7 @@ function describeSiteCard({ isCardRemoved }, card) {
   return { text: card && formatCardLabel(card) };
 }
 
-function describeKitchen({ gasType, electricalSupply, doorWidthMm }) {
+export function describeKitchen({ gasType, electricalSupply, doorWidthMm }) {
   return [
     SITE_GAS_TYPE_LABELS[gasType],
     ELECTRICAL_SUPPLY_LABELS[electricalSupply],

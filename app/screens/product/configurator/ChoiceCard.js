@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { createStyles } from '../../../theme/theme.js';
+import { listChoiceNotes, renderChoiceCaption } from '../options/ChoiceNotes.js';
 import { HelpText } from '../options/HelpText.js';
 import { PriceDelta } from '../options/PriceDelta.js';
 import { ModuleThumbnail } from './ModuleThumbnail.js';
@@ -18,22 +19,22 @@ function formatDelta(delta, unit) {
   return delta && `${delta > 0 ? '+' : '−'}${Math.abs(delta)}\u00A0${unit}`;
 }
 
-/** Lists what a choice changes beside the price. */
-function describeEffects(product, { widthDeltaMm, powerKwDelta, gasKwDelta, leadTimeDays, isDeliveryOnly }) {
+/** Lists what a choice adds to the size and loads, in the form of `listChoiceNotes`. */
+function listEffects({ widthDeltaMm, powerKwDelta, gasKwDelta }) {
   return [
     formatDelta(widthDeltaMm, 'mm'),
     formatDelta(powerKwDelta, 'kW electric'),
     formatDelta(gasKwDelta, 'kW gas'),
-    leadTimeDays > (product.leadTimeDays ?? 0) && `${leadTimeDays}-day lead time`,
-    isDeliveryOnly && !product.isMadeToOrder && 'Delivery only',
   ]
     .filter(Boolean)
-    .join(' · ');
+    .map((text) => ({ text }));
 }
 
-/** A radio button or checkbox, by the option's `kind`. `children` follow it inside the card. */
-export function ChoiceCard({ product, kind, choice, imageUrl, isSelected, isDisabled, onPress, children }) {
+/** A radio button or checkbox for a choice's `state`, by the option's `kind`. `children` follow it inside the card. */
+export function ChoiceCard({ product, kind, state, imageUrl, onPress, children }) {
   const styles = useStyles();
+  const { choice, priceDeltaPence, isSelected } = state;
+  const isDisabled = !state.isAvailable;
   const { role, checkedIcon, uncheckedIcon } = CONTROLS[kind];
   const icon = isSelected ? checkedIcon : uncheckedIcon;
   const imageStyle = [styles.image, isDisabled && styles.faded];
@@ -57,7 +58,7 @@ export function ChoiceCard({ product, kind, choice, imageUrl, isSelected, isDisa
               <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={styles.label}>
                 {choice.label}
               </Text>
-              <PriceDelta product={product} deltaPence={choice.priceDeltaPence} isMuted={isDisabled} />
+              <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted={isDisabled} />
             </Row>
             <Icon
               name={isDisabled ? 'ban-outline' : icon}
@@ -65,8 +66,12 @@ export function ChoiceCard({ product, kind, choice, imageUrl, isSelected, isDisa
               color={isSelected ? 'primary' : 'fieldBorder'}
             />
           </Row>
-          <HelpText text={describeEffects(product, choice)} />
-          <HelpText text={choice.description} />
+          <HelpText
+            text={renderChoiceCaption(
+              [...listEffects(choice), ...listChoiceNotes(product, state)],
+              choice.description,
+            )}
+          />
         </Stack>
       </Touchable>
       {children}

@@ -6,7 +6,7 @@ import { ProblemNotices } from '../options/ProblemNotices.js';
 import { UnavailableReason } from '../options/UnavailableReason.js';
 import { ChoiceCard } from './ChoiceCard.js';
 
-const NO_CHOICE = { label: 'None' };
+const NO_CHOICE_STATE = { choice: { label: 'None' }, isAvailable: true };
 
 /** Among alternatives with images, the one without is the product as its own image shows it. */
 function getImageUrl(product, option, choice) {
@@ -16,16 +16,14 @@ function getImageUrl(product, option, choice) {
 
 const CatalogueChoice = memoizeByValue(({ product, option, actions, state }) => {
   const styles = useStyles();
-  const { choice, isSelected, isAvailable, problems } = state;
+  const { choice, isAvailable, problems } = state;
   const applyChoice = option.kind === 'select' ? actions.selectChoice : actions.toggleChoice;
   return (
     <ChoiceCard
       product={product}
       kind={option.kind}
-      choice={choice}
+      state={state}
       imageUrl={getImageUrl(product, option, choice)}
-      isSelected={isSelected}
-      isDisabled={!isAvailable}
       onPress={() => applyChoice(option, choice)}
     >
       {problems.length > 0 && (
@@ -40,7 +38,7 @@ const CatalogueChoice = memoizeByValue(({ product, option, actions, state }) => 
   );
 });
 
-/** The choices of a select or add-on as cards. */
+/** The choices of a select or add-on as cards. They omit `priceDifferencePence`, which every tap changes for all. */
 export function ChoiceCards({ product, option, actions, choiceStates, onClear }) {
   const isSelect = option.kind === 'select';
   return (
@@ -49,12 +47,11 @@ export function ChoiceCards({ product, option, actions, choiceStates, onClear })
         <ChoiceCard
           product={product}
           kind="select"
-          choice={NO_CHOICE}
-          isSelected={!choiceStates.some(({ isSelected }) => isSelected)}
+          state={{ ...NO_CHOICE_STATE, isSelected: !choiceStates.some(({ isSelected }) => isSelected) }}
           onPress={onClear}
         />
       )}
-      {choiceStates.map((state) => (
+      {choiceStates.map(({ priceDifferencePence, ...state }) => (
         <CatalogueChoice
           key={state.choice.id}
           product={product}

@@ -1,65 +1,73 @@
-import { isCustomisation } from '@hobandhatch/domain/catalogue/options/model/customisations.js';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { FormScrollView } from '../../../components/FormScrollView.js';
 import { Screen } from '../../../components/Screen.js';
+import { SelectionList } from '../../../components/SelectionList.js';
 import { Stack } from '../../../components/Stack.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
-import { PreviewCard } from './PreviewCard.js';
-import { BasePriceRow, SelectionRows } from './PriceBreakdown.js';
+import { DeferredItem } from '../item/ItemContext.js';
+import { BuildPreview } from './BuildPreview.js';
+import { ReviewActions } from './ReviewStep.js';
 
 const MIN_TALL_WINDOW_HEIGHT = 760;
+const PREVIEW_HEIGHTS = { step: 164, review: 230, tablet: 300 };
 
-/** The preview stays above the scrolling choices, where that leaves room for them and for a keyboard. */
-export function PhoneLayout({ editor, options, rail, reviewActions, children, ...screenProps }) {
+function Preview(props) {
+  return (
+    <DeferredItem>
+      {({ purchase, step }) => <BuildPreview {...props} purchase={purchase} step={step} />}
+    </DeferredItem>
+  );
+}
+
+/** The rail and preview stay above the scrolling choices, where that leaves room for them and for a keyboard. */
+export function PhoneLayout({ rail, kitchenCheck, isReview, hasTextFields, children, ...screenProps }) {
   const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
-  const isPinned = isTall && !reviewActions && !options.some(isCustomisation);
+  const { isShort } = useLayout();
+  const isPinned = height / fontScale >= MIN_TALL_WINDOW_HEIGHT && !isReview && !hasTextFields;
   const preview = (
-    <PreviewCard
-      editor={editor}
-      activeOptions={options}
-      size={isTall && reviewActions ? 'medium' : 'small'}
-    />
+    <Preview height={PREVIEW_HEIGHTS[isReview ? 'review' : 'step']} hasOverallSize={isReview} />
+  );
+  const toolbar = (
+    <Stack gap="sm">
+      {rail}
+      {isPinned && preview}
+    </Stack>
   );
   return (
-    <Screen
-      {...screenProps}
-      toolbar={
-        <Stack gap="xs">
-          {rail}
-          {isPinned && preview}
-        </Stack>
-      }
-    >
+    <Screen {...screenProps} toolbar={!isShort && toolbar}>
+      {isShort && toolbar}
       {!isPinned && preview}
       {children}
-      {reviewActions}
+      {kitchenCheck}
+      {isReview && <ReviewActions />}
     </Screen>
   );
 }
 
-function SummaryCard({ editor: { product, item } }) {
+function renderSummary({ purchase: { line } }) {
   return (
-    <Card title="Your choices so far">
-      <Stack gap="xs">
-        <BasePriceRow product={product} />
-        <SelectionRows product={product} selections={item.selections} isNamed />
-      </Stack>
-    </Card>
+    line.selections.length > 0 && (
+      <Card title="Your choices so far">
+        <SelectionList selections={line.selections} unitExVatPence={line.unitExVatPence} />
+      </Card>
+    )
   );
 }
 
 /** The preview and summary stay beside the scrolling choices. */
-export function TabletLayout({ editor, options, rail, reviewActions, scrollRef, children, ...screenProps }) {
+export function TabletLayout({ rail, kitchenCheck, isReview, scrollRef, title, actions, footer, children }) {
   const styles = useStyles();
   const paneProps = { tabIndex: 0, style: styles.pane, contentContainerStyle: styles.paneContent };
   return (
-    <Screen {...screenProps} isWide isScrollable={false} toolbar={rail}>
+    <Screen title={title} actions={actions} footer={footer} isWide isScrollable={false} toolbar={rail}>
       <View style={styles.panes}>
         <FormScrollView {...paneProps}>
-          <PreviewCard editor={editor} activeOptions={options} size="large" />
-          {reviewActions || <SummaryCard editor={editor} />}
+          <Preview height={PREVIEW_HEIGHTS.tablet} hasOverallSize />
+          {isReview && <ReviewActions />}
+          {kitchenCheck}
+          {!isReview && <DeferredItem>{renderSummary}</DeferredItem>}
         </FormScrollView>
         <FormScrollView {...paneProps} ref={scrollRef}>
           {children}

@@ -1,43 +1,61 @@
+import {
+  calculateBaseUnitPrice,
+  listSelectionLines,
+} from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { filterByStep, isNamedAfterOption } from '@hobandhatch/domain/catalogue/options/steps.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
-import { Divider, Row, Stack } from '../../../components/Stack.js';
+import { DetailRow } from '../../../components/DetailRow.js';
+import { FitterSheetLink } from '../../../components/FitterSheetLink.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { InlineAction } from '../../../components/InlineAction.js';
+import { ComponentList } from '../../../components/LineDetails.js';
+import { Row, Stack } from '../../../components/Stack.js';
 import { Heading, Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
-import { InlineAction } from '../../../components/InlineAction.js';
-import { ProblemNotices } from '../options/ProblemNotices.js';
+import { CurrentItem, DeferredItem } from '../item/ItemContext.js';
 import { ProductSummary } from '../item/ProductSummary.js';
-import { ActionRow, QuoteButton, ShareButton, WishlistButton } from '../purchase/ItemActions.js';
+import { RunningCost } from '../item/RunningCost.js';
+import { PriceDelta } from '../options/PriceDelta.js';
+import { ProblemNotices } from '../options/ProblemNotices.js';
+import { ActionRow, QuoteButton } from '../purchase/ItemActions.js';
 import { PriceCard } from '../purchase/PriceCard.js';
-import { SpecificationCard } from '../item/SpecificationCard.js';
-import { BasePriceRow, SelectionRows } from './PriceBreakdown.js';
 
 function StepSummary({ editor, step, onEdit }) {
   const styles = useStyles();
   const { product, actions } = editor;
-  const selections = filterByStep(editor.item.selections, step);
+  const selectionLines = listSelectionLines(filterByStep(editor.item.selections, step));
   const problems = filterByStep(editor.problems, step);
   return (
-    <Stack gap="xs">
-      <Row isSpread style={styles.heading}>
-        <Heading level={3} variant="overline" color="secondary">
+    <View style={styles.step}>
+      <Stack gap="xxs" isFlexible>
+        <Heading level={3} variant="caption" color="secondary">
           {step.title}
         </Heading>
-        <Button
-          label="Edit"
-          aria-label={`Edit ${step.title}`}
-          icon="create-outline"
-          variant="text"
-          isCompact
-          onPress={onEdit}
-        />
-      </Row>
-      <SelectionRows product={product} selections={selections} isNamed={!isNamedAfterOption(step)} />
-      <ProblemNotices product={product} problems={problems} actions={actions} />
-      {selections.length + problems.length === 0 && <Text color="secondary">Nothing added</Text>}
-    </Stack>
+        {selectionLines.map(({ key, optionName, label, priceDeltaPence }) => (
+          <Row key={key} gap="sm" isSpread>
+            <Text variant="bodyStrong">
+              {!isNamedAfterOption(step) && <Text color="secondary">{optionName}: </Text>}
+              {label}
+            </Text>
+            <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted />
+          </Row>
+        ))}
+        <ProblemNotices product={product} problems={problems} actions={actions} />
+        {selectionLines.length + problems.length === 0 && <Text color="secondary">Nothing added</Text>}
+      </Stack>
+      <IconButton
+        isPlain
+        icon="create-outline"
+        color="primary"
+        label={`Edit ${step.title}`}
+        onPress={onEdit}
+        style={styles.editButton}
+      />
+    </View>
   );
 }
 
@@ -46,9 +64,10 @@ export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
   const navigation = useNavigation();
   const { product, item } = editor;
   return (
-    <Card>
-      <Stack gap="xxs">
-        <ProductSummary product={product} sku={item.sku} />
+    <Card style={useStyles().card}>
+      <ProductSummary product={product} item={item} />
+      <View>
+        <FitterSheetLink line={{ productId: product.id, selections: editor.selections }} />
         {hasProductLink && (
           <InlineAction
             role="link"
@@ -57,33 +76,49 @@ export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
             onPress={() => navigation.push('Product', { productId: product.id })}
           />
         )}
-      </Stack>
-      <BasePriceRow product={product} />
+      </View>
+      {calculateBaseUnitPrice(item) > 0 && (
+        <DetailRow label="Base price, ex VAT" value={formatPence(calculateBaseUnitPrice(item))} />
+      )}
       {steps.map((step, index) => (
-        <Fragment key={index}>
-          <Divider />
-          <StepSummary editor={editor} step={step} onEdit={() => onEditStep(index)} />
-        </Fragment>
+        <StepSummary key={index} editor={editor} step={step} onEdit={() => onEditStep(index)} />
       ))}
+      <ComponentList components={item.components} />
     </Card>
   );
 }
 
-export function ReviewActions({ purchase }) {
+function renderOtherActions({ purchase: { buyNowAction, quoteAction } }) {
+  return (
+    quoteAction && (
+      <ActionRow>
+        {buyNowAction && <Button {...buyNowAction} icon="flash-outline" variant="tinted" isCompact />}
+        <QuoteButton action={quoteAction} />
+      </ActionRow>
+    )
+  );
+}
+
+/** The price, quantity and delivery of the provided item, and the other ways to buy it. */
+export function ReviewActions() {
   return (
     <>
-      <PriceCard purchase={purchase} priceVariant="title" />
-      <ActionRow>
-        <WishlistButton purchase={purchase} />
-        <ShareButton purchase={purchase} />
-        {purchase.quoteAction && <QuoteButton purchase={purchase} />}
-      </ActionRow>
-      <SpecificationCard product={purchase.product} selections={purchase.line.selections} />
+      <PriceCard hasQuantity />
+      <CurrentItem>{renderOtherActions}</CurrentItem>
+      <DeferredItem>{({ purchase }) => <RunningCost purchase={purchase} />}</DeferredItem>
     </>
   );
 }
 
-// The margins take back the padding of the button's touch target.
-const useStyles = createStyles(({ spacing }) => ({
-  heading: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: { gap: spacing.sm },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  // The touch target extends into the card's padding.
+  editButton: { marginRight: -spacing.md },
 }));

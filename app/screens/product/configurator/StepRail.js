@@ -1,21 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { sizes } from '../../../theme/metrics.js';
 import { createStyles } from '../../../theme/theme.js';
-import { memoizeByValue } from '../../../components/memoizeByValue.js';
 
-const MARKER_SIZE = 28;
-const TITLED_STEP_WIDTH = 92;
+const MARKER_SIZE = 26;
+const STEP_WIDTHS = { min: 64, max: 180 };
 const MAX_FONT_SCALE = 1.2;
 const STATUSES = {
-  current: { color: 'onPrimary', description: 'current' },
-  complete: { color: 'primary', description: 'done', icon: 'checkmark' },
-  incomplete: { color: 'warning', description: 'needs attention', icon: 'alert' },
-  upcoming: { color: 'secondary', description: 'to do' },
+  current: { color: 'onPrimary', titleColor: 'primary', description: 'current' },
+  complete: { color: 'primary', titleColor: 'secondary', description: 'done', icon: 'checkmark' },
+  incomplete: { color: 'warning', titleColor: 'warning', description: 'needs attention', icon: 'alert' },
+  upcoming: { color: 'secondary', titleColor: 'secondary', description: 'to do' },
 };
 
 function StepMarker({ status, stepNumber }) {
@@ -39,42 +38,55 @@ function StepMarker({ status, stepNumber }) {
   );
 }
 
-function StepTitle({ title, isCurrent }) {
+/** `trackBefore` and `trackAfter` name the style of the track on each side of the marker. */
+const RailStep = memo(({ ref, index, title, status, trackBefore, trackAfter, onOpenStep }) => {
+  const styles = useStyles();
+  const { titleColor, description } = STATUSES[status];
   return (
-    <Text
-      variant={isCurrent ? 'captionStrong' : 'caption'}
-      color={isCurrent ? 'primary' : 'secondary'}
-      isCentered
-      numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <Touchable
+      ref={ref}
+      aria-label={`Step ${index + 1}, ${title}, ${description}`}
+      onPress={() => onOpenStep(index)}
+      style={styles.step}
     >
-      {title}
-    </Text>
+      <View style={styles.markerRow}>
+        <View style={styles[trackBefore]} />
+        <StepMarker status={status} stepNumber={index + 1} />
+        <View style={styles[trackAfter]} />
+      </View>
+      <Text
+        variant={status === 'current' ? 'captionStrong' : 'caption'}
+        color={titleColor}
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
   );
-}
+});
 
 /** Progress through `steps`, each `{ title, status }`. Any step can be opened, and the current one stays in view. */
 export const StepRail = memoizeByValue(({ steps, onOpenStep }) => {
   const styles = useStyles();
-  const { isTablet, gutter, contentWidth } = useLayout();
+  const { gutter, contentWidth } = useLayout();
   const scrollRef = useRef(null);
+  const currentStepRef = useRef(null);
   const [railWidth, setRailWidth] = useState(0);
-  const stepWidth = Math.max(isTablet ? TITLED_STEP_WIDTH : sizes.touchTarget, contentWidth / steps.length);
   const currentIndex = steps.findIndex((step) => step.status === 'current');
-  const scrollOffset = Math.max(0, (currentIndex + 0.5) * stepWidth - contentWidth / 2);
   useEffect(() => {
-    if (railWidth > 0) scrollRef.current.scrollTo({ x: scrollOffset });
-  }, [scrollOffset, railWidth]);
+    if (railWidth === 0) return;
+    currentStepRef.current.measureLayout(scrollRef.current.getInnerViewRef(), (left, top, width) =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, left + (width - contentWidth) / 2 - gutter) }),
+    );
+  }, [currentIndex, railWidth, contentWidth, gutter]);
 
-  const renderTrack = (toIndex) => (
-    <View
-      style={[
-        styles.track,
-        toIndex <= currentIndex && styles.passedTrack,
-        (toIndex === 0 || toIndex === steps.length) && styles.hiddenTrack,
-      ]}
-    />
-  );
+  const getTrackStyleName = (toIndex) => {
+    if (toIndex === 0 || toIndex === steps.length) return 'hiddenTrack';
+    return toIndex <= currentIndex ? 'passedTrack' : 'track';
+  };
   return (
     <ScrollView
       ref={scrollRef}
@@ -83,32 +95,32 @@ export const StepRail = memoizeByValue(({ steps, onOpenStep }) => {
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={(width) => setRailWidth(width)}
       style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={{ paddingHorizontal: gutter }}
+      contentContainerStyle={styles.rail}
     >
       {steps.map(({ title, status }, index) => (
-        <Touchable
+        <RailStep
           key={index}
-          aria-label={`Step ${index + 1}, ${title}, ${STATUSES[status].description}`}
-          onPress={() => onOpenStep(index)}
-          style={{ width: stepWidth }}
-        >
-          <View style={styles.markerRow}>
-            {renderTrack(index)}
-            <StepMarker status={status} stepNumber={index + 1} />
-            {renderTrack(index + 1)}
-          </View>
-          {isTablet && <StepTitle title={title} isCurrent={index === currentIndex} />}
-        </Touchable>
+          ref={index === currentIndex ? currentStepRef : undefined}
+          index={index}
+          title={title}
+          status={status}
+          trackBefore={getTrackStyleName(index)}
+          trackAfter={getTrackStyleName(index + 1)}
+          onOpenStep={onOpenStep}
+        />
       ))}
     </ScrollView>
   );
 });
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  markerRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  rail: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  step: { flexGrow: 1, minWidth: STEP_WIDTHS.min, gap: spacing.xxs },
+  title: { alignSelf: 'center', maxWidth: STEP_WIDTHS.max, paddingHorizontal: spacing.sm },
+  markerRow: { flexDirection: 'row', alignItems: 'center' },
+  hiddenTrack: { flexGrow: 1 },
   track: { flexGrow: 1, height: 2, backgroundColor: colors.border },
-  passedTrack: { backgroundColor: colors.primary },
-  hiddenTrack: { backgroundColor: colors.transparent },
+  passedTrack: { flexGrow: 1, height: 2, backgroundColor: colors.primary },
   marker: {
     alignItems: 'center',
     justifyContent: 'center',

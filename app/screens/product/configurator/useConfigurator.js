@@ -1,11 +1,13 @@
 import { filterByStep, listSteps } from '@hobandhatch/domain/catalogue/options/steps.js';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { confirmAddition } from '../../../hooks/confirmAddition.js';
 import { navigateToTab } from '../../../services/rootNavigation.js';
-import { deleteConfiguratorDraft } from '../../../stores/configuratorDraftStore.js';
 import { showPrompt } from '../../../stores/feedbackStore.js';
+import { deleteProductDraft } from '../item/productDraft.js';
+import { useCheckedSite } from '../kitchen/useCheckedSite.js';
 import { useOptionEditor } from '../options/useOptionEditor.js';
-import { confirmAddition } from '../purchase/confirmAddition.js';
+import { getItemPriceProps } from '../purchase/PriceCard.js';
 import { useItemPurchase } from '../purchase/useItemPurchase.js';
 import { useConfiguratorProgress } from './useConfiguratorProgress.js';
 
@@ -48,8 +50,9 @@ export function useConfigurator(product, preset, scrollRef) {
   const steps = useMemo(() => [...listSteps(product), REVIEW_STEP], [product]);
   const reviewIndex = steps.length - 1;
   const progress = useConfiguratorProgress(product, preset, reviewIndex);
-  const { selections, updateSelections, stepIndex, setStepIndex } = progress;
-  const editor = useOptionEditor({ product, selections, updateSelections, scrollRef });
+  const { selections, updateSelections, qty, setQty, stepIndex, setStepIndex } = progress;
+  const site = useCheckedSite(progress.wallLengthMm);
+  const editor = useOptionEditor({ product, selections, updateSelections, qty, site, scrollRef });
   const { reportProblems } = editor.actions;
   const [returnsToReview, setReturnsToReview] = useState(false);
   const nextIndex = returnsToReview ? findReturnIndex(steps, stepIndex, editor.problems) : stepIndex + 1;
@@ -78,7 +81,7 @@ export function useConfigurator(product, preset, scrollRef) {
   }
 
   function leaveAfterAdding() {
-    if (!preset) deleteConfiguratorDraft(product.id);
+    if (!preset) deleteProductDraft(product);
     if (!preset || preset.configurationId) return navigateToTab('Basket');
     // The wishlist or reorder that opened this item may have more to add.
     confirmAddition();
@@ -92,7 +95,10 @@ export function useConfigurator(product, preset, scrollRef) {
   }
 
   const purchase = useItemPurchase(editor, {
+    qty,
+    setQty,
     preset,
+    initialSelections: preset?.selections ?? selections,
     isDraftSaved: !preset,
     onProblems: openFirstProblem,
     leaveAfterAdding,
@@ -103,9 +109,17 @@ export function useConfigurator(product, preset, scrollRef) {
     editor,
     purchase,
     steps: addStepStatuses(steps, progress, editor.problems),
+    step: steps[stepIndex],
     stepIndex,
     isReview,
+    price: isReview ? getItemPriceProps(product, editor.item) : undefined,
     mainAction: isReview ? purchase.mainAction : nextAction,
+    previousAction: {
+      label: 'Previous',
+      isDisabled: stepIndex === 0,
+      onPress: () => openStep(stepIndex - 1),
+    },
+    setWallLength: progress.setWallLength,
     openStep,
     confirmRestart,
   };

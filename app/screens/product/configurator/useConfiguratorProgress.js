@@ -2,49 +2,57 @@ import {
   areDefaultSelections,
   getDefaultSelections,
 } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
-  deleteConfiguratorDraft,
-  findConfiguratorDraft,
-  saveConfiguratorDraft,
-} from '../../../stores/configuratorDraftStore.js';
+  deleteProductDraft,
+  findProductDraft,
+  INITIAL_PROGRESS,
+  saveProductDraft,
+} from '../item/productDraft.js';
 
-function createProgress(selections, stepIndex = 0) {
-  return { selections, stepIndex, furthestIndex: stepIndex };
+function createProgress({ selections, qty = 1 }, stepIndex = 0) {
+  return { ...INITIAL_PROGRESS, selections, qty, stepIndex, furthestIndex: stepIndex };
+}
+
+function createSetters(setProgress) {
+  const updateProgress = (getChanges) => setProgress((current) => ({ ...current, ...getChanges(current) }));
+  return {
+    updateSelections: (update) => updateProgress(({ selections }) => ({ selections: update(selections) })),
+    setQty: (qty) => updateProgress(() => ({ qty })),
+    setWallLength: (wallLengthMm) => updateProgress(() => ({ wallLengthMm })),
+    setStepIndex: (stepIndex) =>
+      updateProgress(({ furthestIndex }) => ({
+        stepIndex,
+        furthestIndex: Math.max(furthestIndex, stepIndex),
+      })),
+  };
 }
 
 /**
- * Holds the selections, the current step and the furthest one opened; `reviewIndex` is the last.
- * Any change from the defaults is saved as the product's draft. A `preset` opens at the review and leaves that draft alone.
+ * Holds the selections, quantity and wall length, the current step and the furthest one opened; `reviewIndex` is the
+ * last. Any change is saved as the product's draft. A `preset` opens at the review and leaves that draft alone.
  */
 export function useConfiguratorProgress(product, preset, reviewIndex) {
-  const [progress, setProgress] = useState(() => {
-    if (preset) return createProgress(preset.selections, reviewIndex);
-    return findConfiguratorDraft(product.id) ?? createProgress(getDefaultSelections(product));
-  });
+  const createDefaultProgress = () => createProgress({ selections: getDefaultSelections(product) });
+  const [progress, setProgress] = useState(() =>
+    preset ? createProgress(preset, reviewIndex) : (findProductDraft(product) ?? createDefaultProgress()),
+  );
+  const setters = useMemo(() => createSetters(setProgress), []);
 
   const ownsDraft = !preset;
-  const hasChanges = !areDefaultSelections(product, progress.selections);
   useEffect(() => {
     if (!ownsDraft) return;
-    if (hasChanges) saveConfiguratorDraft({ ...progress, productId: product.id });
-    else deleteConfiguratorDraft(product.id);
-  }, [ownsDraft, hasChanges, product.id, progress]);
+    const hasChanges =
+      progress.qty > 1 || progress.wallLengthMm || !areDefaultSelections(product, progress.selections);
+    if (hasChanges) saveProductDraft(product, progress);
+    else deleteProductDraft(product);
+  }, [ownsDraft, product, progress]);
 
   return {
     ...progress,
+    ...setters,
     // The catalogue may have lost steps since the draft was saved.
     stepIndex: Math.min(progress.stepIndex, reviewIndex),
-    updateSelections: useCallback((update) => {
-      setProgress((current) => ({ ...current, selections: update(current.selections) }));
-    }, []),
-    setStepIndex: useCallback((stepIndex) => {
-      setProgress((current) => ({
-        ...current,
-        stepIndex,
-        furthestIndex: Math.max(current.furthestIndex, stepIndex),
-      }));
-    }, []),
-    resetProgress: () => setProgress(createProgress(getDefaultSelections(product))),
+    resetProgress: () => setProgress(createDefaultProgress()),
   };
 }

@@ -1,12 +1,13 @@
+import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { Card } from '../../../components/Card.js';
+import { InlineAction } from '../../../components/InlineAction.js';
 import { Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn.js';
 import { useUser } from '../../../stores/sessionStore.js';
-import { createStyles } from '../../../theme/theme.js';
-import { InlineAction } from '../../../components/InlineAction.js';
 
 function explainMissingCost({ powerKw, gasKw, dutyHoursPerDay, hasElectricChoices }) {
   if (powerKw && dutyHoursPerDay) return 'Tell us what you pay for electricity and we’ll work it out.';
@@ -33,30 +34,41 @@ function CostEstimate({ usage, kwhPricePence }) {
 }
 
 /** `usage` is `{ powerKw, gasKw, dutyHoursPerDay, hasElectricChoices }`. */
-export const RunningCost = memo((usage) => {
-  const styles = useStyles();
+const CostCard = memo((usage) => {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const kwhPricePence = useUser()?.kwhPricePence;
   return (
-    <Stack gap="xxs" style={styles.panel}>
-      <Text variant="bodyStrong">Estimated running cost</Text>
-      <CostEstimate usage={usage} kwhPricePence={kwhPricePence} />
-      <InlineAction
-        role="link"
-        icon="create-outline"
-        label={kwhPricePence ? 'Change your kWh price' : 'Set your kWh price'}
-        onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
-      />
-    </Stack>
+    <Card title="Estimated running cost">
+      <Stack gap="xxs">
+        <CostEstimate usage={usage} kwhPricePence={kwhPricePence} />
+        <InlineAction
+          role="link"
+          icon="create-outline"
+          label={kwhPricePence ? 'Change your kWh price' : 'Set your kWh price'}
+          onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
+        />
+      </Stack>
+    </Card>
   );
 });
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  panel: {
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.field,
-    backgroundColor: colors.primaryFill,
-  },
-}));
+/** The yearly cost of the item of `purchase`, and nothing for an item that uses no power. */
+export function RunningCost({ purchase: { product, item, line } }) {
+  const { powerType, dutyHoursPerDay } = item.variant ?? product;
+  const { powerKw, gasKw, electricalSupply } = line.specification;
+  const hasElectricChoices =
+    listChoices(product).some(({ choice }) => choice.powerKwDelta > 0) ||
+    (!item.variant && product.variants.some((variant) => variant.powerKw > 0));
+  const usesPower =
+    powerKw || gasKw || electricalSupply || hasElectricChoices || (powerType && powerType !== 'none');
+  if (!usesPower) return null;
+  return (
+    <CostCard
+      powerKw={powerKw}
+      gasKw={gasKw}
+      dutyHoursPerDay={dutyHoursPerDay}
+      hasElectricChoices={hasElectricChoices}
+    />
+  );
+}

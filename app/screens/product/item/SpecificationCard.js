@@ -1,61 +1,46 @@
-import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import {
-  calculateSpecification,
-  formatDimensions,
-  getPendingDimensions,
-} from '@hobandhatch/domain/catalogue/options/specification.js';
-import { memo } from 'react';
+import { needsConnection } from '@hobandhatch/domain/catalogue/siteCheck/siteRequirements.js';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
-import { IconDisc } from '../../../components/Icon.js';
-import { Row, Stack } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
-import { RunningCost } from './RunningCost.js';
+import { DetailRow } from '../../../components/DetailRow.js';
+import { FitterSheetLink } from '../../../components/FitterSheetLink.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
+import { createStyles } from '../../../theme/theme.js';
 
-const FactRow = memo(({ icon, label, value }) => {
-  return (
-    <Row accessible>
-      <IconDisc name={icon} size={38} />
-      <Stack gap="xxs" isFlexible>
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text variant="bodyStrong">{value}</Text>
-      </Stack>
-    </Row>
-  );
-});
-
-function listFacts({ dutyHoursPerDay, weightKg, configurable }, { dimensionsMm, powerKw, gasKw }) {
-  const usage = dutyHoursPerDay ? `, about ${dutyHoursPerDay} h a day` : '';
-  const weightLabel = configurable ? 'Weight before options' : 'Weight';
-  return [
-    { icon: 'resize-outline', label: 'Dimensions', value: formatDimensions(dimensionsMm) },
-    { icon: 'flash-outline', label: 'Electrical load', value: powerKw && `${powerKw} kW${usage}` },
-    { icon: 'flame-outline', label: 'Gas input', value: gasKw && `${gasKw} kW${powerKw ? '' : usage}` },
-    { icon: 'barbell-outline', label: weightLabel, value: weightKg && `${weightKg} kg` },
-  ].filter((fact) => fact.value);
+function listRows(product, { variant, weightKg }) {
+  const { specifications = [], dutyHoursPerDay } = variant ?? product;
+  const ownRows = [
+    { name: product.configurable ? 'Weight before options' : 'Weight', value: weightKg && `${weightKg} kg` },
+    { name: 'Typical use', value: dutyHoursPerDay && `${dutyHoursPerDay} h a day` },
+  ];
+  const isListed = ({ name }) => specifications.some((row) => row.name.toLowerCase() === name.toLowerCase());
+  return [...specifications, ...ownRows.filter((row) => row.value && !isListed(row))];
 }
 
-/** The figures of `product` with its labelled `selections`. */
-export const SpecificationCard = memo(({ product, selections }) => {
-  const specification = calculateSpecification(product, selections);
-  const dimensionsMm = { ...specification.dimensionsMm, ...getPendingDimensions(product, selections) };
-  const facts = listFacts(product, { ...specification, dimensionsMm });
-  const runningCost = (
-    <RunningCost
-      powerKw={specification.powerKw}
-      gasKw={specification.gasKw}
-      dutyHoursPerDay={product.dutyHoursPerDay}
-      hasElectricChoices={listChoices(product).some(({ choice }) => choice.powerKwDelta > 0)}
-    />
-  );
-  if (facts.length === 0) return runningCost;
+const SpecificationTable = memoizeByValue(({ rows }) => {
+  const styles = useStyles();
+  return rows.map(({ name, value }, index) => (
+    <View key={index} accessible style={index > 0 && styles.dividedRow}>
+      <DetailRow label={name} value={value} />
+    </View>
+  ));
+});
+
+/** The specifications and weight of the item of `purchase`, with the fitter's sheet of one that has to be fitted. */
+export function SpecificationCard({ purchase: { product, item, line } }) {
+  const styles = useStyles();
+  const rows = listRows(product, item);
+  const hasFitterSheet =
+    !item.isDiscontinued && (Boolean(line.drawing) || needsConnection(line.specification));
+  if (rows.length === 0 && !hasFitterSheet) return null;
   return (
-    <Card title="Size and energy">
-      {facts.map((fact) => (
-        <FactRow key={fact.label} {...fact} />
-      ))}
-      {runningCost}
+    <Card title="Specifications" style={styles.card}>
+      <SpecificationTable rows={rows} />
+      {hasFitterSheet && <FitterSheetLink line={line} />}
     </Card>
   );
-});
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: { gap: spacing.sm },
+  dividedRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -39,7 +39,8 @@ function FieldHeading({ option, title, isMissing, onClear }) {
 }
 
 /**
- * A select or add-on. Each of `choiceStates` is `{ choice, isSelected, isAvailable, problems }`.
+ * A select or add-on. Each of `choiceStates` is `{ choice, isSelected, isAvailable, problems, matchingSiteName }`
+ * with the result of `previewChoice`.
  * `Choices` replaces the picker or checkboxes, and `isClearable` adds a button for controls that cannot deselect.
  */
 export const ChoiceField = memoizeByValue(

@@ -1,6 +1,6 @@
 import { Text } from '../../../components/Text.js';
 
-/** A caption for `text` from the catalogue, which may be absent. */
+/** A caption for `text`, which may be absent. */
 export function HelpText({ text }) {
   if (!text) return null;
   return (

@@ -1,4 +1,6 @@
+import { getSiteName } from '@hobandhatch/domain/accounts/addresses.js';
 import { isCustomisation } from '@hobandhatch/domain/catalogue/options/model/customisations.js';
+import { isSiteGasChoice } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { ChoiceField } from './ChoiceField.js';
 import { CustomisationField } from './CustomisationField.js';
 import { ExplainerContext } from './UnavailableReason.js';
@@ -31,6 +33,8 @@ export function OptionField({ editor, option, ...choiceFieldProps }) {
   }
   const choiceStates = option.choices.map((choice) => ({
     choice,
+    ...editor.previewChoice(option, choice),
+    matchingSiteName: isSiteGasChoice(choice, editor.site) ? getSiteName(editor.site) : null,
     isSelected: pricedSelections.some(({ choiceId }) => choiceId === choice.id),
     isAvailable: !editor.unavailableChoiceIds.has(choice.id),
     problems: problems.filter(({ choiceId }) => choiceId === choice.id),

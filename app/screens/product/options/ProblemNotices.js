@@ -5,15 +5,15 @@ import { PriceDelta } from './PriceDelta.js';
 /** Shows each of an editor's `problems`, with a button for each choice that would resolve it. */
 export function ProblemNotices({ product, problems, actions }) {
   return problems.map(({ message, isReported, suggestedChoices }) => (
-    <Notice key={message} tone={isReported ? 'danger' : 'warning'} message={message}>
-      {suggestedChoices.map(({ option, choice }) => (
+    <Notice key={message} isPlain tone={isReported ? 'danger' : 'warning'} message={message}>
+      {suggestedChoices.map(({ option, choice, priceDifferencePence }) => (
         <InlineAction
           key={choice.id}
           icon="add-circle-outline"
           label={`${option.kind === 'addon' ? 'Add' : 'Choose'} ${choice.label}`}
           onPress={() => actions.selectChoice(option, choice)}
         >
-          <PriceDelta product={product} deltaPence={choice.priceDeltaPence} />
+          <PriceDelta product={product} deltaPence={priceDifferencePence} />
         </InlineAction>
       ))}
     </Notice>

@@ -1,7 +1,9 @@
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { InlineAction } from '../../../components/InlineAction.js';
+import { listChoiceNotes, renderChoiceCaption } from './ChoiceNotes.js';
 import { HelpText } from './HelpText.js';
+import { OtherChoices } from './OtherChoices.js';
 import { PickerField } from './PickerField.js';
 import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
 import { ProblemNotices } from './ProblemNotices.js';
@@ -9,13 +11,23 @@ import { UnavailableReason } from './UnavailableReason.js';
 
 const MAX_UNCOLLAPSED_REASONS = 2;
 
-function buildPickerItem(product, { choice, isAvailable }) {
-  const note = isAvailable ? formatPriceDelta(product, choice.priceDeltaPence) : 'not available';
-  return {
-    value: choice.id,
-    label: note ? `${choice.label} (${note})` : choice.label,
-    isEnabled: isAvailable,
-  };
+function listPickerItems(product, choiceStates) {
+  const hasPricedChoice = choiceStates.some(({ priceDeltaPence }) => priceDeltaPence);
+  return choiceStates.map((state) => {
+    const { choice, priceDeltaPence, isAvailable } = state;
+    const price =
+      hasPricedChoice && priceDeltaPence === 0 ? 'No extra cost' : formatPriceDelta(product, priceDeltaPence);
+    const notes = [
+      isAvailable ? price : 'Not available',
+      ...listChoiceNotes(product, state).map(({ text }) => text),
+    ];
+    const summary = notes.filter(Boolean).join(' · ');
+    return {
+      value: choice.id,
+      label: summary ? `${choice.label} (${summary})` : choice.label,
+      isEnabled: isAvailable,
+    };
+  });
 }
 
 function UnavailableReasons({ option, actions, choiceStates }) {
@@ -35,9 +47,10 @@ function UnavailableReasons({ option, actions, choiceStates }) {
   ));
 }
 
-/** A picker, with the reason for each unavailable choice below it, since no platform's picker has room for one. */
+/** A picker over the facts of its value, its other choices, and the reason for each one that is unavailable. */
 export function SelectChoices({ product, option, actions, choiceStates, isInvalid, onClear }) {
-  const selectedChoice = choiceStates.find(({ isSelected }) => isSelected)?.choice;
+  const selectedState = choiceStates.find(({ isSelected }) => isSelected);
+  const selectedChoice = selectedState?.choice;
   const emptyLabel = isOptionRequired(option) ? 'Choose…' : 'None';
 
   const changeChoice = (choiceId) => {
@@ -52,22 +65,24 @@ export function SelectChoices({ product, option, actions, choiceStates, isInvali
     <>
       <PickerField
         label={option.name}
-        items={[
-          { value: '', label: emptyLabel, isEnabled: true },
-          ...choiceStates.map((state) => buildPickerItem(product, state)),
-        ]}
+        items={[{ value: '', label: emptyLabel, isEnabled: true }, ...listPickerItems(product, choiceStates)]}
         value={selectedChoice?.id ?? ''}
         valueLabel={selectedChoice?.label ?? emptyLabel}
-        trailing={<PriceDelta product={product} deltaPence={selectedChoice?.priceDeltaPence} />}
+        trailing={<PriceDelta product={product} deltaPence={selectedState?.priceDeltaPence} />}
         isInvalid={isInvalid}
         onChange={changeChoice}
       />
-      <HelpText text={selectedChoice?.description} />
+      {selectedState && (
+        <HelpText
+          text={renderChoiceCaption(listChoiceNotes(product, selectedState), selectedChoice.description)}
+        />
+      )}
       <ProblemNotices
         product={product}
         problems={choiceStates.flatMap(({ problems }) => problems)}
         actions={actions}
       />
+      <OtherChoices product={product} choiceStates={choiceStates} />
       <UnavailableReasons option={option} actions={actions} choiceStates={choiceStates} />
     </>
   );

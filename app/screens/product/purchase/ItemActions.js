@@ -1,63 +1,33 @@
 import { areDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { buildWishlistItem } from '@hobandhatch/domain/catalogue/wishlist.js';
-import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';
 import { View } from 'react-native';
 import { resolveApiUrl } from '../../../api/client.js';
 import { useSaveConfigurationMutation } from '../../../api/configurations.js';
-import { findWishlistItem, useWishlistMutation, useWishlistQuery } from '../../../api/wishlist.js';
 import { Button } from '../../../components/Button.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
-import { useRequireSignIn } from '../../../hooks/useRequireSignIn.js';
 import { useServices } from '../../../services/useServices.js';
-import { showError, showToast } from '../../../stores/feedbackStore.js';
+import { showError } from '../../../stores/feedbackStore.js';
 import { createStyles } from '../../../theme/theme.js';
+import { useWishlistAction } from './useWishlistAction.js';
 
-const WISHLIST_STALE_TIME_MS = 60_000;
-const SIGN_IN_PROMPT = {
-  icon: 'heart-outline',
-  title: 'Sign in to save this',
-  message: 'Your wishlist keeps it, with the options you chose, on all your devices.',
-};
-
-function ItemButton({ isIconOnly, color, isBusy, ...props }) {
-  if (isIconOnly) return <IconButton {...props} color={color} isDisabled={props.isDisabled || isBusy} />;
-  return <Button {...props} variant="tinted" isCompact isBusy={isBusy} />;
-}
-
-/** Saves or removes the product with exactly the current selections. */
-export function WishlistButton({ purchase: { product, line, guardSave }, isIconOnly, isDisabled }) {
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
+export function WishlistButton({ purchase, isDisabled }) {
   const isOnline = useIsOnline();
-  const savedItem = findWishlistItem(useWishlistQuery({ staleTime: WISHLIST_STALE_TIME_MS }).data, line);
-  const mutation = useWishlistMutation();
-
-  const confirmSave = () =>
-    showToast('Saved to your wishlist', { label: 'View', onPress: () => navigation.navigate('Wishlist') });
-  const saveItem = () => {
-    const item = buildWishlistItem(product, { selections: line.selections });
-    mutation.mutate({ item, isSaved: true }, { onSuccess: confirmSave });
-  };
-  const action = savedItem
-    ? {
-        icon: 'heart',
-        color: 'primary',
-        label: 'Remove from wishlist',
-        onPress: () => mutation.mutate({ item: savedItem, isSaved: false }),
-      }
-    : {
-        icon: 'heart-outline',
-        label: 'Save to wishlist',
-        onPress: guardSave(() => requireSignIn(saveItem, SIGN_IN_PROMPT)),
-      };
-  return <ItemButton {...action} isIconOnly={isIconOnly} isDisabled={isDisabled || !isOnline} />;
+  const { isSaved, toggleSaved } = useWishlistAction(purchase);
+  return (
+    <IconButton
+      icon={isSaved ? 'heart' : 'heart-outline'}
+      color={isSaved ? 'primary' : 'text'}
+      label={isSaved ? 'Remove from wishlist' : 'Save to wishlist'}
+      isDisabled={isDisabled || !isOnline}
+      onPress={toggleSaved}
+    />
+  );
 }
 
 /** Shares the product's link, or a configuration's once the selections differ from the defaults. */
-export function ShareButton({ purchase: { product, line, guardSave }, isIconOnly }) {
+export function ShareButton({ purchase: { product, line, guardSave, markSaveAttempt }, isDisabled }) {
   const { shareLink } = useServices();
   const mutation = useSaveConfigurationMutation();
 
@@ -69,24 +39,24 @@ export function ShareButton({ purchase: { product, line, guardSave }, isIconOnly
   };
   const shareItem = async () => {
     try {
-      await shareLink({ title: product.title, url: resolveApiUrl(await getLinkPath()) });
+      await shareLink({ title: line.title, url: resolveApiUrl(await getLinkPath()) });
     } catch (error) {
+      markSaveAttempt();
       showError("We couldn't share that", error);
     }
   };
   return (
-    <ItemButton
+    <IconButton
       icon="share-outline"
       label="Share"
-      isIconOnly={isIconOnly}
-      isBusy={mutation.isPending}
+      isDisabled={isDisabled || mutation.isPending}
       onPress={guardSave(shareItem)}
     />
   );
 }
 
-export function QuoteButton({ purchase }) {
-  return <ItemButton icon="document-text-outline" {...purchase.quoteAction} />;
+export function QuoteButton({ action }) {
+  return <Button {...action} icon="document-text-outline" variant="tinted" isCompact />;
 }
 
 /** Secondary actions, which share the width and wrap. */

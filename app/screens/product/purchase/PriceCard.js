@@ -1,91 +1,85 @@
+import { calculateStartingPrice } from '@hobandhatch/domain/catalogue/options/priceRange.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
-import { Icon } from '../../../components/Icon.js';
-import { Notice } from '../../../components/Notice.js';
-import { Price } from '../../../components/Price.js';
+import { LeaseCost } from '../../../components/LeaseCost.js';
+import { Price, Saving } from '../../../components/Price.js';
 import { QuantityStepper } from '../../../components/QuantityStepper.js';
-import { Row, Stack } from '../../../components/Stack.js';
-import { StockPill } from '../../../components/StockPill.js';
-import { Text } from '../../../components/Text.js';
+import { Divider, Row } from '../../../components/Stack.js';
 import { createStyles } from '../../../theme/theme.js';
-import { memoizeByValue } from '../../../components/memoizeByValue.js';
+import { ItemAvailability } from '../availability/ItemAvailability.js';
+import { CurrentItem, DeferredItem } from '../item/ItemContext.js';
+import { ItemFacts } from '../item/ItemFacts.js';
 
-const SALE_NOTICES = {
-  discontinued: {
-    tone: 'secondary',
-    message: 'We no longer sell this. Its manuals and spares are still here.',
-  },
-  quoteOnly: { message: 'We price this for each kitchen. Request a quote, with no obligation.' },
-  outOfStock: {
-    tone: 'warning',
-    message: 'Save it to your wishlist, or request a quote and we’ll tell you when we can supply it.',
-  },
-  collectionOnly: {
-    icon: 'storefront-outline',
-    message: 'There are none for delivery, but you can collect it from a depot.',
-  },
-};
+const LEASE_HINT = 'To apply, add this to your basket and choose Lease this basket.';
 
+const MemoizedPrice = memo(Price);
 const MemoizedStepper = memo(QuantityStepper);
 
-function listSupplyNotes({ product, line: { leadTimeDays, qty }, saleState, isDeliveryOnly }) {
-  if (saleState === 'discontinued') return [];
-  const leadTime = `Lead time ${leadTimeDays} working ${leadTimeDays === 1 ? 'day' : 'days'}`;
-  const exceedsStock = saleState === 'available' && !product.isMadeToOrder && qty > product.stock;
-  return [
-    leadTimeDays > 0 && { icon: 'time-outline', text: leadTime },
-    isDeliveryOnly && { icon: 'cube-outline', text: 'Delivery only' },
-    exceedsStock && {
-      icon: 'warning-outline',
-      color: 'warning',
-      text: `We can deliver ${product.stock} now`,
-    },
-  ].filter(Boolean);
+/** Returns the props of Price for `item`. With choices left to make, it is the lowest that they can come to. */
+export function getItemPriceProps(product, item) {
+  const isUnfinished = item.problems.some(({ code }) => code === 'missing');
+  const price = isUnfinished ? calculateStartingPrice(product, item) : item;
+  return {
+    exVatPence: price.unitExVatPence,
+    regularExVatPence: price.regularUnitExVatPence,
+    saleEndsOn: price.saleEndsOn,
+    vatRate: product.vatRate,
+    isStartingPrice: isUnfinished && product.hasPriceRange,
+  };
 }
 
-const Supply = memoizeByValue(({ product, notes }) => {
+function PriceRow({
+  purchase: { line, saleState, setQty },
+  price: { regularExVatPence, saleEndsOn, ...price },
+  hasQuantity,
+}) {
+  if (saleState === 'discontinued') return null;
   return (
-    <Row isWrapping>
-      <View>
-        <StockPill product={product} />
-      </View>
-      <Stack gap="xxs" style={useStyles().notes}>
-        {notes.map(({ icon, text, color = 'secondary' }) => (
-          <Row key={icon} gap="xs">
-            <Icon name={icon} size={16} color={color} />
-            <Text variant="caption" color={color}>
-              {text}
-            </Text>
-          </Row>
-        ))}
-      </Stack>
-    </Row>
+    <View>
+      <Row gap="xs" isSpread isWrapping>
+        <MemoizedPrice testID="unit-price" {...price} variant="title" />
+        {hasQuantity && <MemoizedStepper value={line.qty} onChange={setQty} />}
+      </Row>
+      <Saving pence={price.exVatPence} regularPence={regularExVatPence} endsOn={saleEndsOn} />
+    </View>
   );
-});
+}
 
-/** The unit price as configured, the quantity, and when and how the item can be supplied. */
-export function PriceCard({ purchase, isStartingPrice, priceVariant = 'display' }) {
-  const { product, line, saleState } = purchase;
+function PurchaseFacts({ purchase, price }) {
+  const { product, item, line, saleState } = purchase;
+  const isSold = saleState !== 'discontinued';
   return (
-    <Card>
-      {saleState !== 'discontinued' && (
-        <Row isSpread isWrapping>
-          <Stack testID="unit-price" gap="xxs">
-            {isStartingPrice && line.unitExVatPence !== null && (
-              <Text variant="caption" color="secondary">
-                Starting price
-              </Text>
-            )}
-            <Price exVatPence={line.unitExVatPence} vatRate={product.vatRate} variant={priceVariant} />
-          </Stack>
-          {!isStartingPrice && <MemoizedStepper value={line.qty} onChange={purchase.setQty} />}
-        </Row>
+    <>
+      {isSold && <Divider />}
+      <ItemAvailability purchase={purchase} />
+      <ItemFacts product={product} item={item} />
+      {isSold && saleState !== 'outOfStock' && price.exVatPence !== null && (
+        <LeaseCost netPence={price.exVatPence * line.qty} hint={LEASE_HINT} />
       )}
-      <Supply product={product} notes={listSupplyNotes(purchase)} />
-      {SALE_NOTICES[saleState] && <Notice {...SALE_NOTICES[saleState]} />}
+    </>
+  );
+}
+
+/**
+ * The unit price of the provided item and, with `hasQuantity`, its stepper. Below them are its delivery, collection,
+ * size, supply, warranty and lease cost, unless `children` replace those.
+ */
+export function PriceCard({ hasQuantity, children }) {
+  return (
+    <Card testID="price-card" style={useStyles().card}>
+      <CurrentItem>
+        {({ purchase, price }) => <PriceRow purchase={purchase} price={price} hasQuantity={hasQuantity} />}
+      </CurrentItem>
+      {children || (
+        <DeferredItem>
+          {({ purchase, price }) => price && <PurchaseFacts purchase={purchase} price={price} />}
+        </DeferredItem>
+      )}
     </Card>
   );
 }
 
-const useStyles = createStyles(() => ({ notes: { flexShrink: 1 } }));
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.sm },
+}));

@@ -1,50 +1,83 @@
 import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button.js';
-import { Price } from '../../../components/Price.js';
-import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
+import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 
-function RunningTotal({ line: { unitExVatPence, qty, vatRate } }) {
-  const styles = useStyles();
-  const netPence = unitExVatPence === null ? null : calculateLineNet({ unitExVatPence, qty });
-  useAnnouncement(netPence !== null && `Total ${formatPence(netPence)} ex VAT`);
-  if (netPence === null) return null;
+function RunningTotal({ unitExVatPence, qty, isStartingPrice }) {
+  const amount = formatPence(calculateLineNet({ unitExVatPence, qty }));
+  const name = isStartingPrice ? 'From' : 'Total';
+  useAnnouncement(`${name} ${amount} ex VAT`);
+  const caption = qty === 1 ? name : `${qty} ${isStartingPrice ? 'from' : 'items'}`;
   return (
-    <Stack testID="running-total" gap="xxs" style={styles.total}>
-      {qty > 1 && <Text variant="captionStrong">Total for {qty}</Text>}
-      <Price exVatPence={netPence} vatRate={vatRate} />
-    </Stack>
+    <View testID="running-total" accessible style={useStyles().total}>
+      <Text variant="caption" color="secondary">{`${caption}, ex VAT`}</Text>
+      <Text variant="heading" color="primary">
+        {amount}
+      </Text>
+    </View>
   );
 }
+
+const ItemName = memo(({ title, sku }) => {
+  return (
+    <View style={useStyles().half}>
+      <Text variant="bodyStrong" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text variant="caption" color="secondary" numberOfLines={1}>
+        {sku}
+      </Text>
+    </View>
+  );
+});
 
 /**
- * The running total beside the screen's main `action`, which is the props of a Button.
- * With `isWide`, they fill the right half of a tablet, and the left half names the item.
+ * The running total beside the screen's main `action` and optional `secondaryAction`, each the props of a Button.
+ * `price`, the props of a Price, replaces the line's own. With `isWide`, the left half of a tablet names the item.
  */
-export function PurchaseBar({ purchase: { line, saleState }, action, isWide }) {
+export function PurchaseBar({ purchase: { line, saleState }, price, action, secondaryAction, isWide }) {
   const styles = useStyles();
   const { isTablet } = useLayout();
-  return (
-    <Row gap="xl">
-      {isWide && isTablet && (
-        <Stack gap="xxs" isFlexible>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {line.title}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {line.sku}
-          </Text>
-        </Stack>
+  const guardAction = useDoubleTapGuard();
+  const unitExVatPence = price ? price.exVatPence : line.unitExVatPence;
+  const isNamed = isWide && isTablet;
+  const controls = (
+    <View style={[styles.controls, isNamed && styles.half]}>
+      {saleState !== 'discontinued' && unitExVatPence !== null && (
+        <RunningTotal
+          unitExVatPence={unitExVatPence}
+          qty={line.qty}
+          isStartingPrice={price?.isStartingPrice}
+        />
       )}
-      <Row gap="sm" isFlexible isWrapping>
-        {saleState !== 'discontinued' && <RunningTotal line={line} />}
-        <Button {...action} style={styles.action} />
-      </Row>
-    </Row>
+      <View style={styles.buttons}>
+        {secondaryAction && (
+          <Button variant="outline" {...guardAction(secondaryAction)} style={styles.button} />
+        )}
+        <Button {...guardAction(action)} style={[styles.button, styles.mainButton]} />
+      </View>
+    </View>
+  );
+  if (!isNamed) return controls;
+  return (
+    <View style={styles.halves}>
+      <ItemName title={line.title} sku={line.sku} />
+      {controls}
+    </View>
   );
 }
 
-const useStyles = createStyles(() => ({ total: { flexGrow: 1 }, action: { flexGrow: 1, minWidth: '36%' } }));
+const useStyles = createStyles(({ spacing }) => ({
+  halves: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  half: { flex: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  total: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexGrow: 2, gap: spacing.sm, maxWidth: '100%' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  mainButton: { flexGrow: 3, minWidth: 112 },
+}));

@@ -1,5 +1,5 @@
-import { navigateToTab } from '../../../services/rootNavigation.js';
-import { showToast } from '../../../stores/feedbackStore.js';
+import { navigateToTab } from '../services/rootNavigation.js';
+import { showToast } from '../stores/feedbackStore.js';
 
 export function confirmAddition() {
   showToast('Added to basket', { label: 'View basket', onPress: () => navigateToTab('Basket') });

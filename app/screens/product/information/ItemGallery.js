@@ -1,32 +1,31 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { ProductImage } from '../../../components/ProductImage.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
 import { ImagePager } from './ImagePager.js';
 
+const GALLERY_HEIGHTS = { phone: 228, tablet: 420 };
+
 function Thumbnails({ images, index, onIndexChange }) {
   const styles = useStyles();
-  if (images.length < 2) return null;
-  return (
-    <Row gap="sm" isWrapping style={styles.thumbnails}>
-      {images.map((url, imageIndex) => (
-        <Touchable
-          key={imageIndex}
-          aria-label={`Show picture ${imageIndex + 1}`}
-          aria-pressed={imageIndex === index}
-          onPress={() => onIndexChange(imageIndex)}
-          style={[styles.thumbnailFrame, imageIndex === index && styles.selectedFrame]}
-        >
-          <ProductImage url={url} style={styles.thumbnail} />
-        </Touchable>
-      ))}
-    </Row>
-  );
+  return images.map((url, imageIndex) => (
+    <Touchable
+      key={imageIndex}
+      aria-label={`Show picture ${imageIndex + 1}`}
+      aria-pressed={imageIndex === index}
+      onPress={() => onIndexChange(imageIndex)}
+      style={[styles.thumbnailFrame, imageIndex === index && styles.selectedFrame]}
+    >
+      <ProductImage url={url} style={styles.thumbnail} />
+    </Touchable>
+  ));
 }
 
 function FullScreenGallery({ onClose, ...pagerProps }) {
@@ -43,7 +42,11 @@ function FullScreenGallery({ onClose, ...pagerProps }) {
       <View style={[styles.fullScreen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Stack isFlexible style={styles.fullScreenContent}>
           <ImagePager {...pagerProps} />
-          <Thumbnails {...pagerProps} />
+          {pagerProps.images.length > 1 && (
+            <Row gap="sm" isWrapping style={styles.thumbnailRow}>
+              <Thumbnails {...pagerProps} />
+            </Row>
+          )}
           <IconButton icon="close" label="Close pictures" onPress={onClose} style={styles.cornerButton} />
         </Stack>
       </View>
@@ -51,8 +54,9 @@ function FullScreenGallery({ onClose, ...pagerProps }) {
   );
 }
 
-export function ProductGallery({ images, title }) {
+const ProductGallery = memoizeByValue(({ images, title }) => {
   const styles = useStyles();
+  const { isTablet } = useLayout();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [selection, setSelection] = useState(null);
   if (images.length === 0) return <ProductImage size="full" style={styles.emptyFrame} />;
@@ -67,7 +71,7 @@ export function ProductGallery({ images, title }) {
   };
   const openFullScreen = () => setIsFullScreen(true);
   return (
-    <Stack gap="sm">
+    <View style={[styles.gallery, { height: GALLERY_HEIGHTS[isTablet ? 'tablet' : 'phone'] }]}>
       <View style={styles.frame}>
         <View style={StyleSheet.absoluteFill}>
           <ImagePager {...pagerProps} onPress={openFullScreen} />
@@ -79,16 +83,31 @@ export function ProductGallery({ images, title }) {
           style={styles.cornerButton}
         />
       </View>
-      <Thumbnails {...pagerProps} />
+      {images.length > 1 && (
+        <ScrollView
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          showsVerticalScrollIndicator={false}
+          style={styles.thumbnailColumn}
+        >
+          <Thumbnails {...pagerProps} />
+        </ScrollView>
+      )}
       {isFullScreen && <FullScreenGallery {...pagerProps} onClose={() => setIsFullScreen(false)} />}
-    </Stack>
+    </View>
   );
+});
+
+/** The pictures of `item`, a configuration of `product`, starting with that of its choices. */
+export function ItemGallery({ product, item }) {
+  const images = [...new Set([item.imageUrl, ...(item.variant ?? product).images])].filter(Boolean);
+  return <ProductGallery images={images} title={item.title} />;
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  gallery: { flexDirection: 'row', gap: spacing.sm },
   frame: {
-    width: '100%',
-    aspectRatio: 1.25,
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
@@ -96,8 +115,9 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.imageBackground,
   },
   emptyFrame: { height: 120, borderRadius: radii.card },
-  cornerButton: { position: 'absolute', top: spacing.md, right: spacing.md },
-  thumbnails: { justifyContent: 'center' },
+  cornerButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  thumbnailRow: { justifyContent: 'center' },
+  thumbnailColumn: { flexGrow: 0, flexShrink: 0 },
   thumbnailFrame: {
     padding: spacing.xxs,
     borderRadius: radii.tile,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { FaqList } from '../../../components/Disclosure.js';
@@ -51,14 +51,14 @@ function Documents({ documents }) {
   );
 }
 
-/** The cards of the product page that do not depend on the selected options. A list summary has none of them. */
-export function ProductInformation({ product }) {
-  const { description, documents, faqItems } = product;
-  if (!documents) return null;
+const MemoizedDescription = memo(Description);
+const MemoizedDocuments = memo(Documents);
+
+/** The cards that do not depend on the selected options. */
+const FamilyInformation = memo(({ product }) => {
+  const { faqItems } = product;
   return (
     <>
-      {Boolean(description) && <Description text={description} />}
-      {documents.length > 0 && <Documents documents={documents} />}
       <CompatibleProducts product={product} />
       <Reviews product={product} />
       {faqItems.length > 0 && (
@@ -66,6 +66,18 @@ export function ProductInformation({ product }) {
           <FaqList faqItems={faqItems} />
         </Card>
       )}
+    </>
+  );
+});
+
+/** The description and documents of `item`, a configuration of `product`, and the product's spares and reviews. */
+export function ItemInformation({ product, item: { variant, documents } }) {
+  const { description } = variant ?? product;
+  return (
+    <>
+      {Boolean(description) && <MemoizedDescription text={description} />}
+      {documents.length > 0 && <MemoizedDocuments documents={documents} />}
+      <FamilyInformation product={product} />
     </>
   );
 }

@@ -1,0 +1,110 @@
+import { memo } from 'react';
+import { Card } from '../../components/Card.js';
+import { memoizeByValue } from '../../components/memoizeByValue.js';
+import { Notice } from '../../components/Notice.js';
+import { Spinner } from '../../components/Spinner.js';
+import { Stack } from '../../components/Stack.js';
+import { StockPill } from '../../components/StockPill.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { CompareButton } from '../compare/CompareButton.js';
+import { BuildCard, ConfigureCard } from './ConfigureCard.js';
+import { CurrentItem, DeferredItem } from './item/ItemContext.js';
+import { PresetNotice } from './item/PresetNotice.js';
+import { ProductSummary } from './item/ProductSummary.js';
+import { RunningCost } from './item/RunningCost.js';
+import { SpecificationCard } from './item/SpecificationCard.js';
+import { ItemKitchenCheck } from './kitchen/ItemKitchenCheck.js';
+import { OptionField } from './options/OptionField.js';
+import { SwitchSheet } from './options/SwitchSheet.js';
+import { WithdrawnNotices } from './options/WithdrawnNotices.js';
+import { ActionRow, QuoteButton } from './purchase/ItemActions.js';
+import { PriceCard } from './purchase/PriceCard.js';
+
+const MemoizedCompareButton = memoizeByValue(CompareButton);
+
+function PendingDetails() {
+  if (useIsOnline()) return <Spinner size="large" />;
+  return (
+    <Notice icon="cloud-offline-outline" message="Options and details will load when you’re back online." />
+  );
+}
+
+const OptionsCard = memo(({ editor }) => {
+  const { options, isDiscontinued } = editor.product;
+  return (
+    <>
+      <WithdrawnNotices editor={editor} />
+      {options.length > 0 && !isDiscontinued && (
+        <Card title="Choose your options">
+          <Stack gap="xl">
+            {options.map((option) => (
+              <OptionField key={option.id} editor={editor} option={option} />
+            ))}
+          </Stack>
+        </Card>
+      )}
+      <SwitchSheet editor={editor} />
+    </>
+  );
+});
+
+function renderChoices({ editor, purchase, build }) {
+  if (!build) return <OptionsCard editor={editor} />;
+  if (!build.source) return <ConfigureCard product={editor.product} onPress={build.openConfigurator} />;
+  return (
+    <>
+      <WithdrawnNotices editor={editor} />
+      <BuildCard line={purchase.line} isDraft={build.source === 'draft'} onPress={build.openConfigurator} />
+    </>
+  );
+}
+
+function renderActions({ purchase: { product, item, quoteAction }, build }) {
+  return (
+    <ActionRow>
+      <MemoizedCompareButton product={product} variant={item.variant} />
+      {quoteAction && !build && <QuoteButton action={quoteAction} />}
+    </ActionRow>
+  );
+}
+
+function renderSpecifications({ purchase }) {
+  return (
+    <>
+      <SpecificationCard purchase={purchase} />
+      <RunningCost purchase={purchase} />
+    </>
+  );
+}
+
+/** Everything that leads to a purchase of the provided item. Without `hasDetails`, only its names, price and stock. */
+export function BuyingPanel({ product, preset, isPlaceholder, hasDetails, kitchenCheckRef }) {
+  return (
+    <>
+      <DeferredItem>
+        {({ editor }) => (
+          <ProductSummary product={editor.product} item={editor.item} hasSparesLink={hasDetails} />
+        )}
+      </DeferredItem>
+      {preset && (
+        <CurrentItem>{({ purchase }) => <PresetNotice preset={preset} purchase={purchase} />}</CurrentItem>
+      )}
+      <PriceCard hasQuantity={hasDetails && !product.configurable}>
+        {!hasDetails && <StockPill product={product} isPlain />}
+      </PriceCard>
+      {isPlaceholder && <PendingDetails />}
+      {hasDetails && (
+        <>
+          <CurrentItem>{renderChoices}</CurrentItem>
+          <DeferredItem>
+            {({ editor, purchase }) => (
+              <ItemKitchenCheck ref={kitchenCheckRef} editor={editor} purchase={purchase} />
+            )}
+          </DeferredItem>
+          <CurrentItem>{renderActions}</CurrentItem>
+          <DeferredItem>{renderSpecifications}</DeferredItem>
+        </>
+      )}
+    </>
+  );
+}
