@@ -14,6 +14,8 @@ import { listSynonymWords, listTerms } from './phraseTerms.js';
 /** A name such as "Slicers & blenders" lists several kinds, and does not describe each of its products. */
 const ENUMERATION_PATTERN = /[&,/]|\band\b/i;
 
+const isEquipment = (phrase) => hasRole(phrase, 'equipment');
+
 /** "Griddles > Chrome plate" names a feature, not a kind. */
 function findHead(phrases) {
   const head = listNouns(getLeadingName(splitSubject(phrases).subject)).at(-1);
@@ -53,13 +55,19 @@ function describePath(path) {
     kinds,
     isForAccessories: hasRole(kinds[0], 'accessory') || path.some((category) => category.isForAccessories),
     titleTerms: listTerms(describingPhrases),
-    relatedTerms: [...new Set([...listTerms(phrases), ...listSynonymWords(describingPhrases)])],
+    relatedTerms: [
+      ...new Set([
+        ...listTerms(phrases.filter((phrase) => !isEquipment(phrase))),
+        ...listSynonymWords(describingPhrases),
+      ]),
+    ],
+    equipmentTerms: listTerms(phrases.filter(isEquipment)),
   };
 }
 
 /**
- * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, isForAccessories, titleTerms, relatedTerms }`
- * for that category and its ancestors. A category that is named after `brand` says only what its parent does.
+ * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, isForAccessories, titleTerms, relatedTerms,
+ * equipmentTerms }` for that category and its ancestors. A category that is named after `brand` says only what its parent does.
  */
 export function createCategoryDescriber(categories, listWordings) {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));

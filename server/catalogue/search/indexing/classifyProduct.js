@@ -42,7 +42,7 @@ function listAccessoryKinds({ subject }, contextPhrases) {
   );
   const isAppliance =
     isEquipmentNoun(lastWord) && contextPhrases.some(({ concept }) => concept === lastWord.concept);
-  return [noun, !isAppliance && lastWord].filter(Boolean);
+  return [noun, !isAppliance && lastWord, ...listSplitNames(name).filter(isAccessoryNoun)].filter(Boolean);
 }
 
 /** A "Bain marie hot cupboard" is both. A "Grill" in the category "Salamanders" is a salamander. */

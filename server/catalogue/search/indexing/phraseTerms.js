@@ -56,10 +56,9 @@ export function listKindTerms(kinds) {
   return concatLists(kinds.map(listNames));
 }
 
-/** Lists the concepts of the `kinds`, broader ones included, and their markers. */
-export function listKindConceptTerms(kinds) {
-  const terms = concatLists(kinds.map(({ concept }) => listConceptTerms(concept)));
-  return terms.concat(terms.map(buildKindTerm));
+/** Lists the markers of the `kinds`, broader ones included. */
+export function listKindMarkers(kinds) {
+  return concatLists(kinds.map(({ concept }) => listConceptTerms(concept))).map(buildKindTerm);
 }
 
 /** Lists the words by which a half-typed or misspelt synonym finds `phrases`. */

@@ -1,13 +1,13 @@
 /** Decides which terms and codes find a product. */
 import { listCodeKeys } from '../text/codes.js';
 import { SPARE_TERM } from '../text/markerTerms.js';
-import { groupPhrases, splitSingularWords, splitSubject } from '../text/phrases.js';
+import { groupPhrases, hasRole, splitSingularWords, splitSubject } from '../text/phrases.js';
 import { DESCRIPTION_STOP_WORDS } from '../text/vocabulary/modifiers.js';
 import { compactCode, listTokenReadings, quoteTerm, toSingular } from '../text/words.js';
 import { createCategoryDescriber } from './categoryTerms.js';
 import { classifyProduct } from './classifyProduct.js';
 import { memoize } from './memoize.js';
-import { listKindConceptTerms, listKindTerms, listSynonymWords, listTerms } from './phraseTerms.js';
+import { listKindMarkers, listKindTerms, listSynonymWords, listTerms } from './phraseTerms.js';
 
 const SUPPLY_NAMES = {
   electric: 'electric',
@@ -88,13 +88,15 @@ function groupTerms(product, { titles, categories, modelPhrases, labelTerms }) {
   );
   const [{ isAccessory }] = classifications;
   const kinds = classifications.flatMap((classification) => classification.kinds);
+  // A salamander in "Fryers & grills" has nothing to do with fryers. A basket there may.
+  const isIdentified =
+    !isAccessory && kinds.some((kind) => hasRole(kind, 'equipment') && !kind.concept.isBroad);
   const subjectPhrases = titles.flatMap(({ subject }) => subject);
   const mentionTerms = listTerms(titles.flatMap(({ mention }) => mention));
   return {
     isAccessory,
     kindTerms: listKindTerms(kinds),
     titleTerms: listTerms(subjectPhrases).concat(
-      listKindConceptTerms(kinds),
       isAccessory ? mentionTerms : [],
       listTokenReadings(product.title).map(toSingular),
       listWidthTerms(product),
@@ -103,9 +105,12 @@ function groupTerms(product, { titles, categories, modelPhrases, labelTerms }) {
     ),
     relatedTerms: mentionTerms.concat(
       product.type === 'spare' ? SPARE_TERM : [],
+      listKindMarkers(kinds),
       listTerms(modelPhrases),
       listSynonymWords(subjectPhrases),
-      ...categories.map(({ relatedTerms }) => relatedTerms),
+      ...categories.map(({ relatedTerms, equipmentTerms }) =>
+        relatedTerms.concat(isIdentified ? [] : equipmentTerms),
+      ),
     ),
   };
 }

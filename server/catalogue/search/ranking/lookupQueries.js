@@ -87,8 +87,9 @@ function buildCoverageQuery({ keywords, headTerm }, { bind, scopeCondition }) {
   const isKnownFromCounts = keywords.length === 1 && !scopeCondition;
   return `SELECT ${isKnownFromCounts ? `(kind_count >= ${LEADER_COUNT}) IS TRUE OR` : ''} EXISTS (
     SELECT FROM (SELECT * FROM search_entries WHERE terms @@ all_query OFFSET 0) AS entry
-    WHERE title_terms @@ all_query AND ${scopeCondition ?? 'true'}
+    WHERE ${scopeCondition ?? 'true'}
       AND (kind_terms @@ kind_query OR NOT (is_accessory OR ${bind(Boolean(headTerm), 'boolean')}))
+      AND (title_terms || kind_terms) @@ all_query
     OFFSET ${LEADER_COUNT - 1}
   ) AS is_covered OFFSET 0`;
 }

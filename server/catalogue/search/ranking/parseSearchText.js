@@ -23,6 +23,7 @@ const MIN_FINISHED_NAME_LENGTH = 5;
 function buildNumberKeyword({ words, number, quantity }, { isLast }) {
   return {
     quantity,
+    isCount: Boolean(quantity) && words.length === 1,
     exactTerms: [quantity || number],
     looseTerms: quantity ? [number] : [],
     prefix: isLast && !quantity ? words[0] : undefined,
@@ -32,9 +33,16 @@ function buildNumberKeyword({ words, number, quantity }, { isLast }) {
 
 /** Each word of a name matches the name's concept too, so "panini press" finds a contact grill. */
 function buildNameKeyword(phrase, { word, isLast, role }) {
-  const isGeneric = hasRole(groupPhrases([word])[0], 'generic');
+  const [ownPhrase] = groupPhrases([word]);
+  const isGeneric = hasRole(ownPhrase, 'generic');
   return {
-    exactTerms: [word, phrase.concept.term],
+    exactTerms: [
+      ...new Set([
+        word,
+        phrase.concept.term,
+        ...(hasRole(ownPhrase, 'other') ? [ownPhrase.concept.term] : []),
+      ]),
+    ],
     prefix: isLast && word.length < MIN_FINISHED_NAME_LENGTH ? word : undefined,
     importance: IMPORTANCE[isGeneric ? 'generic' : role] / Math.sqrt(phrase.words.length),
     isOptional: isGeneric,
@@ -103,8 +111,8 @@ function isMeaningful({ word, prefix, wordIndex }, index, keywords) {
 /** Lets neighbours match as one term: "vee ray" finds "Veeray", "df 33" finds "DF33", and "4 slice" finds "4 slot". */
 function addJoinedTerms(keyword, index, keywords) {
   const joinedTerms = [keywords.slice(Math.max(index - 1, 0), index + 1), keywords.slice(index, index + 2)]
-    .filter((pair) => pair.length === 2 && pair.some(({ isPlain }) => isPlain))
-    .map(([first, second]) => first.quantity || first.word + second.word);
+    .filter((pair) => pair.length === 2 && (pair[0].isCount || pair.some(({ isPlain }) => isPlain)))
+    .map(([first, second]) => (first.isCount ? first.quantity : first.word + second.word));
   return { ...keyword, exactTerms: [...keyword.exactTerms, ...joinedTerms] };
 }
 
@@ -128,7 +136,7 @@ function joinSplitName(phrases) {
 }
 
 /**
- * Returns `{ keywords, headTerm?, isForEquipment, kindTerm?, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
+ * Returns `{ keywords, headTerm?, intent, kindTerm?, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
  * kind of thing that is asked for. A keyword matches by its `exactTerms`, or loosely by its `looseTerms` and `prefix`.
  * - `isDescriptive`: it can find products alone, unlike "gas" or "600".
  * - `isOptional`: a product that lacks it still matches in full.
@@ -140,6 +148,9 @@ export function parseSearchText(typedWords) {
   const { subject, mention } = splitSubject(phrases);
   const head = listNouns(getLeadingName(subject)).at(-1);
   const isForEquipment = Boolean(head) && !hasRole(head, 'accessory');
+  const equipmentIntent = subject.some((phrase) => hasRole(phrase, 'modifier'))
+    ? 'qualifiedEquipment'
+    : 'equipment';
   // The last words of "fryer for a chip shop" matter less than those of "basket for a chip fryer".
   const getOtherRole = (phrase) => (isForEquipment && mention.includes(phrase) ? 'purpose' : 'word');
   const keywords = listKeywords(typedWords, phrases, (phrase) =>
@@ -148,7 +159,7 @@ export function parseSearchText(typedWords) {
   return {
     keywords: limitKeywords(keywords.filter(isMeaningful)).map(addJoinedTerms),
     headTerm: head && (head.concept?.term ?? head.words[0]),
-    isForEquipment,
+    intent: isForEquipment ? equipmentIntent : 'anything',
     kindTerm: hasRole(head, 'equipment') ? buildKindTerm(head.concept.term) : undefined,
     wordCount: typedWords.length,
   };

@@ -1,8 +1,10 @@
 /** The ranking, as a source for `queryList`. docs/search.md explains it. */
 import { CODE_RANKS } from '../text/codes.js';
+import { quoteTerm } from '../text/words.js';
 import { buildLookupExpression } from './lookupQueries.js';
 import { buildExactQuery, buildWordingQuery } from './termQueries.js';
 import {
+  ACCESSORY_FACTORS,
   CATEGORY_MEAN_WEIGHT,
   DESCRIPTION_WEIGHT,
   DISCONTINUED_PENALTY,
@@ -10,7 +12,8 @@ import {
   LEADER_COUNT,
   MIN_SHARE_OF_BEST,
   MIN_SHARE_OF_LAST_LEADER,
-  OTHER_KIND_FACTORS,
+  OTHER_KIND_FACTOR,
+  OWN_KIND_BONUS,
   SAME_WORDING_BONUS,
 } from './weights.js';
 
@@ -29,18 +32,19 @@ function buildKeywordScore(keyword, index, { bind }) {
     WHEN product_id IN (SELECT unnest(described_ids) FROM lookup) THEN ${DESCRIPTION_WEIGHT} ELSE 0 END`;
 }
 
-function buildTextScore({ keywords, isForEquipment }, parameters) {
+function buildTextScore({ keywords, intent }, parameters) {
   const keywordScores = keywords.map((keyword, index) => buildKeywordScore(keyword, index, parameters));
-  const accessoryFactor = OTHER_KIND_FACTORS[isForEquipment ? 'accessoryForEquipment' : 'accessory'];
+  const accessoryFactor = ACCESSORY_FACTORS[intent];
   return `(${keywordScores.join(' + ') || 0}) * CASE WHEN kind_terms @@ kind_query THEN 1
-    WHEN is_accessory THEN ${parameters.bind(accessoryFactor, 'float8')} ELSE ${OTHER_KIND_FACTORS.equipment} END`;
+    WHEN is_accessory THEN ${parameters.bind(accessoryFactor, 'float8')} ELSE ${OTHER_KIND_FACTOR} END`;
 }
 
 /** Decides the order of results, but not which products are results. */
 function buildPreference(search, { bind }) {
   const hasWording = `title_terms @@ ${bind(buildWordingQuery(search), 'tsquery')}`;
-  const isWholeTitle = `title_word_count = ${bind(search.wordCount, 'integer')}`;
-  return `1 + ${SAME_WORDING_BONUS}::float8 * ((${hasWording} IS TRUE)::integer + (${isWholeTitle})::integer)
+  const hasSynonym = `title_terms @@ ${bind(search.headTerm && quoteTerm(search.headTerm), 'tsquery')}`;
+  return `1 + CASE WHEN ${hasWording} THEN ${OWN_KIND_BONUS + SAME_WORDING_BONUS}::float8 WHEN ${hasSynonym} THEN ${OWN_KIND_BONUS} ELSE 0 END
+    + ${SAME_WORDING_BONUS}::float8 * (title_word_count = ${bind(search.wordCount, 'integer')})::integer
     - ${DISCONTINUED_PENALTY}::float8 * is_discontinued::integer`;
 }
 

@@ -10,14 +10,19 @@ export const DESCRIPTION_WEIGHT = 0.3;
 /** What a loose match earns, as a share of an exact one. */
 export const LOOSE_FACTORS = { unfinishedWord: 0.78, wholeWord: 0.6 };
 
-/** What remains of the score of a product that is not of the kind asked for. */
-export const OTHER_KIND_FACTORS = { equipment: 0.85, accessory: 0.72, accessoryForEquipment: 0.5 };
+/** What remains of the score of equipment that is not of the kind asked for. */
+export const OTHER_KIND_FACTOR = 0.85;
+
+/** Likewise for an accessory, by what the text asks for: "zenbar", "fryer", "gas fryer". */
+export const ACCESSORY_FACTORS = { anything: 0.72, equipment: 0.5, qualifiedEquipment: 0.4 };
 
 export const CATEGORY_MEAN_WEIGHT = 0.6;
+// An oven comes before a range, which only has one.
+export const OWN_KIND_BONUS = 0.1;
 export const SAME_WORDING_BONUS = 0.03;
 export const DISCONTINUED_PENALTY = 0.25;
 
 /** The leaders are the best-scoring products. Their text scores set the minimum for a result. */
 export const LEADER_COUNT = 10;
 export const MIN_SHARE_OF_LAST_LEADER = 0.8;
-export const MIN_SHARE_OF_BEST = { result: 0.35, spare: 0.25, category: 0.45 };
+export const MIN_SHARE_OF_BEST = { result: 0.37, spare: 0.2, category: 0.45 };

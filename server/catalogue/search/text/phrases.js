@@ -102,16 +102,15 @@ export function getLeadingName(subject) {
  * Each is a phrase with the two `parts` that it joins.
  */
 export function listSplitNames(name) {
-  const lastIndex = name.findLastIndex(
-    (phrase) => hasRole(phrase, 'equipment') || hasRole(phrase, 'generic'),
-  );
+  const nouns = listNouns(name);
+  const lastIndex = name.findLastIndex((phrase) => nouns.includes(phrase) || hasRole(phrase, 'generic'));
   const lastPart = name[lastIndex];
-  if (!lastPart?.concept.isBroad && !hasRole(lastPart, 'generic')) return [];
+  if (!lastPart || (hasRole(lastPart, 'equipment') && !lastPart.concept.isBroad)) return [];
   return name
     .slice(0, lastIndex)
     .map((firstPart) => {
       const words = [...firstPart.words, ...lastPart.words];
       return { words, concept: findConcept(words), parts: [firstPart, lastPart] };
     })
-    .filter((phrase) => hasRole(phrase, 'equipment'));
+    .filter((phrase) => hasRole(phrase, hasRole(lastPart, 'accessory') ? 'accessory' : 'equipment'));
 }

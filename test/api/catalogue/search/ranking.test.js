@@ -36,12 +36,13 @@ beforeAll(() =>
       buildSizedItem('Undercounter refrigerator, narrow', 450),
       buildSizedItem('Under Counter Fridge, white', 595),
       'Two Door Refrigerated Counter',
-      'Three Door Refrigerated Counter',
+      'Three Section Refrigerated Counter',
       { title: 'Shelf for undercounter fridge 600mm', type: 'spare' },
     ],
     Transport: ['Clearing trolley', 'Banquet cart'],
     'Barbecues & BBQ Accessories': ['BBQ cover', 'Folding barbecue'],
-    Containers: ['Baking tray', 'Gastronorm lid', '1/1 GN pan'],
+    'Griddles & Steamers': ['Gas griddle', 'Gas steamer', buildSmallItem('Scraper for gas griddle')],
+    Containers: ['Baking tray', 'Gastronorm lid', '1/1 GN perforated pan'],
     Speciality: ['Rice Cooker', 'Six Burner Range', { title: 'Birch Smoker', description: 'Burns hickory.' }],
   }),
 );
@@ -54,8 +55,8 @@ test.each([
   ['fryer deflector', 'Gas Fryer Flue Deflector'],
   ['deep fryer', 'Birch Deep Fryer'],
   ['hand wash', 'Knee operated basin'],
-  ['gastro tray', '1/1 GN pan'],
-  ['counter fridge 3 door', 'Three Door Refrigerated Counter'],
+  ['gastro tray', '1/1 GN perforated pan'],
+  ['counter fridge 3 door', 'Three Section Refrigerated Counter'],
   ['undercounter fridge 600mm', 'Under Counter Fridge, white'],
   ['hotdog machine', 'Hot Dog Roller'],
   ['panini press', 'Contact Grill Ribbed Plates'],
@@ -88,6 +89,15 @@ test('counts, facets and sorts only the results that are close to the best', asy
 
 test('never finds a product by a qualifier alone', async () => {
   expect(await listTitles({ q: 'gas smoker', sort: 'priceAsc' })).toEqual(['Birch Smoker']);
+});
+
+test('leaves accessories, and other kinds in the same category, out of a short list too', async () => {
+  expect(await listTitles({ q: 'gas griddle', sort: 'priceAsc' })).toEqual(['Gas griddle']);
+});
+
+test('ranks ovens above the ranges that have one', async () => {
+  const titles = await listTitles({ q: 'oven' });
+  expect(titles.indexOf('Six Burner Range')).toBe(4);
 });
 
 test('ranks within categoryId', async () => {

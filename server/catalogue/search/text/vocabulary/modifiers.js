@@ -125,6 +125,7 @@ export const UNITS_BY_WORD = invertWordLists(UNIT_WORDS);
 /** Maps a thing that appliances are counted by to its usual name: a "4 ring" cooker is a "4 burner" one. */
 export const COUNTED_NOUNS_BY_WORD = invertWordLists({
   burner: 'ring zone hob',
+  door: 'section',
   grid: 'tray',
   slot: 'slice',
   tank: 'pan well',
