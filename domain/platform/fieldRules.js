@@ -10,7 +10,7 @@ const MAX_EMAIL_LENGTH = 254;
 
 const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]/;
 
-export function validateSingleLine(text) {
+function validateSingleLine(text) {
   if (LINE_BREAK_PATTERN.test(text.trim())) return 'Keep this to one line.';
 }
 

@@ -25,20 +25,28 @@ export function createWorkQueue({
   const clients = new Map();
   let taskCount = 0;
 
-  return async function runTask(task, clientKey = Symbol()) {
+  async function runClientTask(task, clientKey) {
     const client = clients.get(clientKey) ?? { taskCount: 0, limitConcurrency: pLimit(clientConcurrency) };
-    if (taskCount >= maxTaskCount) throw new OverloadError({ work, limit: maxTaskCount });
-    if (client.taskCount >= maxClientTaskCount) throw new OverloadError({ work, limit: maxClientTaskCount });
-
     clients.set(clientKey, client);
-    taskCount += 1;
     client.taskCount += 1;
     try {
       return await client.limitConcurrency(() => limitConcurrency(task));
     } finally {
-      taskCount -= 1;
       client.taskCount -= 1;
       if (client.taskCount === 0) clients.delete(clientKey);
+    }
+  }
+
+  return async function runTask(task, clientKey) {
+    if (taskCount >= maxTaskCount) throw new OverloadError({ work, limit: maxTaskCount });
+    if (clients.get(clientKey)?.taskCount >= maxClientTaskCount) {
+      throw new OverloadError({ work, limit: maxClientTaskCount });
+    }
+    taskCount += 1;
+    try {
+      return await (clientKey ? runClientTask(task, clientKey) : limitConcurrency(task));
+    } finally {
+      taskCount -= 1;
     }
   };
 }
