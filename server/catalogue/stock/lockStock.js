@@ -7,16 +7,12 @@ export const RELEASED_LEVEL_COLUMNS = `product_id AS "productId", location_id AS
 // Subqueries hide the values from the planner, which would otherwise plan every call.
 const LOCK_STOCK = `WITH reservation AS (SELECT * FROM stock_reservations WHERE order_id = (SELECT $2::uuid))
   SELECT ${RELEASED_LEVEL_COLUMNS} FROM stock_levels LEFT JOIN reservation USING (product_id, location_id)
-  WHERE product_id = ANY(ARRAY(
-    SELECT unnest(ARRAY[id, family_id]) FROM products
-    WHERE id = ANY((SELECT $1::uuid[] || ARRAY(SELECT product_id FROM reservation))::uuid[])
-  ))
+  WHERE product_id = ANY((SELECT $1::uuid[] || ARRAY(SELECT product_id FROM reservation))::uuid[])
   ORDER BY product_id, location_id FOR NO KEY UPDATE OF stock_levels`;
 
 /**
  * Locks the stock of `productIds`, and of what the order `orderId` has reserved, for the rest of `transaction`.
  * A transaction takes all of its stock locks in its first call, in one order, which prevents deadlocks.
- * A variant's family is locked with it, so one transaction at a time changes the availability of a family.
  * Returns the levels, as RELEASED_LEVEL_COLUMNS describes them.
  */
 export function lockStock(transaction, { productIds = [], orderId }) {
