@@ -1,19 +1,26 @@
 import {
   keepPreviousData,
   noop,
+  onlineManager,
   useInfiniteQuery,
   useMutation,
   useQueries,
   useQuery,
 } from '@tanstack/react-query';
-import { compareNewestFirst } from './cacheLimits.js';
+import { useCallback } from 'react';
+import {
+  buildPartialCategoryList,
+  CATEGORIES_KEY,
+  findPlaceholderProduct,
+  PRODUCT_LIST_SCOPE,
+  PRODUCT_SCOPE,
+} from './cachedProducts.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 
-const PRODUCT_LIST_SCOPE = 'productList';
 const PERSISTED = { meta: { isPersisted: true } };
 const PAGE_SIZE = 24;
 const SHORT_PAGE_SIZE = 10;
@@ -48,73 +55,90 @@ function getListQueryOptions(scope, path, params) {
   };
 }
 
-function useProductListQuery(path, params, options) {
-  return useInfiniteQuery({ ...getListQueryOptions(PRODUCT_LIST_SCOPE, path, params), ...options });
+/** A `request` holds the list parameters of the API, and the `path` of a list other than all products. */
+function getProductListOptions({ path = '/products', ...params }) {
+  return getListQueryOptions(PRODUCT_LIST_SCOPE, path, params);
 }
+
+function useProductListQuery(request, options) {
+  return useInfiniteQuery({ ...getProductListOptions(request), ...options });
+}
+
+/** Caches the first page of a list. The hook that shows the list reports any failure. */
+function prefetchProductList(request, options) {
+  return queryClient.infiniteQuery({ ...getProductListOptions(request), ...options, pages: 1 }).catch(noop);
+}
+
+const CATEGORIES_OPTIONS = {
+  queryKey: CATEGORIES_KEY,
+  queryFn: () => api.get('/categories'),
+  select: (list) => list.items,
+  ...PERSISTED,
+};
 
 export function useCategoriesQuery() {
-  const query = useQuery({
-    queryKey: ['categories'],
-    queryFn: () => api.get('/categories'),
-    select: (list) => list.items,
-    ...PERSISTED,
-  });
-  return useRefetchOnFocus(query);
+  return useRefetchOnFocus(useQuery(CATEGORIES_OPTIONS));
 }
 
-export function useCategoryProductsQuery(params) {
-  return useProductListQuery('/products', params, PERSISTED);
+/** Returns the categories, or none until they load, without refreshing them. */
+export function useCachedCategories() {
+  return useQuery({ ...CATEGORIES_OPTIONS, refetchOnMount: false }).data ?? [];
 }
 
-/** Caches the first page that `useCategoryProductsQuery(params)` shows. That hook reports any failure. */
-export function prefetchCategoryProducts(params) {
-  const options = getListQueryOptions(PRODUCT_LIST_SCOPE, '/products', params);
-  return queryClient
-    .infiniteQuery({
-      ...options,
-      ...PERSISTED,
-      pages: 1,
-      staleTime: PREFETCH_INTERVAL_MS,
-    })
-    .catch(noop);
+function buildOfflineListing({ categoryId, subcategoryId = categoryId, ...otherParams }) {
+  const isWholeCategory = subcategoryId && Object.values(otherParams).every((value) => value === undefined);
+  return isWholeCategory && !onlineManager.isOnline() ? buildPartialCategoryList(subcategoryId) : undefined;
 }
 
-export function useFacetsQuery(params) {
-  return useProductListQuery(
-    '/products',
-    { ...params, facets: true, limit: 1 },
-    { placeholderData: keepPreviousData },
-  );
+/** Offline, a category that is not cached itself has the products that other lists hold, and `data.isPartial`. */
+export function useListingQuery(request) {
+  return useProductListQuery(request, { ...PERSISTED, placeholderData: () => buildOfflineListing(request) });
 }
 
-const getSearchQueryOptions = ({ q, type = 'product' }) =>
-  getListQueryOptions(PRODUCT_LIST_SCOPE, '/products', { q, type, limit: SHORT_PAGE_SIZE });
+export function prefetchListing(request) {
+  return prefetchProductList(request, { ...PERSISTED, staleTime: PREFETCH_INTERVAL_MS });
+}
 
-/** Sends the request of `useSearchQuery(search)` before the keystroke is rendered. That hook reports any failure. */
-export function prefetchSearch(search) {
-  return queryClient.infiniteQuery({ ...getSearchQueryOptions(search), pages: 1 }).catch(noop);
+/** The first few products of a list. */
+export function useShortListQuery(request) {
+  return useRefetchOnFocus(useProductListQuery({ limit: SHORT_PAGE_SIZE, ...request }, PERSISTED));
+}
+
+export function useFacetsQuery(request) {
+  return useProductListQuery({ ...request, facets: true, limit: 1 }, { placeholderData: keepPreviousData });
+}
+
+const buildSearchRequest = ({ type = 'product', ...request }) => ({
+  ...request,
+  type,
+  limit: SHORT_PAGE_SIZE,
+});
+
+/** Sends the request of `useSearchQuery(request)` before the keystroke is rendered. */
+export function prefetchSearch(request) {
+  return prefetchProductList(buildSearchRequest(request));
 }
 
 /** Each text has its own cache entry, so a late response cannot replace the results of a newer text. */
-export function useSearchQuery({ q, type }, options) {
+export function useSearchQuery(request, options) {
   // The previous results stay while a text is edited, and go when another one starts.
   const placeholderData = (previousData, previousQuery) =>
-    previousQuery?.queryKey.at(-1).q.startsWith(q.slice(0, MIN_SEARCH_LENGTH)) ? previousData : undefined;
-  return useRefetchOnFocus(
-    useInfiniteQuery({ ...getSearchQueryOptions({ q, type }), placeholderData, ...options }),
+    previousQuery?.queryKey.at(-1).q.startsWith(request.q.slice(0, MIN_SEARCH_LENGTH))
+      ? previousData
+      : undefined;
+  return useRefetchOnFocus(useProductListQuery(buildSearchRequest(request), { placeholderData, ...options }));
+}
+
+/** Returns the path that lists the spares for a model, or the models that a spare fits. */
+export function getCompatibleProductsPath({ id, type }) {
+  return `/products/${encodeURIComponent(id)}/${type === 'spare' ? 'models' : 'spares'}`;
+}
+
+export function useCompatibleProductsQuery(product) {
+  return useProductListQuery(
+    { path: getCompatibleProductsPath(product), limit: PREVIEW_PAGE_SIZE },
+    PERSISTED,
   );
-}
-
-export function useTopRatedQuery() {
-  // The default order weighs a rating by its number of reviews.
-  const params = { type: 'product', inStock: true, counts: false, limit: SHORT_PAGE_SIZE };
-  return useRefetchOnFocus(useProductListQuery('/products', params, PERSISTED));
-}
-
-/** Lists the spares for a model, or the models that a spare fits. */
-export function useCompatibleProductsQuery({ id, type }) {
-  const path = `/products/${id}/${type === 'spare' ? 'models' : 'spares'}`;
-  return useProductListQuery(path, { limit: PREVIEW_PAGE_SIZE }, PERSISTED);
 }
 
 export function useReviewsQuery({ id, ratingCount }) {
@@ -126,20 +150,9 @@ export function useBarcodeLookupMutation() {
   return useMutation({ mutationFn: async (barcode) => (await fetchList('/products', { barcode })).items });
 }
 
-function findPlaceholderProduct(productId) {
-  const summary = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [PRODUCT_LIST_SCOPE] })
-    .sort(compareNewestFirst)
-    .flatMap((query) => query.state.data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === productId);
-  return summary && { ...summary, images: summary.imageUrl ? [summary.imageUrl] : [], options: [] };
-}
-
 function getProductQueryOptions(productId) {
   return {
-    queryKey: ['product', productId],
+    queryKey: [PRODUCT_SCOPE, productId],
     queryFn: () => api.get(`/products/${encodeURIComponent(productId)}`),
     ...PERSISTED,
   };
@@ -147,12 +160,12 @@ function getProductQueryOptions(productId) {
 
 /** Until the product loads, `data` is its summary from a cached list, and `isPlaceholderData` is true. */
 export function useProductQuery(productId) {
-  return useQuery({
-    ...getProductQueryOptions(productId),
-    placeholderData: () => findPlaceholderProduct(productId),
-  });
+  // The library calls a new function on every render, and the same function once.
+  const placeholderData = useCallback(() => findPlaceholderProduct(productId), [productId]);
+  return useQuery({ ...getProductQueryOptions(productId), placeholderData });
 }
 
-export function useProductQueries(productIds) {
-  return useQueries({ queries: productIds.map(getProductQueryOptions) });
+/** Each query's `data` is `select(product)`. */
+export function useProductQueries(productIds, select) {
+  return useQueries({ queries: productIds.map((id) => ({ ...getProductQueryOptions(id), select })) });
 }

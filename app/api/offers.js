@@ -3,12 +3,12 @@ import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
-const OFFERS_KEY = ['offers'];
+export const OFFERS_SCOPE = 'offers';
 
 /** `data` is the array of current offers, newest first. */
 export function useOffersQuery() {
   const query = useQuery({
-    queryKey: OFFERS_KEY,
+    queryKey: [OFFERS_SCOPE],
     queryFn: () => api.get('/offers'),
     select: (list) => list.items,
     meta: { isPersisted: true },
@@ -17,5 +17,5 @@ export function useOffersQuery() {
 }
 
 export function invalidateOffers() {
-  return queryClient.invalidateQueries({ queryKey: OFFERS_KEY });
+  return queryClient.invalidateQueries({ queryKey: [OFFERS_SCOPE] });
 }

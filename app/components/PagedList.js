@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout.js';
 import { spacing } from '../theme/metrics.js';
@@ -12,12 +12,14 @@ import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
 const CELL_GAP = spacing.md;
+const NO_ITEMS = [];
+const UNANCHORED_SCROLLING = { disabled: true };
 
 const getItemKey = (item) => item.id;
 
 function NextPageState({ query }) {
   return (
-    <Stack style={styles.cell}>
+    <Stack style={styles.footer}>
       {query.isFetchingNextPage && <Spinner />}
       {query.hasNextPage && query.isPaused && (
         <Text color="secondary" isCentered>
@@ -34,12 +36,28 @@ function NextPageState({ query }) {
   );
 }
 
-function LoadedList({
+async function loadNextPage(query) {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+  // fetchNextPage would cancel a refetch under way, and leave the cached pages out of date.
+  if (query.fetchStatus !== 'idle') await query.refetch({ cancelRefetch: false });
+  query.fetchNextPage({ cancelRefetch: false });
+}
+
+/**
+ * An endless list for a Screen that is not scrollable. `query` is an infinite query whose data is the array of
+ * items, unless `getItems(data)` extracts it. `empty` shows when there are none.
+ * Optional: `header` scrolls above the items and every other state, `columnCount` makes a grid, `isFlush` removes
+ * the space around the items, and a change of `scrollResetKey` returns to the top. Other props go to FlashList.
+ */
+export function PagedList({
   query,
+  getItems = (items) => items,
   renderItem,
   header,
+  empty,
+  offlineTitle,
   columnCount = 1,
-  bottomClearance = 0,
+  isFlush,
   scrollResetKey,
   ...listProps
 }) {
@@ -50,55 +68,43 @@ function LoadedList({
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  const items = query.data === undefined ? NO_ITEMS : getItems(query.data);
+  const isEmpty = items.length === 0;
   const renderCell = useCallback((info) => <View style={styles.cell}>{renderItem(info)}</View>, [renderItem]);
-  const loadNextPage = async () => {
-    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
-    // fetchNextPage would cancel a refetch under way, and leave the cached pages out of date.
-    if (query.fetchStatus !== 'idle') await query.refetch({ cancelRefetch: false });
-    query.fetchNextPage({ cancelRefetch: false });
-  };
+  const paddingHorizontal = isFlush ? 0 : gutter - CELL_GAP / 2;
   return (
     <FlashList
       ref={listRef}
-      renderItem={renderCell}
+      data={items}
+      renderItem={isFlush ? renderItem : renderCell}
       keyExtractor={getItemKey}
       numColumns={columnCount}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={UNANCHORED_SCROLLING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
-      ListFooterComponent={<NextPageState query={query} />}
+      tabIndex={isEmpty ? 0 : undefined}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingHorizontal: gutter - paddingHorizontal }}
+      ListEmptyComponent={
+        <QueryState query={query} offlineTitle={offlineTitle}>
+          {() => empty}
+        </QueryState>
+      }
+      ListFooterComponent={isEmpty ? null : <NextPageState query={query} />}
       contentContainerStyle={{
-        paddingHorizontal: gutter - CELL_GAP / 2,
-        paddingTop: spacing.xs,
-        paddingBottom: insets.bottom + bottomClearance,
+        flexGrow: 1,
+        paddingHorizontal,
+        paddingTop: isFlush ? 0 : spacing.xs,
+        paddingBottom: insets.bottom,
       }}
       {...listProps}
     />
   );
 }
 
-/**
- * An endless list for a Screen that is not scrollable. `query` is an infinite query whose data is the array of
- * items, unless `getItems(data)` extracts it. `empty` shows when there are none.
- * Optional: `header` scrolls above the items, `columnCount` makes a grid, `bottomClearance` adds space at the
- * end, and a change of `scrollResetKey` returns to the top. Other props go to FlashList.
- */
-export function PagedList({ query, getItems = (items) => items, empty, offlineTitle, ...listProps }) {
-  const items = query.data === undefined ? [] : getItems(query.data);
-  if (items.length > 0) return <LoadedList query={query} data={items} {...listProps} />;
-  return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
-      <QueryState query={query} offlineTitle={offlineTitle}>
-        {() => empty}
-      </QueryState>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, paddingHorizontal: CELL_GAP / 2, paddingBottom: CELL_GAP },
-  state: { flexGrow: 1 },
+  footer: { padding: CELL_GAP },
 });

@@ -2,10 +2,9 @@ import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
-import { Spinner } from './Spinner.js';
 import { createStyles, useTheme } from '../theme/theme.js';
 
-export function SearchField({ label, placeholder, inputRef, value, isBusy, onChangeText }) {
+export function SearchField({ label, placeholder, inputRef, value, onChangeText }) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -26,7 +25,6 @@ export function SearchField({ label, placeholder, inputRef, value, isBusy, onCha
         onChangeText={onChangeText}
         style={styles.input}
       />
-      {isBusy && <Spinner label="Searching" />}
       {Boolean(value) && (
         <IconButton
           icon="close-circle"

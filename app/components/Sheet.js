@@ -13,6 +13,7 @@ import { Heading } from './Text.js';
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_HEIGHT_RATIO = 0.88;
+const FULL_HEIGHT_SNAP_POINTS = [`${100 * MAX_HEIGHT_RATIO}%`];
 // The library presents its containers to screen readers as sliders, which hides their content.
 const UNLABELLED_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
@@ -32,8 +33,41 @@ function SheetBackdrop(props) {
   );
 }
 
-function OpenSheet({ title, label = title, onClose, children }) {
+function SheetContent({ title, footer, onClose, children, ...layerProps }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dialogProps = { ...layerProps, role: 'dialog', 'aria-modal': true, onAccessibilityEscape: onClose };
+  const header = Boolean(title) && (
+    <Row isSpread style={footer && styles.fixedHeader}>
+      <Heading variant="title">{title}</Heading>
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </Row>
+  );
+  if (footer) {
+    return (
+      <AccessibilityLayer {...dialogProps} style={styles.frame}>
+        {header}
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </BottomSheetScrollView>
+        <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>{footer}</View>
+      </AccessibilityLayer>
+    );
+  }
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <AccessibilityLayer
+        {...dialogProps}
+        style={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
+      >
+        {header}
+        {children}
+      </AccessibilityLayer>
+    </BottomSheetScrollView>
+  );
+}
+
+function OpenSheet({ title, label = title, footer, onClose, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
@@ -67,36 +101,24 @@ function OpenSheet({ title, label = title, onClose, children }) {
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}
+      enableDynamicSizing={!footer}
+      snapPoints={footer && FULL_HEIGHT_SNAP_POINTS}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <AccessibilityLayer
-          sheetId={sheetId}
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}
-        >
-          {Boolean(title) && (
-            <Row isSpread>
-              <Heading variant="title">{title}</Heading>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-          )}
-          {children}
-        </AccessibilityLayer>
-      </BottomSheetScrollView>
+      <SheetContent sheetId={sheetId} aria-label={label} title={title} footer={footer} onClose={onClose}>
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
 }
 
 /**
  * A modal bottom sheet that fits its content and scrolls. `title` adds a header; without one, give `label`.
+ * With a `footer`, it has its full height, and only the content between the two scrolls.
  * The content renders at the root of the app, outside the screen's route.
  */
 export function Sheet({ isOpen, ...props }) {
@@ -110,4 +132,17 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.lg },
+  frame: { flex: 1 },
+  fixedHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

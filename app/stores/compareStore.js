@@ -1,4 +1,5 @@
 import { createPersistedStore } from './createPersistedStore.js';
+import { showToast } from './feedbackStore.js';
 
 export const COMPARE_LIMITS = { min: 2, max: 4 };
 
@@ -17,7 +18,7 @@ const buildItem = ({ id, title, imageUrl }) => ({ id, title, imageUrl });
 
 const updateItems = (update) => useCompareStore.setState(({ items }) => ({ items: update(items) }));
 
-/** Returns the `{ id, title, imageUrl }` of each product in the compare tray. */
+/** Returns the `{ id, title, imageUrl }` of each product or variant in the compare tray. */
 export function useComparedItems() {
   return useCompareStore((state) => state.items);
 }
@@ -38,6 +39,9 @@ export function removeComparedProduct(productId) {
   updateItems((items) => items.filter((item) => item.id !== productId));
 }
 
+/** Empties the tray and offers to undo that. */
 export function clearComparedProducts() {
+  const { items } = useCompareStore.getState();
   updateItems(() => []);
+  showToast('Comparison cleared', { label: 'Undo', onPress: () => updateItems(() => items) });
 }

@@ -18,6 +18,7 @@ export const typography = {
   subheading: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: fonts.body, fontSize: 14, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.strong, fontSize: 14, lineHeight: 21 },
+  listTitle: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.body, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 18 },
   overline: {

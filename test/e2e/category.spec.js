@@ -1,6 +1,6 @@
 import { importCatalogue } from '../../server/catalogue/import/importCatalogue.js';
-import { fillFields, pressButton } from './support/app.js';
-import { getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
+import { fillFields, getScreen, pressButton } from './support/app.js';
+import { disconnectDevice, getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 
 const PRODUCTS = Array.from({ length: 120 }, (_, index) => ({
@@ -22,13 +22,14 @@ test.beforeEach(async ({ page, shop }) => {
   await importCatalogue(shop.context, { categories, products: PRODUCTS });
   await page.goto('/');
   await pressButton(page, 'Smokers');
+  await expect(getScreen(page).getByText('120 products')).toBeVisible();
 });
 
 test('the filter sheet counts and narrows, and an empty result can be cleared @tablet', async ({ page }) => {
   const sheet = page.getByRole('dialog');
   await pressButton(page, 'Filter');
-  for (const name of ['Cold smokers (20)', 'Alder (10)', 'Gas (5)']) await pressButton(sheet, name);
-  await sheet.getByRole('checkbox', { name: 'In stock only (2)' }).click();
+  for (const name of ['Cold smokers (20)', 'Alder (10)', 'Gas (5)', 'In stock (2)'])
+    await pressButton(sheet, name);
   await fillFields(sheet, { 'From (£)': '110' });
   await pressButton(sheet, 'Show 1 product');
   await expect(getProductCards(page)).toHaveText([/Smoker 112/]);
@@ -47,17 +48,17 @@ test('the filter sheet counts and narrows, and an empty result can be cleared @t
 });
 
 test('endless scrolling shows every product once, with few rows mounted @tablet', async ({ page }) => {
-  const seenSkus = new Set();
+  const seenTitles = new Set();
   await getProductCards(page).first().hover();
-  while (seenSkus.size < PRODUCTS.length) {
-    const mountedSkus = (await getProductCards(page).allTextContents()).join().match(/SMK-\d{3}/g);
-    expect(new Set(mountedSkus).size).toBe(mountedSkus.length);
-    expect(mountedSkus.length).toBeLessThan(PRODUCTS.length / 2);
-    for (const sku of mountedSkus) seenSkus.add(sku);
+  while (seenTitles.size < PRODUCTS.length) {
+    const mountedTitles = (await getProductCards(page).allTextContents()).join().match(/Smoker \d{3}/g);
+    expect(new Set(mountedTitles).size).toBe(mountedTitles.length);
+    expect(mountedTitles.length).toBeLessThan(PRODUCTS.length / 2);
+    for (const title of mountedTitles) seenTitles.add(title);
     await page.mouse.wheel(0, 200);
     await waitForFrame(page);
   }
-  expect([...seenSkus].sort()).toEqual(PRODUCTS.map((product) => product.sku));
+  expect([...seenTitles].sort()).toEqual(PRODUCTS.map((product) => product.title));
 });
 
 test('scrolling a cached list to its end does not cancel its refresh', async ({ page, shop }) => {
@@ -67,7 +68,7 @@ test('scrolling a cached list to its end does not cancel its refresh', async ({ 
   const heldRoutes = [];
   await page.route(/categoryId=smokers(?!.*cursor)/, (route) => void heldRoutes.push(route));
   await pressButton(page, 'Smokers');
-  const lastCard = getProductCards(page).filter({ hasText: PRODUCTS[23].sku });
+  const lastCard = getProductCards(page).filter({ hasText: PRODUCTS[23].title });
   await getProductCards(page).first().hover();
   while (!(await lastCard.isVisible())) {
     await page.mouse.wheel(0, 300);
@@ -78,13 +79,21 @@ test('scrolling a cached list to its end does not cancel its refresh', async ({ 
   await expect(lastCard).toContainText('£999.00');
 });
 
-test('filters can be cleared without a connection', async ({ page, context }) => {
-  await expect(page.getByText('120 products')).toBeVisible();
-  await context.setOffline(true);
-  await pressButton(page, 'Cold smokers');
+test('offline, a subcategory shows the cached products, and filters can be cleared', async ({ page }) => {
+  await disconnectDevice(page);
+  await pressButton(page, 'Hot smokers');
+  await expect(getProductCards(page).filter({ hasText: 'Smoker 120' })).toBeInViewport();
+  await expect(getProductCards(page).filter({ hasText: /Smoker 1[01]/ })).toHaveCount(0);
+  await expect(page.getByText('These are saved on your device')).toBeVisible();
   await pressButton(page, 'Filter (1)');
   await pressButton(page, 'Clear all');
-  await expect(page.getByText('120 products')).toBeVisible();
+  await pressButton(page, 'Show products');
+  await expect(getProductCards(page).filter({ hasText: 'Smoker 100' })).toBeVisible();
+
+  await pressButton(page, 'Hot smokers');
+  await page.context().setOffline(false);
+  await expect(page.getByText('100 products')).toBeVisible();
+  await expect(page.getByText('These are saved on your device')).toHaveCount(0);
 });
 
 test("a product opens with the list's data before its own arrives", async ({ page }) => {

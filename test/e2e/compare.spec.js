@@ -1,7 +1,15 @@
 import { createCustomer, createProduct } from '../support/factories.js';
-import { openAsCustomer, pressButton } from './support/app.js';
+import { createHob } from '../support/goods.js';
+import { getScreen, openAsCustomer, pressButton } from './support/app.js';
 import { addToCompare, fillCompareTray, getHeading } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
+import { findProductId } from './support/options.js';
+
+const getCells = (page, label) =>
+  page
+    .getByRole('row')
+    .filter({ has: page.getByRole('rowheader', { name: label }) })
+    .getByRole('cell');
 
 test('acceptance 6: a fifth product prompts to replace one of the four in compare', async ({
   page,
@@ -47,6 +55,8 @@ test('rows that differ are marked in words', async ({ page, shop }) => {
   await expect(page.getByText('Add another product')).toBeVisible();
   await pressButton(page, 'Clear comparison');
   await expect(getHeading(page, 'Nothing to compare yet')).toBeVisible();
+  await pressButton(page, 'Undo');
+  await expect(page.getByRole('columnheader')).toHaveText([products[1].title]);
 });
 
 test('a product is compared with its default options, as its own page shows it', async ({ page, shop }) => {
@@ -57,6 +67,52 @@ test('a product is compared with its default options, as its own page shows it',
     await createProduct(shop, { isDiscontinued: true }),
   ]);
   await page.goto('/compare');
-  await expect(page.getByRole('row', { name: 'Price' })).toContainText(/£150\.00.*Discontinued/);
-  await expect(page.getByRole('row', { name: 'Power' })).toContainText('5 kW electric');
+  await expect(getCells(page, 'Price')).toHaveText([/£150\.00.*With Boost/, 'Discontinued']);
+  await expect(getCells(page, 'Power')).toHaveText(['5 kW electric', 'Not given']);
+});
+
+test('whole columns show supply, specifications, warranty and size ranges, below names that stay', async ({
+  page,
+  shop,
+}) => {
+  const specifications = Array.from({ length: 12 }, (_, index) => ({
+    name: `Shelf ${index + 10}`,
+    value: 'Wire',
+  }));
+  await fillCompareTray(page, [
+    await createProduct(shop, { electricalSupply: 'plug', warrantyMonths: 24, specifications }),
+    await createHob(shop, { specifications: [{ name: 'SHELF 10', value: 'Steel' }] }),
+    { id: await findProductId(shop, 'STM-MTM'), title: 'Made-to-measure table' },
+  ]);
+  await page.goto('/compare');
+  const names = page.getByRole('columnheader');
+  await expect(getCells(page, 'Supply')).toHaveText(['13 A plug', 'Natural gas or LPG', 'No power needed']);
+  await expect(getCells(page, 'Shelf 10')).toHaveText(['Wire', 'Steel', 'Not given']);
+  await expect(getCells(page, 'Dimensions').last()).toHaveText(/^W \d+–\d+ mm/);
+  await getCells(page, 'Warranty').first().getByText('2 years').scrollIntoViewIfNeeded();
+  await expect(names.nth(1)).toBeInViewport({ ratio: 1 });
+  await expect(names.last().getByRole('button')).not.toBeInViewport({ ratio: 0.01 });
+  await pressButton(page, 'Next product');
+  await expect(names.last()).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Products 2–3 of 3')).toBeVisible();
+  await pressButton(page, 'Choose options: Eight-burner hob');
+  await expect(getHeading(page, 'Eight-burner hob')).toBeVisible();
+});
+
+test('stored products that have since joined a family keep their columns, and can be bought', async ({
+  page,
+  shop,
+}) => {
+  await fillCompareTray(page, [
+    await createProduct(shop, { sku: 'JOINED-N', title: 'Hob for natural gas' }),
+    await createProduct(shop, { sku: 'JOINED-P', title: 'Hob for LPG' }),
+  ]);
+  await createHob(shop, { sku: 'JOINED', natural: { stock: 0 } });
+  await page.goto('/compare');
+  await expect(getCells(page, 'Price')).toHaveText([/^£2,364\.99/, /^£2,784\.99/]);
+  await expect(getCells(page, 'Supply')).toHaveText(['Natural gas', 'LPG']);
+  await expect(getCells(page, 'Availability')).toHaveText(['Out of stock', 'Only 3 left']);
+  await pressButton(page, /^Add to basket/);
+  await pressButton(page, 'View basket');
+  await expect(getScreen(page).getByText('JOINED-P')).toBeVisible();
 });

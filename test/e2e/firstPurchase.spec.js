@@ -3,6 +3,7 @@ import { importCatalogue } from '../../server/catalogue/import/importCatalogue.j
 import { createProduct, RANGE_OPTIONS } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
 import { fillFields, getScreen, openTab, pressButton } from './support/app.js';
+import { openCategory } from './support/catalogue.js';
 import {
   expectText,
   openProviderPage,
@@ -25,7 +26,7 @@ test('a new customer browses, picks options, signs up, saves a card, pays and se
   });
 
   await page.goto('/');
-  await pressButton(page, new RegExp(category.name));
+  await openCategory(page, category.name);
   await pressButton(page, /^Test six-burner range/);
   await page.getByRole('combobox', { name: 'Gas type' }).selectOption('lpg');
   await page.getByRole('checkbox', { name: 'Castors' }).first().check();

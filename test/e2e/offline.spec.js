@@ -1,7 +1,7 @@
 import { createCustomer, createProduct } from '../support/factories.js';
 import { deviceStorage } from '../upgrade/releaseFixture.js';
 import { getScreen, openAsCustomer, openTab, pressButton } from './support/app.js';
-import { getHeading, getProductCards } from './support/catalogue.js';
+import { getHeading, getProductCards, openCategory } from './support/catalogue.js';
 import { expectText, getGroup, openFilledBasket } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -53,7 +53,7 @@ test('a category and a product that were seen open after a cold start offline', 
     reviews: Array(20).fill({ authorDisplay: 'Test Chef', rating: 5 }),
   });
   const openProduct = async () => {
-    await pressButton(page, 'Test equipment');
+    await openCategory(page, 'Test equipment');
     await expect(getHeading(page, 'Test equipment')).toBeVisible();
     await getProductCards(page).filter({ hasText: product.title }).click();
     await expect(getScreen(page).getByText(product.description)).toBeVisible();

@@ -1,8 +1,10 @@
-import { createProduct } from '../support/factories.js';
+import { createProduct, RANGE_OPTIONS } from '../support/factories.js';
+import { createHob } from '../support/goods.js';
 import { fillFields, getScreen, pressButton } from './support/app.js';
 import { FAKE_CAMERA_OPTIONS, writeBarcodeVideo } from './support/camera.js';
 import { generateGtin, getHeading } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
+import { getPicker } from './support/options.js';
 
 test.use(FAKE_CAMERA_OPTIONS);
 test.beforeEach(() => writeBarcodeVideo('code128', 'UNKNOWN'));
@@ -40,6 +42,30 @@ test('acceptance 5: scanning the EAN-13, UPC-A or Code 128 of a spare opens its 
     await page.goto('/scan');
     await expect(getHeading(page, spare.title)).toBeVisible();
   }
+});
+
+test("a variant's barcode opens its family with that variant chosen", async ({ page, shop }) => {
+  const barcode = generateGtin(13);
+  await createHob(shop, { lpg: { barcodes: [barcode] } });
+  await writeBarcodeVideo('ean13', barcode);
+  await page.goto('/scan');
+  await expect(getPicker(page, 'Gas type')).toHaveValue('lpg');
+});
+
+test('a typed part number or configured SKU opens its product', async ({ page, context, shop }) => {
+  const spare = await createProduct(shop, { type: 'spare', partNumber: 'ZK.410/P7' });
+  const range = await createProduct(shop, { options: RANGE_OPTIONS });
+  const submitCode = async (code) => {
+    await fillFields(page, { 'Barcode or product code': code });
+    await pressButton(page, 'Find product');
+  };
+  await context.clearPermissions();
+  await page.goto('/scan');
+  await submitCode('zk.410/p7');
+  await expect(getHeading(page, spare.title)).toBeVisible();
+  await pressButton(page, 'Back');
+  await submitCode(`${range.sku}-P`);
+  await expect(getPicker(page, 'Gas type')).toHaveValue('lpg');
 });
 
 test('an unknown code offers a manual search, and the torch toggles', async ({ page }) => {

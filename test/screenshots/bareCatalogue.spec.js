@@ -1,15 +1,12 @@
 /** A retailer's first spreadsheet: no images, dimensions or offers, long titles, and quote-only prices. */
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { dropDatabase } from '../../dev/server/databases.js';
 import { importCatalogueFile } from '../../server/catalogue/import/importCatalogue.js';
 import { importSettingsFile } from '../../server/staff/settings/importSettings.js';
 import { getScreen, pressButton } from '../e2e/support/app.js';
-import { test as demoShopTest } from '../e2e/support/fixtures.js';
 import { readSuccessBody } from '../support/apiClient.js';
-import { createTestDatabase } from '../support/testDatabases.js';
-import { startTestShop } from '../support/testShop.js';
 import { captureScreen } from './captureScreen.js';
+import { createShopTest } from './createShopTest.js';
 
 const SETTINGS_PATH = fileURLToPath(new URL('../../docs/settings.example.json', import.meta.url));
 const buildTitle = (size) =>
@@ -24,20 +21,7 @@ const CSV_LINES = [
   'WW-1,Glasswasher,Warewashing,,850,2',
 ];
 
-const test = demoShopTest.extend({
-  shop: [
-    async ({}, provide) => {
-      const databaseUrl = await createTestDatabase((context) => importSettingsFile(context, SETTINGS_PATH));
-      const shop = await startTestShop({
-        environment: { DATABASE_URL: databaseUrl, WEB_APP_ORIGINS: process.env.WEB_APP_URL },
-      });
-      await provide(shop);
-      await shop.stop();
-      await dropDatabase(databaseUrl);
-    },
-    { scope: 'worker' },
-  ],
-});
+const test = createShopTest((context) => importSettingsFile(context, SETTINGS_PATH));
 
 test('bare catalogue', async ({ page, shop }, testInfo) => {
   await writeFile(testInfo.outputPath('range.csv'), CSV_LINES.join('\n'));

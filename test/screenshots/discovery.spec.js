@@ -6,6 +6,7 @@ import { installSpeechStub } from '../e2e/support/speech.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { createCustomer } from '../support/factories.js';
 import { captureScreen } from './captureScreen.js';
+import { createOrderHistory } from './createOrderHistory.js';
 
 test.use(FAKE_CAMERA_OPTIONS);
 
@@ -24,9 +25,10 @@ async function captureSection(page, title, name) {
 test('home and category list', async ({ page }) => {
   await page.goto('/');
   await expect(getHeading(page, 'Top rated')).toBeVisible();
-  await captureWith(getHeading(page, 'Latest offers'), 'home');
-  await captureSection(page, 'Shop by category', 'home-categories');
-  await captureSection(page, 'Top rated', 'home-top-rated');
+  await captureWith(getHeading(page, 'Shop by category'), 'home');
+  await captureSection(page, 'On sale', 'home-products');
+  await pressButton(page, 'All categories');
+  await captureWith(page.getByRole('button', { name: /^Coffee/ }), 'all-categories');
 
   await page.goto('/categories/fryers-grills');
   await captureWith(getProductCards(page).first(), 'category');
@@ -38,6 +40,19 @@ test('home and category list', async ({ page }) => {
   await captureWith(getHeading(page, 'No products match'), 'category-empty');
   await pressButton(page, /^Sort by/);
   await captureWith(page.getByRole('radiogroup'), 'category-sort');
+});
+
+test("a customer's Home, and offers", async ({ page, shop }) => {
+  const { customer } = await createOrderHistory(shop, 'home@example.test');
+  await openAsCustomer(page, customer);
+  await expect(getHeading(page, 'Buy again')).toBeVisible();
+  await captureWith(page.getByRole('button', { name: /^HH-\d+/ }), 'home-customer');
+  const { items: offers } = await readSuccessBody(shop.guest.get('/offers'));
+  for (const target of ['product', 'category']) {
+    await page.goto(`/offers/${offers.find((offer) => offer[`${target}Id`]).id}`);
+    await page.waitForLoadState('networkidle');
+    await captureScreen(page, `offer-${target}`);
+  }
 });
 
 test('a category list that is slow and then fails', async ({ page }) => {

@@ -1,76 +1,106 @@
-import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
-import { useNavigation } from '@react-navigation/native';
+import { formatKeyFacts, formatShortWarranty } from '@hobandhatch/domain/catalogue/summaryFacts.js';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card.js';
-import { Price } from '../../components/Price.js';
+import { getLowestPriceProps, Price, Saving } from '../../components/Price.js';
 import { ProductImage } from '../../components/ProductImage.js';
 import { Rating } from '../../components/Rating.js';
-import { StockPill } from '../../components/StockPill.js';
+import { describeStock } from '../../components/StockPill.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { useOpenProduct } from '../../hooks/useOpenProduct.js';
 import { createStyles } from '../../theme/theme.js';
 
-function formatSubtitle({ sku, powerType }) {
-  return powerType && powerType !== 'none' ? `${sku} · ${POWER_TYPE_LABELS[powerType]}` : sku;
-}
+const ROW_IMAGE_SIZE = 76;
+const MAX_LINE_COUNTS = { row: 2, narrowRow: 3, inline: 3, tile: 4 };
 
-/** Opens `product`, a summary. `layout` is row, tile (for grids and rails) or inline (a row inside a card). */
-export const ProductCard = memo(function ProductCardContent({ product, layout }) {
+/**
+ * Opens `product`, a summary. `layout` is row, narrowRow (with the stock below the price), inline (a narrow row
+ * inside a card) or tile. Long lists render many of these, so it has few nested views and no subscription.
+ */
+export const ProductCard = memo(function ProductCardContent({ product, layout, style }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const Container = layout === 'inline' ? Touchable : Card;
+  const openProduct = useOpenProduct();
+  const [isRow, isTile] = [layout === 'row', layout === 'tile'];
+  const stock = describeStock(product);
+  const hasPrice = !product.isDiscontinued;
+  const { regularExVatPence, ...priceProps } = getLowestPriceProps(product);
+  const rating = product.ratingCount > 0 && (
+    <Rating average={product.ratingAvg} count={product.ratingCount} isCompact />
+  );
   return (
-    <Container
-      testID="product-card"
-      // The focus check stops a double tap from opening the product twice.
-      onPress={() => navigation.isFocused() && navigation.push('Product', { productId: product.id })}
-      style={styles[layout]}
-    >
-      <ProductImage url={product.imageUrl} size="card" style={styles[`${layout}Image`]} />
-      <View style={styles[`${layout}Details`]}>
-        <Text variant="bodyStrong" numberOfLines={3}>
+    <Touchable testID="product-card" onPress={() => openProduct(product)} style={[styles[layout], style]}>
+      <View style={isTile ? styles.tileDetails : styles.rowDetails}>
+        <Text variant="listTitle" numberOfLines={MAX_LINE_COUNTS[layout]}>
           {product.title}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.subtitle}>
-          {formatSubtitle(product)}
+        {isTile && rating}
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={MAX_LINE_COUNTS[layout]}
+          style={styles.facts}
+        >
+          {formatKeyFacts(product)}
         </Text>
-        {!product.isDiscontinued && (
-          <Price
-            exVatPence={product.priceExVatPence}
-            vatRate={product.vatRate}
-            isStartingPrice={product.configurable}
-          />
+        {hasPrice && regularExVatPence > 0 && (
+          <Saving pence={priceProps.exVatPence} regularPence={regularExVatPence} />
         )}
-        <View style={styles.status}>
-          <StockPill product={product} />
-          <Rating average={product.ratingAvg} count={product.ratingCount} isCompact />
+        <View style={isRow ? styles.spreadTerms : styles.stackedTerms}>
+          {hasPrice && <Price {...priceProps} />}
+          <Text variant="captionStrong" color={stock.tone} style={isRow && styles.trailingText}>
+            {stock.label}
+            {product.warrantyMonths > 0 && (
+              <Text variant="caption" color="secondary">
+                {`${isRow ? '\n' : ' · '}${formatShortWarranty(product.warrantyMonths)}`}
+              </Text>
+            )}
+          </Text>
         </View>
       </View>
-    </Container>
+      {isTile ? (
+        <ProductImage url={product.imageUrl} size="card" style={styles.tileImage} />
+      ) : (
+        <View style={styles.rowMedia}>
+          <ProductImage url={product.imageUrl} size="card" style={styles.rowImage} />
+          {rating}
+        </View>
+      )}
+    </Touchable>
   );
 });
 
-const useStyles = createStyles(({ spacing }) => {
-  const flushCard = { gap: 0, padding: 0, overflow: 'hidden' };
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => {
+  // The directions are reversed so that a screen reader starts with the title.
+  const inline = { flexDirection: 'row-reverse', gap: spacing.md, paddingVertical: spacing.sm };
+  const surface = { borderColor: colors.border, backgroundColor: colors.surface };
+  const row = { ...inline, ...surface, paddingHorizontal: spacing.lg, borderTopWidth: 1 };
   return {
-    row: { ...flushCard, flexDirection: 'row' },
-    rowImage: { width: '36%', maxWidth: 168, borderRadius: 0 },
-    rowDetails: { flex: 1, padding: spacing.md },
-    tile: { ...flushCard, flexGrow: 1 },
-    tileImage: { width: '100%', aspectRatio: 1.25, borderRadius: 0 },
-    tileDetails: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md },
-    inline: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
-    inlineImage: { width: 80, height: 80 },
-    inlineDetails: { flex: 1 },
-    subtitle: { flexGrow: 1, marginBottom: spacing.sm },
-    status: {
+    inline,
+    row,
+    narrowRow: row,
+    rowDetails: { flex: 1, paddingTop: spacing.xxs },
+    rowMedia: { alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.xxs },
+    rowImage: { width: ROW_IMAGE_SIZE, height: ROW_IMAGE_SIZE, borderRadius: radii.md },
+    tile: {
+      ...surface,
+      flexGrow: 1,
+      flexDirection: 'column-reverse',
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderRadius: radii.card,
+      boxShadow: shadows.card,
+    },
+    tileDetails: { flexGrow: 1, padding: spacing.md },
+    tileImage: { width: '100%', aspectRatio: 1.7, borderRadius: 0 },
+    facts: { marginBottom: 'auto', lineHeight: 16, marginTop: spacing.xxs },
+    trailingText: { flexGrow: 1, textAlign: 'right' },
+    stackedTerms: { paddingTop: spacing.xs },
+    spreadTerms: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: spacing.xs,
-      marginTop: spacing.sm,
+      alignItems: 'flex-end',
+      columnGap: spacing.xs,
+      paddingTop: spacing.xs,
     },
   };
 });

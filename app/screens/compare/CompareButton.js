@@ -1,3 +1,4 @@
+import { describeVariant } from '@hobandhatch/domain/catalogue/summariseProduct.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
@@ -11,7 +12,9 @@ import {
 import { showToast } from '../../stores/feedbackStore.js';
 import { ReplacePrompt } from './ReplacePrompt.js';
 
-export function CompareButton({ product, style }) {
+/** Compares `family`, or its `variant` once one is chosen. */
+export function CompareButton({ product: family, variant, style }) {
+  const product = variant ? { ...describeVariant(family, variant.id), id: variant.id } : family;
   const navigation = useNavigation();
   const items = useComparedItems();
   const [isReplacing, setIsReplacing] = useState(false);

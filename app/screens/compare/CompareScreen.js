@@ -1,13 +1,10 @@
 import { useProductQueries } from '../../api/catalogue.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { IconButton } from '../../components/IconButton.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';
-import { Text } from '../../components/Text.js';
-import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import {
@@ -17,36 +14,40 @@ import {
   useComparedItems,
 } from '../../stores/compareStore.js';
 import { useUser } from '../../stores/sessionStore.js';
+import { buildComparedProduct } from './buildComparedProduct.js';
 import { buildComparisonRows } from './buildComparisonRows.js';
 import { ComparisonTable } from './ComparisonTable.js';
 
 const FIND_PRODUCTS_ACTION = { label: 'Find products', onPress: () => navigateToTab('Search') };
 
-function UnloadedProduct({ item, query }) {
-  if (query.data) return null;
-  if (query.isFetching) return <Spinner />;
+/** Explains the `entries`, each `{ id, title, query }`, that have no column. */
+function UnloadedProducts({ entries }) {
+  const failedEntries = entries.filter(({ query }) => !query.isFetching);
+  if (failedEntries.length === 0) return <Spinner />;
+  const [{ title, query: firstQuery }, ...otherEntries] = failedEntries;
+  const refetchAll = () => failedEntries.forEach(({ query }) => query.refetch());
+  const removeAll = () => failedEntries.forEach(({ id }) => removeComparedProduct(id));
   return (
     <Notice
       tone="warning"
-      title={`${item.title} didn't load`}
-      message={query.error?.message ?? 'It needs a connection.'}
+      title={`${title}${otherEntries.length > 0 ? ` and ${otherEntries.length} more` : ''} didn't load`}
+      message={firstQuery.error?.message ?? 'This needs a connection.'}
       actions={[
-        { label: 'Try again', requiresConnection: true, onPress: () => query.refetch() },
-        { label: 'Remove', onPress: () => removeComparedProduct(item.id) },
+        { label: 'Try again', requiresConnection: true, onPress: refetchAll },
+        { label: 'Remove', onPress: removeAll },
       ]}
     />
   );
 }
 
 export function CompareScreen({ navigation }) {
-  const { isTablet } = useLayout();
   const items = useComparedItems();
-  const queries = useProductQueries(items.map((item) => item.id));
+  const queries = useProductQueries(
+    items.map((item) => item.id),
+    buildComparedProduct,
+  );
   const kwhPricePence = useUser()?.kwhPricePence;
   const requireSignIn = useRequireSignIn();
-  const products = queries.flatMap((query) => query.data ?? []);
-  const hasEnoughItems = items.length >= COMPARE_LIMITS.min;
-  const isWide = items.length > COMPARE_LIMITS.min;
 
   if (items.length === 0) {
     return (
@@ -60,39 +61,46 @@ export function CompareScreen({ navigation }) {
       </Screen>
     );
   }
-  return (
-    <Screen title="Compare" isWide={isWide}>
-      {!hasEnoughItems && (
+
+  // An item's id can be a variant's, whose product has the id of its family.
+  const entries = items.map((item, index) => ({
+    ...item,
+    query: queries[index],
+    product: queries[index].data,
+  }));
+  const columns = entries.filter(({ product }) => product);
+  const products = columns.map(({ product }) => product);
+  const notice =
+    columns.length < entries.length ? (
+      <UnloadedProducts entries={entries.filter(({ product }) => !product)} />
+    ) : (
+      items.length < COMPARE_LIMITS.min && (
         <Notice message="Add another product to see how they differ." actions={[FIND_PRODUCTS_ACTION]} />
-      )}
-      {items.map((item, index) => (
-        <UnloadedProduct key={item.id} item={item} query={queries[index]} />
-      ))}
-      {isWide && !isTablet && (
-        <Text
-          variant="caption"
-          color="secondary"
-          isCentered
-        >{`Swipe sideways to see all ${items.length}`}</Text>
-      )}
-      {products.length > 0 && (
+      )
+    );
+  const kwhPriceLink = !kwhPricePence && products.some(({ powerType }) => powerType !== 'none') && (
+    <MenuRow
+      icon="flash-outline"
+      label="Set your kWh price"
+      description="Compare what each one costs to run for a year."
+      onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
+    />
+  );
+  return (
+    <Screen
+      title="Compare"
+      actions={<IconButton icon="trash-outline" label="Clear comparison" onPress={clearComparedProducts} />}
+      toolbar={notice}
+      isWide
+      isScrollable={false}
+    >
+      {columns.length > 0 && (
         <ComparisonTable
-          key={products.length}
-          products={products}
+          columns={columns}
           rows={buildComparisonRows(products, kwhPricePence)}
+          footer={kwhPriceLink}
         />
       )}
-      {!kwhPricePence && (
-        <Card>
-          <MenuRow
-            icon="flash-outline"
-            label="Set your kWh price"
-            description="Compare what each one costs to run for a year."
-            onPress={() => requireSignIn(() => navigation.navigate('KwhPrice'))}
-          />
-        </Card>
-      )}
-      <Button label="Clear comparison" variant="text" onPress={clearComparedProducts} />
     </Screen>
   );
 }

@@ -1,127 +1,132 @@
-import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { Card } from '../../components/Card.js';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../../components/IconButton.js';
-import { Pill } from '../../components/Pill.js';
-import { ProductImage } from '../../components/ProductImage.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { removeComparedProduct } from '../../stores/compareStore.js';
+import { LiveText } from '../../components/LiveText.js';
+import { Row } from '../../components/Stack.js';
+import { COMPARE_LIMITS } from '../../stores/compareStore.js';
+import { sizes } from '../../theme/metrics.js';
 import { createStyles } from '../../theme/theme.js';
+import { BuyRow, COLUMN_GAP, FactRow, ImageRow, NameRow, PinnedView } from './ComparisonRows.js';
 
-// Two columns fit the narrowest phone. On a wider one, part of the third shows that the table scrolls.
-const MIN_COLUMN_WIDTH = 142;
+const MIN_COLUMN_WIDTH = 170;
 
-function ProductHeader({ product }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
+/** Sizes the columns so that a whole number of them fills the screen. */
+function useColumnLayout(columnCount) {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const viewportWidth = Math.min(width - insets.left - insets.right, sizes.wideContent);
+  const fittingCount = Math.floor(viewportWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const visibleCount = Math.min(columnCount, Math.max(COMPARE_LIMITS.min, fittingCount));
+  return { viewportWidth, visibleCount, columnWidth: (viewportWidth - COLUMN_GAP) / visibleCount };
+}
+
+function ColumnPager({ firstIndex, visibleCount, columnCount, onChange }) {
+  const endIndex = firstIndex + visibleCount;
   return (
-    <View role="columnheader" style={styles.cell}>
-      <Touchable onPress={() => navigation.push('Product', { productId: product.id })} style={styles.product}>
-        <ProductImage url={product.imageUrl} size="card" style={styles.image} />
-        <Text variant="bodyStrong" numberOfLines={6}>
-          {product.title}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {product.sku}
-        </Text>
-      </Touchable>
+    <Row isSpread style={useStyles().pager}>
       <IconButton
-        icon="close"
-        label={`Remove ${product.title}`}
-        color="brand"
+        icon="arrow-back"
+        label="Previous product"
+        color="primary"
         isPlain
-        onPress={() => removeComparedProduct(product.id)}
-        style={styles.removeButton}
+        isDisabled={firstIndex === 0}
+        onPress={() => onChange(firstIndex - 1)}
       />
-    </View>
+      <LiveText variant="captionStrong" color="secondary">
+        {`Products ${firstIndex + 1}–${endIndex} of ${columnCount}`}
+      </LiveText>
+      <IconButton
+        icon="arrow-forward"
+        label="Next product"
+        color="primary"
+        isPlain
+        isDisabled={endIndex === columnCount}
+        onPress={() => onChange(firstIndex + 1)}
+      />
+    </Row>
   );
 }
 
-function ComparisonRow({ row: { label, cells, isDifferent }, products, scrollOffset }) {
+/**
+ * Shows `columns` side by side, for a Screen that is not scrollable. The names and the buy buttons stay in view while
+ * the `rows` scroll, and the rows' labels while the columns do. `footer` follows the rows.
+ */
+export function ComparisonTable({ columns, rows, footer }) {
   const styles = useStyles();
-  const pinnedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, scrollOffset.get()) }],
-  }));
-  return (
-    <View role="row" style={[styles.row, isDifferent && styles.differentRow]}>
-      <Animated.View role="rowheader" style={[styles.rowHeader, pinnedStyle]}>
-        <Text variant="overline" color="secondary">
-          {label}
-        </Text>
-        {isDifferent && <Pill label="Differs" icon="swap-horizontal" tone="warning" />}
-      </Animated.View>
-      <View style={styles.cells}>
-        {cells.map(({ value, detail }, index) => (
-          <View
-            key={products[index].id}
-            role="cell"
-            accessible
-            aria-label={[products[index].title, value, detail].filter(Boolean).join(', ')}
-            style={styles.cell}
-          >
-            <Text variant={isDifferent ? 'bodyStrong' : 'body'}>{value}</Text>
-            {Boolean(detail) && (
-              <Text variant="caption" color="secondary">
-                {detail}
-              </Text>
-            )}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
-/** Shows `products` side by side. The label of each row stays in view while the columns scroll. */
-export function ComparisonTable({ products, rows }) {
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { viewportWidth, visibleCount, columnWidth } = useColumnLayout(columns.length);
+  const hiddenCount = columns.length - visibleCount;
+  const scrollRef = useRef(null);
+  const [firstIndex, setFirstIndex] = useState(0);
   const scrollOffset = useSharedValue(0);
-  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const trackScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.x);
+    scheduleOnRN(setFirstIndex, Math.max(0, Math.round(contentOffset.x / columnWidth)));
+  });
   return (
-    <Card style={styles.card}>
-      <Animated.ScrollView horizontal onScroll={trackScroll} contentContainerStyle={styles.table}>
+    <>
+      {hiddenCount > 0 && (
+        <ColumnPager
+          firstIndex={Math.min(firstIndex, hiddenCount)}
+          visibleCount={visibleCount}
+          columnCount={columns.length}
+          onChange={(index) => scrollRef.current.scrollTo({ x: index * columnWidth })}
+        />
+      )}
+      <Animated.ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={columnWidth}
+        decelerationRate="fast"
+        bounces={false}
+        onScroll={trackScroll}
+        style={styles.viewport}
+      >
         <View
           role="table"
           aria-label="Comparison"
-          style={[styles.table, { width: products.length * MIN_COLUMN_WIDTH * fontScale }]}
+          style={{ width: columns.length * columnWidth + COLUMN_GAP }}
         >
-          <View role="row" style={[styles.cells, styles.headerRow]}>
-            {products.map((product) => (
-              <ProductHeader key={product.id} product={product} />
+          <NameRow columns={columns} />
+          <ScrollView
+            role="rowgroup"
+            nestedScrollEnabled
+            showsVerticalScrollIndicator={false}
+            style={styles.rows}
+          >
+            <ImageRow columns={columns} />
+            {rows.map((row, index) => (
+              <FactRow
+                key={`${index} ${row.label}`}
+                row={row}
+                columns={columns}
+                scrollOffset={scrollOffset}
+              />
             ))}
-          </View>
-          {rows.map((row) => (
-            <ComparisonRow key={row.label} row={row} products={products} scrollOffset={scrollOffset} />
-          ))}
+            {footer && (
+              <PinnedView
+                role="row"
+                scrollOffset={scrollOffset}
+                style={[styles.footer, { width: viewportWidth }]}
+              >
+                <View role="cell">{footer}</View>
+              </PinnedView>
+            )}
+          </ScrollView>
+          <BuyRow columns={columns} bottomInset={insets.bottom} />
         </View>
       </Animated.ScrollView>
-    </Card>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { padding: 0, overflow: 'hidden' },
-  table: { flexGrow: 1, overflow: 'hidden' },
-  headerRow: { paddingVertical: spacing.md },
-  row: { gap: spacing.xs, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
-  differentRow: { backgroundColor: colors.background },
-  rowHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
-  cells: { flexDirection: 'row', paddingRight: spacing.md },
-  cell: { flex: 1, paddingLeft: spacing.md },
-  product: { gap: spacing.xs },
-  image: { width: '100%', height: 140, marginBottom: spacing.xs },
-  removeButton: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  pager: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
+  viewport: { flex: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  rows: { flex: 1 },
+  footer: { paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,66 +1,88 @@
-import { addVat, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
-import { getDefaultSelections } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import {
-  calculateSpecification,
-  formatDimensions,
-} from '@hobandhatch/domain/catalogue/options/specification.js';
+import { summariseSelections } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
+import { formatSizeRanges } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
+import { formatDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
+import { formatWarranty } from '@hobandhatch/domain/catalogue/options/specificationRows.js';
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
 import { calculateYearlyCostPence, formatYearlyCost } from '@hobandhatch/domain/catalogue/runningCost.js';
+import { listSupplyLabels } from '@hobandhatch/domain/catalogue/summaryFacts.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { getLowestPriceProps } from '../../components/Price.js';
 import { formatReviewCount } from '../../components/Rating.js';
 import { describeStock } from '../../components/StockPill.js';
 
-const NOT_GIVEN = 'Not given';
+const UNKNOWN_CELL = { value: 'Not given', isUnknown: true };
 
-/** Returns `product` with the price and figures of its default options, as its own page first shows them. */
-function applyDefaultOptions(product) {
-  const { selections, unitExVatPence } = resolveSelections(product, getDefaultSelections(product));
-  return { ...product, ...calculateSpecification(product, selections), priceExVatPence: unitExVatPence };
-}
-
-function describePrice({ priceExVatPence, vatRate, isDiscontinued, configurable }) {
+function describePrice(product) {
+  const { line, vatRate, isDiscontinued } = product;
   if (isDiscontinued) return { value: 'Discontinued' };
-  if (priceExVatPence === null) return { value: 'Price on request' };
+  const priceProps = line
+    ? { exVatPence: line.unitExVatPence, regularExVatPence: line.regularUnitExVatPence, vatRate }
+    : getLowestPriceProps(product);
+  if (priceProps.exVatPence === null) return { value: 'Price on request' };
   return {
-    value: `${configurable ? 'From ' : ''}${formatPence(priceExVatPence)} ex\u00A0VAT`,
-    detail: `${formatPence(addVat(priceExVatPence, vatRate))} inc\u00A0VAT`,
+    priceProps,
+    value: `${priceProps.isStartingPrice ? 'From ' : ''}${formatPence(priceProps.exVatPence)} ex VAT`,
+    detail: line?.selections.length > 0 && `With ${summariseSelections(line)}`,
   };
 }
 
-function describeDimensions({ dimensionsMm }) {
+function describeDimensions({ sizeRanges }) {
   // One measurement to a line keeps them level across the columns.
-  return { value: formatDimensions(dimensionsMm)?.replaceAll(' × ', ' mm\n') ?? NOT_GIVEN };
+  return { value: formatDimensions(formatSizeRanges(sizeRanges))?.replaceAll(' × ', ' mm\n') };
 }
 
-function describePower({ powerKw, gasKw, powerType }) {
-  const loads = [powerKw && `${powerKw} kW electric`, gasKw && `${gasKw} kW gas`].filter(Boolean);
-  return { value: loads.join('\n') || POWER_TYPE_LABELS[powerType] || NOT_GIVEN };
+function describePower({ powerKw, gasKw }) {
+  return {
+    value: [powerKw && `${powerKw} kW electric`, gasKw && `${gasKw} kW gas`].filter(Boolean).join('\n'),
+  };
 }
 
 function describeYearlyCost(product, kwhPricePence) {
   const costPence = calculateYearlyCostPence(product, kwhPricePence);
-  if (costPence === null) return { value: 'No figures' };
-  return { value: formatYearlyCost(costPence), detail: `At ${product.dutyHoursPerDay} h a day` };
+  return (
+    costPence !== null && {
+      value: formatYearlyCost(costPence),
+      detail: `At ${product.dutyHoursPerDay} h a day`,
+    }
+  );
 }
 
 function describeRating({ ratingAvg, ratingCount }) {
-  if (ratingCount === 0) return { value: 'No reviews yet' };
+  if (ratingCount === 0) return { value: 'No reviews yet', isUnknown: true };
   return { value: `${ratingAvg.toFixed(1)} out of 5`, detail: formatReviewCount(ratingCount) };
 }
 
-/** Returns `{ label, cells: [{ value, detail? }], isDifferent }` for each row. The cost needs `kwhPricePence`. */
+/** Returns `[label, describeProduct]` for each specification of any of `products`. Names match in any case. */
+function listSpecificationDescribers(products) {
+  const findByName = (specifications, name) =>
+    specifications.find((other) => other.name.toLowerCase() === name.toLowerCase());
+  return products
+    .flatMap((product) => product.specifications)
+    .filter((specification, _, all) => findByName(all, specification.name) === specification)
+    .map(({ name }) => [name, (product) => findByName(product.specifications, name)]);
+}
+
+/**
+ * Returns `{ label, cells: [{ value, detail?, priceProps?, isUnknown? }], isDifferent }` for each fact that is known of
+ * any of `products`, results of `buildComparedProduct`. The yearly cost needs `kwhPricePence`.
+ */
 export function buildComparisonRows(products, kwhPricePence) {
-  const describers = {
-    Price: describePrice,
-    Dimensions: describeDimensions,
-    Power: describePower,
-    ...(kwhPricePence && { 'Yearly electricity cost': describeYearlyCost }),
-    Rating: describeRating,
-    Availability: (item) => ({ value: describeStock(item).label }),
-  };
-  const items = products.map(applyDefaultOptions);
-  return Object.entries(describers).map(([label, describeProduct]) => {
-    const cells = items.map((item) => describeProduct(item, kwhPricePence));
+  return [
+    ['Price', describePrice],
+    ['Availability', (product) => ({ value: describeStock(product).label })],
+    ['Dimensions', describeDimensions],
+    [
+      'Supply',
+      (product) => ({ value: listSupplyLabels(product).join('\n') || POWER_TYPE_LABELS[product.powerType] }),
+    ],
+    ['Power', describePower],
+    ['Yearly electricity cost', (product) => describeYearlyCost(product, kwhPricePence)],
+    ...listSpecificationDescribers(products),
+    ['Warranty', (product) => ({ value: formatWarranty(product.warrantyMonths) })],
+    ['Rating', describeRating],
+  ].flatMap(([label, describeProduct]) => {
+    const cells = products.map(describeProduct).map((cell) => (cell?.value ? cell : UNKNOWN_CELL));
+    if (cells.every((cell) => cell.isUnknown)) return [];
     return { label, cells, isDifferent: cells.some((cell) => cell.value !== cells[0].value) };
   });
 }

@@ -50,6 +50,11 @@ function SearchBar({ style }) {
   );
 }
 
+/** A component of its own, so that a change of focus does not render the header again. */
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 export function HomeHeader() {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -58,7 +63,6 @@ export function HomeHeader() {
   const insets = useSafeAreaInsets();
   const user = useUser();
   const wording = useWording();
-  const isFocused = useIsFocused();
   return (
     <LinearGradient
       colors={colors.brandGradient}
@@ -66,7 +70,7 @@ export function HomeHeader() {
       end={[1, 1]}
       style={[styles.header, { paddingTop: insets.top }]}
     >
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={styles.outerRing}>
         <View style={styles.innerRing} />
       </View>

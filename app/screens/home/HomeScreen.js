@@ -1,37 +1,21 @@
-import { View } from 'react-native';
+import { useDeferredValue } from 'react';
 import { useProfileQuery } from '../../api/account.js';
-import { useTopRatedQuery } from '../../api/catalogue.js';
 import { useShopQuery } from '../../api/shop.js';
 import { Card } from '../../components/Card.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Screen } from '../../components/Screen.js';
+import { Section } from '../../components/Section.js';
 import { Stack } from '../../components/Stack.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { CategoryGrid } from '../catalogue/CategoryGrid.js';
-import { ProductCard } from '../catalogue/ProductCard.js';
+import { useUser } from '../../stores/sessionStore.js';
+import { Departments } from '../catalogue/categories/Departments.js';
+import { BuyAgain } from './BuyAgain.js';
 import { HomeHeader } from './HomeHeader.js';
-import { HomeSection, Rail } from './HomeSection.js';
 import { OfferBanners } from './OfferBanners.js';
+import { OpenOrder } from './OpenOrder.js';
+import { SaleRail, TopRatedRail } from './ProductRails.js';
 import { Shortcuts } from './Shortcuts.js';
 import { useOfflinePrefetch } from './useOfflinePrefetch.js';
-
-const PRODUCT_TILE_WIDTH = 208;
-
-function TopRatedProducts() {
-  const products = useTopRatedQuery().data?.items.filter((product) => product.ratingCount > 0) ?? [];
-  if (products.length === 0) return null;
-  return (
-    <HomeSection title="Top rated">
-      <Rail itemWidth={PRODUCT_TILE_WIDTH}>
-        {products.map((product) => (
-          <View key={product.id} style={{ width: PRODUCT_TILE_WIDTH }}>
-            <ProductCard product={product} layout="tile" />
-          </View>
-        ))}
-      </Rail>
-    </HomeSection>
-  );
-}
 
 function ServiceLinks({ navigation }) {
   const { isTablet } = useLayout();
@@ -60,21 +44,35 @@ function ServiceLinks({ navigation }) {
   );
 }
 
-export function HomeScreen({ navigation }) {
+/** A component of its own, because these hooks render again whenever Home gains or loses the focus. */
+function BackgroundQueries() {
   // Picks up settings, such as the voice, that another device changed.
   useProfileQuery();
   useOfflinePrefetch();
+  return null;
+}
+
+function AfterFirstFrame({ children }) {
+  return useDeferredValue(true, false) && children;
+}
+
+export function HomeScreen({ navigation }) {
+  const isSignedIn = Boolean(useUser());
   return (
     <Screen header={<HomeHeader />} isTab isWide>
-      <OfferBanners />
+      {isSignedIn && <OpenOrder />}
       <Shortcuts />
-      <HomeSection title="Shop by category">
-        <CategoryGrid />
-      </HomeSection>
-      <TopRatedProducts />
-      <HomeSection title="Here to help">
-        <ServiceLinks navigation={navigation} />
-      </HomeSection>
+      <Departments title="Shop by category" />
+      {isSignedIn && <BuyAgain />}
+      <OfferBanners />
+      <SaleRail />
+      <AfterFirstFrame>
+        <TopRatedRail />
+        <Section title="Here to help">
+          <ServiceLinks navigation={navigation} />
+        </Section>
+      </AfterFirstFrame>
+      <BackgroundQueries />
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOffersQuery } from '../../api/offers.js';
-import { Icon } from '../../components/Icon.js';
 import { ProductImage } from '../../components/ProductImage.js';
-import { Row, Stack } from '../../components/Stack.js';
+import { Section } from '../../components/Section.js';
+import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../theme/metrics.js';
 import { createStyles, useTheme } from '../../theme/theme.js';
-import { HomeSection, Rail } from './HomeSection.js';
+import { Rail } from './Rail.js';
 
 const MAX_BANNER_COUNT = 6;
-const MIN_LARGE_TITLE_WIDTH = 320;
 const PALETTES = [
   { fill: 'accent', text: 'onAccent' },
   { fill: 'brand', text: 'onBrand' },
@@ -28,24 +27,13 @@ function OfferBanner({ offer, palette, width }) {
       onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
       style={[styles.banner, { width, backgroundColor: colors[palette.fill] }]}
     >
-      <Stack gap="sm" isFlexible style={styles.copy}>
-        <Text
-          variant={width < MIN_LARGE_TITLE_WIDTH ? 'heading' : 'title'}
-          color={palette.text}
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.2}
-        >
+      <Stack gap="xs" isFlexible style={styles.copy}>
+        <Text variant="heading" color={palette.text} numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {offer.title}
         </Text>
-        <Text variant="caption" color={palette.text} numberOfLines={4}>
+        <Text variant="caption" color={palette.text} numberOfLines={2}>
           {offer.body}
         </Text>
-        <Row gap="xs">
-          <Text variant="bodyStrong" color={palette.text}>
-            See the offer
-          </Text>
-          <Icon name="arrow-forward" size={16} color={palette.text} />
-        </Row>
       </Stack>
       {Boolean(offer.imageUrl) && (
         <View style={styles.artwork}>
@@ -67,7 +55,7 @@ export function OfferBanners() {
   const nextBannerReveal = offers.length > visibleCount ? spacing.lg : 0;
   const width = (contentWidth - nextBannerReveal + spacing.md) / visibleCount - spacing.md;
   return (
-    <HomeSection
+    <Section
       title="Latest offers"
       link={{
         label: 'See all',
@@ -75,29 +63,31 @@ export function OfferBanners() {
         onPress: () => navigation.navigate('Offers'),
       }}
     >
-      <Rail itemWidth={width}>
-        {offers.slice(0, MAX_BANNER_COUNT).map((offer, index) => (
+      <Rail
+        items={offers.slice(0, MAX_BANNER_COUNT)}
+        itemWidth={width}
+        renderItem={(offer, index) => (
           <OfferBanner
             key={offer.id}
             offer={offer}
             palette={PALETTES[index % PALETTES.length]}
             width={width}
           />
-        ))}
-      </Rail>
-    </HomeSection>
+        )}
+      />
+    </Section>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  banner: { flexDirection: 'row', minHeight: 196, overflow: 'hidden', borderRadius: radii.card },
-  copy: { justifyContent: 'center', padding: spacing.lg },
-  artwork: { width: '40%', maxWidth: 240, justifyContent: 'center' },
+  banner: { flexDirection: 'row', minHeight: 116, overflow: 'hidden', borderRadius: radii.card },
+  copy: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  artwork: { width: '34%', maxWidth: 160, justifyContent: 'center' },
   disc: {
     position: 'absolute',
     left: -spacing.sm,
-    width: 280,
-    height: 280,
+    width: 200,
+    height: 200,
     borderRadius: radii.pill,
     backgroundColor: colors.imageBackground,
     opacity: 0.35,

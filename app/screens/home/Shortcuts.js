@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';
 import { CountBadge } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
@@ -28,7 +27,7 @@ export function Shortcuts() {
   const { isTablet } = useLayout();
   const comparedCount = useComparedItems().length;
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       {SHORTCUTS.map(({ label, icon, tone, routeName, params }) => (
         <Touchable
           key={label}
@@ -36,7 +35,7 @@ export function Shortcuts() {
           style={[styles.shortcut, isTablet && styles.wideShortcut]}
         >
           <View>
-            <IconDisc name={icon} tone={tone} size={46} />
+            <IconDisc name={icon} tone={tone} size={42} />
             {routeName === 'Compare' && <CountBadge count={comparedCount} />}
           </View>
           <Text variant={isTablet ? 'subheading' : 'captionStrong'} maxFontSizeMultiplier={1.2}>
@@ -44,17 +43,12 @@ export function Shortcuts() {
           </Text>
         </Touchable>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: {
-    flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row', marginTop: spacing.xs, marginBottom: -spacing.sm },
   shortcut: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   wideShortcut: { flexDirection: 'row', gap: spacing.md },
 }));

@@ -1,20 +1,19 @@
+import { listLargestCategories, listSubcategories } from '@hobandhatch/domain/catalogue/categories.js';
 import { useEffect } from 'react';
-import { prefetchCategoryProducts, useCategoriesQuery } from '../../api/catalogue.js';
-import { DEFAULT_SORT, listSubcategories, NO_FILTERS } from '../catalogue/filters.js';
+import { prefetchListing, useCategoriesQuery } from '../../api/catalogue.js';
 
 const MAX_PREFETCHED_CATEGORIES = 16;
 
 /** One request at a time leaves the connection free for what the customer opens. */
-async function prefetchCategories(categories) {
-  for (const { id } of listSubcategories(categories, null).slice(0, MAX_PREFETCHED_CATEGORIES)) {
-    await prefetchCategoryProducts({ categoryId: id, sort: DEFAULT_SORT, ...NO_FILTERS });
-  }
+async function prefetchDepartments(categories) {
+  const departments = listLargestCategories(listSubcategories(categories, null), MAX_PREFETCHED_CATEGORIES);
+  for (const { id } of departments) await prefetchListing({ categoryId: id });
 }
 
-/** Caches the start of each category, so that it opens offline without an earlier visit. */
+/** Caches the start of the largest departments, so that they open offline without an earlier visit. */
 export function useOfflinePrefetch() {
   const { data: categories } = useCategoriesQuery();
   useEffect(() => {
-    if (categories) prefetchCategories(categories);
+    if (categories) prefetchDepartments(categories);
   }, [categories]);
 }

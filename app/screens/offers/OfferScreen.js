@@ -1,8 +1,6 @@
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useEffect } from 'react';
 import { useOffersQuery } from '../../api/offers.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Pill } from '../../components/Pill.js';
 import { ProductImage } from '../../components/ProductImage.js';
@@ -13,27 +11,22 @@ import { Heading, Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { markOfferRead } from '../../stores/readOffersStore.js';
 import { createStyles } from '../../theme/theme.js';
+import { OfferCategory, OfferProduct } from './OfferGoods.js';
 
-function OfferCard({ offer, navigation }) {
+function OfferDetails({ offer }) {
   const styles = useStyles();
   const { isShort } = useLayout();
-  const { id, productId, categoryId } = offer;
-  useEffect(() => markOfferRead(id), [id]);
+  useEffect(() => markOfferRead(offer.id), [offer.id]);
   return (
-    <Card>
-      <ProductImage url={offer.imageUrl} size="full" style={isShort ? styles.shortImage : styles.image} />
+    <>
+      {Boolean(offer.imageUrl) && (
+        <ProductImage url={offer.imageUrl} size="full" style={isShort ? styles.shortImage : styles.image} />
+      )}
       <Pill icon="time-outline" tone="warning" label={`Until ${formatDate(offer.endsAt)}`} />
       <Heading variant="title">{offer.title}</Heading>
       <Text>{offer.body}</Text>
-      {productId ? (
-        <Button label="View product" onPress={() => navigation.navigate('Product', { productId })} />
-      ) : (
-        <Button
-          label={`Shop ${offer.targetName}`}
-          onPress={() => navigation.navigate('Category', { categoryId })}
-        />
-      )}
-    </Card>
+      {offer.productId ? <OfferProduct offer={offer} /> : <OfferCategory offer={offer} />}
+    </>
   );
 }
 
@@ -41,7 +34,7 @@ export function OfferScreen({ navigation, route }) {
   const query = useOffersQuery();
   const renderOffer = (offers) => {
     const offer = offers.find(({ id }) => id === route.params.offerId);
-    if (offer) return <OfferCard offer={offer} navigation={navigation} />;
+    if (offer) return <OfferDetails offer={offer} />;
     // A pushed offer can be newer than the cached list.
     if (query.isFetching) return <Spinner size="large" />;
     return (
@@ -60,4 +53,4 @@ export function OfferScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(() => ({ image: { aspectRatio: 4 / 3 }, shortImage: { aspectRatio: 4 } }));
+const useStyles = createStyles(() => ({ image: { aspectRatio: 2 }, shortImage: { aspectRatio: 4 } }));

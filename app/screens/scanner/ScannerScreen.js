@@ -20,6 +20,7 @@ function CodeForm({ onSubmit }) {
         name="code"
         rule={validateBarcode}
         label="Barcode or product code"
+        hint="A maker’s part number or a code from your invoice works too."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,11 +1,11 @@
 import { normalizeBarcode, validateBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useBarcodeLookupMutation } from '../../api/catalogue.js';
+import { useOpenProduct } from '../../hooks/useOpenProduct.js';
 
 /** Looks up scanned and typed codes, and opens a single match. `lookup` is the state of the latest request. */
 export function useBarcodeLookup() {
-  const navigation = useNavigation();
+  const openProduct = useOpenProduct();
   const lookup = useBarcodeLookupMutation();
   // The camera reports a code many times between two renders, so React state cannot filter the repeats.
   const latestRef = useRef({ barcode: null, isPending: false });
@@ -14,8 +14,7 @@ export function useBarcodeLookup() {
     latestRef.current = { barcode: normalizeBarcode(code), isPending: true };
     lookup.mutate(code.trim(), {
       onSuccess(products) {
-        if (products.length === 1 && navigation.isFocused())
-          navigation.push('Product', { productId: products[0].id });
+        if (products.length === 1) openProduct(products[0]);
       },
       onSettled() {
         latestRef.current.isPending = false;

@@ -1,55 +1,24 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { MIN_SEARCH_LENGTH, prefetchSearch, useSearchQuery } from '../../api/catalogue.js';
-import { Chip } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
-import { Row } from '../../components/Stack.js';
-import { Heading } from '../../components/Text.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { spacing } from '../../theme/metrics.js';
-import { CategoryGrid } from '../catalogue/CategoryGrid.js';
 import { SearchField } from '../../components/SearchField.js';
-import { SearchResults } from './SearchResults.js';
-
-const TYPE_LABELS = { product: 'Products', spare: 'Spares' };
-
-function parseSearchParams({ q, type }) {
-  return { text: String(q).slice(0, MAX_SEARCH_LENGTH), chosenType: type === 'spare' ? type : undefined };
-}
-
-/** Returns `{ text, chosenType }` and its updater. Each navigation here with a `q` parameter overwrites both. */
-function useSearchState(params) {
-  const [state, setState] = useState({ text: '' });
-  const hasNewParams = params !== state.params && params?.q !== undefined;
-  const search = hasNewParams ? parseSearchParams(params) : state;
-  return [search, (changes) => setState({ ...search, ...changes, params })];
-}
+import { Stack } from '../../components/Stack.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { Departments } from '../catalogue/categories/Departments.js';
+import { NO_FILTERS } from '../catalogue/filters/filters.js';
+import { ListToolbar } from '../catalogue/ListToolbar.js';
+import { SearchProgress, SearchResults } from './SearchResults.js';
+import { TypeToggle } from './TypeToggle.js';
+import { useSearchState } from './useSearchState.js';
 
 /** Until the customer chooses a side, a text that matches only spares shows them. */
-const getDefaultType = (typeCounts) =>
-  typeCounts?.product === 0 && typeCounts.spare > 0 ? 'spare' : 'product';
-
-function TypeToggle({ type, typeCounts, onChange }) {
-  return (
-    <Row gap="sm">
-      {Object.entries(TYPE_LABELS).map(([value, label]) => (
-        <Chip
-          key={value}
-          label={label}
-          count={typeCounts?.[value]}
-          isSelected={value === type}
-          onPress={() => onChange(value)}
-          style={{ flexShrink: 1 }}
-        />
-      ))}
-    </Row>
-  );
+function selectDefaultType({ pages: [{ typeCounts }] }) {
+  return typeCounts.product === 0 && typeCounts.spare > 0 ? 'spare' : 'product';
 }
 
-function SearchStart({ type }) {
-  const isOnline = useIsOnline();
+function SearchStart({ type, isOnline }) {
   if (isOnline && type === 'spare') {
     return (
       <EmptyState
@@ -69,53 +38,82 @@ function SearchStart({ type }) {
           message="You can still browse the categories, and the products that you have opened before."
         />
       )}
-      <Heading style={{ paddingTop: spacing.sm }}>Browse by category</Heading>
-      <CategoryGrid />
+      <Departments title="Browse by category" />
     </>
   );
 }
 
+/** Returns the ref of an input that takes the focus while its screen is shown and `isEnabled`. */
+function useAutoFocus(isEnabled) {
+  const inputRef = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled) inputRef.current.focus();
+    }, [isEnabled]),
+  );
+  return inputRef;
+}
+
 export function SearchScreen({ route }) {
   const isOnline = useIsOnline();
-  const inputRef = useRef(null);
-  const [{ text, chosenType }, changeSearch] = useSearchState(route.params);
+  const [{ text, chosenType, filters, sort }, changeSearch] = useSearchState(route.params);
+  const inputRef = useAutoFocus(isOnline && text === '');
   const q = text.trim();
-  const canSearch = (searchText) => isOnline && searchText.length >= MIN_SEARCH_LENGTH;
-  const isSearching = canSearch(q);
-  const query = useSearchQuery({ q, type: chosenType }, { enabled: isSearching });
-  const typeCounts = isSearching ? query.data?.typeCounts : undefined;
-  const type = chosenType ?? getDefaultType(typeCounts);
+  const isSearching = isOnline && q.length >= MIN_SEARCH_LENGTH;
+  const chosenRequest = { q, type: chosenType, ...filters, sort };
+  const { data: defaultType } = useSearchQuery(chosenRequest, {
+    enabled: isSearching,
+    select: selectDefaultType,
+  });
+  const type = chosenType ?? ((isSearching && defaultType) || 'product');
+  const request = { ...chosenRequest, type };
+
   const chooseType = (value) => changeSearch({ chosenType: value });
+  // A filter that leaves no products must not switch the list to spares.
+  const refineSearch = (changes) => changeSearch({ ...changes, chosenType: type });
   const changeText = (value) => {
     const searchText = value.trim();
-    if (searchText !== q && canSearch(searchText)) prefetchSearch({ q: searchText, type: chosenType });
+    if (searchText.length < MIN_SEARCH_LENGTH)
+      return changeSearch({ text: value, filters: NO_FILTERS, sort: undefined });
+    if (isOnline && searchText !== q) prefetchSearch({ ...chosenRequest, q: searchText });
     changeSearch({ text: value });
   };
 
-  const shouldFocusInput = useIsFocused() && isOnline && text === '';
-  useEffect(() => {
-    if (shouldFocusInput) inputRef.current.focus();
-  }, [shouldFocusInput]);
-
   const toolbar = (
-    <>
+    <Stack gap="sm">
       <SearchField
         label="Search products and spares"
         placeholder="Name, brand or code"
         inputRef={inputRef}
         value={text}
-        isBusy={isSearching && query.isPlaceholderData}
         onChangeText={changeText}
       />
-      {isOnline && <TypeToggle type={type} typeCounts={typeCounts} onChange={chooseType} />}
-    </>
+      {isSearching && (
+        <ListToolbar
+          scope={{ q, type }}
+          filters={filters}
+          sort={sort}
+          status={<SearchProgress request={request} />}
+          onChange={refineSearch}
+        />
+      )}
+    </Stack>
+  );
+  const toggle = isOnline && (
+    <TypeToggle request={chosenRequest} type={type} isSearching={isSearching} onChange={chooseType} />
   );
   return (
-    <Screen title="Search" isTab isWide isScrollable={!isSearching} toolbar={toolbar}>
+    <Screen title="Search" actions={toggle} isTab isWide isScrollable={!isSearching} toolbar={toolbar}>
       {isSearching ? (
-        <SearchResults key={type} q={q} type={type} onChangeType={chooseType} />
+        <SearchResults
+          key={type}
+          request={request}
+          filters={filters}
+          onChangeFilters={(newFilters) => refineSearch({ filters: newFilters })}
+          onChangeType={chooseType}
+        />
       ) : (
-        <SearchStart type={type} />
+        <SearchStart type={type} isOnline={isOnline} />
       )}
     </Screen>
   );

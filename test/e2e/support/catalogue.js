@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { getScreen, pressButton } from './app.js';
-import { expect } from './fixtures.js';
 
 export function getProductCards(page) {
   return getScreen(page).getByTestId('product-card');
@@ -19,11 +18,26 @@ export async function addToCompare(page, product) {
   await pressButton(page, 'Add to compare');
 }
 
+/** Stores `products` as the compare tray, in the format that has held since release 1.0.0. Open a screen afterwards. */
 export async function fillCompareTray(page, products) {
-  for (const product of products) {
-    await addToCompare(page, product);
-    await expect(page.getByRole('button', { name: 'Remove from compare' })).toBeVisible();
-  }
+  const items = products.map(({ id, title, imageUrl }) => ({ id, title, imageUrl }));
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (text) => localStorage.setItem('hobandhatch.compare', text),
+    JSON.stringify({ state: { items }, version: 1 }),
+  );
+}
+
+export async function disconnectDevice(page) {
+  await page.context().setOffline(true);
+  await getScreen(page).getByText("You're offline").waitFor();
+}
+
+/** Opens the category `name` from Home. */
+export async function openCategory(page, name) {
+  await pressButton(page, 'All categories');
+  await page.getByRole('searchbox', { name: 'Find a category' }).fill(name);
+  await pressButton(page, new RegExp(`^${name}`));
 }
 
 /** Returns a random GTIN of `length` digits with a valid check digit. */
