@@ -101,11 +101,12 @@ export function LineItem({
   );
 }
 
-export function LineItemList({ lines }) {
+/** The optional `renderDetailsAction(line, index)` gives each line its `detailsAction`. */
+export function LineItemList({ lines, renderDetailsAction }) {
   return lines.map((line, index) => (
     <Fragment key={index}>
       {index > 0 && <Divider />}
-      <LineItem line={line} />
+      <LineItem line={line} detailsAction={renderDetailsAction?.(line, index)} />
     </Fragment>
   ));
 }
