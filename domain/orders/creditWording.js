@@ -8,6 +8,7 @@ export function isCreditOffset({ paymentMethod }, { totalPence, refundPence }) {
 
 /** Tells the customer what happens to the money of `credit`. */
 export function describeCredit(order, credit) {
+  if (credit.totalPence === 0) return 'Our earlier credit note already covers this.';
   if (PAYMENT_METHODS[order.paymentMethod].creditAction === 'credit') {
     return `We have credited ${formatPence(credit.totalPence)} against your invoice.`;
   }

@@ -30,6 +30,11 @@ export const orderErrors = {
     message:
       'That gives back the price of a whole unit, which would still be sent. Use Remove items, or wait until the order has left.',
   },
+  earlier_credit_unexplained: {
+    status: 422,
+    message: ({ unassignedPence }) =>
+      `${formatPence(unassignedPence)} has already been credited for the whole order. Say whether it was for these items.`,
+  },
   removal_exceeds_line: {
     status: 422,
     message: ({ title, remainingQty }) => `The order has only ${remainingQty} of ${title}.`,

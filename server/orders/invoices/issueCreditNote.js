@@ -6,8 +6,8 @@ import { recordCreditNote } from './queries.js';
  * Returns `{ id, totalPence }`, or undefined for a credit of nothing.
  */
 export async function issueCreditNote({ clock }, transaction, order, { credit, reason, staffId }) {
+  if (credit.vatBreakdown.length === 0) return undefined;
   const totalPence = sumGrossPence(credit.vatBreakdown);
-  if (totalPence === 0) return undefined;
   const creditNote = { ...credit, totalPence, reason, staffId, issuedAt: clock.now() };
   const { id } = await recordCreditNote(transaction, order.id, creditNote);
   return { id, totalPence };

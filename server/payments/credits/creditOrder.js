@@ -50,7 +50,12 @@ export async function creditOrder(context, transaction, order, { lineId, amountP
     const line = order.lines.find((candidate) => candidate.lineId === lineId);
     if (line && amountPence === remainingPence) {
       const quantities = new Map([[lineId, line.remainingQty]]);
-      return removeUnits(context, transaction, order, { quantities, reason, staffId });
+      return removeUnits(context, transaction, order, {
+        quantities,
+        isAlreadyCredited: false,
+        reason,
+        staffId,
+      });
     }
     assertGoodsRemainCharged([...invoices, newCredit], line);
   }

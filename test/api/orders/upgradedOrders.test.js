@@ -37,17 +37,16 @@ test('an order whose payment was reversed is cancelled without a refund', async 
   expect(await queryRows('SELECT FROM refunds WHERE order_id = $1', [records.orders.reversed])).toEqual([]);
 });
 
-test('a unit is removed from a part-refunded order', async () => {
+test('a unit is removed against an earlier refund for the whole order', async () => {
   const path = `/orders/${records.orders.partRefunded}`;
   const { lines, totals } = await readSuccessBody(shop.customers.bistro.get(path));
   expect(calculateSubtotal(lines)).toBe(totals.subtotal);
-  await staff
-    .post(`/staff${path}/removals`, { [`qty-${lines[0].lineId}`]: '1', reason: 'One is enough' })
-    .expect(303);
+  const removal = { [`qty-${lines[0].lineId}`]: '1', reason: 'One is enough' };
+  await staff.post(`/staff${path}/removals`, removal).expect(422, /£10.00 has already been credited/);
+  await staff.post(`/staff${path}/removals`, { ...removal, isAlreadyCredited: 'yes' }).expect(303);
   const order = await readSuccessBody(shop.customers.bistro.get(path));
   expect(order.lines[0].remainingQty).toBe(lines[0].qty - 1);
-  expect(order.refunds.at(-1)).toMatchObject({
-    amountPence: order.invoices.at(-1).totalPence,
-    reason: 'One is enough',
-  });
+  // The unit's £446.40, less its £24.99 share of a refund for its line, and the £10.00.
+  expect(order.refunds.at(-1)).toMatchObject({ amountPence: 41_141, reason: 'One is enough' });
+  expect(order.invoices.at(-1).totalPence).toBe(41_141);
 });

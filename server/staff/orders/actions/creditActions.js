@@ -23,7 +23,11 @@ const refundSchema = reasonBodySchema.extend({
   amount: amountSchema,
 });
 
-const removalSchema = reasonBodySchema.loose().transform(({ reason, ...fields }, context) => {
+const removalFieldsSchema = reasonBodySchema
+  .extend({ isAlreadyCredited: z.stringbool().optional().catch(undefined) })
+  .loose();
+
+const removalSchema = removalFieldsSchema.transform(({ reason, isAlreadyCredited, ...fields }, context) => {
   const quantities = [];
   for (const [name, text] of Object.entries(fields).filter(([key]) =>
     key.startsWith(QUANTITY_FIELD_PREFIX),
@@ -35,7 +39,7 @@ const removalSchema = reasonBodySchema.loose().transform(({ reason, ...fields },
   }
   if (quantities.length === 0)
     context.addIssue({ code: 'custom', message: 'Enter how many units to remove.' });
-  return { quantities, reason };
+  return { quantities, isAlreadyCredited, reason };
 });
 
 /** Tells staff what happened to the money. `credit` is the result of `applyCredit`. */
@@ -43,6 +47,7 @@ export function reportCredit(order, credit) {
   if (PAYMENT_METHODS[order.paymentMethod].isFinanced) return 'Settle it with the finance company.';
   if (!credit) return 'There was nothing to credit.';
   const { totalPence, refundPence } = credit;
+  if (totalPence === 0) return 'The earlier credit covers it, so no more money goes back.';
   const sentences = [
     `Credit note issued for ${formatPence(totalPence)}.`,
     refundPence > 0 && `Refund of ${formatPence(refundPence)} requested.`,

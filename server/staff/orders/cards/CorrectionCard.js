@@ -8,6 +8,7 @@ import {
   isAwaitingLeaseDecision,
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
+import { calculateUnassignedPence } from '@hobandhatch/domain/orders/unassignedCredit.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Card, Notice } from '../../components/content.js';
@@ -53,6 +54,23 @@ function RemovalField({ line: { lineId, title, sku, selections, qty } }) {
   />`;
 }
 
+/** A credit for the whole order may have been meant for the units that are now removed. */
+function EarlierCreditField({ invoices, creditAction }) {
+  const unassignedPence = calculateUnassignedPence(invoices);
+  if (unassignedPence === 0) return null;
+  const options = [
+    { value: '', label: 'Choose…' },
+    { value: 'yes', label: `Yes: ${creditAction} only any difference` },
+    { value: 'no', label: `No: ${creditAction} them as well` },
+  ];
+  return html`<${Field}
+    name="isAlreadyCredited"
+    label="Was the earlier ${creditAction} of ${formatPence(unassignedPence)} for these items?"
+    options=${options}
+    required
+  />`;
+}
+
 function RemovalForm({ view }) {
   const { order, invoices } = view;
   const lines = listRemainingLines(order.lines);
@@ -67,6 +85,7 @@ function RemovalForm({ view }) {
   >
     <p class="secondary">Enter how many to take off the order. They go back on sale.</p>
     ${lines.map((line) => html`<${RemovalField} line=${line} />`)}
+    <${EarlierCreditField} invoices=${invoices} creditAction=${creditAction} />
   <//>`;
 }
 

@@ -5,6 +5,7 @@ import {
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
 } from '@hobandhatch/domain/orders/orderStatus.js';
+import { calculateUnassignedPence } from '@hobandhatch/domain/orders/unassignedCredit.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
@@ -13,10 +14,9 @@ import { Notice } from '../../components/content.js';
 
 /** True when a credit note may be for goods that are still on the picking list. */
 function hasUnexplainedCredit({ order, invoices }) {
-  const [, ...creditNotes] = invoices;
   const isStillListed = ({ line, qty }) =>
     order.lines.some(({ lineId, remainingQty }) => lineId === line.lineId && remainingQty > qty);
-  return creditNotes.some(({ lines }) => !lines[0].lineId) || listLineBalances(invoices).some(isStillListed);
+  return calculateUnassignedPence(invoices) > 0 || listLineBalances(invoices).some(isStillListed);
 }
 
 function listWarnings(view) {
