@@ -12,6 +12,8 @@ import { publicSectorRoutes } from './publicSector/routes.js';
 import { quoteErrors } from './quotes/errors.js';
 import { quoteJobs } from './quotes/jobs.js';
 import { quoteRoutes } from './quotes/routes.js';
+import { reviewErrors } from './reviews/errors.js';
+import { reviewRoutes } from './reviews/routes.js';
 import { serviceFormErrors } from './serviceForms/errors.js';
 import { serviceFormRoutes } from './serviceForms/routes.js';
 import { uploadJobs } from './uploads/jobs.js';
@@ -27,6 +29,7 @@ export const salesModule = {
     ...serviceFormRoutes,
     ...uploadRoutes,
     ...publicSectorRoutes,
+    ...reviewRoutes,
   ],
   jobs: [...quoteJobs, ...uploadJobs],
   errors: {
@@ -37,6 +40,7 @@ export const salesModule = {
     ...leaseErrors,
     ...serviceFormErrors,
     ...publicSectorErrors,
+    ...reviewErrors,
   },
   erasureStep: salesErasure,
 };

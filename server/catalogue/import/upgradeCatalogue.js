@@ -1,24 +1,9 @@
 import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { refreshSearchIndex } from '../search/searchIndex.js';
-import { createDraft } from './derivation/createDraft.js';
-import { listProductWrites } from './derivation/deriveFields.js';
-import {
-  analyzeCatalogueTables,
-  disableJit,
-  lockImports,
-  serializeProducts,
-  updateProducts,
-} from './storage/queries.js';
+import { deriveProducts } from './deriveProducts.js';
+import { analyzeCatalogueTables, disableJit, lockImports } from './storage/queries.js';
 import { listUnderivedSkus } from './storage/readQueries.js';
-
-async function deriveProducts(transaction, skus) {
-  const draft = createDraft(transaction);
-  await draft.loadProducts(skus);
-  const products = [...new Set(skus.map(draft.getListedProduct))];
-  const writes = products.flatMap((product) => listProductWrites(draft, product));
-  await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
-}
 
 /** Derives and indexes the products whose `sku_key` a migration has left NULL. SQL cannot run the options solver. */
 export function upgradeCatalogue({ pool }) {

@@ -109,18 +109,26 @@ export async function findProduct(database, productId, now) {
   });
 }
 
+/** The imported reviews of `member`, whose ids a variant's prefixes to keep them distinct, and its customers'. */
+const MEMBER_REVIEWS = `SELECT review, CASE WHEN member.family_id IS NULL THEN '' ELSE member.id || '-' END || (review ->> 'id'), file_index
+  FROM jsonb_array_elements(member.reviews) WITH ORDINALITY AS imported (review, file_index)
+  UNION ALL
+  SELECT jsonb_build_object('authorDisplay', author_display, 'rating', rating, 'body', body, 'isFromBuyer', true,
+    'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')), id::text, 0
+  FROM customer_reviews WHERE product_id = member.id AND status = 'published'`;
+
 /**
  * Returns up to `limit + 1` reviews after the review `cursor`, newest first, or undefined for an unknown product.
- * A family has the reviews of its variants too, whose ids start with the variant's to keep them distinct.
+ * A family has the reviews of its variants too.
  */
 export async function listReviews(database, productId, { limit, cursor }) {
   const row = await queryRow(
     database,
     `SELECT to_json(ARRAY(
        WITH numbered AS (
-         SELECT review, CASE WHEN family_id IS NULL THEN '' ELSE id || '-' END || (review ->> 'id') AS review_id,
-           row_number() OVER (ORDER BY review ->> 'createdAt' DESC NULLS LAST, sku, file_index) AS review_index
-         FROM products AS member, jsonb_array_elements(member.reviews) WITH ORDINALITY AS element (review, file_index)
+         SELECT review, review_id,
+           row_number() OVER (ORDER BY review ->> 'createdAt' DESC NULLS LAST, sku, file_index, review_id) AS review_index
+         FROM products AS member, LATERAL (${MEMBER_REVIEWS}) AS element (review, review_id, file_index)
          WHERE member.id = products.id OR member.family_id = products.id
        )
        SELECT review || jsonb_build_object('id', review_id, 'productId', id) FROM numbered

@@ -8,7 +8,7 @@ const DRAFT_FIELDS = [
   ...DERIVED_FIELDS,
   ...`familySku variantSkus choiceIds type brand vatRate priceExVatPence sale options optionSetIds
     barcodes images dimensionsMm gasType electricalSupply backorderDays isDiscontinued isMadeToOrder
-    reviewRatings`.split(/\s+/),
+    reviewRatings customerRatings`.split(/\s+/),
 ];
 
 export function listLinkedSkus(options) {

@@ -8,8 +8,9 @@ import { listProductImages } from '../../products/listProductImages.js';
 import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
 import { buildSource } from './buildSource.js';
 
-function listRatings({ patch, reviewRatings = [] }) {
-  return patch.reviews?.map(({ rating }) => rating) ?? reviewRatings;
+function listRatings({ patch, reviewRatings = [], customerRatings = [] }) {
+  const importedRatings = patch.reviews?.map(({ rating }) => rating) ?? reviewRatings;
+  return [...importedRatings, ...customerRatings];
 }
 
 /** The rating of a family includes the reviews of its `variants`. */

@@ -40,6 +40,10 @@ const EXPRESSIONS_BY_FIELD = new Map([
   ],
   ['reviewRatings', `jsonb_path_query_array(reviews, '$[*].rating')`],
   [
+    'customerRatings',
+    `ARRAY(SELECT rating FROM customer_reviews WHERE product_id = products.id AND status = 'published')`,
+  ],
+  [
     'stockLevels',
     `(SELECT json_object_agg(location_id, json_build_object('onHand', on_hand_quantity, 'reserved', reserved_quantity))
       FROM stock_levels WHERE product_id = products.id)`,
