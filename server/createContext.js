@@ -1,6 +1,13 @@
 import { authenticateRequest } from './accounts/sessions/sessions.js';
 import { createPool } from './platform/database/pool.js';
-import { emailRenderers, errors, erasureSteps, jobs, upgradeSteps } from './modules.js';
+import {
+  emailRenderers,
+  errors,
+  erasureSteps,
+  jobs,
+  orderCancellationSteps,
+  upgradeSteps,
+} from './modules.js';
 import { createJobQueue } from './platform/jobs/jobQueue.js';
 import { createLogger } from './platform/runtime/logger.js';
 
@@ -27,6 +34,7 @@ export function createContext({
     errors,
     emailRenderers,
     erasureSteps,
+    orderCancellationSteps,
     upgradeSteps,
     authenticateRequest,
     jobQueue: createJobQueue({ pool, logger, jobs }),

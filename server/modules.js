@@ -13,6 +13,7 @@ import { staffModule } from './staff/module.js';
  * - `errors`, which maps each code to `{ status, message }`. A message is the user's text, or a function of the details.
  * - `emailRenderers`, which maps each kind of deferred email content to its renderer (see `enqueueEmail`).
  * - `upgradeStep(context)`, which derives what SQL cannot. It runs after every migration run, so it is idempotent.
+ * - `orderCancellationStep(context, transaction, order, { reason, staffId, isLost })`, which `cancelOrder` runs first.
  * - `erasureStep`, its part in deleting an account. The optional `closeAccount(context, transaction, userId)` runs at
  *   once. `eraseAccount`, with the same parameters, runs when none of any module's `openRecordQueries`, which are SQL
  *   subqueries on `users.id`, finds a row.
@@ -33,5 +34,6 @@ export const jobs = modules.flatMap((module) => module.jobs ?? []);
 export const errors = Object.assign({}, ...modules.map((module) => module.errors));
 export const emailRenderers = Object.assign({}, ...modules.map((module) => module.emailRenderers));
 export const upgradeSteps = modules.flatMap((module) => module.upgradeStep ?? []);
+export const orderCancellationSteps = modules.flatMap((module) => module.orderCancellationStep ?? []);
 // A module's rows refer to those of the modules before it.
 export const erasureSteps = modules.flatMap((module) => module.erasureStep ?? []).reverse();

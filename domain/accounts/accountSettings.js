@@ -13,6 +13,8 @@ export function validateSpeechRate(speechRate) {
 
 export const ACCOUNT_DELETION_EFFECTS = [
   'You are signed out everywhere at once, and your saved cards are removed.',
+  'Open quotes, lease requests and public sector requests are withdrawn.',
   'Orders and refunds that are under way still go ahead. Once they finish, we erase your details, addresses, wishlist, quotes and claims.',
+  'Your reviews lose their name and text at once. Published star ratings stay, anonymously.',
   'We keep your invoices, as the law requires.',
 ];

@@ -35,24 +35,23 @@ function createStockReader({ depotId, stockLevels = [] }) {
 
 /**
  * Compares the demand of `lines`, summed, with the stock of `itemsById`.
- * `source` is `{ fulfilment, depotId?, stockLevels? }`. Without `depotId` the stock is the warehouse's.
+ * `source` is `{ fulfilment, depotId?, stockLevels?, backorderDays? }`. Without `depotId` the stock is the warehouse's.
  * `stockLevels`, a list of `{ productId, locationId, availableQty }`, overrides the figures of the items.
+ * With `backorderDays`, any item can be back-ordered, and waits at least that long.
  * Returns `{ shortages, backorderDays? }` for each line. A shortage `{ item, requiredQty, availableQty }` stops its sale.
  */
 export function allocateStock(lines, itemsById, source) {
   const needsByLine = lines.map(listStockNeeds);
   const demand = sumQuantitiesByProduct(needsByLine.flat());
   const getAvailableQty = createStockReader(source);
-  const isBackordered = ({ item }) => source.fulfilment === 'delivery' && item.backorderDays > 0;
+  const getBackorderDays = ({ item }) => Math.max(item.backorderDays ?? 0, source.backorderDays ?? 0);
+  const isBackordered = (shortfall) => source.fulfilment === 'delivery' && getBackorderDays(shortfall) > 0;
   return needsByLine.map((needs) => {
     const shortfalls = needs
       .map(({ productId }) => itemsById.get(productId))
       .map((item) => ({ item, requiredQty: demand.get(item.id), availableQty: getAvailableQty(item) }))
       .filter(({ requiredQty, availableQty }) => requiredQty > availableQty);
-    const backorderDays = Math.max(
-      0,
-      ...shortfalls.filter(isBackordered).map(({ item }) => item.backorderDays),
-    );
+    const backorderDays = Math.max(0, ...shortfalls.filter(isBackordered).map(getBackorderDays));
     return {
       shortages: shortfalls.filter((shortfall) => !isBackordered(shortfall)),
       backorderDays: backorderDays || undefined,

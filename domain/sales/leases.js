@@ -6,11 +6,13 @@ export const MIN_LEASE_TOTAL_PENCE = 100_000;
 export const MIN_LEASE_TOTAL_MESSAGE = `Leasing is for orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more, including VAT.`;
 export const LEASE_TERMS_MONTHS = [24, 36, 48, 60];
 
+// An approved request becomes cancelled only through the cancellation of its order.
 const LEASE_TRANSITIONS = {
   submitted: ['approved', 'declined', 'withdrawn'],
   approved: [],
   declined: [],
   withdrawn: [],
+  cancelled: [],
 };
 
 export const LEASE_STATUSES = {
@@ -18,6 +20,7 @@ export const LEASE_STATUSES = {
   approved: { label: 'Approved', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger' },
   withdrawn: { label: 'Withdrawn', tone: 'secondary' },
+  cancelled: { label: 'Cancelled', tone: 'secondary' },
 };
 
 export const leaseRules = {

@@ -48,6 +48,13 @@ export function wasFormRejected({ events }) {
   return events.some(({ status }) => status === 'rejected');
 }
 
+/** Returns the `{ label, tone }` of the status of `form`. A closed form keeps its outcome. */
+export function getFormStatus(form) {
+  if (form.status !== 'closed') return SERVICE_FORM_STATUSES[form.status];
+  const { label, tone } = SERVICE_FORM_STATUSES[wasFormRejected(form) ? 'rejected' : 'accepted'];
+  return { label: `${label} and closed`, tone };
+}
+
 /** Returns how many of an order's `line` are in none of the returns among `forms`. A rejected return holds none. */
 export function calculateReturnableQty(line, forms) {
   return forms

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
 
 /** A quote, lease request or form in a list. `status` is `{ label, tone }`. */
-export function RequestCard({ title, totalPence, status, caption, lines, onPress }) {
+export function RequestCard({ title, totalPence, status, caption, lines, lineCount, onPress }) {
   const styles = useStyles();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -27,7 +27,7 @@ export function RequestCard({ title, totalPence, status, caption, lines, onPress
       <Row>
         <ProductImage url={lines[0].imageUrl} style={styles.image} />
         <Stack isFlexible>
-          <Text numberOfLines={2}>{summariseLines(lines)}</Text>
+          <Text numberOfLines={2}>{summariseLines(lines, lineCount)}</Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>

@@ -26,6 +26,7 @@ function buildLineRow(line) {
     ['strong', title],
     ['caption', sku],
     ...listLineDetails(line).map((text) => ['caption', text]),
+    ...(line.caption ? [['caption', line.caption]] : []),
   ];
   const numbers = [
     String(qty),

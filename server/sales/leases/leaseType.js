@@ -1,4 +1,5 @@
 import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
+import { applyLeaseStatus } from './applyLeaseStatus.js';
 import { leaseQueries } from './queries.js';
 
 function buildEmail({ status, number, businessName, termMonths, orderNumber }) {
@@ -18,8 +19,11 @@ function buildEmail({ status, number, businessName, termMonths, orderNumber }) {
 
 export const leaseType = {
   queries: leaseQueries,
+  pluralName: 'lease requests',
   statuses: LEASE_STATUSES,
   initialStatus: 'submitted',
+  withdrawnStatus: 'withdrawn',
   canTransition: canTransitionLease,
   buildEmail,
+  applyStatus: applyLeaseStatus,
 };

@@ -4,14 +4,17 @@ import { ORDER_LINES_EXPRESSION } from '../../orders/lines/queries.js';
 
 export const leaseQueries = createRequestQueries({
   table: 'lease_requests',
+  parent: { table: 'orders', idColumn: 'order_id' },
+  linesExpression: `${ORDER_LINES_EXPRESSION}::jsonb`,
   joins: 'JOIN orders ON orders.id = order_id',
   columns: `coalesce(quote_id, order_id) AS "sourceRef", quote_id AS "quoteId", order_id AS "orderId",
-    orders.number AS "orderNumber", ${ORDER_LINES_EXPRESSION} AS lines, total_pence AS "totalPence",
-    term_months AS "termMonths",
+    orders.number AS "orderNumber", total_pence AS "totalPence", term_months AS "termMonths",
     business_name AS "businessName", company_number AS "companyNumber", years_trading AS "yearsTrading"`,
 });
 
-export const eraseUserLeases = leaseQueries.deleteUserRequests;
+export function findOrderLease(database, orderId) {
+  return queryRow(database, 'SELECT id FROM lease_requests WHERE order_id = $1', [orderId]);
+}
 
 export async function insertLease(transaction, lease) {
   const { id, userId, status, orderId, termMonths, businessName, companyNumber, yearsTrading, createdAt } =

@@ -2,11 +2,10 @@ import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases
 import { z } from 'zod';
 import { ORDER_RATE_LIMIT } from '../checkout/routes.js';
 import { checkoutSchema } from '../checkout/schemas.js';
-import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
-import { getRequest } from '../customerRequests/requestLifecycle.js';
+import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
+import { decideRequest } from '../customerRequests/requestLifecycle.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 import { createLease } from './createLease.js';
-import { decideLease } from './decideLease.js';
 import { leaseType } from './leaseType.js';
 
 const leaseRequestSchema = checkoutSchema.safeExtend({
@@ -28,14 +27,7 @@ export const leaseRoutes = [
     handle: createLease,
   },
   ...createReadRoutes('/lease-requests', leaseType),
-  {
-    method: 'post',
-    path: '/lease-requests/:id/withdraw',
-    access: 'customer',
-    async handle(context, { user, params }) {
-      const reference = { id: params.id, userId: user.id };
-      await decideLease(context, { ...reference, status: 'withdrawn' });
-      return getRequest(context.pool, leaseType, reference);
-    },
-  },
+  createActionRoute('/lease-requests/:id/withdraw', leaseType, (context, reference) =>
+    decideRequest(context, leaseType, { ...reference, status: 'withdrawn' }),
+  ),
 ];

@@ -1,6 +1,7 @@
 import { getStockDemand, priceLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { listSiteWarnings } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
+import { countBackorderDays } from '@hobandhatch/domain/sales/quotes.js';
 import { estimateArrivalDate, listDeliveryDates } from '@hobandhatch/domain/shop/delivery.js';
 import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
@@ -41,8 +42,10 @@ async function readBasketData(context, database, userId, basket) {
   return { requestedLines: lines, quote, now, ...data };
 }
 
-function priceRequestedLines({ fulfilment }, { requestedLines, products, depot, stockLevels }) {
-  return priceLines(requestedLines, products, { fulfilment, depotId: depot?.id, stockLevels });
+function priceRequestedLines({ fulfilment }, data) {
+  const { requestedLines, products, depot, stockLevels, deliverySettings, quote, now } = data;
+  const backorderDays = countBackorderDays(deliverySettings, quote?.stockExpectedOn, now);
+  return priceLines(requestedLines, products, { fulfilment, depotId: depot?.id, stockLevels, backorderDays });
 }
 
 function addArrivalDates(delivery, { lines, requestedDeliveryDate }, { deliverySettings, now }) {

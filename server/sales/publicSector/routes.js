@@ -1,16 +1,12 @@
 import { publicSectorRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
 import { createRuleSchema } from '../../platform/http/schemas.js';
-import { listUserRequests } from './queries.js';
+import { createListRoute } from '../customerRequests/routes.js';
+import { publicSectorType } from './publicSectorType.js';
 import { submitRequest } from './submitRequest.js';
 
 export const publicSectorRoutes = [
-  {
-    method: 'get',
-    path: '/public-sector-requests',
-    access: 'customer',
-    handle: async ({ pool }, { user }) => ({ items: await listUserRequests(pool, user.id) }),
-  },
+  createListRoute('/public-sector-requests', publicSectorType),
   {
     method: 'post',
     path: '/public-sector-requests',
@@ -20,6 +16,7 @@ export const publicSectorRoutes = [
       organisationName: createRuleSchema(publicSectorRules.organisationName).trim(),
       reference: createRuleSchema(publicSectorRules.reference).trim(),
     }),
-    handle: (context, { user, body }) => submitRequest(context, user, body),
+    rateLimits: [{ action: 'public sector request', limit: 20, windowSeconds: 3600 }],
+    handle: (context, { user, body }) => submitRequest(context, user.id, body),
   },
 ];

@@ -26,10 +26,3 @@ export async function acceptQuote(context, transaction, { id, userId, expectedTo
   if (quote.status !== status) await changeRequestStatus(context, transaction, quoteType, quote, { status });
   return { ...quote, status };
 }
-
-/** Declines a quote for its owner (`userId`) or for staff (`staffId`). A repeat changes nothing. */
-export async function declineQuote(context, transaction, { id, userId, staffId, note }) {
-  const quote = await getLockedRequest(transaction, quoteType, { id, userId, staffId });
-  if (quote.status === 'declined') return;
-  await changeRequestStatus(context, transaction, quoteType, quote, { status: 'declined', note, staffId });
-}

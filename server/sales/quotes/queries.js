@@ -6,12 +6,12 @@ const ACTIVE_ORDER_SOURCE = `orders WHERE quote_id = request.id AND orders.statu
 
 export const quoteQueries = createRequestQueries({
   table: 'quotes',
-  columns: `lines, postcode, note, totals, totals -> 'total' AS "totalPence", expires_at AS "expiresAt",
+  linesExpression: 'request.lines',
+  columns: `postcode, note, totals, totals -> 'total' AS "totalPence", expires_at AS "expiresAt",
+    stock_expected_on AS "stockExpectedOn",
     (SELECT json_build_object('id', id, 'number', number, 'status', status, 'paymentMethod', payment_method)
      FROM ${ACTIVE_ORDER_SOURCE}) AS "order"`,
 });
-
-export const eraseUserQuotes = quoteQueries.deleteUserRequests;
 
 export async function insertQuote(transaction, { id, userId, status, lines, postcode, note, createdAt }) {
   await queryRow(
@@ -21,13 +21,12 @@ export async function insertQuote(transaction, { id, userId, status, lines, post
   );
 }
 
-export async function updateQuotePrices(transaction, { id, lines, totals, expiresAt }) {
-  await queryRow(transaction, 'UPDATE quotes SET lines = $2, totals = $3, expires_at = $4 WHERE id = $1', [
-    id,
-    JSON.stringify(lines),
-    totals,
-    expiresAt,
-  ]);
+export async function updateQuotePrices(transaction, { id, lines, totals, expiresAt, stockExpectedOn }) {
+  await queryRow(
+    transaction,
+    'UPDATE quotes SET lines = $2, totals = $3, expires_at = $4, stock_expected_on = $5 WHERE id = $1',
+    [id, JSON.stringify(lines), totals, expiresAt, stockExpectedOn],
+  );
 }
 
 /** Returns `{ id, userId }` of the open quotes without an order that expired before the ISO date `today`. */

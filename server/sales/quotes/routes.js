@@ -1,14 +1,14 @@
 import { parsePostcode } from '@hobandhatch/domain/platform/postcodes.js';
 import { quoteRules } from '@hobandhatch/domain/sales/quotes.js';
 import { z } from 'zod';
-import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
-import { getRequest } from '../customerRequests/requestLifecycle.js';
+import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
+import { decideRequest, getRequest } from '../customerRequests/requestLifecycle.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 import { sendLineFitterSheet } from '../../catalogue/fitterSheets/sendFitterSheet.js';
 import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
 import { createQuote } from './createQuote.js';
-import { acceptQuote, declineQuote } from './decideQuote.js';
+import { acceptQuote } from './decideQuote.js';
 import { expireQuotes } from './expireQuotes.js';
 import { quoteType } from './quoteType.js';
 import { sendQuotePdf } from './sendQuotePdf.js';
@@ -32,19 +32,10 @@ function addExpiryCheck(route) {
   };
 }
 
-function createDecisionRoute(path, decideQuote) {
-  return {
-    method: 'post',
-    path,
-    access: 'customer',
-    async handle(context, { user, params, body }) {
-      const reference = { id: params.id, userId: user.id };
-      await runInTransaction(context.pool, (transaction) =>
-        decideQuote(context, transaction, { ...body, ...reference }),
-      );
-      return getRequest(context.pool, quoteType, reference);
-    },
-  };
+function createStatusRoute(path, status) {
+  return createActionRoute(path, quoteType, (context, reference) =>
+    decideRequest(context, quoteType, { ...reference, status }),
+  );
 }
 
 export const quoteRoutes = [
@@ -55,14 +46,20 @@ export const quoteRoutes = [
     status: 201,
     requiresIdempotencyKey: true,
     body: quoteRequestSchema,
+    rateLimits: [{ action: 'quote request', limit: 60, windowSeconds: 3600 }],
     handle: createQuote,
   },
   ...createReadRoutes('/quotes', quoteType).map(addExpiryCheck),
   {
-    ...createDecisionRoute('/quotes/:id/accept', acceptQuote),
+    ...createActionRoute('/quotes/:id/accept', quoteType, (context, reference, body) =>
+      runInTransaction(context.pool, (transaction) =>
+        acceptQuote(context, transaction, { ...body, ...reference }),
+      ),
+    ),
     body: z.object({ expectedTotalPence: z.int().min(0).optional() }),
   },
-  createDecisionRoute('/quotes/:id/decline', declineQuote),
+  createStatusRoute('/quotes/:id/decline', 'declined'),
+  createStatusRoute('/quotes/:id/request-revision', 'requested'),
   {
     method: 'get',
     path: '/quotes/:id/pdf',

@@ -4,6 +4,11 @@ export const serviceFormErrors = {
     message: ({ limitPixels }) => `That photo is too large. The limit is ${limitPixels / 1e6} megapixels.`,
   },
   photo_unsupported: { status: 422, message: 'We couldn’t read that photo. Use a JPEG or PNG.' },
+  too_many_photos: {
+    status: 409,
+    message: ({ limit }) =>
+      `You can have up to ${limit} photos that aren’t on a sent form. Send this form without more, or contact us.`,
+  },
   photos_missing: {
     status: 422,
     message: 'Some photos need uploading again. Retry or remove them, then send.',

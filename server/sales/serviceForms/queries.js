@@ -1,6 +1,5 @@
 import { createRequestQueries } from '../customerRequests/queries.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { deleteUserUploads } from '../uploads/queries.js';
 
 export const serviceFormQueries = createRequestQueries({
   table: 'service_forms',
@@ -15,11 +14,6 @@ export function listOrderForms(database, orderId) {
     `${serviceFormQueries.selectRequests} WHERE order_id = $1 ORDER BY request.created_at, request.number`,
     [orderId],
   );
-}
-
-export async function eraseUserServiceForms(transaction, userId) {
-  await serviceFormQueries.deleteUserRequests(transaction, userId);
-  await deleteUserUploads(transaction, userId);
 }
 
 export async function insertServiceForm(transaction, form) {

@@ -5,7 +5,7 @@ import {
 } from '@hobandhatch/domain/sales/serviceForms.js';
 import { getFormWindow } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { z } from 'zod';
-import { createReadRoutes } from '../customerRequests/createReadRoutes.js';
+import { createReadRoutes } from '../customerRequests/routes.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { createRuleSchema, idSchema } from '../../platform/http/schemas.js';
 import { findOrder } from '../../orders/queries.js';
@@ -35,6 +35,7 @@ export const serviceFormRoutes = [
     status: 201,
     requiresIdempotencyKey: true,
     body: serviceFormSchema,
+    rateLimits: [{ action: 'return or claim', limit: 60, windowSeconds: 3600 }],
     handle: createServiceForm,
   },
   ...createReadRoutes('/forms', serviceFormType),

@@ -1,5 +1,6 @@
 import {
   canTransitionServiceForm,
+  getFormStatus,
   SERVICE_FORM_KIND_LABELS,
   SERVICE_FORM_STATUSES,
 } from '@hobandhatch/domain/sales/serviceForms.js';
@@ -19,7 +20,9 @@ function buildEmail({ status, kind, number, line, orderNumber }) {
 
 export const serviceFormType = {
   queries: serviceFormQueries,
+  pluralName: 'returns and claims',
   statuses: SERVICE_FORM_STATUSES,
+  getStatusStyle: getFormStatus,
   initialStatus: 'submitted',
   canTransition: canTransitionServiceForm,
   buildEmail,

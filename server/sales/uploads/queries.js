@@ -35,3 +35,12 @@ export async function deleteUnattachedUploads(database, createdBefore) {
 export async function deleteUserUploads(database, userId) {
   await queryRow(database, 'DELETE FROM uploads WHERE user_id = $1', [userId]);
 }
+
+export async function countUnattachedUploads(database, userId) {
+  const { uploadCount } = await queryRow(
+    database,
+    'SELECT count(*) AS "uploadCount" FROM uploads WHERE user_id = $1 AND NOT is_attached',
+    [userId],
+  );
+  return uploadCount;
+}

@@ -1,6 +1,9 @@
-import { insertUpload } from './queries.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { countUnattachedUploads, insertUpload } from './queries.js';
 import { readPhoto } from './readPhoto.js';
 import { sendUpload } from './sendUpload.js';
+
+const MAX_UNATTACHED_UPLOADS = 100;
 
 export const uploadRoutes = [
   {
@@ -11,6 +14,9 @@ export const uploadRoutes = [
     rateLimits: [{ action: 'photo upload', limit: 60, windowSeconds: 3600 }],
     // The handler reads the body, so that nothing is buffered for a guest or past the rate limit.
     async handle({ pool, clock }, { user, request, response }) {
+      if ((await countUnattachedUploads(pool, user.id)) >= MAX_UNATTACHED_UPLOADS) {
+        throw new ApiError('too_many_photos', { limit: MAX_UNATTACHED_UPLOADS });
+      }
       const content = await readPhoto({ user, request, response });
       return insertUpload(pool, { userId: user.id, content, createdAt: clock.now() });
     },

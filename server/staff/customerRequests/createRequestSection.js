@@ -7,7 +7,7 @@ import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists
 import { renderStatusPill } from './createRequestPage.js';
 
 function buildColumns({ path, type, columns }, { isSearch }) {
-  const statusColumn = { heading: 'Status', renderCell: ({ status }) => renderStatusPill(type, status) };
+  const statusColumn = { heading: 'Status', renderCell: (request) => renderStatusPill(type, request) };
   return [
     {
       heading: 'Reference',
@@ -21,7 +21,7 @@ function buildColumns({ path, type, columns }, { isSearch }) {
         html`${customerName}
           <div class="secondary">${businessName ?? company}</div>`,
     },
-    ...(isSearch ? [statusColumn] : []),
+    ...(isSearch || type.getStatusStyle ? [statusColumn] : []),
     ...columns,
   ];
 }

@@ -1,11 +1,17 @@
 import { MAX_FREE_TEXT_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { html } from 'htm/preact';
 import { z } from 'zod';
+import { computeVersion } from '../../platform/http/versions.js';
+import { decideRequest, getRequestState } from '../../sales/customerRequests/requestLifecycle.js';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 import { noteSchema } from '../http/schemas.js';
 
 const REFUSAL_STATUSES = ['declined', 'rejected'];
+
+export function computeRequestVersion(request) {
+  return computeVersion(getRequestState(request));
+}
 
 export function NoteField(props) {
   return html`<${Field}
@@ -31,22 +37,31 @@ export function DecisionCard({ title = 'Decide', action, version, type, request,
   if (buttons.length === 0) return null;
   return html`<${Card} title=${title}>
     ${children}
-    <${Form} action=${action} version=${version}>
+    <${Form} action=${action} version=${version ?? computeRequestVersion(request)}>
       <${NoteField} hint="Emailed, and shown in the app." />
       <div class="row">${buttons}</div>
     <//>
   <//>`;
 }
 
-/** Builds the route that calls `decide(context, { id, staffId, status, note, idempotencyKey, expectedVersion })`. */
-export function createDecisionRoute({ page, statuses, decide }) {
+/**
+ * Builds the route that moves a request of `type` to one of `statuses`. Those in `noteStatuses` need a note.
+ * The optional `decide(context, { id, staffId, status, note, idempotencyKey, expectedVersion })` replaces `decideRequest`.
+ */
+export function createDecisionRoute({
+  page,
+  type,
+  statuses,
+  noteStatuses = REFUSAL_STATUSES,
+  decide = (context, decision) => decideRequest(context, type, decision),
+}) {
   return {
     method: 'post',
     path: `${page.path}/decision`,
     page,
     body: z
       .object({ status: z.enum(statuses), note: noteSchema })
-      .refine(({ status, note }) => note || !REFUSAL_STATUSES.includes(status), {
+      .refine(({ status, note }) => note || !noteStatuses.includes(status), {
         path: ['note'],
         error: 'Give the customer a reason.',
       }),

@@ -1,21 +1,35 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
-import { decideLease } from '../../sales/leases/decideLease.js';
+import { describeStockShortages } from '../../catalogue/stock/errors.js';
+import { checkLeaseStock, resolveOrderVariants } from '../../sales/leases/applyLeaseStatus.js';
 import { leaseType } from '../../sales/leases/leaseType.js';
 import { findOrder } from '../../orders/queries.js';
-import { Address, Card, DetailList } from '../components/content.js';
+import { Address, Card, DetailList, Notice } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { createRequestPage } from '../customerRequests/createRequestPage.js';
 import { createRequestSection } from '../customerRequests/createRequestSection.js';
 import { createDecisionRoute, DecisionCard } from '../customerRequests/decisions.js';
 import { OrderCard } from '../customerRequests/OrderCard.js';
 
-const DECISIONS = { approved: { label: 'Approve' }, declined: { label: 'Decline', tone: 'danger' } };
+const DECISIONS = {
+  approved: { label: 'Approve' },
+  declined: { label: 'Decline', tone: 'danger' },
+};
 const DECISION_ADVICE =
   'Approve once the finance agreement is signed: it reserves the stock and starts the order. Declining cancels the order.';
 
-const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool }, lease) => {
+async function findStockWarning(pool, order, now) {
+  const { shortages, lines } = await checkLeaseStock(pool, await resolveOrderVariants(pool, order, now), now);
+  if (shortages.length > 0) return `This cannot be approved yet: ${describeStockShortages(shortages)}.`;
+  const backorderedSkus = lines.filter((line) => line.backorderDays).map(({ sku }) => sku);
+  return (
+    backorderedSkus.length > 0 && `The order will wait for a back-order of ${backorderedSkus.join(', ')}.`
+  );
+}
+
+const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool, clock }, lease) => {
   const order = await findOrder(pool, lease.userId, lease.orderId);
+  const stockWarning = lease.status === 'submitted' && (await findStockWarning(pool, order, clock.now()));
   const application = {
     Business: lease.businessName,
     'Company number': lease.companyNumber,
@@ -29,6 +43,7 @@ const leasePage = createRequestPage('/leases/:id', leaseType, async ({ pool }, l
   return {
     title: 'Lease request',
     content: html`
+      <${Notice} tone="warning">${stockWarning}<//>
       <${Card} title="Application"><${DetailList} details=${application} /><//>
       <${Card} title="Equipment"><${LineTable} lines=${order.lines} totals=${order.totals} /><//>
       <${OrderCard} order=${order} details=${orderDetails} />
@@ -55,6 +70,6 @@ export const leaseSection = createRequestSection({
   ],
   routes: [
     leasePage,
-    createDecisionRoute({ page: leasePage, statuses: Object.keys(DECISIONS), decide: decideLease }),
+    createDecisionRoute({ page: leasePage, type: leaseType, statuses: Object.keys(DECISIONS) }),
   ],
 });

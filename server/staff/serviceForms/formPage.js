@@ -44,7 +44,7 @@ const RELATED_FORM_COLUMNS = [
       html`<a href="/staff/forms/${id}">${`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}</a>`,
   },
   { heading: 'Reason', renderCell: ({ reason }) => reason },
-  { heading: 'Status', renderCell: ({ status }) => renderStatusPill(serviceFormType, status) },
+  { heading: 'Status', renderCell: (form) => renderStatusPill(serviceFormType, form) },
   { heading: 'Qty', isNumeric: true, renderCell: ({ qty }) => qty },
 ];
 

@@ -103,7 +103,8 @@ describe('deciding', () => {
   test('approval reserves the stock, starts the order and emails, once', async () => {
     const lease = await requestLease(customer, lines, { businessName: '<b>Bistro</b>' });
     expect((await staff.get('/staff/leases')).text).toContain('&lt;b>Bistro');
-    await Promise.all([1, 2].map(() => decideLease(lease, 'approved').expect(303)));
+    const form = await staff.openForm(`/staff/leases/${lease.id}`, `/staff/leases/${lease.id}/decision`);
+    await Promise.all([1, 2].map(() => form.submit({ status: 'approved' }).expect(303)));
     expect(await getOrder(lease)).toMatchObject({
       status: 'processing',
       estimatedArrivalDate: expect.any(String),

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eraseUserLeases } from '../../../../server/sales/leases/queries.js';
-import { eraseUserQuotes } from '../../../../server/sales/quotes/queries.js';
-import { eraseUserServiceForms } from '../../../../server/sales/serviceForms/queries.js';
+import { salesErasure } from '../../../../server/sales/erasure.js';
 import { readSuccessBody } from '../../../support/apiClient.js';
 import {
   buildServiceForm,
@@ -121,9 +119,7 @@ test('erasure removes the quotes, lease requests, forms and photos of one accoun
   await requestQuote(customer, order.lines);
   await requestLease(customer, order.lines);
 
-  for (const eraseUserData of [eraseUserQuotes, eraseUserLeases, eraseUserServiceForms]) {
-    await eraseUserData(shop.context.pool, customer.user.id);
-  }
+  await salesErasure.eraseAccount(shop.context, shop.context.pool, customer.user.id);
   for (const path of ['/quotes', '/lease-requests', '/forms'])
     expect((await customer.get(path)).body.items).toEqual([]);
   await customer.get(`/uploads/${photoKey}`).expect(404);

@@ -1,0 +1,55 @@
+import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
+import { reserveOrderStock } from '../checkout/placeOrder.js';
+import { checkLineStock } from '../customerRequests/checkLineStock.js';
+import { rebuildLines } from '../customerRequests/rebuildLines.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
+import { replaceOrderLines } from '../../orders/lines/queries.js';
+import { lockOrder, updateEstimatedArrivalDate } from '../../orders/queries.js';
+import { lockStock } from '../../catalogue/stock/lockStock.js';
+import { quoteQueries } from '../quotes/queries.js';
+
+/** Returns `order` with the variant of each line whose product has gained variants since it was placed. */
+export async function resolveOrderVariants(database, order, now) {
+  const { lines: currentLines } = await rebuildLines(database, order.lines, now);
+  const lines = order.lines.map((line, index) => {
+    const { productId, variantId, sku } = currentLines[index];
+    return variantId && !line.variantId && productId === line.productId ? { ...line, variantId, sku } : line;
+  });
+  return { ...order, lines };
+}
+
+/** Runs `checkLineStock` for a lease order, with the stock date of its quote. */
+export async function checkLeaseStock(database, { lines, depotId, quoteId }, now) {
+  const quote = quoteId && (await quoteQueries.findRequest(database, quoteId));
+  return checkLineStock(database, { lines, depotId, stockExpectedOn: quote?.stockExpectedOn, now });
+}
+
+/** Reserves the stock of a lease order, stores today's back-orders on its lines and estimates its arrival. */
+async function allocateOrder({ clock }, transaction, storedOrder) {
+  const { deliveryAddress } = storedOrder;
+  const now = clock.now();
+  const order = await resolveOrderVariants(transaction, storedOrder, now);
+  await lockStock(transaction, { productIds: [...getStockDemand(order.lines).keys()] });
+  const { lines, shortages, deliverySettings } = await checkLeaseStock(transaction, order, now);
+  if (shortages.length > 0) throw new ApiError('lease_stock_unavailable', { shortages });
+  await reserveOrderStock(transaction, order);
+  await replaceOrderLines(transaction, order.id, lines);
+
+  if (!deliveryAddress) return;
+  const { transitDays } = calculateDelivery(deliverySettings, lines, deliveryAddress.postcode);
+  const arrivalDate = estimateArrivalDate(deliverySettings, { lines, transitDays, now });
+  await updateEstimatedArrivalDate(transaction, order.id, arrivalDate);
+}
+
+/** Starts the order of an approved `lease`, and cancels that of a declined or withdrawn one. */
+export async function applyLeaseStatus(context, transaction, lease, { status, staffId }) {
+  const order = await lockOrder(transaction, lease.orderId);
+  if (status === 'approved') await allocateOrder(context, transaction, order);
+  await changeOrderStatus(context, transaction, order, {
+    status: status === 'approved' ? 'processing' : 'cancelled',
+    note: `Lease request ${lease.number} was ${status}.`,
+    staffId,
+  });
+}
