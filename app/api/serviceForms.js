@@ -27,6 +27,6 @@ export function useOrderFormsQuery(order) {
   });
 }
 
-export function useCreateServiceFormMutation(orderId, options) {
-  return useCreateRequestMutation(PATH, { ...options, scope: getFormScope(orderId) });
+export function useCreateServiceFormMutation(draftId, options) {
+  return useCreateRequestMutation(PATH, { ...options, scope: getFormScope(draftId) });
 }

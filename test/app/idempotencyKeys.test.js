@@ -5,7 +5,7 @@ import { api, RequestError } from '../../app/api/client.js';
 import { useIdempotentMutation } from '../../app/api/useIdempotentMutation.js';
 import { getCheckoutDraft, getOrderScope, getPaymentScope } from '../../app/stores/checkoutStore.js';
 import { hydrateStores } from '../../app/stores/createPersistedStore.js';
-import { getFormDraft, getFormScope } from '../../app/stores/formDraftStore.js';
+import { getFormDraft, getFormDraftId, getFormScope } from '../../app/stores/formDraftStore.js';
 import { obtainIdempotencyKey } from '../../app/stores/idempotencyKeyStore.js';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -50,7 +50,7 @@ test('a key that the server reports as reused is released', async () => {
 });
 
 test('the keys that release 1.0.0 stored inside drafts are kept', async () => {
-  const formDraft = { values: { description: 'Dented door' }, photos: [] };
+  const formDraft = { values: { kind: 'damage', description: 'Dented door' }, photos: [] };
   await storeVersion1State('formDrafts', {
     ownerId: 'owner',
     drafts: { 'order-1': { ...formDraft, idempotencyKey: 'form-key' } },
@@ -68,9 +68,10 @@ test('the keys that release 1.0.0 stored inside drafts are kept', async () => {
   });
   await hydrateStores();
 
-  expect(getFormDraft('order-1')).toEqual(formDraft);
+  const draftId = getFormDraftId('order-1', 'damage');
+  expect(getFormDraft(draftId)).toEqual(formDraft);
   expect(getCheckoutDraft('basket')).toEqual({ orderId: 'order-2' });
-  expect(await obtainIdempotencyKey(getFormScope('order-1'))).toBe('form-key');
+  expect(await obtainIdempotencyKey(getFormScope(draftId))).toBe('form-key');
   expect(await obtainIdempotencyKey(getOrderScope('basket'), 'lines')).toBe('order-key');
   expect(await obtainIdempotencyKey(getPaymentScope('basket'), 'card')).toBe('payment-key');
 });

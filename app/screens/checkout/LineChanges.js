@@ -3,6 +3,7 @@ import { markLineChanges } from '@hobandhatch/domain/sales/basketChanges.js';
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
+import { useQuoteRevisionAction } from '../customerRequests/useQuoteRevisionAction.js';
 
 const REVIEW_BASKET_ACTION = { label: 'Review basket', onPress: () => navigateToTab('Basket') };
 
@@ -22,10 +23,14 @@ function listOwnLineFixes({ lines, replaceLine, updateChoice }, { line, currentL
 /** What has changed about the lines of a `usePricedCheckout` result, each with the way to resolve it. */
 export function LineChanges({ checkout: { source, basket, hasChanges } }) {
   const navigation = useNavigation();
+  const { quoteId, replacesOrderId } = source;
+  const revisionAction = useQuoteRevisionAction(quoteId, () => navigation.popTo('Quote', { quoteId }));
+  const contactAction = { label: 'Contact us', onPress: () => navigation.navigate('Help') };
   if (!hasChanges) return null;
   const listFixes = (markedLine, change) => {
     if (source.isBasket) return [REVIEW_BASKET_ACTION];
-    if (source.quoteId) return [{ label: 'Contact us', onPress: () => navigation.navigate('Help') }];
+    // A quote cannot be revised while an unpaid order holds it.
+    if (quoteId) return [replacesOrderId ? contactAction : revisionAction];
     return listOwnLineFixes(source, markedLine, change);
   };
   return markLineChanges(source.lines, basket).flatMap((markedLine, lineIndex) =>

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.js';
 import { createStyles } from '../../theme/theme.js';
 
 /** A quote, lease request or form in a list. `status` is `{ label, tone }`. */
-export function RequestCard({ title, totalPence, status, caption, lines, lineCount, onPress }) {
+export function RequestCard({ title, totalPence, status, caption, lines, lineCount, onPress, children }) {
   const styles = useStyles();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -28,6 +28,7 @@ export function RequestCard({ title, totalPence, status, caption, lines, lineCou
         <ProductImage url={lines[0].imageUrl} style={styles.image} />
         <Stack isFlexible>
           <Text numberOfLines={2}>{summariseLines(lines, lineCount)}</Text>
+          {children}
         </Stack>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>

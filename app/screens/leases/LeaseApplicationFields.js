@@ -1,8 +1,10 @@
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { LEASE_COST_NOTE, listLeaseCosts } from '@hobandhatch/domain/sales/leaseCosts.js';
 import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases.js';
+import { useShopQuery } from '../../api/shop.js';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
 import { Text } from '../../components/Text.js';
-import { createStyles } from '../../theme/theme.js';
 import { RadioGroupField } from '../../components/RadioGroupField.js';
 
 const BUSINESS_FIELDS = [
@@ -16,20 +18,34 @@ const BUSINESS_FIELDS = [
   },
 ];
 
-export function LeaseApplicationFields({ control }) {
-  const styles = useStyles();
-  const terms = LEASE_TERMS_MONTHS.map((value) => ({ value, label: `${value} months`, style: styles.term }));
+function buildTermChoice(termMonths, costs) {
+  const cost = costs.find((termCost) => termCost.termMonths === termMonths);
+  return {
+    value: termMonths,
+    label: `${termMonths} months`,
+    description:
+      cost && `${formatPence(cost.monthlyPence)} a month · ${formatPence(cost.totalPence)} in total`,
+  };
+}
+
+/** `netPence` is the price of the goods, and is undefined until they are priced. */
+export function LeaseApplicationFields({ control, netPence }) {
+  const leaseRates = useShopQuery().data?.leaseRates ?? [];
+  const costs = netPence ? listLeaseCosts(leaseRates, netPence) : [];
+  const terms = LEASE_TERMS_MONTHS.map((termMonths) => buildTermChoice(termMonths, costs));
   return (
     <>
       <Card title="Over how long?">
-        <Text color="secondary">We’ll be in touch with the monthly figure. There is nothing to pay now.</Text>
+        <Text color="secondary">
+          {costs.length > 0 && `${LEASE_COST_NOTE} `}We’ll confirm the monthly figure. There is nothing to pay
+          now.
+        </Text>
         <RadioGroupField
           control={control}
           name="termMonths"
           label="Term"
           choices={terms}
           requiredMessage="Choose a term."
-          style={styles.terms}
         />
       </Card>
       <Card title="Your business">
@@ -40,8 +56,3 @@ export function LeaseApplicationFields({ control }) {
     </>
   );
 }
-
-const useStyles = createStyles(() => ({
-  terms: { flexDirection: 'row', flexWrap: 'wrap' },
-  term: { flexGrow: 1, minWidth: '45%' },
-}));

@@ -63,7 +63,7 @@ export function LeaseRequestScreen({ navigation, route }) {
         isLocked={request.isSending}
         footer={<LeaseFooter request={request} onSend={submitForm} />}
       >
-        <LeaseApplicationFields control={control} />
+        <LeaseApplicationFields control={control} netPence={checkout.basket?.totals.subtotal} />
         <FulfilmentSection checkout={checkout} />
       </CheckoutLayout>
     </CheckoutSourceScreen>

@@ -1,3 +1,5 @@
+import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useLeaseQuery, useWithdrawLeaseMutation } from '../../api/leases.js';
@@ -34,6 +36,11 @@ const STATUS_WORDING = {
     title: 'Request withdrawn',
     message: 'The order is cancelled and you owe nothing.',
   },
+  cancelled: {
+    icon: 'close',
+    title: 'Lease cancelled',
+    message: `The order is cancelled. ${PAYMENT_METHODS.lease.cancellationText}`,
+  },
 };
 
 const WITHDRAW_PROMPT = {
@@ -57,7 +64,7 @@ function LeaseAction({ navigation, lease }) {
       />
     );
   }
-  if (status === 'approved') {
+  if (status === 'approved' || status === 'cancelled') {
     return <Button label="View order" onPress={() => navigation.navigate('Order', { orderId })} />;
   }
   const [screenName, params] = quoteId ? ['Quote', { quoteId }] : ['Reorder', { orderId }];
@@ -98,7 +105,7 @@ function LeaseDetail({ navigation, lease }) {
         {Boolean(lease.companyNumber) && <DetailRow label="Company number" value={lease.companyNumber} />}
       </RequestSummary>
       <Card title="Equipment">
-        <LineItemList lines={lease.lines} />
+        <LineItemList lines={lease.status === 'approved' ? listRemainingLines(lease.lines) : lease.lines} />
       </Card>
     </Screen>
   );

@@ -31,6 +31,7 @@ export function LeasesScreen({ navigation }) {
           status={LEASE_STATUSES[lease.status]}
           caption={`${lease.termMonths} months · ${formatDate(lease.createdAt)}`}
           lines={lease.lines}
+          lineCount={lease.lineCount}
           onPress={() => navigation.navigate('Lease', { leaseId: lease.id })}
         />
       )}

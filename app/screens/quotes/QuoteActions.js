@@ -49,7 +49,7 @@ function AcceptButton({ quote }) {
 export function QuoteActions({ quote }) {
   const navigation = useNavigation();
   const requestQuote = useRequestQuote();
-  const { order, lines, postcode } = quote;
+  const { order, lines, postcode, note } = quote;
   if (order) {
     const [label, screenName] = isAwaitingOnlinePayment(order)
       ? ['Finish paying', 'Checkout']
@@ -61,7 +61,7 @@ export function QuoteActions({ quote }) {
       <Button
         label="Request a new quote"
         requiresConnection
-        onPress={() => requestQuote(lines, { postcode })}
+        onPress={() => requestQuote(lines, { postcode, note })}
       />
     );
   }

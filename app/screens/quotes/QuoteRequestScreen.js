@@ -6,27 +6,34 @@ import { useCreateQuoteMutation } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FormField } from '../../components/FormField.js';
-import { LineItemList } from '../../components/LineItem.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { SendFooter } from '../customerRequests/SendFooter.js';
 import { useQuoteRequestStore } from '../../hooks/useRequestQuote.js';
+import { RequestedItems } from './RequestedItems.js';
 
 const TITLE = 'Request a quote';
 
-function QuoteRequestForm({ navigation, lines, initialPostcode }) {
+function QuoteRequestForm({ navigation, request, initialPostcode }) {
+  const [lines, setLines] = useState(request.lines);
   const defaultAddress = useAddressesQuery().data?.[0];
   const { control, handleSubmit, formState } = useForm({
-    values: { postcode: initialPostcode ?? defaultAddress?.postcode ?? '', note: '' },
+    values: { postcode: initialPostcode ?? defaultAddress?.postcode ?? '', note: request.note ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const leaveScreen = useDiscardGuard(Object.values(formState.dirtyFields).some(Boolean));
+  const leaveScreen = useDiscardGuard(
+    lines !== request.lines || Object.values(formState.dirtyFields).some(Boolean),
+  );
   const mutation = useCreateQuoteMutation();
   const openQuote = (quote) => {
-    useQuoteRequestStore.getState().onSent?.();
+    request.onSent?.();
     leaveScreen(() => navigation.replace('Quote', { quoteId: quote.id }));
+  };
+  const changeLines = (newLines) => {
+    setLines(newLines);
+    if (mutation.isError) mutation.reset();
   };
   const submitForm = handleSubmit((values) =>
     mutation.mutate({ ...values, lines }, { onSuccess: openQuote }),
@@ -56,20 +63,16 @@ function QuoteRequestForm({ navigation, lines, initialPostcode }) {
           multiline
         />
       </Card>
-      <Card title="Items">
-        <LineItemList lines={lines} />
-      </Card>
+      <RequestedItems lines={lines} changes={mutation.error?.details?.changes} onChange={changeLines} />
     </Screen>
   );
 }
 
 export function QuoteRequestScreen({ navigation, route }) {
-  const [lines] = useState(() =>
-    useQuoteRequestStore.getState().lines.map((line) => ({ ...line, unitExVatPence: null })),
-  );
-  if (lines.length > 0) {
+  const [request] = useState(useQuoteRequestStore.getState);
+  if (request.lines.length > 0) {
     return (
-      <QuoteRequestForm navigation={navigation} lines={lines} initialPostcode={route.params?.postcode} />
+      <QuoteRequestForm navigation={navigation} request={request} initialPostcode={route.params?.postcode} />
     );
   }
   return (

@@ -1,9 +1,11 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
+import { isAwaitingRevision, OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { useQuoteQuery } from '../../api/quotes.js';
+import { getQuoteFitterSheetPath, useQuoteQuery } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
+import { FitterSheetLink } from '../../components/FitterSheetLink.js';
+import { LeaseCost } from '../../components/LeaseCost.js';
 import { LineItemList } from '../../components/LineItem.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,6 +13,7 @@ import { Text } from '../../components/Text.js';
 import { Totals } from '../../components/Totals.js';
 import { RequestHistory, RequestSummary } from '../customerRequests/RequestProgress.js';
 import { QuoteActions, QuoteLinks } from './QuoteActions.js';
+import { QuoteAvailability } from './QuoteAvailability.js';
 
 const STATUS_WORDING = {
   requested: {
@@ -36,7 +39,15 @@ const STATUS_WORDING = {
   },
 };
 
-function getWording({ status, order, totalPence, events }) {
+const REVISION_WORDING = {
+  icon: 'hourglass-outline',
+  title: 'We’re revising your quote',
+  message: 'We’ll email you a date for the full order, or a quote for what we can supply.',
+};
+
+function getWording(quote) {
+  if (isAwaitingRevision(quote)) return REVISION_WORDING;
+  const { status, order, totalPence, events } = quote;
   const wording = STATUS_WORDING[status];
   if (OPEN_QUOTE_STATUSES.includes(status)) {
     const message = order ? `It is on order ${order.number}.` : wording.message;
@@ -44,38 +55,44 @@ function getWording({ status, order, totalPence, events }) {
   }
   if (status !== 'declined') return wording;
   // Only staff give a reason when they decline.
-  if (events.at(-1).note) return { ...wording, title: 'We can’t offer this quote' };
+  if (events.at(-1).note)
+    return { ...wording, title: totalPence === null ? 'We can’t offer this quote' : 'This quote is closed' };
   return totalPence === null ? { ...wording, title: 'Request cancelled' } : wording;
 }
 
 function ExpiryRow({ quote: { status, order, expiresAt } }) {
-  if (!expiresAt || order || status === 'declined') return null;
+  if (order) return null;
   return (
     <DetailRow label={status === 'expired' ? 'Expired on' : 'Valid until'} value={formatDate(expiresAt)} />
   );
 }
 
 function QuoteDetail({ quote }) {
-  const { postcode, lines, totals, note } = quote;
+  const { id, status, order, postcode, lines, totals, note } = quote;
+  const hasPrices = status !== 'requested' && status !== 'declined';
   return (
     <Screen
       title="Quote"
       footer={<QuoteActions quote={quote} />}
       sidebar={
         <>
-          {totals && (
+          {hasPrices && (
             <Card>
               <Totals totals={totals} />
-              {quote.status !== 'declined' && <QuoteLinks quote={quote} />}
+              {OPEN_QUOTE_STATUSES.includes(status) && !order && (
+                <LeaseCost netPence={totals.subtotal} hint="To apply, choose Lease it instead." />
+              )}
+              <QuoteLinks quote={quote} />
             </Card>
           )}
           <RequestHistory request={quote} statuses={QUOTE_STATUSES} />
         </>
       }
     >
+      <QuoteAvailability quote={quote} />
       <RequestSummary request={quote} statuses={QUOTE_STATUSES} wording={getWording(quote)}>
         <DetailRow label="Delivery to" value={postcode} />
-        <ExpiryRow quote={quote} />
+        {hasPrices && <ExpiryRow quote={quote} />}
       </RequestSummary>
       {Boolean(note) && (
         <Card title="Your note">
@@ -83,7 +100,10 @@ function QuoteDetail({ quote }) {
         </Card>
       )}
       <Card title="Items">
-        <LineItemList lines={lines} />
+        <LineItemList
+          lines={lines}
+          renderDetailsAction={(line, index) => <FitterSheetLink path={getQuoteFitterSheetPath(id, index)} />}
+        />
       </Card>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
+import { isAwaitingRevision, OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useQuotesQuery } from '../../api/quotes.js';
@@ -33,10 +33,11 @@ export function QuotesScreen({ navigation }) {
       renderRequest={(quote) => (
         <RequestCard
           title={quote.number}
-          totalPence={quote.totalPence}
+          totalPence={isAwaitingRevision(quote) ? null : quote.totalPence}
           status={QUOTE_STATUSES[quote.status]}
           caption={getCaption(quote)}
           lines={quote.lines}
+          lineCount={quote.lineCount}
           onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
         />
       )}

@@ -18,7 +18,7 @@ import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
 
 const THUMBNAIL_SIZE = { width: 48, height: 48 };
 
-export function KindSection({ control, order, formWindows }) {
+export function KindSection({ control, order, formWindows, onSelect }) {
   const choices = formWindows.map(({ kind, isOpen, message }) => ({
     value: kind,
     label: SERVICE_FORM_KIND_LABELS[kind],
@@ -35,6 +35,7 @@ export function KindSection({ control, order, formWindows }) {
         label="Kind of form"
         choices={choices}
         requiredMessage="Choose what you need."
+        onSelect={onSelect}
       />
     </Card>
   );

@@ -30,7 +30,7 @@ function UploadProgress({ label, progress }) {
   );
 }
 
-export function PhotoRow({ orderId, photo, position }) {
+export function PhotoRow({ draftId, photo, position }) {
   const { progress, errorMessage } = usePhotoUploadStore((uploads) => uploads[photo.id]) ?? {};
   const isUploading = progress !== undefined;
   const hasFailed = !photo.key && !isUploading;
@@ -54,7 +54,7 @@ export function PhotoRow({ orderId, photo, position }) {
               icon="refresh"
               label={`Retry photo ${position}`}
               color="primary"
-              onPress={() => enqueuePhotoUpload(orderId, photo)}
+              onPress={() => enqueuePhotoUpload(draftId, photo)}
             />
           )}
           <IconButton
@@ -62,7 +62,7 @@ export function PhotoRow({ orderId, photo, position }) {
             icon="trash-outline"
             label={`Remove photo ${position}`}
             color="secondary"
-            onPress={() => removeDraftPhoto(orderId, photo.id)}
+            onPress={() => removeDraftPhoto(draftId, photo.id)}
           />
         </Row>
       </Row>

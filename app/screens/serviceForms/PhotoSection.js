@@ -24,17 +24,17 @@ function showPickerFailure(message = 'We couldn’t open that. Try another photo
   showError('No photo was added', { message });
 }
 
-/** The `photos` of the draft for `orderId`. `pickPhotos(openPicker)` adds to them. */
-export function PhotoSection({ orderId, photos, hint, pickPhotos }) {
+/** The `photos` of the draft `draftId`. `pickPhotos(openPicker)` adds to them. */
+export function PhotoSection({ draftId, photos, hint, pickPhotos }) {
   const styles = useStyles();
   useEffect(() => {
-    recoverDraftPhotos(orderId).catch(() => showPickerFailure());
-  }, [orderId]);
+    recoverDraftPhotos(draftId).catch(() => showPickerFailure());
+  }, [draftId]);
   return (
     <Card title="Photos" action={<Text color="secondary">{`${photos.length} of ${MAX_FORM_PHOTOS}`}</Text>}>
       <Text color="secondary">{`Optional, but they speed things up. ${hint}`}</Text>
       {photos.map((photo, index) => (
-        <PhotoRow key={photo.id} orderId={orderId} photo={photo} position={index + 1} />
+        <PhotoRow key={photo.id} draftId={draftId} photo={photo} position={index + 1} />
       ))}
       {photos.length < MAX_FORM_PHOTOS && (
         <Row gap="sm" isWrapping>

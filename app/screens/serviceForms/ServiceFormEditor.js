@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
@@ -41,7 +41,7 @@ function DraftFooter({ draft: { form, photos, mutation, sendForm }, label }) {
 export function ServiceFormEditor({ title, order, formWindows, sentForms, initialKind }) {
   const draft = useServiceFormDraft(order, initialKind);
   const { control } = draft.form;
-  const kind = useWatch({ control, name: 'kind' });
+  const { kind } = draft;
   const isKindOpen = formWindows.some((formWindow) => formWindow.kind === kind && formWindow.isOpen);
   const confirmDiscard = async () => (await showPrompt(DISCARD_PROMPT)) && draft.discardDraft();
   return (
@@ -53,7 +53,7 @@ export function ServiceFormEditor({ title, order, formWindows, sentForms, initia
       sidebar={
         isKindOpen && (
           <PhotoSection
-            orderId={order.id}
+            draftId={draft.draftId}
             photos={draft.photos}
             hint={FORM_KINDS[kind].photoHint}
             pickPhotos={draft.pickPhotos}
@@ -62,7 +62,7 @@ export function ServiceFormEditor({ title, order, formWindows, sentForms, initia
       }
       footer={isKindOpen && <DraftFooter draft={draft} label={FORM_KINDS[kind].sendLabel} />}
     >
-      <KindSection control={control} order={order} formWindows={formWindows} />
+      <KindSection control={control} order={order} formWindows={formWindows} onSelect={draft.openDraft} />
       {isKindOpen && (
         <>
           <ItemSection control={control} order={order} sentForms={sentForms} />

@@ -26,6 +26,6 @@ function OrderLoader({ orderId, initialKind }) {
 
 export function ServiceFormNewScreen({ navigation, route }) {
   const { orderId, kind } = route.params ?? {};
-  if (orderId) return <OrderLoader key={orderId} orderId={orderId} initialKind={kind} />;
+  if (orderId) return <OrderLoader key={`${orderId} ${kind}`} orderId={orderId} initialKind={kind} />;
   return <OrderChooser onSelectOrder={(order) => navigation.setParams({ orderId: order.id })} />;
 }

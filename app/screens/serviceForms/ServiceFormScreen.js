@@ -1,3 +1,4 @@
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import {
   SERVICE_FORM_KIND_LABELS,
   SERVICE_FORM_STATUSES,
@@ -66,7 +67,7 @@ function ServiceFormDetail({ navigation, form }) {
     >
       <RequestSummary request={form} statuses={SERVICE_FORM_STATUSES} wording={getWording(form)} />
       <Card title="What you told us">
-        <LineItem line={{ ...form.line, qty: form.qty, unitExVatPence: null }} />
+        <LineItem line={{ ...setLineQuantity(form.line, form.qty), unitExVatPence: null }} />
         <Divider />
         <Text variant="bodyStrong">{form.reason}</Text>
         <Text>{form.description}</Text>

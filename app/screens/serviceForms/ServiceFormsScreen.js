@@ -1,36 +1,48 @@
-import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/sales/serviceForms.js';
+import {
+  getFormStatus,
+  SERVICE_FORM_KIND_LABELS,
+  SERVICE_FORM_STATUSES,
+} from '@hobandhatch/domain/sales/serviceForms.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useServiceFormsQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { MenuRow } from '../../components/MenuRow.js';
-import { useFormDraftStore } from '../../stores/formDraftStore.js';
+import { parseFormDraftId, useFormDraftStore } from '../../stores/formDraftStore.js';
 import { RequestCard } from '../customerRequests/RequestCard.js';
 import { RequestListScreen } from '../customerRequests/RequestListScreen.js';
 
+// The drafts are above the list and do not scroll. An older one opens from its order.
+const MAX_LISTED_DRAFTS = 2;
+
+function DraftLinks({ navigation }) {
+  const draftIds = Object.keys(useFormDraftStore((state) => state.drafts)).slice(-MAX_LISTED_DRAFTS);
+  if (draftIds.length === 0) return null;
+  return (
+    <Card>
+      {draftIds.map(parseFormDraftId).map((params, index) => (
+        <MenuRow
+          key={draftIds[index]}
+          icon="create-outline"
+          tone="warning"
+          label="Continue your draft"
+          description={`${SERVICE_FORM_KIND_LABELS[params.kind]}, saved on this device.`}
+          onPress={() => navigation.navigate('ServiceFormNew', params, { pop: true })}
+        />
+      ))}
+    </Card>
+  );
+}
+
 export function ServiceFormsScreen({ navigation }) {
   const [status, setStatus] = useState();
-  const draftOrderId = useFormDraftStore((state) => Object.keys(state.drafts).at(-1));
   const startForm = () => navigation.navigate('ServiceFormNew');
-  const continueDraft = () => navigation.navigate('ServiceFormNew', { orderId: draftOrderId }, { pop: true });
   return (
     <RequestListScreen
       title="Returns and claims"
       actions={<IconButton icon="add" label="New return or claim" color="primary" onPress={startForm} />}
-      notice={
-        Boolean(draftOrderId) && (
-          <Card>
-            <MenuRow
-              icon="create-outline"
-              tone="warning"
-              label="Continue your draft"
-              description="It’s saved on this device."
-              onPress={continueDraft}
-            />
-          </Card>
-        )
-      }
+      notice={<DraftLinks navigation={navigation} />}
       statuses={SERVICE_FORM_STATUSES}
       status={status}
       onSelectStatus={setStatus}
@@ -44,7 +56,7 @@ export function ServiceFormsScreen({ navigation }) {
       renderRequest={(form) => (
         <RequestCard
           title={SERVICE_FORM_KIND_LABELS[form.kind]}
-          status={SERVICE_FORM_STATUSES[form.status]}
+          status={getFormStatus(form)}
           caption={`${form.number} · ${formatDate(form.createdAt)}`}
           lines={[{ ...form.line, qty: form.qty }]}
           onPress={() => navigation.navigate('ServiceForm', { formId: form.id })}

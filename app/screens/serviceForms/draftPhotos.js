@@ -19,28 +19,28 @@ function setUploadState(photoId, uploadState) {
   usePhotoUploadStore.setState({ [photoId]: uploadState });
 }
 
-function isInDraft(orderId, photoId) {
-  return Boolean(getFormDraft(orderId)?.photos.some(({ id }) => id === photoId));
+function isInDraft(draftId, photoId) {
+  return Boolean(getFormDraft(draftId)?.photos.some(({ id }) => id === photoId));
 }
 
-function updatePhotos(orderId, getNextPhotos) {
-  const draft = getFormDraft(orderId);
-  if (draft) saveFormDraft(orderId, { photos: getNextPhotos(draft.photos) });
+function updatePhotos(draftId, getNextPhotos) {
+  const draft = getFormDraft(draftId);
+  if (draft) saveFormDraft(draftId, { photos: getNextPhotos(draft.photos) });
 }
 
 /** Stops when the photo leaves the draft, whether it is removed, the draft is discarded or its owner signs out. */
-async function runUpload(orderId, { id, uri }) {
-  if (!isInDraft(orderId, id)) return;
+async function runUpload(draftId, { id, uri }) {
+  if (!isInDraft(draftId, id)) return;
   const abortController = new AbortController();
   const { signal } = abortController;
   const unsubscribe = useFormDraftStore.subscribe(() => {
-    if (!isInDraft(orderId, id)) abortController.abort();
+    if (!isInDraft(draftId, id)) abortController.abort();
   });
   // axios throttles progress events, so one can arrive after the upload has ended.
   const onProgress = (progress) => !signal.aborted && setUploadState(id, { progress });
   try {
     const key = await uploadPhoto(await convertToJpeg(uri), { signal, onProgress });
-    updatePhotos(orderId, (photos) => photos.map((photo) => (photo.id === id ? { ...photo, key } : photo)));
+    updatePhotos(draftId, (photos) => photos.map((photo) => (photo.id === id ? { ...photo, key } : photo)));
     setUploadState(id, undefined);
   } catch (error) {
     setUploadState(id, { errorMessage: error instanceof RequestError ? error.message : UNREADABLE_MESSAGE });
@@ -54,40 +54,40 @@ async function runUpload(orderId, { id, uri }) {
  * Photos go one at a time. A decoded photo can take hundreds of megabytes, parallel uploads on a weak signal all
  * time out together, and five would take every connection that Android's HTTP client allows to one host.
  */
-export function enqueuePhotoUpload(orderId, photo) {
+export function enqueuePhotoUpload(draftId, photo) {
   setUploadState(photo.id, { progress: 0 });
-  uploadQueue = uploadQueue.then(() => runUpload(orderId, photo));
+  uploadQueue = uploadQueue.then(() => runUpload(draftId, photo));
 }
 
-function addDraftPhotos(orderId, uris) {
-  const remainingCount = MAX_FORM_PHOTOS - getFormDraft(orderId).photos.length;
+function addDraftPhotos(draftId, uris) {
+  const remainingCount = MAX_FORM_PHOTOS - getFormDraft(draftId).photos.length;
   const newPhotos = uris.slice(0, remainingCount).map((uri) => ({ id: randomUUID(), uri }));
   if (newPhotos.length < uris.length) showToast(`We kept the first ${MAX_FORM_PHOTOS} photos`);
-  updatePhotos(orderId, (photos) => [...photos, ...newPhotos]);
-  for (const photo of newPhotos) enqueuePhotoUpload(orderId, photo);
+  updatePhotos(draftId, (photos) => [...photos, ...newPhotos]);
+  for (const photo of newPhotos) enqueuePhotoUpload(draftId, photo);
 }
 
 /** Adds the photos that `openPicker(selectionLimit)` resolves to, a list of URIs, and uploads them. */
-export async function pickDraftPhotos(orderId, openPicker) {
-  const { photos } = saveFormDraft(orderId, { isAwaitingPicker: true });
+export async function pickDraftPhotos(draftId, openPicker) {
+  const { photos } = saveFormDraft(draftId, { isAwaitingPicker: true });
   const uris = await openPicker(MAX_FORM_PHOTOS - photos.length);
-  if (!getFormDraft(orderId)) return;
-  saveFormDraft(orderId, { isAwaitingPicker: false });
-  addDraftPhotos(orderId, uris);
+  if (!getFormDraft(draftId)) return;
+  saveFormDraft(draftId, { isAwaitingPicker: false });
+  addDraftPhotos(draftId, uris);
 }
 
 /** Adds the photos of a picker that was open for this draft when Android closed the app. */
-export async function recoverDraftPhotos(orderId) {
-  if (getFormDraft(orderId)?.isAwaitingPicker) await pickDraftPhotos(orderId, getInterruptedPhotos);
+export async function recoverDraftPhotos(draftId) {
+  if (getFormDraft(draftId)?.isAwaitingPicker) await pickDraftPhotos(draftId, getInterruptedPhotos);
 }
 
-export function removeDraftPhoto(orderId, photoId) {
-  updatePhotos(orderId, (photos) => photos.filter(({ id }) => id !== photoId));
+export function removeDraftPhoto(draftId, photoId) {
+  updatePhotos(draftId, (photos) => photos.filter(({ id }) => id !== photoId));
 }
 
 /** Marks the photos with `keys`, which the server no longer has, as not uploaded. */
-export function clearPhotoKeys(orderId, keys) {
-  updatePhotos(orderId, (photos) =>
+export function clearPhotoKeys(draftId, keys) {
+  updatePhotos(draftId, (photos) =>
     photos.map((photo) => (keys.includes(photo.key) ? { ...photo, key: undefined } : photo)),
   );
 }
