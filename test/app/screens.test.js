@@ -39,6 +39,7 @@ const SCREEN_CASES = {
   Offers: [/Until/],
   Offer: [/Until/, (ids) => ({ offerId: ids.offer })],
   Notifications: ['Offers inbox'],
+  Kitchen: ['We can’t find that site'],
   KwhPrice: [/kWh/],
   VoiceSettings: [/speed/i],
   Help: [/0113 496 0000/],

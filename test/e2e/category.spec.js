@@ -1,6 +1,6 @@
 import { importCatalogue } from '../../server/catalogue/import/importCatalogue.js';
-import { fillFields, getScreen, pressButton } from './support/app.js';
-import { disconnectDevice, getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
+import { disconnectDevice, fillFields, getScreen, pressButton } from './support/app.js';
+import { getHeading, getProductCards, waitForFrame } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 
 const PRODUCTS = Array.from({ length: 120 }, (_, index) => ({

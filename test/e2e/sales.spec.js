@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { upsertOffer } from '../../server/catalogue/offers/queries.js';
 import { createProduct } from '../support/factories.js';
 import { createHob } from '../support/goods.js';
-import { getScreen, openTab, pressButton } from './support/app.js';
-import { disconnectDevice, getProductCards } from './support/catalogue.js';
+import { disconnectDevice, getScreen, openTab, pressButton } from './support/app.js';
+import { getProductCards } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 import { getPicker } from './support/options.js';
 

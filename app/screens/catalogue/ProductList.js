@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
@@ -7,7 +8,7 @@ import { ProductCard } from './ProductCard.js';
 
 const MIN_TILE_WIDTH = 230;
 const MIN_ROW_WIDTH = 340;
-const DRAW_DISTANCE = 150;
+const DRAW_DISTANCE = 250;
 
 const getItems = (list) => list.items;
 const renderRow = ({ item }) => <ProductCard product={item} layout="row" />;
@@ -18,9 +19,12 @@ const renderTile = ({ item }) => <ProductCard product={item} layout="tile" />;
  * The products of `query`, as rows on a phone and a grid on a tablet. `empty` shows for a list that is empty without
  * `filters`. Other props go to PagedList.
  */
-export function ProductList({ filters, onChangeFilters, empty, ...listProps }) {
+export function ProductList({ filters, onChangeFilters, empty, scrollResetKey, ...listProps }) {
   const { isTablet, contentWidth } = useLayout();
   const { fontScale } = useWindowDimensions();
+  // Products beyond the screen's edge render only once this list has been scrolled.
+  const [scrolledKey, setScrolledKey] = useState(null);
+  const isScrolled = scrolledKey === scrollResetKey;
   const noMatches = listActiveFilters(filters).length > 0 && (
     <EmptyState
       icon="funnel-outline"
@@ -37,7 +41,9 @@ export function ProductList({ filters, onChangeFilters, empty, ...listProps }) {
       renderItem={isTablet ? renderTile : renderPhoneRow}
       columnCount={isTablet ? tileCount : 1}
       isFlush={!isTablet}
-      drawDistance={DRAW_DISTANCE}
+      scrollResetKey={scrollResetKey}
+      drawDistance={isScrolled ? DRAW_DISTANCE : 0}
+      onScroll={isScrolled ? undefined : () => setScrolledKey(scrollResetKey)}
       empty={!listProps.query.isPlaceholderData && (noMatches || empty)}
       {...listProps}
     />

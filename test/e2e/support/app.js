@@ -45,3 +45,9 @@ export async function submitSignIn(page, { email, password }) {
   await fillFields(page, { Email: email, Password: password });
   await pressButton(getScreen(page), 'Sign in');
 }
+
+/** The emulation is asynchronous, so this waits for the offline banner. */
+export async function disconnectDevice(page) {
+  await page.context().setOffline(true);
+  await getScreen(page).getByText("You're offline").waitFor();
+}

@@ -28,11 +28,6 @@ export async function fillCompareTray(page, products) {
   );
 }
 
-export async function disconnectDevice(page) {
-  await page.context().setOffline(true);
-  await getScreen(page).getByText("You're offline").waitFor();
-}
-
 /** Opens the category `name` from Home. */
 export async function openCategory(page, name) {
   await pressButton(page, 'All categories');
