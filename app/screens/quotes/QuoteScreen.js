@@ -101,7 +101,7 @@ function QuoteDetail({ quote }) {
       )}
       <Card title="Items">
         <LineItemList
-          lines={lines}
+          lines={isAwaitingRevision(quote) ? lines.map((line) => ({ ...line, unitExVatPence: null })) : lines}
           renderDetailsAction={(line, index) => <FitterSheetLink path={getQuoteFitterSheetPath(id, index)} />}
         />
       </Card>

@@ -12,7 +12,7 @@ function RequestedItem({ line, change, onChange, onRemove }) {
   const editQuoteLine = useEditQuoteLine();
   return (
     <Stack gap="sm" role="group" aria-label={line.title}>
-      <LineItem line={{ ...line, unitExVatPence: null }} />
+      <LineItem line={{ ...line, unitExVatPence: null }} price={null} />
       <FieldError message={change?.message} />
       <Row gap="xxs" isSpread isWrapping>
         <QuantityStepper value={line.qty} onChange={(qty) => onChange(setLineQuantity(line, qty))} />

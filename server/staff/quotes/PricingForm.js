@@ -78,6 +78,7 @@ function buildColumns(stockItemsById, linePrices) {
 
 function DateFields({ view: { shortages, now }, pricing: { expiresAt, stockExpectedOn } }) {
   const today = toUkTime(now).toISODate();
+  const postedDate = useContext(RequestContext).refusedForm?.values.stockExpectedOn;
   const stockDateField = html`<${Field}
     name="stockExpectedOn"
     type="date"
@@ -86,7 +87,7 @@ function DateFields({ view: { shortages, now }, pricing: { expiresAt, stockExpec
     value=${stockExpectedOn}
     min=${today}
   />`;
-  return html`${(shortages.length > 0 || stockExpectedOn) && stockDateField}
+  return html`${(shortages.length > 0 || stockExpectedOn || postedDate) && stockDateField}
     <${Field} name="expiresAt" type="date" label="Valid until" value=${expiresAt} min=${today} required />`;
 }
 
