@@ -1,6 +1,6 @@
 import { fillBasket, listBasketQuantities } from '../support/baskets.js';
 import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../support/factories.js';
-import { fillFields, getScreen, openAsCustomer, openTab, pressButton, submitSignIn } from './support/app.js';
+import { fillFields, getScreen, openAsCustomer, openTab, pressButton, reloadAtUrl, submitSignIn } from './support/app.js';
 import {
   dropNextResponse,
   expectText,
@@ -131,11 +131,11 @@ test('an addition whose response is lost is applied once', async ({ page, shop }
   const { customer, product } = await openFilledBasket(page, shop);
   await dropNextResponse(page, 'PUT', `${shop.url}/basket`);
   await addToBasket(page, product);
-  await page.reload();
+  await reloadAtUrl(page, '/basket');
   await expect(page.getByTestId('quantity')).toHaveText('2');
   await addToBasket(page, product);
   await expect.poll(() => listBasketQuantities(customer)).toEqual([3]);
-  await page.reload();
+  await reloadAtUrl(page, '/basket');
   await expect(page.getByTestId('quantity')).toHaveText('3');
 });
 

@@ -1,4 +1,3 @@
-import { readSuccessBody } from '../support/apiClient.js';
 import { fillBasket, listBasketQuantities } from '../support/baskets.js';
 import { createPricedQuote, postQuotePrices, requestQuote } from '../support/customerRequests.js';
 import { buildRequestLine, createProduct, TEST_CARDS } from '../support/factories.js';
@@ -18,24 +17,12 @@ import {
 } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
 
-/** Restarts the app on the checkout of a Buy now of `line`, as the device stores it. */
-async function reopenBuyNow(page, line) {
-  await page.goto('/metadata.json');
-  await page.evaluate((storedLine) => {
-    const stored = JSON.parse(localStorage.getItem('hobandhatch.checkout'));
-    stored.state.choices[`buyNow:${storedLine.productId}`] = { lines: [storedLine] };
-    localStorage.setItem('hobandhatch.checkout', JSON.stringify(stored));
-  }, line);
-  await page.goto(`/checkout?productId=${line.productId}`);
-}
-
 test('Buy now shows a new price in place, and leaves the same item in the basket', async ({ page, shop }) => {
   const { customer, product } = await openFilledBasket(page, shop, { qty: 3 });
-  const { lines } = await readSuccessBody(
-    customer.post('/basket/price', { lines: [buildRequestLine(product)] }),
-  );
+  await page.goto(`/p/${product.id}`);
+  await expectText(page, '£1,000.00');
   await createProduct(shop, { sku: product.sku, priceExVatPence: 110_000 });
-  await reopenBuyNow(page, lines[0]);
+  await pressButton(page, 'Buy now');
   await pressButton(page, 'Accept new price');
   await pressButton(page, 'Pay £1,320.00');
   await waitForConfirmation(page);

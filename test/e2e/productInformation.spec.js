@@ -36,6 +36,8 @@ test('the product page has reviews, questions, a manual and spares @tablet', asy
   await expect(getHeading(page, 'Operating guide')).toBeVisible();
   await pressButton(page, 'Back');
 
+  await page.getByRole('link', { name: '1 spare' }).click();
+  await expect(page.getByRole('heading', { name: 'Spares for this model', level: 1 })).toBeVisible();
   await getProductCards(page).filter({ hasText: spare.title }).click();
   await expect(getHeading(page, 'Fits these models')).toBeVisible();
   await expect(getProductCards(page)).toContainText([model.title]);

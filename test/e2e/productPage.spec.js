@@ -5,6 +5,7 @@ import { expectText, getGroup } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
 import {
   chooseThreePhaseWithPump,
+  expandChoices,
   expectRunningTotal,
   getAddon,
   getPicker,
@@ -104,6 +105,7 @@ test('text typed after an addition to the basket is not lost without a question'
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Add to basket');
   await pressButton(page, 'Open basket');
+  await expandChoices(page);
   await expect(getGroup(page, DISHWASHER.title).last()).toContainText('BAR 2');
 });
 

@@ -4,7 +4,7 @@ import { DISHWASHER, selectChoices, SUITE, withdrawChoice } from '../support/opt
 import { getScreen, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
 import { expectText, getGroup } from './support/checkout.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseThreePhaseWithPump, getPicker } from './support/options.js';
+import { chooseThreePhaseWithPump, getAddon, getPicker } from './support/options.js';
 
 const getItem = (page) => getScreen(page).getByTestId('wishlist-item');
 
@@ -75,11 +75,24 @@ test('a saved suite opens at its review and returns to the wishlist; an untouche
     await readSuccessBody(customer.post('/wishlist', { productId: product.id, selections }));
   }
   await openAsCustomer(page, customer, '/wishlist');
-  await getItem(page).getByText('Four burners').click();
+  await getItem(page).filter({ hasText: 'Four burners' }).getByText(SUITE.title).click();
   await expectText(page, 'Step 4 of 4');
   await pressButton(page, 'Add to basket');
   await pressButton(page, 'Choose options');
   await expectText(page, 'Build it step by step');
+});
+
+test('an edited item is updated in place, by the heart or by its notice', async ({ page, shop }) => {
+  const { customer, product } = await createSavedDishwasher(shop);
+  const listSkus = async () => (await customer.get('/wishlist')).body.items.map(({ line }) => line.sku);
+  await openAsCustomer(page, customer, '/wishlist');
+  await getItem(page).getByText(product.title).click();
+  await getPicker(page, 'Electrical supply').selectOption('plug');
+  await pressButton(page, 'Save to wishlist');
+  await expect.poll(listSkus).toEqual([`${product.sku}-13-DP`]);
+  await getAddon(page, 'Drain pump').uncheck();
+  await pressButton(page, /Update wishlist$/);
+  await expect.poll(listSkus).toEqual([`${product.sku}-13`]);
 });
 
 test('a removal shows at once, and the item returns if it fails', async ({ page, shop }) => {

@@ -1,6 +1,9 @@
 import { readSuccessBody } from '../../support/apiClient.js';
+import { readPdfText } from '../../support/pdf.js';
 import { getScreen, pressButton } from './app.js';
 import { expect } from './fixtures.js';
+
+const FRIDAY_MORNING = '2027-01-08T10:00:00Z';
 
 export function getPicker(page, optionName) {
   return page.getByRole('combobox', { name: optionName });
@@ -47,4 +50,21 @@ export function openStep(page, title) {
 
 export function expandChoices(scope) {
   return pressButton(scope, /^Choices: /);
+}
+
+export function getPriceCard(page) {
+  return getScreen(page).getByTestId('price-card');
+}
+
+/** Sets the clocks of the device and the server to a Friday before the order cut-off. */
+export function setShopTime(page, shop) {
+  shop.clock.setTime(FRIDAY_MORNING);
+  return page.clock.install({ time: FRIDAY_MORNING });
+}
+
+/** Opens the fitter's sheet, and returns the text of the PDF that the app requested, as `client` reads it. */
+export async function readFitterSheet(page, client) {
+  const [request] = await Promise.all([page.waitForRequest(/\/fitter-sheet$/), pressButton(page, /^Fitter’s sheet/)]);
+  await expect(page.getByRole('button', { name: 'Share document' })).toBeVisible();
+  return readPdfText(client.get(new URL(request.url()).pathname));
 }
