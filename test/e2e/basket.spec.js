@@ -1,6 +1,14 @@
 import { fillBasket, listBasketQuantities } from '../support/baskets.js';
 import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../support/factories.js';
-import { fillFields, getScreen, openAsCustomer, openTab, pressButton, reloadAtUrl, submitSignIn } from './support/app.js';
+import {
+  fillFields,
+  getScreen,
+  openAsCustomer,
+  openTab,
+  pressButton,
+  reloadAtUrl,
+  submitSignIn,
+} from './support/app.js';
 import {
   dropNextResponse,
   expectText,

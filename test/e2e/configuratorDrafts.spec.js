@@ -8,7 +8,10 @@ import { expectRunningTotal, openStep, readFitterSheet, shareItem } from './supp
 
 const listLabels = ({ selections }) => selections.map(({ label }) => label);
 
-test('the page of a half-built product saves and shares that build, and keeps its quantity', async ({ page, shop }) => {
+test('the page of a half-built product saves and shares that build, and keeps its quantity', async ({
+  page,
+  shop,
+}) => {
   const [customer, product] = await Promise.all([createCustomer(shop), createProduct(shop, SUITE)]);
   await openAsCustomer(page, customer, `/p/${product.id}`);
   await expectRunningTotal(page, /From.*£3,500\.00/);
@@ -33,7 +36,10 @@ test('the page of a half-built product saves and shares that build, and keeps it
   await expect(getScreen(page).getByTestId('quantity')).toHaveText('2');
 });
 
-test('a double tap on Next or Review moves one step, and the review has the fitter’s sheet', async ({ page, shop }) => {
+test('a double tap on Next or Review moves one step, and the review has the fitter’s sheet', async ({
+  page,
+  shop,
+}) => {
   await page.goto(`/configure/${(await createProduct(shop, SUITE)).id}`);
   await chooseRadio(page, 'LPG');
   await pressButton(page, 'Next');
@@ -48,7 +54,9 @@ test('a double tap on Next or Review moves one step, and the review has the fitt
 test('a shared configuration says when it was changed, discontinued or cut short', async ({ page, shop }) => {
   const product = await createProduct(shop, SUITE);
   const selections = selectChoices(product, 'lpg', 'burners', 'legs');
-  const { shareCode } = await readSuccessBody(shop.guest.post('/configurations', { productId: product.id, selections }));
+  const { shareCode } = await readSuccessBody(
+    shop.guest.post('/configurations', { productId: product.id, selections }),
+  );
   await page.goto(`/c/${shareCode}`);
   await pressButton(page, 'Edit Base');
   await chooseRadio(page, 'Castors');

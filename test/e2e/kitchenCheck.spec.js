@@ -9,7 +9,10 @@ import { createCafeOwner } from './support/sites.js';
 
 const getKitchenCheck = (page) => getScreen(page).getByTestId('kitchen-check');
 
-test('a kitchen described from the product page marks its gas, and a mismatch offers the switch', async ({ page, shop }) => {
+test('a kitchen described from the product page marks its gas, and a mismatch offers the switch', async ({
+  page,
+  shop,
+}) => {
   const customer = await createCustomer(shop, { address: { name: 'Leeds café' } });
   await openAsCustomer(page, customer, `/p/${(await createHob(shop)).id}`);
   await pressButton(page, 'Add its gas, supply and doorway');
@@ -26,7 +29,10 @@ test('a kitchen described from the product page marks its gas, and a mismatch of
   await expect(getKitchenCheck(page)).toContainText('Right gas');
 });
 
-test('the basket is checked against the chosen site, and a line is switched in place @tablet', async ({ page, shop }) => {
+test('the basket is checked against the chosen site, and a line is switched in place @tablet', async ({
+  page,
+  shop,
+}) => {
   const { openWithBasket } = await createCafeOwner(shop, { gasType: 'lpg' });
   const hob = await createHob(shop);
   await openWithBasket(page, '/basket', [buildGoodsLine(hob, 2, 'natural')]);
@@ -39,7 +45,10 @@ test('the basket is checked against the chosen site, and a line is switched in p
   await expect(getKitchenCheck(page)).toContainText('No problems found');
 });
 
-test('a guest’s build is checked against a wall length, which its draft keeps @tablet', async ({ page, shop }) => {
+test('a guest’s build is checked against a wall length, which its draft keeps @tablet', async ({
+  page,
+  shop,
+}) => {
   await page.goto(`/configure/${(await createProduct(shop, SUITE)).id}`);
   await pressButton(page, 'Add your wall length');
   await fillFields(page, { 'Wall length (mm)': '1.1' });

@@ -11,16 +11,24 @@ function createGriddle(shop) {
   const variants = GRIDDLE.variants.map((variant) => ({
     ...variant,
     sku: `${sku}-${variant.sku}`,
-    documents: [{ kind: 'manual', title: `Manual ${variant.sku}`, url: 'https://files.example.test/manual.pdf' }],
+    documents: [
+      { kind: 'manual', title: `Manual ${variant.sku}`, url: 'https://files.example.test/manual.pdf' },
+    ],
   }));
   return createProduct(shop, { ...GRIDDLE, sku, priceExVatPence: undefined, variants });
 }
 
-test('each choice has its price and stock, and the facts follow the variant offline', async ({ page, shop, context }) => {
+test('each choice has its price and stock, and the facts follow the variant offline', async ({
+  page,
+  shop,
+  context,
+}) => {
   await setShopTime(page, shop);
   const { id, sku } = await createGriddle(shop);
   await page.goto(`/p/${id}`);
-  await expect(getPriceCard(page)).toContainText(/From £950\.00.*Collect from.*W 600–1200.*Natural gas or LPG/);
+  await expect(getPriceCard(page)).toContainText(
+    /From £950\.00.*Collect from.*W 600–1200.*Natural gas or LPG/,
+  );
   await context.setOffline(true);
 
   await getPicker(page, 'Size').selectOption('narrow');
@@ -44,7 +52,9 @@ test('each choice has its price and stock, and the facts follow the variant offl
   await expectText(page, 'Wide: Not available with LPG (Fuel).');
   await pressButton(page, 'Switch to this: Wide');
   await pressButton(page, 'Make these changes');
-  await expect(getPriceCard(page)).toContainText(/£1,800\.00.*None left for delivery.*Collect from Bristol.*W 1200/);
+  await expect(getPriceCard(page)).toContainText(
+    /£1,800\.00.*None left for delivery.*Collect from Bristol.*W 1200/,
+  );
 });
 
 test('a sold-out variant or linked product stays selectable and leads to a quote', async ({ page, shop }) => {
@@ -75,18 +85,25 @@ test('the route opens with the choices of a variant’s id or of its selections'
   }
 });
 
-test('a sale shows its saving and end, the lease its terms, and the date moves at the cut-off', async ({ page, shop }) => {
+test('a sale shows its saving and end, the lease its terms, and the date moves at the cut-off', async ({
+  page,
+  shop,
+}) => {
   await setShopTime(page, shop);
   const sale = { priceExVatPence: 200_000, endsOn: '2027-01-31' };
   await page.goto(`/p/${(await createProduct(shop, { priceExVatPence: 250_000, sale })).id}`);
-  await expect(getPriceCard(page)).toContainText(/Save £500\.00Was £2,500\.00 · Ends Sun 31 Jan.*Delivery Mon 11 Jan/);
+  await expect(getPriceCard(page)).toContainText(
+    /Save £500\.00Was £2,500\.00 · Ends Sun 31 Jan.*Delivery Mon 11 Jan/,
+  );
   await expectRunningTotal(page, '£2,000.00');
   await expect(getScreen(page).getByText('running cost')).toHaveCount(0);
   await page.clock.fastForward('05:00:00');
   await expect(getPriceCard(page)).toContainText('Delivery Tue 12 Jan, order by 2 pm Mon 11 Jan');
 
   await pressButton(page, /^Lease from £10\.89 a week/);
-  await expect(page.getByRole('dialog')).toContainText(/subject to status.*24 months£99\.60 a month.*£2,390\.40 in total/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /subject to status.*24 months£99\.60 a month.*£2,390\.40 in total/,
+  );
 });
 
 test('the nearest depot with stock is named once the position is known', async ({ page, shop, context }) => {

@@ -28,7 +28,10 @@ test('choices are guarded after a guest declines to sign in for the wishlist', a
   await expectDiscardWarning(page);
 });
 
-test('input is guarded after a failed save or share and an unsent quote, and not after a save', async ({ page, shop }) => {
+test('input is guarded after a failed save or share and an unsent quote, and not after a save', async ({
+  page,
+  shop,
+}) => {
   await openWithTypedText(page, shop);
   for (const [path, buttonName] of [
     ['/wishlist', 'Save to wishlist'],

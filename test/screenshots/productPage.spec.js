@@ -42,7 +42,7 @@ test('family and kitchen check', async ({ page, shop }) => {
   await getPicker(page, 'Gas type').selectOption('natural');
   await scrollToText(page, 'Choose your options');
   await captureScreen(page, 'family-mismatch');
-  await pressButton(page, /^This runs on natural gas/);
+  await scrollToText(page, 'Will it work in my kitchen?');
   await captureScreen(page, 'family-kitchen');
   await pressButton(page, /^Switch to LPG/);
   await scrollToText(page, 'Choose your options');

@@ -66,8 +66,8 @@ export const LineActions = memo(({ lineKey, hasOptions }) => {
   );
 });
 
-// The last touch target extends into the card's padding.
+// The touch targets extend into the space around them, so the row fits the narrowest phone.
 const useStyles = createStyles(({ spacing }) => ({
-  actions: { gap: 0, marginRight: -spacing.md },
+  actions: { gap: 0, marginLeft: -spacing.sm, marginRight: -spacing.md },
   editButton: { paddingHorizontal: spacing.xs },
 }));

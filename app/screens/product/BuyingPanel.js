@@ -11,8 +11,6 @@ import { BuildCard, ConfigureCard } from './ConfigureCard.js';
 import { CurrentItem, DeferredItem } from './item/ItemContext.js';
 import { PresetNotice } from './item/PresetNotice.js';
 import { ProductSummary } from './item/ProductSummary.js';
-import { RunningCost } from './item/RunningCost.js';
-import { SpecificationCard } from './item/SpecificationCard.js';
 import { ItemKitchenCheck } from './kitchen/ItemKitchenCheck.js';
 import { OptionField } from './options/OptionField.js';
 import { SwitchSheet } from './options/SwitchSheet.js';
@@ -68,15 +66,6 @@ function renderActions({ purchase: { product, item, quoteAction }, build }) {
   );
 }
 
-function renderSpecifications({ purchase }) {
-  return (
-    <>
-      <SpecificationCard purchase={purchase} />
-      <RunningCost purchase={purchase} />
-    </>
-  );
-}
-
 /** Everything that leads to a purchase of the provided item. Without `hasDetails`, only its names, price and stock. */
 export function BuyingPanel({ product, preset, isPlaceholder, hasDetails, kitchenCheckRef }) {
   return (
@@ -102,7 +91,6 @@ export function BuyingPanel({ product, preset, isPlaceholder, hasDetails, kitche
             )}
           </DeferredItem>
           <CurrentItem>{renderActions}</CurrentItem>
-          <DeferredItem>{renderSpecifications}</DeferredItem>
         </>
       )}
     </>

@@ -76,9 +76,7 @@ const PageScreen = memo(({ product, preset, isPlaceholder, scrollRef }) => {
           buyingPanel={buyingPanel}
           information={
             hasDetails && (
-              <DeferredItem>
-                {({ editor }) => <ItemInformation product={editor.product} item={editor.item} />}
-              </DeferredItem>
+              <DeferredItem>{({ purchase }) => <ItemInformation purchase={purchase} />}</DeferredItem>
             )
           }
         />

@@ -17,11 +17,15 @@ const hasModule = (entries) => entries.some(({ choice }) => isModule(choice));
 export function describeItem(product, { selections, problems }) {
   const specification = calculateSpecification(product, selections);
   if (problems.length === 0) return specification;
-  const isWidthPending =
-    hasModule(listChoices(product)) && !hasModule(listSelectedChoices(product, selections));
+  const chosen = listSelectedChoices(product, selections);
+  // A choice such as "No gas supply" decides a supply without naming one.
+  const isDecided = (field) => chosen.some(({ option }) => option.choices.some((choice) => choice[field]));
+  const { gasTypes, electricalSupplies } = getSupplies(product);
+  const isWidthPending = hasModule(listChoices(product)) && !hasModule(chosen);
   return {
     ...specification,
-    ...getSupplies(product),
+    gasTypes: isDecided('gasType') ? [] : gasTypes,
+    electricalSupplies: isDecided('electricalSupply') ? [] : electricalSupplies,
     dimensionsMm: {
       ...specification.dimensionsMm,
       ...getPendingDimensions(product, selections),

@@ -7,7 +7,8 @@ import { hasSiteRequirements } from '../../../domain/catalogue/siteCheck/siteReq
 import { assembleGriddle } from '../../support/optionFamilies.js';
 import { selectChoices, SUITE, TABLE } from '../../support/optionProducts.js';
 
-const resolveChoices = (product, choiceIds) => resolveSelections(product, selectChoices(product, ...choiceIds));
+const resolveChoices = (product, choiceIds) =>
+  resolveSelections(product, selectChoices(product, ...choiceIds));
 
 test.each([
   [[], 350_000],
@@ -34,16 +35,31 @@ test('a starting price has the sale of the variant that gives it', () => {
 });
 
 test('the base price of a configuration is that of its variant', () => {
-  expect(calculateBaseUnitPrice(resolveChoices(assembleGriddle(), ['wide', 'natural', 'hose']))).toBe(180_000);
+  expect(calculateBaseUnitPrice(resolveChoices(assembleGriddle(), ['wide', 'natural', 'hose']))).toBe(
+    180_000,
+  );
 });
 
 test.each([
   [assembleGriddle(), [], ['W 600–1200 × D 800 × H 330 mm', 'Natural gas or LPG', '2 years']],
   [assembleGriddle(), ['narrow', 'lpg'], ['W 600 × D 800 × H 330 mm', 'LPG · 11 kW', '2 years']],
   [SUITE, ['legs'], ['W 800–1200 × D 900 × H 900 mm']],
-])('an undecided size is a range, and an undecided supply a list (%#)', (product, choiceIds, expectedValues) => {
-  const rows = listSpecificationRows(describeItem(product, resolveChoices(product, choiceIds)));
-  expect(rows.map(({ value }) => value)).toEqual(expectedValues);
+])(
+  'an undecided size is a range, and an undecided supply a list (%#)',
+  (product, choiceIds, expectedValues) => {
+    const rows = listSpecificationRows(describeItem(product, resolveChoices(product, choiceIds)));
+    expect(rows.map(({ value }) => value)).toEqual(expectedValues);
+  },
+);
+
+test('an unfinished suite without a gas supply lists no gas', () => {
+  const [gasOption, ...otherOptions] = SUITE.options;
+  const choices = gasOption.choices.map((choice) =>
+    choice.skuSuffix ? { ...choice, gasType: choice.id } : choice,
+  );
+  const suite = { ...SUITE, options: [{ ...gasOption, choices }, ...otherOptions] };
+  const listGasTypes = (choiceIds) => describeItem(suite, resolveChoices(suite, choiceIds)).gasTypes;
+  expect([[], ['no-gas']].map(listGasTypes)).toEqual([['natural', 'lpg'], []]);
 });
 
 test.each([

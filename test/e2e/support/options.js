@@ -64,7 +64,10 @@ export function setShopTime(page, shop) {
 
 /** Opens the fitter's sheet, and returns the text of the PDF that the app requested, as `client` reads it. */
 export async function readFitterSheet(page, client) {
-  const [request] = await Promise.all([page.waitForRequest(/\/fitter-sheet$/), pressButton(page, /^Fitter’s sheet/)]);
+  const [request] = await Promise.all([
+    page.waitForRequest(/\/fitter-sheet$/),
+    pressButton(page, /^Fitter’s sheet/),
+  ]);
   await expect(page.getByRole('button', { name: 'Share document' })).toBeVisible();
   return readPdfText(client.get(new URL(request.url()).pathname));
 }

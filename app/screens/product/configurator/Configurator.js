@@ -40,7 +40,7 @@ const ConfiguratorScreenLayout = memo(({ preset, ...layoutProps }) => {
   return (
     <Layout
       {...layoutProps}
-      title={preset?.lineKey ? 'Edit item' : 'Configure'}
+      title={preset?.lineKey ? 'Edit' : 'Build'}
       actions={<CurrentItem>{renderHeaderActions}</CurrentItem>}
       rail={
         <CurrentItem>{({ steps, openStep }) => <StepRail steps={steps} onOpenStep={openStep} />}</CurrentItem>

@@ -65,9 +65,8 @@ export function TabletLayout({ rail, kitchenCheck, isReview, scrollRef, title, a
       <View style={styles.panes}>
         <FormScrollView {...paneProps}>
           <Preview height={PREVIEW_HEIGHTS.tablet} hasOverallSize />
-          {isReview && <ReviewActions />}
           {kitchenCheck}
-          {!isReview && <DeferredItem>{renderSummary}</DeferredItem>}
+          {isReview ? <ReviewActions /> : <DeferredItem>{renderSummary}</DeferredItem>}
         </FormScrollView>
         <FormScrollView {...paneProps} ref={scrollRef}>
           {children}

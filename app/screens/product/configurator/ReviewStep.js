@@ -23,6 +23,7 @@ import { PriceDelta } from '../options/PriceDelta.js';
 import { ProblemNotices } from '../options/ProblemNotices.js';
 import { ActionRow, QuoteButton } from '../purchase/ItemActions.js';
 import { PriceCard } from '../purchase/PriceCard.js';
+import { useDoubleTapGuard } from '../purchase/useDoubleTapGuard.js';
 
 function StepSummary({ editor, step, onEdit }) {
   const styles = useStyles();
@@ -88,14 +89,16 @@ export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
   );
 }
 
-function renderOtherActions({ purchase: { buyNowAction, quoteAction } }) {
+function OtherActions({ purchase: { buyNowAction, quoteAction } }) {
+  const guardAction = useDoubleTapGuard();
+  if (!quoteAction) return null;
   return (
-    quoteAction && (
-      <ActionRow>
-        {buyNowAction && <Button {...buyNowAction} icon="flash-outline" variant="tinted" isCompact />}
-        <QuoteButton action={quoteAction} />
-      </ActionRow>
-    )
+    <ActionRow>
+      {buyNowAction && (
+        <Button {...guardAction(buyNowAction)} icon="flash-outline" variant="tinted" isCompact />
+      )}
+      <QuoteButton action={quoteAction} />
+    </ActionRow>
   );
 }
 
@@ -104,7 +107,7 @@ export function ReviewActions() {
   return (
     <>
       <PriceCard hasQuantity />
-      <CurrentItem>{renderOtherActions}</CurrentItem>
+      <CurrentItem>{({ purchase }) => <OtherActions purchase={purchase} />}</CurrentItem>
       <DeferredItem>{({ purchase }) => <RunningCost purchase={purchase} />}</DeferredItem>
     </>
   );

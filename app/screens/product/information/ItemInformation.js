@@ -7,8 +7,10 @@ import { MenuRow } from '../../../components/MenuRow.js';
 import { Text } from '../../../components/Text.js';
 import { useUser } from '../../../stores/sessionStore.js';
 import { ReadAloudCard } from '../../voice/ReadAloudCard.js';
+import { RunningCost } from '../item/RunningCost.js';
 import { CompatibleProducts } from './CompatibleProducts.js';
 import { Reviews } from './Reviews.js';
+import { SpecificationCard } from './SpecificationCard.js';
 
 const MAX_UNCOLLAPSED_LENGTH = 600;
 const COLLAPSED_LINE_COUNT = 6;
@@ -70,13 +72,16 @@ const FamilyInformation = memo(({ product }) => {
   );
 });
 
-/** The description and documents of `item`, a configuration of `product`, and the product's spares and reviews. */
-export function ItemInformation({ product, item: { variant, documents } }) {
-  const { description } = variant ?? product;
+/** The description, figures and documents of the item of `purchase`, and its product's spares and reviews. */
+export function ItemInformation({ purchase }) {
+  const { product, item } = purchase;
+  const { description } = item.variant ?? product;
   return (
     <>
       {Boolean(description) && <MemoizedDescription text={description} />}
-      {documents.length > 0 && <MemoizedDocuments documents={documents} />}
+      <SpecificationCard purchase={purchase} />
+      <RunningCost purchase={purchase} />
+      {item.documents.length > 0 && <MemoizedDocuments documents={item.documents} />}
       <FamilyInformation product={product} />
     </>
   );

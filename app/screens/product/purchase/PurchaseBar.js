@@ -1,6 +1,6 @@
 import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Text } from '../../../components/Text.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
@@ -8,13 +8,16 @@ import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
 import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 
-function RunningTotal({ unitExVatPence, qty, isStartingPrice }) {
+// The width that a five-figure total and two buttons need.
+const MIN_SINGLE_ROW_WIDTH = 350;
+
+function RunningTotal({ unitExVatPence, qty, isStartingPrice, style }) {
   const amount = formatPence(calculateLineNet({ unitExVatPence, qty }));
   const name = isStartingPrice ? 'From' : 'Total';
   useAnnouncement(`${name} ${amount} ex VAT`);
   const caption = qty === 1 ? name : `${qty} ${isStartingPrice ? 'from' : 'items'}`;
   return (
-    <View testID="running-total" accessible style={useStyles().total}>
+    <View testID="running-total" accessible style={style}>
       <Text variant="caption" color="secondary">{`${caption}, ex VAT`}</Text>
       <Text variant="heading" color="primary">
         {amount}
@@ -42,7 +45,9 @@ const ItemName = memo(({ title, sku }) => {
  */
 export function PurchaseBar({ purchase: { line, saleState }, price, action, secondaryAction, isWide }) {
   const styles = useStyles();
-  const { isTablet } = useLayout();
+  const { isTablet, contentWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = Boolean(secondaryAction) && contentWidth / fontScale < MIN_SINGLE_ROW_WIDTH;
   const guardAction = useDoubleTapGuard();
   const unitExVatPence = price ? price.exVatPence : line.unitExVatPence;
   const isNamed = isWide && isTablet;
@@ -53,6 +58,7 @@ export function PurchaseBar({ purchase: { line, saleState }, price, action, seco
           unitExVatPence={unitExVatPence}
           qty={line.qty}
           isStartingPrice={price?.isStartingPrice}
+          style={isStacked ? styles.totalRow : styles.total}
         />
       )}
       <View style={styles.buttons}>
@@ -77,6 +83,7 @@ const useStyles = createStyles(({ spacing }) => ({
   half: { flex: 1 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   total: { flexGrow: 1 },
+  totalRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', width: '100%' },
   buttons: { flexDirection: 'row', flexGrow: 2, gap: spacing.sm, maxWidth: '100%' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   mainButton: { flexGrow: 3, minWidth: 112 },

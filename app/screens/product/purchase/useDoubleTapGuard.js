@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-// The longest gap that iOS or Android counts as a double tap, and the second press itself.
+// Android's double-tap timeout of 300 ms, and the length of the second press.
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /**

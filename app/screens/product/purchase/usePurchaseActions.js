@@ -1,7 +1,7 @@
 import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { useNavigation } from '@react-navigation/native';
 import { confirmAddition } from '../../../hooks/confirmAddition.js';
-import { useRequestQuote } from '../../../hooks/useRequestQuote.js';
+import { QUOTE_LINE_KEY, saveQuoteLine, useRequestQuote } from '../../../hooks/useRequestQuote.js';
 import { useBuyNow } from '../../../purchase/useBuyNow.js';
 import { addBasketLine, replaceBasketLine } from '../../../stores/basketStore.js';
 import { showToast } from '../../../stores/feedbackStore.js';
@@ -34,6 +34,11 @@ export function usePurchaseActions(
     leaveScreen(() => navigation.goBack());
   }
 
+  function updateQuoteRequest() {
+    saveQuoteLine(line);
+    leaveScreen(() => navigation.goBack());
+  }
+
   function openQuoteForm() {
     markSaveAttempt();
     requestQuote([line], { onSent: markSaved, ...(site.postcode && { postcode: site.postcode }) });
@@ -47,6 +52,9 @@ export function usePurchaseActions(
 
   function getSaleActions() {
     if (saleState === 'discontinued') return { mainAction: { ...alternativesAction, variant: 'outline' } };
+    if (editedLineKey === QUOTE_LINE_KEY) {
+      return { mainAction: createAction('Update request', updateQuoteRequest) };
+    }
     if (saleState === 'quoteOnly') return { mainAction: quoteAction };
     // The customer's own pending order may hold the last of the stock, so stock does not prevent an edit.
     if (editedLineKey) return { mainAction: createAction('Update basket', updateBasket), quoteAction };
