@@ -34,17 +34,27 @@ export async function recordEmailFailure(database, id, { message, nextAttemptAt 
   );
 }
 
-/** An email that is being sent has no `last_error`, and keeps its lease. */
+/** Returns how many were made due. An email that is being sent has no `last_error`, and keeps its lease. */
 export async function makeFailedEmailsDue(database) {
-  await queryRows(
+  const rows = await queryRows(
     database,
-    `UPDATE outgoing_emails SET next_attempt_at = DEFAULT WHERE last_error IS NOT NULL`,
+    `UPDATE outgoing_emails SET next_attempt_at = DEFAULT WHERE last_error IS NOT NULL RETURNING id`,
   );
+  return rows.length;
 }
 
-/** Returns whether the email was still waiting. */
 export async function deleteEmail(database, id) {
-  return Boolean(await queryRow(database, 'DELETE FROM outgoing_emails WHERE id = $1 RETURNING id', [id]));
+  await queryRows(database, 'DELETE FROM outgoing_emails WHERE id = $1', [id]);
+}
+
+/** Returns false for an email that has gone, or that is being sent at `now`. */
+export async function deleteWaitingEmail(database, id, now) {
+  const row = await queryRow(
+    database,
+    'DELETE FROM outgoing_emails WHERE id = $1 AND (last_error IS NOT NULL OR next_attempt_at <= $2) RETURNING id',
+    [id, now],
+  );
+  return Boolean(row);
 }
 
 export async function deleteRecipientEmails(database, { recipient, createdBefore }) {

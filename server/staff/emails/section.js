@@ -4,7 +4,7 @@ import { ApiError } from '../../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import {
   countDelayedEmails,
-  deleteEmail,
+  deleteWaitingEmail,
   listWaitingEmails,
   makeFailedEmailsDue,
 } from '../../platform/mail/queries.js';
@@ -79,14 +79,14 @@ const actionRoutes = [
   {
     path: `${PATH}/retry`,
     async handle({ pool }) {
-      await makeFailedEmailsDue(pool);
+      if ((await makeFailedEmailsDue(pool)) === 0) throw new ApiError('no_failed_emails');
       return { redirectTo: `/staff${PATH}`, notice: 'Trying again. Reload this page to see what is left.' };
     },
   },
   {
     path: `${PATH}/:id/discard`,
-    async handle({ pool }, { params }) {
-      if (!(await deleteEmail(pool, params.id))) throw new ApiError('email_not_waiting');
+    async handle({ pool, clock }, { params }) {
+      if (!(await deleteWaitingEmail(pool, params.id, clock.now()))) throw new ApiError('email_not_waiting');
       return { redirectTo: `/staff${PATH}`, notice: 'Email discarded.' };
     },
   },

@@ -7,5 +7,9 @@ export const staffErrors = {
     status: 403,
     message: 'That form had expired, so nothing was changed. Open the page again.',
   },
-  email_not_waiting: { status: 409, message: 'That email had already been sent or discarded.' },
+  email_not_waiting: {
+    status: 409,
+    message: 'That email had already been sent or discarded, or is being sent now.',
+  },
+  no_failed_emails: { status: 409, message: 'No failed email was left to try again.' },
 };

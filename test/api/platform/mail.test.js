@@ -72,6 +72,17 @@ test('staff discard an email, and are told when it has already gone', async () =
   expect(shop.outbox.emails).toEqual([]);
 });
 
+test('an email that is being sent can be neither discarded nor retried', async () => {
+  await queueEmail();
+  const [discardPath] = /\/staff\/emails\/[\w-]+\/discard/.exec(await readStaffPage());
+  const statuses = [];
+  spyOnSender().mockImplementation(async () => {
+    for (const path of [discardPath, '/staff/emails/retry']) statuses.push((await staff.post(path)).status);
+  });
+  await shop.runJob('send-emails');
+  expect(statuses).toEqual([409, 409]);
+});
+
 test('an attachment is rendered when its email is sent, and a failure to render is retried', async () => {
   const attachments = [{ filename: 'report-7.pdf', content: Buffer.from('%PDF-') }];
   const renderReport = jest.fn().mockRejectedValueOnce(new Error('busy')).mockResolvedValue({ attachments });
