@@ -11,9 +11,16 @@ import { readStaffSession } from './accounts/sessions.js';
 import { requireCsrfToken, requireSameOrigin } from './crossSiteProtection.js';
 import { sendRedirect, sendStaffPage } from './sendStaffPage.js';
 
-const parseFormBody = promisify(express.urlencoded({ limit: '1mb' }));
+const parseFormBody = promisify(express.urlencoded({ limit: '1mb', parameterLimit: 5000 }));
 const submissionSchema = z.object({ submissionId: idSchema });
 const versionSchema = z.string().optional().catch('');
+
+/** A browser posts each line break as CRLF, but counts it as one character against `maxlength`. */
+function normalizeLineBreaks(body = {}) {
+  for (const [name, value] of Object.entries(body)) {
+    if (typeof value === 'string') body[name] = value.replaceAll('\r\n', '\n');
+  }
+}
 
 function readRouteInput(route, { request, response, session }) {
   const { params, query, body } = parseRouteInput(route, request);
@@ -44,6 +51,7 @@ export function createStaffHandler(context, route) {
   async function runRoute(exchange) {
     const { request, response, session } = exchange;
     if (isPost) await parseBody(request, response);
+    normalizeLineBreaks(request.body);
     if (isPost && session) requireCsrfToken(session, request);
     const input = readRouteInput(route, exchange);
     await enforceRateLimits(context, route, input);

@@ -6,7 +6,13 @@ import { jest } from '@jest/globals';
 import { buildProviders } from './support/buildProviders.js';
 import { createKeyStore, createLoopbackCertificate } from './support/certificates.js';
 
-const PUSH = { token: 'a1b2c3', title: 'Fryer sale', body: 'Save £100', data: { offerId: 'offer-1' } };
+const PUSH = {
+  token: 'a1b2c3',
+  title: 'Fryer sale',
+  body: 'Save £100',
+  data: { offerId: 'offer-1' },
+  expiresAt: new Date('2027-06-30T22:59:59.999Z'),
+};
 
 const keyStore = createKeyStore();
 const signingKey = keyStore.createKey();
@@ -59,6 +65,7 @@ test('sends an alert in the format of expo-notifications, with a signed provider
     ':path': '/3/device/a1b2c3',
     'apns-topic': 'uk.co.hobandhatch.app',
     'apns-push-type': 'alert',
+    'apns-expiration': String(Date.parse('2027-06-30T22:59:59Z') / 1000),
   });
 
   const [header, claims, signature] = headers.authorization.replace('bearer ', '').split('.');
@@ -81,6 +88,8 @@ test.each([
 
 test.each([
   [403, 'ExpiredProviderToken', 'ExpiredProviderToken'],
+  [403, 'InvalidProviderToken', 'InvalidProviderToken'],
+  [400, 'TopicDisallowed', 'TopicDisallowed'],
   [429, 'TooManyRequests', '429'],
   [500, 'InternalServerError', '500'],
   [503, 'ServiceUnavailable', '503'],

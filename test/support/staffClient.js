@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { testLogins } from '../../dev/demo/accounts.js';
+import { readFields, readFormFields } from './formFields.js';
 
 /** Returns the hidden fields of the first form in `pageHtml` that posts to `actionPath`. */
 export function readHiddenFields(pageHtml, actionPath) {
-  const formHtml = pageHtml.split('<form').find((part) => part.includes(` action="${actionPath}"`));
-  if (!formHtml) throw new Error(`the page has no form with action ${actionPath}`);
-  const inputs = formHtml.matchAll(/<input type="hidden" name="(\w+)" value="([^"]*)"/g);
-  return Object.fromEntries([...inputs].map(([, name, value]) => [name, value]));
+  return readFields(pageHtml, actionPath, ({ type }) => type === 'hidden');
 }
 
 /**
@@ -28,6 +26,9 @@ export async function signInStaff(url, login = testLogins.staff) {
       const hiddenFields = readHiddenFields((await agent.get(pagePath).expect(200)).text, actionPath);
       return { submit: (fields) => postForm(actionPath, { ...hiddenFields, ...fields }) };
     },
+    /** Posts the form of `pageHtml` as a browser would, with `changes` to its values. */
+    submitForm: (pageHtml, actionPath, changes) =>
+      postForm(actionPath, { ...readFormFields(pageHtml, actionPath), ...changes }),
     /** Add files with `.attach(name, buffer, fileName)`. */
     postMultipart: (path, fields) => agent.post(path).field(addHiddenFields(fields)),
   };

@@ -1,61 +1,93 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { OPTED_IN_DEVICES } from './deviceQueries.js';
 
-// $1 is the current time.
-const OPTED_IN_DEVICES = `push_devices JOIN sessions ON token_hash = session_token_hash AND expires_at > $1
-  JOIN users ON users.id = user_id AND push_opt_in`;
-
-/** Makes `token` the session's only device. A token that another session registered moves to this one. */
-export async function upsertPushDevice(database, sessionTokenHash, { token, platform }) {
-  await queryRow(
-    database,
-    `WITH replaced AS (DELETE FROM push_devices WHERE session_token_hash = $1 AND token <> $2)
-     INSERT INTO push_devices (session_token_hash, token, platform)
-     SELECT token_hash, $2, $3 FROM sessions WHERE token_hash = $1 FOR KEY SHARE
-     ON CONFLICT (token) DO UPDATE SET session_token_hash = $1, platform = $3`,
-    [sessionTokenHash, token, platform],
-  );
-}
-
-export async function deletePushDevice(database, token) {
-  await queryRow(database, 'DELETE FROM push_devices WHERE token = $1', [token]);
-}
-
-export async function countOptedInDevices(database, now) {
-  const { deviceCount } = await queryRow(
-    database,
-    `SELECT count(*) AS "deviceCount" FROM ${OPTED_IN_DEVICES}`,
-    [now],
-  );
-  return deviceCount;
-}
-
-/** Returns false when the offer's push was requested before. */
+/** Queues a push for each opted-in device, and returns their count. */
 export async function insertPendingPushes(transaction, offerId, now) {
-  const rows = await queryRows(
+  const { pushCount } = await queryRow(
     transaction,
-    `WITH offer AS (UPDATE offers SET is_push_requested = true WHERE id = $2 AND NOT is_push_requested RETURNING id),
-     pending AS (INSERT INTO pending_pushes SELECT offer.id, token FROM offer, ${OPTED_IN_DEVICES} FOR KEY SHARE OF push_devices)
-     SELECT FROM offer`,
+    `WITH offer AS (
+       UPDATE offers SET is_push_requested = true, sent_push_count = 0, failed_push_count = 0, expired_push_count = 0
+       WHERE id = $2
+     ), pending AS (
+       INSERT INTO pending_pushes (offer_id, device_token)
+       SELECT $2, token FROM ${OPTED_IN_DEVICES} FOR KEY SHARE OF push_devices RETURNING offer_id
+     )
+     SELECT count(*) AS "pushCount" FROM pending`,
     [now, offerId],
   );
-  return rows.length > 0;
+  return pushCount;
 }
 
-/** Leaves out the devices whose owners have opted out since the push was requested. */
-export function listPendingDevices(database, offerId, now) {
+export async function listPendingOfferIds(database) {
+  const rows = await queryRows(
+    database,
+    'SELECT id FROM offers WHERE EXISTS (SELECT FROM pending_pushes WHERE offer_id = offers.id)',
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Returns up to `limit` due pushes, and postpones them to `leaseEnd`, which keeps other runs off them. */
+export function claimDuePushes(database, { offerId, platform, now, leaseEnd, limit }) {
   return queryRows(
     database,
-    `SELECT token, platform FROM ${OPTED_IN_DEVICES} JOIN pending_pushes ON device_token = token WHERE offer_id = $2`,
-    [now, offerId],
+    `UPDATE pending_pushes SET next_attempt_at = $4
+     WHERE offer_id = $2 AND device_token = ANY (ARRAY(
+       SELECT device_token FROM pending_pushes JOIN push_devices ON token = device_token
+       WHERE offer_id = $2 AND platform = $3 AND next_attempt_at <= $1
+       ORDER BY next_attempt_at LIMIT $5 FOR UPDATE OF pending_pushes SKIP LOCKED
+     ))
+     RETURNING device_token AS token, failure_count AS "failureCount",
+       EXISTS (SELECT FROM ${OPTED_IN_DEVICES} WHERE token = device_token) AS "isOptedIn"`,
+    [now, offerId, platform, leaseEnd, limit],
   );
 }
 
-/** Without `token`, deletes every pending push of the offer. */
-export async function deletePendingPushes(database, offerId, token) {
-  if (token)
-    await queryRow(database, 'DELETE FROM pending_pushes WHERE offer_id = $1 AND device_token = $2', [
-      offerId,
-      token,
-    ]);
-  else await queryRow(database, 'DELETE FROM pending_pushes WHERE offer_id = $1', [offerId]);
+/** Deletes a pending push, and counts its `status` on the offer. */
+export async function completePush(database, { offerId, token, status }) {
+  await queryRow(
+    database,
+    `WITH completed AS (DELETE FROM pending_pushes WHERE offer_id = $1 AND device_token = $2 RETURNING offer_id)
+     UPDATE offers SET sent_push_count = sent_push_count + ($3 = 'sent')::int,
+       failed_push_count = failed_push_count + ($3 IN ('unregistered', 'rejected'))::int
+     FROM completed WHERE id = offer_id`,
+    [offerId, token, status],
+  );
+}
+
+export async function recordPushFailure(database, { offerId, token, message, nextAttemptAt }) {
+  await queryRow(
+    database,
+    `UPDATE pending_pushes SET failure_count = failure_count + 1, last_error = $3, next_attempt_at = $4
+     WHERE offer_id = $1 AND device_token = $2`,
+    [offerId, token, message, nextAttemptAt],
+  );
+}
+
+/** If the offer ended before `now`, deletes its pending pushes and counts them on it. */
+export async function expirePendingPushes(database, offerId, now) {
+  await queryRow(
+    database,
+    `WITH expired AS (
+       DELETE FROM pending_pushes USING offers WHERE offer_id = $1 AND id = $1 AND ends_at < $2 RETURNING offer_id
+     )
+     UPDATE offers SET expired_push_count = expired_push_count + (SELECT count(*) FROM expired)
+     WHERE id IN (SELECT offer_id FROM expired)`,
+    [offerId, now],
+  );
+}
+
+/** Returns the offer's push counts, and `waiting`: a `{ platform, count, lastError }` for each platform with any. */
+export function getPushProgress(database, offerId) {
+  return queryRow(
+    database,
+    `SELECT sent_push_count AS "sentCount", failed_push_count AS "failedCount", expired_push_count AS "expiredCount",
+       to_json(ARRAY(
+         SELECT json_build_object('platform', platform, 'count', count(*), 'lastError',
+           (array_agg(last_error ORDER BY next_attempt_at DESC) FILTER (WHERE last_error IS NOT NULL))[1])
+         FROM pending_pushes JOIN push_devices ON token = device_token WHERE offer_id = $1
+         GROUP BY platform ORDER BY platform
+       )) AS waiting
+     FROM offers WHERE id = $1`,
+    [offerId],
+  );
 }

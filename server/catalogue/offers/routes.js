@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { upsertPushDevice } from './pushQueries.js';
+import { upsertPushDevice } from './deviceQueries.js';
 import { listCurrentOffers } from './queries.js';
 
 export const offerRoutes = [

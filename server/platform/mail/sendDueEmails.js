@@ -1,15 +1,13 @@
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
+import { getBackoffDelay } from '../jobs/getBackoffDelay.js';
 import { claimDueEmail, deleteEmail, recordEmailFailure } from './queries.js';
 
 const LEASE_DURATION = { minutes: 10 };
-const FIRST_RETRY_SECONDS = 10;
-const MAX_RETRY_MINUTES = 15;
 // Frequent attempts at an address that does not exist would harm the sender's reputation.
 const REJECTED_RECIPIENT_RETRY_DELAY = { days: 1 };
 
 function getRetryDelay({ failureCount }, error) {
-  if (error.isRecipientRejected) return REJECTED_RECIPIENT_RETRY_DELAY;
-  return { seconds: Math.min(FIRST_RETRY_SECONDS * 2 ** failureCount, MAX_RETRY_MINUTES * 60) };
+  return error.isRecipientRejected ? REJECTED_RECIPIENT_RETRY_DELAY : getBackoffDelay(failureCount);
 }
 
 async function renderMessage(context, { to, subject, text, deferredContent }) {

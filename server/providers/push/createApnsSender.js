@@ -12,11 +12,12 @@ export function createApnsSender({ apiUrl, privateKey, keyId, teamId, topic, tim
     connectionRetryLimit: 0,
   });
   return {
-    async sendPush({ token, title, body, data }) {
+    async sendPush({ token, title, body, data, expiresAt }) {
       // expo-notifications reads the app's data from the top-level `body`.
       const rawPayload = { aps: { alert: { title, body } }, body: data };
+      const expiry = Math.floor(expiresAt.getTime() / 1000);
       const { failed } = await provider.send(
-        new apn.Notification({ topic, pushType: 'alert', rawPayload }),
+        new apn.Notification({ topic, pushType: 'alert', expiry, rawPayload }),
         token,
       );
       if (failed.length === 0) return { status: 'sent' };

@@ -3,6 +3,9 @@ import { JWT } from 'google-auth-library';
 import { fetchJson } from '../http/json.js';
 import { classifyPushFailure } from './classifyPushFailure.js';
 
+// FCM refuses a message with a longer time to live.
+const MAX_TTL_SECONDS = 28 * 24 * 60 * 60;
+
 function createAuthClient(serviceAccount, timeoutMs) {
   return new JWT({
     email: serviceAccount.client_email,
@@ -25,11 +28,12 @@ async function getAccessToken(authClient) {
 }
 
 /** A data message with the keys from which expo-notifications builds a notification. */
-function buildMessage({ token, title, body, data }) {
+function buildMessage({ token, title, body, data, expiresAt }) {
+  const remainingSeconds = Math.max(0, Math.floor((expiresAt.getTime() - Date.now()) / 1000));
   return {
     token,
     data: { title, message: body, channelId: OFFER_CHANNEL_ID, body: JSON.stringify(data) },
-    android: { priority: 'HIGH' },
+    android: { priority: 'HIGH', ttl: `${Math.min(remainingSeconds, MAX_TTL_SECONDS)}s` },
   };
 }
 

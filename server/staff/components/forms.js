@@ -7,6 +7,11 @@ import { useContext, useId } from 'preact/hooks';
 export const RequestContext = createContext();
 const RefusedFormContext = createContext();
 
+/** Returns `{ values, issues, isStale }` inside a Form whose post was refused. */
+export function useRefusedForm() {
+  return useContext(RefusedFormContext);
+}
+
 /**
  * A post form with its CSRF token and idempotency key. `submitLabel` adds a button, whose `tone` is primary,
  * tinted or danger. After a refusal of `action`, the fields inside show the posted values and their errors.
@@ -60,7 +65,7 @@ function Control({ type = 'text', options, value, ...attributes }) {
  */
 export function Field({ name, label, hint, value, isLabelHidden, ...props }) {
   const id = useId();
-  const refusedForm = useContext(RefusedFormContext);
+  const refusedForm = useRefusedForm();
   const error = refusedForm?.issues.find(({ parameter }) => parameter === name)?.message;
   const description = error ?? hint;
   const postedValue = refusedForm?.values[name];
@@ -80,7 +85,7 @@ export function Field({ name, label, hint, value, isLabelHidden, ...props }) {
 
 /** Posts "on" under `name` when ticked, and nothing otherwise. */
 export function Checkbox({ name, label, isChecked, ...attributes }) {
-  const refusedForm = useContext(RefusedFormContext);
+  const refusedForm = useRefusedForm();
   const checked = refusedForm ? name in refusedForm.values : isChecked;
   return html`<label class="checkbox">
     <input type="checkbox" name=${name} checked=${checked} ...${attributes} />${label}

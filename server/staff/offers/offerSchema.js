@@ -1,5 +1,4 @@
 import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
-import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { z } from 'zod';
 import { createRuleSchema } from '../../platform/http/schemas.js';
 import { dateSchema } from '../http/schemas.js';
@@ -7,6 +6,8 @@ import { dateSchema } from '../http/schemas.js';
 // Both fit a banner, and together they stay within the 4,096-byte payload of a push.
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_BODY_LENGTH = 300;
+
+export const uploadedImageUrlSchema = z.string().regex(/^\/media\/[\da-f]{32}$/);
 
 export const offerSchema = z
   .object({
@@ -20,6 +21,8 @@ export const offerSchema = z
     endDate: dateSchema,
     productSku: z.string().trim().default(''),
     categoryId: z.string().default(''),
+    uploadedImageUrl: uploadedImageUrlSchema.optional(),
+    removeImage: z.string().optional(),
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
@@ -29,8 +32,7 @@ export const offerSchema = z
     path: ['productSku'],
     message: 'Choose a category or enter a product SKU, but not both.',
   })
-  .transform(({ startDate, endDate, ...offer }) => ({
-    ...offer,
-    startsAt: toUkTime(startDate).toJSDate(),
-    endsAt: toUkTime(endDate).endOf('day').toJSDate(),
+  .transform(({ uploadedImageUrl, removeImage, ...fields }) => ({
+    ...fields,
+    ownImageUrl: removeImage ? null : uploadedImageUrl,
   }));

@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { MAX_IMAGE_BYTES } from '@hobandhatch/domain/platform/limits.js';
-import { isOfferLive } from '@hobandhatch/domain/catalogue/offers.js';
-import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { listCategories } from '../../catalogue/products/queries.js';
+import { endOffer, requestOfferPush, saveOffer } from '../../catalogue/offers/offerActions.js';
+import { listRecentOffers } from '../../catalogue/offers/queries.js';
 import { createUploadParser } from '../../platform/http/createUploadParser.js';
-import { countOptedInDevices } from '../../catalogue/offers/pushQueries.js';
-import { findOffer, listRecentOffers } from '../../catalogue/offers/queries.js';
-import { requestOfferPush } from '../../catalogue/offers/requestOfferPush.js';
-import { saveOffer } from '../../catalogue/offers/saveOffer.js';
-import { listStaffEvents } from '../../platform/statusEvents/queries.js';
-import { Card, Columns, History } from '../components/content.js';
+import { parseInput } from '../../platform/http/schemas.js';
+import { storeImage } from '../../platform/media/storeMedia.js';
+import { offerPage } from './offerPage.js';
 import { offerSchema } from './offerSchema.js';
-import { OfferForm, OfferStatePill, OfferTable, PushCard } from './views.js';
-
-const DEFAULT_DURATION = { weeks: 2 };
-const EVENT_LABELS = { saved: 'Saved', pushRequested: 'Push sent' };
+import { OfferTable } from './OfferTable.js';
 
 const listPage = {
   method: 'get',
@@ -29,63 +22,49 @@ const listPage = {
   }),
 };
 
-async function renderOfferAside({ pool, clock, providers }, offer) {
-  const events = await listStaffEvents(pool, offer.id);
-  return html`<${PushCard}
-      offer=${offer}
-      isLive=${isOfferLive(offer, clock.now())}
-      isPushRequested=${events.some(({ status }) => status === 'pushRequested')}
-      isPushConfigured=${Object.values(providers.pushSenders).some(Boolean)}
-      deviceCount=${await countOptedInDevices(pool, clock.now())}
-    />
-    ${events.length > 0 && html`<${Card} title="History"> <${History} events=${events} getLabel=${(status) => EVENT_LABELS[status]} /> <//>`}`;
+/** `runAction(context, { offerId, staffId, expectedVersion }, request)` resolves to the notice for staff. */
+function createActionRoute({ runAction, ...route }) {
+  return {
+    method: 'post',
+    page: offerPage,
+    ...route,
+    handle: async (context, { staff, params, expectedVersion, request }) => ({
+      redirectTo: `/staff/offers/${params.id}`,
+      notice: await runAction(context, { offerId: params.id, staffId: staff.id, expectedVersion }, request),
+    }),
+  };
 }
 
-const offerPage = {
-  method: 'get',
-  path: '/offers/:id',
-  async handle(context, { params }) {
-    const now = context.clock.now();
-    const savedOffer = await findOffer(context.pool, params.id);
-    const offer = savedOffer ?? { id: params.id, startsAt: now, endsAt: addDuration(now, DEFAULT_DURATION) };
-    return {
-      title: offer.title ?? 'New offer',
-      badge: savedOffer && html`<${OfferStatePill} offer=${offer} now=${now} />`,
-      content: html`<${Columns} aside=${savedOffer && (await renderOfferAside(context, offer))}>
-        <${OfferForm} offer=${offer} categories=${await listCategories(context.pool)} />
-      <//>`,
-    };
+const actions = [
+  {
+    path: '/offers/:id',
+    bodyParser: createUploadParser({ limitBytes: MAX_IMAGE_BYTES }),
+    async runAction(context, input, { body, file }) {
+      // A page cannot refill a file input. The image is stored before validation, and a refused form holds its URL.
+      if (file) {
+        body.uploadedImageUrl = await storeImage(context.pool, await readFile(file.path));
+        delete body.removeImage;
+      }
+      const isChanged = await saveOffer(context, { ...input, fields: parseInput(offerSchema, body) });
+      return isChanged ? 'Offer saved.' : 'No changes: this is already the saved offer.';
+    },
   },
-};
-
-const saveRoute = {
-  method: 'post',
-  path: '/offers/:id',
-  page: offerPage,
-  bodyParser: createUploadParser({ limitBytes: MAX_IMAGE_BYTES }),
-  body: offerSchema,
-  async handle(context, { staff, params, body, request }) {
-    await saveOffer(context, {
-      offer: { ...body, id: params.id },
-      imageBytes: request.file && (await readFile(request.file.path)),
-      staffId: staff.id,
-    });
-    return { redirectTo: `/staff/offers/${params.id}`, notice: 'Offer saved.' };
+  {
+    path: '/offers/:id/push',
+    runAction: async (context, input) =>
+      `The push has started. Devices: ${await requestOfferPush(context, input)}. Reload this page to follow it.`,
   },
-};
-
-const pushRoute = {
-  method: 'post',
-  path: '/offers/:id/push',
-  page: offerPage,
-  async handle(context, { staff, params }) {
-    await requestOfferPush(context, { offerId: params.id, staffId: staff.id });
-    return { redirectTo: `/staff/offers/${params.id}`, notice: 'The push is on its way.' };
+  {
+    path: '/offers/:id/end',
+    async runAction(context, input) {
+      await endOffer(context, input);
+      return 'Offer ended.';
+    },
   },
-};
+];
 
 export const offerSection = {
   label: 'Offers',
   path: listPage.path,
-  routes: [listPage, offerPage, saveRoute, pushRoute],
+  routes: [listPage, offerPage, ...actions.map(createActionRoute)],
 };

@@ -65,6 +65,12 @@ dd {
   }
 }
 
+.stored-differences {
+  margin-bottom: 16px;
+  padding-bottom: 16px;
+  border-bottom: 1px solid var(--border);
+}
+
 .totals {
   align-self: flex-end;
   width: min(300px, 100%);
