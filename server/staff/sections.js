@@ -7,21 +7,19 @@ import { orderSection } from './orders/section.js';
 import { paymentReviewSection } from './paymentReviews/section.js';
 import { publicSectorSection } from './publicSector/section.js';
 import { quoteSection } from './quotes/section.js';
+import { reviewSection } from './reviews/section.js';
 import { serviceFormSection } from './serviceForms/section.js';
+import { settingsSection } from './settings/section.js';
 
 /**
  * The back office, in navigation order. A section is `{ label, path, routes, countWaitingItems? }`;
  * `countWaitingItems(context)` resolves to the number of items that need staff action.
  */
-export const sections = [
-  orderSection,
-  quoteSection,
-  leaseSection,
-  serviceFormSection,
-  paymentReviewSection,
-  publicSectorSection,
-  offerSection,
-  catalogueImportSection,
-  emailSection,
-  appErrorSection,
+export const sectionGroups = [
+  { label: 'Sales', sections: [orderSection, quoteSection, leaseSection, paymentReviewSection] },
+  { label: 'Customers', sections: [serviceFormSection, reviewSection, publicSectorSection] },
+  { label: 'Shop', sections: [catalogueImportSection, offerSection, settingsSection] },
+  { label: 'System', sections: [emailSection, appErrorSection] },
 ];
+
+export const sections = sectionGroups.flatMap((group) => group.sections);

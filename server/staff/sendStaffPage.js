@@ -4,7 +4,7 @@ import { Notice } from './components/content.js';
 import { RefusedFormFallback, RequestContext } from './components/forms.js';
 import { Layout, STYLESHEET_LINK } from './components/Layout.js';
 import { clearCookie, readCookie, setCookie } from './http/cookies.js';
-import { sections } from './sections.js';
+import { sectionGroups } from './sections.js';
 
 const NOTICE_COOKIE = 'staff_notice';
 
@@ -14,7 +14,7 @@ export function sendRedirect(context, response, { redirectTo, notice }) {
   response.redirect(303, redirectTo);
 }
 
-function listNavigationItems(context, request) {
+function listNavigationItems(context, request, sections) {
   return Promise.all(
     sections.map(async ({ label, path, countWaitingItems }) => ({
       label,
@@ -25,8 +25,17 @@ function listNavigationItems(context, request) {
   );
 }
 
+function listNavigationGroups(context, request) {
+  return Promise.all(
+    sectionGroups.map(async ({ label, sections }) => ({
+      label,
+      items: await listNavigationItems(context, request, sections),
+    })),
+  );
+}
+
 /**
- * Sends `page`: `{ title, content, badge?, subtitle?, actions? }`.
+ * Sends `page`: `{ title, content, badge?, subtitle?, actions?, isTopLevel? }`. A top-level page has no back link.
  * With `refusal`, an ApiError, the page shows its message and the posted form keeps its values.
  */
 export async function sendStaffPage(context, { request, response, session }, page, refusal) {
@@ -53,8 +62,8 @@ export async function sendStaffPage(context, { request, response, session }, pag
   const documentProps = { title: page.title, head: STYLESHEET_LINK };
   if (!session) return sendPage(response, { ...documentProps, content: provideRequest(content) });
 
-  const navigationItems = await listNavigationItems(context, request);
-  const layout = html`<${Layout} staff=${session.staff} navigationItems=${navigationItems} page=${page}>
+  const navigationGroups = await listNavigationGroups(context, request);
+  const layout = html`<${Layout} staff=${session.staff} navigationGroups=${navigationGroups} page=${page}>
     ${content}
   <//>`;
   sendDocument(response, { ...documentProps, body: provideRequest(layout) });

@@ -3,7 +3,7 @@ import { formatExamples, quoteValue } from '../../platform/dataFiles/problems.js
 import { createUniquenessCheck } from '../../platform/dataFiles/schemas.js';
 
 /** An invoice cannot be issued, or the help screen shown, without these. */
-export const REQUIRED_SECTIONS = ['contact', 'seller'];
+const REQUIRED_SECTIONS = ['contact', 'seller'];
 
 /** Each postcode must have one tariff, so ranges may not overlap and one zone at most is the default. */
 function checkZones(zones, problems) {
@@ -34,24 +34,26 @@ function checkDepots(depots, removedDepots, problems) {
   });
   for (const { id, stockedSkus, openOrderNumbers } of removedDepots) {
     const addProblem = (cause) =>
-      problems.addProblem(['depots'], `depot ${quoteValue(id)} is not listed, but ${cause}`);
+      problems.addProblem(['depots'], `depot ${quoteValue(id)} cannot be left out: ${cause}`);
     if (stockedSkus.length > 0) {
-      addProblem(`it has stock of ${formatExamples(stockedSkus)}. List it, or first import its stock as 0`);
+      addProblem(`it has stock of ${formatExamples(stockedSkus)}. Keep it, or first set its stock to 0`);
     }
     if (openOrderNumbers.length > 0) {
       addProblem(
-        `it has open orders (${formatExamples(openOrderNumbers)}). List it until they are completed or cancelled`,
+        `it has open orders (${formatExamples(openOrderNumbers)}). Keep it until they are completed or cancelled`,
       );
     }
   }
 }
 
-/** Checks the rules of parsed `settings` that involve several values, the stored settings or the depots in use. */
-export function checkSettings(settings, { storedSettings, removedDepots }, problems) {
+export function checkRequiredSections(settings, problems) {
   for (const section of REQUIRED_SECTIONS) {
-    if (!settings[section] && !storedSettings[section])
-      problems.addProblem([section], 'is required in the first settings file');
+    if (!settings[section]) problems.addProblem([section], 'is required in the first settings file');
   }
+}
+
+/** Checks the rules of parsed `settings` that involve several values or the depots in use. */
+export function checkSettings(settings, removedDepots, problems) {
   checkZones(settings.delivery?.zones ?? [], problems);
   checkDepots(settings.depots ?? [], removedDepots, problems);
   problems.throwProblems();

@@ -11,14 +11,25 @@ function NavigationLink({ label, href, isCurrent, waitingCount }) {
   /></a>`;
 }
 
-export function Layout({ staff, navigationItems, page, children }) {
+function NavigationGroup({ label, items }) {
+  return html`<div>
+    <p class="secondary">${label}</p>
+    ${items.map((item) => html`<${NavigationLink} ...${item} />`)}
+  </div>`;
+}
+
+/** The navigation is a sidebar on a wide screen, and a popover on a narrow one. */
+export function Layout({ staff, navigationGroups, page, children }) {
   const { path } = useContext(RequestContext);
-  const parent = navigationItems.find((item) => item.isCurrent && item.href !== path);
+  const navigationItems = navigationGroups.flatMap((group) => group.items);
+  const waitingCount = navigationItems.reduce((sum, item) => sum + (item.waitingCount ?? 0), 0);
+  const parent = !page.isTopLevel && navigationItems.find((item) => item.isCurrent && item.href !== path);
   return html`<div class="shell">
     <header class="sidebar">
       <a class="brand" href="/staff"><img src="/assets/logo.svg" alt="" />${'Hob & Hatch'}</a>
-      <nav aria-label="Sections">
-        ${navigationItems.map((item) => html`<${NavigationLink} ...${item} />`)}
+      <button class="tinted" popovertarget="sections">Menu<${CountBadge} count=${waitingCount} /></button>
+      <nav id="sections" popover="auto" aria-label="Sections">
+        ${navigationGroups.map((group) => html`<${NavigationGroup} ...${group} />`)}
       </nav>
       <div class="account">
         <span>${staff.name}</span>

@@ -17,3 +17,25 @@ export function listDepotUsage(database, depotIds) {
     [depotIds],
   );
 }
+
+export function listSettingsEdits(database) {
+  return queryRows(
+    database,
+    `SELECT section, base_value AS "baseValue", staff_accounts.name AS "staffName", edited_at AS "editedAt"
+     FROM settings_edits JOIN staff_accounts ON staff_accounts.id = staff_id ORDER BY section`,
+  );
+}
+
+/** A later edit of the same section keeps the first `baseValue`. */
+export async function upsertSettingsEdit(transaction, { section, baseValue, staffId, editedAt }) {
+  await queryRows(
+    transaction,
+    `INSERT INTO settings_edits (section, base_value, staff_id, edited_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (section) DO UPDATE SET staff_id = $3, edited_at = $4`,
+    [section, JSON.stringify(baseValue), staffId, editedAt],
+  );
+}
+
+export async function deleteSettingsEdits(transaction, sections) {
+  await queryRows(transaction, 'DELETE FROM settings_edits WHERE section = ANY($1)', [sections]);
+}

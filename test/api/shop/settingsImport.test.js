@@ -66,7 +66,7 @@ test('removes a depot only when it has no stock and no open orders', async () =>
   const replaceDepots = () => importSettings(shop.context, { depots: [DEPOT] });
 
   await expect(replaceDepots()).rejects.toThrow(
-    `depot "leeds" is not listed, but it has stock of ${product.sku}`,
+    `depot "leeds" cannot be left out: it has stock of ${product.sku}`,
   );
   await createProduct(shop, { sku: product.sku, depotStock: { leeds: 0 } });
   await expect(replaceDepots()).rejects.toThrow(`open orders (${order.number})`);

@@ -28,57 +28,6 @@
   padding: 20px;
 }
 
-.sidebar {
-  position: sticky;
-  top: 0;
-  display: flex;
-  flex-direction: column;
-  gap: 16px;
-  height: 100vh;
-  padding: 24px 16px 16px;
-  border-right: 1px solid var(--border);
-  background: var(--surface);
-  overflow-y: auto;
-}
-
-.sidebar .brand {
-  justify-content: flex-start;
-  margin: 0;
-  padding: 4px 8px;
-  color: inherit;
-  font-size: 24px;
-  text-decoration: none;
-}
-
-.sidebar nav {
-  display: flex;
-  flex: 1;
-  flex-direction: column;
-  gap: 2px;
-}
-
-.sidebar nav a {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 8px;
-  min-height: 44px;
-  padding: 0 12px;
-  border-radius: 14px;
-  color: inherit;
-  text-decoration: none;
-}
-
-.sidebar nav a:hover {
-  background: var(--background);
-}
-
-.sidebar nav a[aria-current] {
-  background: var(--tint);
-  color: var(--primary);
-  font-weight: 600;
-}
-
 .count {
   min-width: 22px;
   padding: 2px 7px;
@@ -88,15 +37,6 @@
   font-size: 12px;
   font-weight: 600;
   text-align: center;
-}
-
-.account {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  padding-left: 12px;
-  overflow-wrap: anywhere;
 }
 
 .stack {
@@ -165,28 +105,6 @@
   .shell main {
     padding: 24px 20px 40px;
   }
-
-  .sidebar {
-    position: static;
-    flex-flow: row wrap;
-    justify-content: space-between;
-    gap: 8px;
-    height: auto;
-    padding: 12px;
-    border-right: 0;
-    border-bottom: 1px solid var(--border);
-  }
-
-  .sidebar nav {
-    display: grid;
-    flex: 1 0 100%;
-    grid-template-columns: repeat(auto-fit, minmax(max(170px, 24%), 1fr));
-    order: 1;
-  }
-
-  .sidebar nav a {
-    justify-content: flex-start;
-  }
 }
 
 @media (max-width: 760px) {
@@ -201,7 +119,6 @@
     background: none;
   }
 
-  .sidebar,
   .back-link,
   .card:has(form, .history) {
     display: none;
