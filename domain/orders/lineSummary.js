@@ -1,5 +1,7 @@
-/** Names the first of `lines` and counts the rest: "2 × Fryer and 3 more items". */
-export function summariseLines([{ qty, title }, ...otherLines]) {
-  if (otherLines.length === 0) return `${qty} × ${title}`;
-  return `${qty} × ${title} and ${otherLines.length} more ${otherLines.length === 1 ? 'item' : 'items'}`;
+/** Names the first of `lines` and counts the rest of `lineCount`: "2 × Fryer and 3 more items". */
+export function summariseLines(lines, lineCount = lines.length) {
+  const [{ qty, title }] = lines;
+  const otherCount = lineCount - 1;
+  if (otherCount === 0) return `${qty} × ${title}`;
+  return `${qty} × ${title} and ${otherCount} more ${otherCount === 1 ? 'item' : 'items'}`;
 }

@@ -49,7 +49,8 @@ export const PAYMENT_METHODS = {
     nextStepText: 'Nothing to pay today',
     pendingLabel: 'Lease under review',
     pendingText: "We'll start on this order once your lease is approved.",
-    cancellationText: 'Please contact us about your lease agreement.',
+    cancellationText:
+      "Your lease is cancelled too. We haven't charged you. Contact us about anything you have paid the finance company.",
   },
 };
 

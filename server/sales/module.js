@@ -2,6 +2,8 @@ import { basketErrors } from './baskets/errors.js';
 import { basketRoutes } from './baskets/routes.js';
 import { checkoutErrors } from './checkout/errors.js';
 import { checkoutRoutes } from './checkout/routes.js';
+import { closeOrderRequests } from './closeOrderRequests.js';
+import { customerRequestErrors } from './customerRequests/errors.js';
 import { salesErasure } from './erasure.js';
 import { leaseErrors } from './leases/errors.js';
 import { leaseRoutes } from './leases/routes.js';
@@ -36,6 +38,7 @@ export const salesModule = {
     ...basketErrors,
     ...pricingErrors,
     ...checkoutErrors,
+    ...customerRequestErrors,
     ...quoteErrors,
     ...leaseErrors,
     ...serviceFormErrors,
@@ -43,4 +46,5 @@ export const salesModule = {
     ...reviewErrors,
   },
   erasureStep: salesErasure,
+  orderCancellationStep: closeOrderRequests,
 };

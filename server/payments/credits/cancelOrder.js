@@ -17,6 +17,9 @@ export async function cancelOrder(context, transaction, order, { reason, staffId
   if (isAttemptUnresolved(await findActiveAttempt(transaction, order.id))) {
     throw new ApiError('payment_in_progress');
   }
+  for (const runStep of context.orderCancellationSteps) {
+    await runStep(context, transaction, order, { reason, staffId, isLost });
+  }
   const remainder = buildRemainderCredit(await listOrderInvoices(transaction, order.id));
   const credit = await applyCredit(context, transaction, order, { credit: remainder, reason, staffId });
   const change = { status: 'cancelled', note: reason, staffId, isLost, credit };

@@ -16,6 +16,7 @@ function buildEmail({ status, title }) {
 
 export const reviewType = {
   queries: reviewQueries,
+  pluralName: 'reviews',
   statuses: REVIEW_STATUSES,
   initialStatus: 'submitted',
   canTransition: canTransitionReview,
