@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { deleteStatusEvents } from '../../platform/statusEvents/queries.js';
+import { deleteStatusEvents, insertStatusEvent } from '../../platform/statusEvents/queries.js';
 import { createRequestQueries } from '../customerRequests/queries.js';
 
 const buildProductJoins = (idColumn) => `JOIN products AS item ON item.id = ${idColumn}
@@ -56,11 +56,16 @@ export async function insertReview(transaction, review) {
 export async function eraseUserReviews(transaction, userId) {
   const reviews = await queryRows(
     transaction,
-    `UPDATE customer_reviews SET author_display = 'Former customer', body = '' WHERE user_id = $1 RETURNING id`,
+    `UPDATE customer_reviews SET author_display = 'Former customer', body = '' WHERE user_id = $1
+     RETURNING id, status, created_at AS "createdAt"`,
     [userId],
   );
-  await deleteStatusEvents(transaction, reviews);
   await queryRows(transaction, `DELETE FROM customer_reviews WHERE user_id = $1 AND status <> 'published'`, [
     userId,
   ]);
+  // The notes in the events may name the customer.
+  await deleteStatusEvents(transaction, reviews);
+  for (const { id, ...event } of reviews.filter(({ status }) => status === 'published')) {
+    await insertStatusEvent(transaction, { ...event, resourceId: id });
+  }
 }

@@ -1,4 +1,5 @@
 import { canTransitionReview, REVIEW_STATUSES } from '@hobandhatch/domain/sales/reviews.js';
+import { refreshRating } from '../../catalogue/reviews/refreshRating.js';
 import { reviewQueries } from './queries.js';
 
 function buildEmail({ status, title }) {
@@ -21,4 +22,5 @@ export const reviewType = {
   initialStatus: 'submitted',
   canTransition: canTransitionReview,
   buildEmail,
+  applyStatus: (context, transaction, { sku }) => refreshRating(transaction, sku),
 };

@@ -1,7 +1,5 @@
 import { RATING_LABELS } from '@hobandhatch/domain/sales/reviews.js';
 import { html } from 'htm/preact';
-import { computeVersion } from '../../platform/http/versions.js';
-import { decideReview, getReviewState } from '../../sales/reviews/decideReview.js';
 import { reviewType } from '../../sales/reviews/reviewType.js';
 import { Card, DetailList } from '../components/content.js';
 import { createRequestPage } from '../customerRequests/createRequestPage.js';
@@ -35,7 +33,6 @@ const reviewPage = createRequestPage('/reviews/:id', reviewType, (context, revie
     <//>`,
     aside: html`<${DecisionCard}
       action="/staff/reviews/${review.id}/decision"
-      version=${computeVersion(getReviewState(review))}
       type=${reviewType}
       request=${review}
       decisions=${buildDecisions(review)}
@@ -56,6 +53,6 @@ export const reviewSection = createRequestSection({
   ],
   routes: [
     reviewPage,
-    createDecisionRoute({ page: reviewPage, statuses: ['published', 'rejected'], decide: decideReview }),
+    createDecisionRoute({ page: reviewPage, type: reviewType, statuses: ['published', 'rejected'] }),
   ],
 });

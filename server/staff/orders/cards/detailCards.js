@@ -1,5 +1,5 @@
-import { getOrderEventLabel, ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
-import { AMENDMENT_LABELS } from '@hobandhatch/domain/orders/amendments.js';
+import { ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { getHistoryLabel, listOrderHistory } from '@hobandhatch/domain/orders/amendments.js';
 import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
@@ -74,12 +74,7 @@ export function ServiceFormCard({ view: { serviceForms } }) {
 }
 
 export function HistoryCard({ view: { order, events, amendments } }) {
-  const amendmentEvents = amendments.map(({ kind, description, ...event }) => ({
-    ...event,
-    status: kind,
-    note: description,
-  }));
-  const allEvents = [...events, ...amendmentEvents].sort((left, right) => left.createdAt - right.createdAt);
-  const getLabel = (status) => AMENDMENT_LABELS[status] ?? getOrderEventLabel(order, status);
+  const allEvents = listOrderHistory({ events, amendments });
+  const getLabel = (status) => getHistoryLabel(order, status);
   return html`<${Card} title="History"><${History} events=${allEvents} getLabel=${getLabel} /><//>`;
 }
