@@ -54,6 +54,11 @@ export function useOrderQuery(orderId) {
   });
 }
 
+/** Reads the order as it is now, for a decision that a cached copy could misinform. */
+export function useReadOrderMutation(orderId) {
+  return useMutation({ mutationFn: () => api.get(`/orders/${orderId}`) });
+}
+
 export function useCancelOrderMutation(orderId) {
   return useMutation({
     mutationFn: () => api.post(`/orders/${orderId}/cancel`),

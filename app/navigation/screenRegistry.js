@@ -13,6 +13,7 @@ import { offerScreens } from '../screens/offers/screens.js';
 import { orderScreens } from '../screens/orders/screens.js';
 import { productScreens } from '../screens/product/screens.js';
 import { quoteScreens } from '../screens/quotes/screens.js';
+import { reviewScreens } from '../screens/reviews/screens.js';
 import { scannerScreens } from '../screens/scanner/screens.js';
 import { searchScreens } from '../screens/search/screens.js';
 import { serviceFormScreens } from '../screens/serviceForms/screens.js';
@@ -41,6 +42,7 @@ const screens = {
   ...orderScreens,
   ...productScreens,
   ...quoteScreens,
+  ...reviewScreens,
   ...serviceFormScreens,
   ...voiceScreens,
   ...wishlistScreens,

@@ -27,6 +27,7 @@ const SCREEN_CASES = {
   Orders: [/HH-\d+/],
   Order: ['Test fryer', (ids) => ({ orderId: ids.completedOrder })],
   Reorder: ['Test fryer', (ids) => ({ orderId: ids.completedOrder })],
+  Review: ['Reviews come from buyers', (ids) => ({ productId: ids.gasRange })],
   Quotes: [/Test fryer/],
   QuoteRequest: [/quote/i],
   Quote: ['Test fryer', (ids) => ({ quoteId: ids.quote })],

@@ -5,7 +5,9 @@ import {
   createProduct,
   RANGE_OPTIONS,
 } from '../support/factories.js';
-import { LPG_WITH_CASTORS, withdrawCastors } from '../support/orders.js';
+import { GAS_OPTION, importProducts } from '../support/goods.js';
+import { LPG_WITH_CASTORS, placeHobOrder, withdrawCastors } from '../support/orders.js';
+import { createStaffClient } from '../support/staffClient.js';
 import { getScreen, openAsCustomer, pressButton } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -96,4 +98,57 @@ test('choosing again for one line does not count for another line of the same pr
   await addWithoutWithdrawnChoice(page);
   await expect(getItem('LPG')).toContainText('In your basket with your new choices.');
   await expect(getItem('Natural gas')).toContainText('no longer offered');
+});
+
+test("a variant and its linked product return at today's price and stock, without removed units", async ({
+  page,
+  shop,
+}) => {
+  const { customer, order, hose, staffPath } = await placeHobOrder(shop);
+  const quantities = Object.fromEntries(order.lines.map(({ lineId }) => [`qty-${lineId}`, '1']));
+  const staff = await createStaffClient(shop);
+  await staff.post(`${staffPath}/removals`, { ...quantities, reason: 'Not needed' }).expect(303);
+  await importProducts(shop, [{ sku: hose.sku, priceExVatPence: 6000, stock: 7 }]);
+
+  await openAsCustomer(page, customer, `/orders/${order.id}/reorder`);
+  const hobItem = page.getByRole('group', { name: 'Eight-burner hob' });
+  await expect(hobItem).toContainText('from £1,100.00 to £1,120.00');
+  await expect(hobItem).toContainText('Only 3 of Gas hose left');
+  await expect(page.getByRole('group', { name: 'Frying pan' }).getByRole('checkbox')).not.toBeChecked();
+  await pressButton(hobItem, 'Decrease quantity');
+  await expect(hobItem).not.toContainText('Only 3');
+  await pressButton(page, 'Add to basket');
+  await expect
+    .poll(async () => (await customer.get('/basket')).body.lines)
+    .toMatchObject([
+      { qty: 1, variantId: order.lines[0].variantId, components: [{ sku: hose.sku, qty: 2 }] },
+    ]);
+});
+
+test('products that have since joined a family are reordered as their variants', async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  const natural = await createProduct(shop);
+  const lpg = await createProduct(shop, { options: RANGE_OPTIONS.slice(1) });
+  const order = await createPaidOrder(customer, [
+    buildRequestLine(natural, 2),
+    buildRequestLine(lpg, 1, LPG_WITH_CASTORS.slice(1)),
+  ]);
+  await importProducts(shop, [{ sku: lpg.sku, options: [] }]);
+  const variants = [
+    { sku: natural.sku, choiceIds: ['natural'] },
+    { sku: lpg.sku, choiceIds: ['lpg'] },
+  ];
+  const family = await createProduct(shop, { options: [GAS_OPTION], variants });
+
+  await openAsCustomer(page, customer, `/orders/${order.id}/reorder`);
+  await pressButton(page, 'Choose again');
+  await addWithoutWithdrawnChoice(page);
+  await expect(getScreen(page).getByText('In your basket with your new choices.')).toBeVisible();
+  await pressButton(page, 'Add to basket');
+  await expect
+    .poll(async () => (await customer.get('/basket')).body.lines)
+    .toMatchObject([
+      { productId: family.id, variantId: lpg.id, qty: 1 },
+      { productId: family.id, variantId: natural.id, qty: 2 },
+    ]);
 });

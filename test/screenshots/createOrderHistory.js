@@ -32,6 +32,8 @@ async function createRange(shop) {
     title,
     priceExVatPence,
     options: RANGE_OPTIONS,
+    warrantyMonths: 24,
+    electricalSupply: 'singlePhase',
     depotStock: { leeds: 20 },
   };
   const range = await createProduct(shop, fields);
@@ -48,8 +50,11 @@ async function placeOrders(shop, customer, range) {
   const table = await getDemoProduct(shop, 'STM-MTM');
   const tableLine = buildRequestLine(table, 3, [...getDefaultSelections(table), ...TABLE_SIZE]);
   return {
-    completed: await createPaidOrder(customer, [rangeLine, basketLine]),
+    completed: await createPaidOrder(customer, [rangeLine, basketLine], {
+      customerReference: 'Spring refit',
+    }),
     cancelled: await createPaidOrder(customer, [basketLine]),
+    lost: await createPaidOrder(customer, [basketLine]),
     lease: { id: (await requestLease(customer, [rangeLine])).orderId },
     application: await createOrder(customer, [rangeLine]),
     declined: await createOrder(customer, [basketLine]),
@@ -66,12 +71,22 @@ async function advanceOrders(shop, customer, orders) {
   await advanceOrder(staff, orders.completed, ['processing', 'dispatched', 'completed']);
   await staff.post(`/staff/orders/${orders.dispatched.id}/status`, {
     status: 'dispatched',
-    note: 'One pallet, tracking number 4471 0092 3318. The driver will ring an hour ahead.',
+    carrier: 'Palletline',
+    trackingUrl: 'https://tracking.example/consignments/447100923318',
+    note: 'One pallet. The driver will ring an hour ahead.',
   });
   await staff.post(`/staff/orders/${orders.completed.id}/refunds`, {
     lineId: orders.completed.lines[0].lineId,
     amount: '60',
     reason: 'Dented side panel',
+  });
+  await staff.post(`/staff/orders/${orders.paid.id}/removals`, {
+    [`qty-${orders.paid.lines[1].lineId}`]: '1',
+    reason: 'Only two tables fit',
+  });
+  await advanceOrder(staff, orders.lost, ['dispatched']);
+  await staff.post(`/staff/orders/${orders.lost.id}/loss`, {
+    reason: 'The carrier could not trace the parcel.',
   });
   await customer.post(`/orders/${orders.cancelled.id}/cancel`);
   const declinedCard = await addCard(customer, { cardNumber: TEST_CARDS.insufficientFunds });
@@ -86,6 +101,7 @@ export async function createOrderHistory(shop, email) {
     email,
     company: "Łukasz's Café & Grill",
     isPublicSector: true,
+    address: { name: 'Leeds café', instructions: 'Use the side door, before 11 am.' },
   });
   const range = await createRange(shop);
   const orders = await placeOrders(shop, customer, range);

@@ -41,6 +41,8 @@ test('an order in each state', async ({ page, context, shop }) => {
   await captureScreen(page, 'order-reorder');
 
   await page.goto(`/orders/${orders.paid.id}`);
+  await page.getByRole('group').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'order-removed-units');
   await pressButton(page, 'Cancel order');
   await page.getByRole('button', { name: 'Keep order' }).hover();
   await captureScreen(page, 'order-cancel-prompt');

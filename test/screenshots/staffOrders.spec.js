@@ -51,12 +51,14 @@ test('an order that staff change', async ({ page, shop }) => {
   });
   const staff = await createStaffClient(shop);
   await advanceOrder(staff, order, ['processing']);
+  await staff.post(`${staffPath}/refunds`, { lineId: 'order', amount: '20', reason: 'Late confirmation' });
   await disputePayment(shop, (await placeTestOrder(shop)).order);
   await placeTestOrder(shop, { product: { stock: 0, backorderDays: 5 } });
 
   const staffPage = await openBackOffice(page, shop, staffPath);
   await staffPage.getByText('Remove items').click();
   await fillFields(staffPage, { 'Eight-burner hob': '1' });
+  await staffPage.getByLabel('Was the earlier credit of £20.00').selectOption('no');
   await staffPage.getByRole('textbox', { name: 'Reason' }).fill('Only two fit the wall.');
   await captureScreen(staffPage, 'staff-order-removal');
   await pressButton(staffPage, 'Remove and credit');

@@ -1,23 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
 import { Fragment } from 'react';
+import { useReviewedProductIdsQuery } from '../../api/reviews.js';
 import { Card } from '../../components/Card.js';
-import { LineItem } from '../../components/LineItem.js';
 import { Divider } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
-import { buildProductParams } from '../../hooks/useEditOptions.js';
+import { OrderLine } from './OrderLine.js';
 
-export function ItemsCard({ lines }) {
-  const { navigate } = useNavigation();
+export function ItemsCard({ order }) {
+  const reviewedIds = useReviewedProductIdsQuery(order).data ?? [];
   return (
     <Card title="Items">
-      {lines.map((line, index) => (
+      {order.lines.map((line, index) => (
         <Fragment key={line.lineId}>
           {index > 0 && <Divider />}
-          <LineItem line={line} role="link" onPress={() => navigate('Product', buildProductParams(line))}>
-            <Text variant="captionStrong" color="primary">
-              View product
-            </Text>
-          </LineItem>
+          <OrderLine order={order} lineIndex={index} isReviewed={reviewedIds.includes(getLineItemId(line))} />
         </Fragment>
       ))}
     </Card>

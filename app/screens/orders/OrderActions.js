@@ -7,9 +7,10 @@ import {
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { useNavigation } from '@react-navigation/native';
-import { useCancelOrderMutation } from '../../api/orders.js';
+import { useCancelOrderMutation, useReadOrderMutation } from '../../api/orders.js';
 import { Button } from '../../components/Button.js';
 import { showError, showPrompt, showToast } from '../../stores/feedbackStore.js';
+import { describeCancellationEffect } from './cancellationWording.js';
 
 function getPaymentLabel({ totals, latestPaymentAttempt: attempt }) {
   if (!isAttemptUnresolved(attempt)) return `Continue to pay ${formatPence(totals.total)}`;
@@ -42,25 +43,26 @@ export function MainOrderAction({ order }) {
   );
 }
 
+function confirmCancellation(order) {
+  return showPrompt({
+    icon: 'close-circle-outline',
+    tone: 'danger',
+    title: 'Cancel this order?',
+    message: describeCancellationEffect(order),
+    confirmLabel: 'Cancel order',
+    cancelLabel: 'Keep order',
+  });
+}
+
 export function CancelOrderButton({ order, onCancelled }) {
-  const mutation = useCancelOrderMutation(order.id);
+  const readMutation = useReadOrderMutation(order.id);
+  const cancelMutation = useCancelOrderMutation(order.id);
   if (!canCustomerCancelOrder(order)) return null;
 
   const cancelOrder = async () => {
-    const isConfirmed = await showPrompt({
-      icon: 'close-circle-outline',
-      tone: 'danger',
-      title: 'Cancel this order?',
-      message:
-        order.status === 'paid'
-          ? "We'll refund you in full, the way you paid."
-          : "This can't be undone, but you can reorder the items.",
-      confirmLabel: 'Cancel order',
-      cancelLabel: 'Keep order',
-    });
-    if (!isConfirmed) return;
     try {
-      await mutation.mutateAsync();
+      if (!(await confirmCancellation(await readMutation.mutateAsync()))) return;
+      await cancelMutation.mutateAsync();
     } catch (error) {
       showError("We couldn't cancel your order", error);
       return;
@@ -72,7 +74,7 @@ export function CancelOrderButton({ order, onCancelled }) {
     <Button
       label="Cancel order"
       variant="danger"
-      isBusy={mutation.isPending}
+      isBusy={readMutation.isPending || cancelMutation.isPending}
       requiresConnection
       onPress={cancelOrder}
     />

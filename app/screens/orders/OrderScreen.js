@@ -1,13 +1,11 @@
-import { getOrderEventLabel } from '@hobandhatch/domain/orders/orderStatus.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { StatusTimeline } from '../../components/StatusTimeline.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { ServiceFormActions } from './ServiceFormActions.js';
 import { FulfilmentCard } from './FulfilmentCard.js';
+import { HistoryCard } from './HistoryCard.js';
 import { ItemsCard } from './ItemsCard.js';
 import { CancelOrderButton, MainOrderAction } from './OrderActions.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
@@ -39,13 +37,11 @@ function OrderDetail({ order }) {
     >
       <StatusCard order={order} />
       {isReadyToCollect && fulfilmentCard}
-      <ItemsCard lines={order.lines} />
+      <ItemsCard order={order} />
       {!isTablet && paymentCard}
-      {!isReadyToCollect && order.status !== 'cancelled' && fulfilmentCard}
+      {!isReadyToCollect && fulfilmentCard}
       <ServiceFormActions order={order} />
-      <Card title="History">
-        <StatusTimeline events={order.events} getLabel={(status) => getOrderEventLabel(order, status)} />
-      </Card>
+      <HistoryCard order={order} />
       {!isTablet && cancelButton}
     </Screen>
   );

@@ -54,7 +54,7 @@ export function OrdersScreen({ navigation }) {
   const noMatchState = {
     icon: 'search-outline',
     title: 'No orders match',
-    message: 'Try another status, or search by item, order number or PO number.',
+    message: 'Try another status, or search by item, site, card, reference, order number or PO number.',
     action: { label: 'Show all orders', onPress: clearFilters },
   };
   const filters = (
@@ -62,7 +62,7 @@ export function OrdersScreen({ navigation }) {
       <GroupChips group={group} onSelectGroup={setGroup} />
       <SearchField
         label="Search your orders"
-        placeholder="Item, order or PO number"
+        placeholder="Item, site, card or reference"
         value={searchText}
         onChangeText={setSearchText}
       />

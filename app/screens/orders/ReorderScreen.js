@@ -1,8 +1,9 @@
+import { findAddressChange } from '@hobandhatch/domain/orders/amendments.js';
 import { calculateTotals, formatPence } from '@hobandhatch/domain/platform/money.js';
-import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
+import { Notice } from '../../components/Notice.js';
 import { QueryScreen } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
@@ -11,6 +12,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
 import { ReorderItemCard } from './ReorderItemCard.js';
+import { useReorderPriceQuery } from './reorderQueries.js';
 import { useReorder } from './useReorder.js';
 
 const TITLE = 'Reorder';
@@ -27,7 +29,7 @@ function ReorderTotals({ lines }) {
 
 function ReorderForm({ order, pricedBasket }) {
   const { isTablet } = useLayout();
-  const { items, selectedLines, addSelectedItems } = useReorder(order, pricedBasket);
+  const { items, selectedLines, getAvailability, addSelectedItems } = useReorder(order, pricedBasket);
   const totals = <ReorderTotals lines={selectedLines} />;
   const footer =
     selectedLines.length === 0 ? (
@@ -41,8 +43,11 @@ function ReorderForm({ order, pricedBasket }) {
   return (
     <Screen title={TITLE} sidebar={isTablet && <Card title="Summary">{totals}</Card>} footer={footer}>
       <Text color="secondary">{`The items from ${order.number}, with the same options, at today's prices.`}</Text>
+      {findAddressChange(order) && (
+        <Notice message="We changed this order's address, but not the one that you have saved. Check it at checkout." />
+      )}
       {items.map((item) => (
-        <ReorderItemCard key={item.lineId} item={item} />
+        <ReorderItemCard key={item.orderedLine.lineId} item={item} availability={getAvailability(item)} />
       ))}
     </Screen>
   );
@@ -50,7 +55,7 @@ function ReorderForm({ order, pricedBasket }) {
 
 function PricedReorder({ order }) {
   return (
-    <QueryScreen title={TITLE} query={useBasketPriceQuery({ lines: order.lines }, { enabled: true })}>
+    <QueryScreen title={TITLE} query={useReorderPriceQuery(order)}>
       {(pricedBasket) => <ReorderForm order={order} pricedBasket={pricedBasket} />}
     </QueryScreen>
   );
@@ -59,7 +64,7 @@ function PricedReorder({ order }) {
 export function ReorderScreen({ route }) {
   return (
     <OrderQueryScreen title={TITLE} orderId={route.params.orderId}>
-      {(order) => <PricedReorder key={order.id} order={order} />}
+      {(order) => <PricedReorder key={order.lines.map(({ lineId }) => lineId).join()} order={order} />}
     </OrderQueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { SERVICE_FORM_KIND_LABELS, SERVICE_FORM_STATUSES } from '@hobandhatch/domain/sales/serviceForms.js';
+import { getFormStatus, SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { isOrderEligibleForForms } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { useNavigation } from '@react-navigation/native';
 import { useOrderFormsQuery } from '../../api/serviceForms.js';
@@ -33,9 +33,10 @@ function FormAction({ orderId, formWindow: { kind, isOpen, closesAt, message } }
   );
 }
 
-function SentFormLink({ form: { id, kind, number, status, line } }) {
+function SentFormLink({ form }) {
+  const { id, kind, number, line } = form;
   const navigation = useNavigation();
-  const { label, tone } = SERVICE_FORM_STATUSES[status];
+  const { label, tone } = getFormStatus(form);
   return (
     <MenuRow
       icon={FORM_KINDS[kind].icon}

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';
 import { Notice } from '../../components/Notice.js';
-import { Row, Stack } from '../../components/Stack.js';
+import { Divider, Row, Stack } from '../../components/Stack.js';
 import { Heading, Text } from '../../components/Text.js';
 import { StatusRail } from './StatusRail.js';
 import { describeOrderStatus, getStatusAppearance } from './statusWording.js';
+import { TrackingRow } from './TrackingRow.js';
 
 export function StatusCard({ order }) {
-  const { status, events, latestPaymentAttempt: attempt } = order;
+  const { status, events, tracking, latestPaymentAttempt: attempt } = order;
   const { label, icon, tone } = getStatusAppearance(order);
   const { note } = events.at(-1);
   return (
@@ -22,16 +23,22 @@ export function StatusCard({ order }) {
         </Stack>
       </Row>
       {Boolean(note) && (
-        <Notice tone="primary">
+        <Notice isPlain tone="primary">
           <Text color="primary" selectable>
             {note}
           </Text>
         </Notice>
       )}
       {status === 'pending' && attempt?.status === 'declined' && (
-        <Notice tone="danger" message={getDeclineMessage(attempt.declineReason, attempt.method)} />
+        <Notice isPlain tone="danger" message={getDeclineMessage(attempt.declineReason, attempt.method)} />
       )}
       {status !== 'cancelled' && <StatusRail order={order} />}
+      {tracking && (
+        <>
+          <Divider />
+          <TrackingRow tracking={tracking} />
+        </>
+      )}
     </Card>
   );
 }

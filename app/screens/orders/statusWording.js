@@ -1,7 +1,10 @@
+import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved, OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
 import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { describeCancelledOrder } from './cancellationWording.js';
+import { hasDatePassed } from './lineWording.js';
 
 export const STATUS_ICONS = {
   pending: 'time-outline',
@@ -32,26 +35,31 @@ function describePending({ paymentMethod, paymentDeadline, latestPaymentAttempt:
     : "Your payment still needs your approval. You haven't been charged.";
 }
 
-function describeNextStep({ status, depot, estimatedArrivalDate }) {
-  if (depot) return "We'll email you when it's ready to collect.";
-  const isEstimateCurrent = estimatedArrivalDate && toUkTime(estimatedArrivalDate).endOf('day') > Date.now();
-  if (isEstimateCurrent) return `Expected on ${formatWeekdayDate(estimatedArrivalDate)}.`;
-  return status === 'dispatched' ? "It's on its way to you." : "We'll email you when it's on its way.";
+function describeArrival({ status, estimatedArrivalDate, amendments = [] }) {
+  if (!estimatedArrivalDate || hasDatePassed(estimatedArrivalDate)) {
+    return status === 'dispatched' ? "It's on its way to you." : "We'll email you when it's on its way.";
+  }
+  const isRescheduled = amendments.some(({ kind }) => kind === 'deliveryDate');
+  return `${isRescheduled ? 'Delivery day changed to' : 'Expected on'} ${formatWeekdayDate(estimatedArrivalDate)}.`;
 }
 
-function describeCancellation({ refunds, invoices }) {
-  if (refunds.length > 0) return 'Your payment goes back the way you paid.';
-  return invoices.length > 0 ? 'Your invoice has been credited in full.' : "We haven't charged you.";
+function describeNextStep(order) {
+  if (order.depot) return "We'll email you when it's ready to collect.";
+  const hasBackorder = listRemainingLines(order.lines).some((line) => line.backorderDays);
+  return (
+    describeArrival(order) +
+    (hasBackorder ? " It includes a back-order, and we'll send it all together." : '')
+  );
 }
 
 const STATUS_DESCRIBERS = {
   pending: describePending,
   paid: describeNextStep,
   processing: describeNextStep,
-  dispatched: describeNextStep,
+  dispatched: describeArrival,
   readyToCollect: ({ number, depot }) => `Ask for ${number} at our ${depot.name} depot.`,
   completed: ({ events }) => `On ${formatDate(events.at(-1).createdAt)}.`,
-  cancelled: describeCancellation,
+  cancelled: describeCancelledOrder,
 };
 
 export function describeOrderStatus(order) {

@@ -1,4 +1,5 @@
 import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
@@ -9,6 +10,7 @@ import { BASKET_SOURCE_ID, updateCheckoutChoice } from '../../stores/checkoutSto
 import { showPrompt } from '../../stores/feedbackStore.js';
 import { useEditOptions } from '../../hooks/useEditOptions.js';
 import { buildReorderChoice } from '../../purchase/orderChoice.js';
+import { getReorderQuantity, useReorderAvailability } from './reorderQueries.js';
 
 function confirmOmission(items) {
   return showPrompt({
@@ -47,6 +49,20 @@ function useLineReplacement(onReplaced) {
   return { replacedLineIds, chooseOptions };
 }
 
+function buildItem(orderedLine, { pricedBasket, index, edit = {} }) {
+  const { qty = getReorderQuantity(orderedLine), isSelected = orderedLine.remainingQty !== 0 } = edit;
+  const { requestedLineKey, ...pricedLine } = pricedBasket.lines[index];
+  const isAvailable = pricedLine.unitExVatPence !== null;
+  return {
+    orderedLine,
+    line: setLineQuantity(isAvailable ? pricedLine : { ...orderedLine, unitExVatPence: null }, qty),
+    // Stock depends on the fulfilment, and on the other lines that are selected.
+    change: pricedBasket.changes.find(({ lineIndex, kind }) => lineIndex === index && kind !== 'stock'),
+    isAvailable,
+    isSelected: isAvailable && isSelected,
+  };
+}
+
 /**
  * Pairs each line of `order` with its line in `pricedBasket`, and holds what the customer decides about it.
  * An item without a price today is never added as it was.
@@ -61,23 +77,18 @@ export function useReorder(order, pricedBasket) {
 
   const items = order.lines.map((orderedLine, index) => {
     const { lineId } = orderedLine;
-    const { qty = orderedLine.qty, isSelected = true } = editsByLineId[lineId] ?? {};
-    const line = setLineQuantity(pricedBasket.lines[index], qty);
-    const isAvailable = line.unitExVatPence !== null;
     return {
-      lineId,
-      line: isAvailable ? line : { ...orderedLine, unitExVatPence: null },
-      // Stock depends on the fulfilment, so the basket reports it.
-      change: pricedBasket.changes.find(({ lineIndex, kind }) => lineIndex === index && kind !== 'stock'),
-      isAvailable,
-      isSelected: isAvailable && isSelected,
+      ...buildItem(orderedLine, { pricedBasket, index, edit: editsByLineId[lineId] }),
       isReplaced: replacedLineIds.includes(lineId),
       updateItem: (edit) =>
         setEditsByLineId((edits) => ({ ...edits, [lineId]: { ...edits[lineId], ...edit } })),
-      chooseOptions: () => chooseOptions(orderedLine),
+      chooseOptions: () => chooseOptions({ ...pricedBasket.lines[index], lineId }),
     };
   });
   const selectedItems = items.filter((item) => item.isSelected);
+  const availabilityByLineKey = useReorderAvailability(order, selectedItems);
+  const getAvailability = ({ line, isSelected }) =>
+    isSelected ? availabilityByLineKey.get(getLineKey(line)) : undefined;
 
   async function addSelectedItems() {
     const omittedItems = items.filter((item) => !item.isAvailable && !item.isReplaced);
@@ -90,5 +101,5 @@ export function useReorder(order, pricedBasket) {
     }
     navigateToTab('Basket');
   }
-  return { items, selectedLines: selectedItems.map((item) => item.line), addSelectedItems };
+  return { items, selectedLines: selectedItems.map((item) => item.line), getAvailability, addSelectedItems };
 }
