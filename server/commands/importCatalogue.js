@@ -1,8 +1,9 @@
 import { importCatalogueFile } from '../catalogue/import/importCatalogue.js';
 import {
-  countFieldChanges,
   formatCount,
+  formatProductCount,
   formatProgress,
+  formatUndoneEdit,
   listSummaryCounts,
   throttleProgress,
 } from '../catalogue/import/reports.js';
@@ -11,28 +12,33 @@ import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 
 const USAGE = 'npm run catalogue:import -- FILE [--preview]';
 const PROGRESS_INTERVAL_MS = 1000;
+const ROUTINE_CHANGE_LINE_COUNT = 200;
 
-function printList(lines, totalCount) {
-  for (const line of lines) console.log(line);
-  if (totalCount > lines.length) console.log(`  and ${formatCount(totalCount - lines.length)} more`);
+function printLines(lines) {
+  if (lines.length > 0) console.log(lines.join('\n'));
 }
 
-function printDifferences(summary) {
-  printList(
-    summary.newCategories.map((path) => `+ Category ${path}`),
-    summary.newCategoryCount,
+function formatNewProduct({ sku, title, category, price, vatRate, stock, details }) {
+  return [`+ ${sku}  ${title} (${category}), ${price}, stock ${stock}, VAT ${vatRate}`, ...details].join(
+    '. ',
   );
-  printList(
-    summary.newProducts.map(
-      ({ sku, title, category, price, stock }) =>
-        `+ ${sku}  ${title} (${category}), ${price}, stock ${stock}`,
-    ),
-    summary.newCount,
-  );
-  printList(
-    summary.changes.map(({ sku, label, before, after }) => `~ ${sku}  ${label}: ${before} → ${after}`),
-    countFieldChanges(summary),
-  );
+}
+
+function formatChange({ sku, title, label, before, after, isRemoval, productCount, undoneEditAt }) {
+  const difference = isRemoval ? `${label} removed (was ${before})` : `${label}: ${before} → ${after}`;
+  const reach = productCount === undefined ? '' : `, ${formatProductCount(productCount)} (${title})`;
+  const warning = undoneEditAt ? `. ${formatUndoneEdit(undoneEditAt)}` : '';
+  return `${isRemoval ? '-' : '~'} ${sku}  ${difference}${reach}${warning}`.replaceAll('\n', ' ');
+}
+
+/** A price or stock file can change every product, so its import lists only the first of its routine changes. */
+function printChanges({ changes, hasTitles }, isPreview) {
+  const isListed = ({ undoneEditAt, isRemoval }, index) =>
+    undoneEditAt || isRemoval || index < ROUTINE_CHANGE_LINE_COUNT;
+  const listedChanges = isPreview || hasTitles ? changes : changes.filter(isListed);
+  printLines(listedChanges.map(formatChange));
+  if (changes.length > listedChanges.length)
+    console.log(`  and ${formatCount(changes.length - listedChanges.length)} more`);
 }
 
 await runDatabaseCommand(async (context) => {
@@ -41,7 +47,11 @@ await runDatabaseCommand(async (context) => {
     isPreview: values.preview,
     onProgress: throttleProgress((progress) => console.log(formatProgress(progress)), PROGRESS_INTERVAL_MS),
   });
-  if (values.preview) printDifferences(summary);
+  if (values.preview) {
+    printLines(summary.newCategories.map((path) => `+ Category ${path}`));
+    printLines(summary.newProducts.map(formatNewProduct));
+  }
+  printChanges(summary, values.preview);
   for (const [label, count] of listSummaryCounts(summary)) console.log(`${label}: ${count}`);
   for (const note of summary.notes) console.log(`Note: ${note}`);
   console.log(values.preview ? 'Preview only. Nothing was imported.' : 'Imported.');

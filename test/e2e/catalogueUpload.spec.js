@@ -1,7 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import { createProduct } from '../support/factories.js';
-import { getScreen, pressButton } from './support/app.js';
-import { uploadCatalogue, waitForUploadText } from './support/catalogueUpload.js';
+import { getScreen } from './support/app.js';
+import { approvePreview, uploadCatalogue, waitForUploadText } from './support/catalogueUpload.js';
 import { expect, test } from './support/fixtures.js';
 import { openBackOffice } from './support/staff.js';
 
@@ -21,8 +21,7 @@ test('staff correct, preview and import a price list, and the app shows the new 
   await uploadCatalogue(staffPage, 'prices.csv', ['SKU;Price ex VAT', `${product.sku};£1,299.00`]);
   await waitForUploadText(staffPage, 'Check the preview');
   await expect(staffPage.getByRole('row', { name: product.sku })).toContainText(/£1,000\.00.*£1,299\.00/);
-  await pressButton(staffPage, 'Import this file');
-  await waitForUploadText(staffPage, 'The file was imported');
+  await approvePreview(staffPage);
 
   await page.goto(`/p/${product.id}`);
   await expect(getScreen(page).getByText('£1,299.00').first()).toBeVisible();

@@ -1,40 +1,53 @@
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { basename, dirname } from 'node:path';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { readDataFile } from '../../platform/dataFiles/readDataFile.js';
-import { applyPlan } from './storage/applyPlan.js';
-import { createJsonSource, readFileSource } from './catalogueSources.js';
-import { MAX_FILE_BYTES } from './validation/limits.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
-import { summarizePlan } from './planning/summarizePlan.js';
+import { createJsonSource, openFileSource } from './sources/catalogueSources.js';
+import { applyPlan } from './storage/applyPlan.js';
 import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
+import { recordReplacedValues } from './storage/replacedValues.js';
+import { summarizePlan } from './summary/summarizePlan.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
+async function readCatalogue(database, source, today) {
+  const { input, problems, notes = [], hasTitles } = await source.readInput(database, today);
+  return { catalogue: parseCatalogue(input, problems), problems, notes, hasTitles };
+}
+
+async function prepareImport(database, source, settings) {
+  const { catalogue, problems, notes, hasTitles } = await readCatalogue(database, source, settings.today);
+  const run = { ...settings, problems, readMedia: source.readMedia };
+  const media = await resolveMediaFiles(database, catalogue, run);
+  const { draft, ...plan } = await planImport(database, catalogue, run);
+  const report = await summarizePlan(database, { ...plan, draft }, { notes, hasTitles, media });
+  return { ...report, plan, run, mediaFiles: media.newFiles };
+}
+
 /**
- * Validates a catalogue source and upserts it by SKU, all or nothing. Returns the result of `summarizePlan`, or
- * throws an InvalidFileError. The options are:
- * - `baseDirectory`, which holds the images and documents. Without it only HTTPS URLs are accepted.
+ * Validates a catalogue source and upserts it by SKU, all or nothing. Returns the summary from `summarizePlan`, or
+ * throws an InvalidFileError. The source is read under the import lock, since it may build on stored values.
+ * The options are:
  * - `isPreview`, which validates and compares but writes nothing.
+ * - `lastMovementId`, the last stock movement that the source's counts include. Later ones correct them.
  * - `onProgress({ stage, completedCount?, totalCount? })`.
- * - `shouldApply(summary)`, which returns false to write nothing.
+ * - `confirmPlan(transaction, summary)`, which runs before the first write and returns false to import nothing.
  * - `onApplied(transaction, summary)`, which runs before the commit.
  */
-export async function importSource({ pool, clock }, { input, problems, notes }, options = {}) {
-  const { baseDirectory, isPreview, onProgress = () => {}, shouldApply = () => true, onApplied } = options;
-  const run = { baseDirectory, problems, onProgress, today: getUkClock(clock.now()).date };
-  const catalogue = parseCatalogue(input, problems);
-  const mediaFiles = await resolveMediaFiles(pool, catalogue, run);
-  const summarize = (plan) => summarizePlan(plan, { notes, newMediaCount: mediaFiles.length });
-  if (isPreview) return summarize(await planImport(pool, catalogue, run));
+export async function importSource({ pool, clock }, source, options = {}) {
+  const { isPreview, lastMovementId, onProgress = () => {}, confirmPlan = () => true, onApplied } = options;
+  const settings = { lastMovementId, onProgress, today: getUkClock(clock.now()).date };
+  if (isPreview) return (await prepareImport(pool, source, settings)).summary;
 
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
     await disableJit(transaction);
-    const plan = await runWithLongIdleTimeout(transaction, () => planImport(transaction, catalogue, run));
-    const summary = summarize(plan);
-    if (!shouldApply(summary)) return summary;
+    const { plan, run, mediaFiles, summary, replacedHashes } = await runWithLongIdleTimeout(transaction, () =>
+      prepareImport(transaction, source, settings),
+    );
+    if (!(await confirmPlan(transaction, summary))) return summary;
     await storeMediaFiles(transaction, mediaFiles, run);
+    await recordReplacedValues(transaction, replacedHashes, clock.now());
     await applyPlan(transaction, plan, onProgress);
     await onApplied?.(transaction, summary);
     return summary;
@@ -46,11 +59,16 @@ export function importCatalogue(context, catalogue, options) {
   return importSource(context, createJsonSource(catalogue), options);
 }
 
-/** Imports a JSON, CSV or XLSX file, with the images and documents below its directory. */
-export async function importCatalogueFile(context, filePath, options) {
-  const source = await readFileSource(context.pool, {
-    fileName: basename(filePath),
-    bytes: await readDataFile(filePath, MAX_FILE_BYTES),
-  });
-  return importSource(context, source, { ...options, baseDirectory: dirname(filePath) });
+/**
+ * Imports a JSON, CSV, XLSX or ZIP file. Beside those of `importSource`, the options are `fileName`, and
+ * `mediaDirectory`, which is by default the file's directory and is null when only a ZIP file can bring media.
+ */
+export async function importCatalogueFile(context, filePath, options = {}) {
+  const { fileName = basename(filePath), mediaDirectory = dirname(filePath) } = options;
+  const source = await openFileSource(filePath, { fileName, mediaDirectory });
+  try {
+    return await importSource(context, source, options);
+  } finally {
+    source.close?.();
+  }
 }

@@ -1,86 +1,39 @@
-import { readFile, realpath, stat } from 'node:fs/promises';
-import { isAbsolute, relative, resolve, sep } from 'node:path';
 import pMap from 'p-map';
 import { quoteValue } from '../../platform/dataFiles/problems.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { describeError } from '../../platform/http/errorHandler.js';
 import { requestErrors } from '../../platform/http/errors.js';
 import { createMediaError } from '../../platform/media/images.js';
-import { checkMediaSize, inspectMedia, storeMedia } from '../../platform/media/storeMedia.js';
+import { inspectMedia, storeMedia } from '../../platform/media/storeMedia.js';
+import { listMediaFields } from './listMediaFields.js';
+import { listStoredMedia } from './storage/readQueries.js';
 
 const MEDIA_CONCURRENCY = 4;
+const STORED_REFERENCE_PATTERN = /^\/media\/([\da-f]{32})$/;
 
-/** Takes the fields of a product, or an option set. */
-function* listOwnedMediaFields({ images = [], documents = [], options = [] }, path) {
-  for (const key of images.keys()) yield { kind: 'image', container: images, key, path: [...path, 'images'] };
-  for (const [index, container] of documents.entries()) {
-    yield { kind: 'document', container, key: 'url', path: [...path, 'documents', index] };
-  }
-  for (const [optionIndex, { choices }] of options.entries()) {
-    for (const [index, container] of choices.entries()) {
-      if (!container.imageUrl) continue;
-      yield {
-        kind: 'image',
-        container,
-        key: 'imageUrl',
-        path: [...path, 'options', optionIndex, 'choices', index],
-      };
-    }
-  }
-}
-
-/** Yields `{ kind, container, key, path }` for each image and document; `container[key]` is its reference. */
-function* listMediaFields({ categories, optionSets, entries }) {
-  for (const [index, container] of categories.entries()) {
-    yield { kind: 'image', container, key: 'imageUrl', path: ['categories', index] };
-  }
-  for (const [index, optionSet] of optionSets.entries())
-    yield* listOwnedMediaFields(optionSet, ['optionSets', index]);
-  for (const { fields, path } of entries) yield* listOwnedMediaFields(fields, path);
-}
-
-function checkBelowDirectory(directory, filePath) {
-  const relativePath = relative(directory, filePath);
-  if (isAbsolute(relativePath) || relativePath.split(sep)[0] === '..') {
-    throw createMediaError("The path is outside the catalogue file's directory.");
-  }
-}
-
-async function readMediaFile({ kind, reference }, baseDirectory) {
-  if (reference.includes('://'))
+function readBytes(file, readMedia) {
+  if (file.reference.includes('://'))
     throw createMediaError('A link must be a valid URL that starts with https://.');
-  if (!baseDirectory) {
-    throw createMediaError(
-      'An uploaded file can only link to https:// URLs. Import file paths with catalogue:import.',
-    );
-  }
-  const realDirectory = await realpath(baseDirectory);
-  const filePath = resolve(realDirectory, reference.replaceAll('\\', '/'));
-  checkBelowDirectory(realDirectory, filePath);
-  const realPath = await realpath(filePath);
-  checkBelowDirectory(realDirectory, realPath);
-  const stats = await stat(realPath);
-  if (!stats.isFile()) throw createMediaError('The path is not a regular file.');
-  checkMediaSize(kind, stats.size);
-  return readFile(realPath);
+  if (!readMedia)
+    throw createMediaError('Upload a ZIP file of the catalogue with this file, or link to an https:// URL.');
+  return readMedia(file);
+}
+
+/** Files are processed in parallel, but a pg client must be given one query at a time. */
+function serializeQueries(database) {
+  let lastQuery = Promise.resolve();
+  return { query: (statement) => (lastQuery = lastQuery.then(() => database.query(statement))) };
 }
 
 /** Calls `processFile(file, bytes)` for each of `files`, and adds a problem for each that is refused. */
-async function processFiles(files, { baseDirectory, problems, onProgress, stage }, processFile) {
-  const readBytes = (file) =>
-    readMediaFile(file, baseDirectory).catch((error) => {
-      if (!error.syscall) throw error;
-      throw createMediaError(
-        error.code === 'ENOENT' ? 'The file does not exist.' : `The file cannot be read (${error.code}).`,
-      );
-    });
+async function processFiles(files, { readMedia, problems, onProgress, stage }, processFile) {
   // Every call settles before an error propagates, so that none uses the transaction after its rollback.
   const errors = await pMap(
     files,
     async (file, index) => {
       try {
         await onProgress({ stage, completedCount: index, totalCount: files.length });
-        await processFile(file, await readBytes(file));
+        await processFile(file, await readBytes(file, readMedia));
       } catch (error) {
         return error;
       }
@@ -96,36 +49,51 @@ async function processFiles(files, { baseDirectory, problems, onProgress, stage 
   });
 }
 
-/**
- * Checks each file that the parsed `catalogue` names, and replaces its path with its media URL in place.
- * Returns the files that `storeMediaFiles` still has to store.
- */
-export async function resolveMediaFiles(database, catalogue, options) {
+/** Returns `{ kind, reference, fields }` for each distinct reference that is not a link. */
+function listMediaFiles(catalogue) {
   const filesByKey = new Map();
   for (const field of listMediaFields(catalogue)) {
     const reference = field.container[field.key];
-    if (!reference || (/^https:\/\//i.test(reference) && URL.canParse(reference))) continue;
+    if (/^https:\/\//i.test(reference) && URL.canParse(reference)) continue;
     const fileKey = `${field.kind}:${reference}`;
     if (!filesByKey.has(fileKey)) filesByKey.set(fileKey, { kind: field.kind, reference, fields: [] });
     filesByKey.get(fileKey).fields.push(field);
   }
-  const missingFilesByUrl = new Map();
-  await processFiles(
-    [...filesByKey.values()],
-    { ...options, stage: 'checkingMedia' },
-    async (file, bytes) => {
-      const { url, isStored } = await inspectMedia(database, file.kind, bytes);
-      for (const { container, key } of file.fields) container[key] = url;
-      if (!isStored) missingFilesByUrl.set(url, { ...file, url });
-    },
-  );
-  return [...missingFilesByUrl.values()];
+  return [...filesByKey.values()];
 }
 
-/** Images are resized in parallel, but a pg client must be given one query at a time. */
-function serializeQueries(transaction) {
-  let lastQuery = Promise.resolve();
-  return { query: (statement) => (lastQuery = lastQuery.then(() => transaction.query(statement))) };
+/** An export refers to the media of its own database. Removes the references that this one lacks, and returns them. */
+async function removeUnknownReferences(database, files) {
+  if (files.length === 0) return [];
+  const contentHashes = files.map(({ reference }) => STORED_REFERENCE_PATTERN.exec(reference)[1]);
+  const storedKeys = new Set(
+    (await listStoredMedia(database, contentHashes)).map(({ kind, url }) => kind + url),
+  );
+  const unknownFiles = files.filter(({ kind, reference }) => !storedKeys.has(kind + reference));
+  for (const field of unknownFiles.flatMap(({ fields }) => fields)) field.remove();
+  return unknownFiles.map(({ reference }) => reference);
+}
+
+/**
+ * Checks each file that the parsed `catalogue` names, and replaces its path with its media URL in place.
+ * Returns the `newFiles` that `storeMediaFiles` still has to store, and the `unknownReferences` that it removed.
+ */
+export async function resolveMediaFiles(database, catalogue, options) {
+  const files = listMediaFiles(catalogue);
+  const isStoredReference = ({ reference }) => STORED_REFERENCE_PATTERN.test(reference);
+  const serialDatabase = serializeQueries(database);
+  const newFilesByUrl = new Map();
+  await processFiles(
+    files.filter((file) => !isStoredReference(file)),
+    { ...options, stage: 'checkingMedia' },
+    async (file, bytes) => {
+      const { url, isStored } = await inspectMedia(serialDatabase, file.kind, bytes);
+      for (const { container, key } of file.fields) container[key] = url;
+      if (!isStored) newFilesByUrl.set(url, { ...file, url });
+    },
+  );
+  const unknownReferences = await removeUnknownReferences(database, files.filter(isStoredReference));
+  return { newFiles: [...newFilesByUrl.values()], unknownReferences };
 }
 
 export async function storeMediaFiles(transaction, files, options) {

@@ -1,4 +1,5 @@
 /** Wording that the command and the back office share. */
+import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 
 const STAGE_LABELS = {
   checkingMedia: 'Checking images and documents',
@@ -35,6 +36,8 @@ export function listSummaryCounts(summary) {
     ['Unchanged products', summary.unchangedCount],
   ];
   const otherCounts = [
+    ['Later edits undone', summary.undoneEditCount],
+    ['Removals', summary.removalCount],
     ['New categories', summary.newCategoryCount],
     ['Changed categories', summary.changedCategoryCount],
     ['New option sets', summary.newOptionSetCount],
@@ -48,6 +51,6 @@ export function listSummaryCounts(summary) {
   ]);
 }
 
-export function countFieldChanges({ fieldCounts }) {
-  return fieldCounts.reduce((sum, { count }) => sum + count, 0);
-}
+export const formatProductCount = (count) => `${formatCount(count)} ${count === 1 ? 'product' : 'products'}`;
+
+export const formatUndoneEdit = (undoneEditAt) => `Undoes the edit of ${formatDateTime(undoneEditAt)}`;

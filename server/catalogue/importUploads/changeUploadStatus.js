@@ -1,9 +1,13 @@
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { requireFound } from '../../platform/http/ApiError.js';
+import { assertVersion } from '../../platform/http/versions.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
-import { deleteUploadBytes, updateUploadStatus } from './queries.js';
+import { deleteUploadBytes, lockUpload, updateUploadStatus } from './queries.js';
+import { deleteSummaryPages } from './summaryPages.js';
 
 /** A job is working on an upload in one of these statuses: it previews the first and imports the second. */
 export const RUNNING_STATUSES = ['checking', 'applying'];
+const ABANDONED_STATUSES = ['refused', 'failed', 'discarded'];
 export const RUN_UPLOAD_JOB = 'run-catalogue-upload';
 
 /** Records that the upload has entered `status`, and queues its job or deletes its file as that requires. */
@@ -12,6 +16,7 @@ export async function recordUploadStatus({ clock, jobQueue }, transaction, { id,
   if (RUNNING_STATUSES.includes(status))
     await jobQueue.enqueueJob(transaction, RUN_UPLOAD_JOB, { id, status });
   else if (status !== 'ready') await deleteUploadBytes(transaction, id);
+  if (ABANDONED_STATUSES.includes(status)) await deleteSummaryPages(transaction, id);
 }
 
 /**
@@ -27,5 +32,17 @@ export async function changeUploadStatus(context, transaction, change) {
 /** Like `changeUploadStatus`, in a transaction of its own. */
 export async function commitUploadStatus(context, change) {
   await runInTransaction(context.pool, (transaction) => changeUploadStatus(context, transaction, change));
-  if (RUNNING_STATUSES.includes(change.status)) context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);
+}
+
+/** Returns what a decision on an upload depends on. */
+export const getPreviewState = ({ summary }) => [summary.changeHash];
+
+/** Moves a preview to `status`, applying or discarded. The first decision stands, and a later one changes nothing. */
+export async function decideUpload(context, { id, status, staffId, expectedVersion }) {
+  await runInTransaction(context.pool, async (transaction) => {
+    const upload = requireFound(await lockUpload(transaction, id), { id });
+    if (upload.status === 'ready') assertVersion(expectedVersion, getPreviewState(upload));
+    await changeUploadStatus(context, transaction, { id, expectedStatus: 'ready', status, staffId });
+  });
+  if (status === 'applying') context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);
 }

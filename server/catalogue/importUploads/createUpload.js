@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { getLastMovementId } from '../stock/counts.js';
 import { recordUploadStatus, RUN_UPLOAD_JOB } from './changeUploadStatus.js';
 import { insertUpload } from './queries.js';
 
@@ -7,7 +8,14 @@ import { insertUpload } from './queries.js';
 export async function createUpload(context, { fileName, filePath, staffId }) {
   const id = randomUUID();
   await runInTransaction(context.pool, async (transaction) => {
-    await insertUpload(transaction, { id, fileName, filePath, createdAt: context.clock.now() });
+    const lastMovementId = await getLastMovementId(transaction);
+    await insertUpload(transaction, {
+      id,
+      fileName,
+      filePath,
+      lastMovementId,
+      createdAt: context.clock.now(),
+    });
     await recordUploadStatus(context, transaction, { id, status: 'checking', staffId });
   });
   context.jobQueue.notifyWorker(RUN_UPLOAD_JOB);

@@ -1,20 +1,16 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
 import { PREVIEW_LIFETIME_HOURS } from '../import/validation/limits.js';
+import { runCatalogueTask } from '../tasks/runCatalogueTask.js';
 import { commitUploadStatus, RUN_UPLOAD_JOB } from './changeUploadStatus.js';
 import { listReadyUploads } from './queries.js';
 
-const UPLOAD_PROCESS_PATH = fileURLToPath(new URL('./uploadProcess.js', import.meta.url));
+const UPLOAD_TASK = { moduleUrl: new URL('./runUpload.js', import.meta.url).href, exportName: 'runUpload' };
 
-/** Parsing a large file blocks its event loop for seconds and needs hundreds of megabytes, so it gets a process. */
-async function runUploadProcess(context, upload) {
-  const child = fork(UPLOAD_PROCESS_PATH, { execArgv: [] });
-  child.send({ config: context.config, upload });
-  const [exitCode] = await once(child, 'exit');
-  if (exitCode !== 0)
-    await commitUploadStatus(context, { id: upload.id, expectedStatus: upload.status, status: 'failed' });
+async function runUploadJob(context, upload) {
+  await runCatalogueTask(context, { ...UPLOAD_TASK, input: upload }).catch((error) => {
+    context.logger.error({ err: error, uploadId: upload.id }, 'catalogue upload failed');
+    return commitUploadStatus(context, { id: upload.id, expectedStatus: upload.status, status: 'failed' });
+  });
 }
 
 async function discardOldPreviews(context) {
@@ -25,6 +21,6 @@ async function discardOldPreviews(context) {
 }
 
 export const catalogueImportJobs = [
-  { name: RUN_UPLOAD_JOB, run: runUploadProcess },
+  { name: RUN_UPLOAD_JOB, run: runUploadJob },
   { name: 'discard-catalogue-previews', cron: '*/15 * * * *', run: discardOldPreviews },
 ];

@@ -4,11 +4,12 @@ import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const CHUNK_BYTES = 2 ** 20;
 
-export async function insertUpload(transaction, { id, fileName, filePath, createdAt }) {
+export async function insertUpload(transaction, { id, fileName, filePath, lastMovementId, createdAt }) {
   await queryRow(
     transaction,
-    `INSERT INTO catalogue_uploads (id, file_name, status, created_at) VALUES ($1, $2, 'checking', $3)`,
-    [id, fileName, createdAt],
+    `INSERT INTO catalogue_uploads (id, file_name, status, last_movement_id, created_at)
+     VALUES ($1, $2, 'checking', $3, $4)`,
+    [id, fileName, lastMovementId, createdAt],
   );
   let chunkIndex = 0;
   for await (const chunk of createReadStream(filePath, { highWaterMark: CHUNK_BYTES })) {
@@ -20,16 +21,15 @@ export async function insertUpload(transaction, { id, fileName, filePath, create
   }
 }
 
-export async function readUploadBytes(database, uploadId) {
-  const chunks = [];
-  for (;;) {
+export async function* readUploadChunks(database, uploadId) {
+  for (let chunkIndex = 0; ; chunkIndex += 1) {
     const chunk = await queryRow(
       database,
       'SELECT content FROM catalogue_upload_chunks WHERE upload_id = $1 AND chunk_index = $2',
-      [uploadId, chunks.length],
+      [uploadId, chunkIndex],
     );
-    if (!chunk) return Buffer.concat(chunks);
-    chunks.push(chunk.content);
+    if (!chunk) return;
+    yield chunk.content;
   }
 }
 
@@ -40,7 +40,16 @@ export async function deleteUploadBytes(database, uploadId) {
 export function findCatalogueUpload(database, uploadId) {
   return queryRow(
     database,
-    'SELECT id, file_name AS "fileName", status, progress, summary, problems FROM catalogue_uploads WHERE id = $1',
+    `SELECT id, file_name AS "fileName", status, progress, summary, problems, last_movement_id AS "lastMovementId"
+     FROM catalogue_uploads WHERE id = $1`,
+    [uploadId],
+  );
+}
+
+export function lockUpload(transaction, uploadId) {
+  return queryRow(
+    transaction,
+    'SELECT status, summary FROM catalogue_uploads WHERE id = $1 FOR NO KEY UPDATE',
     [uploadId],
   );
 }

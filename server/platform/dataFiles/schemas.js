@@ -1,29 +1,32 @@
+import { stripVTControlCharacters } from 'node:util';
 import { z } from 'zod';
 import { quoteValue } from './problems.js';
 
 export const UNDECODABLE_TEXT_MESSAGE =
   'the text is not valid UTF-8. Save the file with UTF-8 encoding (in Excel, as "CSV UTF-8" or .xlsx)';
 
-export const CONTROL_CHARACTER_MESSAGE = 'the text has a hidden control character. Type it again';
+/** Tabs and line breaks are control characters too, but are white space. */
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\s]/gu;
 
 /** A decoder writes U+FFFD for invalid bytes. PostgreSQL cannot store an unpaired surrogate. */
 export function isDecodedText(text) {
   return !text.includes('\uFFFD') && text.isWellFormed();
 }
 
-/** Allows the control characters that are white space, such as tabs and line breaks. */
-export function isPrintableText(text) {
-  return !/[^\P{Cc}\s]/u.test(text);
+/** Removes the invisible characters that come with text pasted from a PDF, and the colour codes of a terminal. */
+export function removeControlCharacters(text) {
+  if (text.search(CONTROL_CHARACTER_PATTERN) < 0) return text;
+  return stripVTControlCharacters(text).replace(CONTROL_CHARACTER_PATTERN, '');
 }
 
 export function createTextSchema(maxLength, minLength = 1) {
   return z
     .string()
+    .overwrite(removeControlCharacters)
     .trim()
     .min(minLength)
     .max(maxLength)
-    .refine(isDecodedText, UNDECODABLE_TEXT_MESSAGE)
-    .refine(isPrintableText, CONTROL_CHARACTER_MESSAGE);
+    .refine(isDecodedText, UNDECODABLE_TEXT_MESSAGE);
 }
 
 /** Accepts null and empty text, and returns `emptyValue` for both. */

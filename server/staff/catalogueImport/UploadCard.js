@@ -1,11 +1,14 @@
 import { html } from 'htm/preact';
-import { FILE_EXTENSIONS, MAX_FILE_BYTES, MAX_ROWS } from '../../catalogue/import/validation/limits.js';
-import { formatCount } from '../../catalogue/import/reports.js';
+import {
+  FILE_EXTENSIONS,
+  formatMegabytes,
+  MAX_BYTES_BY_EXTENSION,
+} from '../../catalogue/import/validation/limits.js';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
 
-const LIMIT_MEGABYTES = MAX_FILE_BYTES / 2 ** 20;
-const HINT = `Excel, CSV or JSON, up to ${LIMIT_MEGABYTES} MB and ${formatCount(MAX_ROWS)} rows. You'll see what changes first.`;
+const formatLimit = (extension) => `up to ${formatMegabytes(MAX_BYTES_BY_EXTENSION[extension])}`;
+const HINT = `Excel or CSV ${formatLimit('.xlsx')}, JSON ${formatLimit('.json')}, or a ZIP of one with its images and documents, ${formatLimit('.zip')}. You'll see what changes first.`;
 
 export function UploadScript() {
   return html`<script type="module" src="/assets/catalogue-upload.js"></script>`;
@@ -20,7 +23,7 @@ export function UploadCard({ title }) {
         type="file"
         accept=${FILE_EXTENSIONS.join()}
         hint=${HINT}
-        data-limit-megabytes=${LIMIT_MEGABYTES}
+        data-byte-limits=${JSON.stringify(MAX_BYTES_BY_EXTENSION)}
         required
       />
     <//>

@@ -1,32 +1,25 @@
-import { readFile } from 'node:fs/promises';
-import { MAX_FILE_BYTES } from '../../catalogue/import/validation/limits.js';
-import { commitUploadStatus } from '../../catalogue/importUploads/changeUploadStatus.js';
+import { extname } from 'node:path';
+import { MAX_BYTES_BY_EXTENSION } from '../../catalogue/import/validation/limits.js';
+import { decideUpload } from '../../catalogue/importUploads/changeUploadStatus.js';
 import { createUpload } from '../../catalogue/importUploads/createUpload.js';
 import { createUploadParser } from '../../platform/http/createUploadParser.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { exportRoute, templateRoute } from './downloads.js';
 import { uploadListPage } from './uploadListPage.js';
 import { uploadPage } from './uploadPage.js';
-
-const TEMPLATE_URL = new URL('../../catalogue/import/template.csv', import.meta.url);
-
-const templateRoute = {
-  method: 'get',
-  path: '/catalogue/template.csv',
-  async handle(context, { response }) {
-    response.attachment('catalogue-template.csv').send(await readFile(TEMPLATE_URL));
-  },
-};
 
 const createUploadRoute = {
   method: 'post',
   path: '/catalogue/uploads',
   page: uploadListPage,
-  bodyParser: createUploadParser({ limitBytes: MAX_FILE_BYTES }),
+  bodyParser: createUploadParser({ limitBytes: Math.max(...Object.values(MAX_BYTES_BY_EXTENSION)) }),
   async handle(context, { staff, request: { file } }) {
     if (!file)
       throw new ApiError('invalid_input', {
         issues: [{ parameter: 'file', message: 'Choose a file to upload.' }],
       });
+    const limitBytes = MAX_BYTES_BY_EXTENSION[extname(file.originalname).toLowerCase()];
+    if (file.size > limitBytes) throw new ApiError('request_too_large', { limitBytes });
     const id = await createUpload(context, {
       fileName: file.originalname,
       filePath: file.path,
@@ -36,14 +29,13 @@ const createUploadRoute = {
   },
 };
 
-/** The first decision on a preview stands. A later one changes nothing, and the page shows what happened. */
 function createDecisionRoute(action, status) {
   return {
     method: 'post',
     path: `/catalogue/uploads/:id/${action}`,
     page: uploadPage,
-    async handle(context, { staff, params: { id } }) {
-      await commitUploadStatus(context, { id, expectedStatus: 'ready', status, staffId: staff.id });
+    async handle(context, { staff, params: { id }, expectedVersion }) {
+      await decideUpload(context, { id, status, staffId: staff.id, expectedVersion });
       return { redirectTo: `/staff/catalogue/uploads/${id}` };
     },
   };
@@ -55,6 +47,7 @@ export const catalogueImportSection = {
   routes: [
     uploadListPage,
     templateRoute,
+    exportRoute,
     createUploadRoute,
     uploadPage,
     createDecisionRoute('apply', 'applying'),

@@ -1,12 +1,13 @@
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { formatCount } from '../../catalogue/import/reports.js';
-import { createDepotColumn } from '../../catalogue/import/spreadsheets/columns.js';
+import { createDepotColumn } from '../../catalogue/import/spreadsheets/columns/productColumns.js';
 import { listUploads } from '../../catalogue/importUploads/queries.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { Card, Columns, DetailList } from '../components/content.js';
 import { Pagination, Table } from '../components/lists.js';
+import { ExportCard } from './downloads.js';
 import { UploadStatus } from './statuses.js';
 import { UploadCard } from './UploadCard.js';
 
@@ -32,6 +33,8 @@ const COLUMNS = [
 function ColumnGuide({ depots }) {
   const details = {
     'New products': 'SKU, Title, Category, Brand, Price ex VAT, Stock, Barcodes',
+    Variants: 'Family SKU, Choice: Gas type',
+    'Shared extras': 'Option sets, and an Options sheet',
     'Prices only': 'SKU, Price ex VAT',
     'Stock only': 'SKU, Stock',
     'Depot stock':
@@ -40,10 +43,10 @@ function ColumnGuide({ depots }) {
   return html`<${Card} title="Which columns?">
     <${DetailList} details=${details} />
     <p class="secondary">
-      A missing column or an empty cell changes nothing. Write POA for a quote-only price. The template shows
-      every column.
+      A missing column or an empty cell changes nothing. Write POA for a quote-only price. The template has
+      every column and a worked example.
     </p>
-    <a class="button tinted" href="/staff/catalogue/template.csv">Download the template</a>
+    <a class="button tinted" href="/staff/catalogue/template.xlsx">Download the template</a>
   <//>`;
 }
 
@@ -53,7 +56,9 @@ export const uploadListPage = {
   query: pageQuerySchema,
   async handle({ pool }, { query }) {
     const { items, nextCursor } = buildPage(await listUploads(pool, query), query.limit);
-    const content = html`<${Columns} aside=${html`<${ColumnGuide} depots=${await listDepots(pool)} />`}>
+    const content = html`<${Columns}
+      aside=${html`<${ExportCard} /><${ColumnGuide} depots=${await listDepots(pool)} />`}
+    >
       <${UploadCard} title="Import products, prices or stock" />
       <${Card} title="Uploads">
         <${Table}

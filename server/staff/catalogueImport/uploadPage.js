@@ -1,9 +1,12 @@
 import { html } from 'htm/preact';
+import { z } from 'zod';
 import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/validation/limits.js';
 import { formatProgress, listSummaryCounts } from '../../catalogue/import/reports.js';
-import { RUNNING_STATUSES } from '../../catalogue/importUploads/changeUploadStatus.js';
+import { getPreviewState, RUNNING_STATUSES } from '../../catalogue/importUploads/changeUploadStatus.js';
 import { findCatalogueUpload } from '../../catalogue/importUploads/queries.js';
+import { findSummaryPage, SUMMARY_LIST_NAMES } from '../../catalogue/importUploads/summaryPages.js';
 import { requireFound } from '../../platform/http/ApiError.js';
+import { computeVersion } from '../../platform/http/versions.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, History, Notice } from '../components/content.js';
 import { Form } from '../components/forms.js';
@@ -47,11 +50,19 @@ function ProgressCard({ upload: { status, progress } }) {
   <//>`;
 }
 
-function DecisionCard({ upload: { id } }) {
+function DecisionCard({ upload }) {
+  const { id } = upload;
   return html`<${Card} title="Check the preview">
-    <p>Nothing has changed yet. The preview is kept for ${PREVIEW_LIFETIME_HOURS} hours.</p>
+    <p>
+      Nothing has changed yet. The preview is kept for ${PREVIEW_LIFETIME_HOURS} hours. Goods that leave in
+      the meantime are taken off its stock counts.
+    </p>
     <div class="row">
-      <${Form} action="/staff/catalogue/uploads/${id}/apply" submitLabel="Import this file" />
+      <${Form}
+        action="/staff/catalogue/uploads/${id}/apply"
+        version=${computeVersion(getPreviewState(upload))}
+        submitLabel="Import this file"
+      />
       <${Form} action="/staff/catalogue/uploads/${id}/discard" submitLabel="Discard" tone="tinted" />
     </div>
   <//>`;
@@ -61,7 +72,7 @@ function TableCard({ title, columns, rows }) {
   return html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`;
 }
 
-function UploadDetails({ upload, events }) {
+function UploadDetails({ upload, events, selectedPage }) {
   const { status, summary, problems } = upload;
   const outcome = OUTCOMES[status] ?? {};
   const aside = html`
@@ -75,20 +86,30 @@ function UploadDetails({ upload, events }) {
     ${status === 'ready' && html`<${DecisionCard} upload=${upload} />`}
     ${problems && html`<${TableCard} title="Problems" columns=${PROBLEM_COLUMNS} rows=${problems} />`}
     ${outcome.canRetry && html`<${UploadCard} title="Upload again" />`}
-    ${summary && html`<${ImportSummary} summary=${summary} />`}
+    ${summary && html`<${ImportSummary} upload=${upload} selectedPage=${selectedPage} />`}
   <//>`;
 }
 
 export const uploadPage = {
   method: 'get',
   path: '/catalogue/uploads/:id',
-  async handle({ pool }, { params }) {
+  query: z.object({
+    list: z.enum(SUMMARY_LIST_NAMES).optional(),
+    page: z.coerce.number().pipe(z.int32()).default(1),
+  }),
+  async handle({ pool }, { params, query }) {
     const upload = requireFound(await findCatalogueUpload(pool, params.id), params);
     const events = await listStaffEvents(pool, upload.id);
+    const page = { uploadId: upload.id, listName: query.list, pageNumber: query.page };
+    const items = query.list && (await findSummaryPage(pool, page));
     return {
       title: upload.fileName,
       badge: html`<${UploadStatus} status=${upload.status} />`,
-      content: html`<${UploadDetails} upload=${upload} events=${events} />`,
+      content: html`<${UploadDetails}
+        upload=${upload}
+        events=${events}
+        selectedPage=${items && { ...page, items }}
+      />`,
     };
   },
 };

@@ -7,10 +7,22 @@ export function waitForUploadText(staffPage, text) {
   return staffPage.getByText(text).waitFor({ timeout: JOB_TIMEOUT_MS });
 }
 
-export async function uploadCatalogue(staffPage, name, lines) {
-  await staffPage.getByRole('navigation').getByRole('link', { name: 'Catalogue' }).click();
+export function openStaffSection(staffPage, name) {
+  return staffPage.getByRole('navigation', { name: 'Sections' }).getByRole('link', { name }).click();
+}
+
+/** `content` is a Buffer, or the lines of a CSV file. */
+export async function uploadCatalogue(staffPage, name, content) {
+  const buffer = Array.isArray(content) ? Buffer.from(content.join('\n')) : content;
+  await openStaffSection(staffPage, 'Catalogue');
   await staffPage
     .getByLabel('Catalogue file')
-    .setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+    .setInputFiles({ name, mimeType: 'application/octet-stream', buffer });
   await pressButton(staffPage, 'Upload and preview');
+}
+
+export async function approvePreview(staffPage) {
+  await waitForUploadText(staffPage, 'Check the preview');
+  await pressButton(staffPage, 'Import this file');
+  await waitForUploadText(staffPage, 'The file was imported');
 }

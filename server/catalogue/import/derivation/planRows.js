@@ -36,7 +36,7 @@ function reportFault({ sku, field, message }, { entry, cause }, problems) {
 
 /**
  * Checks every product that `changes` affect, as it would then be, and derives its fields.
- * Returns the `newRows` and `patches` to write, and the `affectedSkus` to index.
+ * Returns that `draft`, the `newRows` and `patches` to write, and the `affectedSkus` to index.
  */
 export async function planRows(database, changes, { problems, onProgress, today }) {
   const { newProducts, changedProducts, newOptionSets, changedOptionSets } = changes;
@@ -49,7 +49,7 @@ export async function planRows(database, changes, { problems, onProgress, today 
   problems.throwProblems();
 
   const entriesBySku = new Map(editedProducts.map(({ sku, entry }) => [sku, entry]));
-  const plan = { newRows: [], patches: [], affectedSkus: [] };
+  const plan = { draft, newRows: [], patches: [], affectedSkus: [] };
   await processInBatches([...causesByProduct], async (batch, startIndex) => {
     await onProgress({
       stage: 'checkingOptions',

@@ -45,6 +45,7 @@ export function planCategories(categories, storedCategories, problems) {
     });
   return {
     categoriesById,
+    storedCategoriesById: storedById,
     newCategories: mergedCategories.filter(({ id }) => !storedById.has(id)),
     changedCategories: listChanged(['name', 'parentId', 'imageUrl', 'deliveryClass', 'sortIndex']),
     hasCategoryPathChange: listChanged(['name', 'parentId']).length > 0,

@@ -28,7 +28,7 @@ function listExternalModelSkus(entries) {
 }
 
 /** Validates the parsed catalogue against the database on the UK date `today`, and returns the differences. */
-export async function planImport(database, catalogue, { problems, onProgress, today }) {
+export async function planImport(database, catalogue, { problems, onProgress, today, lastMovementId }) {
   const depots = await listDepots(database);
   const modelSkus = listExternalModelSkus(catalogue.entries);
   const skus = catalogue.entries.map(({ fields }) => fields.sku);
@@ -42,7 +42,7 @@ export async function planImport(database, catalogue, { problems, onProgress, to
   const entries = await planFamilies(database, catalogue.entries, { storedProducts, problems });
   const changes = {
     ...(await planOptionSets(database, catalogue.optionSets)),
-    ...(await planProducts(database, entries, { problems, onProgress })),
+    ...(await planProducts(database, entries, { problems, onProgress, lastMovementId })),
   };
   problems.throwProblems();
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { processInBatches } from '../../../platform/database/batches.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
+import { listMovedLevels } from '../../stock/counts.js';
 import { listProductValues } from '../storage/readQueries.js';
 
 /** Returns the stock counts of an entry by location id. The stock of a family is that of its variants. */
@@ -35,31 +36,42 @@ function planNewProduct(entry) {
   };
 }
 
-/** Returns `{ sku, entry, patch?, stockLevels, changes }`. A change is `{ field, locationId?, before, after }`. */
+/** A count differs from the stock as it was when counted, which is `countedQuantity` if units have since moved. */
+function planStockChanges(entry, stored) {
+  return Object.entries(getStockCounts(entry, stored))
+    .map(([locationId, quantity]) => {
+      const { onHand = 0, countedQuantity = onHand } = stored.stockLevels[locationId] ?? {};
+      const quantityDelta = quantity - countedQuantity;
+      return {
+        field: 'stock',
+        locationId,
+        before: onHand,
+        after: Math.max(0, onHand + quantityDelta),
+        quantityDelta,
+      };
+    })
+    .filter(({ quantityDelta }) => quantityDelta !== 0);
+}
+
+/** Returns `{ sku, title, entry, patch?, stockLevels, changes }`. A change is `{ field, locationId?, before, after }`. */
 function planProductUpdate(entry, stored) {
   const { sku, stock, depotStock, ...fields } = entry.fields;
   const fieldChanges = Object.entries(fields)
     .map(([field, after]) => ({ field, before: stored[field], after }))
     .filter(({ before, after }) => after !== undefined && !isDeepStrictEqual(before, after));
-  const stockChanges = Object.entries(getStockCounts(entry, stored))
-    .map(([locationId, after]) => ({
-      field: 'stock',
-      locationId,
-      before: stored.stockLevels[locationId]?.onHand ?? 0,
-      after,
-    }))
-    .filter(({ before, after }) => after !== before);
+  const stockChanges = planStockChanges(entry, stored);
   return {
     sku,
+    title: stored.title ?? stored.variantLabel,
     entry,
     patch:
       fieldChanges.length > 0
         ? Object.fromEntries(fieldChanges.map(({ field, after }) => [field, after]))
         : undefined,
-    stockLevels: stockChanges.map(({ locationId, after }) => ({
+    stockLevels: stockChanges.map(({ locationId, quantityDelta }) => ({
       productId: stored.id,
       locationId,
-      quantity: after,
+      quantityDelta,
     })),
     changes: [...fieldChanges, ...stockChanges],
   };
@@ -70,22 +82,34 @@ function hasReservations({ stockLevels }) {
 }
 
 /** A family keeps a count only for the orders that were placed before it had variants. */
-function checkFamilyStock({ sku, entry, stockLevels }, stored, problems) {
+function checkFamilyStock({ sku, entry, changes }, stored, problems) {
   const isFamily = !entry.variantSkus && stored.variantSkus.length > 0;
-  if (!isFamily || hasReservations(stored) || stockLevels.every(({ quantity }) => quantity === 0)) return;
+  if (
+    !isFamily ||
+    hasReservations(stored) ||
+    !changes.some(({ field, after }) => field === 'stock' && after > 0)
+  )
+    return;
   problems.addProblem(
     [...entry.path, 'stock'],
     `${quoteValue(sku)} is a family. Give the stock of its variants: ${formatExamples(stored.variantSkus)}`,
   );
 }
 
-async function loadStoredValues(database, entries) {
-  const fieldNames = ['stockLevels', 'variantSkus', ...entries.flatMap(({ fields }) => Object.keys(fields))];
+async function loadStoredValues(database, entries, lastMovementId) {
+  const fieldNames = entries.flatMap(({ fields }) => Object.keys(fields));
   const products = await listProductValues(
     database,
     entries.map(({ fields }) => fields.sku),
-    fieldNames,
+    ['title', 'variantLabel', 'stockLevels', 'variantSkus', ...fieldNames],
   );
+  // Read second, so that it covers every movement that the first read saw.
+  const movedLevels = lastMovementId === undefined ? [] : await listMovedLevels(database, lastMovementId);
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  for (const { productId, locationId, ...quantities } of movedLevels) {
+    const levels = productsById.get(productId)?.stockLevels;
+    if (levels) levels[locationId] = { ...levels[locationId], ...quantities };
+  }
   return new Map(products.map((product) => [product.sku, product]));
 }
 
@@ -93,7 +117,7 @@ async function loadStoredValues(database, entries) {
  * Compares `entries` with the database. Returns `newProducts` and `changedProducts`; the rest are unchanged.
  * `reservedFamilySkus` are the products that gain their first variants while orders reserve them.
  */
-export async function planProducts(database, entries, { problems, onProgress }) {
+export async function planProducts(database, entries, { problems, onProgress, lastMovementId }) {
   const plan = { newProducts: [], changedProducts: [], reservedFamilySkus: [] };
   function planEntry(entry, stored) {
     if (!stored) return void plan.newProducts.push(planNewProduct(entry));
@@ -105,7 +129,7 @@ export async function planProducts(database, entries, { problems, onProgress }) 
   }
   await processInBatches(entries, async (batch, startIndex) => {
     await onProgress({ stage: 'checking', completedCount: startIndex, totalCount: entries.length });
-    const storedValues = await loadStoredValues(database, batch);
+    const storedValues = await loadStoredValues(database, batch, lastMovementId);
     for (const entry of batch) planEntry(entry, storedValues.get(entry.fields.sku));
   });
   return plan;

@@ -1,110 +1,69 @@
+import { createFileError } from '../../../platform/dataFiles/problems.js';
+import { listDepots } from '../../../shop/depots/queries.js';
+import { describeRowLimit, MAX_ROWS } from '../validation/limits.js';
+import { findProductColumn } from './columns/productColumns.js';
 import {
-  createFileError,
-  createProblemList,
-  formatExamples,
-  quoteValue,
-} from '../../../platform/dataFiles/problems.js';
-import {
-  isDecodedText,
-  isPrintableText,
-  UNDECODABLE_TEXT_MESSAGE,
-} from '../../../platform/dataFiles/schemas.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from '../validation/limits.js';
-import { createCategoryResolver } from './categoryNames.js';
-import { CellError, isEmptyCell } from './cells.js';
-import { COLUMNS, getFieldLabel } from './columns.js';
-import { HEADER_SEARCH_ROWS } from './headers.js';
-import { readProductRow } from './readProductRow.js';
-import { formatCellLocation, readTable } from './readTable.js';
+  CATEGORY_SHEET,
+  LIST_SHEETS,
+  OPTION_SHEET,
+  PRODUCT_SHEET,
+  RULE_SHEET,
+} from './columns/sheetKinds.js';
+import { assignVariantChoices } from './conversion/assignVariantChoices.js';
+import { convertCategories } from './conversion/convertCategories.js';
+import { convertLists } from './conversion/convertLists.js';
+import { convertOptions } from './conversion/convertOptions.js';
+import { convertProducts } from './conversion/convertProducts.js';
+import { convertRules } from './conversion/convertRules.js';
+import { createConversion } from './conversion/createConversion.js';
+import { createSheetProblems } from './conversion/createSheetProblems.js';
+import { listFamilies, nestVariants } from './conversion/families.js';
+import { listSheetNotes } from './conversion/listSheetNotes.js';
+import { assignOptionSets } from './conversion/owners.js';
+import { shareFamilyFields } from './conversion/shareFamilyFields.js';
+import { readTables } from './tables/readTables.js';
 
-/** The fields whose empty cells are pointed out, with what an empty cell gives a new product. */
-const REPORTED_DEFAULTS = { priceExVatPence: 'POA', vatRate: '20%', stock: '0', depotStock: '0' };
+const listTables = (tables, kind) => tables.filter(({ table }) => table.kind === kind);
+const listRows = (tables, kind) => listTables(tables, kind).flatMap(({ rows }) => rows);
 
-function formatFieldLocation({ table, rowNumber }, field, key) {
-  const isMatch = (definition) => definition?.field === field && (!definition.key || definition.key === key);
-  const heading =
-    table.columns.find(({ definition }) => isMatch(definition))?.heading ??
-    COLUMNS.find(isMatch)?.headings[0] ??
-    getFieldLabel(field);
-  return formatCellLocation(table, rowNumber, heading);
-}
-
-function listTableNotes({ name, columns, rows }) {
-  return columns.flatMap(({ heading, definition, isSkipped }, index) => {
-    const column = heading && `Column ${quoteValue(heading)}${name ? ` of sheet ${quoteValue(name)}` : ''}`;
-    if (isSkipped) return `${column} is not imported.`;
-    if (!REPORTED_DEFAULTS[definition?.field]) return [];
-    const rowNumbers = rows.filter(({ cells }) => isEmptyCell(cells[index])).map((row) => row.rowNumber);
-    if (rowNumbers.length === 0) return [];
-    return `${column} has no value in ${rowNumbers.length > 1 ? 'rows' : 'row'} ${formatExamples(rowNumbers)}. An existing product keeps its value, and a new one gets ${REPORTED_DEFAULTS[definition.field]}.`;
-  });
-}
-
-function readTables(sheets, depots, problems) {
-  const tables = sheets.map((sheet) => !sheet.name?.startsWith('#') && readTable(sheet, depots, problems));
-  if (!tables.some(Boolean)) {
-    const text = String(sheets[0]?.rows.slice(0, HEADER_SEARCH_ROWS));
-    const cause = `its first ${HEADER_SEARCH_ROWS} rows have no header with "SKU" and at least one other column`;
-    throw createFileError(isDecodedText(text) && isPrintableText(text) ? cause : UNDECODABLE_TEXT_MESSAGE);
+/** Each step resolves names that the steps before it define. Returns the families. */
+async function convertTables(conversion, tables) {
+  const listings = await convertProducts(conversion, listRows(tables, PRODUCT_SHEET));
+  convertCategories(conversion, listRows(tables, CATEGORY_SHEET), listings);
+  const families = await listFamilies(conversion, listings);
+  const optionOwners = await convertOptions(conversion, listRows(tables, OPTION_SHEET));
+  assignOptionSets(conversion, listings);
+  for (const family of families) {
+    shareFamilyFields(family);
+    assignVariantChoices(conversion, family);
   }
-  problems.throwProblems();
-  const notes = tables.flatMap((table, index) =>
-    table ? listTableNotes(table) : `Sheet ${quoteValue(sheets[index].name)} is not imported.`,
-  );
-  return { tables: tables.filter(Boolean), notes };
+  if (listTables(tables, RULE_SHEET).length > 0)
+    await convertRules(conversion, listRows(tables, RULE_SHEET), optionOwners);
+  for (const kind of LIST_SHEETS) await convertLists(conversion, kind, listRows(tables, kind));
+  nestVariants(conversion, families);
+  return families;
 }
 
-/** Returns `{ table, rowNumber, categoryNames, product }` for each row whose cells are all readable. */
-function readEntries(tables, problems) {
-  const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, 0);
-  if (rowCount > MAX_ROWS) throw createFileError(TOO_MANY_ROWS_MESSAGE);
-  if (rowCount === 0) throw createFileError('it has no product rows below the header');
-  return tables.flatMap(({ rows, ...table }) =>
-    rows.flatMap(({ rowNumber, cells }) => {
-      const { product: fields, cellProblems } = readProductRow(table, cells);
-      for (const { column, message } of cellProblems) {
-        problems.addLocatedProblem(formatCellLocation(table, rowNumber, column), message);
-      }
-      if (cellProblems.length > 0) return [];
-      const { categoryPath = [], subcategoryPath = [], ...product } = fields;
-      return { table, rowNumber, categoryNames: [...categoryPath, ...subcategoryPath], product };
-    }),
-  );
-}
+/**
+ * Converts `sheets` to a catalogue in the JSON format, against the stored one on the UK date `today`.
+ * Returns the result of a source's `readInput`, whose problems name sheets, rows and columns.
+ */
+export async function convertSheets(database, sheets, today) {
+  const conversion = await createConversion(database, today);
+  const problems = createSheetProblems(conversion);
+  const tables = readTables(sheets, { depots: await listDepots(database), problems });
+  if (listRows(tables, PRODUCT_SHEET).length > MAX_ROWS) throw createFileError(describeRowLimit(MAX_ROWS));
+  if (tables.every(({ rows }) => rows.length === 0))
+    throw createFileError('it has no product rows below the header');
 
-/** Sets `categoryId` on each entry's product. Returns `{ table, rowNumber, category }` for each new category. */
-function assignCategories(entries, storedCategories, problems) {
-  const resolveCategoryId = createCategoryResolver(storedCategories);
-  const categoryEntries = [];
-  // Longer paths go first, so that a bare subcategory name resolves the same way in any row order.
-  const namedEntries = entries
-    .filter(({ categoryNames }) => categoryNames.length > 0)
-    .sort((left, right) => right.categoryNames.length - left.categoryNames.length);
-  for (const entry of namedEntries) {
-    try {
-      entry.product.categoryId = resolveCategoryId(entry.categoryNames, (category) =>
-        categoryEntries.push({ ...entry, category }),
-      );
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      problems.addLocatedProblem(formatFieldLocation(entry, 'categoryId'), error.message);
-    }
-  }
-  return categoryEntries;
-}
-
-/** Converts `sheets` to a catalogue source whose problems name sheets, rows and columns. */
-export function convertSheets(sheets, { depots, storedCategories }) {
-  const entries = {};
-  const problems = createProblemList(([list, index, field, key]) =>
-    formatFieldLocation(entries[list][index], list === 'categories' ? 'categoryId' : field, key),
-  );
-  const { tables, notes } = readTables(sheets, depots, problems);
-  entries.products = readEntries(tables, problems);
-  entries.categories = assignCategories(entries.products, storedCategories, problems);
-  const input = {
-    categories: entries.categories.map(({ category }) => category),
-    products: entries.products.map(({ product }) => product),
+  const families = await convertTables(conversion, tables);
+  const titleColumn = findProductColumn('title');
+  return {
+    input: conversion.input,
+    problems,
+    notes: listSheetNotes(conversion, tables, families),
+    hasTitles: listTables(tables, PRODUCT_SHEET).some(({ table }) =>
+      table.columnsByDefinition.has(titleColumn),
+    ),
   };
-  return { input, problems, notes };
 }

@@ -1,6 +1,6 @@
 import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
-import { insertStockLevels, setStockCounts } from '../../stock/counts.js';
+import { adjustStockLevels, insertStockLevels } from '../../stock/counts.js';
 import {
   analyzeCatalogueTables,
   insertProducts,
@@ -45,6 +45,6 @@ export async function applyPlan(transaction, plan, onProgress) {
   else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
   const stockLevels = plan.changedProducts.flatMap((product) => product.stockLevels);
   if (stockLevels.length === 0) return;
-  await setStockCounts(transaction, stockLevels);
+  await adjustStockLevels(transaction, stockLevels);
   await refreshAvailability(transaction);
 }

@@ -70,11 +70,24 @@ export function listStoredCategories(database) {
     database,
     `SELECT id, name, parent_id AS "parentId", image_url AS "imageUrl", delivery_class AS "deliveryClass",
        sort_index AS "sortIndex"
-     FROM categories`,
+     FROM categories ORDER BY sort_index, id`,
   );
 }
 
+/** Returns the sets with `setIds`, or all of them. */
 export async function listStoredOptionSets(database, setIds) {
+  if (!setIds) return queryRows(database, 'SELECT id, name, options FROM option_sets ORDER BY name, id');
   if (setIds.length === 0) return [];
   return queryRows(database, 'SELECT id, name, options FROM option_sets WHERE id = ANY($1)', [setIds]);
+}
+
+/** Returns `{ kind, url }` for each of `contentHashes` that is stored. */
+export function listStoredMedia(database, contentHashes) {
+  return queryRows(
+    database,
+    `SELECT DISTINCT CASE WHEN content_type LIKE 'image/%' THEN 'image' ELSE 'document' END AS kind,
+       '/media/' || content_hash AS url
+     FROM media_files WHERE content_hash = ANY($1)`,
+    [contentHashes],
+  );
 }

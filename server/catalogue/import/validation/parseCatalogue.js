@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createFileError } from '../../../platform/dataFiles/problems.js';
 import { createUniquenessCheck, parseValue } from '../../../platform/dataFiles/schemas.js';
-import { MAX_ROWS, TOO_MANY_ROWS_MESSAGE } from './limits.js';
+import { describeRowLimit, MAX_ROWS } from './limits.js';
 import { optionSetSchema } from './optionSchema.js';
 import { categorySchema, productSchema } from './productSchema.js';
 
@@ -76,7 +76,7 @@ function parseEntries(products, problems) {
 export function parseCatalogue(input, problems) {
   const lists = parseValue(catalogueSchema, input, problems);
   if (!lists) problems.throwProblems();
-  if (countRows(lists) > MAX_ROWS) throw createFileError(TOO_MANY_ROWS_MESSAGE);
+  if (countRows(lists) > MAX_ROWS) throw createFileError(describeRowLimit(MAX_ROWS));
 
   const parseList = (listName, schema, idName) =>
     parseIdentifiedList(lists, { listName, schema, idName }, problems);

@@ -125,7 +125,7 @@ const VARIANT_FIELDS = [
 ];
 
 /** Null returns a field to its family's value, apart from the price, where it means quote-only. */
-const variantSchema = itemSchema
+export const variantSchema = itemSchema
   .pick(Object.fromEntries(VARIANT_FIELDS.map((field) => [field, true])))
   .extend({
     choiceIds: idListSchema.optional(),

@@ -32,6 +32,16 @@ form .row > button {
   margin-bottom: 16px;
 }
 
+.field-pairs {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(max(200px, 40%), 1fr));
+  column-gap: 16px;
+}
+
+td input[inputmode='numeric'] {
+  max-width: 120px;
+}
+
 td .field {
   margin: 0;
 }

@@ -110,6 +110,7 @@ describe('a variant that its family no longer lists', () => {
     const summary = await importProducts(shop, [{ sku, variants: [{ sku: `${sku}-P` }] }]);
     expect(summary.changes).toContainEqual({
       sku: `${sku}-N`,
+      title: 'Natural gas',
       label: 'Family SKU',
       before: sku,
       after: 'none',
