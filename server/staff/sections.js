@@ -5,6 +5,7 @@ import { leaseSection } from './leases/section.js';
 import { offerSection } from './offers/section.js';
 import { orderSection } from './orders/section.js';
 import { paymentReviewSection } from './paymentReviews/section.js';
+import { productSection } from './products/section.js';
 import { publicSectorSection } from './publicSector/section.js';
 import { quoteSection } from './quotes/section.js';
 import { reviewSection } from './reviews/section.js';
@@ -18,7 +19,7 @@ import { settingsSection } from './settings/section.js';
 export const sectionGroups = [
   { label: 'Sales', sections: [orderSection, quoteSection, leaseSection, paymentReviewSection] },
   { label: 'Customers', sections: [serviceFormSection, reviewSection, publicSectorSection] },
-  { label: 'Shop', sections: [catalogueImportSection, offerSection, settingsSection] },
+  { label: 'Shop', sections: [productSection, catalogueImportSection, offerSection, settingsSection] },
   { label: 'System', sections: [emailSection, appErrorSection] },
 ];
 
