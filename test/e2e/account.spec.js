@@ -106,9 +106,9 @@ test('staff approve a request for public sector status', async ({ page, shop }) 
   await expect(page.getByText('Request under review')).toBeVisible();
 
   const staffPage = await openBackOffice(page, shop, '/staff/public-sector');
-  await staffPage.getByRole('link', { name: 'Test Academy' }).click();
+  await staffPage.getByRole('row', { name: 'Test Academy' }).getByRole('link').click();
   await pressButton(staffPage, 'Approve');
-  await expect(staffPage.getByText('Decision saved.')).toBeVisible();
+  await expect(staffPage.getByText('Decision saved')).toBeVisible();
   await page.reload();
   await expect(page.getByText('This is a public sector account')).toBeVisible();
 });

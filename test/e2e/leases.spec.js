@@ -31,6 +31,7 @@ async function sendLeaseRequest(page) {
 test('a basket is leased with one request, which staff approve @tablet', async ({ page, shop }) => {
   const { customer, product } = await openFilledBasket(page, shop);
   await pressButton(page, /^Lease this basket/);
+  await expect(page.getByRole('radio', { name: /^48 months.*a month.*in total/ })).toBeVisible();
   await pressButton(page, 'Send lease request');
   await expectText(page, 'Enter the name of your business.');
   await dropNextResponse(page, 'POST', `${shop.url}/lease-requests`);
@@ -115,4 +116,15 @@ test('a decline appears on the open screen, which leads to buying the equipment'
   await pressButton(page, 'Buy it instead');
   await pressButton(page, /^Add .*to basket/);
   await expect.poll(() => listBasketQuantities(customer)).toEqual([1]);
+});
+
+test('a lease whose order is cancelled says so', async ({ page, shop }) => {
+  const [customer, staff] = await Promise.all([createCustomer(shop), createStaffClient(shop)]);
+  const lease = await requestLease(customer, [buildRequestLine(await createProduct(shop))]);
+  await staff.post(`/staff/leases/${lease.id}/decision`, { status: 'approved' }).expect(303);
+  await staff.post(`/staff/orders/${lease.orderId}/cancel`, { reason: 'No longer made.' }).expect(303);
+  await openAsCustomer(page, customer, '/leases');
+  await pressButton(page, /LR-.*Cancelled/);
+  for (const text of ['Lease cancelled', 'paid the finance company', 'No longer made.'])
+    await expectText(page, text);
 });

@@ -48,10 +48,12 @@ test('a basket is quoted once, priced by staff and paid for at those prices @tab
   await expectText(staffPage, 'Castors');
   await expect(staffPage.getByLabel('Unit price of line 1')).toHaveValue('1135.00');
   await fillFields(staffPage, { 'Unit price of line 1': '1,050', 'Delivery ex VAT (£)': '25' });
-  await pressButton(staffPage, 'Send quote');
+  await pressButton(staffPage, 'Review quote');
+  await pressButton(staffPage, 'Send quote for £1,290.00');
   await expectText(staffPage, 'Quote sent');
 
   await page.reload();
+  for (const text of ['List price', '£1,135.00', 'Lease from £']) await expectText(page, text);
   await pressButton(page, 'View or share the PDF');
   await expect(page.getByTitle(/^Quote QT-/)).toBeVisible();
   await pressButton(page, 'Back');

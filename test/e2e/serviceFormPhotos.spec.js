@@ -48,6 +48,7 @@ test('a photo that the server deleted as abandoned can be uploaded again', async
   await startDamageReport(page, shop);
   await chooseRadio(page, 'Warranty claim');
   await chooseRadio(page, 'Leaking');
+  await page.getByLabel('Description').fill('Oil drips from the tap.');
   await choosePhotos(page, await createPngFile());
   await expectUploadCount(page, 1);
   shop.clock.advanceTime({ days: 8 });

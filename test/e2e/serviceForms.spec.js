@@ -1,6 +1,7 @@
 import { toUkTime } from '../../domain/platform/ukTime.js';
 import { createCustomer } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
+import { createStaffClient } from '../support/staffClient.js';
 import { fillFields, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
 import { chooseRadio, dropNextResponse, expectText } from './support/checkout.js';
 import {
@@ -79,7 +80,7 @@ test('an accepted return is refunded from its own page, and the order shows both
   await expect.poll(() => listOrderCharges(shop, order)).toMatchObject([{ refundedPence: 120_000 }]);
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Return RC-.*Closed/);
+  await pressButton(page, /^Return RC-.*closed/i);
   await expectText(page, 'We are refunding £1,200.00');
   await pressButton(page, 'Back');
   await pressButton(page, /Return an item/);
@@ -156,4 +157,29 @@ test('a draft can be written offline, and discarded', async ({ page, shop }) => 
   await expect(page.getByRole('button', { name: 'Discard draft' })).toHaveCount(0);
   await chooseRadio(page, 'Damage report');
   await expect(page.getByLabel('Description')).toHaveValue('');
+});
+
+test('each kind of form has its own draft, and sending one keeps the others', async ({ page, shop }) => {
+  const { listForms } = await startDamageReport(page, shop);
+  await choosePhotos(page, await createPngFile());
+  await expectUploadCount(page, 1);
+  await page.getByRole('radio', { name: /^Return/ }).click();
+  await expect(page.getByLabel('Description')).toHaveValue('');
+  await expectUploadCount(page, 0);
+  await chooseRadio(page, 'No longer needed');
+  await fillFields(page, { Description: 'Still in its box.' });
+  await pressButton(page, 'Send return request');
+  await expectText(page, 'We have your form');
+  const [form] = await listForms();
+  expect(form).toMatchObject({ kind: 'return', photoKeys: [] });
+
+  const staff = await createStaffClient(shop);
+  for (const status of ['rejected', 'closed']) {
+    await staff.post(`/staff/forms/${form.id}/decision`, { status, note: 'It was used.' }).expect(303);
+  }
+  await page.goto('/forms');
+  await expectText(page, 'Rejected and closed');
+  await pressButton(page, /Continue your draft/);
+  await expect(page.getByLabel('Description')).toHaveValue(FORM_DESCRIPTION);
+  await expectUploadCount(page, 1);
 });

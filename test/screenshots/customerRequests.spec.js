@@ -54,7 +54,8 @@ test('quotes', async ({ page, shop }) => {
     'Unit price of line 1': '2750',
     'Note to the customer': 'Includes a two-person delivery.',
   });
-  await pressButton(staffPage, 'Send quote');
+  await pressButton(staffPage, 'Review quote');
+  await pressButton(staffPage, /^Send quote/);
   await captureAtText(staffPage, 'staff-quote-priced', 'Quote sent');
   await staffPage.getByRole('link', { name: 'Back to the list' }).click();
   await captureAtText(staffPage, 'staff-quotes', 'Not priced');
@@ -80,6 +81,36 @@ test('quotes', async ({ page, shop }) => {
   await captureAtText(page, 'quote-expired-offline', 'offline');
 });
 
+test('a quote that is short of stock', async ({ page, shop }) => {
+  const customer = await createCustomer(shop);
+  const quote = await requestQuote(customer, [
+    await buildDemoLine(shop, 'STM-MTM', 1, [
+      { optionId: 'width', value: 1500 },
+      { optionId: 'depth', value: 600 },
+      { optionId: 'height', value: 900 },
+    ]),
+    await buildDemoLine(shop, 'KES-F2X8', 90),
+  ]);
+  await openAsCustomer(page, customer, `/quotes/${quote.id}`);
+  const staffPage = await openRequestAsStaff(page, shop, '/staff/quotes');
+  await fillFields(staffPage, { 'Unit price of line 2': '19.00' });
+  await pressButton(staffPage, 'Review quote');
+  await captureAtText(staffPage, 'staff-quote-review', 'Check before sending');
+  await pressButton(staffPage, /^Send quote/);
+  await expectText(staffPage, 'Quote sent');
+
+  await page.reload();
+  await captureAtText(page, 'quote-shortage', 'We can’t deliver all of this today');
+  await pressButton(page, /^Choices/);
+  await captureAtText(page, 'quote-drawing', 'Fitter’s sheet');
+  await pressButton(page, 'Accept and check out');
+  await expectText(page, 'Check what has changed');
+  await captureAtText(page, 'quote-shortage-checkout', 'Ask us to revise it');
+  await pressButton(page, 'Ask us to revise it');
+  await pressButton(page, 'Send request');
+  await captureAtText(page, 'quote-revising', 'We’re revising your quote');
+});
+
 test('leases', async ({ page, shop }) => {
   const { customer, lines } = await createShopper(shop);
   await openAsCustomer(page, customer, '/leases');
@@ -100,7 +131,7 @@ test('leases', async ({ page, shop }) => {
   await page.goto('/leases');
   await captureAtText(page, 'leases', '36 months');
 
-  const newCustomer = await createCustomer(shop, { address: null });
+  const newCustomer = await createCustomer(shop);
   await fillBasket(newCustomer, lines.slice(1));
   await page.evaluate(() => localStorage.clear());
   await openAsCustomer(page, newCustomer, '/leases/new');

@@ -37,11 +37,7 @@ export const publicSectorSection = createRequestSection({
   type: publicSectorType,
   waitingStatuses: ['submitted'],
   columns: [
-    {
-      heading: 'Organisation',
-      renderCell: ({ id, organisationName }) =>
-        html`<a href="/staff/public-sector/${id}">${organisationName}</a>`,
-    },
+    { heading: 'Organisation', renderCell: ({ organisationName }) => organisationName },
     { heading: 'Account', renderCell: ({ email }) => email },
   ],
   routes: [

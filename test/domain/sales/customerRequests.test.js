@@ -1,6 +1,10 @@
 import { canTransitionLease, LEASE_STATUSES } from '../../../domain/sales/leases.js';
 import { canTransitionQuote, hasExpiryPassed, QUOTE_STATUSES } from '../../../domain/sales/quotes.js';
-import { canTransitionServiceForm, SERVICE_FORM_KINDS } from '../../../domain/sales/serviceForms.js';
+import {
+  canTransitionServiceForm,
+  getFormStatus,
+  SERVICE_FORM_KINDS,
+} from '../../../domain/sales/serviceForms.js';
 import { getFormWindow } from '../../../domain/sales/serviceFormWindows.js';
 
 const addMillisecond = (time) => new Date(new Date(time).getTime() + 1);
@@ -62,4 +66,11 @@ describe('transitions', () => {
     expect(canTransitionServiceForm({ status: 'rejected' }, 'accepted')).toBe(false);
     expect(canTransitionServiceForm({ status: 'rejected' }, 'closed')).toBe(true);
   });
+});
+
+test.each([
+  ['accepted', 'Accepted and closed'],
+  ['rejected', 'Rejected and closed'],
+])('a form that was %s keeps that outcome when closed', (status, label) => {
+  expect(getFormStatus({ status: 'closed', events: [{ status }, { status: 'closed' }] }).label).toBe(label);
 });
