@@ -2,12 +2,14 @@ import { extname } from 'node:path';
 import { exportCatalogue } from '../catalogue/export/exportCatalogue.js';
 import { EXPORT_FORMATS } from '../catalogue/export/formats.js';
 import { formatProductCount } from '../catalogue/import/reports.js';
+import { limitHeapGrowth } from '../catalogue/tasks/limitHeapGrowth.js';
 import { readArguments, resolveFileArgument } from '../platform/commands/commandArguments.js';
 import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 import { CommandError } from '../platform/runtime/runCommand.js';
 
 const USAGE = 'npm run catalogue:export -- FILE [--stock]';
 
+limitHeapGrowth();
 await runDatabaseCommand(async (context) => {
   const { argument, values } = readArguments(USAGE, { stock: { type: 'boolean' } });
   const filePath = resolveFileArgument(argument);

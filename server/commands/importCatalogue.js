@@ -7,6 +7,7 @@ import {
   listSummaryCounts,
   throttleProgress,
 } from '../catalogue/import/reports.js';
+import { limitHeapGrowth } from '../catalogue/tasks/limitHeapGrowth.js';
 import { readArguments, resolveFileArgument } from '../platform/commands/commandArguments.js';
 import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 
@@ -41,6 +42,7 @@ function printChanges({ changes, hasTitles }, isPreview) {
     console.log(`  and ${formatCount(changes.length - listedChanges.length)} more`);
 }
 
+limitHeapGrowth();
 await runDatabaseCommand(async (context) => {
   const { argument, values } = readArguments(USAGE, { preview: { type: 'boolean' } });
   const summary = await importCatalogueFile(context, resolveFileArgument(argument), {

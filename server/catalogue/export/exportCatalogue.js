@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { BATCH_SIZE } from '../../platform/database/batches.js';
 import { readCatalogue } from './readCatalogue.js';
+import { createCatalogueWorkbook } from './workbook/createCatalogueWorkbook.js';
 
 /** Yields the text in parts, with one item on each line, so that two exports can be compared line by line. */
 function* serializeCatalogue(catalogue) {
@@ -21,11 +22,10 @@ function* serializeCatalogue(catalogue) {
 export async function exportCatalogue({ pool }, { filePath, format, hasStock }) {
   const { catalogue, depots } = await readCatalogue(pool, { hasStock });
   const skuCount = catalogue.products.reduce((sum, { variants = [] }) => sum + 1 + variants.length, 0);
-  if (format === 'json') {
-    await writeFile(filePath, serializeCatalogue(catalogue));
-  } else {
-    const { createCatalogueWorkbook } = await import('./workbook/createCatalogueWorkbook.js');
-    await writeFile(filePath, await createCatalogueWorkbook(catalogue, { depots, hasStock }));
-  }
+  const content =
+    format === 'json'
+      ? serializeCatalogue(catalogue)
+      : createCatalogueWorkbook(catalogue, { depots, hasStock });
+  await writeFile(filePath, content);
   return skuCount;
 }

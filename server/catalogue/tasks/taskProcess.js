@@ -1,7 +1,9 @@
 /** The entry point of the child process of `runCatalogueTask`. */
 import { once } from 'node:events';
 import { createCommandContext } from '../../platform/commands/createCommandContext.js';
+import { limitHeapGrowth } from './limitHeapGrowth.js';
 
+limitHeapGrowth();
 // Exiting rolls the transaction back, and a job is retried by the next server process.
 process.on('disconnect', () => process.exit(1));
 

@@ -44,9 +44,9 @@ export const templateRoute = {
   method: 'get',
   path: '/catalogue/template.xlsx',
   async handle(context, { response }) {
-    // The workbook library would slow the server's start.
+    // The export's modules would slow the server's start.
     const { createTemplate } = await import('../../catalogue/export/workbook/createTemplate.js');
-    response.attachment('catalogue-template.xlsx').send(await createTemplate());
+    response.attachment('catalogue-template.xlsx').send(createTemplate());
   },
 };
 

@@ -22,12 +22,13 @@ export function Price({ product: { priceExVatPence, regularPriceExVatPence } }) 
 function renderName({ id, sku, title, family, variantLabel, variants, isDiscontinued }) {
   const details = [
     sku,
-    family && `variant of ${family.sku}`,
-    variants.length > 0 && 'family',
+    variants.length > 0 && `family of ${variants.length}`,
     isDiscontinued && 'discontinued',
   ];
-  return html`<a href="/staff/products/${id}">${variantLabel ?? title}</a>
-    <div class="secondary">${details.filter(Boolean).join(' · ')}</div>`;
+  return html`<div class=${family && 'indented'}>
+    <a href="/staff/products/${id}">${variantLabel ?? title}</a>
+    <div class="secondary">${details.filter(Boolean).join(' · ')}</div>
+  </div>`;
 }
 
 /** The cell is empty for a family, whose variants follow it. */

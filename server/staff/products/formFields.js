@@ -4,8 +4,20 @@ import { requireFound } from '../../platform/http/ApiError.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { listStaffProducts } from './queries.js';
 
+const FIELD_LABELS = {
+  title: 'Title',
+  price: 'Price',
+  salePrice: 'Sale price',
+  saleFrom: 'First day',
+  saleTo: 'Last day',
+};
+
 export const getStockFieldName = (locationId) =>
   locationId === WAREHOUSE_ID ? 'stock' : `stock_${locationId}`;
+
+export function getFieldLabel(name, { locations }) {
+  return FIELD_LABELS[name] ?? `${locations.find(({ id }) => getStockFieldName(id) === name).name} stock`;
+}
 
 /** The hidden field with the version of the value that the field `name` showed. */
 export const getVersionFieldName = (name) => `${name}Version`;

@@ -3,9 +3,10 @@ import { html } from 'htm/preact';
 import { formatCount, formatProductCount } from '../../catalogue/import/reports.js';
 import { computeVersion } from '../../platform/http/versions.js';
 import { Card, Columns, DetailList, Pill } from '../components/content.js';
-import { Field, Form } from '../components/forms.js';
+import { Field, Form, useRefusedForm } from '../components/forms.js';
 import { Table } from '../components/lists.js';
-import { getStockFieldName, getVersionFieldName, readProductForm } from './formFields.js';
+import { StoredDifferences } from '../components/StoredDifferences.js';
+import { getFieldLabel, getStockFieldName, getVersionFieldName, readProductForm } from './formFields.js';
 import { Price, ProductTable, resolveProduct } from './ProductTable.js';
 import { countLinkingProducts } from './queries.js';
 
@@ -66,6 +67,15 @@ function StockFields({ product, locations, values }) {
     <p class="secondary">On hand is everything on the shelf, including what orders have reserved.</p>`;
 }
 
+/** A refused form holds only the fields that the user edited. */
+function EditedFieldDifferences({ form }) {
+  const postedValues = useRefusedForm()?.values ?? {};
+  const fields = Object.entries(form.values)
+    .filter(([name]) => name in postedValues)
+    .map(([name, value]) => ({ name, value, label: getFieldLabel(name, form) }));
+  return html`<${StoredDifferences} fields=${fields} />`;
+}
+
 function ProductForm({ form }) {
   const { product, locations, values } = form;
   const titleHint = product.family && "Leave it empty to use the family's title.";
@@ -79,6 +89,7 @@ function ProductForm({ form }) {
       ([name, value]) =>
         html`<input type="hidden" name=${getVersionFieldName(name)} value=${computeVersion(value)} />`,
     )}
+    <${EditedFieldDifferences} form=${form} />
     <${Field}
       name="title"
       label="Title"

@@ -10,16 +10,9 @@ import { CellError } from '../../catalogue/import/spreadsheets/cells/textCells.j
 import { createProblemList, InvalidFileError } from '../../platform/dataFiles/problems.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { assertVersion } from '../../platform/http/versions.js';
-import { getStockFieldName, readProductForm } from './formFields.js';
+import { getFieldLabel, getStockFieldName, readProductForm } from './formFields.js';
 
 const SALE_FIELD_NAMES = { priceExVatPence: 'salePrice', startsOn: 'saleFrom', endsOn: 'saleTo' };
-const FIELD_LABELS = {
-  title: 'Title',
-  price: 'Price',
-  salePrice: 'Sale price',
-  saleFrom: 'First day',
-  saleTo: 'Last day',
-};
 
 /** Returns the name of the form field that sets the value at `path` of the catalogue. */
 function getFieldName(path) {
@@ -82,9 +75,9 @@ function buildInput({ values, ...stored }, postedValues) {
   return { input: { products: [wrapInFamily(item, stored.product)] }, problems };
 }
 
-function describeIssue({ location, message }) {
-  const label = FIELD_LABELS[location] ?? 'Stock';
-  return { parameter: location, message: `${label}: ${message.replace('startsOn', 'the first day')}.` };
+function describeIssue({ location, message }, form) {
+  const cause = message.replace('the sale price ', '').replace('startsOn', 'the first day');
+  return { parameter: location, message: `${getFieldLabel(location, form)} ${cause}.` };
 }
 
 /** Imports the text in `postedValues` into a product. Returns whether anything changed. */
@@ -105,6 +98,8 @@ export async function saveProduct(context, { productId, postedValues, expectedVe
   } catch (error) {
     if (!(error instanceof InvalidFileError)) throw error;
     assertVersion(expectedVersion, storedForm.values);
-    throw new ApiError('invalid_input', { issues: error.problems.map(describeIssue) });
+    throw new ApiError('invalid_input', {
+      issues: error.problems.map((problem) => describeIssue(problem, storedForm)),
+    });
   }
 }

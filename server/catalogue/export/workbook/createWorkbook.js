@@ -1,39 +1,37 @@
-import writeExcelFile from 'write-excel-file/node';
+import { Zip, ZipDeflate } from 'fflate';
 import { TEXT_FORMAT } from '../../import/spreadsheets/cells/cellTypes.js';
-import { formatCell } from '../../import/spreadsheets/columns/definitions.js';
+import { serializeSheet } from './serializeSheet.js';
+import { buildWorkbookParts, getSheetPath, XML_DECLARATION } from './workbookParts.js';
 
-const HEADING_PADDING = 3;
-/** A spreadsheet converts such text to a formula, number or date when its cell is edited, unless the format is Text. */
-const CONVERTIBLE_TEXT_PATTERN = /^[=+\-@\d.]/;
-
-function buildCell(definition, record) {
-  const value = formatCell(definition, record);
-  if (value === undefined) return null;
-  const isCode = definition.numberFormat === TEXT_FORMAT;
-  if (typeof value !== 'string')
-    return definition.numberFormat ? { value, format: definition.numberFormat } : value;
-  return isCode || (!definition.isNumeric && CONVERTIBLE_TEXT_PATTERN.test(value))
-    ? { value, format: TEXT_FORMAT }
-    : value;
+function addPart(archive, path, xmlChunks) {
+  const entry = new ZipDeflate(path, { level: 1 });
+  archive.add(entry);
+  entry.push(Buffer.from(XML_DECLARATION));
+  for (const xml of xmlChunks) entry.push(Buffer.from(xml));
+  entry.push(new Uint8Array(), true);
 }
 
-function buildSheet({ name, columns, records }) {
-  const header = columns.map(({ headings }) => ({ value: headings[0], fontWeight: 'bold' }));
-  return {
-    sheet: name,
-    columns: columns.map(({ headings, width = 0 }) => ({
-      width: Math.max(width, headings[0].length + HEADING_PADDING),
-    })),
-    stickyRowsCount: 1,
-    stickyColumnsCount: 1,
-    data: [
-      header,
-      ...Array.from(records, (record) => columns.map((definition) => buildCell(definition, record))),
-    ],
-  };
-}
-
-/** Resolves to the bytes of a workbook. A sheet is `{ name, columns, records }`. Text is never written as a formula. */
+/**
+ * Returns the bytes of a workbook. A sheet is `{ name, columns, records }`. Rows are compressed as they are written:
+ * write-excel-file holds all the XML in memory, and cannot format a whole column as Text.
+ */
 export function createWorkbook(sheets) {
-  return writeExcelFile(sheets.map(buildSheet)).toBuffer();
+  const columnFormats = sheets.flatMap(({ columns }) =>
+    columns.flatMap(({ numberFormat }) => numberFormat ?? []),
+  );
+  const numberFormats = [...new Set([TEXT_FORMAT, ...columnFormats])];
+  const chunks = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  const parts = buildWorkbookParts(
+    sheets.map(({ name }) => name),
+    numberFormats,
+  );
+  for (const [path, xml] of Object.entries(parts)) addPart(archive, path, [xml]);
+  for (const [index, sheet] of sheets.entries())
+    addPart(archive, `xl/${getSheetPath(index)}`, serializeSheet(sheet, numberFormats));
+  archive.end();
+  return Buffer.concat(chunks);
 }

@@ -11,6 +11,22 @@ const DRAFT_FIELDS = [
     reviewRatings customerRatings`.split(/\s+/),
 ];
 
+/** Reads each field from `patch`, or else from `stored`. A merged copy of a large catalogue takes hundreds of megabytes. */
+class DraftProduct {
+  constructor(stored, patch) {
+    this.stored = stored;
+    this.patch = patch;
+  }
+}
+for (const field of ['id', 'sku', ...DRAFT_FIELDS]) {
+  Object.defineProperty(DraftProduct.prototype, field, {
+    get() {
+      const value = this.patch[field];
+      return value === undefined ? (this.stored ?? PRODUCT_DEFAULTS)[field] : value;
+    },
+  });
+}
+
 export function listLinkedSkus(options) {
   return [
     ...new Set(options.flatMap(({ choices }) => choices.flatMap(({ productSku }) => productSku ?? []))),
@@ -32,7 +48,7 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
   const listOptions = (product) => [product, ...listOptionSets(product)].flatMap(({ options }) => options);
 
   function addProduct(stored, patch = {}) {
-    const product = Object.assign({ patch, stored }, stored ?? PRODUCT_DEFAULTS, patch);
+    const product = new DraftProduct(stored, patch);
     productsBySku.set(product.sku, product);
     if (product.familySku) {
       variantsByFamilySku.set(product.familySku, [

@@ -66,17 +66,20 @@ function deriveVariantFields(variant, family, assembledFamily) {
 function buildWrite(product, ownFields, variants) {
   const { id, sku, patch, stored } = product;
   const derivedFields = Object.assign(deriveCommonFields(product, variants), ownFields);
-  if (!stored) return { isNew: true, row: Object.assign({}, patch, derivedFields) };
+  if (!stored) return { isNew: true, row: { fields: patch, derivedFields } };
   const changedEntries = Object.entries(derivedFields).filter(
     ([field, value]) => !isDeepStrictEqual(value, stored[field]),
   );
-  const fields = { ...patch, ...Object.fromEntries(changedEntries) };
-  return Object.keys(fields).length > 0 ? { isNew: false, row: { id, sku, ...fields } } : [];
+  if (Object.keys(patch).length + changedEntries.length === 0) return [];
+  return {
+    isNew: false,
+    row: { fields: { id, sku, ...patch }, derivedFields: Object.fromEntries(changedEntries) },
+  };
 }
 
 /**
  * Returns `{ isNew, row }` for `product` and each of its variants that has to be written. A row has the changed
- * fields and the derived ones.
+ * `fields` and the `derivedFields`.
  */
 export function listProductWrites(draft, product) {
   const source = buildSource(draft, product);

@@ -20,14 +20,15 @@ function getStockCounts({ fields: { stock, depotStock }, variantSkus }, stored) 
 }
 
 function planNewProduct(entry) {
-  const { stock, depotStock, ...fields } = entry.fields;
+  const { fields } = entry;
   const id = randomUUID();
   const counts = { [WAREHOUSE_ID]: 0, ...getStockCounts(entry) };
+  // A variant's null is its family's value, and false its own.
+  if (fields.familySku) fields.isMadeToOrder ??= null;
   return {
     sku: fields.sku,
     entry,
-    // A variant's null is its family's value, and false its own.
-    row: { id, ...(fields.familySku && { isMadeToOrder: null }), ...fields },
+    row: Object.assign(fields, { id }),
     stockLevels: Object.entries(counts).map(([locationId, quantity]) => ({
       productId: id,
       locationId,

@@ -22,14 +22,41 @@ function describeItem(input, [listName, index, field, variantIndex]) {
   return typeof sku === 'string' && `SKU ${quoteValue(sku)}`;
 }
 
-export function createJsonSource(input) {
-  const problems = createProblemList((path) => {
-    const itemName = describeItem(input, path);
+/** Returns what `describeItem` reads of a list of products or option sets. */
+function outlineItems(items) {
+  if (!Array.isArray(items)) return undefined;
+  return items.map((item) => ({
+    id: item?.id,
+    sku: item?.sku,
+    variants: Array.isArray(item?.variants) && item.variants.map((variant) => ({ sku: variant?.sku })),
+  }));
+}
+
+function createJsonProblems(outline) {
+  return createProblemList((path) => {
+    const itemName = describeItem(outline, path);
     return itemName ? `${formatPath(path)} (${itemName})` : formatPath(path);
   });
-  const hasTitles = Array.isArray(input?.products) && input.products.some((product) => product?.title);
-  return { readInput: () => ({ input, problems, hasTitles }) };
 }
+
+/** Gives `content` up when it is read, so that it can be collected once it is parsed. */
+function createSingleUseSource(content, readContent) {
+  return {
+    readInput(database, today) {
+      const result = readContent(content, database, today);
+      content = undefined;
+      return result;
+    },
+  };
+}
+
+function readJsonInput(input) {
+  const outline = { products: outlineItems(input?.products), optionSets: outlineItems(input?.optionSets) };
+  const hasTitles = Array.isArray(input?.products) && input.products.some((product) => product?.title);
+  return { input, problems: createJsonProblems(outline), hasTitles };
+}
+
+export const createJsonSource = (input) => createSingleUseSource(input, readJsonInput);
 
 async function parseSource(extension, bytes) {
   if (bytes.length === 0) throw createFileError('it is empty');
@@ -39,9 +66,7 @@ async function parseSource(extension, bytes) {
   const { readSheets } = await (extension === '.xlsx'
     ? import('../spreadsheets/tables/readWorkbook.js')
     : import('../spreadsheets/tables/readCsv.js'));
-  const sheets = await readSheets(bytes);
-  // Emptying the list lets the cells be collected once they are converted.
-  return { readInput: (database, today) => convertSheets(database, sheets.splice(0), today) };
+  return createSingleUseSource(await readSheets(bytes), convertSheets);
 }
 
 /** Opens the catalogue or ZIP file at `filePath`. `fileName` gives its format. Other media are in `mediaDirectory`. */

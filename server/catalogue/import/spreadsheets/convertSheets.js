@@ -48,7 +48,7 @@ async function convertTables(conversion, tables) {
  * Converts `sheets` to a catalogue in the JSON format, against the stored one on the UK date `today`.
  * Returns the result of a source's `readInput`, whose problems name sheets, rows and columns.
  */
-export async function convertSheets(database, sheets, today) {
+export async function convertSheets(sheets, database, today) {
   const conversion = await createConversion(database, today);
   const problems = createSheetProblems(conversion);
   const tables = readTables(sheets, { depots: await listDepots(database), problems });

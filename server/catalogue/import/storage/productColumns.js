@@ -58,9 +58,11 @@ export function buildSelectList(fields) {
     .join(', ');
 }
 
-export function toColumnValues(product) {
+export function toColumnValues({ fields, derivedFields }) {
   const row = {};
-  for (const field in product)
-    if (COLUMNS_BY_FIELD.has(field)) row[COLUMNS_BY_FIELD.get(field)] = product[field];
+  for (const values of [fields, derivedFields]) {
+    for (const field in values)
+      if (COLUMNS_BY_FIELD.has(field)) row[COLUMNS_BY_FIELD.get(field)] = values[field];
+  }
   return row;
 }

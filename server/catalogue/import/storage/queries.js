@@ -68,7 +68,7 @@ export async function insertProducts(transaction, productsJson) {
     `INSERT INTO products (id, sku, ${WRITTEN_COLUMNS})
      SELECT id, sku, ${WRITTEN_COLUMNS}
      FROM jsonb_populate_recordset(jsonb_populate_record(NULL::products, $2), $1)`,
-    [productsJson, toColumnValues(PRODUCT_DEFAULTS)],
+    [productsJson, toColumnValues({ fields: PRODUCT_DEFAULTS })],
   );
 }
 

@@ -26,15 +26,15 @@ async function addUsage(database, plan) {
   return { ...plan, ...usage, setNamesById: new Map(sets.map(({ id, name }) => [id, name])) };
 }
 
-function describeNewProduct({ stockLevels }, row, plan) {
-  const { familySku, hasVariants, priceExVatPence, sale, options = [], optionSetIds = [] } = row;
+function describeNewProduct({ row, stockLevels }, { hasVariants, variantLabel, vatRate }, plan) {
+  const { familySku, priceExVatPence, sale, options = [], optionSetIds = [] } = row;
   const formatValue = (field, value = row[field]) => formatProductValue(field, value, plan);
   return {
     sku: row.sku,
-    title: row.title ?? row.variantLabel,
+    title: row.title ?? variantLabel,
     category: familySku ? `Variant of ${familySku}` : formatValue('categoryId'),
     details: [
-      row.title && row.variantLabel,
+      row.title && variantLabel,
       row.additionalCategoryIds?.length > 0 && `Also in ${formatValue('additionalCategoryIds')}`,
       sale && `Sale: ${formatValue('sale')}`,
       ...options.map((option) => `${option.name}. ${formatOption(option)}`),
@@ -44,7 +44,7 @@ function describeNewProduct({ stockLevels }, row, plan) {
       hasVariants && !priceExVatPence
         ? 'by variant'
         : formatValue('priceExVatPence', familySku ? priceExVatPence : (priceExVatPence ?? null)),
-    vatRate: formatValue('vatRate', row.vatRate ?? PRODUCT_DEFAULTS.vatRate),
+    vatRate: formatValue('vatRate', vatRate ?? row.vatRate ?? PRODUCT_DEFAULTS.vatRate),
     stock: hasVariants ? 'by variant' : stockLevels.reduce((sum, { quantity }) => sum + quantity, 0),
   };
 }
@@ -76,7 +76,9 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
   const plan = await addUsage(database, basePlan);
   const { entries, newProducts, changedProducts, newCategories } = plan;
   const { changes, replacedHashes } = await describeChanges(database, plan);
-  const newRowsBySku = new Map(plan.newRows.map((row) => [row.sku, row]));
+  const derivedFieldsBySku = new Map(
+    plan.newRows.map(({ fields, derivedFields }) => [fields.sku, derivedFields]),
+  );
   const summary = {
     newCount: newProducts.length,
     changedCount: changedProducts.length,
@@ -92,7 +94,7 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
     fieldCounts: countChangesByField(plan),
     newCategories: newCategories.map(({ id }) => formatProductValue('categoryId', id, plan)),
     newProducts: newProducts.map((product) =>
-      describeNewProduct(product, newRowsBySku.get(product.sku), plan),
+      describeNewProduct(product, derivedFieldsBySku.get(product.sku), plan),
     ),
     changes,
     changeHash: hashPlan(plan),

@@ -42,6 +42,10 @@ td input[inputmode='numeric'] {
   max-width: 120px;
 }
 
+td .indented {
+  padding-left: 24px;
+}
+
 td .field {
   margin: 0;
 }

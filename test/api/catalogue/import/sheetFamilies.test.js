@@ -145,6 +145,7 @@ test.each([
 
 test.each([
   ['HOB-P;HOB;;;;2100;1', 'row 3, column "Choice: Gas type"', 'row 2 of this family has it'],
+  ['HOB-P;HOB.;LPG;Hob;Hobs;2100;1', 'row 3, column "Family SKU"', 'in row 2'],
   ['HOB-P;;LPG;Hob;Hobs;2100;1', 'row 3, column "Family SKU"', 'is required'],
   ['HOB;HOB;LPG;;;2100;1', 'row 3, column "Family SKU"', 'cannot have the SKU of its family'],
   [

@@ -104,6 +104,7 @@ test.each(
       'Options!G4': '(£25.00)',
       'Options!G5': 75,
     }),
+    'a stray full stop': editSheets({ 'Options!B5': 'Base.', 'Products!C4': 'LPG.' }),
     'a negative number': editSheets({ 'Options!G4': -25 }),
     'dashes in unused cells': editSheets({
       'Options!G2': '-',

@@ -38,7 +38,7 @@ export const createSignedType = (unit) =>
 
 export const CODE = { parseCell: parseCode, numberFormat: TEXT_FORMAT, width: 20 };
 export const ID = { ...CODE, parseCell: parseText };
-export const LINE = { parseCell: parseLine, width: 24 };
+export const LINE = { parseCell: parseLine, numberFormat: TEXT_FORMAT, width: 24 };
 export const PARAGRAPHS = createOptionalType({ parseCell: parseParagraphs, width: 40 });
 export const REFERENCE = createOptionalType({ parseCell: parseText });
 export const WHOLE_NUMBER = createOptionalType(createNumberType(parseWholeNumber));

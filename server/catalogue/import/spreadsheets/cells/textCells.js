@@ -32,7 +32,7 @@ export function normalizeLabel(label) {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[–—−]/g, '-')
-    .replace(/[\s\p{C}]|(?<=\p{L})-(?=\p{L})/gu, '');
+    .replace(/[\s\p{C}]|(?<=\p{L})-(?=\p{L})|(?<=.)\.\s*$/gu, '');
 }
 
 /** Excel for Windows saves a pasted line break as CR CR LF. */

@@ -64,7 +64,7 @@ function buildChoice(scope, entry, option) {
   const { row } = entry;
   const stored = findStoredItem(entry, entry.id ? scope.storedChoices : option.choices, scope);
   const choice = readItem([row], CHOICE_COLUMNS, stored);
-  // A sheet with only one of the two columns replaces the other kind of price.
+  // A link replaces a stored extra price, even in a sheet without that column.
   if (hasCell(row, LINK_COLUMN) && choice.productSku && !hasCell(row, PRICE_DELTA_COLUMN))
     choice.priceDeltaPence = 0;
   assignId(choice, entry, [option.id, choice.label], scope);

@@ -1,7 +1,7 @@
 /** A family is `{ product, stored?, ownRow?, members, leavers }`. Its members and leavers are listings. */
 import { isDeepStrictEqual } from 'node:util';
 import { quoteValue } from '../../../../platform/dataFiles/problems.js';
-import { isNoValueCell } from '../cells/textCells.js';
+import { isNoValueCell, normalizeLabel } from '../cells/textCells.js';
 import { CHOICE_PREFIX, FAMILY_COLUMN } from '../columns/productColumns.js';
 import { addCellProblem, hasCell, listPrefixedCells } from '../tables/rows.js';
 import { ensureProduct, loadStoredProducts } from './createConversion.js';
@@ -19,6 +19,19 @@ function readFamilySku({ row, product, familySku, formerFamilySku }) {
   addCellProblem(row, FAMILY_COLUMN, message);
 }
 
+/** A slip in one Family SKU cell would split a family in two. */
+function checkFamilySpellings({ storedProductsBySku }, membersBySku) {
+  for (const [firstSku, ...otherSkus] of groupItems(membersBySku.keys(), normalizeLabel).values()) {
+    const firstSpelling = `${quoteValue(firstSku)} in row ${membersBySku.get(firstSku)[0].row.rowNumber}`;
+    for (const sku of otherSkus.filter((otherSku) => !storedProductsBySku.has(otherSku)))
+      addCellProblem(
+        membersBySku.get(sku)[0].row,
+        FAMILY_COLUMN,
+        `${quoteValue(sku)} is written ${firstSpelling}`,
+      );
+  }
+}
+
 /** Returns the families that `listings` name or leave, and adds a product for each that has no row. */
 export async function listFamilies(conversion, listings) {
   const membersBySku = groupItems(listings, readFamilySku);
@@ -30,6 +43,7 @@ export async function listFamilies(conversion, listings) {
   const ownListings = groupItems(listings, ({ product }) => skus.has(product.sku) && product.sku);
   const memberSkus = [...membersBySku.values()].flat().map(({ product }) => product.sku);
   await loadStoredProducts(conversion, [...skus, ...memberSkus]);
+  checkFamilySpellings(conversion, membersBySku);
   return [...skus].map((sku) => {
     const [members = [], leavers = []] = [membersBySku.get(sku), leaversBySku.get(sku)];
     return {

@@ -4,7 +4,7 @@ const MAX_SLUG_LENGTH = 80;
 export function deriveId(names, usedIds) {
   const words = names
     .join(' ')
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .toLowerCase()
     .match(/[a-z\d]+/g) ?? ['item'];

@@ -17,12 +17,13 @@ function listMemberValues(members, field) {
     .filter((value) => !isEmpty(value));
 }
 
-/** Returns the words that all `titles` have: "Hob" for "Hob, natural gas" and "Hob, LPG". */
+/** Returns the words that all `titles` have: "Hob" for "Hob, natural gas" and "Hob, LPG". Unlike titles give the first. */
 function findCommonTitle([firstTitle, ...otherTitles]) {
   const wordSets = otherTitles.map((title) => new Set(title.split(' ').map(normalizeName)));
   const words = firstTitle.split(' ');
   const commonWords = words.filter((word) => wordSets.every((wordSet) => wordSet.has(normalizeName(word))));
-  if (commonWords.length === words.length) return firstTitle;
+  const shortestWordCount = Math.min(words.length, ...wordSets.map(({ size }) => size));
+  if (commonWords.length === words.length || commonWords.length < shortestWordCount / 2) return firstTitle;
   return commonWords.join(' ').replace(/^[\s,:–—-]+|[\s,:–—-]+$/g, '') || firstTitle;
 }
 

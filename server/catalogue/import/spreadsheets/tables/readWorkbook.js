@@ -47,8 +47,9 @@ function prepareWorkbook(bytes) {
   const parts = unzipXmlParts(bytes);
   let rowCount = 0;
   for (const name of Object.keys(parts).filter((partName) => partName.includes('worksheets/'))) {
+    const { buffer, byteOffset, length } = parts[name];
     // latin1 maps each byte to one character and back.
-    const xml = Buffer.from(parts[name]).toString('latin1');
+    const xml = Buffer.from(buffer, byteOffset, length).toString('latin1');
     checkColumnLimit(xml);
     rowCount += countFilledRows(xml);
     if (rowCount > MAX_WORKBOOK_ROWS) throw createFileError(describeRowLimit(MAX_WORKBOOK_ROWS));
