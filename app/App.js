@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient.js';
+import { useSaleExpiry } from './api/saleExpiry.js';
 import { CrashBoundary } from './components/CrashBoundary.js';
 import { useUpdateUrl } from './hooks/useUpdateUrl.js';
 import { ServicesContext, useServices } from './services/useServices.js';
@@ -24,6 +25,7 @@ function AppContent() {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
   const [isReady, setIsReady] = useState(false);
+  useSaleExpiry();
   useEffect(() => {
     startApp(services)
       .then(() => setIsReady(true), showBoundary)

@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import { configureApiClient } from './api/client.js';
 import { startConnectionMonitor } from './api/connection.js';
 import { startErrorReporting } from './api/errorReports.js';
-import { startSaleExpiry } from './api/saleExpiry.js';
+import { expireCachedSales } from './api/saleExpiry.js';
 import { startTokenRevocation } from './api/signOut.js';
 import { startPurchaseSync } from './purchase/startPurchaseSync.js';
 import { startQueryClient } from './api/queryClient.js';
@@ -15,7 +15,7 @@ async function restoreState(services) {
   startErrorReporting(services);
   await restoreSession(services.tokenStore);
   await startQueryClient();
-  startSaleExpiry();
+  expireCachedSales();
   startTokenRevocation(services.tokenStore);
   startPurchaseSync();
 }

@@ -6,6 +6,7 @@ import {
 } from '@hobandhatch/domain/catalogue/expireSales.js';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { PRODUCT_LIST_SCOPE, PRODUCT_SCOPE } from './cachedProducts.js';
 import { OFFERS_SCOPE } from './offers.js';
 import { queryClient } from './queryClient.js';
@@ -35,7 +36,7 @@ const EXPIRY_FUNCTIONS = {
   }),
 };
 
-function expireCachedSales() {
+export function expireCachedSales() {
   const now = new Date();
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
     const data = state.data && EXPIRY_FUNCTIONS[queryKey[0]]?.(state.data, now);
@@ -45,14 +46,26 @@ function expireCachedSales() {
   }
 }
 
-/** A UK date always starts on a whole UTC hour. */
-function expireSalesHourly() {
-  setTimeout(expireSalesHourly, HOUR_MS - (Date.now() % HOUR_MS));
-  expireCachedSales();
-}
-
-/** Call it once the cache is restored. Timers stop in the background, so a return to the foreground checks too. */
-export function startSaleExpiry() {
-  expireSalesHourly();
-  focusManager.subscribe((isFocused) => isFocused && expireCachedSales());
+/**
+ * Calls `expireCachedSales` on every whole hour, since a UK date starts on one.
+ * Timers stop in the background, so a return to the foreground calls it too.
+ */
+export function useSaleExpiry() {
+  useEffect(() => {
+    let timeout;
+    function scheduleExpiry() {
+      timeout = setTimeout(runExpiry, HOUR_MS - (Date.now() % HOUR_MS));
+    }
+    function runExpiry() {
+      clearTimeout(timeout);
+      scheduleExpiry();
+      expireCachedSales();
+    }
+    scheduleExpiry();
+    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && runExpiry());
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+    };
+  }, []);
 }
