@@ -54,6 +54,6 @@ test('customer account screens', async ({ page, shop }) => {
     await staffPage.goto(`${shop.url}/staff/${section}`);
     await captureScreen(staffPage, `staff-${section}`);
     await staffPage.getByRole('table').getByRole('link').first().click();
-    await captureWhenShown(staffPage, `staff-${section}-detail`, /Decision|Push notification/);
+    await captureWhenShown(staffPage, `staff-${section}-detail`, /Decide|Push notification/);
   }
 });

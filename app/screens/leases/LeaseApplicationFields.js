@@ -28,7 +28,7 @@ function buildTermChoice(termMonths, costs) {
   };
 }
 
-/** `netPence` is the price of the goods, and is undefined until they are priced. */
+/** `netPence` is the price of the goods, and is undefined while they are unpriced or below the lease minimum. */
 export function LeaseApplicationFields({ control, netPence }) {
   const leaseRates = useShopQuery().data?.leaseRates ?? [];
   const costs = netPence ? listLeaseCosts(leaseRates, netPence) : [];

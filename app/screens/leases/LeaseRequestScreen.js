@@ -63,7 +63,10 @@ export function LeaseRequestScreen({ navigation, route }) {
         isLocked={request.isSending}
         footer={<LeaseFooter request={request} onSend={submitForm} />}
       >
-        <LeaseApplicationFields control={control} netPence={checkout.basket?.totals.subtotal} />
+        <LeaseApplicationFields
+          control={control}
+          netPence={request.isBelowMinimum ? undefined : checkout.basket?.totals.subtotal}
+        />
         <FulfilmentSection checkout={checkout} />
       </CheckoutLayout>
     </CheckoutSourceScreen>
