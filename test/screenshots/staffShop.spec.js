@@ -1,7 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import { fillFields, pressButton } from '../e2e/support/app.js';
 import { expect, test } from '../e2e/support/fixtures.js';
 import { openBackOffice } from '../e2e/support/staff.js';
 import { createCustomer } from '../support/factories.js';
+import { readFormFields } from '../support/formFields.js';
+import { createStaffClient } from '../support/staffClient.js';
 import { captureScreen } from './captureScreen.js';
 
 test('settings in the back office', async ({ page, shop }) => {
@@ -20,6 +23,30 @@ test('settings in the back office', async ({ page, shop }) => {
   await pressButton(staffPage, /Menu/);
   await expect(staffPage.getByRole('link', { name: 'Offers' })).toBeVisible();
   await captureScreen(staffPage, 'staff-menu');
+});
+
+test('a stale offer form with a new picture', async ({ page, shop }) => {
+  const path = `/staff/offers/${crypto.randomUUID()}`;
+  const staffPage = await openBackOffice(page, shop, path);
+  const colleague = await createStaffClient(shop);
+  const fields = readFormFields((await colleague.get(path)).text, path);
+  await colleague
+    .postMultipart(path, { ...fields, title: 'Fridge week', body: 'In stock.', productSku: 'ISB-R600' })
+    .expect(303);
+  await colleague.post(`${path}/end`).expect(303);
+
+  await fillFields(staffPage, {
+    Title: 'Fridge fortnight',
+    Text: 'In stock.',
+    'Or the SKU of a product to open': 'ISB-R600',
+  });
+  await staffPage
+    .getByLabel('Picture')
+    .setInputFiles(fileURLToPath(new URL('../../server/platform/pdf/logo.png', import.meta.url)));
+  await pressButton(staffPage, 'Save offer');
+  await expect(staffPage.getByText('What is saved now')).toBeVisible();
+  await staffPage.setViewportSize({ width: 1024, height: 1600 });
+  await captureScreen(staffPage, 'staff-offer-stale');
 });
 
 test('an offer in the back office', async ({ page, shop }) => {

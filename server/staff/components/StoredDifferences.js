@@ -1,22 +1,24 @@
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { DetailList } from './content.js';
 import { useRefusedForm } from './forms.js';
 
-function renderValue({ value, options }) {
-  const text = options?.find((option) => String(option.value) === value)?.label ?? value;
-  return html`<p class="quoted">${text || 'Empty'}</p>`;
+function formatValue({ value, type, options }) {
+  if (!value) return 'Empty';
+  if (type === 'date') return formatDate(value);
+  return options?.find((option) => String(option.value) === value)?.label ?? value;
 }
 
 /**
  * A stale Form keeps the posted text, so this shows the stored values that saving it again would replace.
- * `fields` holds the `{ name, label, value, options? }` of each Field, with its stored text as `value`.
+ * `fields` holds the `{ name, label, value, type?, options? }` of each Field, with its stored text as `value`.
  */
 export function StoredDifferences({ fields }) {
   const refusedForm = useRefusedForm();
   if (!refusedForm?.isStale) return null;
   const entries = fields
     .filter(({ name, value }) => value !== (refusedForm.values[name] ?? ''))
-    .map((field) => [field.label, renderValue(field)]);
+    .map((field) => [field.label, html`<p class="quoted">${formatValue(field)}</p>`]);
   return html`<div class="stored-differences stack">
     ${
       entries.length > 0 &&

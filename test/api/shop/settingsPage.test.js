@@ -2,6 +2,7 @@ import { seedSettings } from '../../../dev/demo/seedSettings.js';
 import { settingsSchema } from '../../../server/shop/settings/settingsSchema.js';
 import { settingsForms } from '../../../server/staff/settings/forms/settingsForms.js';
 import { importSettings } from '../../../server/staff/settings/importSettings.js';
+import { runScript } from '../../support/commands.js';
 import { createProduct } from '../../support/factories.js';
 import { readFormFields } from '../../support/formFields.js';
 import { setUpShop } from '../../support/setUpShop.js';
@@ -185,6 +186,19 @@ describe('a file imported after an edit on the page', () => {
     expect(await getAnswer()).toBe('Yes.');
     await importSettings(shop.context, { faqItems: [] }, { shouldOverwrite: true });
     expect(await getAnswer()).toBeUndefined();
+  });
+
+  test('the command names a conflict, and --overwrite resolves it', async () => {
+    const runImport = (...flags) =>
+      runScript('settings:import', ['dev/demo/settings.json', ...flags], {
+        DATABASE_URL: shop.context.config.databaseUrl,
+      });
+    expect(await runImport()).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('faqItems: would replace'),
+    });
+    expect(await runImport('--overwrite')).toMatchObject({ exitCode: 0 });
+    expect(await getAnswer()).not.toBe('Yes.');
   });
 
   test('is accepted once the downloaded file has been imported', async () => {

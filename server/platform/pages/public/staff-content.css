@@ -71,6 +71,10 @@ dd {
   border-bottom: 1px solid var(--border);
 }
 
+.stored-differences dl {
+  align-items: baseline;
+}
+
 .totals {
   align-self: flex-end;
   width: min(300px, 100%);

@@ -85,10 +85,10 @@ test.each(['2027-06-01', '2027-06-20'])(
 test('a stale page can neither save, send nor end the offer', async () => {
   const { path } = await createOffer();
   const pageHtml = await readPage(path);
-  await submitOffer(pageHtml, path, { title: 'Corrected' }).expect(303);
+  await submitOffer(pageHtml, path, { title: 'Corrected', endDate: '2027-06-20' }).expect(303);
 
   const { text } = await submitOffer(pageHtml, path, { body: 'Typed text' }).expect(409);
-  expect(text).toMatch(/What is saved now.*Corrected.*Typed text/s);
+  expect(text).toMatch(/What is saved now.*Corrected.*20 Jun 2027.*Typed text/s);
   const { expectedVersion } = readFormFields(pageHtml, path);
   for (const action of ['push', 'end']) {
     await offers.staff.post(`${path}/${action}`, { expectedVersion }).expect(409, /has changed since/);
