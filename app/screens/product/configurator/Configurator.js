@@ -1,11 +1,11 @@
 import { isCustomisation } from '@hobandhatch/domain/catalogue/options/model/customisations.js';
 import { memo, useRef } from 'react';
-import { IconButton } from '../../../components/IconButton.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { CurrentItem, DeferredItem, ItemProvider } from '../item/ItemContext.js';
 import { ItemKitchenCheck } from '../kitchen/ItemKitchenCheck.js';
 import { WallLength } from '../kitchen/WallLength.js';
 import { ShareButton, WishlistButton } from '../purchase/ItemActions.js';
+import { ItemIconButton } from '../purchase/itemButtons.js';
 import { PurchaseBar } from '../purchase/PurchaseBar.js';
 import { PurchaseNotices } from '../purchase/PurchaseNotices.js';
 import { PhoneLayout, TabletLayout } from './ConfiguratorLayout.js';
@@ -18,7 +18,7 @@ function renderHeaderActions({ purchase, confirmRestart }) {
     <>
       <WishlistButton purchase={purchase} />
       <ShareButton purchase={purchase} />
-      <IconButton icon="refresh-outline" label="Start again" onPress={confirmRestart} />
+      <ItemIconButton icon="refresh-outline" label="Start again" onPress={confirmRestart} />
     </>
   );
 }

@@ -3,20 +3,19 @@ import { Children } from 'react';
 import { View } from 'react-native';
 import { resolveApiUrl } from '../../../api/client.js';
 import { useSaveConfigurationMutation } from '../../../api/configurations.js';
-import { Button } from '../../../components/Button.js';
-import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useServices } from '../../../services/useServices.js';
 import { showError } from '../../../stores/feedbackStore.js';
 import { createStyles } from '../../../theme/theme.js';
+import { ItemButton, ItemIconButton } from './itemButtons.js';
 import { useWishlistAction } from './useWishlistAction.js';
 
 export function WishlistButton({ purchase, isDisabled }) {
   const isOnline = useIsOnline();
   const { isSaved, toggleSaved } = useWishlistAction(purchase);
   return (
-    <IconButton
+    <ItemIconButton
       icon={isSaved ? 'heart' : 'heart-outline'}
       color={isSaved ? 'primary' : 'text'}
       label={isSaved ? 'Remove from wishlist' : 'Save to wishlist'}
@@ -46,7 +45,7 @@ export function ShareButton({ purchase: { product, line, guardSave, markSaveAtte
     }
   };
   return (
-    <IconButton
+    <ItemIconButton
       icon="share-outline"
       label="Share"
       isDisabled={isDisabled || mutation.isPending}
@@ -56,7 +55,7 @@ export function ShareButton({ purchase: { product, line, guardSave, markSaveAtte
 }
 
 export function QuoteButton({ action }) {
-  return <Button {...action} icon="document-text-outline" variant="tinted" isCompact />;
+  return <ItemButton {...action} icon="document-text-outline" variant="tinted" isCompact />;
 }
 
 /** Secondary actions, which share the width and wrap. */

@@ -1,11 +1,11 @@
 import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/Button.js';
 import { Text } from '../../../components/Text.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createStyles } from '../../../theme/theme.js';
+import { ItemButton } from './itemButtons.js';
 import { useDoubleTapGuard } from './useDoubleTapGuard.js';
 
 // The width that a five-figure total and two buttons need.
@@ -63,9 +63,9 @@ export function PurchaseBar({ purchase: { line, saleState }, price, action, seco
       )}
       <View style={styles.buttons}>
         {secondaryAction && (
-          <Button variant="outline" {...guardAction(secondaryAction)} style={styles.button} />
+          <ItemButton variant="outline" {...guardAction(secondaryAction)} style={styles.button} />
         )}
-        <Button {...guardAction(action)} style={[styles.button, styles.mainButton]} />
+        <ItemButton {...guardAction(action)} style={styles.mainButton} />
       </View>
     </View>
   );
@@ -86,5 +86,5 @@ const useStyles = createStyles(({ spacing }) => ({
   totalRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', width: '100%' },
   buttons: { flexDirection: 'row', flexGrow: 2, gap: spacing.sm, maxWidth: '100%' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
-  mainButton: { flexGrow: 3, minWidth: 112 },
+  mainButton: { flexGrow: 3, flexShrink: 1, minWidth: 112, paddingHorizontal: spacing.md },
 }));
