@@ -16,6 +16,10 @@ const ORDER_COLUMNS = `orders.id, orders.number, orders.user_id AS "userId", ord
   customer_reference AS "customerReference", site_warnings AS "siteWarnings", picking_notes AS "pickingNotes",
   is_buy_now AS "isBuyNow", payment_deadline AS "paymentDeadline", orders.created_at AS "createdAt"`;
 
+const REVERSED_PENCE_EXPRESSION = `coalesce((
+  SELECT reversed_pence FROM payment_attempts WHERE order_id = orders.id AND status = 'succeeded'
+), 0)`;
+
 const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('orders.id')} AS events,
   (SELECT coalesce(json_agg(json_build_object('kind', kind, 'description', description, 'createdAt', created_at)
      ORDER BY id), '[]') FROM order_amendments WHERE order_id = orders.id) AS amendments,
@@ -24,7 +28,7 @@ const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('order
      'reason', reason, 'createdAt', created_at, 'completedAt', completed_at) ORDER BY sequence_number), '[]')
    FROM refunds WHERE order_id = orders.id) AS refunds,
   (SELECT id FROM lease_requests WHERE order_id = orders.id) AS "leaseId",
-  ${ORDER_INVOICES_EXPRESSION} AS invoices`;
+  ${REVERSED_PENCE_EXPRESSION} AS "reversedPence", ${ORDER_INVOICES_EXPRESSION} AS invoices`;
 
 const CUSTOMER_SEARCH_TEXT = `concat_ws(' ', number, po_number, customer_reference, depot ->> 'name',
   delivery_address ->> 'name', delivery_address ->> 'line1', delivery_address ->> 'postcode',
@@ -79,10 +83,7 @@ export async function findOrderUserId(database, orderId) {
 export function findOrderState(database, orderId) {
   return queryRow(
     database,
-    `SELECT version, coalesce((
-       SELECT reversed_pence FROM payment_attempts WHERE order_id = $1 AND status = 'succeeded'
-     ), 0) AS "reversedPence"
-     FROM orders WHERE id = $1`,
+    `SELECT version, ${REVERSED_PENCE_EXPRESSION} AS "reversedPence" FROM orders WHERE id = $1`,
     [orderId],
   );
 }
