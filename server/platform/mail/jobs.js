@@ -13,6 +13,8 @@ export const sendEmailsJob = {
  * With `deferredContent`, a `{ kind, id }`, the result of a module's `emailRenderers[kind](context, id)` is merged
  * into the message when it is sent. That result may hold `text`, and `attachments: [{ filename, content }]`.
  */
-export function enqueueEmail({ clock }, transaction, email) {
-  return insertEmail(transaction, email, clock.now());
+export async function enqueueEmail({ clock }, transaction, email) {
+  // An erased account has an address in this reserved domain, to which every attempt would fail.
+  if (email.to.endsWith('.invalid')) return;
+  await insertEmail(transaction, email, clock.now());
 }

@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
+import { isPoolBusy } from '../database/pool.js';
 import { getBackoffDelay } from '../jobs/getBackoffDelay.js';
 import { claimDueEmail, deleteEmail, recordEmailFailure } from './queries.js';
 
+// Requests come first: while they keep the pool busy, a process sends up to 10 emails a second.
+const BUSY_DELAY_MS = 100;
 const LEASE_DURATION = { minutes: 10 };
 // Frequent attempts at an address that does not exist would harm the sender's reputation.
 const REJECTED_RECIPIENT_RETRY_DELAY = { days: 1 };
@@ -35,5 +39,6 @@ export async function sendDueEmails(context, { signal } = {}) {
     const email = await claimDueEmail(context.pool, { now, leaseEnd: addDuration(now, LEASE_DURATION) });
     if (!email) return;
     await sendEmail(context, email);
+    if (isPoolBusy(context.pool)) await sleep(BUSY_DELAY_MS);
   }
 }

@@ -1,6 +1,7 @@
 /** PDFKit draws with one font at a time, so text is split into runs that each have a font with their glyphs. */
 import { createRequire } from 'node:module';
 import { openSync } from 'fontkit';
+import { addPairLayout } from './addPairLayout.js';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -24,7 +25,8 @@ const SEGMENT_PATTERN = new RegExp(`${SHAPED_SCRIPTS.map(buildPhrasePattern).joi
 const fontsByModuleName = new Map();
 
 export function loadFont(moduleName) {
-  if (!fontsByModuleName.has(moduleName)) fontsByModuleName.set(moduleName, openSync(resolve(moduleName)));
+  if (!fontsByModuleName.has(moduleName))
+    fontsByModuleName.set(moduleName, addPairLayout(openSync(resolve(moduleName))));
   return fontsByModuleName.get(moduleName);
 }
 
