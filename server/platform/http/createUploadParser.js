@@ -1,9 +1,13 @@
+import { createWriteStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { finished } from 'node:stream';
-import { promisify } from 'node:util';
+import { pipeline } from 'node:stream/promises';
+import { callbackify, promisify } from 'node:util';
 import { ApiError } from './ApiError.js';
+import { getClientAddress } from './clientAddress.js';
+import { throttleTransfer } from './throttleTransfer.js';
 
 const MAX_TEXT_FIELDS = 20;
 
@@ -14,6 +18,17 @@ async function createRequestDirectory(response) {
   return directory;
 }
 
+/** A multer storage engine that writes one file to `path`, at the transfer rate of `clientKey`. */
+function createThrottledStorage(path, clientKey) {
+  async function storeFile(request, { stream }) {
+    const output = createWriteStream(path);
+    await pipeline(stream, (chunks) => throttleTransfer(chunks, clientKey), output);
+    return { path, size: output.bytesWritten };
+  }
+  // The file is removed with its directory.
+  return { _handleFile: callbackify(storeFile), _removeFile: (request, file, callback) => callback() };
+}
+
 /**
  * Returns `parseUpload(request, response)`, which reads a multipart body with one file, named "file". The file is
  * never held in memory: it is at `request.file.path` until the response ends.
@@ -21,8 +36,9 @@ async function createRequestDirectory(response) {
 export function createUploadParser({ limitBytes }) {
   return async (request, response) => {
     const { default: multer } = await import('multer');
+    const path = join(await createRequestDirectory(response), 'file');
     const parseBody = multer({
-      dest: await createRequestDirectory(response),
+      storage: createThrottledStorage(path, getClientAddress({ request })),
       defParamCharset: 'utf8',
       limits: { fileSize: limitBytes, files: 1, fields: MAX_TEXT_FIELDS },
     }).single('file');

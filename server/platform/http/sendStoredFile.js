@@ -3,6 +3,7 @@ import { createWorkQueue } from '../runtime/createWorkQueue.js';
 import { ApiError } from './ApiError.js';
 import { getClientAddress } from './clientAddress.js';
 import { sendIfNotModified } from './conditionalResponses.js';
+import { throttleTransfer } from './throttleTransfer.js';
 
 const CHUNK_BYTES = 128 * 1024;
 const STALLED_DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -70,6 +71,6 @@ export async function sendStoredFile(response, { entityTag, readSlice }) {
     setContentHeaders(response, file, range);
     response.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS).write(file.content);
     const unsentRange = range ?? { start: file.content.length, end: file.byteLength - 1 };
-    await pipeline(readChunks(readSlice, unsentRange, clientKey), response);
+    await pipeline(throttleTransfer(readChunks(readSlice, unsentRange, clientKey), clientKey), response);
   }, clientKey);
 }
