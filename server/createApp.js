@@ -7,9 +7,17 @@ import { createErrorHandler } from './platform/http/errorHandler.js';
 import { ApiError } from './platform/http/ApiError.js';
 import { createRequestLogger } from './platform/http/requestLogger.js';
 import { createPageAssetRouter } from './platform/pages/assets.js';
-import { createStaffRouter } from './staff/createStaffRouter.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
+
+/** The back office is a fifth of the start-up time, so it is imported by its first request. */
+function createLazyStaffRouter(context) {
+  let router;
+  return async (request, response, next) => {
+    router ??= import('./staff/createStaffRouter.js').then((module) => module.createStaffRouter(context));
+    (await router)(request, response, next);
+  };
+}
 
 export function createApp(context) {
   const { config, logger, providers } = context;
@@ -35,7 +43,7 @@ export function createApp(context) {
   );
   app.use(createRouter(context, [...routes, ...providerRoutes]));
   app.use('/assets', createPageAssetRouter());
-  app.use('/staff', createStaffRouter(context));
+  app.use('/staff', createLazyStaffRouter(context));
   app.use((request) => {
     throw new ApiError('not_found', { method: request.method, path: request.path });
   });

@@ -1,4 +1,4 @@
-import { authenticateRequest } from './accounts/sessions/sessions.js';
+import { authenticateRequest, createSessionLoader } from './accounts/sessions/sessions.js';
 import { createPool } from './platform/database/pool.js';
 import {
   emailRenderers,
@@ -37,6 +37,7 @@ export function createContext({
     orderCancellationSteps,
     upgradeSteps,
     authenticateRequest,
+    sessionLoader: createSessionLoader({ pool, clock }),
     jobQueue: createJobQueue({ pool, logger, jobs }),
   };
 }

@@ -1,6 +1,14 @@
 import { DateTime } from 'luxon';
 
 const UK_OPTIONS = { zone: 'Europe/London', locale: 'en-GB' };
+const UNIT_MS = {
+  milliseconds: 1,
+  seconds: 1000,
+  minutes: 60_000,
+  hours: 3_600_000,
+  days: 86_400_000,
+  weeks: 604_800_000,
+};
 
 /** Converts a Date, an ISO timestamp or an ISO date to a Luxon DateTime in UK time. */
 export function toUkTime(value) {
@@ -9,9 +17,14 @@ export function toUkTime(value) {
     : DateTime.fromJSDate(value, UK_OPTIONS);
 }
 
-/** Returns the Date that is the Luxon `duration`, such as `{ minutes: 30 }`, after `value`. */
+/** Returns the Date that is `duration`, such as `{ minutes: 30 }`, after `value`. Its units are those of UNIT_MS. */
 export function addDuration(value, duration) {
-  return DateTime.fromJSDate(value, { zone: 'utc' }).plus(duration).toJSDate();
+  let time = value.getTime();
+  for (const unit in duration) {
+    if (!UNIT_MS[unit]) throw new RangeError(`duration must have units of a fixed length, received ${unit}`);
+    time += duration[unit] * UNIT_MS[unit];
+  }
+  return new Date(time);
 }
 
 export function formatDate(value) {

@@ -5,7 +5,7 @@ import { isOutsideVatArea } from '../platform/postcodes.js';
 function priceDelivery(deliverySettings, lines, { postcode, quote }) {
   const delivery = calculateDelivery(deliverySettings, lines, postcode);
   const isQuoted = Boolean(quote) && quote.postcode === postcode;
-  return { ...delivery, isQuoted, chargePence: isQuoted ? quote.totals.delivery : delivery.chargePence };
+  return Object.assign(delivery, { isQuoted }, isQuoted && { chargePence: quote.totals.delivery });
 }
 
 /** Returns `lines` at the VAT rate for delivery to `postcode`: an export is zero-rated. */

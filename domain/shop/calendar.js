@@ -22,20 +22,22 @@ export function addDays(date, dayCount) {
   return formatDay(Date.parse(date) + dayCount * DAY_MS);
 }
 
-function isOpen({ nonWorkingDates }, day) {
-  return !isWeekend(day) && !isBankHoliday(day) && !nonWorkingDates.includes(formatDay(day));
+function createOpenDayTest({ nonWorkingDates }) {
+  const closedDays = nonWorkingDates.map(Date.parse);
+  return (day) => !isWeekend(day) && !isBankHoliday(day) && !closedDays.includes(day);
 }
 
 export function isWorkingDay(deliverySettings, date) {
-  return isOpen(deliverySettings, Date.parse(date));
+  return createOpenDayTest(deliverySettings)(Date.parse(date));
 }
 
 export function addWorkingDays(deliverySettings, startDate, dayCount) {
+  const isOpen = createOpenDayTest(deliverySettings);
   let day = Date.parse(startDate);
   let remainingCount = dayCount;
   while (remainingCount > 0) {
     day += DAY_MS;
-    if (isOpen(deliverySettings, day)) remainingCount -= 1;
+    if (isOpen(day)) remainingCount -= 1;
   }
   return formatDay(day);
 }

@@ -1,4 +1,4 @@
-import { queryRow } from '../../platform/database/query.js';
+import { queryRow, queryRows } from '../../platform/database/query.js';
 import { USER_COLUMNS } from '../users/queries.js';
 
 /**
@@ -18,12 +18,16 @@ export async function insertSession(
   return Boolean(row);
 }
 
-export function findSessionUser(database, tokenHash, now) {
-  return queryRow(
+/** Returns the user, `tokenHash`, `expiresAt` and `authenticatedAt` of each valid session among `tokenHashes`. */
+export function listSessionUsers(database, tokenHashes, now) {
+  return queryRows(
     database,
-    `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt", authenticated_at AS "authenticatedAt"
-     FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1 AND expires_at > $2 AND deleted_at IS NULL`,
-    [tokenHash, now],
+    `SELECT session.* FROM unnest((SELECT $1::text[])) AS requested_hash, LATERAL (
+       SELECT ${USER_COLUMNS}, token_hash AS "tokenHash", expires_at AS "expiresAt", authenticated_at AS "authenticatedAt"
+       FROM sessions JOIN users ON users.id = user_id
+       WHERE token_hash = requested_hash AND expires_at > $2 AND deleted_at IS NULL LIMIT 1
+     ) AS session`,
+    [tokenHashes, now],
   );
 }
 

@@ -16,7 +16,7 @@ const buildStockColumn = (table) =>
   `(SELECT json_object_agg(location_id, available_quantity) FROM stock_levels WHERE product_id = ${table}.id) AS stock`;
 
 const buildDeliveryClassColumn = (table) =>
-  `coalesce(delivery_class, (SELECT effective_delivery_class FROM categories WHERE id = ${table}.category_id))
+  `coalesce(delivery_class, (SELECT effective_delivery_class FROM categories WHERE id = ${table}.category_id LIMIT 1))
    AS "deliveryClass"`;
 
 const LINKED_PRODUCT_COLUMNS = `${GOODS_COLUMNS}, ${buildStockColumn('linked')}, inherits_price AS "inheritsPrice",

@@ -11,7 +11,8 @@ export async function reserveStock(transaction, { orderId, locationId, quantitie
     transaction,
     `WITH level AS (
        UPDATE stock_levels SET reserved_quantity = reserved_quantity + quantity
-       FROM unnest($3::uuid[], $4::integer[]) AS demand (id, quantity) WHERE product_id = id AND location_id = $2
+       FROM unnest((SELECT $3::uuid[]), (SELECT $4::integer[])) AS demand (id, quantity)
+       WHERE product_id = id AND location_id = $2
        RETURNING product_id, quantity, reserved_quantity > on_hand_quantity
      )
      INSERT INTO stock_reservations (order_id, location_id, product_id, quantity, is_backordered)

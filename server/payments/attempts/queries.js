@@ -55,11 +55,12 @@ export function insertAttempt(transaction, { id, order, method, card, wallet, re
     `INSERT INTO payment_attempts (id, order_id, method, status, amount_pence, card_brand, card_last4, card_token,
          card_id, card_nickname, wallet_token, wallet_token_hash, return_url, created_at, status_changed_at,
          next_check_at, is_first_card_use, requires_authentication)
-       VALUES ($1, $2, $3, 'processing', $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $13,
+       VALUES ($1, $2, $3, 'processing', $4, $5, $6, $7, $8::uuid, $9, $10, $11, $12, $13, $13,
          $13::timestamptz + interval '5 seconds',
-         $3 = 'card' AND NOT EXISTS (SELECT FROM payment_attempts WHERE card_id = $8 AND status = 'succeeded'),
+         $3 = 'card' AND (SELECT id FROM payment_attempts WHERE card_id = (SELECT $8) AND status = 'succeeded'
+          ORDER BY sequence_number DESC LIMIT 1) IS NULL,
          (SELECT decline_reason FROM payment_attempts
-          WHERE card_id = $8 AND (status = 'succeeded' OR decline_reason = 'authentication_required')
+          WHERE card_id = (SELECT $8) AND (status = 'succeeded' OR decline_reason = 'authentication_required')
           ORDER BY sequence_number DESC LIMIT 1) IS NOT NULL)
        ON CONFLICT (order_id) WHERE ${IS_ACTIVE} DO NOTHING RETURNING ${ATTEMPT_COLUMNS}`,
     [

@@ -3,6 +3,7 @@ import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
 import { assertCardChargeable } from '../cards/assertCardChargeable.js';
 import { lockCard } from '../cards/queries.js';
+import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
 import { lockOrder, updatePaymentMethod } from '../../orders/queries.js';
@@ -51,25 +52,28 @@ function identifyWalletToken(provider, { method, token }) {
   return { token, tokenHash: hash('sha256', tokenId) };
 }
 
-async function startAttempt(context, transaction, attemptId, paymentRequest) {
-  const { user, session, method, cardId, token, returnUrl, assertPaymentAllowed } = paymentRequest;
-  const provider = getPaymentProvider(context, method);
-  const order = await lockPayableOrder(context, transaction, paymentRequest);
-  checkAmountLimits(provider, method, order.totals.total);
-  const card = cardId ? await lockValidCard(context, transaction, paymentRequest) : undefined;
-  const attempt = await insertAttempt(transaction, {
-    id: attemptId,
-    order,
-    method,
-    card,
-    wallet: token && identifyWalletToken(provider, paymentRequest),
-    returnUrl,
-    createdAt: context.clock.now(),
-  }).catch((error) => {
-    throw error.constraint === WALLET_TOKEN_CONSTRAINT ? createInvalidTokenError(method) : error;
+async function insertOnlyActiveAttempt(transaction, fields) {
+  const attempt = await insertAttempt(transaction, fields).catch((error) => {
+    throw error.constraint === WALLET_TOKEN_CONSTRAINT ? createInvalidTokenError(fields.method) : error;
   });
   if (!attempt) throw new ApiError('payment_in_progress');
-  await assertPaymentAllowed(context, transaction, { user, session, order, card });
+  return attempt;
+}
+
+async function startAttempt(context, transaction, id, paymentRequest) {
+  const { user, session, method, cardId, token, returnUrl, assertPaymentAllowed } = paymentRequest;
+  const provider = getPaymentProvider(context, method);
+  const [order, card] = await awaitPipeline([
+    lockPayableOrder(context, transaction, paymentRequest),
+    cardId ? lockValidCard(context, transaction, paymentRequest) : undefined,
+  ]);
+  checkAmountLimits(provider, method, order.totals.total);
+  const wallet = token && identifyWalletToken(provider, paymentRequest);
+  const createdAt = context.clock.now();
+  const [attempt] = await awaitPipeline([
+    insertOnlyActiveAttempt(transaction, { id, order, method, card, wallet, returnUrl, createdAt }),
+    assertPaymentAllowed(context, transaction, { user, session, order, card }),
+  ]);
   if (order.paymentMethod !== method) await updatePaymentMethod(transaction, order.id, method);
   return attempt;
 }

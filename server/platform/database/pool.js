@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -8,6 +9,13 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date has no time zone, so it stays ISO text.
 types.setTypeParser(pg.types.builtins.DATE, String);
+
+/** pg corks its socket around each statement. This one sends the statements of a pipeline in one system call. */
+class BatchingSocket extends Socket {
+  uncork() {
+    queueMicrotask(() => super.uncork());
+  }
+}
 
 /** Returns `config` for a migration or an import, whose statements may run and wait for any time. */
 export function disableQueryTimeout(config) {
@@ -32,6 +40,8 @@ export function createPool(config, logger) {
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
+    pipeline: true,
+    stream: () => new BatchingSocket(),
   });
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');
   // The pool listens to idle clients only; an unhandled error on a checked-out client would end the process.
@@ -39,4 +49,9 @@ export function createPool(config, logger) {
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (error, client) => client.off('error', logConnectionError));
   return pool;
+}
+
+/** Returns whether more than half of the connections of `pool` are in use. */
+export function isPoolBusy({ totalCount, idleCount, options }) {
+  return totalCount - idleCount > options.max / 2;
 }

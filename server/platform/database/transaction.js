@@ -1,4 +1,5 @@
 import { createWorkQueue } from '../runtime/createWorkQueue.js';
+import { awaitPipeline } from './awaitPipeline.js';
 
 // The other connections keep serving single statements while transactions wait for a lock.
 const TRANSACTION_POOL_SHARE = 0.7;
@@ -21,8 +22,8 @@ async function executeTransaction(pool, operation) {
   const transaction = await pool.connect();
   let rollbackError;
   try {
-    await transaction.query('BEGIN');
-    const result = await operation(transaction);
+    const runOperation = async () => operation(transaction);
+    const [, result] = await awaitPipeline([transaction.query('BEGIN'), runOperation()]);
     await transaction.query('COMMIT');
     return result;
   } catch (error) {

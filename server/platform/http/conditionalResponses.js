@@ -11,8 +11,9 @@ export function sendIfNotModified(response, entityTag) {
   return isNotModified;
 }
 
-export function sendConditionalJson(response, value) {
-  const body = Buffer.from(JSON.stringify(value));
-  if (sendIfNotModified(response, `"${hash('sha1', body, 'base64url')}"`)) return;
+/** Sends `value` as JSON, which a Buffer already is. With `isConditional` it has an ETag, and may become a 304. */
+export function sendJson(response, value, { isConditional }) {
+  const body = Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
+  if (isConditional && sendIfNotModified(response, `"${hash('sha1', body, 'base64url')}"`)) return;
   response.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
 }

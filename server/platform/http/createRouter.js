@@ -1,12 +1,14 @@
 import express, { Router } from 'express';
 import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { createErrorHandler } from './errorHandler.js';
-import { sendConditionalJson } from './conditionalResponses.js';
+import { sendJson } from './conditionalResponses.js';
 import { ApiError } from './ApiError.js';
 import { enforceRateLimits } from './rateLimits.js';
 import { parseRouteInput } from './schemas.js';
 
 const parseJsonBody = express.json({ limit: '1mb' });
+
+const getFirstSegment = (path) => path.split(/[/{]/, 2)[1]?.toLowerCase();
 
 async function readRouteInput(context, route, request, response) {
   const { user, session } =
@@ -19,9 +21,10 @@ async function readRouteInput(context, route, request, response) {
 }
 
 function sendResult(route, response, result) {
-  if (result === undefined) response.status(204).end();
-  else if (route.method !== 'get' || route.access !== 'public') response.json(result);
-  else sendConditionalJson(response.setHeader('Cache-Control', route.cacheControl ?? 'no-cache'), result);
+  if (result === undefined) return void response.status(204).end();
+  const isConditional = route.method === 'get' && route.access === 'public';
+  if (isConditional) response.setHeader('Cache-Control', route.cacheControl ?? 'no-cache');
+  sendJson(response, result, { isConditional });
 }
 
 function createRouteHandler(context, route) {
@@ -37,7 +40,7 @@ function createRouteHandler(context, route) {
 
 /**
  * Builds an Express router from a route table. A route has:
- * - `method`, `path`. A path parameter named `id` or `…Id` that is not a UUID gives a 404.
+ * - `method`, and `path`, whose first segment is literal. A path parameter named `id` or `…Id` that is not a UUID gives a 404.
  * - `access`: 'public' (the session is not read), 'optional' or 'customer'.
  * - `handle(context, { user, session, params, query, body, idempotencyKey, request, response })`, which returns
  *   the JSON body, returns undefined for a 204, or writes `response` itself. The JSON of a public GET has an ETag.
@@ -46,7 +49,8 @@ function createRouteHandler(context, route) {
  *   of the JSON ones.
  */
 export function createRouter(context, routes) {
-  const router = Router();
+  // Express tries each route in turn, so a request is given only to those that share its first path segment.
+  const routersBySegment = new Map();
   for (const route of routes) {
     if (!['public', 'optional', 'customer'].includes(route.access)) {
       throw new Error(
@@ -55,7 +59,14 @@ export function createRouter(context, routes) {
     }
     const bodyParser = route.bodyParser ?? (route.body ? parseJsonBody : []);
     const errorHandler = route.sendError ? createErrorHandler(context, route.sendError) : [];
+    const segment = getFirstSegment(route.path);
+    if (!routersBySegment.has(segment)) routersBySegment.set(segment, Router());
+    const router = routersBySegment.get(segment);
     router[route.method](route.path, bodyParser, createRouteHandler(context, route), errorHandler);
   }
-  return router;
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

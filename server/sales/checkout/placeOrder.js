@@ -3,6 +3,7 @@ import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { lockUser } from '../../accounts/users/queries.js';
+import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
@@ -38,12 +39,14 @@ async function lockReplacedOrder(transaction, userId, replacesOrderId) {
  * Other customers wait for the stock's lock, so the account's orders are read before it is taken.
  */
 async function prepareCheckout(context, transaction, userId, checkout) {
-  await lockUser(transaction, userId);
-  const replacedOrder = await lockReplacedOrder(transaction, userId, checkout.replacesOrderId);
+  const [, replacedOrder, unpaidSummary] = await awaitPipeline([
+    lockUser(transaction, userId),
+    lockReplacedOrder(transaction, userId, checkout.replacesOrderId),
+    summarizeUnpaidOrders(transaction, userId, checkout.replacesOrderId),
+  ]);
   const quote =
     checkout.quoteId && (await acceptQuote(context, transaction, { id: checkout.quoteId, userId }));
   await assertBasketNotOrdered(transaction, userId, checkout);
-  const unpaidSummary = await summarizeUnpaidOrders(transaction, userId, replacedOrder?.id);
   const basket = await lockAndPriceBasket(context, transaction, userId, checkout);
   if (replacedOrder) {
     const cancellation = { status: 'cancelled', note: 'Replaced by a newer order.' };
@@ -71,12 +74,10 @@ export async function placeOrder(context, transaction, { orderId, user, session,
   if (!isFinanced) assertWithinUnpaidLimits(order, lockedRecords.unpaidSummary);
   if (isOnAccount) await assertDestinationAuthorized(context, transaction, { session, order });
 
-  const { number } = await insertOrder(transaction, order);
-  await insertStatusEvent(transaction, {
-    resourceId: orderId,
-    status: 'pending',
-    createdAt: order.createdAt,
-  });
-  if (!isFinanced) await reserveOrderStock(transaction, order);
+  const [{ number }] = await awaitPipeline([
+    insertOrder(transaction, order),
+    insertStatusEvent(transaction, { resourceId: orderId, status: 'pending', createdAt: order.createdAt }),
+    !isFinanced && reserveOrderStock(transaction, order),
+  ]);
   return { ...order, number };
 }

@@ -60,7 +60,7 @@ test('removing the default promotes the newest valid card', async () => {
   const customer = await createCustomer(shop);
   const cards = [];
   for (const expiry of ['10/39', '11/39', '12/39', '01/27']) cards.push(await addCard(customer, { expiry }));
-  shop.clock.advanceTime({ months: 1 });
+  shop.clock.advanceTime({ days: 31 });
 
   await customer.delete(`/cards/${cards[0].id}`).expect(204);
   await shop.drainJobs();
