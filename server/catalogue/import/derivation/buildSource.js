@@ -25,7 +25,11 @@ function buildLinkedProduct(draft, product) {
   const family = draft.getProduct(product.familySku);
   const isUndetermined = ({ choices }) => !choices.some(({ id }) => product.choiceIds.includes(id));
   return {
-    ...pickItemFields({ ...product, ...getInheritedValues(product, family), vatRate: family.vatRate }),
+    ...pickItemFields({
+      ...pickItemFields(product),
+      ...getInheritedValues(product, family),
+      vatRate: family.vatRate,
+    }),
     options: draft.listOptions(family).filter(isUndetermined),
   };
 }

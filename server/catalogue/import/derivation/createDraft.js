@@ -11,7 +11,10 @@ const DRAFT_FIELDS = [
     reviewRatings customerRatings`.split(/\s+/),
 ];
 
-/** Reads each field from `patch`, or else from `stored`. A merged copy of a large catalogue takes hundreds of megabytes. */
+/**
+ * Reads each field from `patch`, or else from `stored`, because merged copies of a large catalogue take hundreds of
+ * megabytes. The fields are accessors, which spread syntax does not copy.
+ */
 class DraftProduct {
   constructor(stored, patch) {
     this.stored = stored;
