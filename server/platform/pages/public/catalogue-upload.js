@@ -20,11 +20,13 @@ function scheduleUpdate() {
 
 /** Refuses an oversized file before it is sent. */
 function checkFileSize({ target: input }) {
-  const { limitMegabytes } = input.dataset;
-  const isTooLarge = input.files[0]?.size > limitMegabytes * 2 ** 20;
-  input.setCustomValidity(isTooLarge ? `This file is too large. The limit is ${limitMegabytes} MB.` : '');
+  const [{ name = '', size } = {}] = input.files;
+  const limitBytes = JSON.parse(input.dataset.byteLimits)[name.slice(name.lastIndexOf('.')).toLowerCase()];
+  input.setCustomValidity(
+    size > limitBytes ? `This file is too large. The limit is ${limitBytes / 2 ** 20} MB.` : '',
+  );
   input.reportValidity();
 }
 
 if (document.querySelector(PROGRESS_SELECTOR)) scheduleUpdate();
-document.querySelector('[data-limit-megabytes]')?.addEventListener('change', checkFileSize);
+document.querySelector('[data-byte-limits]')?.addEventListener('change', checkFileSize);
