@@ -1,4 +1,4 @@
-import { buildProductList } from './lists/buildProductList.js';
+import { buildProductList, serializeProductList } from './lists/productLists.js';
 import { queryList } from './lists/queryList.js';
 import { findCodeMatches } from './ranking/codeQueries.js';
 import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
@@ -11,12 +11,22 @@ async function findScannedProducts(database, code) {
   return matches.filter(({ codeRank }) => codeRank === bestRank);
 }
 
-/** Returns the response for `request`, a parsed product list query with `today`, within the optional `buildSource`. */
-export async function listProducts(database, { barcode, ...request }, buildSource) {
-  const matches = barcode && (await findScannedProducts(database, barcode));
-  const scopedRequest = { ...request, productIds: matches?.map(({ productId }) => productId) };
+/**
+ * Returns the product list for `request`: a parsed product list query with `today`, and optionally the `modelId`
+ * whose spares to list or the `spareId` whose models to list.
+ */
+export async function findProductList(database, request) {
+  const matches = request.barcode && (await findScannedProducts(database, request.barcode));
+  const scopedRequest = matches
+    ? { ...request, productIds: matches.map(({ productId }) => productId) }
+    : request;
   const list = request.q
     ? await searchProducts(database, scopedRequest)
-    : buildProductList(await queryList(database, scopedRequest, buildSource), request);
+    : buildProductList(await queryList(database, scopedRequest));
   return matches ? addMatchedSelections(list, matches) : list;
+}
+
+/** Returns the parsed response of `GET /products` for `request`. */
+export async function listProducts(database, request) {
+  return JSON.parse(serializeProductList(await findProductList(database, request)));
 }

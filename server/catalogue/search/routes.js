@@ -2,9 +2,9 @@ import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { buildPage } from '../../platform/http/pagination.js';
 import { findProduct, listCategories, listReviews } from '../products/queries.js';
-import { listProducts } from './listProducts.js';
+import { findProductList } from './listProducts.js';
 import { countProductsByCategory } from './lists/categoryQueries.js';
-import { createModelsSource, createSparesSource } from './lists/relationQueries.js';
+import { serializeProductList } from './lists/productLists.js';
 import { listingQuerySchema, reviewQuerySchema, searchQuerySchema } from './schemas.js';
 
 // A shared cache may keep a response for one second, which still shows an import within two.
@@ -12,14 +12,14 @@ const CATALOGUE_ROUTE = { method: 'get', access: 'public', cacheControl: 'public
 
 const addToday = (query, clock) => ({ ...query, today: getUkClock(clock.now()).date });
 
-function createCompatibilityRoute(path, createSource) {
+function createCompatibilityRoute(path, scopeName) {
   return {
     path,
     query: listingQuerySchema,
     async handle({ pool, clock }, { params, query }) {
-      const list = await listProducts(pool, addToday(query, clock), createSource(params.id));
+      const list = await findProductList(pool, addToday({ ...query, [scopeName]: params.id }, clock));
       if (list.totalCount === 0) requireFound(await findProduct(pool, params.id, clock.now()), params);
-      return list;
+      return serializeProductList(list);
     },
   };
 }
@@ -36,7 +36,8 @@ export const catalogueRoutes = [
   {
     path: '/products',
     query: searchQuerySchema,
-    handle: ({ pool, clock }, { query }) => listProducts(pool, addToday(query, clock)),
+    handle: async ({ pool, clock }, { query }) =>
+      serializeProductList(await findProductList(pool, addToday(query, clock))),
   },
   {
     path: '/products/:id',
@@ -49,7 +50,7 @@ export const catalogueRoutes = [
     handle: async ({ pool }, { params, query }) =>
       buildPage(requireFound(await listReviews(pool, params.id, query), params), query.limit),
   },
-  createCompatibilityRoute('/products/:id/spares', createSparesSource),
-  createCompatibilityRoute('/products/:id/models', createModelsSource),
+  createCompatibilityRoute('/products/:id/spares', 'modelId'),
+  createCompatibilityRoute('/products/:id/models', 'spareId'),
   { path: '/categories', handle: async ({ pool }) => ({ items: await listCountedCategories(pool) }) },
 ].map((route) => ({ ...CATALOGUE_ROUTE, ...route }));

@@ -1,13 +1,14 @@
-import { BATCH_SIZE, writeInBatches } from '../../platform/database/batches.js';
+import { BATCH_SIZE, processInBatches, writeInBatches } from '../../platform/database/batches.js';
 import { getSettings } from '../../shop/settings/queries.js';
 import {
-  addEntryWords,
   deleteEntries,
   insertEntries,
   listCategoryNames,
   listOutdatedEntryIds,
   listProductTexts,
   optimizeSearchIndexes,
+  serializeEntries,
+  updateWordCounts,
 } from './indexing/entryQueries.js';
 import {
   applyAvailabilityChanges,
@@ -20,6 +21,7 @@ import {
   upsertListings,
 } from './indexing/listingQueries.js';
 import { createSearchEntryBuilder } from './indexing/searchEntries.js';
+import { createWordCounter } from './indexing/wordCounts.js';
 
 // Bounds the descriptions that are in memory at once.
 const TEXT_CHUNK_SIZE = 10 * BATCH_SIZE;
@@ -35,16 +37,21 @@ async function refreshListings(transaction, { listedIds, variantIds }) {
   ]);
 }
 
-async function writeEntries(transaction, productIds) {
+async function writeEntries(transaction, productIds, wordCounter) {
   const { searchSynonyms } = await getSettings(transaction, ['searchSynonyms']);
   const buildSearchEntry = createSearchEntryBuilder({
     categories: await listCategoryNames(transaction),
     synonymGroups: searchSynonyms,
   });
+  function buildBatch(products) {
+    const entries = products.map(buildSearchEntry);
+    for (const entry of entries) wordCounter.addEntry(entry, 1);
+    return serializeEntries(entries);
+  }
   for (let startIndex = 0; startIndex < productIds.length; startIndex += TEXT_CHUNK_SIZE) {
     await writeInBatches(
       await listProductTexts(transaction, productIds.slice(startIndex, startIndex + TEXT_CHUNK_SIZE)),
-      (batch) => JSON.stringify(batch.map(buildSearchEntry)),
+      buildBatch,
       (entriesJson) => insertEntries(transaction, entriesJson),
     );
   }
@@ -60,9 +67,12 @@ export async function refreshSearchIndex(transaction, skus) {
   await refreshListings(transaction, { listedIds, variantIds });
 
   const outdatedIds = skus ? await listOutdatedEntryIds(transaction, listedIds) : listedIds;
-  await deleteEntries(transaction, [...outdatedIds, ...variantIds]);
-  await writeEntries(transaction, outdatedIds);
-  await addEntryWords(transaction, outdatedIds);
+  const wordCounter = createWordCounter();
+  await processInBatches([...outdatedIds, ...variantIds], async (ids) => {
+    for (const entry of await deleteEntries(transaction, ids)) wordCounter.addEntry(entry, -1);
+  });
+  await writeEntries(transaction, outdatedIds, wordCounter);
+  await updateWordCounts(transaction, wordCounter.listChanges());
   await optimizeSearchIndexes(transaction, { shouldAnalyze: outdatedIds.length >= BATCH_SIZE });
 }
 

@@ -1,8 +1,8 @@
-import { buildProductList } from './lists/buildProductList.js';
+import { buildProductList } from './lists/productLists.js';
 import { queryList } from './lists/queryList.js';
 import { correctSpelling } from './ranking/correctSpelling.js';
 import { parseSearchText } from './ranking/parseSearchText.js';
-import { createRankingSource } from './ranking/rankingQueries.js';
+import { createRanking } from './ranking/rankingQueries.js';
 import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
 import { CODE_RANKS } from './text/codes.js';
 import { splitWords } from './text/words.js';
@@ -15,8 +15,7 @@ export async function searchProducts(database, request) {
   const text = request.q;
   const typedWords = splitWords(text);
   const search = parseSearchText(typedWords);
-  const rankProducts = (reading) =>
-    queryList(database, { ...request, counts: true }, createRankingSource({ text, search, ...reading }));
+  const rankProducts = (reading) => queryList(database, request, createRanking({ text, search, ...reading }));
 
   let result = await rankProducts({ configuredIds: [] });
   const matches = await resolveCodeMatches(database, text, result.lookup);
@@ -30,5 +29,5 @@ export async function searchProducts(database, request) {
   if (correction || configuredIds.length > 0) result = await rankProducts({ ...correction, configuredIds });
 
   const list = addMatchedSelections(buildProductList(result, request), matches);
-  return { ...list, correctedQuery: correction?.correctedQuery };
+  return Object.assign(list, { correctedQuery: correction?.correctedQuery });
 }

@@ -3,6 +3,7 @@ import {
   getLeadingName,
   groupPhrases,
   hasRole,
+  isPlainWord,
   listNouns,
   splitSingularWords,
   splitSubject,
@@ -16,11 +17,14 @@ const ENUMERATION_PATTERN = /[&,/]|\band\b/i;
 
 const isEquipment = (phrase) => hasRole(phrase, 'equipment');
 
-/** "Griddles > Chrome plate" names a feature, not a kind. */
+/** Neither "Chrome plate" nor "Filter coffee" names an accessory. */
 function findHead(phrases) {
   const head = listNouns(getLeadingName(splitSubject(phrases).subject)).at(-1);
-  const previousWord = phrases[phrases.indexOf(head) - 1]?.words[0];
-  return hasRole(head, 'accessory') && FEATURE_ADJECTIVES.has(previousWord) ? undefined : head;
+  if (!hasRole(head, 'accessory')) return head;
+  const [previousPhrase, nextPhrase] = [-1, 1].map((offset) => phrases[phrases.indexOf(head) + offset]);
+  return FEATURE_ADJECTIVES.has(previousPhrase?.words[0]) || (nextPhrase && isPlainWord(nextPhrase))
+    ? undefined
+    : head;
 }
 
 /** "Fryer spares & baskets" holds only accessories. "Barbecues & barbecue accessories" does not. */
@@ -33,10 +37,12 @@ function namesAccessories(name) {
 
 function parseCategory({ name }, listWordings) {
   const wordings = listWordings(name).map(groupPhrases);
+  const isEnumeration = ENUMERATION_PATTERN.test(name);
   return {
-    phrases: wordings.flat(),
+    // "Gas & electric fryers" does not say which a product is.
+    phrases: wordings.flat().filter((phrase) => !(isEnumeration && hasRole(phrase, 'modifier'))),
     heads: wordings.map(findHead).filter(Boolean),
-    isEnumeration: ENUMERATION_PATTERN.test(name),
+    isEnumeration,
     isForAccessories: namesAccessories(name),
   };
 }
@@ -53,6 +59,7 @@ function describePath(path) {
   return {
     phrases,
     kinds,
+    namesKind: phrases.some((phrase) => isEquipment(phrase) || hasRole(phrase, 'accessory')),
     isForAccessories: hasRole(kinds[0], 'accessory') || path.some((category) => category.isForAccessories),
     titleTerms: listTerms(describingPhrases),
     relatedTerms: [
@@ -66,7 +73,7 @@ function describePath(path) {
 }
 
 /**
- * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, isForAccessories, titleTerms, relatedTerms,
+ * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, namesKind, isForAccessories, titleTerms, relatedTerms,
  * equipmentTerms }` for that category and its ancestors. A category that is named after `brand` says only what its parent does.
  */
 export function createCategoryDescriber(categories, listWordings) {

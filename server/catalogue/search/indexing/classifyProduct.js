@@ -1,6 +1,6 @@
 /** Decides what kind of thing a product is, from the phrases of its title and of its categories' names. */
 import { getLeadingName, hasRole, isPlainWord, listNouns, listSplitNames } from '../text/phrases.js';
-import { isCode } from '../text/words.js';
+import { isAlphabetic, isCode } from '../text/words.js';
 
 const isAccessoryNoun = (phrase) => hasRole(phrase, 'accessory');
 const isEquipmentNoun = (phrase) => hasRole(phrase, 'equipment');
@@ -11,10 +11,11 @@ function isUnlistedNoun(phrase) {
   return isPlainWord(phrase) && word.length > 3 && !word.endsWith('ed');
 }
 
-/** "Side screen for Zenbar fryers", but not "Oven for 4 pizzas" or "Range with oven". */
+/** "Side screen for Zenbar fryers" or "Hood for ZB6", but not "Oven for 4 pizzas - ZB4" or "Range with oven". */
 function isForAppliance({ mention }) {
-  const namesAppliance = (phrase) => isEquipmentNoun(phrase) || isCode(phrase.words[0]);
-  return ['for', 'fit', 'suit'].includes(mention[0]?.words[0]) && mention.some(namesAppliance);
+  if (!['for', 'fit', 'suit'].includes(mention[0]?.words[0])) return false;
+  const firstDetail = mention.find(({ words }) => !isAlphabetic(words[0]));
+  return mention.some(isEquipmentNoun) || isCode(firstDetail?.words[0] ?? '');
 }
 
 /**
@@ -26,7 +27,10 @@ function namesAccessory(name, { isLowPriced, category }) {
   if (nouns.length === 0) return Boolean(isLowPriced) && category.kinds.length === 0;
   const appliance = nouns.findLast(isEquipmentNoun);
   if (!appliance) return isAccessoryNoun(nouns.at(-1));
-  if (appliance === nouns.at(-1)) return isLowPriced && isUnlistedNoun(name.at(-1));
+  if (appliance === nouns.at(-1))
+    return (
+      isLowPriced && isUnlistedNoun(name.at(-1)) && name.slice(name.indexOf(appliance) + 1).every(isPlainWord)
+    );
   const isFiledAsAppliance = category.phrases.some(
     ({ concept }) => concept && [appliance.concept, appliance.concept.parent].includes(concept),
   );

@@ -16,9 +16,11 @@ const GIN_INDEXES = [
   'search_words_trigrams',
 ];
 
+const TERM_FIELDS = ['kindTerms', 'titleTerms', 'terms', 'descriptionTerms'];
+
 /** One row: all that the entry of the product `listed_id` is derived from, apart from synonyms and category names. */
 const PRODUCT_TEXT = `
-  SELECT type, title, description, brand, ${CATEGORY_IDS} AS "categoryIds",
+  SELECT type, title, description, brand, rating_avg, rating_count, ${CATEGORY_IDS} AS "categoryIds",
     overview -> 'isDiscontinued' AS "isDiscontinued",
     (price_periods -> 0 ->> 'priceExVatPence')::integer < ${MIN_APPLIANCE_PRICE_PENCE} AS "isLowPriced",
     jsonb_build_array(power_type) || (overview -> 'gasTypes') || (overview -> 'electricalSupplies') AS supplies,
@@ -68,53 +70,53 @@ export async function listProductTexts(transaction, productIds) {
   return rows.map(({ texts, ...keys }) => Object.assign(texts, keys));
 }
 
-/** Inserts the results of `buildSearchEntry`. */
+/** Returns the JSON of `entries`, whose term lists it joins in place: PostgreSQL splits text faster than it parses an array. */
+export function serializeEntries(entries) {
+  for (const entry of entries) for (const field of TERM_FIELDS) entry[field] = entry[field].join(' ');
+  return JSON.stringify(entries);
+}
+
+/** Inserts the serialized results of `buildSearchEntry`. */
 export async function insertEntries(transaction, entriesJson) {
   await transaction.query(
     `WITH entries AS (
-       SELECT * FROM json_to_recordset($1) AS entry (id uuid, "textHash" uuid, "titleWordCount" smallint,
-         "isAccessory" boolean, "isDiscontinued" boolean, "categoryId" text, "kindTerms" tsvector, "titleTerms" tsvector,
-         "relatedTerms" tsvector, "descriptionTerms" tsvector, "partialCodes" text, "codeKeys" text[])
-     ), descriptions AS (INSERT INTO search_descriptions SELECT id, "descriptionTerms" FROM entries),
+       SELECT id, "textHash", "titleWordCount", "isAccessory", "isDiscontinued", "categoryId", "partialCodes", "codeKeys",
+         ${TERM_FIELDS.map((field) => `array_to_tsvector(string_to_array("${field}", ' ')) AS "${field}"`)}, listing.*
+       FROM json_to_recordset($1) AS entry (id uuid, "textHash" uuid, "titleWordCount" smallint, "isAccessory" boolean,
+         "isDiscontinued" boolean, "categoryId" text, "partialCodes" text, "codeKeys" text[], ${TERM_FIELDS.map((field) => `"${field}" text`)})
+       CROSS JOIN LATERAL (SELECT category_set_id, default_rank, sku, type FROM product_listings WHERE product_id = id LIMIT 1) AS listing
+     ), descriptions AS (INSERT INTO search_descriptions SELECT id, category_set_id, "descriptionTerms" FROM entries),
      codes AS (INSERT INTO search_codes SELECT id, unnest("codeKeys") FROM entries)
-     INSERT INTO search_entries (product_id, text_hash, category_set_id, title_word_count, is_accessory,
-       is_discontinued, is_spare, category_id, kind_terms, title_terms, terms, partial_codes)
-     SELECT id, "textHash", category_set_id, "titleWordCount", "isAccessory",
-       "isDiscontinued", type = 'spare', "categoryId", "kindTerms", "titleTerms", "kindTerms" || "titleTerms" || "relatedTerms", "partialCodes"
-     FROM entries CROSS JOIN LATERAL (SELECT * FROM product_listings WHERE product_id = id LIMIT 1) AS listing`,
+     INSERT INTO search_entries (product_id, text_hash, category_set_id, default_rank, title_word_count, is_accessory,
+       is_discontinued, is_spare, sku, category_id, kind_terms, title_terms, terms, partial_codes)
+     SELECT id, "textHash", category_set_id, default_rank, "titleWordCount", "isAccessory",
+       "isDiscontinued", type = 'spare', sku, "categoryId", "kindTerms", "titleTerms", "terms", "partialCodes" FROM entries`,
     [entriesJson],
   );
 }
 
-/** Adds `sign` times the words and concepts of `entries` to their counts. Numbers and codes are not counted. */
-function buildWordCountUpdate(sign) {
-  const counts = ['entry_count', 'title_count', 'kind_count'];
-  return `INSERT INTO search_words AS stored (word, ${counts}) SELECT * FROM (
-      SELECT word, ${counts.map((_, index) => `${sign} * count(*) FILTER (WHERE count_index = ${index})`)} FROM (
-        SELECT unnest(tsvector_to_array(terms) || ARRAY['*', '#' || category_id]) COLLATE "C" AS word, 0 AS count_index FROM entries
-        UNION ALL SELECT unnest(tsvector_to_array(title_terms)), 1 FROM entries
-        UNION ALL SELECT unnest(tsvector_to_array(kind_terms)), 2 FROM entries
-      ) AS term GROUP BY word OFFSET 0
-    ) AS counted WHERE word !~ '^[^#]*[0-9]' ORDER BY word
-    ON CONFLICT (word) DO UPDATE SET ${counts.map((column) => `${column} = stored.${column} + excluded.${column}`)}`;
-}
-
+/** Returns the `categoryId`, `terms`, `titleTerms` and `kindTerms` of each deleted entry. */
 export async function deleteEntries(transaction, productIds) {
-  await transaction.query(
-    `WITH entries AS (DELETE FROM search_entries WHERE product_id = ANY($1) RETURNING category_id, terms, title_terms, kind_terms),
-     descriptions AS (DELETE FROM search_descriptions WHERE product_id = ANY($1)),
+  const { rows } = await transaction.query(
+    `WITH descriptions AS (DELETE FROM search_descriptions WHERE product_id = ANY($1)),
      codes AS (DELETE FROM search_codes WHERE product_id = ANY($1))
-     ${buildWordCountUpdate(-1)}`,
+     DELETE FROM search_entries WHERE product_id = ANY($1)
+     RETURNING category_id AS "categoryId", to_json(tsvector_to_array(terms)) AS terms,
+       to_json(tsvector_to_array(title_terms)) AS "titleTerms", to_json(tsvector_to_array(kind_terms)) AS "kindTerms"`,
     [productIds],
   );
+  return rows;
 }
 
-/** Counts the words of the new entries of `productIds`, and deletes the words that no entry has any more. */
-export async function addEntryWords(transaction, productIds) {
+/** Applies the `changes` of a word counter, and deletes the words that no entry has any more. */
+export async function updateWordCounts(transaction, changes) {
+  const columns = ['entry_count', 'title_count', 'kind_count'];
   await transaction.query(
-    `WITH entries AS NOT MATERIALIZED (SELECT category_id, terms, title_terms, kind_terms FROM search_entries WHERE product_id = ANY($1))
-     ${buildWordCountUpdate(1)}`,
-    [productIds],
+    `INSERT INTO search_words AS stored (word, ${columns})
+     SELECT word, counts[1], counts[2], counts[3] FROM json_to_recordset($1) AS change (word text, counts integer[])
+     ORDER BY word COLLATE "C"
+     ON CONFLICT (word) DO UPDATE SET ${columns.map((column) => `${column} = stored.${column} + excluded.${column}`)}`,
+    [JSON.stringify(changes)],
   );
   await transaction.query('DELETE FROM search_words WHERE entry_count = 0');
 }

@@ -77,7 +77,7 @@ const LISTING_COLUMNS = `product_id, rating_rank, default_rank, category_set_id,
   price_change_dates, min_prices_pence, sale_flags, location_ids, electrical_supplies, smallest_sizes`;
 
 const buildPeriodValues = (field, type) =>
-  `ARRAY(SELECT (period ->> '${field}')::${type} FROM jsonb_array_elements(price_periods) AS period)`;
+  `ARRAY(SELECT (jsonb_array_elements(price_periods) ->> '${field}')::${type})`;
 
 /**
  * default_rank puts equipment before spares and discontinued products last. Within those it orders by the mean
@@ -92,7 +92,7 @@ export async function upsertListings(transaction, productIds) {
        ((SELECT jsonb_object_agg(category_ids::text, id) FROM category_sets) -> (${CATEGORY_IDS})::text)::integer,
        type, sku, brand, power_type,
        price_change_dates, ${buildPeriodValues('minPriceExVatPence', 'bigint')}, ${buildPeriodValues('isOnSale', 'boolean')},
-       list_stocked_locations(id), ARRAY(SELECT jsonb_array_elements_text(overview -> 'electricalSupplies')),
+       ARRAY(SELECT * FROM select_stocked_locations(id)), ARRAY(SELECT jsonb_array_elements_text(overview -> 'electricalSupplies')),
        overview -> 'smallestSizes'
      FROM unnest($1::uuid[]) AS listed_id CROSS JOIN LATERAL (SELECT * FROM products WHERE id = listed_id LIMIT 1) AS product
      ON CONFLICT (product_id) DO UPDATE SET (${LISTING_COLUMNS}) = ROW(excluded.*) WHERE listing IS DISTINCT FROM excluded`,

@@ -1,6 +1,5 @@
 /** Lists the index terms of phrases. */
 import { findConcept } from '../text/concepts.js';
-import { buildKindTerm } from '../text/markerTerms.js';
 import { hasRole } from '../text/phrases.js';
 import { STOP_WORDS } from '../text/vocabulary/modifiers.js';
 import { isAlphabetic, SEPARATOR } from '../text/words.js';
@@ -25,6 +24,8 @@ const listNameWords = memoize((concept) =>
 /** A "Table top fryer" is no table, so a modifier of several words is found by its concept. */
 function listOwnTerms(phrase, index, phrases) {
   const { words, concept, number, quantity } = phrase;
+  // A single phase fryer is not a single fryer.
+  if (number && words[1] === 'phase') return [quantity, 'phase'];
   if (number) {
     const previousWord = phrases[index - 1]?.words.at(-1) ?? '';
     const modelCode = isAlphabetic(previousWord) && /^\d{2,}$/.test(words.join('')) && previousWord + number;
@@ -56,9 +57,9 @@ export function listKindTerms(kinds) {
   return concatLists(kinds.map(listNames));
 }
 
-/** Lists the markers of the `kinds`, broader ones included. */
-export function listKindMarkers(kinds) {
-  return concatLists(kinds.map(({ concept }) => listConceptTerms(concept))).map(buildKindTerm);
+/** Lists the concepts of `phrases`, broader ones included. */
+export function listBroaderTerms(phrases) {
+  return concatLists(phrases.map(({ concept }) => listConceptTerms(concept)));
 }
 
 /** Lists the words by which a half-typed or misspelt synonym finds `phrases`. */

@@ -1,13 +1,13 @@
 /** Decides which terms and codes find a product. */
 import { listCodeKeys } from '../text/codes.js';
-import { SPARE_TERM } from '../text/markerTerms.js';
+import { buildKindTerm, SPARE_TERM } from '../text/markerTerms.js';
 import { groupPhrases, hasRole, splitSingularWords, splitSubject } from '../text/phrases.js';
-import { DESCRIPTION_STOP_WORDS } from '../text/vocabulary/modifiers.js';
-import { compactCode, listTokenReadings, quoteTerm, toSingular } from '../text/words.js';
+import { DESCRIPTION_STOP_WORDS } from '../text/vocabulary/descriptionStopWords.js';
+import { compactCode, isCode, listTokenReadings, SEPARATOR, toSingular } from '../text/words.js';
 import { createCategoryDescriber } from './categoryTerms.js';
 import { classifyProduct } from './classifyProduct.js';
 import { memoize } from './memoize.js';
-import { listKindMarkers, listKindTerms, listSynonymWords, listTerms } from './phraseTerms.js';
+import { listBroaderTerms, listKindTerms, listSynonymWords, listTerms } from './phraseTerms.js';
 
 const SUPPLY_NAMES = {
   electric: 'electric',
@@ -26,7 +26,7 @@ const NOMINAL_WIDTH_TOLERANCE_MM = 10;
 
 const parsePhrases = (text) => groupPhrases(splitSingularWords(text));
 
-const formatTerms = (terms) => [...new Set(terms)].map(quoteTerm).join(' ');
+const listDistinct = (terms) => [...new Set(terms)];
 
 const formatWords = (text) => ` ${splitSingularWords(text).join(' ')} `;
 
@@ -49,12 +49,16 @@ function createWordingLookup(synonymGroups) {
   };
 }
 
-/** Descriptions are long and repeat each other's words, so each word is parsed alone, and once. */
-function createDescriptionFormatter() {
-  const formatWordTerms = memoize((word) =>
-    formatTerms(listTerms(parsePhrases(word)).filter((term) => !DESCRIPTION_STOP_WORDS.has(term))),
+/** Returns `listWords(text)`. Descriptions are long and repeat each other's words, so each word is parsed alone, and once. */
+function createDescriptionParser() {
+  const parseToken = memoize((token) =>
+    splitSingularWords(token).filter((word) => word !== SEPARATOR && !DESCRIPTION_STOP_WORDS.has(word)),
   );
-  return (text) => text.split(' ').map(formatWordTerms).join(' ');
+  return (text) => {
+    const words = [];
+    for (const token of text.split(' ')) for (const word of parseToken(token)) words.push(word);
+    return words;
+  };
 }
 
 function listWidthTerms({ shelfItems }) {
@@ -82,17 +86,16 @@ function listLabels(product) {
 }
 
 /** Returns the terms that say what `product` is, those that describe it, and those that are only related to it. */
-function groupTerms(product, { titles, categories, modelPhrases, labelTerms }) {
-  const classifications = titles.map((title) =>
-    classifyProduct(product, { title, category: categories[0], modelPhrases }),
-  );
+function groupTerms(product, { titles, category, categories, modelPhrases, labelTerms }) {
+  const classifications = titles.map((title) => classifyProduct(product, { title, category, modelPhrases }));
   const [{ isAccessory }] = classifications;
   const kinds = classifications.flatMap((classification) => classification.kinds);
   // A salamander in "Fryers & grills" has nothing to do with fryers. A basket there may.
   const isIdentified =
     !isAccessory && kinds.some((kind) => hasRole(kind, 'equipment') && !kind.concept.isBroad);
   const subjectPhrases = titles.flatMap(({ subject }) => subject);
-  const mentionTerms = listTerms(titles.flatMap(({ mention }) => mention));
+  const mentionPhrases = titles.flatMap(({ mention }) => mention);
+  const mentionTerms = listTerms(mentionPhrases);
   return {
     isAccessory,
     kindTerms: listKindTerms(kinds),
@@ -105,7 +108,9 @@ function groupTerms(product, { titles, categories, modelPhrases, labelTerms }) {
     ),
     relatedTerms: mentionTerms.concat(
       product.type === 'spare' ? SPARE_TERM : [],
-      listKindMarkers(kinds),
+      listBroaderTerms(kinds).map(buildKindTerm),
+      // A shelf for a bottle cooler is a fridge shelf.
+      isAccessory ? listBroaderTerms(subjectPhrases.concat(mentionPhrases, modelPhrases)) : [],
       listTerms(modelPhrases),
       listSynonymWords(subjectPhrases),
       ...categories.map(({ relatedTerms, equipmentTerms }) =>
@@ -119,14 +124,21 @@ function groupTerms(product, { titles, categories, modelPhrases, labelTerms }) {
 export function createSearchEntryBuilder({ categories, synonymGroups }) {
   const listWordings = createWordingLookup(synonymGroups);
   const describeCategory = createCategoryDescriber(categories, listWordings);
-  const formatDescriptionTerms = createDescriptionFormatter();
+  const listDescriptionWords = createDescriptionParser();
   const getLabelTerms = memoize(listLabelTerms);
 
   return function buildSearchEntry(product) {
     const wordings = listWordings(product.title, product.brand);
+    const categories = product.categoryIds.map((id) => describeCategory(id, product.brand));
+    // A seller may list "Clearance" or a brand first.
+    const categoryIndex = Math.max(
+      categories.findIndex(({ namesKind }) => namesKind),
+      0,
+    );
     const { isAccessory, kindTerms, titleTerms, relatedTerms } = groupTerms(product, {
       titles: wordings.map((words) => splitSubject(groupPhrases(words))),
-      categories: product.categoryIds.map((id) => describeCategory(id, product.brand)),
+      category: categories[categoryIndex],
+      categories,
       modelPhrases: product.models.flatMap(({ title }) => listWordings(title)).flatMap(groupPhrases),
       labelTerms: listLabels(product).map(getLabelTerms),
     });
@@ -134,13 +146,17 @@ export function createSearchEntryBuilder({ categories, synonymGroups }) {
       id: product.id,
       textHash: product.textHash,
       isDiscontinued: product.isDiscontinued,
-      categoryId: product.categoryIds[0],
+      categoryId: product.categoryIds[categoryIndex],
       isAccessory,
       titleWordCount: wordings[0].length,
-      kindTerms: formatTerms(kindTerms),
-      titleTerms: formatTerms(titleTerms),
-      relatedTerms: formatTerms(relatedTerms),
-      descriptionTerms: formatDescriptionTerms(`${product.title} ${product.description}`),
+      kindTerms: listDistinct(kindTerms),
+      titleTerms: listDistinct(titleTerms),
+      terms: listDistinct(kindTerms.concat(titleTerms, relatedTerms)),
+      descriptionTerms: listDistinct(
+        listDescriptionWords(product.title)
+          .filter((word) => !isCode(word))
+          .concat(listDescriptionWords(product.description)),
+      ),
       partialCodes: ` ${listCodes(product).map(compactCode).join(' ')} `,
       codeKeys: listCodeKeys(product),
     };

@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 const CURSOR_PATTERN = /^(?<sortKey>-?\d{1,15}):(?<sku>.+)$/s;
 
-export function encodeCursor({ sortKey, sku }) {
-  return Buffer.from(`${sortKey}:${sku}`).toString('base64url');
+/** Encodes `text`, which is "sortKey:sku". */
+export function encodeCursor(text) {
+  return Buffer.from(text).toString('base64url');
 }
 
 export const cursorSchema = z

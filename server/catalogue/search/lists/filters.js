@@ -1,50 +1,64 @@
-/** The filters of a list, as conditions on the columns of `scope`. */
+/** The conditions of a list. Each applies when the request has a value of its name. */
+import { hideParameter } from './runListStatement.js';
 
-const SIZE_FILTERS = { w: 'maxWidthMm', d: 'maxDepthMm', h: 'maxHeightMm' };
+const SIZE_FILTERS = Object.entries({ w: 'maxWidthMm', d: 'maxDepthMm', h: 'maxHeightMm' });
+
+const buildCategoryCondition = (name) =>
+  `category_set_id = ANY(ARRAY(SELECT id FROM category_sets WHERE path_ids @> ARRAY[${hideParameter(name)}]))`;
+
+const buildSizeCondition = (name) => `smallest_sizes @? ${hideParameter(name, 'jsonpath')}`;
+
+/** A family and its variants count as one product. */
+function buildFamilyCondition(name) {
+  const familyId = `(SELECT coalesce(family_id, id) FROM products WHERE id = ${hideParameter(name, 'uuid')})`;
+  return `id = ${familyId} OR family_id = ${familyId}`;
+}
+
+const buildListedCondition = (condition) =>
+  `product_id = ANY(ARRAY(SELECT coalesce(family_id, id) FROM products WHERE ${condition}))`;
+
+/** Ranking and facets range over the products that pass these. */
+export const SCOPE_CONDITIONS = {
+  categoryId: buildCategoryCondition('categoryId'),
+  productIds: `product_id = ANY(${hideParameter('productIds', 'uuid[]')})`,
+  modelId: buildListedCondition(
+    `compatible_with && ARRAY(SELECT sku FROM products WHERE ${buildFamilyCondition('modelId')})`,
+  ),
+  spareId: buildListedCondition(
+    `sku = ANY(ARRAY(SELECT unnest(compatible_with) FROM products WHERE ${buildFamilyCondition('spareId')}))`,
+  ),
+};
+
+export const FILTER_CONDITIONS = {
+  type: `type = ${hideParameter('type')}`,
+  subcategoryId: buildCategoryCondition('subcategoryId'),
+  brand: `brand = ANY(${hideParameter('brand', 'text[]')})`,
+  powerType: `power_type = ANY(${hideParameter('powerType', 'text[]')})`,
+  electricalSupply: `electrical_supplies && ${hideParameter('electricalSupply', 'text[]')}`,
+  inStock: 'is_in_stock',
+  depotId: `${hideParameter('depotId')} = ANY(depot_ids)`,
+  onSale: 'is_on_sale',
+  minPricePence: `min_price_pence >= ${hideParameter('minPricePence', 'bigint')}`,
+  maxPricePence: `min_price_pence <= ${hideParameter('maxPricePence', 'bigint')}`,
+  size: buildSizeCondition('size'),
+};
+
+/** Selects the products that fail the size filter although no known dimension rules them out. */
+export const UNKNOWN_SIZE_CONDITION = `NOT ${FILTER_CONDITIONS.size}
+  AND (smallest_sizes = '[]' OR ${buildSizeCondition('possibleSize')})`;
 
 export const joinConditions = (conditions) =>
   Object.values(conditions).filter(Boolean).join(' AND ') || 'true';
 
-/** Selects the products in `categoryId` and its descendants. */
-export function buildCategoryCondition(categoryId, { bindHidden }) {
-  return `category_set_id = ANY(ARRAY(SELECT id FROM category_sets WHERE path_ids @> ${bindHidden([categoryId], 'text[]')}))`;
-}
-
-/** Selects the products with one build that passes `buildTest(axis, maxMm)` on every axis that `request` limits. */
-function buildSizeCondition(request, buildTest, { bindHidden }) {
-  const tests = Object.entries(SIZE_FILTERS)
-    .filter(([, name]) => request[name] !== undefined)
-    .map(([axis, name]) => `(${buildTest(`@.${axis}`, request[name])})`);
-  return tests.length > 0 && `smallest_sizes @? ${bindHidden(`$[*] ? (${tests.join(' && ')})`, 'jsonpath')}`;
-}
-
-/** Selects the products that no known dimension rules out. */
-export function buildPossibleSizeCondition(request, parameters) {
-  const condition = buildSizeCondition(
-    request,
-    (axis, maxMm) => `${axis} == null || ${axis} <= ${maxMm}`,
-    parameters,
-  );
-  return `(smallest_sizes = '[]' OR ${condition})`;
-}
-
-/** Maps each filter to its condition, or to a falsy value when `request` does not use it. */
-export function buildFilterConditions(request, parameters) {
-  const { type, subcategoryId, brand, powerType, electricalSupply, depotId, minPricePence, maxPricePence } =
-    request;
-  const { bindHidden } = parameters;
+/** Returns `{ size, possibleSize }`, the paths of the builds that fit `request` and that may, or undefined without a size filter. */
+export function buildSizePaths(request) {
+  const filters = SIZE_FILTERS.filter(([, name]) => request[name] !== undefined);
+  if (filters.length === 0) return undefined;
+  const buildPath = (buildTest) =>
+    `$[*] ? (${filters.map(([axis, name]) => `(${buildTest(`@.${axis}`, request[name])})`).join(' && ')})`;
   return {
-    type: type && `type = ${bindHidden(type)}`,
-    subcategoryId: subcategoryId && buildCategoryCondition(subcategoryId, parameters),
-    brand: brand && `brand = ANY(${bindHidden(brand, 'text[]')})`,
-    powerType: powerType && `power_type = ANY(${bindHidden(powerType, 'text[]')})`,
-    electricalSupply: electricalSupply && `electrical_supplies && ${bindHidden(electricalSupply, 'text[]')}`,
-    inStock: request.inStock && 'is_in_stock',
-    depotId: depotId && `${bindHidden(depotId)} = ANY(depot_ids)`,
-    onSale: request.onSale && 'is_on_sale',
-    minPrice: minPricePence !== undefined && `min_price_pence >= ${bindHidden(minPricePence, 'bigint')}`,
-    maxPrice: maxPricePence !== undefined && `min_price_pence <= ${bindHidden(maxPricePence, 'bigint')}`,
     // A dimension of 0 is unknown.
-    size: buildSizeCondition(request, (axis, maxMm) => `${axis} > 0 && ${axis} <= ${maxMm}`, parameters),
+    size: buildPath((axis, maxMm) => `${axis} > 0 && ${axis} <= ${maxMm}`),
+    possibleSize: buildPath((axis, maxMm) => `${axis} == null || ${axis} <= ${maxMm}`),
   };
 }

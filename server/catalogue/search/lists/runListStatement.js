@@ -8,22 +8,36 @@ const MIN_USE_COUNT = 5;
 const MAX_COUNTED_STATEMENTS = 200;
 const MAX_PREPARED_LENGTH = 250_000;
 
-const preparedTexts = new Set();
-const useCountsByText = new Map();
+const preparedStatementsByKey = new Map();
+const useCountsByKey = new Map();
 let preparedLength = 0;
 
-function recordUse(text) {
-  if (useCountsByText.size >= MAX_COUNTED_STATEMENTS) useCountsByText.clear();
-  const useCount = (useCountsByText.get(text) ?? 0) + 1;
-  useCountsByText.set(text, useCount);
-  if (useCount < MIN_USE_COUNT || preparedLength + text.length > MAX_PREPARED_LENGTH) return;
-  preparedTexts.add(text);
-  preparedLength += text.length;
+/** Hides the value of the parameter `name` from the planner, which then keeps one generic plan for every request. */
+export const hideParameter = (name, type = 'text') => `(SELECT $${name}::${type})::${type}`;
+
+/** Numbers the `$name` parameters of `sql`. */
+function compileStatement(sql) {
+  const parameterPattern = /(?<=\$)[a-z]\w*/g;
+  const names = [...new Set(sql.match(parameterPattern))];
+  return { names, text: sql.replace(parameterPattern, (name) => names.indexOf(name) + 1) };
 }
 
-/** Returns the one row of the statement `text`. */
-export async function runListStatement(database, text, values) {
-  if (preparedTexts.has(text)) return queryRow(database, text, values);
-  recordUse(text);
-  return (await database.query(text, values)).rows[0];
+function recordUse(key, statement) {
+  if (useCountsByKey.size >= MAX_COUNTED_STATEMENTS) useCountsByKey.clear();
+  const useCount = (useCountsByKey.get(key) ?? 0) + 1;
+  useCountsByKey.set(key, useCount);
+  if (useCount < MIN_USE_COUNT || preparedLength + statement.text.length > MAX_PREPARED_LENGTH) return;
+  preparedStatementsByKey.set(key, statement);
+  preparedLength += statement.text.length;
+}
+
+/** Returns the one row of `buildSql()`, which depends only on `shape`, a JSON value. Its `$name` parameters are in `valuesByName`. */
+export async function runListStatement(database, { buildSql, shape, valuesByName }) {
+  const key = JSON.stringify(shape);
+  const preparedStatement = preparedStatementsByKey.get(key);
+  const statement = preparedStatement ?? compileStatement(buildSql());
+  const values = statement.names.map((name) => valuesByName[name]);
+  if (preparedStatement) return queryRow(database, statement.text, values);
+  recordUse(key, statement);
+  return (await database.query(statement.text, values)).rows[0];
 }

@@ -30,7 +30,7 @@ export function listCodedProducts(database, productIds) {
        SELECT json_build_object('sku', sku, 'choiceIds', choice_ids, 'partNumber', part_number, 'barcodes', barcodes)
        FROM products WHERE family_id = family.id ORDER BY sku
      )) AS variants
-     FROM products AS family WHERE id = ANY($1)`,
+     FROM products AS family WHERE id = ANY((SELECT $1::uuid[])::uuid[])`,
     [productIds],
   );
 }

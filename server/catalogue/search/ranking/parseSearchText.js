@@ -78,11 +78,11 @@ function buildKeyword(phrase, position) {
     looseTerms: [],
     looseFactor: LOOSE_FACTORS.wholeWord,
   };
-  if (phrase.number) return { ...keyword, ...buildNumberKeyword(phrase, position) };
-  if (isCode(word)) return { ...keyword, ...buildCodeKeyword(position) };
+  if (phrase.number) return Object.assign(keyword, buildNumberKeyword(phrase, position));
+  if (isCode(word)) return Object.assign(keyword, buildCodeKeyword(position));
   keyword.isCounted = isAlphabetic(word);
-  if (phrase.concept) return { ...keyword, ...buildNameKeyword(phrase, position) };
-  return { ...keyword, isPlain: isPlainWord(phrase), ...buildPlainKeyword(position) };
+  if (phrase.concept) return Object.assign(keyword, buildNameKeyword(phrase, position));
+  return Object.assign(keyword, { isPlain: isPlainWord(phrase) }, buildPlainKeyword(position));
 }
 
 function listKeywords(typedWords, phrases, getRole) {
@@ -135,6 +135,13 @@ function joinSplitName(phrases) {
   );
 }
 
+/** Returns a key of OTHER_KIND_FACTORS. */
+function findIntent(subject, head) {
+  if (!head) return 'anything';
+  if (hasRole(head, 'accessory')) return 'accessory';
+  return subject.some((phrase) => hasRole(phrase, 'modifier')) ? 'qualifiedEquipment' : 'equipment';
+}
+
 /**
  * Returns `{ keywords, headTerm?, intent, kindTerm?, wordCount }` for `typedWords`, a result of `splitWords`. The head is the
  * kind of thing that is asked for. A keyword matches by its `exactTerms`, or loosely by its `looseTerms` and `prefix`.
@@ -148,9 +155,6 @@ export function parseSearchText(typedWords) {
   const { subject, mention } = splitSubject(phrases);
   const head = listNouns(getLeadingName(subject)).at(-1);
   const isForEquipment = Boolean(head) && !hasRole(head, 'accessory');
-  const equipmentIntent = subject.some((phrase) => hasRole(phrase, 'modifier'))
-    ? 'qualifiedEquipment'
-    : 'equipment';
   // The last words of "fryer for a chip shop" matter less than those of "basket for a chip fryer".
   const getOtherRole = (phrase) => (isForEquipment && mention.includes(phrase) ? 'purpose' : 'word');
   const keywords = listKeywords(typedWords, phrases, (phrase) =>
@@ -159,7 +163,7 @@ export function parseSearchText(typedWords) {
   return {
     keywords: limitKeywords(keywords.filter(isMeaningful)).map(addJoinedTerms),
     headTerm: head && (head.concept?.term ?? head.words[0]),
-    intent: isForEquipment ? equipmentIntent : 'anything',
+    intent: findIntent(subject, head),
     kindTerm: hasRole(head, 'equipment') ? buildKindTerm(head.concept.term) : undefined,
     wordCount: typedWords.length,
   };

@@ -31,9 +31,10 @@ export async function resolveCodeMatches(database, text, { codedIds, codeRanks }
 
 /** Adds `matchedSelections` to the items of `list` for which one of `matches` names choices. */
 export function addMatchedSelections(list, matches) {
-  const items = list.items.map((item) => {
+  if (!matches.some(({ selections }) => selections?.length > 0)) return list;
+  const items = JSON.parse(list.itemsJson).map((item) => {
     const { selections } = matches.find(({ productId }) => productId === item.id) ?? {};
     return selections?.length > 0 ? { ...item, matchedSelections: selections } : item;
   });
-  return { ...list, items };
+  return { ...list, itemsJson: JSON.stringify(items) };
 }

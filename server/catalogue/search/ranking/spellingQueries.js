@@ -5,6 +5,7 @@ export const MIN_CORRECTED_LENGTH = 4;
 const MIN_PART_LENGTH = 3;
 const MAX_SPELLING_COUNT = 5;
 const MAX_DESCRIPTION_COUNT = 3;
+const MIN_SIMILARITY = 0.35;
 // Of two similar words, the one that titles use is likelier than its synonym.
 const SYNONYM_DISTANCE = 0.15;
 // Concepts, markers and counters start with a symbol.
@@ -39,7 +40,8 @@ export function listSpellings(database, { words, typedWords, unknownWords }) {
               + (SELECT entry_count FROM search_words WHERE word = substr(singular, split_index + 1)) AS entry_count
           FROM generate_series(${MIN_PART_LENGTH}, length(typed) - ${MIN_PART_LENGTH}) AS split_index LIMIT 30
         ) AS pair WHERE entry_count > 0 ORDER BY entry_count DESC LIMIT 1),
-       (SELECT json_build_array(${spelling}) FROM search_words WHERE word % typed AND ${IS_TYPABLE}
+       (SELECT json_build_array(${spelling}) FROM search_words 
+        WHERE word % typed AND similarity(word, typed) >= ${MIN_SIMILARITY} AND ${IS_TYPABLE}
         ORDER BY (word <-> typed) + ${SYNONYM_DISTANCE} * (title_count = 0)::integer, word LIMIT 1),
        '[]'
      ) END AS spellings

@@ -10,16 +10,23 @@ export const DESCRIPTION_WEIGHT = 0.3;
 /** What a loose match earns, as a share of an exact one. */
 export const LOOSE_FACTORS = { unfinishedWord: 0.78, wholeWord: 0.6 };
 
-/** What remains of the score of equipment that is not of the kind asked for. */
-export const OTHER_KIND_FACTOR = 0.85;
+/** What remains of the score of a product that is not of the kind asked for, by what the text asks for. */
+export const OTHER_KIND_FACTORS = {
+  // "zenbar"
+  anything: { equipment: 0.85, accessory: 0.72 },
+  // "fryer basket"
+  accessory: { equipment: 0.6, accessory: 0.8 },
+  // "fryer"
+  equipment: { equipment: 0.85, accessory: 0.5 },
+  // "gas fryer"
+  qualifiedEquipment: { equipment: 0.85, accessory: 0.4 },
+};
 
-/** Likewise for an accessory, by what the text asks for: "zenbar", "fryer", "gas fryer". */
-export const ACCESSORY_FACTORS = { anything: 0.72, equipment: 0.5, qualifiedEquipment: 0.4 };
-
-export const CATEGORY_MEAN_WEIGHT = 0.6;
 // An oven comes before a range, which only has one.
 export const OWN_KIND_BONUS = 0.1;
-export const SAME_WORDING_BONUS = 0.03;
+// "Ice cube maker" finds the title with those words before its synonyms.
+export const SAME_WORDING_BONUS = 0.08;
+export const SAME_LENGTH_BONUS = 0.03;
 export const DISCONTINUED_PENALTY = 0.25;
 
 /** The leaders are the best-scoring products. Their text scores set the minimum for a result. */

@@ -1,5 +1,5 @@
 /** Finds the structure of a title, a category name or a search text. */
-import { findConcept } from './concepts.js';
+import { findConcept, findLongestName } from './concepts.js';
 import { FEATURE_ADJECTIVES } from './vocabulary/accessories.js';
 import {
   CONNECTORS,
@@ -10,7 +10,6 @@ import {
 } from './vocabulary/modifiers.js';
 import { isAlphabetic, isNumber, SEPARATOR, splitWords, toSingular } from './words.js';
 
-const MAX_NAME_WORD_COUNT = 4;
 // A larger number before a noun is a size or a model: "600 stand".
 const MAX_FEATURE_COUNT = 40;
 const MILLIMETRES_BY_UNIT = { mm: 1, cm: 10, m: 1000 };
@@ -40,15 +39,12 @@ function readNumber([word, nextWord = ''], number) {
     : { words, number, quantity: number + unit };
 }
 
-/** Reads the longest phrase at the start of `words`. */
-function readPhrase(words) {
-  const number = isNumber(words[0]) ? words[0] : NUMBERS_BY_WORD.get(words[0]);
-  if (number) return readNumber(words, number);
-  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
-    const concept = findConcept(words.slice(0, wordCount));
-    if (concept) return { words: words.slice(0, wordCount), concept };
-  }
-  return { words: [words[0]] };
+/** Reads the longest phrase at `index` of `words`. */
+function readPhrase(words, index) {
+  const word = words[index];
+  const number = isNumber(word) ? word : NUMBERS_BY_WORD.get(word);
+  if (number) return readNumber([word, words[index + 1]], number);
+  return findLongestName(words, index) ?? { words: [word] };
 }
 
 export function splitSingularWords(text) {
@@ -59,27 +55,31 @@ export function splitSingularWords(text) {
 export function groupPhrases(words) {
   const phrases = [];
   for (let index = 0; index < words.length; index += phrases.at(-1).words.length) {
-    phrases.push(readPhrase(words.slice(index, index + MAX_NAME_WORD_COUNT)));
+    phrases.push(readPhrase(words, index));
   }
   return phrases;
 }
 
+/** In "Marco on demand grinder" and "Bolt on shelf" the subject is still to come. */
+function isConnector({ words: [word] }, index, phrases) {
+  return index > 0 && CONNECTORS.has(word) && (word !== 'on' || phrases.slice(0, index).some(isNoun));
+}
+
 /** Splits `phrases` at the first connector, into the `subject` and the `mention` of something else. */
 export function splitSubject(phrases) {
-  const connectorIndex = phrases.findIndex(({ words }, index) => index > 0 && CONNECTORS.has(words[0]));
+  const connectorIndex = phrases.findIndex(isConnector);
   if (connectorIndex === -1) return { subject: phrases, mention: [] };
   return { subject: phrases.slice(0, connectorIndex), mention: phrases.slice(connectorIndex) };
 }
 
-/** "Twin basket fryer" and "Fridge glass door" name a feature. "Fryer basket" and "Set of 4 castors" do not. */
+/** "Twin basket fryer", "Slicer 300mm blade" and "Fridge glass door" name a feature. "Fryer basket" and "Set of 4 castors" do not. */
 function isFeature(phrases, index) {
   if (index === 0 || !hasRole(phrases[index], 'accessory')) return false;
   const { words, number } = phrases[index - 1];
-  if (number)
-    return words.length === 1 && number <= MAX_FEATURE_COUNT && phrases[index - 2]?.words[0] !== 'of';
-  return (
-    FEATURE_ADJECTIVES.has(words[0]) && phrases.slice(0, index).some((phrase) => hasRole(phrase, 'equipment'))
-  );
+  if (number && words.length === 1)
+    return number <= MAX_FEATURE_COUNT && phrases[index - 2]?.words[0] !== 'of';
+  const followsAppliance = phrases.slice(0, index).some((phrase) => hasRole(phrase, 'equipment'));
+  return followsAppliance && (Boolean(number) || FEATURE_ADJECTIVES.has(words[0]));
 }
 
 /** Lists the phrases that name a kind of product. In "churro machine" that is "churro". */

@@ -9,6 +9,7 @@ const TOKEN_PATTERN =
   /[\p{L}\d]+(?:[-./+_][\p{L}\d]+)*(?:(?<=\d)["%])?|\p{Extended_Pictographic}|[,;:()|–—]|\s-\s/gu;
 // Letters; a number such as 600, 2.5, 1/1 or 50%; an inch mark; or an emoji.
 const WORD_PATTERN = /\p{L}+|\d+(?:[./]\d+)*%?|"|\p{Extended_Pictographic}/gu;
+const INNER_PUNCTUATION_PATTERN = /[-./+_](?! )/;
 const THOUSANDS_SEPARATOR_PATTERN = /(?<=\d),(?=\d{3}(?!\d))/g;
 // PostgreSQL refuses a lexeme above 2 KB.
 const MAX_WORD_LENGTH = 100;
@@ -91,15 +92,16 @@ export function splitWords(text) {
 
 /** Lists the other readings of the punctuated tokens in `text`: "ASH-R6G" gives "ash" and "r6g", and "Vee-Ray" "veeray". */
 export function listTokenReadings(text) {
+  if (!INNER_PUNCTUATION_PATTERN.test(text)) return [];
   return listTokens(text)
-    .filter((token) => /[-./+_]/.test(token) && /\p{L}/u.test(token))
+    .filter((token) => INNER_PUNCTUATION_PATTERN.test(token) && /\p{L}/u.test(token))
     .flatMap((token) => [
       compactCode(token),
-      ...token.split(/[-./+_]/).filter((part) => /\p{L}/u.test(part)),
+      ...token.split(INNER_PUNCTUATION_PATTERN).filter((part) => /\p{L}/u.test(part)),
     ]);
 }
 
-/** Quotes `term` as one lexeme of a tsvector or a tsquery. No term holds a quote or a backslash. */
+/** Quotes `term` as one lexeme of a tsquery. No term holds a quote or a backslash. */
 export function quoteTerm(term) {
   return `'${term}'`;
 }

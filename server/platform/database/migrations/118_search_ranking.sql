@@ -42,17 +42,20 @@ CREATE INDEX ON product_listings (rating_rank, sku);
 CREATE INDEX ON product_listings (default_rank, sku);
 
 -- The warehouse and depots that have the product, or one of its variants, on sale.
+CREATE FUNCTION select_stocked_locations(listed_id uuid) RETURNS SETOF text LANGUAGE sql STABLE AS $$
+  SELECT DISTINCT location_id FROM products AS listed
+  CROSS JOIN LATERAL (
+    SELECT listed.id WHERE NOT listed.has_variants
+    UNION ALL SELECT id FROM products WHERE listed.has_variants AND family_id = listed.id AND NOT is_discontinued
+  ) AS item
+  CROSS JOIN LATERAL (SELECT * FROM stock_levels WHERE product_id = item.id OFFSET 0) AS level
+  WHERE listed.id = listed_id AND NOT listed.is_discontinued AND available_quantity > 0 ORDER BY location_id
+$$;
+
+-- The planner inlines the function above, which suits a bulk write. This one costs nothing until it is called.
 CREATE FUNCTION list_stocked_locations(listed_id uuid) RETURNS text[] LANGUAGE plpgsql STABLE COST 1 AS $$
 BEGIN
-  RETURN ARRAY(
-    SELECT DISTINCT location_id FROM products AS listed
-    CROSS JOIN LATERAL (
-      SELECT listed.id WHERE NOT listed.has_variants
-      UNION ALL SELECT id FROM products WHERE listed.has_variants AND family_id = listed.id AND NOT is_discontinued
-    ) AS item
-    CROSS JOIN LATERAL (SELECT * FROM stock_levels WHERE product_id = item.id OFFSET 0) AS level
-    WHERE listed.id = listed_id AND NOT listed.is_discontinued AND available_quantity > 0 ORDER BY location_id
-  );
+  RETURN ARRAY(SELECT * FROM select_stocked_locations(listed_id));
 END $$;
 
 -- The products that sold out or returned since their listing was written. An order only inserts here, so it never
@@ -89,11 +92,15 @@ CREATE TABLE search_entries (
   -- Of everything that the entry is derived from.
   text_hash uuid NOT NULL,
   category_set_id integer NOT NULL,
+  -- With sku, as in product_listings, so that the first page of a ranking reads no listing.
+  default_rank integer NOT NULL,
   title_word_count smallint NOT NULL,
   is_accessory boolean NOT NULL,
   is_discontinued boolean NOT NULL,
   is_spare boolean NOT NULL,
-  category_id text NOT NULL,
+  sku text COLLATE "C" NOT NULL,
+  -- The first category that names a kind of product.
+  category_id text COLLATE "C" NOT NULL,
   -- What the product is; what describes it; and both of those with what is only related to it.
   kind_terms tsvector NOT NULL,
   title_terms tsvector NOT NULL,
@@ -104,8 +111,8 @@ CREATE TABLE search_entries (
 CREATE INDEX search_entries_terms ON search_entries USING gin (terms) WITH (gin_pending_list_limit = 32768);
 CREATE INDEX search_entries_codes ON search_entries USING gin (partial_codes gin_trgm_ops);
 
--- The terms of the title and the description.
-CREATE TABLE search_descriptions (product_id uuid PRIMARY KEY, terms tsvector NOT NULL);
+-- The words of the title and the description.
+CREATE TABLE search_descriptions (product_id uuid PRIMARY KEY, category_set_id integer NOT NULL, terms tsvector NOT NULL);
 CREATE INDEX search_descriptions_terms ON search_descriptions USING gin (terms) WITH (gin_pending_list_limit = 32768);
 
 -- The keys of server/catalogue/search/text/codes.js.
@@ -114,7 +121,7 @@ CREATE INDEX ON search_codes (product_id);
 CREATE INDEX ON search_codes (code_key);
 
 -- How many entries have each word or concept in terms, title_terms and kind_terms.
--- The word '*' counts all entries, and '#' before a category's id those with that main category.
+-- The word '*' counts all entries, and '#' before a category's id those with that category_id.
 CREATE TABLE search_words (
   word text COLLATE "C" PRIMARY KEY,
   entry_count integer NOT NULL,

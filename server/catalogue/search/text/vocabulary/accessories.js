@@ -9,24 +9,27 @@ export const ACCESSORY_CATEGORY_NOUNS = [
 
 const SINGLE_NAMES = `adaptor bag base belt blade board bowl bracket brick brush bucket cable carrier cartridge chute clip
   compressor connector controller disc divider door drawer fan filter flue frame fuse gauge glove grate grid guard handle
-  hinge holder hook hose insert jet jug kit knob leg liner lock mat motor mould nozzle pad panel paper part
-  pedestal pipe plate plinth pole pot powder probe pump rack rail regulator relay runner scoop scraper screen sensor
+  hinge holder hook insert jet jug kit knob leg liner lock mat motor mould nozzle pad panel paper part
+  pedestal plate plinth pole pot powder probe pump rack rail regulator relay runner scoop scraper screen sensor
   shelf skewer skimmer spatula spit spray spring stand stone strainer strip support switch tablet tank tape
-  thermocouple thermometer timer tong tool tray trivet tube valve whisk basket oil pan`;
+  thermocouple sharpener timer tong tool tray trivet tube valve whisk basket oil pan`;
 
 export const ACCESSORIES = [
   ...SINGLE_NAMES.split(/\s+/),
   'burner, ring',
   'castor, caster, wheel',
-  'cleaner, degreaser, detergent, cleaning tablet, cleaning tab, cleaning fluid, cleaning agent',
+  'cleaner, degreaser, detergent, cleaning tablet, cleaning tab, cleaning fluid, cleaning agent, cleaning liquid',
   'descaler, limescale remover',
   'element, heating element, heater',
   'gasket, seal',
+  'hose, pipe',
   'igniter, ignitor',
   'lamp, bulb',
   'lid, cover',
   'peel, paddle, shovel',
-  'rinse aid',
+  'rinse aid, rinse agent',
+  'sanitiser, sanitizer, disinfectant',
+  'thermometer, temperature probe, food probe, temperature gauge',
   'splashback, splash guard',
   'tap, faucet',
   'thermostat, stat',
@@ -38,6 +41,11 @@ export const ACCESSORIES_BY_PARENT = {
     'frying pan, frypan, skillet',
     'saucepan',
   ],
+  rack: [
+    'dishwasher rack, dishwasher basket, dishwasher tray',
+    'glass rack, glasswasher rack, glasswasher basket, glasswasher tray',
+  ],
+  tray: ['baking tray, baking sheet, sheet pan', 'roasting tray, roasting tin, roasting pan, roasting dish'],
 };
 
 /** After an appliance's name, these make an accessory noun a feature of it: "Contact grill ribbed plates". */

@@ -5,9 +5,9 @@ export const MODIFIERS = [
   'electric, electrical',
   'dual fuel',
   'countertop, tabletop, benchtop, bench model',
-  'undercounter, underbench',
-  'freestanding, floor standing, floor model',
-  'upright, tall',
+  'undercounter, underbench, under worktop, below counter',
+  'freestanding, floor standing, floor mounted, floor model',
+  'upright, tall, larder',
   'wall mounted, wall mount, wall hung',
   'drop in, built in',
   'mobile, portable',
@@ -19,9 +19,11 @@ export const MODIFIERS = [
   'light duty',
   'stainless steel, stainless',
   'automatic, auto',
-  'autofill, automatic fill, mains fed, plumbed',
+  'autofill, automatic fill, mains fed, mains fill, plumbed, plumbed in',
   'plug in, plug',
   'pass through, pass thru',
+  'front loading, front loader, front load',
+  'manual fill, hand fill',
   'cabinet base',
   'leg stand',
   'digital display',
@@ -56,7 +58,15 @@ export const OTHER_SYNONYMS = [
   'dry well, dry heat, dry',
   'vegetable, veg',
   'preparation, prep',
+  'burger, hamburger',
+  'ice cream, gelato',
+  'ribbed, grooved, ridged',
+  'lava rock, lava stone',
+  'pre rinse, pre wash',
 ];
+
+/** Makers' names that contain a noun. A title may have one although the product has no brand. */
+export const BRAND_NAMES = ['blue seal', 'lincat seal', 'roller grill'];
 
 /** The word before one of these names the kind: "coffee machine". */
 export const GENERIC_NOUNS = ['machine, maker', 'unit', 'equipment', 'appliance'];
@@ -70,14 +80,6 @@ export const NOISE_WORDS = new Set(
 export const CONNECTORS = new Set(['for', 'fit', 'suit', 'with', 'without', 'on', 'inc', 'including']);
 
 export const STOP_WORDS = new Set(['an', 'and', 'in', 'my', 'of', 'or', 'the', 'to', 'x', ...CONNECTORS]);
-
-/** Nearly every description has these, and nobody searches for them. */
-export const DESCRIPTION_STOP_WORDS = new Set(
-  `a all also any are as at be been but by can each every from has have if into is it more must no not only our out so
-  such than that their them there these they this up use used very was we when where which while will you your`.split(
-    /\s+/,
-  ),
-);
 
 const NUMBER_WORDS = {
   1: 'one single',
