@@ -35,8 +35,21 @@ function namesAccessories(name) {
   );
 }
 
+/** "Ovens - Pizza" is also read as "Pizza Ovens". */
+const listReadings = (name) => [
+  ...new Set([
+    name,
+    name
+      .split(/ [-–] /)
+      .reverse()
+      .join(' '),
+  ]),
+];
+
 function parseCategory({ name }, listWordings) {
-  const wordings = listWordings(name).map(groupPhrases);
+  const wordings = listReadings(name)
+    .flatMap((reading) => listWordings(reading))
+    .map(groupPhrases);
   const isEnumeration = ENUMERATION_PATTERN.test(name);
   return {
     // "Gas & electric fryers" does not say which a product is.
@@ -59,7 +72,11 @@ function describePath(path) {
   return {
     phrases,
     kinds,
-    namesKind: phrases.some((phrase) => isEquipment(phrase) || hasRole(phrase, 'accessory')),
+    // The nouns of the nearest category that has any.
+    nouns:
+      path
+        .map((category) => listNouns(category.phrases).filter(({ concept }) => concept))
+        .find(({ length }) => length > 0) ?? [],
     isForAccessories: hasRole(kinds[0], 'accessory') || path.some((category) => category.isForAccessories),
     titleTerms: listTerms(describingPhrases),
     relatedTerms: [
@@ -73,7 +90,7 @@ function describePath(path) {
 }
 
 /**
- * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, namesKind, isForAccessories, titleTerms, relatedTerms,
+ * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, nouns, isForAccessories, titleTerms, relatedTerms,
  * equipmentTerms }` for that category and its ancestors. A category that is named after `brand` says only what its parent does.
  */
 export function createCategoryDescriber(categories, listWordings) {

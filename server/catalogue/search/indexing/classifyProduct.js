@@ -1,9 +1,15 @@
 /** Decides what kind of thing a product is, from the phrases of its title and of its categories' names. */
 import { getLeadingName, hasRole, isPlainWord, listNouns, listSplitNames } from '../text/phrases.js';
+import { COMPONENT_NOUNS } from '../text/vocabulary/accessories.js';
 import { isAlphabetic, isCode } from '../text/words.js';
 
 const isAccessoryNoun = (phrase) => hasRole(phrase, 'accessory');
 const isEquipmentNoun = (phrase) => hasRole(phrase, 'equipment');
+
+const isEquipmentCategory = ({ nouns }) => nouns.length > 0 && nouns.every(isEquipmentNoun);
+
+// A "dishwasher table" is no dishwasher.
+const FURNITURE_TERMS = ['=table', '=trolley'];
 
 /** "Deflector" may be a noun. "XL" and "polished" are not. */
 function isUnlistedNoun(phrase) {
@@ -20,11 +26,13 @@ function isForAppliance({ mention }) {
 
 /**
  * Whether `name` ends in an accessory. The words after an appliance's name are ambiguous: "Pizza oven stone base" is an
- * oven and "Fryer flue deflector" is no fryer. The price and the category decide.
+ * oven and "Fryer flue deflector" is no fryer. So is "Tube fired, gas". The price and the category decide.
  */
 function namesAccessory(name, { isLowPriced, category }) {
   const nouns = listNouns(name);
   if (nouns.length === 0) return Boolean(isLowPriced) && category.kinds.length === 0;
+  if (!isLowPriced && isEquipmentCategory(category) && COMPONENT_NOUNS.has(nouns.at(-1).words.at(-1)))
+    return false;
   const appliance = nouns.findLast(isEquipmentNoun);
   if (!appliance) return isAccessoryNoun(nouns.at(-1));
   if (appliance === nouns.at(-1))
@@ -49,13 +57,24 @@ function listAccessoryKinds({ subject }, contextPhrases) {
   return [noun, !isAppliance && lastWord, ...listSplitNames(name).filter(isAccessoryNoun)].filter(Boolean);
 }
 
-/** A "Bain marie hot cupboard" is both. A "Grill" in the category "Salamanders" is a salamander. */
-function listEquipmentKinds(name, categoryKinds) {
-  const nouns = listNouns(name);
+const getRoot = (concept) => (concept.parent ? getRoot(concept.parent) : concept);
+
+/** A "Bain marie hot cupboard" is both, and a "Freezer cabinet" a freezer. A "Combi toaster" is no combi. */
+function isAlsoKind({ concept }, { concept: headConcept }) {
+  if (!headConcept || headConcept.isBroad) return !FURNITURE_TERMS.includes(headConcept?.term);
+  return concept.parent === headConcept.parent || getRoot(concept) === getRoot(headConcept);
+}
+
+/** The category completes a vague title: a "Grill" in "Salamanders", an "Oven" in "Pizza equipment", or only a model's name. */
+function listEquipmentKinds({ subject }, category) {
+  const leadingName = getLeadingName(subject);
+  const name = leadingName.some(isEquipmentNoun) ? leadingName : subject;
+  const nouns = listNouns(name).filter((noun) => !isAccessoryNoun(noun));
+  const head = nouns.at(-1);
+  if (!head) return category.kinds.length > 0 ? category.kinds : category.nouns.filter(isEquipmentNoun);
   const specificNouns = nouns.filter((noun) => isEquipmentNoun(noun) && !noun.concept.isBroad);
-  return nouns
-    .slice(-1)
-    .concat(specificNouns.length > 0 ? specificNouns : [...listSplitNames(name), ...categoryKinds]);
+  if (specificNouns.length > 0) return [head, ...specificNouns.filter((noun) => isAlsoKind(noun, head))];
+  return [head, ...listSplitNames([...category.phrases, ...name]), ...category.kinds];
 }
 
 /**
@@ -69,7 +88,7 @@ export function classifyProduct({ type, isLowPriced }, { title, category, modelP
     category.isForAccessories ||
     namesAccessory(name, { isLowPriced, category }) ||
     isForAppliance(title);
-  if (!isAccessory) return { isAccessory, kinds: listEquipmentKinds(name, category.kinds) };
+  if (!isAccessory) return { isAccessory, kinds: listEquipmentKinds(title, category) };
 
   const kinds = listAccessoryKinds(title, [...category.phrases, ...modelPhrases]);
   return { isAccessory, kinds: [...kinds, ...category.kinds.filter(isAccessoryNoun)] };

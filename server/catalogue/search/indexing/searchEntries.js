@@ -95,10 +95,11 @@ function groupTerms(product, { titles, category, categories, modelPhrases, label
     !isAccessory && kinds.some((kind) => hasRole(kind, 'equipment') && !kind.concept.isBroad);
   const subjectPhrases = titles.flatMap(({ subject }) => subject);
   const mentionPhrases = titles.flatMap(({ mention }) => mention);
+  const kindTerms = listKindTerms(kinds);
   const mentionTerms = listTerms(mentionPhrases);
   return {
     isAccessory,
-    kindTerms: listKindTerms(kinds),
+    kindTerms,
     titleTerms: listTerms(subjectPhrases).concat(
       isAccessory ? mentionTerms : [],
       listTokenReadings(product.title).map(toSingular),
@@ -108,7 +109,7 @@ function groupTerms(product, { titles, category, categories, modelPhrases, label
     ),
     relatedTerms: mentionTerms.concat(
       product.type === 'spare' ? SPARE_TERM : [],
-      listBroaderTerms(kinds).map(buildKindTerm),
+      kindTerms.map(buildKindTerm),
       // A shelf for a bottle cooler is a fridge shelf.
       isAccessory ? listBroaderTerms(subjectPhrases.concat(mentionPhrases, modelPhrases)) : [],
       listTerms(modelPhrases),
@@ -129,16 +130,16 @@ export function createSearchEntryBuilder({ categories, synonymGroups }) {
 
   return function buildSearchEntry(product) {
     const wordings = listWordings(product.title, product.brand);
-    const categories = product.categoryIds.map((id) => describeCategory(id, product.brand));
+    const productCategories = product.categoryIds.map((id) => describeCategory(id, product.brand));
     // A seller may list "Clearance" or a brand first.
     const categoryIndex = Math.max(
-      categories.findIndex(({ namesKind }) => namesKind),
+      productCategories.findIndex(({ nouns }) => nouns.length > 0),
       0,
     );
     const { isAccessory, kindTerms, titleTerms, relatedTerms } = groupTerms(product, {
       titles: wordings.map((words) => splitSubject(groupPhrases(words))),
-      category: categories[categoryIndex],
-      categories,
+      category: productCategories[categoryIndex],
+      categories: productCategories,
       modelPhrases: product.models.flatMap(({ title }) => listWordings(title)).flatMap(groupPhrases),
       labelTerms: listLabels(product).map(getLabelTerms),
     });

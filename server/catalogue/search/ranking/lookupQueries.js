@@ -45,15 +45,15 @@ function buildTermQuery(indexes) {
     $allQuery::tsquery AS all_query, $fullQuery::tsquery AS full_query, $kindQuery::tsquery AS kind_query OFFSET 0`;
 }
 
-/** Whether an entry is of the kind asked for and has every keyword. Any other result is a near match. */
-export const IS_FULL_MATCH = `((NOT (is_accessory OR $hasHead::boolean) OR kind_terms @@ kind_query) AND terms @@ full_query) IS TRUE`;
+/** A text without a head asks for any equipment. A full match is of the kind asked for and has every keyword. */
+export const IS_KIND_ASKED_FOR = '(NOT (is_accessory OR $hasHead::boolean) OR kind_terms @@ kind_query)';
 
 /** Selects `is_covered`: whether there are enough full matches for no product that lacks a keyword to come close. */
 function buildCoverageQuery(indexes, scopeCondition) {
   if (indexes.length === 1 && !scopeCondition) return `SELECT name_count >= ${LEADER_COUNT} AS is_covered`;
   return `SELECT EXISTS (
     SELECT FROM (SELECT * FROM search_entries WHERE terms @@ full_query OFFSET 0) AS entry
-    WHERE ${scopeCondition ?? 'true'} AND ${IS_FULL_MATCH} OFFSET ${LEADER_COUNT - 1}
+    WHERE ${scopeCondition ?? 'true'} AND ${IS_KIND_ASKED_FOR} OFFSET ${LEADER_COUNT - 1}
   ) AS is_covered OFFSET 0`;
 }
 
@@ -69,9 +69,10 @@ function listSufficientQueries(indexes, kindQuery) {
   ];
 }
 
-/** Leaves out what cannot score close to the best. Where the head names a common kind, that is all but it and spares. */
-function buildCandidateQuery(indexes) {
-  const kindQuery = `CASE WHEN head_count >= ${LEADER_COUNT} THEN $kindMarkerQuery::text END`;
+/** Leaves out what cannot score close to the best. Where the text names a common kind, that is all but it and spares. */
+function buildCandidateQuery(indexes, scopeCondition) {
+  // Without a head, the full matches of a scope may include none of the kind that head_count counts.
+  const kindQuery = `CASE WHEN head_count >= ${LEADER_COUNT} ${scopeCondition ? 'AND $hasHead::boolean' : ''} THEN $kindMarkerQuery::text END`;
   return `CASE WHEN is_covered THEN coalesce(all_query && (${kindQuery} || '|${SPARE_TERM}')::tsquery, all_query)
     ELSE nullif(concat_ws('|', all_query, ${listSufficientQueries(indexes, kindQuery)}), '')::tsquery END`;
 }
@@ -90,7 +91,7 @@ const CODE_QUERY = `SELECT array_agg(product_id) AS coded_ids, array_agg(code_ra
  */
 export function buildLookupExpression({ keywordIndexes, isShortPrefix }, scopeCondition) {
   return `lookup AS MATERIALIZED (
-    SELECT *, ${buildCandidateQuery(keywordIndexes)} AS candidate_query,
+    SELECT *, ${buildCandidateQuery(keywordIndexes, scopeCondition)} AS candidate_query,
       CASE WHEN NOT is_covered THEN ARRAY(
         SELECT product_id FROM (
           SELECT * FROM search_descriptions WHERE terms @@ ${hideParameter('descriptionQuery', 'tsquery')} OFFSET 0

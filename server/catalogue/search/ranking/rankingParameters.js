@@ -1,5 +1,6 @@
 /** Builds the parameters of the ranking's statement from a result of `parseSearchText`. A null query matches nothing. */
 import { listLookupKeys } from '../text/codes.js';
+import { buildKindTerm } from '../text/markerTerms.js';
 import { DESCRIPTION_STOP_WORDS } from '../text/vocabulary/descriptionStopWords.js';
 import { compactCode, isAlphabetic, quoteTerm } from '../text/words.js';
 import { HEAD_INDEX, TOTAL_INDEX } from './lookupQueries.js';
@@ -74,6 +75,21 @@ function listWordRanges({ exactTerms, prefix, isCounted }, index) {
   return prefix ? [...ranges, [index, prefix, prefix + LAST_CHARACTER]] : ranges;
 }
 
+/**
+ * Returns the `range` of search_words that counts the kind asked for, and the `query` that selects it. An unfinished
+ * word alone asks for the kinds that it starts, or for itself.
+ */
+function buildKindMarker({ keywords, headTerm, kindTerm }) {
+  const [{ exactTerms, looseTerms, prefix } = {}] = keywords;
+  if (headTerm || keywords.length > 1 || !prefix)
+    return { range: [HEAD_INDEX, kindTerm, kindTerm], query: kindTerm && quoteTerm(kindTerm) };
+  const marker = buildKindTerm(prefix);
+  return {
+    range: [HEAD_INDEX, marker, marker + LAST_CHARACTER],
+    query: buildAnyQuery(exactTerms.concat(looseTerms), marker),
+  };
+}
+
 function addKeywordParameters(parameters, keyword, index) {
   parameters[`exact${index}`] = buildAnyQuery(keyword.exactTerms);
   parameters[`loose${index}`] = buildAnyQuery(keyword.looseTerms, keyword.prefix);
@@ -92,24 +108,23 @@ export function isShortPrefix({ keywords, headTerm }) {
 }
 
 export function buildRankingParameters({ text, search, configuredIds }) {
-  const { keywords, headTerm, kindTerm } = search;
+  const { keywords, headTerm } = search;
+  const kindMarker = buildKindMarker(search);
   const requiredKeywords = keywords.every(({ isOptional }) => isOptional)
     ? keywords
     : keywords.filter(({ isOptional }) => !isOptional);
   const headKeywords = keywords.filter(({ isHead, isDescriptive }) => isHead && isDescriptive);
-  const ranges = [
-    [TOTAL_INDEX, '*', '*'],
-    [HEAD_INDEX, kindTerm, kindTerm],
-  ].concat(...keywords.map(listWordRanges));
+  const ranges = [[TOTAL_INDEX, '*', '*'], kindMarker.range].concat(...keywords.map(listWordRanges));
   return keywords.reduce(addKeywordParameters, {
     allQuery: joinQueries(requiredKeywords.map(buildKeywordQuery), '&'),
     fullQuery: joinQueries(requiredKeywords.map(buildFullQuery), '&'),
     descriptionQuery: joinQueries(requiredKeywords.map(buildDescriptionQuery), '&'),
+    hasOnlyWords: requiredKeywords.every(({ isCounted }) => isCounted),
     hasHead: Boolean(headTerm),
     headQuery: joinQueries(headKeywords.map(buildKeywordQuery), '|'),
     headTermQuery: headTerm && quoteTerm(headTerm),
     kindQuery: buildKindQuery(search),
-    kindMarkerQuery: kindTerm && quoteTerm(kindTerm),
+    kindMarkerQuery: kindMarker.query,
     wordingQuery: buildWordingQuery(search),
     wordCount: search.wordCount,
     accessoryFactor: OTHER_KIND_FACTORS[search.intent].accessory,

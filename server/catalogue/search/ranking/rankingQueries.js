@@ -1,6 +1,6 @@
 /** The ranking, for `queryList`. docs/search.md explains it. */
 import { CODE_RANKS } from '../text/codes.js';
-import { buildLookupExpression, IS_FULL_MATCH } from './lookupQueries.js';
+import { buildLookupExpression, IS_KIND_ASKED_FOR } from './lookupQueries.js';
 import { buildRankingParameters, isShortPrefix } from './rankingParameters.js';
 import {
   DESCRIPTION_WEIGHT,
@@ -21,7 +21,7 @@ function buildKeywordScore(index) {
     ([column, weight]) => `WHEN ${column} @@ $exact${index}::tsquery THEN ${weight}
       WHEN ${column} @@ loose_${index} THEN ${weight} * $looseFactor${index}::float8`,
   );
-  return `weight_${index} * CASE ${cases.join(' ')} 
+  return `weight_${index} * CASE ${cases.join(' ')}
     WHEN product_id IN (SELECT unnest(described_ids) FROM lookup) THEN ${DESCRIPTION_WEIGHT} ELSE 0 END`;
 }
 
@@ -41,7 +41,8 @@ function buildCandidateExpression(keywordIndexes, scopeCondition = 'true') {
       SELECT category_set_id, is_spare, least(
           code_ranks[array_position(coded_ids, product_id)],
           CASE WHEN is_code AND partial_codes LIKE code_pattern THEN ${CODE_RANKS.partialCode} ELSE ${CODE_RANKS.none} END
-        ) AS code_rank, ${IS_FULL_MATCH} AS is_full,
+        ) AS code_rank,
+        (${IS_KIND_ASKED_FOR} AND (is_covered AND $hasOnlyWords::boolean OR terms @@ full_query)) IS TRUE AS is_full,
         (${keywordIndexes.map(buildKeywordScore).join(' + ') || 0}) * ${KIND_FACTOR} AS text_score, ${PREFERENCE} AS preference,
         min(category_id) AS category_id, count(*)::integer AS product_count,
         array_agg(product_id) AS product_ids, array_agg(default_rank) AS default_ranks, array_agg(sku) AS skus
@@ -56,6 +57,7 @@ function buildCandidateExpression(keywordIndexes, scopeCondition = 'true') {
 
 const IS_CLOSE = `(code_rank < ${CODE_RANKS.none} OR text_score >= min_score)`;
 
+// full_score lifts the near matches that are filed beside a full one.
 // The 1 keeps a category of one product from matching in full. Spares score far below the appliance that a text
 // names, but someone who asks for spares expects them.
 const SCORE_EXPRESSIONS = `category_scores AS MATERIALIZED (

@@ -40,7 +40,7 @@ export function listSpellings(database, { words, typedWords, unknownWords }) {
               + (SELECT entry_count FROM search_words WHERE word = substr(singular, split_index + 1)) AS entry_count
           FROM generate_series(${MIN_PART_LENGTH}, length(typed) - ${MIN_PART_LENGTH}) AS split_index LIMIT 30
         ) AS pair WHERE entry_count > 0 ORDER BY entry_count DESC LIMIT 1),
-       (SELECT json_build_array(${spelling}) FROM search_words 
+       (SELECT json_build_array(${spelling}) FROM search_words
         WHERE word % typed AND similarity(word, typed) >= ${MIN_SIMILARITY} AND ${IS_TYPABLE}
         ORDER BY (word <-> typed) + ${SYNONYM_DISTANCE} * (title_count = 0)::integer, word LIMIT 1),
        '[]'

@@ -2,5 +2,5 @@
 
 export const SPARE_TERM = '@spare';
 
-/** Marks the products whose kind is the concept `term`. */
+/** Marks the products that have `term` among their kind terms. */
 export const buildKindTerm = (term) => `@${term}`;

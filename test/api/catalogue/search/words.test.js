@@ -73,7 +73,7 @@ describe('search', () => {
 
   test.each([
     ['fry-lp', ['FRY-LP-001', 'FRY-LP-002', 'REG-77']],
-    ['fry lp 001', ['FRY-LP-001', 'FRY-LP-002', 'REG-77']],
+    ['fry lp 001', ['FRY-LP-001', 'REG-77', 'FRY-LP-002']],
     ['frylp002', ['FRY-LP-002']],
     ['P-002', ['FRY-LP-002']],
     ['th4471b', ['SP-THERM']],

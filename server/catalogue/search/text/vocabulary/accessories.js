@@ -54,3 +54,8 @@ export const FEATURE_ADJECTIVES = new Set(
     ' ',
   ),
 );
+
+/** These also describe how an appliance is built: "Hard chrome plate - gas griddle". */
+export const COMPONENT_NOUNS = new Set(
+  'belt bowl burner door drawer fan grid lamp pad pan plate pot tank timer tube'.split(' '),
+);
