@@ -6,48 +6,19 @@ import { assembleRow, buildProductColumns } from './productRows.js';
 
 const LISTED_COLUMNS = `type, brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
 const LOWEST_PRICE_FIELDS = ['minPriceExVatPence', 'regularMinPriceExVatPence', 'hasPriceRange', 'isOnSale'];
-const OVERVIEW_FIELDS = [
-  'imageUrl',
-  'isDiscontinued',
-  'isMadeToOrder',
-  'backorderDays',
-  'sizeRanges',
-  'gasTypes',
-  'electricalSupplies',
-];
 
 /** The id of the product $1, or of its family when it is a variant. */
 const LISTED_PRODUCT_ID = '(SELECT coalesce(family_id, id) FROM products WHERE id = (SELECT $1::uuid))';
 
-const buildJsonColumns = (expression, fields) =>
+export const buildJsonColumns = (expression, fields) =>
   fields.map((field) => `${expression} -> '${field}' AS "${field}"`);
 
-const buildPriceColumns = (todaySql, fields) =>
-  buildJsonColumns(`price_periods -> width_bucket(${todaySql}, price_change_dates)`, fields);
-
-const CURRENT_VARIANT_IDS = `ARRAY(SELECT id FROM products AS variant WHERE family_id = products.id AND NOT is_discontinued)`;
-
-export const PRODUCTS_WITH_STOCK = `products LEFT JOIN stock_levels
-  ON stock_levels.product_id = products.id AND location_id = 'warehouse'`;
-
-/**
- * Returns the select list of a product summary on PRODUCTS_WITH_STOCK, priced on the date `todaySql`.
- * `collectionStock`, the most that one depot has, is read only where it can decide the stock status.
- */
-export function buildSummaryColumns(todaySql) {
-  return `products.id, sku, title, ${LISTED_COLUMNS}, vat_rate AS "vatRate", configurable, power_type AS "powerType",
-    warranty_months AS "warrantyMonths", jsonb_path_query_array(specifications, '$[0 to 1]') AS specifications,
-    ${buildPriceColumns(todaySql, ['priceExVatPence', 'regularPriceExVatPence', 'saleEndsOn', ...LOWEST_PRICE_FIELDS])},
-    ${buildJsonColumns('overview', OVERVIEW_FIELDS)},
-    CASE WHEN has_variants THEN (
-      SELECT coalesce(sum(available_quantity), 0) FROM stock_levels
-      WHERE product_id = ANY(${CURRENT_VARIANT_IDS}) AND location_id = 'warehouse'
-    ) ELSE available_quantity END AS stock,
-    CASE WHEN has_variants OR available_quantity = 0 THEN (
-      SELECT coalesce(max(available_quantity), 0) FROM stock_levels WHERE location_id <> 'warehouse'
-        AND product_id = ANY(CASE WHEN has_variants THEN ${CURRENT_VARIANT_IDS} ELSE ARRAY[products.id] END)
-    ) END AS "collectionStock"`;
-}
+/** Selects `fields` and the lowest price of the price period that has the date `todaySql`. */
+export const buildPriceColumns = (todaySql, fields = []) =>
+  buildJsonColumns(`price_periods -> width_bucket(${todaySql}, price_change_dates)`, [
+    ...fields,
+    ...LOWEST_PRICE_FIELDS,
+  ]);
 
 /** A category without an image borrows that of a product in it, or else of its nearest descendant with one. */
 export function listCategories(database) {
@@ -73,7 +44,7 @@ const DETAIL_COLUMNS = `description, part_number AS "partNumber", barcodes, docu
 // One JSON value is faster for the driver to read than 40 typed columns.
 const SELECT_PRODUCT = `SELECT to_json(product) AS product FROM (
   SELECT ${buildProductColumns(DETAIL_COLUMNS)}, ${LISTED_COLUMNS},
-    ${buildPriceColumns('$2::date', LOWEST_PRICE_FIELDS)}
+    ${buildPriceColumns('$2::date')}
   FROM products WHERE id = ${LISTED_PRODUCT_ID}
 ) AS product`;
 

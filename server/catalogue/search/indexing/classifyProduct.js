@@ -74,7 +74,10 @@ function listEquipmentKinds({ subject }, category) {
   if (!head) return category.kinds.length > 0 ? category.kinds : category.nouns.filter(isEquipmentNoun);
   const specificNouns = nouns.filter((noun) => isEquipmentNoun(noun) && !noun.concept.isBroad);
   if (specificNouns.length > 0) return [head, ...specificNouns.filter((noun) => isAlsoKind(noun, head))];
-  return [head, ...listSplitNames([...category.phrases, ...name]), ...category.kinds];
+  const narrowerKinds = category.nouns.filter(
+    ({ concept }) => head.concept && concept.parent === head.concept,
+  );
+  return [head, ...narrowerKinds, ...listSplitNames([...category.phrases, ...name]), ...category.kinds];
 }
 
 /**

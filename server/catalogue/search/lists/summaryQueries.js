@@ -1,12 +1,6 @@
-const PRICE_FIELDS = [
-  'priceExVatPence',
-  'regularPriceExVatPence',
-  'saleEndsOn',
-  'minPriceExVatPence',
-  'regularMinPriceExVatPence',
-  'hasPriceRange',
-  'isOnSale',
-];
+import { buildJsonColumns, buildPriceColumns } from '../../products/queries.js';
+
+const PRICE_FIELDS = ['priceExVatPence', 'regularPriceExVatPence', 'saleEndsOn'];
 const OVERVIEW_FIELDS = [
   'imageUrl',
   'isDiscontinued',
@@ -16,8 +10,6 @@ const OVERVIEW_FIELDS = [
   'gasTypes',
   'electricalSupplies',
 ];
-
-const buildJsonColumns = (column, fields) => fields.map((field) => `${column} -> '${field}' AS "${field}"`);
 
 const STOCK_QUERY = `SELECT coalesce(sum(available_quantity) FILTER (WHERE location_id = 'warehouse'), 0) AS stock,
     coalesce(max(available_quantity) FILTER (WHERE location_id <> 'warehouse'), 0) AS depot_stock
@@ -31,7 +23,7 @@ export const SUMMARY_QUERY = `SELECT to_json(summary) FROM (
   SELECT id, sku, title, type, brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount",
     vat_rate AS "vatRate", configurable, power_type AS "powerType", warranty_months AS "warrantyMonths",
     jsonb_path_query_array(specifications, '$[0 to 1]') AS specifications,
-    ${buildJsonColumns('price_periods -> width_bucket($today::date, price_change_dates)', PRICE_FIELDS)},
+    ${buildPriceColumns('$today::date', PRICE_FIELDS)},
     ${buildJsonColumns('overview', OVERVIEW_FIELDS)},
     stock, CASE WHEN has_variants OR stock = 0 THEN depot_stock END AS "collectionStock"
   FROM products AS product CROSS JOIN LATERAL (${STOCK_QUERY}) AS availability WHERE id = page.id

@@ -9,7 +9,7 @@ import {
   listSplitNames,
   splitSubject,
 } from '../text/phrases.js';
-import { NOISE_WORDS, STOP_WORDS, UNITS_BY_WORD } from '../text/vocabulary/modifiers.js';
+import { NOISE_WORDS, NUMBERS_BY_WORD, STOP_WORDS, UNITS_BY_WORD } from '../text/vocabulary/modifiers.js';
 import { isAlphabetic, isCode, SEPARATOR, toSingular } from '../text/words.js';
 import { IMPORTANCE, LOOSE_FACTORS } from './weights.js';
 
@@ -116,6 +116,15 @@ function addJoinedTerms(keyword, index, keywords) {
   return { ...keyword, exactTerms: [...keyword.exactTerms, ...joinedTerms] };
 }
 
+/** A count of the head leaves out what is counted: a "double fryer" is a "twin tank fryer". */
+function addCountWords(keyword, index, keywords) {
+  if (!keyword.isCount || !keywords[index + 1]?.isHead) return keyword;
+  const words = [...NUMBERS_BY_WORD.keys()].filter(
+    (word) => isAlphabetic(word) && keyword.looseTerms.includes(NUMBERS_BY_WORD.get(word)),
+  );
+  return { ...keyword, exactTerms: [...keyword.exactTerms, ...words] };
+}
+
 /** Drops repeats, then all but the head and the first of the rest. */
 function limitKeywords(keywords) {
   const distinctKeywords = [
@@ -161,7 +170,7 @@ export function parseSearchText(typedWords) {
     phrase === head ? 'head' : getOtherRole(phrase),
   );
   return {
-    keywords: limitKeywords(keywords.filter(isMeaningful)).map(addJoinedTerms),
+    keywords: limitKeywords(keywords.filter(isMeaningful)).map(addJoinedTerms).map(addCountWords),
     headTerm: head && (head.concept?.term ?? head.words[0]),
     intent: findIntent(subject, head),
     kindTerm: hasRole(head, 'equipment') ? buildKindTerm(head.concept.term) : undefined,

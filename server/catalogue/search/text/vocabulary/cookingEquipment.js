@@ -34,7 +34,7 @@ export const EQUIPMENT_BY_PARENT = {
   ],
   grill: [
     'chargrill, charbroiler, broiler, chargriller, lava rock grill, lava grill, flame grill, steak grill, lava stone grill, radiant grill, water grill, vapour grill',
-    'salamander, salamander grill, overhead grill, eye level grill, cheese melter, rise and fall grill, wall grill',
+    'salamander, salamander grill, overhead grill, eye level grill, cheese melter, rise and fall grill',
     'contact grill, panini grill, panini press, panini machine, panini maker, panini toaster, contact toaster, sandwich press, sandwich grill, clamshell grill, toastie maker, toastie machine, sandwich toaster, sandwich maker, toasted sandwich maker, clam grill, toastie press, toastie grill, toasty maker, grill press, ciabatta grill, toasted sandwich machine',
     'barbecue, bbq, barbeque, barbecue grill, bbq grill',
     'kebab machine, kebab grill, doner machine, doner grill, donner machine, doner kebab machine, doner kebab grill, donner kebab machine, shawarma machine, gyro grill, kebab cooker, kebab burner, shawarma grill, gyro machine, donner grill, donner kebab grill, vertical broiler, doner kebab, donner kebab',
@@ -79,7 +79,7 @@ export const EQUIPMENT = [
   'egg boiler, egg cooker',
   'pressure cooker',
   'slow cooker',
-  'sous vide, water bath, immersion circulator, sous vide cooker, sous vide machine, sous vide bath, sous vide circulator, thermal circulator, water oven',
+  'sous vide, water bath, immersion circulator, sous vide cooker, sous vide machine, sous vide bath, sous vide circulator, thermal circulator',
   'crepe maker, crepe machine, crepe griddle, crepe plate, crepiere, pancake maker, pancake machine, pancake griddle, crepe cooker',
   'waffle maker, waffle iron, waffle machine, waffle baker, waffle press, waffle grill, waffle toaster',
   'hot dog machine, hot dog roller, hot dog grill, hot dog roller grill, hot dog steamer, hot dog warmer, hot dog cooker, hot dog maker, sausage warmer, sausage roller grill, frankfurter warmer',
