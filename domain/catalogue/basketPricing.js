@@ -145,18 +145,28 @@ function listChanges(results) {
 }
 
 /**
+ * Does the part of `priceLines` that does not depend on stock. Returns the `lines`, and `checkStock(source)`,
+ * which is called once and returns the result of `priceLines`.
+ */
+export function prepareLines(requestedLines, products) {
+  const results = resolveLines(requestedLines, products);
+  results.forEach((result, index) => applyPrice(result, requestedLines[index]));
+  const lines = results.map(({ line }) => line);
+  function checkStock(source) {
+    const pricedResults = results.filter(({ line }) => line.unitExVatPence !== null);
+    applyStock(pricedResults, source);
+    return { lines, changes: listChanges(results) };
+  }
+  return { lines, checkStock };
+}
+
+/**
  * Prices `requestedLines` against the assembled `products`, and checks their stock at `source` (see `allocateStock`).
  * A requested line's `quotedUnitExVatPence` overrides the catalogue price.
  * Returns `{ lines, changes }` with one line per requested line; one that cannot be sold has a null unit price.
  */
 export function priceLines(requestedLines, products, source) {
-  const results = resolveLines(requestedLines, products);
-  results.forEach((result, index) => applyPrice(result, requestedLines[index]));
-  applyStock(
-    results.filter(({ line }) => line.unitExVatPence !== null),
-    source,
-  );
-  return { lines: results.map(({ line }) => line), changes: listChanges(results) };
+  return prepareLines(requestedLines, products).checkStock(source);
 }
 
 /**

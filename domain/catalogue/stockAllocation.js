@@ -42,7 +42,7 @@ function createStockReader({ depotId, stockLevels = [] }) {
  */
 export function allocateStock(lines, itemsById, source) {
   const needsByLine = lines.map(listStockNeeds);
-  const demand = sumQuantitiesByProduct(needsByLine.flat());
+  const demand = sumQuantitiesByProduct([].concat(...needsByLine));
   const getAvailableQty = createStockReader(source);
   const getBackorderDays = ({ item }) => Math.max(item.backorderDays ?? 0, source.backorderDays ?? 0);
   const isBackordered = (shortfall) => source.fulfilment === 'delivery' && getBackorderDays(shortfall) > 0;

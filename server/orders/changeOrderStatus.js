@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   canCloseAsLost,
   canTransitionOrder,
@@ -5,6 +6,7 @@ import {
   isInvoicingTransition,
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { assertGoodsOnHand, deductStock, releaseStock } from '../catalogue/stock/reservations.js';
+import { awaitPipeline } from '../platform/database/awaitPipeline.js';
 import { ApiError } from '../platform/http/ApiError.js';
 import { enqueueEmail } from '../platform/mail/jobs.js';
 import { buildStatusEmail } from './emails.js';
@@ -37,9 +39,11 @@ export async function changeOrderStatus(context, transaction, order, change) {
   if (isAwaitingHandover(order)) await STOCK_OPERATIONS[status]?.(transaction, { orderId: order.id, now });
 
   const currentOrder = { ...order, ...currentFields };
-  const document = isInvoicingTransition(order, status)
-    ? await issueInvoice(transaction, currentOrder, { staffId, issuedAt: now })
-    : change.credit;
-  const message = buildStatusEmail(currentOrder, { email, name }, { ...change, invoiceId: document?.id });
-  if (message) await enqueueEmail(context, transaction, message);
+  const isInvoiced = isInvoicingTransition(order, status);
+  const invoiceId = isInvoiced ? randomUUID() : change.credit?.id;
+  const message = buildStatusEmail(currentOrder, { email, name }, { ...change, invoiceId });
+  await awaitPipeline([
+    isInvoiced && issueInvoice(transaction, currentOrder, { id: invoiceId, staffId, issuedAt: now }),
+    message && enqueueEmail(context, transaction, message),
+  ]);
 }

@@ -144,5 +144,5 @@ export function resolveSelections(product, selections) {
     variants: listMatchingVariants(product, chosen),
   };
   checkVariant(product, configuration, resolution.problems);
-  return { problems: resolution.problems, ...buildItem(product, configuration) };
+  return Object.assign(buildItem(product, configuration), { problems: resolution.problems });
 }

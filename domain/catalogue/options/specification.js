@@ -11,10 +11,10 @@ export function mapAxes(getValue) {
 
 /** Returns `base` plus the `field` of each choice, or null when none of them has a figure. */
 function addDeltas(base, chosen, field) {
-  const figures = [base, ...chosen.map(({ choice }) => choice[field])].filter((figure) => figure != null);
-  if (figures.length === 0) return null;
+  let sum = base ?? null;
+  for (const { choice } of chosen) if (choice[field] != null) sum += choice[field];
   // Rounding removes binary noise: 0.1 + 0.2 kW is 0.3 kW.
-  return Math.max(0, Number(figures.reduce((sum, figure) => sum + figure).toFixed(6)));
+  return sum === null ? null : Math.max(0, Math.round(sum * 1e6) / 1e6);
 }
 
 /** Returns the highest `field` of the choices. A select's choice replaces `base`; an add-on can only raise it. */

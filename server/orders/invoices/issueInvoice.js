@@ -10,10 +10,11 @@ function listDestinationLines({ depot, deliveryAddress }) {
   return [...names.filter(Boolean), ...getAddressLines(depot ?? deliveryAddress)];
 }
 
-/** Returns `{ id }`. The invoice gets its number when `transaction` commits. `order` has `latestPaymentAttempt`. */
-export function issueInvoice(transaction, order, { staffId, issuedAt }) {
+/** The invoice gets its number when `transaction` commits. `order` has `latestPaymentAttempt`. */
+export function issueInvoice(transaction, order, { id, staffId, issuedAt }) {
   const { cardBrand: brand, cardLast4: last4 } = order.latestPaymentAttempt ?? {};
   return insertInvoice(transaction, {
+    id,
     orderId: order.id,
     lines: order.lines.map(buildInvoiceLine),
     buyer: {

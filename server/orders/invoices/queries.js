@@ -13,16 +13,16 @@ export const ORDER_INVOICES_EXPRESSION = `(SELECT coalesce(json_agg(json_build_o
 export const UNCREDITED_PENCE_EXPRESSION = `(SELECT sum(CASE kind WHEN 'invoice' THEN 1 ELSE -1 END * total_pence)::bigint
   FROM invoices WHERE order_id = orders.id)`;
 
-/** Copies the order's amounts and references, and the seller. Returns `{ id }`. */
-export function insertInvoice(transaction, { orderId, lines, buyer, card, staffId, issuedAt }) {
+/** Copies the order's amounts and references, and the seller. */
+export function insertInvoice(transaction, { id, orderId, lines, buyer, card, staffId, issuedAt }) {
   return queryRow(
     transaction,
-    `INSERT INTO invoices (kind, order_id, order_number, po_number, customer_reference, payment_method,
+    `INSERT INTO invoices (id, kind, order_id, order_number, po_number, customer_reference, payment_method,
        delivery_pence, total_pence, vat_breakdown, seller, lines, buyer, card, staff_id, issued_at)
-     SELECT 'invoice', id, number, po_number, customer_reference, payment_method, delivery_pence, total_pence,
+     SELECT $7, 'invoice', id, number, po_number, customer_reference, payment_method, delivery_pence, total_pence,
        vat_breakdown, (SELECT value FROM shop_settings WHERE section = 'seller'), $2, $3, $4, $5, $6
-     FROM orders WHERE id = $1 RETURNING id`,
-    [orderId, JSON.stringify(lines), buyer, card, staffId, issuedAt],
+     FROM orders WHERE id = $1`,
+    [orderId, JSON.stringify(lines), buyer, card, staffId, issuedAt, id],
   );
 }
 

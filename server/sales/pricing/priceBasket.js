@@ -1,4 +1,4 @@
-import { getStockDemand, priceLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { getStockDemand, prepareLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { listSiteWarnings } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
 import { countBackorderDays } from '@hobandhatch/domain/sales/quotes.js';
@@ -39,13 +39,13 @@ async function readBasketData(context, database, userId, basket) {
   });
   if (addressId) requireFound(data.deliveryAddress, { addressId });
   if (depotId) requireFound(data.depot, { depotId });
-  return { requestedLines: lines, quote, now, ...data };
+  return Object.assign(data, { preparedLines: prepareLines(lines, data.products), quote, now });
 }
 
-function priceRequestedLines({ fulfilment }, data) {
-  const { requestedLines, products, depot, stockLevels, deliverySettings, quote, now } = data;
+function checkLineStock({ fulfilment }, data) {
+  const { preparedLines, depot, stockLevels, deliverySettings, quote, now } = data;
   const backorderDays = countBackorderDays(deliverySettings, quote?.stockExpectedOn, now);
-  return priceLines(requestedLines, products, { fulfilment, depotId: depot?.id, stockLevels, backorderDays });
+  return preparedLines.checkStock({ fulfilment, depotId: depot?.id, stockLevels, backorderDays });
 }
 
 function addArrivalDates(delivery, { lines, requestedDeliveryDate }, { deliverySettings, now }) {
@@ -69,7 +69,7 @@ function addArrivalDates(delivery, { lines, requestedDeliveryDate }, { deliveryS
 
 function buildPricedBasket(basket, data) {
   const { deliverySettings, deliveryAddress, depot, quote } = data;
-  const { lines: currentLines, changes } = priceRequestedLines(basket, data);
+  const { lines: currentLines, changes } = checkLineStock(basket, data);
   const postcode = deliveryAddress?.postcode ?? quote?.postcode;
   const destination = { fulfilment: basket.fulfilment, postcode, quote };
   const { lines, totals, delivery } = calculateBasketTotals(deliverySettings, currentLines, destination);
@@ -104,7 +104,7 @@ export async function priceBasket(context, database, userId, basket) {
  */
 export async function lockAndPriceBasket(context, transaction, userId, basket) {
   const data = await readBasketData(context, transaction, userId, basket);
-  const productIds = [...getStockDemand(priceRequestedLines(basket, data).lines).keys()];
+  const productIds = [...getStockDemand(data.preparedLines.lines).keys()];
   const stockLevels = await lockStock(transaction, { productIds, orderId: basket.replacesOrderId });
   return buildPricedBasket(basket, { ...data, stockLevels });
 }

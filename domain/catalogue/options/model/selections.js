@@ -25,7 +25,8 @@ const choicesByOptions = new WeakMap();
 export function listChoices({ options }) {
   if (options.length === 0) return [];
   if (!choicesByOptions.has(options)) {
-    const entries = options.flatMap((option) => (option.choices ?? []).map((choice) => ({ option, choice })));
+    const entries = [];
+    for (const option of options) for (const choice of option.choices ?? []) entries.push({ option, choice });
     choicesByOptions.set(options, entries);
   }
   return choicesByOptions.get(options);

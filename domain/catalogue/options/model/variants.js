@@ -27,7 +27,8 @@ export const INHERITED_FIELDS = [
 
 /** Returns `variant` with the fields that it takes from its family filled in. */
 export function inheritFields(product, variant) {
-  const completeVariant = { ...variant };
+  // V8 is slow to add properties to a copy that a spread made.
+  const completeVariant = Object.assign({}, variant);
   for (const field of INHERITED_FIELDS) completeVariant[field] ??= product[field];
   return completeVariant;
 }
