@@ -18,7 +18,7 @@ export const ACCESSORIES = [
   ...SINGLE_NAMES.split(/\s+/),
   'burner, ring',
   'castor, caster, wheel',
-  'cleaner, degreaser, detergent, cleaning tablet, cleaning tab, cleaning fluid, cleaning agent, cleaning liquid',
+  'cleaner, degreaser, detergent, cleaning tablet, cleaning tab, cleaning fluid, cleaning agent, cleaning liquid, liquid',
   'descaler, limescale remover',
   'element, heating element, heater',
   'gasket, seal',
@@ -41,10 +41,8 @@ export const ACCESSORIES_BY_PARENT = {
     'frying pan, frypan, skillet',
     'saucepan',
   ],
-  rack: [
-    'dishwasher rack, dishwasher basket, dishwasher tray',
-    'glass rack, glasswasher rack, glasswasher basket, glasswasher tray',
-  ],
+  rack: ['dishwasher rack, dishwasher basket, dishwasher tray'],
+  'dishwasher rack': ['glass rack, glasswasher rack, glasswasher basket, glasswasher tray'],
   tray: ['baking tray, baking sheet, sheet pan', 'roasting tray, roasting tin, roasting pan, roasting dish'],
 };
 
