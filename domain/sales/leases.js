@@ -6,13 +6,12 @@ export const MIN_LEASE_TOTAL_PENCE = 100_000;
 export const MIN_LEASE_TOTAL_MESSAGE = `Leasing is for orders of ${formatPence(MIN_LEASE_TOTAL_PENCE)} or more, including VAT.`;
 export const LEASE_TERMS_MONTHS = [24, 36, 48, 60];
 
-// An approved request becomes cancelled only through the cancellation of its order.
+// Only the cancellation of its order ends an approved request. It is then `withdrawn`, with `isCancelled`.
 const LEASE_TRANSITIONS = {
   submitted: ['approved', 'declined', 'withdrawn'],
   approved: [],
   declined: [],
   withdrawn: [],
-  cancelled: [],
 };
 
 export const LEASE_STATUSES = {
@@ -20,8 +19,13 @@ export const LEASE_STATUSES = {
   approved: { label: 'Approved', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger' },
   withdrawn: { label: 'Withdrawn', tone: 'secondary' },
-  cancelled: { label: 'Cancelled', tone: 'secondary' },
 };
+
+/** Returns LEASE_STATUSES as they are worded for `lease`. */
+export function getLeaseStatuses({ isCancelled }) {
+  if (!isCancelled) return LEASE_STATUSES;
+  return { ...LEASE_STATUSES, withdrawn: { ...LEASE_STATUSES.withdrawn, label: 'Cancelled' } };
+}
 
 export const leaseRules = {
   businessName: createTextRule({ requiredMessage: 'Enter the name of your business.', maxLength: 120 }),

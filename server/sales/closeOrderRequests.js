@@ -13,7 +13,7 @@ export async function closeOrderRequests(context, transaction, order, { reason, 
   if (PAYMENT_METHODS[order.paymentMethod].isFinanced) {
     const lease = await findOrderLease(transaction, order.id);
     const note = staffId && reason;
-    await recordRequestStatus(context, transaction, leaseType, lease, { status: 'cancelled', note, staffId });
+    await recordRequestStatus(context, transaction, leaseType, lease, { status: 'withdrawn', note, staffId });
   }
   if (order.quoteId && staffId && !isLost && !isAwaitingOnlinePayment(order)) {
     const note = `We cancelled order ${order.number}, so this quote is closed.`;

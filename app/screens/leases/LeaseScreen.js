@@ -1,6 +1,6 @@
 import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
+import { canTransitionLease, getLeaseStatuses } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useLeaseQuery, useWithdrawLeaseMutation } from '../../api/leases.js';
 import { Button } from '../../components/Button.js';
@@ -64,7 +64,7 @@ function LeaseAction({ navigation, lease }) {
       />
     );
   }
-  if (status === 'approved' || status === 'cancelled') {
+  if (status === 'approved' || lease.isCancelled) {
     return <Button label="View order" onPress={() => navigation.navigate('Order', { orderId })} />;
   }
   const [screenName, params] = quoteId ? ['Quote', { quoteId }] : ['Reorder', { orderId }];
@@ -73,6 +73,8 @@ function LeaseAction({ navigation, lease }) {
 
 function LeaseDetail({ navigation, lease }) {
   const { orderId, quoteId } = lease;
+  const statuses = getLeaseStatuses(lease);
+  const wording = STATUS_WORDING[lease.isCancelled ? 'cancelled' : lease.status];
   return (
     <Screen
       title={TITLE}
@@ -93,11 +95,11 @@ function LeaseDetail({ navigation, lease }) {
               />
             )}
           </Card>
-          <RequestHistory request={lease} statuses={LEASE_STATUSES} />
+          <RequestHistory request={lease} statuses={statuses} />
         </>
       }
     >
-      <RequestSummary request={lease} statuses={LEASE_STATUSES} wording={STATUS_WORDING[lease.status]}>
+      <RequestSummary request={lease} statuses={statuses} wording={wording}>
         <DetailRow label="Total inc VAT" value={formatPence(lease.totalPence)} />
         <DetailRow label="Term" value={`${lease.termMonths} months`} />
         <DetailRow label="Business" value={lease.businessName} />

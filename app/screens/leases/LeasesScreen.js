@@ -1,4 +1,4 @@
-import { LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { getLeaseStatuses, LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
@@ -28,7 +28,7 @@ export function LeasesScreen({ navigation }) {
         <RequestCard
           title={lease.number}
           totalPence={lease.totalPence}
-          status={LEASE_STATUSES[lease.status]}
+          status={getLeaseStatuses(lease)[lease.status]}
           caption={`${lease.termMonths} months · ${formatDate(lease.createdAt)}`}
           lines={lease.lines}
           lineCount={lease.lineCount}

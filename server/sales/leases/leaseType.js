@@ -1,4 +1,4 @@
-import { canTransitionLease, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
+import { canTransitionLease, getLeaseStatuses, LEASE_STATUSES } from '@hobandhatch/domain/sales/leases.js';
 import { applyLeaseStatus } from './applyLeaseStatus.js';
 import { leaseQueries } from './queries.js';
 
@@ -21,6 +21,7 @@ export const leaseType = {
   queries: leaseQueries,
   pluralName: 'lease requests',
   statuses: LEASE_STATUSES,
+  getStatusStyle: (lease) => getLeaseStatuses(lease)[lease.status],
   initialStatus: 'submitted',
   withdrawnStatus: 'withdrawn',
   canTransition: canTransitionLease,

@@ -9,7 +9,10 @@ export const leaseQueries = createRequestQueries({
   joins: 'JOIN orders ON orders.id = order_id',
   columns: `coalesce(quote_id, order_id) AS "sourceRef", quote_id AS "quoteId", order_id AS "orderId",
     orders.number AS "orderNumber", total_pence AS "totalPence", term_months AS "termMonths",
-    business_name AS "businessName", company_number AS "companyNumber", years_trading AS "yearsTrading"`,
+    business_name AS "businessName", company_number AS "companyNumber", years_trading AS "yearsTrading",
+    request.status = 'withdrawn' AND (
+      SELECT bool_or(status = 'approved') FROM status_events WHERE resource_id = request.id
+    ) AS "isCancelled"`,
 });
 
 export function findOrderLease(database, orderId) {

@@ -6,21 +6,17 @@ ALTER TABLE public_sector_requests
 DROP INDEX public_sector_requests_status_sequence_number_idx;
 CREATE INDEX ON public_sector_requests (status, created_at, id);
 
-ALTER TABLE lease_requests
-  DROP CONSTRAINT lease_requests_status_check,
-  ADD CHECK (status IN ('submitted', 'approved', 'declined', 'withdrawn', 'cancelled'));
-
 -- Until this date, a shortfall of the quote's goods is sold as a back-order.
 ALTER TABLE quotes ADD COLUMN stock_expected_on date;
 
 -- From now on a cancellation ends its lease request and its quote. These statements apply the earlier ones.
 WITH cancelled AS (
-  UPDATE lease_requests SET status = 'cancelled' FROM status_events AS event
+  UPDATE lease_requests SET status = 'withdrawn' FROM status_events AS event
   WHERE lease_requests.status = 'approved' AND event.resource_id = order_id AND event.status = 'cancelled'
   RETURNING lease_requests.id, event.staff_id, event.created_at
 )
 INSERT INTO status_events (resource_id, status, staff_id, created_at)
-SELECT id, 'cancelled', staff_id, created_at FROM cancelled;
+SELECT id, 'withdrawn', staff_id, created_at FROM cancelled;
 
 WITH closed AS (
   UPDATE quotes SET status = 'declined'

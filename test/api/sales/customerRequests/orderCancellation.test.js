@@ -48,12 +48,22 @@ test('a quote stays open after an unpaid checkout, and after the customer’s ow
   await customer.post('/orders', checkout).expect(201);
 });
 
+test('a lease request that the customer withdraws is not reported as cancelled', async () => {
+  const lease = await requestLease(customer, undefined, { quoteId: quote.id });
+  expect(await readSuccessBody(customer.post(`/lease-requests/${lease.id}/withdraw`))).toMatchObject({
+    status: 'withdrawn',
+    isCancelled: false,
+  });
+});
+
 test('cancelling the order of an approved lease cancels the lease, says so by email and closes its quote', async () => {
   const lease = await requestLease(customer, undefined, { quoteId: quote.id });
   await staff.post(`/staff/leases/${lease.id}/decision`, { status: 'approved' }).expect(303);
   await cancelAsStaff(lease.orderId);
-  const { items } = await readSuccessBody(customer.get('/lease-requests', { status: 'cancelled' }));
-  expect(items).toMatchObject([{ id: lease.id, events: [{}, {}, { note: 'Priced in error.' }] }]);
+  const { items } = await readSuccessBody(customer.get('/lease-requests', { status: 'withdrawn' }));
+  expect(items).toMatchObject([
+    { id: lease.id, isCancelled: true, events: [{}, {}, { status: 'withdrawn', note: 'Priced in error.' }] },
+  ]);
   expect(await listEmailsAbout(shop, customer, `${lease.orderNumber} has been cancelled`)).toMatchObject([
     { text: expect.stringContaining(PAYMENT_METHODS.lease.cancellationText) },
   ]);

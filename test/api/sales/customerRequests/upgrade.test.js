@@ -21,7 +21,7 @@ test('the upgrade ends the quote and the lease request of an order that staff ha
   const expectedStatuses = {
     [`/quotes/${records.quotes.ordered}`]: 'declined',
     [`/quotes/${records.quotes.accepted}`]: 'accepted',
-    [`/lease-requests/${records.leases.approved}`]: 'cancelled',
+    [`/lease-requests/${records.leases.approved}`]: 'withdrawn',
   };
   for (const [path, status] of Object.entries(expectedStatuses)) {
     const request = await readRequest(path);
