@@ -14,6 +14,8 @@ import { staffModule } from './staff/module.js';
  * - `emailRenderers`, which maps each kind of deferred email content to its renderer (see `enqueueEmail`).
  * - `upgradeStep(context)`, which derives what SQL cannot. It runs after every migration run, so it is idempotent.
  * - `orderCancellationStep(context, transaction, order, { reason, staffId, isLost })`, which `cancelOrder` runs first.
+ * - `importStepUrl`, a file whose `runImportStep(transaction, { skus, lastMovementId, now })` runs in each catalogue
+ *   import and returns transfers for `transferOrderStock`. It is a URL, because an import may run in a child process.
  * - `erasureStep`, its part in deleting an account. The optional `closeAccount(context, transaction, userId)` runs at
  *   once. `eraseAccount`, with the same parameters, runs when none of any module's `openRecordQueries`, which are SQL
  *   subqueries on `users.id`, finds a row.
@@ -35,5 +37,6 @@ export const errors = Object.assign({}, ...modules.map((module) => module.errors
 export const emailRenderers = Object.assign({}, ...modules.map((module) => module.emailRenderers));
 export const upgradeSteps = modules.flatMap((module) => module.upgradeStep ?? []);
 export const orderCancellationSteps = modules.flatMap((module) => module.orderCancellationStep ?? []);
+export const importStepUrls = modules.flatMap((module) => module.importStepUrl ?? []);
 // A module's rows refer to those of the modules before it.
 export const erasureSteps = modules.flatMap((module) => module.erasureStep ?? []).reverse();

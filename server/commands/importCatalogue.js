@@ -12,6 +12,8 @@ import { readArguments, resolveFileArgument } from '../platform/commands/command
 import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
 
 const USAGE = 'npm run catalogue:import -- FILE [--preview]';
+// Reading them from modules.js would load every feature.
+const IMPORT_STEP_URLS = [import.meta.resolve('../orders/goods/importStep.js')];
 const PROGRESS_INTERVAL_MS = 1000;
 const ROUTINE_CHANGE_LINE_COUNT = 200;
 
@@ -43,7 +45,8 @@ function printChanges({ changes, hasTitles }, isPreview) {
 }
 
 limitHeapGrowth();
-await runDatabaseCommand(async (context) => {
+await runDatabaseCommand(async (commandContext) => {
+  const context = { ...commandContext, importStepUrls: IMPORT_STEP_URLS };
   const { argument, values } = readArguments(USAGE, { preview: { type: 'boolean' } });
   const summary = await importCatalogueFile(context, resolveFileArgument(argument), {
     isPreview: values.preview,

@@ -17,6 +17,11 @@ export const orderErrors = {
     status: 409,
     message: "This order has been refunded in full, so it can't be sent. Cancel it.",
   },
+  variant_not_chosen: {
+    status: 422,
+    message: ({ sku }) => `${sku} was ordered before it had variants. Choose which one it is.`,
+  },
+  variant_already_chosen: { status: 409, message: 'That item has no variant left to choose.' },
   lease_undecided: {
     status: 409,
     message: 'This order is waiting on its lease request, which must be decided or withdrawn first.',

@@ -9,4 +9,5 @@ export const ordersModule = {
   emailRenderers: { invoice: renderInvoiceAttachment },
   errors: orderErrors,
   erasureStep: orderErasure,
+  importStepUrl: new URL('./goods/importStep.js', import.meta.url).href,
 };

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { createJsonSource, openFileSource } from './sources/catalogueSources.js';
-import { applyPlan } from './storage/applyPlan.js';
+import { applyPlan, applyStockPlan } from './storage/applyPlan.js';
 import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
 import { recordReplacedValues } from './storage/replacedValues.js';
 import { summarizePlan } from './summary/summarizePlan.js';
@@ -34,7 +34,8 @@ async function prepareImport(database, source, settings) {
  * - `confirmPlan(transaction, summary)`, which runs before the first write and returns false to import nothing.
  * - `onApplied(transaction, summary)`, which runs before the commit.
  */
-export async function importSource({ pool, clock }, source, options = {}) {
+export async function importSource(context, source, options = {}) {
+  const { pool, clock } = context;
   const { isPreview, lastMovementId, onProgress = () => {}, confirmPlan = () => true, onApplied } = options;
   const settings = { lastMovementId, onProgress, today: getUkClock(clock.now()).date };
   if (isPreview) return (await prepareImport(pool, source, settings)).summary;
@@ -49,6 +50,7 @@ export async function importSource({ pool, clock }, source, options = {}) {
     await storeMediaFiles(transaction, mediaFiles, run);
     await recordReplacedValues(transaction, replacedHashes, clock.now());
     await applyPlan(transaction, plan, onProgress);
+    await applyStockPlan(context, transaction, plan, lastMovementId);
     await onApplied?.(transaction, summary);
     return summary;
   });

@@ -12,12 +12,15 @@ const TASK_PROCESS_PATH = fileURLToPath(new URL('./taskProcess.js', import.meta.
  * a large catalogue file blocks an event loop for seconds and needs hundreds of megabytes. `filePath` is a temporary
  * path for the task to write. It is passed to `onFinished`, and then removed.
  */
-export async function runCatalogueTask({ config }, { moduleUrl, exportName, input, onFinished }) {
+export async function runCatalogueTask(
+  { config, importStepUrls },
+  { moduleUrl, exportName, input, onFinished },
+) {
   const directory = await mkdtemp(join(tmpdir(), 'hob-and-hatch-catalogue-'));
   const filePath = join(directory, 'catalogue');
   try {
     const child = fork(TASK_PROCESS_PATH, { execArgv: [] });
-    child.send({ config, moduleUrl, exportName, input: { ...input, filePath } });
+    child.send({ config, importStepUrls, moduleUrl, exportName, input: { ...input, filePath } });
     const [exitCode, signal] = await once(child, 'exit');
     if (exitCode !== 0) throw new Error(`catalogue task ${exportName} exited with ${signal ?? exitCode}`);
     await onFinished?.(filePath);

@@ -7,8 +7,8 @@ limitHeapGrowth();
 // Exiting rolls the transaction back, and a job is retried by the next server process.
 process.on('disconnect', () => process.exit(1));
 
-const [{ config, moduleUrl, exportName, input }] = await once(process, 'message');
-const context = createCommandContext(config);
+const [{ config, importStepUrls, moduleUrl, exportName, input }] = await once(process, 'message');
+const context = { ...createCommandContext(config), importStepUrls };
 try {
   await (await import(moduleUrl))[exportName](context, input);
   process.exit(0);

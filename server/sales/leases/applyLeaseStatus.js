@@ -2,23 +2,12 @@ import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { reserveOrderStock } from '../checkout/placeOrder.js';
 import { checkLineStock } from '../customerRequests/checkLineStock.js';
-import { rebuildLines } from '../customerRequests/rebuildLines.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { replaceOrderLines } from '../../orders/lines/queries.js';
 import { lockOrder, updateEstimatedArrivalDate } from '../../orders/queries.js';
 import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { quoteQueries } from '../quotes/queries.js';
-
-/** Returns `order` with the variant of each line whose product has gained variants since it was placed. */
-export async function resolveOrderVariants(database, order, now) {
-  const { lines: currentLines } = await rebuildLines(database, order.lines, now);
-  const lines = order.lines.map((line, index) => {
-    const { productId, variantId, sku } = currentLines[index];
-    return variantId && !line.variantId && productId === line.productId ? { ...line, variantId, sku } : line;
-  });
-  return { ...order, lines };
-}
 
 /** Runs `checkLineStock` for a lease order, with the stock date of its quote. */
 export async function checkLeaseStock(database, { lines, depotId, quoteId }, now) {
@@ -27,10 +16,9 @@ export async function checkLeaseStock(database, { lines, depotId, quoteId }, now
 }
 
 /** Reserves the stock of a lease order, stores today's back-orders on its lines and estimates its arrival. */
-async function allocateOrder({ clock }, transaction, storedOrder) {
-  const { deliveryAddress } = storedOrder;
+async function allocateOrder({ clock }, transaction, order) {
+  const { deliveryAddress } = order;
   const now = clock.now();
-  const order = await resolveOrderVariants(transaction, storedOrder, now);
   await lockStock(transaction, { productIds: [...getStockDemand(order.lines).keys()] });
   const { lines, shortages, deliverySettings } = await checkLeaseStock(transaction, order, now);
   if (shortages.length > 0) throw new ApiError('lease_stock_unavailable', { shortages });

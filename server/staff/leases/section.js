@@ -1,8 +1,9 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { describeStockShortages } from '../../catalogue/stock/errors.js';
-import { checkLeaseStock, resolveOrderVariants } from '../../sales/leases/applyLeaseStatus.js';
+import { checkLeaseStock } from '../../sales/leases/applyLeaseStatus.js';
 import { leaseType } from '../../sales/leases/leaseType.js';
+import { listLinesWithoutVariant } from '../../orders/goods/chooseVariant.js';
 import { findOrder } from '../../orders/queries.js';
 import { Address, Card, DetailList, Notice } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
@@ -19,7 +20,10 @@ const DECISION_ADVICE =
   'Approve once the finance agreement is signed: it reserves the stock and starts the order. Declining cancels the order.';
 
 async function findStockWarning(pool, order, now) {
-  const { shortages, lines } = await checkLeaseStock(pool, await resolveOrderVariants(pool, order, now), now);
+  const [openChoice] = await listLinesWithoutVariant(pool, order, now);
+  if (openChoice)
+    return `Open the order and choose the variant of ${openChoice.line.sku} before you approve this.`;
+  const { shortages, lines } = await checkLeaseStock(pool, order, now);
   if (shortages.length > 0) return `This cannot be approved yet: ${describeStockShortages(shortages)}.`;
   const backorderedSkus = lines.filter((line) => line.backorderDays).map(({ sku }) => sku);
   return (

@@ -3,6 +3,7 @@ import { html } from 'htm/preact';
 import { findUser } from '../../accounts/users/queries.js';
 import { listOrderShortfalls } from '../../catalogue/stock/reservations.js';
 import { listStaffAmendments } from '../../orders/amendmentQueries.js';
+import { listLinesWithoutVariant } from '../../orders/goods/chooseVariant.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { findHoldingReview, findOrder, findOrderState, findOrderUserId } from '../../orders/queries.js';
 import { findActiveAttempt } from '../../payments/attempts/queries.js';
@@ -22,6 +23,7 @@ import {
 import { DeliveryChangeCard, InvoicePaymentCard, NextStepCard } from './cards/fulfilmentForms.js';
 import { ItemsCard } from './cards/ItemsCard.js';
 import { OrderNotices } from './cards/OrderNotices.js';
+import { VariantCard } from './cards/VariantCard.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
 import { listOrderServiceForms } from './queries.js';
 
@@ -42,7 +44,8 @@ async function readOrderView({ pool, clock }, orderId) {
     serviceForms: listOrderServiceForms(pool, orderId),
   };
   const entries = await Promise.all(Object.entries(reads).map(async ([name, read]) => [name, await read]));
-  return { ...Object.fromEntries(entries), state, today: toUkTime(clock.now()).toISODate() };
+  const view = { ...Object.fromEntries(entries), state, today: toUkTime(clock.now()).toISODate() };
+  return { ...view, linesWithoutVariant: await listLinesWithoutVariant(pool, view.order, clock.now()) };
 }
 
 export const orderPage = {
@@ -52,6 +55,7 @@ export const orderPage = {
     const view = await readOrderView(context, params.id);
     const { order, invoices, refunds } = view;
     const aside = html`
+      <${VariantCard} view=${view} />
       <${NextStepCard} view=${view} />
       <${InvoicePaymentCard} view=${view} />
       <${CustomerCard} view=${view} />

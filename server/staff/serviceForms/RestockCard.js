@@ -3,13 +3,14 @@ import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { html } from 'htm/preact';
 import { Card } from '../components/content.js';
 import { Field, Form } from '../components/forms.js';
+import { VariantField } from '../components/VariantField.js';
 
-function RestockForm({ view: { form, order, depots, version }, restockableQty }) {
+function RestockForm({ view: { form, order, depots, goods, version }, restockableQty }) {
   const locations = [
     { value: WAREHOUSE_ID, label: 'Warehouse' },
     ...depots.map(({ id, name }) => ({ value: id, label: `${name} depot` })),
   ];
-  const componentText = form.line.components?.length > 0 ? ' What each includes goes back too.' : '';
+  const componentText = goods.line.components?.length > 0 ? ' What each includes goes back too.' : '';
   return html`<${Form}
     action="/staff/forms/${form.id}/restock"
     version=${version}
@@ -25,6 +26,7 @@ function RestockForm({ view: { form, order, depots, version }, restockableQty })
       hint=${`Up to ${restockableQty}, once you have checked them.${componentText}`}
       required
     />
+    ${goods.variants.length > 0 && html`<${VariantField} label="Which variant they are" variants=${goods.variants} />`}
     <${Field}
       name="locationId"
       label="Where they are"

@@ -3,6 +3,7 @@ import { findCompletionTime } from '@hobandhatch/domain/orders/orderLines.js';
 import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
+import { resolveCurrentGoods } from '../../orders/goods/chooseVariant.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { findOrder } from '../../orders/queries.js';
 import { computeVersion } from '../../platform/http/versions.js';
@@ -68,19 +69,20 @@ function buildOrderDetails(order, form) {
   };
 }
 
-async function readFormView(pool, form) {
+async function readFormView({ pool, clock }, form) {
   const state = await getFormState(pool, form);
-  const [order, orderForms, invoices, depots] = await Promise.all([
+  const [order, orderForms, invoices, depots, goods] = await Promise.all([
     findOrder(pool, form.userId, form.orderId),
     listOrderForms(pool, form.orderId),
     listOrderInvoices(pool, form.orderId),
     listDepots(pool),
+    resolveCurrentGoods(pool, form.line, { now: clock.now() }),
   ]);
-  return { ...state, version: computeVersion(state), form, order, orderForms, invoices, depots };
+  return { ...state, version: computeVersion(state), form, order, orderForms, invoices, depots, goods };
 }
 
-export const formPage = createRequestPage('/forms/:id', serviceFormType, async ({ pool }, form) => {
-  const view = await readFormView(pool, form);
+export const formPage = createRequestPage('/forms/:id', serviceFormType, async (context, form) => {
+  const view = await readFormView(context, form);
   const { order, orderForms, invoices, version } = view;
   return {
     title: SERVICE_FORM_KIND_LABELS[form.kind],

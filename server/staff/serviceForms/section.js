@@ -61,6 +61,7 @@ const restockSchema = z.object({
     .custom((text) => /^\s*[1-9]\d{0,5}\s*$/.test(text), 'Enter a whole number of units.')
     .transform(Number),
   locationId: z.string(),
+  variantId: z.string().optional(),
 });
 
 const restockRoute = createFormActionRoute('restock', restockSchema, async (context, input) => {

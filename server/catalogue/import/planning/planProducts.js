@@ -8,15 +8,10 @@ import { listProductValues } from '../storage/readQueries.js';
 
 /** Returns the stock counts of an entry by location id. The stock of a family is that of its variants. */
 function getStockCounts({ fields: { stock, depotStock }, variantSkus }, stored) {
-  if (variantSkus?.length > 0) return {};
-  // A product that ceases to be a family does not get back the stock that it had before it was one.
-  const clearedLocationIds =
-    variantSkus && stored?.variantSkus.length > 0 ? Object.keys(stored.stockLevels) : [];
-  return {
-    ...Object.fromEntries(clearedLocationIds.map((locationId) => [locationId, 0])),
-    ...(stock !== undefined && { [WAREHOUSE_ID]: stock }),
-    ...depotStock,
-  };
+  if (variantSkus?.length > 0) {
+    return Object.fromEntries(Object.keys(stored?.stockLevels ?? {}).map((locationId) => [locationId, 0]));
+  }
+  return { ...(stock !== undefined && { [WAREHOUSE_ID]: stock }), ...depotStock };
 }
 
 function planNewProduct(entry) {
@@ -82,15 +77,9 @@ function hasReservations({ stockLevels }) {
   return Object.values(stockLevels).some(({ reserved }) => reserved > 0);
 }
 
-/** A family keeps a count only for the orders that were placed before it had variants. */
 function checkFamilyStock({ sku, entry, changes }, stored, problems) {
   const isFamily = !entry.variantSkus && stored.variantSkus.length > 0;
-  if (
-    !isFamily ||
-    hasReservations(stored) ||
-    !changes.some(({ field, after }) => field === 'stock' && after > 0)
-  )
-    return;
+  if (!isFamily || !changes.some(({ field, after }) => field === 'stock' && after > 0)) return;
   problems.addProblem(
     [...entry.path, 'stock'],
     `${quoteValue(sku)} is a family. Give the stock of its variants: ${formatExamples(stored.variantSkus)}`,

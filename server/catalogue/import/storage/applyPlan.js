@@ -1,6 +1,7 @@
 import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
-import { adjustStockLevels, insertStockLevels } from '../../stock/counts.js';
+import { insertStockLevels } from '../../stock/counts.js';
+import { transferOrderStock } from '../../stock/transferOrderStock.js';
 import {
   analyzeCatalogueTables,
   insertProducts,
@@ -32,7 +33,7 @@ async function saveProducts(transaction, { newProducts, newRows, patches }, onPr
   if (newRows.length + patches.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
 }
 
-/** Writes the result of `planImport`. Stock comes last, because orders wait for its locks until the commit. */
+/** Writes the result of `planImport`, apart from the stock of existing products. */
 export async function applyPlan(transaction, plan, onProgress) {
   await saveCategories(transaction, [...plan.newCategories, ...plan.changedCategories]);
   await processInBatches([...plan.newOptionSets, ...plan.changedOptionSets], (optionSets) =>
@@ -43,8 +44,23 @@ export async function applyPlan(transaction, plan, onProgress) {
   await onProgress({ stage: 'finishing' });
   if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
   else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
-  const stockLevels = plan.changedProducts.flatMap((product) => product.stockLevels);
-  if (stockLevels.length === 0) return;
-  await adjustStockLevels(transaction, stockLevels);
+}
+
+async function runImportSteps({ importStepUrls }, transaction, input) {
+  const transfers = [];
+  for (const url of input.skus.length > 0 ? importStepUrls : []) {
+    const { runImportStep } = await import(url);
+    transfers.push(...(await runImportStep(transaction, input)));
+  }
+  return transfers;
+}
+
+/** Writes the counts of `plan`, and moves reservations to its new goods. It runs last: orders wait for its locks. */
+export async function applyStockPlan(context, transaction, plan, lastMovementId) {
+  const input = { skus: plan.affectedSkus, lastMovementId, now: context.clock.now() };
+  const transfers = await runImportSteps(context, transaction, input);
+  const adjustments = plan.changedProducts.flatMap((product) => product.stockLevels);
+  if (transfers.length + adjustments.length === 0) return;
+  await transferOrderStock(transaction, transfers, adjustments);
   await refreshAvailability(transaction);
 }

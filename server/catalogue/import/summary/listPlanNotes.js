@@ -54,7 +54,7 @@ export function listPlanNotes(plan, { changes, unknownReferences }) {
     'Stock is counted by variant, so the stock given for these families is not imported': listSkus(
       entries.filter(hasFamilyStock).map(({ fields }) => fields),
     ),
-    'Open orders hold units of these products. Leave those units out of the stock of their new variants':
+    'Open orders move to the variant that they name, and any other waits until you choose one on its page, for':
       plan.reservedFamilySkus,
     'Spares are listed as fitting these SKUs, which are not in the catalogue': unknownCompatibleSkus,
     'This shop does not hold these images and documents, so they are left out': unknownReferences,

@@ -2,10 +2,11 @@ import { FULFILMENT_STATUSES, getOrderStatusLabel } from '@hobandhatch/domain/or
 import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
 import { addressSchema } from '../../../accounts/addresses/addressSchema.js';
-import { advanceOrder } from '../../../orders/advanceOrder.js';
+import { advanceOrder } from '../../../orders/fulfilment/advanceOrder.js';
 import { changeDeliveryAddress, changeDeliveryDate } from '../../../orders/amendments/changeDelivery.js';
 import { changeTracking } from '../../../orders/amendments/changeTracking.js';
 import { recordInvoicePayment } from '../../../orders/amendments/recordInvoicePayment.js';
+import { chooseVariant } from '../../../orders/goods/chooseVariant.js';
 import { createOptionalRuleSchema } from '../../../platform/http/schemas.js';
 import { dateSchema, noteSchema } from '../../http/schemas.js';
 
@@ -49,6 +50,14 @@ export const fulfilmentActions = [
     async apply(context, transaction, order, input) {
       await advanceOrder(context, transaction, order, input);
       return `The order is now ${getOrderStatusLabel({ ...order, status: input.status }).toLowerCase()}.`;
+    },
+  },
+  {
+    name: 'variant',
+    body: z.object({ lineId: z.string(), variantId: z.string() }),
+    async apply(context, transaction, order, input) {
+      const { sku } = await chooseVariant(context, transaction, order, input);
+      return `The order now has ${sku}.`;
     },
   },
   {

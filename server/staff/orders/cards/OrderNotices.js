@@ -19,19 +19,25 @@ function hasUnexplainedCredit({ order, invoices }) {
   return calculateUnassignedPence(invoices) > 0 || listLineBalances(invoices).some(isStillListed);
 }
 
+function findGoodsWarning({ linesWithoutVariant, shortfalls }) {
+  if (linesWithoutVariant.length > 0) return 'Do not pick this order yet. Choose the variant to send first.';
+  return (
+    shortfalls.length > 0 &&
+    `Do not pick this order yet. It goes complete, once its goods are on hand: ${describeStockShortages(shortfalls)}.`
+  );
+}
+
 function listWarnings(view) {
   const {
     order,
     invoices,
-    shortfalls,
     review,
     state: { reversedPence },
   } = view;
   return [
     isAwaitingLeaseDecision(order) && 'Do not pick this order yet. Decide its lease request first.',
     isAwaitingOnlinePayment(order) && 'Do not pick this order yet. It has not been paid.',
-    shortfalls.length > 0 &&
-      `Do not pick this order yet. It goes complete, once its goods are on hand: ${describeStockShortages(shortfalls)}.`,
+    findGoodsWarning(view),
     isAwaitingHandover(order) &&
       hasUnexplainedCredit(view) &&
       'This order has a credit note. Read it before you pick.',
