@@ -8,13 +8,18 @@ import { sendItemPage, sendUnavailablePage } from './sharePages.js';
 
 const APP_LINKS_CACHE_CONTROL = 'public, max-age=3600';
 
+function sendLinkErrorPage(response, error) {
+  if (error.code === 'malformed_request') sendUnavailablePage(response);
+  else sendErrorPage(response, error);
+}
+
 /** Any path under `prefix` gets a page, because a link may arrive truncated or extended. */
 function createLinkRoute(prefix, sendLinkPage) {
   return {
     method: 'get',
     path: `/${prefix}{/*segments}`,
     access: 'public',
-    sendError: sendErrorPage,
+    sendError: sendLinkErrorPage,
     handle: (context, { params: { segments = [''] }, response }) =>
       sendLinkPage(context, response, segments[0]),
   };

@@ -10,6 +10,16 @@ const parseJsonBody = express.json({ limit: '1mb' });
 
 const getFirstSegment = (path) => path.split(/[/{]/, 2)[1]?.toLowerCase();
 
+const getLiteralPrefix = (path) => path.split(/\/:|\{/, 1)[0];
+
+/** Express fails on a path parameter that it cannot decode before it enters the route and its `errorHandler`. */
+function createPathErrorHandler(errorHandler) {
+  return (error, request, response, next) =>
+    error instanceof URIError && request.method === 'GET'
+      ? errorHandler(error, request, response, next)
+      : next(error);
+}
+
 async function readRouteInput(context, route, request, response) {
   const { user, session } =
     route.access === 'public' ? {} : await context.authenticateRequest(context, request);
@@ -63,6 +73,7 @@ export function createRouter(context, routes) {
     if (!routersBySegment.has(segment)) routersBySegment.set(segment, Router());
     const router = routersBySegment.get(segment);
     router[route.method](route.path, bodyParser, createRouteHandler(context, route), errorHandler);
+    if (route.sendError) router.use(getLiteralPrefix(route.path), createPathErrorHandler(errorHandler));
   }
   return (request, response, next) => {
     const router = routersBySegment.get(getFirstSegment(request.path));
