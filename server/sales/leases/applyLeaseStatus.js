@@ -3,9 +3,10 @@ import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop
 import { reserveOrderStock } from '../checkout/placeOrder.js';
 import { checkLineStock } from '../customerRequests/checkLineStock.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { updateDelivery } from '../../orders/amendmentQueries.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { replaceOrderLines } from '../../orders/lines/queries.js';
-import { lockOrder, updateEstimatedArrivalDate } from '../../orders/queries.js';
+import { lockOrder } from '../../orders/queries.js';
 import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { quoteQueries } from '../quotes/queries.js';
 
@@ -27,8 +28,12 @@ async function allocateOrder({ clock }, transaction, order) {
 
   if (!deliveryAddress) return;
   const { transitDays } = calculateDelivery(deliverySettings, lines, deliveryAddress.postcode);
-  const arrivalDate = estimateArrivalDate(deliverySettings, { lines, transitDays, now });
-  await updateEstimatedArrivalDate(transaction, order.id, arrivalDate);
+  const earliestDate = estimateArrivalDate(deliverySettings, { lines, transitDays, now });
+  // The requested day may have passed while the request waited.
+  const requestedDeliveryDate =
+    order.requestedDeliveryDate >= earliestDate ? order.requestedDeliveryDate : null;
+  const estimatedArrivalDate = requestedDeliveryDate ?? earliestDate;
+  await updateDelivery(transaction, { ...order, requestedDeliveryDate, estimatedArrivalDate });
 }
 
 /** Starts the order of an approved `lease`, and cancels that of a declined or withdrawn one. */

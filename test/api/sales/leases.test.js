@@ -128,6 +128,20 @@ describe('deciding', () => {
     },
   );
 
+  test.each([
+    ['2027-01-11', '2027-01-20', '2027-01-20'],
+    ['2027-01-25', null, '2027-01-26'],
+  ])(
+    'approval on %s leaves the requested day %s',
+    async (approvalDate, requestedDeliveryDate, estimatedArrivalDate) => {
+      shop.clock.setTime('2027-01-11T09:00Z');
+      const lease = await requestLease(customer, lines, { requestedDeliveryDate: '2027-01-20' });
+      shop.clock.setTime(`${approvalDate}T09:00Z`);
+      await decideLease(lease, 'approved').expect(303);
+      expect(await getOrder(lease)).toMatchObject({ requestedDeliveryDate, estimatedArrivalDate });
+    },
+  );
+
   test('a decline cancels the order and gives its reason', async () => {
     const lease = await requestLease(customer, lines);
     await decideLease(lease, 'declined', 'Too new to assess.').expect(303);

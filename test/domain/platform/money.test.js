@@ -45,6 +45,10 @@ describe('calculateTotals', () => {
     ]);
   });
 
+  test('£90 zero-rated, £5 standard and £7.50 delivery have £1.08 of VAT', () => {
+    expect(calculateTotals([buildLine(1, 9000, 0), buildLine(1, 500)], 750).vat).toBe(108);
+  });
+
   test('the shares of delivery sum to the charge', () => {
     const lineArbitrary = fc
       .tuple(fc.integer({ min: 1, max: 99 }), fc.nat(5_000_000), fc.constantFrom(0, 0.05, 0.2))
