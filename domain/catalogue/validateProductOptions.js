@@ -1,4 +1,5 @@
 import { findNegativePrice } from './options/priceRange.js';
+import { memoizeByRules } from './options/solver/memoizeByRules.js';
 import { checkLinkedProducts } from './options/validation/checkLinkedProducts.js';
 import { checkOptionSets } from './options/validation/checkOptionSets.js';
 import { quoteIds } from './options/validation/quoteIds.js';
@@ -6,6 +7,8 @@ import { checkStructure } from './options/validation/checkStructure.js';
 import { checkVariants } from './options/validation/checkVariants.js';
 import { checkConfigurations } from './options/validation/checkConfigurations.js';
 import { assemblePeriods } from './pricePeriods.js';
+
+const hasValidRules = memoizeByRules((product) => checkConfigurations(product).next().done);
 
 function* checkPrices(periods) {
   for (const { product, startsOn } of periods) {
@@ -42,7 +45,7 @@ export function validateProductOptions(source) {
   const stages = [
     () => [...checkOptionSets(source)],
     () => [...checkStructure(product), ...checkVariants(product), ...checkLinkedProducts(product)],
-    () => [...checkConfigurations(product), ...checkPrices(periods)],
+    () => [...(hasValidRules(product) ? [] : checkConfigurations(product)), ...checkPrices(periods)],
   ];
   for (const runStage of stages) {
     const messages = runStage();

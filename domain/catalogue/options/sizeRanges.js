@@ -28,12 +28,16 @@ function listMeasurementExtremes(product) {
   ];
 }
 
+function hasSizeChoices(product) {
+  return (
+    listChoices(product).some(({ choice }) => choice.widthDeltaMm) ||
+    product.variants?.some((variant) => variant.dimensionsMm)
+  );
+}
+
 /** Returns the selections of the narrowest and the widest configuration of each variant, or of the product. */
 function listWidthExtremes(product) {
-  const hasOneSize =
-    !listChoices(product).some(({ choice }) => choice.widthDeltaMm) &&
-    !product.variants?.some((variant) => variant.dimensionsMm);
-  if (hasOneSize) return [[[]]];
+  if (!hasSizeChoices(product)) return [[[]]];
   const solver = getSolver(product);
   const { rules } = solver;
   const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
@@ -78,6 +82,14 @@ function findSmallestSizes(variantRanges) {
     );
 }
 
+function describeFixedSize(dimensionsMm) {
+  const size = mapAxes((axis) => dimensionsMm?.[axis] ?? null);
+  return {
+    sizeRanges: mapAxes((axis) => (size[axis] === null ? null : { min: size[axis], max: size[axis] })),
+    smallestSizes: AXES.some((axis) => size[axis] !== null) ? [size] : [],
+  };
+}
+
 /**
  * Describes the sizes, in mm, of all configurations that can be ordered. An unknown dimension is null.
  * - `sizeRanges`: `{ w, d, h }`, each a `{ min, max }`.
@@ -85,6 +97,8 @@ function findSmallestSizes(variantRanges) {
  *   exactly when one of these does.
  */
 export function calculateSizes(product) {
+  if (!hasSizeChoices(product) && !product.options.some(({ dimension }) => dimension))
+    return describeFixedSize(product.dimensionsMm);
   const variantRanges = listVariantRanges(product);
   return {
     sizeRanges: mapAxes((axis) =>

@@ -1,9 +1,9 @@
 import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
-import { processInBatches } from '../../platform/database/batches.js';
 import { queryRows } from '../../platform/database/query.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { FILE_FIELDS } from '../import/storage/productColumns.js';
+import { readInBatches } from '../import/storage/readInBatches.js';
 import {
   listProductValues,
   listStoredCategories,
@@ -48,8 +48,8 @@ async function listSkusByFamily(database) {
 async function readProducts(database, { depots, hasStock }) {
   const fields = [...FILE_FIELDS, 'familySku', 'hasVariants', ...(hasStock ? ['stockLevels'] : [])];
   const products = [];
-  await processInBatches(await listSkusByFamily(database), async (skus) => {
-    const storedProducts = await listProductValues(database, skus, fields);
+  const readBatch = (skus) => listProductValues(database, skus, fields);
+  await readInBatches(await listSkusByFamily(database), readBatch, (storedProducts, skus) => {
     const storedBySku = new Map(storedProducts.map((stored) => [stored.sku, stored]));
     for (const stored of skus.map((sku) => storedBySku.get(sku)))
       (stored.familySku ? products.at(-1).variants : products).push(buildItem(stored, depots));

@@ -1,3 +1,4 @@
+import { buildSource } from './derivation/buildSource.js';
 import { createDraft } from './derivation/createDraft.js';
 import { listProductWrites } from './derivation/deriveFields.js';
 import { serializeProducts, updateProducts } from './storage/queries.js';
@@ -7,6 +8,8 @@ export async function deriveProducts(transaction, skus) {
   const draft = createDraft(transaction);
   await draft.loadProducts(skus);
   const products = [...new Set(skus.map(draft.getListedProduct))];
-  const writes = products.flatMap((product) => listProductWrites(draft, product));
+  const writes = products.flatMap((product) =>
+    listProductWrites(draft, product, buildSource(draft, product)),
+  );
   await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { assembleProduct } from '../../../domain/catalogue/assembleProduct.js';
 import { findSkuSelections } from '../../../domain/catalogue/options/findSkuSelections.js';
 import { listSupplies } from '../../../domain/catalogue/options/listSupplies.js';
+import { memoizeByRules } from '../../../domain/catalogue/options/solver/memoizeByRules.js';
 import { findNegativePrice } from '../../../domain/catalogue/options/priceRange.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
 import { calculateSizes } from '../../../domain/catalogue/options/sizeRanges.js';
@@ -11,6 +12,8 @@ import { validateProductOptions } from '../../../domain/catalogue/validateProduc
 import { checkGeneratedProducts, SALE_DATES } from '../../support/optionArbitraries.js';
 import { createOracle } from '../../support/optionOracle.js';
 import { selectChoices } from '../../support/optionProducts.js';
+
+const getSharedSupplies = memoizeByRules(listSupplies);
 
 const AXES = ['w', 'd', 'h'];
 const toPrice = (pricePence) => (Number.isFinite(pricePence) ? pricePence : null);
@@ -91,6 +94,7 @@ describe('a whole product against brute-force enumeration', () => {
   test('the supplies listed are those of its configurations', () => {
     checkOrderableProducts(({ product, oracle }) => {
       const supplies = oracle.configurations.map(oracle.calculateSupply).filter(Boolean);
+      expect(getSharedSupplies(product)).toEqual(listSupplies(product));
       expect(new Set(listSupplies(product).electricalSupplies)).toEqual(new Set(supplies));
     });
   });

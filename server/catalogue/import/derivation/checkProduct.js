@@ -2,7 +2,6 @@ import { validateProductOptions } from '@hobandhatch/domain/catalogue/validatePr
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isDeepStrictEqual } from 'node:util';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
-import { buildSource } from './buildSource.js';
 
 /** A variant always has its family's value for these. */
 const FAMILY_FIELDS = ['type', 'brand', 'vatRate', 'options', 'optionSetIds'];
@@ -43,10 +42,10 @@ function* checkOptions({ sku, optionSetIds }, source) {
 }
 
 /** Yields `{ sku, field?, message }` for each reason to refuse `product`. `entry` is its entry in the file, if any. */
-export function* checkProduct(draft, product, { entry, today }) {
+export function* checkProduct(draft, product, { source, entry, today }) {
   const variants = draft.listVariants(product);
   const familyFaults = [...checkFamilyPrices(product, variants, entry)];
   yield* familyFaults.length > 0 ? familyFaults : checkSale(product, product.priceExVatPence, today);
   for (const variant of variants) yield* checkVariant(variant, product, today);
-  yield* checkOptions(product, buildSource(draft, product));
+  yield* checkOptions(product, source);
 }

@@ -1,5 +1,5 @@
-import { processInBatches } from '../../../platform/database/batches.js';
 import { DERIVED_FIELDS } from '../storage/productColumns.js';
+import { readInBatches } from '../storage/readInBatches.js';
 import { listProductValues, listStoredOptionSets } from '../storage/readQueries.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 
@@ -31,9 +31,10 @@ for (const field of ['id', 'sku', ...DRAFT_FIELDS]) {
 }
 
 export function listLinkedSkus(options) {
-  return [
-    ...new Set(options.flatMap(({ choices }) => choices.flatMap(({ productSku }) => productSku ?? []))),
-  ];
+  const skus = [];
+  for (const { choices } of options)
+    for (const { productSku } of choices) if (productSku && !skus.includes(productSku)) skus.push(productSku);
+  return skus;
 }
 
 /**
@@ -48,7 +49,8 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
   const variantsByFamilySku = new Map();
 
   const listOptionSets = ({ optionSetIds }) => optionSetIds.flatMap((id) => optionSetsById.get(id) ?? []);
-  const listOptions = (product) => [product, ...listOptionSets(product)].flatMap(({ options }) => options);
+  const listOptions = (product) =>
+    product.options.concat(...listOptionSets(product).map(({ options }) => options));
 
   function addProduct(stored, patch = {}) {
     const product = new DraftProduct(stored, patch);
@@ -67,12 +69,11 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
     const products = skus
       .filter((sku) => newRowsBySku.has(sku))
       .map((sku) => addProduct(undefined, newRowsBySku.get(sku)));
-    await processInBatches(
+    await readInBatches(
       skus.filter((sku) => !newRowsBySku.has(sku)),
-      async (storedSkus) => {
-        for (const stored of await listProductValues(database, storedSkus, DRAFT_FIELDS)) {
-          products.push(addProduct(stored, patchesBySku.get(stored.sku)));
-        }
+      (storedSkus) => listProductValues(database, storedSkus, DRAFT_FIELDS),
+      (storedProducts) => {
+        for (const stored of storedProducts) products.push(addProduct(stored, patchesBySku.get(stored.sku)));
       },
     );
     const setIds = new Set(

@@ -1,12 +1,14 @@
 import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
 import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { calculateSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
+import { memoizeByRules } from '@hobandhatch/domain/catalogue/options/solver/memoizeByRules.js';
 import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
 import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
 import { isDeepStrictEqual } from 'node:util';
 import { listProductImages } from '../../products/listProductImages.js';
 import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
-import { buildSource } from './buildSource.js';
+
+const getSupplies = memoizeByRules(listSupplies);
 
 function listRatings({ patch, reviewRatings = [], customerRatings = [] }) {
   const importedRatings = patch.reviews?.map(({ rating }) => rating) ?? reviewRatings;
@@ -25,9 +27,24 @@ function deriveCommonFields(product, variants = []) {
   };
 }
 
+function deriveOverview(product) {
+  const { isMadeToOrder, backorderDays } = getSupplyTerms(product);
+  const { sizeRanges, smallestSizes } = calculateSizes(product);
+  const { gasTypes, electricalSupplies } = getSupplies(product);
+  return {
+    imageUrl: listProductImages(product)[0] ?? null,
+    isDiscontinued: product.isDiscontinued,
+    isMadeToOrder,
+    backorderDays,
+    sizeRanges,
+    smallestSizes,
+    gasTypes,
+    electricalSupplies,
+  };
+}
+
 /** Only prices differ between `periods`, so the first gives the overview. */
 function deriveListedFields(source, periods) {
-  const assembledProduct = periods[0].product;
   return {
     familyId: null,
     inheritsPrice: false,
@@ -35,13 +52,7 @@ function deriveListedFields(source, periods) {
     linkedSkus: source.linkedProducts.map(({ sku }) => sku),
     pricePeriods: periods.map(({ startsOn, endsOn, product, ...prices }) => prices),
     priceChangeDates: periods.slice(1).map(({ startsOn }) => startsOn),
-    overview: {
-      imageUrl: listProductImages(assembledProduct)[0] ?? null,
-      isDiscontinued: assembledProduct.isDiscontinued,
-      ...getSupplyTerms(assembledProduct),
-      ...calculateSizes(assembledProduct),
-      ...listSupplies(assembledProduct),
-    },
+    overview: deriveOverview(periods[0].product),
   };
 }
 
@@ -79,10 +90,9 @@ function buildWrite(product, ownFields, variants) {
 
 /**
  * Returns `{ isNew, row }` for `product` and each of its variants that has to be written. A row has the changed
- * `fields` and the `derivedFields`.
+ * `fields` and the `derivedFields`. `source` is the result of `buildSource`.
  */
-export function listProductWrites(draft, product) {
-  const source = buildSource(draft, product);
+export function listProductWrites(draft, product, source) {
   const periods = listPricePeriods(source);
   const variants = draft.listVariants(product);
   return [

@@ -3,13 +3,13 @@ import { listLinkingProducts, listOptionSetUsers } from '../storage/readQueries.
 /** A problem with a product as a whole is reported at the first of these fields that its entry has. */
 const CAUSE_FIELDS = ['options', 'optionSetIds', 'choiceIds', 'priceExVatPence', 'sale', 'vatRate', 'sku'];
 
-function describeCause({ sku, entry: { path, fields } }) {
-  return { sku, path: [...path, CAUSE_FIELDS.find((field) => fields[field] !== undefined)] };
+export function getCausePath({ entry, path }) {
+  return entry ? [...entry.path, CAUSE_FIELDS.find((field) => entry.fields[field] !== undefined)] : path;
 }
 
 /**
  * Loads into `draft` each listed product that the edits affect: through its own fields, a variant, an option set or
- * a linked product. Returns a Map from each to the `{ path, sku? }` of the edit that is its cause.
+ * a linked product. Returns a Map from each to its cause: an edited product, or the `{ path }` of a set.
  */
 export async function mapAffectedProducts(database, draft, { editedProducts, changedOptionSets }) {
   const causesByProduct = new Map();
@@ -26,7 +26,7 @@ export async function mapAffectedProducts(database, draft, { editedProducts, cha
     await addProducts(dependents.map(({ sku, value }) => [sku, causesByValue.get(value)]));
   }
 
-  const edits = editedProducts.map((product) => [product.sku, describeCause(product)]);
+  const edits = editedProducts.map((product) => [product.sku, product]);
   await addProducts(edits);
   const formerFamilies = edits.map(([sku, cause]) => [draft.getProduct(sku).stored?.familySku, cause]);
   await addProducts(formerFamilies.filter(([sku]) => sku));

@@ -1,10 +1,11 @@
 import { processInBatches } from '../../../platform/database/batches.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
+import { buildSource } from './buildSource.js';
 import { checkProduct } from './checkProduct.js';
 import { createDraft, listLinkedSkus } from './createDraft.js';
 import { listProductWrites } from './deriveFields.js';
 import { findLinkCycle } from './findLinkCycle.js';
-import { mapAffectedProducts } from './mapAffectedProducts.js';
+import { getCausePath, mapAffectedProducts } from './mapAffectedProducts.js';
 
 /** Reports a dangling link once, at its option set, however many products use the set. */
 async function checkOptionSetLinks(draft, optionSets, problems) {
@@ -21,9 +22,9 @@ async function checkOptionSetLinks(draft, optionSets, problems) {
 function checkLinkCycles(draft, causesByProduct, problems) {
   const cycle = findLinkCycle(draft, causesByProduct.keys());
   if (!cycle) return;
-  const { path } = causesByProduct.get(cycle.find((product) => causesByProduct.has(product)));
+  const cause = causesByProduct.get(cycle.find((product) => causesByProduct.has(product)));
   problems.addProblem(
-    path,
+    getCausePath(cause),
     `the links of ${formatExamples(cycle.map(({ sku }) => quoteValue(sku)))} are circular`,
   );
 }
@@ -31,7 +32,11 @@ function checkLinkCycles(draft, causesByProduct, problems) {
 /** Reports a fault at its own field when the file has that SKU, and otherwise at the edit that caused it. */
 function reportFault({ sku, field, message }, { entry, cause }, problems) {
   if (entry && field) problems.addProblem([...entry.path, field], message);
-  else problems.addProblem(cause.path, cause.sku === sku ? message : `in SKU ${quoteValue(sku)}, ${message}`);
+  else
+    problems.addProblem(
+      getCausePath(cause),
+      cause.sku === sku ? message : `in SKU ${quoteValue(sku)}, ${message}`,
+    );
 }
 
 /**
@@ -57,10 +62,13 @@ export async function planRows(database, changes, { problems, onProgress, today 
       totalCount: causesByProduct.size,
     });
     for (const [product, cause] of batch) {
-      const faults = [...checkProduct(draft, product, { entry: entriesBySku.get(product.sku), today })];
+      const source = buildSource(draft, product);
+      const faults = [
+        ...checkProduct(draft, product, { source, entry: entriesBySku.get(product.sku), today }),
+      ];
       for (const fault of faults) reportFault(fault, { entry: entriesBySku.get(fault.sku), cause }, problems);
       if (faults.length > 0) continue;
-      for (const { isNew, row } of listProductWrites(draft, product))
+      for (const { isNew, row } of listProductWrites(draft, product, source))
         (isNew ? plan.newRows : plan.patches).push(row);
       plan.affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));
     }

@@ -1,9 +1,9 @@
 import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { processInBatches } from '../../../platform/database/batches.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
 import { listMovedLevels } from '../../stock/counts.js';
+import { readInBatches } from '../storage/readInBatches.js';
 import { listProductValues } from '../storage/readQueries.js';
 
 /** Returns the stock counts of an entry by location id. The stock of a family is that of its variants. */
@@ -16,7 +16,8 @@ function getStockCounts({ fields: { stock, depotStock }, variantSkus }, stored) 
 
 function planNewProduct(entry) {
   const { fields } = entry;
-  const id = randomUUID();
+  // randomUUID returns a tree of concatenated strings, ten times the size of this flat copy.
+  const id = randomUUID().toLowerCase();
   const counts = { [WAREHOUSE_ID]: 0, ...getStockCounts(entry) };
   // A variant's null is its family's value, and false its own.
   if (fields.familySku) fields.isMadeToOrder ??= null;
@@ -117,9 +118,9 @@ export async function planProducts(database, entries, { problems, onProgress, la
     const becomesFamily = entry.variantSkus?.length > 0 && stored.variantSkus.length === 0;
     if (becomesFamily && hasReservations(stored)) plan.reservedFamilySkus.push(stored.sku);
   }
-  await processInBatches(entries, async (batch, startIndex) => {
+  const readBatch = (batch) => loadStoredValues(database, batch, lastMovementId);
+  await readInBatches(entries, readBatch, async (storedValues, batch, startIndex) => {
     await onProgress({ stage: 'checking', completedCount: startIndex, totalCount: entries.length });
-    const storedValues = await loadStoredValues(database, batch, lastMovementId);
     for (const entry of batch) planEntry(entry, storedValues.get(entry.fields.sku));
   });
   return plan;

@@ -1,4 +1,4 @@
-import { processInBatches } from '../../../../platform/database/batches.js';
+import { readInBatches } from '../../storage/readInBatches.js';
 import { listProductValues } from '../../storage/readQueries.js';
 import { buildProductRecord } from '../columns/buildProductRecord.js';
 import { isExportedCell } from '../columns/definitions.js';
@@ -77,9 +77,11 @@ function convertRow(conversion, row, recordsBySku) {
  */
 export async function convertProducts(conversion, rows) {
   const listings = [];
-  await processInBatches(rows, async (batch) => {
-    const recordsBySku = await loadRecords(conversion, batch);
-    listings.push(...batch.flatMap((row) => convertRow(conversion, row, recordsBySku)));
-  });
+  await readInBatches(
+    rows,
+    (batch) => loadRecords(conversion, batch),
+    (recordsBySku, batch) =>
+      listings.push(...batch.flatMap((row) => convertRow(conversion, row, recordsBySku))),
+  );
   return listings;
 }
