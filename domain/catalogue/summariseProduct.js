@@ -24,6 +24,7 @@ function narrowToVariant(family) {
     variants: [variant],
     regularPriceExVatPence: variant.regularPriceExVatPence,
     saleEndsOn: variant.saleEndsOn,
+    isOnSale: variant.regularPriceExVatPence > 0,
     collectionStock: Math.max(0, ...Object.values(variant.depotStock)),
     isDiscontinued: Boolean(family.isDiscontinued || variant.isDiscontinued),
   };

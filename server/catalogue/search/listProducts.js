@@ -1,7 +1,8 @@
 import { buildProductList, serializeProductList } from './lists/productLists.js';
 import { queryList } from './lists/queryList.js';
+import { applyCodeMatches } from './ranking/applyCodeMatches.js';
 import { findCodeMatches } from './ranking/codeQueries.js';
-import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
+import { resolveCodeMatches } from './ranking/resolveCodeMatches.js';
 import { searchProducts } from './searchProducts.js';
 
 /** A scanner opens what it finds, so only the best kind of match counts. */
@@ -23,7 +24,7 @@ export async function findProductList(database, request) {
   const list = request.q
     ? await searchProducts(database, scopedRequest)
     : buildProductList(await queryList(database, scopedRequest));
-  return matches ? addMatchedSelections(list, matches) : list;
+  return matches ? applyCodeMatches(database, list, { matches, today: request.today }) : list;
 }
 
 /** Returns the parsed response of `GET /products` for `request`. */

@@ -1,9 +1,10 @@
 import { buildProductList } from './lists/productLists.js';
 import { queryList } from './lists/queryList.js';
+import { applyCodeMatches } from './ranking/applyCodeMatches.js';
 import { correctSpelling } from './ranking/correctSpelling.js';
 import { parseSearchText } from './ranking/parseSearchText.js';
 import { createRanking } from './ranking/rankingQueries.js';
-import { addMatchedSelections, resolveCodeMatches } from './ranking/resolveCodeMatches.js';
+import { resolveCodeMatches } from './ranking/resolveCodeMatches.js';
 import { CODE_RANKS } from './text/codes.js';
 import { splitWords } from './text/words.js';
 
@@ -28,6 +29,6 @@ export async function searchProducts(database, request) {
       : await correctSpelling(database, { typedWords, search, entryCounts: result.lookup.entryCounts });
   if (correction || configuredIds.length > 0) result = await rankProducts({ ...correction, configuredIds });
 
-  const list = addMatchedSelections(buildProductList(result, request), matches);
+  const list = await applyCodeMatches(database, buildProductList(result), { matches, today: request.today });
   return Object.assign(list, { correctedQuery: correction?.correctedQuery });
 }

@@ -10,7 +10,7 @@ function findCodeSelections(product, text, codeRank) {
 }
 
 /**
- * Resolves the result of `findCodeMatches` for `text` to one `{ productId, codeRank, selections }`
+ * Resolves the result of `findCodeMatches` for `text` to one `{ productId, codeRank, selections, isVariant }`
  * for each product that `text` is a code of.
  */
 export async function resolveCodeMatches(database, text, { codedIds, codeRanks }) {
@@ -19,22 +19,11 @@ export async function resolveCodeMatches(database, text, { codedIds, codeRanks }
   const products = await listCodedProducts(database, [...ranksByProductId.keys()]);
   return products.flatMap((product) => {
     const codeRank = ranksByProductId.get(product.id);
-    const match = {
-      productId: product.id,
-      codeRank,
-      selections: findCodeSelections(product, text, codeRank),
-    };
+    const selections = findCodeSelections(product, text, codeRank);
+    const isSelected = (id) => selections?.some(({ choiceId }) => choiceId === id);
+    const isVariant = product.variants.some(({ choiceIds }) => choiceIds.every(isSelected));
+    const match = { productId: product.id, codeRank, selections, isVariant };
     if (codeRank !== CODE_RANKS.skuPrefix) return [match];
-    return match.selections ? [{ ...match, codeRank: CODE_RANKS.configuredSku }] : [];
+    return selections ? [{ ...match, codeRank: CODE_RANKS.configuredSku }] : [];
   });
-}
-
-/** Adds `matchedSelections` to the items of `list` for which one of `matches` names choices. */
-export function addMatchedSelections(list, matches) {
-  if (!matches.some(({ selections }) => selections?.length > 0)) return list;
-  const items = JSON.parse(list.itemsJson).map((item) => {
-    const { selections } = matches.find(({ productId }) => productId === item.id) ?? {};
-    return selections?.length > 0 ? { ...item, matchedSelections: selections } : item;
-  });
-  return { ...list, itemsJson: JSON.stringify(items) };
 }

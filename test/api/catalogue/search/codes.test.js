@@ -34,8 +34,15 @@ beforeAll(() =>
         title: 'Eight-burner hob',
         options: [GAS_OPTION, CASTORS_OPTION],
         variants: [
-          { sku: 'HB8300', choiceIds: ['natural'], barcodes: ['5012345678900'] },
-          { sku: 'HB8301', choiceIds: ['lpg'], partNumber: 'M/8.301' },
+          { sku: 'HB8300', choiceIds: ['natural'], barcodes: ['5012345678900'], stock: 3 },
+          {
+            sku: 'HB8301',
+            choiceIds: ['lpg'],
+            partNumber: 'M/8.301',
+            priceExVatPence: 280_000,
+            sale: { priceExVatPence: 250_000 },
+            stock: 0,
+          },
         ],
       },
       { sku: '41002.01', title: 'Toaster' },
@@ -74,6 +81,24 @@ describe.each(['q', 'barcode'])('a code in %s', (parameter) => {
     const { items } = await getList({ [parameter]: code });
     expect(items[0].sku).toBe(expectedSku);
     expect(items[0].matchedSelections).toEqual(expectedSelections);
+  });
+
+  test("a variant's summary has its own price, stock and supply", async () => {
+    const [family] = (await getList({ [parameter]: 'HOB-8' })).items;
+    const [variant] = (await getList({ [parameter]: 'HB8301' })).items;
+    expect(family).toMatchObject({ stock: 3, hasPriceRange: true });
+    expect(variant).toEqual({
+      ...family,
+      title: 'Eight-burner hob, LPG',
+      priceExVatPence: 250_000,
+      minPriceExVatPence: 250_000,
+      regularPriceExVatPence: 280_000,
+      regularMinPriceExVatPence: 280_000,
+      hasPriceRange: false,
+      stock: 0,
+      gasTypes: ['lpg'],
+      matchedSelections: [LPG],
+    });
   });
 });
 
