@@ -64,7 +64,7 @@ export const configurationRoutes = [
       await sendFitterSheet(context, response, {
         line,
         problems: item.problems,
-        reference: 'Shared configuration',
+        reference: 'Configuration',
       });
     },
   },

@@ -74,7 +74,10 @@ export function drawDocument(pdf, content) {
   drawColumns(pdf, [
     [
       ['heading', line.title],
-      ['caption', `${line.sku} · Quantity ${line.qty} · ${formatDate(content.issuedAt)}`],
+      [
+        'caption',
+        `${line.sku} · ${content.qty ? `Quantity ${content.qty}` : 'Per unit'} · ${formatDate(content.issuedAt)}`,
+      ],
     ],
   ]);
   drawLineDrawing(pdf, line);

@@ -5,14 +5,15 @@ const TEMPLATE_URL = new URL('./fitterSheetDocument.js', import.meta.url);
 
 /**
  * Sends the fitter's PDF of a priced, quoted or ordered `line`. `reference` names its source, such as "Order HH-1",
- * and `problems` are those of an unfinished configuration.
+ * and `problems` are those of an unfinished configuration. Only a quote or order has a `qty`.
  */
-export function sendFitterSheet({ clock }, response, { line, reference, problems = [] }) {
+export function sendFitterSheet({ clock }, response, { line, qty, reference, problems = [] }) {
   const content = {
     title: 'Fitter’s sheet',
     number: line.sku,
     issuedAt: clock.now(),
     line,
+    qty,
     reference,
     problems,
   };
@@ -25,5 +26,5 @@ export function sendLineFitterSheet(context, response, { lines, lineIndex, refer
     lines.find((_, index) => String(index) === lineIndex),
     { lineIndex },
   );
-  return sendFitterSheet(context, response, { line, reference });
+  return sendFitterSheet(context, response, { line, qty: line.qty, reference });
 }

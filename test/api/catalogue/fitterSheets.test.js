@@ -31,7 +31,12 @@ test('a shared, saved or quoted suite has one page with its drawing, size, loads
   const pattern =
     /800 400 1200 mm overall 900.*W 1200 × D 900 × H 900 mm.*28 kW.*9 kW.*LPG.*Four burners.*Electric fryer.*Castors/;
   expect(sheets).toEqual(Array(3).fill([expect.stringMatching(pattern)]));
-  expect(sheets.join()).not.toContain('£');
+  expect(sheets.join()).not.toMatch(/£|Shared/);
+  expect(sheets.map(([text]) => text.match(/Per unit|Quantity \d+/)[0])).toEqual([
+    'Per unit',
+    'Per unit',
+    'Quantity 1',
+  ]);
   for (const lineIndex of ['1', 'length'])
     await customer.get(`/quotes/${quote.id}/lines/${lineIndex}/fitter-sheet`).expect(404);
 });
