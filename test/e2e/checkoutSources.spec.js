@@ -32,6 +32,20 @@ test('Buy now shows a new price in place, and leaves the same item in the basket
   expect(await listBasketQuantities(customer)).toEqual([3]);
 });
 
+test('Buy now of an item that only a depot has leads to that depot', async ({ page, shop }) => {
+  const { customer } = await openFilledBasket(page, shop);
+  const product = await createProduct(shop, { stock: 0, depotStock: { leeds: 1 } });
+  await page.goto(`/p/${product.id}`);
+  await pressButton(page, 'Buy now');
+  await pressButton(page, 'Check the depots');
+  await pressButton(page.getByRole('group', { name: 'Leeds' }), 'Collect here');
+  await pressPay(page);
+  await waitForConfirmation(page);
+  expect(await listOrders(customer)).toMatchObject([
+    { depotId: 'leeds', lines: [{ productId: product.id }] },
+  ]);
+});
+
 test('an item that is discontinued after a decline is marked and scrolled to, and not charged', async ({
   page,
   shop,

@@ -27,11 +27,22 @@ export function LineChanges({ checkout: { source, basket, hasChanges } }) {
   const revisionAction = useQuoteRevisionAction(quoteId, () => navigation.popTo('Quote', { quoteId }));
   const contactAction = { label: 'Contact us', onPress: () => navigation.navigate('Help') };
   if (!hasChanges) return null;
+  const findOtherStockFix = ({ isMadeToOrder }) => {
+    if (source.choice.depotId)
+      return { label: 'Switch to delivery', onPress: () => source.updateChoice({ depotId: null }) };
+    return (
+      !isMadeToOrder && {
+        label: 'Check the depots',
+        onPress: () => navigation.navigate('DepotPicker', source.params),
+      }
+    );
+  };
   const listFixes = (markedLine, change) => {
     if (source.isBasket) return [REVIEW_BASKET_ACTION];
     // A quote cannot be revised while an unpaid order holds it.
     if (quoteId) return [replacesOrderId ? contactAction : revisionAction];
-    return listOwnLineFixes(source, markedLine, change);
+    const fixes = listOwnLineFixes(source, markedLine, change);
+    return change.kind === 'stock' ? [...fixes, findOtherStockFix(markedLine.line)] : fixes;
   };
   return markLineChanges(source.lines, basket).flatMap((markedLine, lineIndex) =>
     markedLine.changes.map((change) => (
