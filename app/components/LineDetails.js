@@ -9,13 +9,6 @@ import { Divider, Stack } from './Stack.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** Lists the linked products of a line with their SKUs. A line stored by release 1.0.0 has no `components`. */
-export function ComponentList({ components = [] }) {
-  return components.map(({ sku, title, qty }) => (
-    <CaptionRow key={sku} name={`Includes ${qty} × ${title}`} value={sku} />
-  ));
-}
-
 const SummaryToggle = memo(({ summary, isExpanded, onChange }) => {
   return (
     <Touchable
@@ -39,10 +32,7 @@ function Breakdown({ line, children }) {
   const isQuoted = line.listUnitExVatPence !== undefined;
   return (
     <Stack gap="sm" style={styles.breakdown}>
-      <View>
-        <SelectionList selections={line.selections} unitExVatPence={isQuoted ? null : line.unitExVatPence} />
-        <ComponentList components={line.components} />
-      </View>
+      <SelectionList selections={line.selections} unitExVatPence={isQuoted ? null : line.unitExVatPence} />
       {specificationRows.length > 0 && (
         <>
           <Divider />
@@ -58,7 +48,7 @@ function Breakdown({ line, children }) {
   );
 }
 
-/** One summary of a configured `line`, which expands to its priced choices, components, size, loads and `children`. */
+/** One summary of a configured `line`, which expands to its priced choices, size, loads and `children`. */
 export function LineDetails({ line, isExpanded, onExpandedChange, children }) {
   return (
     <>

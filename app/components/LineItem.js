@@ -4,7 +4,7 @@ import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/theme.js';
 import { Drawing } from './Drawing.js';
-import { ComponentList, LineDetails } from './LineDetails.js';
+import { LineDetails } from './LineDetails.js';
 import { memoizeByValue } from './memoizeByValue.js';
 import { Saving } from './Price.js';
 import { ProductImage } from './ProductImage.js';
@@ -69,8 +69,8 @@ export function LineItem({
 }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { drawing, selections, components = [] } = line;
-  const isSummarised = selections.length + components.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
+  const { drawing, selections } = line;
+  const isSummarised = selections.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
   const Container = controlProps.onPress ? Touchable : View;
   return (
     <View style={styles.column}>
@@ -87,7 +87,6 @@ export function LineItem({
         )}
         <View style={[styles.text, !drawing && styles.flexible]}>
           <LineDescription title={line.title} sku={line.sku} selections={isSummarised ? [] : selections} />
-          {!isSummarised && <ComponentList components={components} />}
           {price}
           {children}
         </View>

@@ -7,13 +7,14 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/theme.js';
 import { Text } from './Text.js';
 
-/** One caption line of a `name` and its `value`, with an optional `amount` at the right. */
-export function CaptionRow({ name, value, amount }) {
+/** One caption line of a `name` and its `value`, with an optional `sku`, and `amount` at the right. */
+export function CaptionRow({ name, value, sku, amount }) {
   const styles = useStyles();
   const text = (
     <Text variant="caption" color="secondary">
       {value ? `${name}: ` : name}
       {Boolean(value) && <Text variant="captionStrong">{value}</Text>}
+      {Boolean(sku) && ` (${sku})`}
     </Text>
   );
   if (!amount) return text;
@@ -34,11 +35,12 @@ export function SelectionList({ selections, unitExVatPence }) {
   return (
     <View>
       {basePence > 0 && <CaptionRow name="Base price, ex VAT" amount={formatPence(basePence)} />}
-      {listSelectionLines(selections).map(({ key, optionName, label, priceDeltaPence }) => (
+      {listSelectionLines(selections).map(({ key, optionName, label, priceDeltaPence, productSku }) => (
         <CaptionRow
           key={key}
           name={optionName}
           value={label}
+          sku={productSku}
           amount={basePence !== null && priceDeltaPence !== 0 && formatPenceDelta(priceDeltaPence)}
         />
       ))}

@@ -58,7 +58,8 @@ test('each choice has its price and stock, and the facts follow the variant offl
 });
 
 test('a sold-out variant or linked product stays selectable and leads to a quote', async ({ page, shop }) => {
-  const hob = await createHob(shop, { lpg: { stock: 0 }, hose: await createHose(shop, { stock: 0 }) });
+  const hose = await createHose(shop, { stock: 0 });
+  const hob = await createHob(shop, { lpg: { stock: 0 }, hose });
   const addButton = page.getByRole('button', { name: 'Add to basket' });
   await openAsCustomer(page, await createCustomer(shop), `/p/${hob.id}`);
   await getPicker(page, 'Gas type').selectOption('lpg');
@@ -68,7 +69,8 @@ test('a sold-out variant or linked product stays selectable and leads to a quote
   await getAddon(page, /Gas hose Sold out/).check();
   await expect(addButton).toHaveCount(0);
   await pressButton(page, 'Request a quote');
-  await expectText(page, 'Includes 1 × Gas hose, 1 m');
+  await expectText(page, `Fitting: Gas hose (${hose.sku})`);
+  await expect(getScreen(page).getByText('Gas hose')).toHaveCount(1);
 });
 
 test('the route opens with the choices of a variant’s id or of its selections', async ({ page, shop }) => {

@@ -1,17 +1,20 @@
 export const MAX_SUMMARY_LABELS = 3;
 
 /**
- * Returns `{ key, optionName, label, priceDeltaPence, isFirstOfOption }` for each labelled selection.
+ * Returns `{ key, optionName, label, priceDeltaPence, productSku?, isFirstOfOption }` for each labelled selection.
  * A label can hold commas, so each is shown on a line of its own.
  */
 export function listSelectionLines(selections) {
-  return selections.map(({ optionId, optionName, choiceId, value, label, priceDeltaPence }, index) => ({
-    key: `${index}:${optionId}`,
-    optionName: optionName ?? optionId,
-    label: String(label ?? choiceId ?? value),
-    priceDeltaPence: priceDeltaPence ?? 0,
-    isFirstOfOption: selections[index - 1]?.optionId !== optionId,
-  }));
+  return selections.map(
+    ({ optionId, optionName, choiceId, value, label, priceDeltaPence, productSku }, index) => ({
+      key: `${index}:${optionId}`,
+      optionName: optionName ?? optionId,
+      label: String(label ?? choiceId ?? value),
+      priceDeltaPence: priceDeltaPence ?? 0,
+      productSku,
+      isFirstOfOption: selections[index - 1]?.optionId !== optionId,
+    }),
+  );
 }
 
 /** Summarises a line: "3 modules · 2060 mm wide · 12 choices" for a suite, else "LPG · Castors · 4 more". */

@@ -12,7 +12,6 @@ import { DetailRow } from '../../../components/DetailRow.js';
 import { FitterSheetLink } from '../../../components/FitterSheetLink.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { InlineAction } from '../../../components/InlineAction.js';
-import { ComponentList } from '../../../components/LineDetails.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Heading, Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
@@ -36,11 +35,12 @@ function StepSummary({ editor, step, onEdit }) {
         <Heading level={3} variant="caption" color="secondary">
           {step.title}
         </Heading>
-        {selectionLines.map(({ key, optionName, label, priceDeltaPence }) => (
+        {selectionLines.map(({ key, optionName, label, priceDeltaPence, productSku }) => (
           <Row key={key} gap="sm" isSpread>
             <Text variant="bodyStrong">
               {!isNamedAfterOption(step) && <Text color="secondary">{optionName}: </Text>}
               {label}
+              {Boolean(productSku) && <Text variant="caption" color="secondary">{` (${productSku})`}</Text>}
             </Text>
             <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted />
           </Row>
@@ -84,7 +84,6 @@ export function ReviewStep({ editor, steps, hasProductLink, onEditStep }) {
       {steps.map((step, index) => (
         <StepSummary key={index} editor={editor} step={step} onEdit={() => onEditStep(index)} />
       ))}
-      <ComponentList components={item.components} />
     </Card>
   );
 }

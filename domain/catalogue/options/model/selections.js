@@ -1,6 +1,6 @@
 /**
  * A selection is `{ optionId, choiceId }` for a select or add-on, or `{ optionId, value }` for a customisation.
- * A labelled selection adds `optionName`, `label` and `priceDeltaPence`.
+ * A labelled selection adds `optionName`, `label`, `priceDeltaPence` and, for a linked product, `productSku`.
  */
 import { isChoiceWithdrawn } from './choices.js';
 import { isVariantOption, listMatchingVariants } from './variantMatching.js';
@@ -16,6 +16,7 @@ export function createChoiceSelection(option, choice) {
     optionName: option.name,
     label: choice.label,
     priceDeltaPence: choice.priceDeltaPence ?? 0,
+    productSku: choice.linkedProduct?.sku,
   };
 }
 
