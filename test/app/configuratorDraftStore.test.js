@@ -1,5 +1,7 @@
+import { findProductDraft } from '../../app/screens/product/item/productDraft.js';
 import { findConfiguratorDraft, saveConfiguratorDraft } from '../../app/stores/configuratorDraftStore.js';
 import { restoreSession, useSessionStore } from '../../app/stores/sessionStore.js';
+import { assembleProduct } from '../../domain/catalogue/assembleProduct.js';
 
 const DRAFT = {
   productId: 'suite',
@@ -18,6 +20,20 @@ test("a guest's draft survives sign-in", () => {
   saveConfiguratorDraft(DRAFT);
   signIn('owner');
   expect(findConfiguratorDraft('suite')).toEqual(DRAFT);
+});
+
+test('a draft of release 1.0.0 opens in the family that its product has joined, with that variant selected', () => {
+  saveConfiguratorDraft(DRAFT);
+  const options = [
+    { id: 'gas', name: 'Gas type', kind: 'select', choices: [{ id: 'lpg', label: 'LPG' }] },
+    { id: 'tag', name: 'Asset tag', kind: 'text' },
+  ];
+  const variants = [{ id: DRAFT.productId, choiceIds: ['lpg'], priceExVatPence: 100_000 }];
+  expect(findProductDraft(assembleProduct({ id: 'family', options, variants }, '2027-01-08'))).toMatchObject({
+    selections: [{ optionId: 'gas', choiceId: 'lpg' }, ...DRAFT.selections],
+    stepIndex: 1,
+    qty: 1,
+  });
 });
 
 test.each([

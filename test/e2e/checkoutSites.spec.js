@@ -1,7 +1,7 @@
 import { formatWeekdayDate } from '../../domain/platform/ukTime.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { buildRequestLine, createProduct } from '../support/factories.js';
-import { fillFields, getScreen, openAsCustomer, pressButton } from './support/app.js';
+import { fillFields, getScreen, openAsCustomer, pressButton, reloadAtUrl } from './support/app.js';
 import {
   chooseInSheet,
   dropNextResponse,
@@ -101,7 +101,7 @@ test("a reorder restores the order's site and card, and never substitutes either
 
   await customer.delete(`/cards/${personalCard.id}`);
   await customer.delete(`/addresses/${york.id}`);
-  await page.reload();
+  await reloadAtUrl(page, '/checkout');
   await expectText(page, "Personal (Mastercard ending 4444), isn't among your saved cards.");
   await expectText(page, 'The address for this order has been removed.');
   await expect(page.getByRole('button', { name: /^Pay/ })).toHaveCount(0);

@@ -8,7 +8,7 @@ import {
   TEST_CARDS,
 } from '../support/factories.js';
 import { createStaffClient } from '../support/staffClient.js';
-import { fillFields, openAsCustomer, pressButton } from './support/app.js';
+import { fillFields, openAsCustomer, pressButton, reloadAtUrl } from './support/app.js';
 import {
   choosePayment,
   chooseRadio,
@@ -45,7 +45,7 @@ test('a basket is leased with one request, which staff approve @tablet', async (
   for (const text of ["Łukasz's Café & Grill", '48 months', '£1,200.00']) await expectText(staffPage, text);
   await saveDecision(staffPage, 'Approve', '£31 a month.');
 
-  await page.reload();
+  await reloadAtUrl(page, /\/leases\/[\da-f-]{36}/);
   for (const text of ['Lease approved', '£31 a month.']) await expectText(page, text);
   await expect(page.getByRole('button', { name: 'Withdraw request' })).toHaveCount(0);
   expect(await listOrders(customer)).toMatchObject([{ status: 'processing', paymentMethod: 'lease' }]);

@@ -3,7 +3,7 @@ import { createPricedQuote, requestQuote } from '../support/customerRequests.js'
 import { buildRequestLine, createCustomer, createProduct, saveCard } from '../support/factories.js';
 import { buildGoodsLine, createHob } from '../support/goods.js';
 import { createStaffClient } from '../support/staffClient.js';
-import { fillFields, getScreen, openAsCustomer, pressButton } from './support/app.js';
+import { fillFields, getScreen, openAsCustomer, pressButton, reloadAtUrl } from './support/app.js';
 import { expectText, pressPay, waitForConfirmation } from './support/checkout.js';
 import { openRequestAsStaff } from './support/customerRequests.js';
 import { expect, test } from './support/fixtures.js';
@@ -32,7 +32,7 @@ test('a quote for 40 with 29 in stock is sent back from checkout, dated by staff
   await pressButton(staffPage, /^Send quote/);
   await expectText(staffPage, 'Quote sent');
 
-  await page.reload();
+  await reloadAtUrl(page, /\/quotes\/[\da-f-]{36}/);
   await expectText(page, 'We expect the rest of the stock');
   await pressButton(page, 'Accept and check out');
   await pressPay(page);

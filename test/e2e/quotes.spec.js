@@ -3,7 +3,7 @@ import { createPricedQuote, postQuotePrices } from '../support/customerRequests.
 import { buildRequestLine, createCustomer, createProduct, RANGE_OPTIONS } from '../support/factories.js';
 import { LPG_WITH_CASTORS } from '../support/orders.js';
 import { createStaffClient } from '../support/staffClient.js';
-import { fillFields, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
+import { fillFields, openAsCustomer, pressButton, reloadAtUrl, submitSignIn } from './support/app.js';
 import {
   dropNextResponse,
   expectOneCharge,
@@ -52,7 +52,7 @@ test('a basket is quoted once, priced by staff and paid for at those prices @tab
   await pressButton(staffPage, 'Send quote for £1,290.00');
   await expectText(staffPage, 'Quote sent');
 
-  await page.reload();
+  await reloadAtUrl(page, /\/quotes\/[\da-f-]{36}/);
   for (const text of ['List price', '£1,135.00', 'Lease from £']) await expectText(page, text);
   await pressButton(page, 'View or share the PDF');
   await expect(page.getByTitle(/^Quote QT-/)).toBeVisible();

@@ -2,7 +2,7 @@ import { toUkTime } from '../../domain/platform/ukTime.js';
 import { createCustomer } from '../support/factories.js';
 import { listOrderCharges } from '../support/payments.js';
 import { createStaffClient } from '../support/staffClient.js';
-import { fillFields, openAsCustomer, pressButton, submitSignIn } from './support/app.js';
+import { fillFields, openAsCustomer, pressButton, reloadAtUrl, submitSignIn } from './support/app.js';
 import { chooseRadio, dropNextResponse, expectText } from './support/checkout.js';
 import {
   choosePhotos,
@@ -58,7 +58,7 @@ test('a damage report with photos reaches staff, and their decision reaches the 
   await expect(staffPage.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 2400);
   await saveDecision(staffPage, 'Accept', 'A new door is on its way.');
 
-  await page.reload();
+  await reloadAtUrl(page, /\/forms\/[\da-f-]{36}/);
   await expectText(page, 'A new door is on its way.');
   await expect(page.getByAltText('Photo 4')).toHaveJSProperty('naturalWidth', 64);
 });
