@@ -41,6 +41,7 @@ function buildUnallocatedLine(product, configuredItem, { qty, configurationId = 
     vatRate: product.vatRate,
     weightKg: configuredItem.weightKg,
     isMadeToOrder: configuredItem.isMadeToOrder,
+    isSpare: product.type === 'spare' || undefined,
     selections: configuredItem.selections,
     components: listComponents(configuredItem, qty),
     sku: configuredItem.sku,
@@ -48,6 +49,7 @@ function buildUnallocatedLine(product, configuredItem, { qty, configurationId = 
     leadTimeDays: configuredItem.leadTimeDays,
     unitExVatPence: configuredItem.unitExVatPence,
     regularUnitExVatPence: configuredItem.regularUnitExVatPence,
+    saleEndsOn: configuredItem.saleEndsOn ?? undefined,
     warrantyMonths: specification.warrantyMonths,
     specification,
     drawing: layOutDrawing(product, configuredItem.selections) ?? undefined,
@@ -111,7 +113,7 @@ function resolveLines(requestedLines, products) {
   });
 }
 
-const NO_PRICE = { unitExVatPence: null, regularUnitExVatPence: undefined };
+const NO_PRICE = { unitExVatPence: null, regularUnitExVatPence: undefined, saleEndsOn: undefined };
 
 /** Sets the price of `result.line` and adds the changes that concern it, in place. */
 function applyPrice({ line, changes }, { quotedUnitExVatPence, listUnitExVatPence, unitExVatPence }) {

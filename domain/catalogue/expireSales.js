@@ -1,4 +1,5 @@
-/** Takes ended sales out of products that were priced on an earlier date. */
+/** Takes ended sales out of products and lines that were priced on an earlier date. */
+import { getUkClock } from '../shop/calendar.js';
 import { assembleProduct } from './assembleProduct.js';
 import { calculateLowestPrice } from './options/priceRange.js';
 
@@ -6,10 +7,16 @@ function listLinkedProducts({ options = [] }) {
   return options.flatMap(({ choices }) => choices.flatMap((choice) => choice.linkedProduct ?? []));
 }
 
-/** Returns the last UK date on which every sale price of `product`, assembled or a summary, holds, or null. */
+/** Returns the last UK date on which every sale price of `product`, assembled, a summary or a line, holds, or null. */
 export function findFirstSaleEnd(product) {
   const items = [product, ...(product.variants ?? []), ...listLinkedProducts(product)];
   return items.flatMap((item) => item.saleEndsOn ?? []).sort()[0] ?? null;
+}
+
+export function hasEndedSale(product, now) {
+  const endsOn = findFirstSaleEnd(product);
+  // The UTC comparison usually decides, which keeps the time zone data out of the app's start.
+  return Date.parse(endsOn) < now && endsOn < getUkClock(now).date;
 }
 
 /** The inverse of `applySale`. */
@@ -42,4 +49,11 @@ export function removeSummarySale(summary) {
     saleEndsOn: null,
     isOnSale: false,
   };
+}
+
+/** Returns `line` at its regular price if its sale has ended by `now`, and otherwise `line` itself. */
+export function expireLineSale(line, now) {
+  if (!hasEndedSale(line, now)) return line;
+  const { regularUnitExVatPence, saleEndsOn, ...fields } = line;
+  return { ...fields, unitExVatPence: regularUnitExVatPence };
 }

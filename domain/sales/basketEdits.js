@@ -43,7 +43,7 @@ export function getRequestedLineKey(pricedLine) {
 
 /** Returns `line` with the price and details of `pricedLine`. A sale or back-order that has ended is dropped. */
 export function mergePricedLine(
-  { regularUnitExVatPence, backorderDays, requestedLineKey, ...line },
+  { regularUnitExVatPence, saleEndsOn, backorderDays, requestedLineKey, ...line },
   pricedLine,
 ) {
   return { ...line, ...setLineQuantity(pricedLine, line.qty) };

@@ -20,6 +20,13 @@ const REVERSED_PENCE_EXPRESSION = `coalesce((
   SELECT reversed_pence FROM payment_attempts WHERE order_id = orders.id AND status = 'succeeded'
 ), 0)`;
 
+// Most orders have no back-order, and skip the view.
+const AWAITED_ITEM_IDS_EXPRESSION = `to_json(ARRAY(
+  SELECT product_id FROM stock_reservations AS reserved WHERE order_id = orders.id AND CASE WHEN is_backordered THEN (
+    SELECT true FROM stock_shortfalls WHERE (order_id, product_id) = (reserved.order_id, reserved.product_id)
+  ) END
+))`;
+
 const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('orders.id')} AS events,
   (SELECT coalesce(json_agg(json_build_object('kind', kind, 'description', description, 'createdAt', created_at)
      ORDER BY id), '[]') FROM order_amendments WHERE order_id = orders.id) AS amendments,
@@ -28,6 +35,7 @@ const ORDER_RESPONSE_COLUMNS = `${ORDER_COLUMNS}, ${buildEventsExpression('order
      'reason', reason, 'createdAt', created_at, 'completedAt', completed_at) ORDER BY sequence_number), '[]')
    FROM refunds WHERE order_id = orders.id) AS refunds,
   (SELECT id FROM lease_requests WHERE order_id = orders.id) AS "leaseId",
+  ${AWAITED_ITEM_IDS_EXPRESSION} AS "awaitedItemIds",
   ${REVERSED_PENCE_EXPRESSION} AS "reversedPence", ${ORDER_INVOICES_EXPRESSION} AS invoices`;
 
 const CUSTOMER_SEARCH_TEXT = `concat_ws(' ', number, po_number, customer_reference, depot ->> 'name',

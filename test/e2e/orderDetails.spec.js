@@ -47,6 +47,12 @@ test('a delivered line has its warranty, spares, fitter’s sheet and removed un
   await expectTexts(page, ['LPG jet']);
 });
 
+test('a line that is a spare does not offer spares', async ({ page, shop }) => {
+  const purchase = await placeTestOrder(shop, { product: { type: 'spare', title: 'Door gasket' } });
+  await openOrder(page, purchase);
+  await expect(page.getByRole('group', { name: 'Door gasket' })).not.toContainText('Find spares');
+});
+
 test('an order shows its site, card and reference, and is found by each', async ({ page, shop }) => {
   const customer = await createCustomer(shop, { address: { name: 'York café' } });
   const { id: cardId } = await saveCard(customer);
@@ -90,9 +96,13 @@ test('a back-order, a changed delivery, its tracking and its loss are each repor
     'We changed these details',
   ]);
 
+  await createProduct(shop, { sku: product.sku });
+  await page.reload();
+  await expectTexts(page, ['2 New Street']);
+  await expect(getScreen(page)).not.toContainText(/back-order/i);
+
   const trackingUrl = 'https://tracking.example/consignments/4471';
   await page.context().route('https://tracking.example/**', (route) => route.fulfill({ body: 'In transit' }));
-  await createProduct(shop, { sku: product.sku });
   await staff
     .post(`${staffPath}/status`, { status: 'dispatched', carrier: 'Palletline', trackingUrl })
     .expect(303);

@@ -23,11 +23,13 @@ function LineActions({ order, lineIndex, isReviewed }) {
   if (order.status === 'cancelled' || line.remainingQty === 0) return null;
   return (
     <View style={styles.actions}>
-      <InlineAction
-        icon="build-outline"
-        label="Find spares"
-        onPress={() => navigate('CompatibleProducts', { productId })}
-      />
+      {!line.isSpare && (
+        <InlineAction
+          icon="build-outline"
+          label="Find spares"
+          onPress={() => navigate('CompatibleProducts', { productId })}
+        />
+      )}
       {order.status === 'completed' && (
         <InlineAction
           icon={isReviewed ? 'star' : 'star-outline'}

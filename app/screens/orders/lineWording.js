@@ -1,4 +1,4 @@
-import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
+import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { formatDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 
 export function hasDatePassed(isoDate) {
@@ -10,6 +10,11 @@ export function describeRemovedUnits({ qty, remainingQty = qty }) {
   return remainingQty === 0
     ? 'Removed from the order'
     : `${qty - remainingQty} removed from the order, leaving ${remainingQty}`;
+}
+
+/** True until the back-ordered goods of `line` are on hand. An order that release 1.0.0 cached has no `awaitedItemIds`. */
+export function isAwaitingStock({ awaitedItemIds = [] }, line) {
+  return line.backorderDays > 0 && awaitedItemIds.some((itemId) => getStockDemand([line]).has(itemId));
 }
 
 function describeWarranty({ fulfilment }, { warrantyMonths, warrantyEndsOn }) {
@@ -27,7 +32,7 @@ export function listLineNotes(order, line) {
   const isSupplied = order.status !== 'cancelled' && line.remainingQty !== 0;
   return [
     { text: describeRemovedUnits(line), tone: 'warning' },
-    isSupplied && isAwaitingHandover(order) && line.backorderDays && { text: 'Back-ordered', tone: 'info' },
+    isSupplied && isAwaitingStock(order, line) && { text: 'Back-ordered', tone: 'info' },
     isSupplied && describeWarranty(order, line),
   ].filter((note) => note?.text);
 }

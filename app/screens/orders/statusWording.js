@@ -4,7 +4,7 @@ import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/ord
 import { isAttemptUnresolved, OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
 import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { describeCancelledOrder } from './cancellationWording.js';
-import { hasDatePassed } from './lineWording.js';
+import { hasDatePassed, isAwaitingStock } from './lineWording.js';
 
 export const STATUS_ICONS = {
   pending: 'time-outline',
@@ -45,7 +45,7 @@ function describeArrival({ status, estimatedArrivalDate, amendments = [] }) {
 
 function describeNextStep(order) {
   if (order.depot) return "We'll email you when it's ready to collect.";
-  const hasBackorder = listRemainingLines(order.lines).some((line) => line.backorderDays);
+  const hasBackorder = listRemainingLines(order.lines).some((line) => isAwaitingStock(order, line));
   return (
     describeArrival(order) +
     (hasBackorder ? " It includes a back-order, and we'll send it all together." : '')

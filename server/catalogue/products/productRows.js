@@ -31,7 +31,7 @@ const LINKED_PRODUCT_COLUMNS = `${GOODS_COLUMNS}, ${buildStockColumn('linked')},
 export function buildProductColumns(...extraColumns) {
   const itemColumns = [GOODS_COLUMNS, LINE_COLUMNS, ...extraColumns];
   return `${itemColumns}, ${buildStockColumn('products')}, ${buildDeliveryClassColumn('products')},
-    vat_rate AS "vatRate", configurable, options,
+    type, vat_rate AS "vatRate", configurable, options,
     CASE WHEN has_variants THEN (
       SELECT json_agg(variant ORDER BY sku COLLATE "C") FROM (
         SELECT ${itemColumns}, ${buildStockColumn('member')}, delivery_class AS "deliveryClass",

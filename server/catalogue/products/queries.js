@@ -4,7 +4,7 @@ import { queryRow, queryRows } from '../../platform/database/query.js';
 import { listProductImages } from './listProductImages.js';
 import { assembleRow, buildProductColumns } from './productRows.js';
 
-const LISTED_COLUMNS = `type, brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
+const LISTED_COLUMNS = `brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
 const LOWEST_PRICE_FIELDS = ['minPriceExVatPence', 'regularMinPriceExVatPence', 'hasPriceRange', 'isOnSale'];
 
 /** The id of the product $1, or of its family when it is a variant. */
