@@ -152,13 +152,6 @@ export function findHoldingReview(database, orderId) {
   );
 }
 
-export async function updateEstimatedArrivalDate(transaction, orderId, arrivalDate) {
-  await queryRow(transaction, 'UPDATE orders SET estimated_arrival_date = $2 WHERE id = $1', [
-    orderId,
-    arrivalDate,
-  ]);
-}
-
 export async function updatePaymentMethod(transaction, orderId, paymentMethod) {
   await queryRow(transaction, 'UPDATE orders SET payment_method = $2 WHERE id = $1', [
     orderId,
