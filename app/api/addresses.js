@@ -2,11 +2,10 @@ import { parsePostcode } from '@hobandhatch/domain/platform/postcodes.js';
 import { useMutation } from '@tanstack/react-query';
 import { invalidateAccountQueries, useAccountQuery } from './accountQueries.js';
 import { api } from './client.js';
+import { selectItems } from './selectItems.js';
 import { useIdempotentMutation } from './useIdempotentMutation.js';
 
 const ADDRESSES_KEY = ['addresses'];
-
-const selectItems = (list) => list.items;
 
 export const invalidateAddresses = () => invalidateAccountQueries(ADDRESSES_KEY);
 

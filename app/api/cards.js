@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { invalidateAccountQueries, useAccountQuery } from './accountQueries.js';
 import { invalidateAddresses } from './addresses.js';
 import { api } from './client.js';
+import { selectItems } from './selectItems.js';
 
 const CARDS_KEY = ['cards'];
 
@@ -14,7 +15,7 @@ export const needsReplacement = (card) => card.isExpired || card.isUnusable;
 
 /** `data` is the array of saved cards, default first. */
 export function useCardsQuery() {
-  return useAccountQuery({ queryKey: CARDS_KEY, path: '/cards', select: (list) => list.items });
+  return useAccountQuery({ queryKey: CARDS_KEY, path: '/cards', select: selectItems });
 }
 
 export function useUpdateCardMutation() {

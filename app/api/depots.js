@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client.js';
-
-const selectItems = (list) => list.items;
+import { selectItems } from './selectItems.js';
 
 export function useDepotsQuery() {
   return useQuery({

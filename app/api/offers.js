@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
+import { selectItems } from './selectItems.js';
 import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
 export const OFFERS_SCOPE = 'offers';
@@ -10,7 +11,7 @@ export function useOffersQuery() {
   const query = useQuery({
     queryKey: [OFFERS_SCOPE],
     queryFn: () => api.get('/offers'),
-    select: (list) => list.items,
+    select: selectItems,
     meta: { isPersisted: true },
   });
   return useRefetchOnFocus(query);

@@ -1,4 +1,4 @@
-import { isAwaitingOnlinePayment, ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isAwaitingOnlinePayment, isOrderOpen } from '@hobandhatch/domain/orders/orderStatus.js';
 import { useMutation } from '@tanstack/react-query';
 import {
   getAccountQueryKey,
@@ -42,7 +42,7 @@ function getPollInterval({ state: { data: order } }) {
   if (isAwaitingOnlinePayment(order) || order.refunds.some((refund) => refund.status === 'processing')) {
     return PAYMENT_POLL_INTERVAL_MS;
   }
-  return ORDER_GROUPS.open.includes(order.status) && FULFILMENT_POLL_INTERVAL_MS;
+  return isOrderOpen(order) && FULFILMENT_POLL_INTERVAL_MS;
 }
 
 export function useOrderQuery(orderId) {

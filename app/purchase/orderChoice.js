@@ -1,5 +1,6 @@
 /** Turns an order back into the fields of a checkout choice. */
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { getAttemptCard } from '@hobandhatch/domain/payments/orderPayment.js';
 
 /** Identifies the `siteWarnings` of a priced basket or an order, so that an acknowledgement covers no others. */
 export function getSiteWarningsKey({ siteWarnings, lines, deliveryAddress }) {
@@ -15,17 +16,11 @@ export function buildReorderChoice({
   paymentMethod,
   latestPaymentAttempt,
 }) {
-  const {
-    cardId: id,
-    cardBrand: brand,
-    cardLast4: last4,
-    cardNickname: nickname,
-  } = latestPaymentAttempt ?? {};
   return {
     addressId,
     depotId,
     billingAddressId: billingAddress.id,
-    previousPayment: { method: paymentMethod, card: last4 ? { id, brand, last4, nickname } : null },
+    previousPayment: { method: paymentMethod, card: getAttemptCard(latestPaymentAttempt) },
   };
 }
 

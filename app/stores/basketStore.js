@@ -1,4 +1,5 @@
 /** The working copy of the basket. app/api/basketSync.js sends its pending edits to the server. */
+import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import {
   applyBasketEdit,
   BASKET_EDIT_KINDS,
@@ -19,9 +20,7 @@ const isArrayOf = (value, isValidItem) => Array.isArray(value) && value.every(is
 
 function isValidLine(line) {
   return (
-    typeof line?.productId === 'string' &&
-    Number.isInteger(line.qty) &&
-    isArrayOf(line.selections, (selection) => typeof selection?.optionId === 'string')
+    typeof line?.productId === 'string' && Number.isInteger(line.qty) && isSelectionList(line.selections)
   );
 }
 

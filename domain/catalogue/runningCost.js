@@ -1,4 +1,5 @@
 import { formatPence } from '../platform/money.js';
+import { formatCount } from '../platform/wording.js';
 
 const DAYS_PER_YEAR = 365;
 const WHOLE_POUNDS_THRESHOLD_PENCE = 1000;
@@ -12,5 +13,5 @@ export function calculateYearlyCostPence({ powerKw, dutyHoursPerDay }, kwhPriceP
 /** The cost is an estimate, so from £10 it is rounded to the pound. */
 export function formatYearlyCost(costPence) {
   if (costPence < WHOLE_POUNDS_THRESHOLD_PENCE) return formatPence(costPence);
-  return `£${Math.round(costPence / 100).toLocaleString('en-GB')}`;
+  return `£${formatCount(Math.round(costPence / 100))}`;
 }

@@ -38,6 +38,10 @@ const STATUS_LABELS = {
   cancelled: 'Cancelled',
 };
 
+export function isOrderOpen({ status }) {
+  return ORDER_GROUPS.open.includes(status);
+}
+
 export function isAwaitingOnlinePayment(order) {
   return order.status === 'pending' && Boolean(PAYMENT_METHODS[order.paymentMethod].isOnline);
 }

@@ -3,6 +3,7 @@
  * A rule takes the field's text and returns a message for the customer, or undefined when the text is valid.
  */
 import { parsePostcode } from './postcodes.js';
+import { formatCount } from './wording.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -19,8 +20,25 @@ export function createTextRule({ requiredMessage, maxLength, isMultiline = false
   return (text) => {
     const { length } = text.trim();
     if (length === 0) return requiredMessage;
-    if (length > maxLength) return `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`;
+    if (length > maxLength) return `Use ${formatCount(maxLength)} characters or fewer.`;
     if (!isMultiline) return validateSingleLine(text);
+  };
+}
+
+/** Parses "762", "1,200" or "762 mm". Returns null for empty text, and NaN for anything else. */
+export function parseMillimetres(text) {
+  if (text.trim() === '') return null;
+  const [, digits] = /^(\d+(?:,\d{3})?)\s*(?:mm)?$/i.exec(text.trim()) ?? [];
+  return Number(digits?.replace(',', ''));
+}
+
+/** Creates a rule for an optional measurement. `noun` names it, and the sentence `example` ends the message. */
+export function createMillimetreRule({ noun, minMm, maxMm, example }) {
+  return (text) => {
+    const lengthMm = parseMillimetres(text);
+    if (lengthMm !== null && !(lengthMm >= minMm && lengthMm <= maxMm)) {
+      return `Enter the ${noun} in whole millimetres, from ${formatCount(minMm)} to ${formatCount(maxMm)}. ${example}`;
+    }
   };
 }
 

@@ -13,6 +13,11 @@ export function calculateLineNet({ unitExVatPence, qty }) {
   return unitExVatPence * qty;
 }
 
+/** Returns how much less `line` costs, ex VAT, than it would at `regularUnitExVatPence`. */
+export function calculateLineSaving(line, regularUnitExVatPence) {
+  return calculateLineNet({ unitExVatPence: regularUnitExVatPence - line.unitExVatPence, qty: line.qty });
+}
+
 export function addVat(netPence, vatRate) {
   return netPence + calculateVat(netPence, vatRate);
 }

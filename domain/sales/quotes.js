@@ -47,6 +47,11 @@ export function findPricingEvent({ events }) {
   return events.findLast(({ status }) => status === 'priced');
 }
 
+/** Whether the customer is shown the prices of the quote, which may have expired. */
+export function hasQuotePrices({ status }) {
+  return status !== 'requested' && status !== 'declined';
+}
+
 /** Whether the customer has sent a priced quote back to staff. */
 export function isAwaitingRevision({ status, totals }) {
   return status === 'requested' && Boolean(totals);

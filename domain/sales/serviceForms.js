@@ -39,6 +39,11 @@ export const serviceFormRules = {
   }),
 };
 
+/** Returns the kind and number of a form, as its title. */
+export function formatFormTitle({ kind, number }) {
+  return `${SERVICE_FORM_KIND_LABELS[kind]} ${number}`;
+}
+
 export function canTransitionServiceForm(form, nextStatus) {
   return SERVICE_FORM_TRANSITIONS[form.status].includes(nextStatus);
 }

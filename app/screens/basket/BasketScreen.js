@@ -1,4 +1,4 @@
-import { calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineSaving, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useBasketSyncQuery } from '../../purchase/checkoutQueries.js';
 import { Card } from '../../components/Card.js';
 import { Pill } from '../../components/Pill.js';
@@ -39,7 +39,7 @@ function BasketLines() {
 function calculateSaleSaving(lines) {
   return lines
     .filter((line) => line.regularUnitExVatPence)
-    .reduce((sum, line) => sum + line.regularUnitExVatPence * line.qty - calculateLineNet(line), 0);
+    .reduce((sum, line) => sum + calculateLineSaving(line, line.regularUnitExVatPence), 0);
 }
 
 function SummaryCard() {

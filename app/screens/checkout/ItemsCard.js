@@ -1,4 +1,5 @@
 import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { formatItemCount } from '@hobandhatch/domain/platform/wording.js';
 import { countItems } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,11 +15,6 @@ import { createStyles } from '../../theme/theme.js';
 
 const MAX_TILES = { phone: 3, tablet: 4 };
 const MAX_EXPANDED_LINES = 2;
-
-function formatItemCount(lines) {
-  const itemCount = countItems(lines);
-  return itemCount === 1 ? '1 item' : `${itemCount} items`;
-}
 
 function Thumbnails({ lines }) {
   const styles = useStyles();
@@ -52,7 +48,7 @@ export function ItemsPreview({ lines }) {
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
         <Thumbnails lines={lines} />
         <Stack gap="xxs" isFlexible>
-          <Text variant="bodyStrong">{formatItemCount(lines)}</Text>
+          <Text variant="bodyStrong">{formatItemCount(countItems(lines))}</Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {summariseLines(lines)}
           </Text>
@@ -67,7 +63,7 @@ export function ItemsPreview({ lines }) {
 
 export function ItemsCard({ lines }) {
   return (
-    <Card title="Your order" action={<Text color="secondary">{formatItemCount(lines)}</Text>}>
+    <Card title="Your order" action={<Text color="secondary">{formatItemCount(countItems(lines))}</Text>}>
       <LineItemList lines={lines} />
     </Card>
   );

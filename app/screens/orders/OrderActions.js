@@ -3,7 +3,7 @@ import {
   canCustomerCancelOrder,
   isAwaitingLeaseDecision,
   isAwaitingOnlinePayment,
-  ORDER_GROUPS,
+  isOrderOpen,
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
 import { useNavigation } from '@react-navigation/native';
@@ -36,7 +36,7 @@ export function MainOrderAction({ order }) {
     <Button
       label="Reorder"
       icon="repeat-outline"
-      variant={ORDER_GROUPS.open.includes(order.status) ? 'tinted' : 'primary'}
+      variant={isOrderOpen(order) ? 'tinted' : 'primary'}
       requiresConnection
       onPress={() => navigate('Reorder', { orderId })}
     />

@@ -1,3 +1,4 @@
+import { formatWorkingDays } from '@hobandhatch/domain/catalogue/options/stockStatus.js';
 import { Card } from '../../components/Card.js';
 import { Checkbox } from '../../components/Checkbox.js';
 import { LineItem } from '../../components/LineItem.js';
@@ -21,12 +22,7 @@ function AvailabilityNotice({ availability: { stockChanges, backorderDays } }) {
     return <Notice isPlain tone="warning" message={stockChanges.map(({ message }) => message).join(' ')} />;
   }
   if (!backorderDays) return null;
-  return (
-    <Notice
-      isPlain
-      message={`On back-order, which adds ${backorderDays} working ${backorderDays === 1 ? 'day' : 'days'}.`}
-    />
-  );
+  return <Notice isPlain message={`On back-order, which adds ${formatWorkingDays(backorderDays)}.`} />;
 }
 
 /** `item` and `availability` come from `useReorder`. */

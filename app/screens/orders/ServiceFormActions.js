@@ -1,4 +1,4 @@
-import { getFormStatus, SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatFormTitle, getFormStatus } from '@hobandhatch/domain/sales/serviceForms.js';
 import { isOrderEligibleForForms } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { useNavigation } from '@react-navigation/native';
 import { useOrderFormsQuery } from '../../api/serviceForms.js';
@@ -6,8 +6,8 @@ import { Card } from '../../components/Card.js';
 import { IconDisc } from '../../components/Icon.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { QueryState } from '../../components/QueryState.js';
-import { Divider, Row, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { RowLabel } from '../../components/RowLabel.js';
+import { Divider, Row } from '../../components/Stack.js';
 import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
 
 function FormAction({ orderId, formWindow: { kind, isOpen, closesAt, message } }) {
@@ -21,27 +21,20 @@ function FormAction({ orderId, formWindow: { kind, isOpen, closesAt, message } }
   return (
     <Row accessible>
       <IconDisc name="lock-closed-outline" tone="secondary" size={40} />
-      <Stack gap="xxs" isFlexible>
-        <Text variant="bodyStrong" color="secondary">
-          {actionLabel}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {message}
-        </Text>
-      </Stack>
+      <RowLabel label={actionLabel} description={message} isDisabled />
     </Row>
   );
 }
 
 function SentFormLink({ form }) {
-  const { id, kind, number, line } = form;
+  const { id, kind, line } = form;
   const navigation = useNavigation();
   const { label, tone } = getFormStatus(form);
   return (
     <MenuRow
       icon={FORM_KINDS[kind].icon}
       tone={tone}
-      label={`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}
+      label={formatFormTitle(form)}
       description={`${label} · ${line.title}`}
       onPress={() => navigation.navigate('ServiceForm', { formId: id })}
     />

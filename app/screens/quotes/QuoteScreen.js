@@ -1,5 +1,10 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { isAwaitingRevision, OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
+import {
+  hasQuotePrices,
+  isAwaitingRevision,
+  OPEN_QUOTE_STATUSES,
+  QUOTE_STATUSES,
+} from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { getQuoteFitterSheetPath, useQuoteQuery } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
@@ -69,7 +74,7 @@ function ExpiryRow({ quote: { status, order, expiresAt } }) {
 
 function QuoteDetail({ quote }) {
   const { id, status, order, postcode, lines, totals, note } = quote;
-  const hasPrices = status !== 'requested' && status !== 'declined';
+  const hasPrices = hasQuotePrices(quote);
   return (
     <Screen
       title="Quote"

@@ -1,7 +1,7 @@
 import { listLinkedItems } from './buildItem.js';
 import { listSelectedChoices } from './model/selections.js';
 import { findCheapestVariant, isVariantOption, listMatchingVariants } from './model/variantMatching.js';
-import { getBestVariantStatus, getShelfStatus } from './stockStatus.js';
+import { getBestVariantStatus, calculateStockStatus } from './stockStatus.js';
 
 function subtractPrices(leftPence, rightPence) {
   return leftPence == null || rightPence == null ? null : leftPence - rightPence;
@@ -44,7 +44,7 @@ function previewOtherChoice({ product, lineQty, chosen, chosenByKey }, entry) {
       priceDeltaPence,
       replaced ? getPriceDelta(product, replaced.choice) : 0,
     ),
-    stockStatus: linkedItem ? getShelfStatus(linkedItem, lineQty) : null,
+    stockStatus: linkedItem ? calculateStockStatus(linkedItem, lineQty) : null,
   };
 }
 
@@ -52,7 +52,7 @@ function previewOtherChoice({ product, lineQty, chosen, chosenByKey }, entry) {
  * Returns `previewChoice(option, choice)`, which describes a choice together with the other `selections`:
  * - `priceDeltaPence`: what it adds to the price; for a variant's choice, to that of the cheapest alternative;
  * - `priceDifferencePence`: how selecting it changes the present unit price. Both are null when sold by quote;
- * - `stockStatus`: that of its variant or linked product for `lineQty` (see `getShelfStatus`), else null.
+ * - `stockStatus`: that of its variant or linked product for `lineQty` (see `calculateStockStatus`), else null.
  */
 export function createChoicePreviewer(product, selections, lineQty = 1) {
   const chosen = listSelectedChoices(product, selections);

@@ -1,4 +1,5 @@
 /** The wording that validation and availability share. */
+import { formatList } from '../../platform/wording.js';
 
 const MAX_LISTED_NAMES = 5;
 
@@ -11,6 +12,5 @@ export function formatChoiceNames(entries, conjunction) {
     .slice(0, MAX_LISTED_NAMES)
     .map(({ option, choice }) => `${choice.label} (${option.name})`);
   if (entries.length > names.length) names.push(`${entries.length - names.length} more`);
-  if (names.length < 2) return names.join('');
-  return `${names.slice(0, -1).join(', ')} ${conjunction} ${names.at(-1)}`;
+  return formatList(names, conjunction);
 }

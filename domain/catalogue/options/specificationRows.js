@@ -1,3 +1,4 @@
+import { formatList, pluralizeNoun } from '../../platform/wording.js';
 import { ELECTRICAL_SUPPLY_LABELS, GAS_TYPE_LABELS } from './model/supplies.js';
 import { formatDimensions } from './specification.js';
 
@@ -5,7 +6,7 @@ import { formatDimensions } from './specification.js';
 export function formatWarranty(warrantyMonths) {
   if (!warrantyMonths) return null;
   const [count, unit] = warrantyMonths % 12 === 0 ? [warrantyMonths / 12, 'year'] : [warrantyMonths, 'month'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return `${count} ${pluralizeNoun(unit, count)}`;
 }
 
 const SHORT_SUPPLY_LABELS = {
@@ -18,7 +19,7 @@ const SHORT_SUPPLY_LABELS = {
 /** Formats the supplies that are still to be chosen from as "13 A plug, 1-phase or 3-phase". */
 function formatAlternatives(supplies) {
   const labels = supplies.map((supply) => SHORT_SUPPLY_LABELS[supply]);
-  return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' or ');
+  return formatList(labels, 'or');
 }
 
 function formatLoad(supplyLabel, loadKw) {

@@ -1,3 +1,4 @@
+import { pluralizeNoun } from '../../platform/wording.js';
 import { listLinkedItems } from './buildItem.js';
 import { listSelectedChoices } from './model/selections.js';
 import { hasVariants, listMatchingVariants } from './model/variantMatching.js';
@@ -15,12 +16,12 @@ function compareDelivery(left, right) {
 }
 
 /**
- * Returns the stock status of `lineQty` units that each take `qty` of the shelf item `product`:
+ * Returns the stock status of `lineQty` units that each take `qty` of the stock item `product`:
  * - `delivery`: inStock, madeToOrder, backorder (with `backorderDays`) or soldOut;
  * - `availableQty`: how many the warehouse can supply now, or null when stock sets no limit;
  * - `depotQuantities`: how many each depot can supply, for those that can supply `lineQty`.
  */
-export function getShelfStatus({ product, qty }, lineQty) {
+export function calculateStockStatus({ product, qty }, lineQty) {
   if (product.isMadeToOrder) return { ...SOLD_OUT_STATUS, delivery: 'madeToOrder', availableQty: null };
   const status = {
     ...SOLD_OUT_STATUS,
@@ -38,12 +39,12 @@ export function getShelfStatus({ product, qty }, lineQty) {
 
 const statusesByProduct = new WeakMap();
 
-/** Each tap asks about a variant once for each of its choices, so the statuses are kept with the product. */
+/** Each tap reads a variant's status once for each of its choices, so the statuses are cached per product. */
 function getVariantStatuses(product, lineQty) {
   if (statusesByProduct.get(product)?.lineQty !== lineQty) {
     const { isMadeToOrder, backorderDays } = product;
     const getStatus = (variant) =>
-      getShelfStatus({ product: { isMadeToOrder, backorderDays, ...variant }, qty: 1 }, lineQty);
+      calculateStockStatus({ product: { isMadeToOrder, backorderDays, ...variant }, qty: 1 }, lineQty);
     const statuses = new Map(product.variants.map((variant) => [variant, getStatus(variant)]));
     statusesByProduct.set(product, { lineQty, statuses });
   }
@@ -81,15 +82,15 @@ function combineStatuses(statuses) {
   };
 }
 
-/** Returns the status (see `getShelfStatus`) of `lineQty` of the item as configured, with its components. */
+/** Returns the status (see `calculateStockStatus`) of `lineQty` of the item as configured, with its components. */
 export function getItemStockStatus(product, selections, lineQty = 1) {
   const chosen = listSelectedChoices(product, selections);
   const mainStatus = hasVariants(product)
     ? getBestVariantStatus(product, listMatchingVariants(product, chosen), lineQty)
-    : getShelfStatus({ product, qty: 1 }, lineQty);
+    : calculateStockStatus({ product, qty: 1 }, lineQty);
   const status = combineStatuses([
     mainStatus,
-    ...listLinkedItems(chosen).map((item) => getShelfStatus(item, lineQty)),
+    ...listLinkedItems(chosen).map((item) => calculateStockStatus(item, lineQty)),
   ]);
   return chosen.some(({ choice }) => choice.isDeliveryOnly) ? { ...status, depotQuantities: {} } : status;
 }
@@ -112,17 +113,17 @@ export function getSaleFields(product, item) {
 }
 
 export function formatWorkingDays(dayCount) {
-  return `${dayCount} working ${dayCount === 1 ? 'day' : 'days'}`;
+  return `${dayCount} working ${pluralizeNoun('day', dayCount)}`;
 }
 
-/** Returns a few words for the collection of an item with this status, or null when it is sold out everywhere. */
+/** Returns the collection label of an item with this status, or null when it is sold out everywhere. */
 export function formatDepotStatus({ delivery, depotQuantities }) {
   const depotCount = Object.keys(depotQuantities).length;
-  if (depotCount > 0) return `At ${depotCount} ${depotCount === 1 ? 'depot' : 'depots'}`;
+  if (depotCount > 0) return `At ${depotCount} ${pluralizeNoun('depot', depotCount)}`;
   return delivery === 'soldOut' ? null : 'Delivery only';
 }
 
-/** Returns a few words for the delivery of an item with this status. */
+/** Returns the delivery label of an item with this status. */
 export function formatStockStatus({ delivery, availableQty, backorderDays, depotQuantities }) {
   if (delivery === 'inStock') return 'In stock';
   if (delivery === 'madeToOrder') return 'Made to order';

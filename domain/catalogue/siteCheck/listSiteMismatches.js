@@ -7,7 +7,7 @@ const NEEDED_SUPPLY_PHRASES = {
 };
 const SITE_SUPPLY_PHRASES = { plug: '13 A sockets', singlePhase: 'single phase' };
 
-function getSiteName({ name }) {
+function getKitchenName({ name }) {
   return name || 'your kitchen';
 }
 
@@ -24,21 +24,21 @@ const CHECKS = {
     getNeed: (specification) => specification.gasType,
     isMet: (needed, available) => needed === available,
     describe: (needed, available, { site }) =>
-      `This runs on ${GAS_PHRASES[needed]}, but ${getSiteName(site)} has ${GAS_PHRASES[available]}.`,
+      `This runs on ${GAS_PHRASES[needed]}, but ${getKitchenName(site)} has ${GAS_PHRASES[available]}.`,
   },
   electricalSupply: {
     siteField: 'electricalSupply',
     getNeed: (specification) => specification.electricalSupply,
     isMet: (needed, available) => getSupplyRank(needed) <= getSupplyRank(available),
     describe: (needed, available, { site }) =>
-      `This needs ${NEEDED_SUPPLY_PHRASES[needed]}, but ${getSiteName(site)} only has ${SITE_SUPPLY_PHRASES[available]}.`,
+      `This needs ${NEEDED_SUPPLY_PHRASES[needed]}, but ${getKitchenName(site)} only has ${SITE_SUPPLY_PHRASES[available]}.`,
   },
   doorWidth: {
     siteField: 'doorWidthMm',
     getNeed: getPassingWidth,
     isMet: (neededMm, availableMm) => neededMm <= availableMm,
     describe: (neededMm, availableMm, { site, specification }) =>
-      `${specification.moduleWidthMm ? 'The largest module' : 'This'} is ${neededMm} mm across at its narrowest, but the doorway at ${getSiteName(site)} is ${availableMm} mm.`,
+      `${specification.moduleWidthMm ? 'The largest module' : 'This'} is ${neededMm} mm across at its narrowest, but the doorway at ${getKitchenName(site)} is ${availableMm} mm.`,
   },
   wallLength: {
     siteField: 'wallLengthMm',

@@ -1,15 +1,15 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { calculateLineSaving, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
-import { describeStockDate, findPricingEvent } from '@hobandhatch/domain/sales/quotes.js';
+import { describeStockDate, findPricingEvent, hasQuotePrices } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { sendPdf } from '../../platform/pdf/sendPdf.js';
 import { getSettings } from '../../shop/settings/queries.js';
 
 function addSavingCaption(line) {
-  const { listUnitExVatPence, unitExVatPence, qty } = line;
+  const { listUnitExVatPence, unitExVatPence } = line;
   if (!(listUnitExVatPence > unitExVatPence)) return line;
-  const savingPence = qty * (listUnitExVatPence - unitExVatPence);
+  const savingPence = calculateLineSaving(line, listUnitExVatPence);
   return {
     ...line,
     caption: `List price ${formatPence(listUnitExVatPence)} each. You save ${formatPence(savingPence)}.`,
@@ -18,7 +18,7 @@ function addSavingCaption(line) {
 
 export async function sendQuotePdf(database, response, { quote, user }) {
   const { number, status, lines, totals, postcode, expiresAt, stockExpectedOn } = quote;
-  if (status === 'requested' || status === 'declined') throw new ApiError('quote_not_open', { status });
+  if (!hasQuotePrices(quote)) throw new ApiError('quote_not_open', { status });
   const { seller } = await getSettings(database, ['seller']);
   const pricing = findPricingEvent(quote);
   await sendPdf(response, {

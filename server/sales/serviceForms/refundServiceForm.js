@@ -1,5 +1,5 @@
 import { describeCredit } from '@hobandhatch/domain/orders/creditWording.js';
-import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatFormTitle } from '@hobandhatch/domain/sales/serviceForms.js';
 import { creditOrder } from '../../payments/credits/creditOrder.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { changeRequestStatus } from '../customerRequests/requestLifecycle.js';
@@ -13,11 +13,11 @@ import { serviceFormType } from './serviceFormType.js';
 export function refundServiceForm(context, { amountPence, ...action }) {
   const { staffId } = action;
   return runFormAction(context, action, async (transaction, { form, order }) => {
-    const { kind, number, status, lineId } = form;
+    const { status, lineId } = form;
     if (status !== 'accepted') {
       throw new ApiError('invalid_status_change', { currentStatus: status, requestedStatus: 'closed' });
     }
-    const reason = `${SERVICE_FORM_KIND_LABELS[kind]} ${number}`;
+    const reason = formatFormTitle(form);
     const { credit } = await creditOrder(context, transaction, order, {
       lineId,
       amountPence,

@@ -1,4 +1,5 @@
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { html } from 'htm/preact';
 import {
   APP_ERROR_RETENTION_DAYS,
@@ -14,7 +15,7 @@ function renderAppError({ report, occurrenceCount, firstSeenAt, lastSeenAt }) {
     Effect: report.isFatal && html`<${Pill} tone="danger">The app closed<//>`,
     Screen: report.screen,
     App: `${PLATFORM_LABELS[report.platform]} ${report.version}, build ${report.buildNumber}`,
-    Reports: occurrenceCount.toLocaleString('en-GB'),
+    Reports: formatCount(occurrenceCount),
     'First seen': formatDateTime(firstSeenAt),
     'Last seen': formatDateTime(lastSeenAt),
   };

@@ -47,6 +47,15 @@ export function DetailList({ details }) {
   </dl>`;
 }
 
+/** A line of secondary text in a table cell. */
+export function renderCaption(text) {
+  return text && html`<div class="secondary">${text}</div>`;
+}
+
+export function EmailLink({ email }) {
+  return html`<a href="mailto:${encodeURIComponent(email)}">${email}</a>`;
+}
+
 export function Address({ address }) {
   const lines = [address.contactName ?? address.name, ...getAddressLines(address), address.phone];
   return lines.filter(Boolean).map((line) => html`<div>${line}</div>`);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { formatDecimalPounds } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { createContext } from 'preact';
 import { useContext, useId } from 'preact/hooks';
@@ -43,6 +44,9 @@ export function CollapsedForm({ summary, ...formProps }) {
   </details>`;
 }
 
+/** The first of the `options` of a select that has no default. */
+export const PLACEHOLDER_OPTION = { value: '', label: 'Choose…' };
+
 function Control({ type = 'text', options, value, ...attributes }) {
   if (options) {
     return html`<select ...${attributes}>
@@ -81,6 +85,12 @@ export function Field({ name, label, hint, value, isLabelHidden, ...props }) {
     />
     ${description && html`<p id="${id}-description" class=${error ? 'error' : 'secondary'}>${description}</p>`}
   </div>`;
+}
+
+/** A Field for an amount in pounds. A null `pence` leaves it empty. */
+export function PoundsField({ pence, ...props }) {
+  const value = pence === null ? '' : formatDecimalPounds(pence);
+  return html`<${Field} value=${value} inputmode="decimal" autocomplete="off" required ...${props} />`;
 }
 
 /** Posts "on" under `name` when ticked, and nothing otherwise. */

@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
-import { CountBadge } from './content.js';
+import { Card, CountBadge } from './content.js';
 import { RequestContext } from './forms.js';
 
 /** A column is `{ heading, renderCell(row, rowIndex), isNumeric? }`. Without rows, `emptyText` shows instead. */
@@ -24,6 +24,10 @@ export function Table({ label, columns, rows, emptyText }) {
       </tbody>
     </table>
   </div>`;
+}
+
+export function TableCard({ title, columns, rows }) {
+  return html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`;
 }
 
 /** Links that set the query parameter `name`. `labels` maps each value to its text, and `counts` to a badge. */

@@ -3,7 +3,7 @@ import { findUser } from '../../accounts/users/queries.js';
 import { isAccountDeleted } from '../../sales/customerRequests/queries.js';
 import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
-import { Card, Columns, DetailList, History, Pill } from '../components/content.js';
+import { Card, Columns, DetailList, EmailLink, History, Pill } from '../components/content.js';
 
 export function renderStatusPill(type, request) {
   const { label, tone } = type.getStatusStyle?.(request) ?? type.statuses[request.status];
@@ -14,7 +14,7 @@ function CustomerCard({ customer: { name, company, email, isPublicSector }, isDe
   const details = {
     Name: name,
     Company: company,
-    Email: html`<a href="mailto:${encodeURIComponent(email)}">${email}</a>`,
+    Email: html`<${EmailLink} email=${email} />`,
     Account: isDeleted ? 'Deleted by the customer' : isPublicSector && 'Public sector',
   };
   return html`<${Card} title="Customer"><${DetailList} details=${details} /><//>`;

@@ -6,7 +6,7 @@ import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.
 import { html } from 'htm/preact';
 import { z } from 'zod';
 import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
-import { Pill } from '../components/content.js';
+import { Pill, renderCaption } from '../components/content.js';
 import { Pagination, SearchForm, StatusFilter, Table } from '../components/lists.js';
 import { OrderStatusPill } from './OrderStatusPill.js';
 import { countWorkLists, listOrderSummaries, searchOrderSummaries } from './queries.js';
@@ -20,8 +20,6 @@ const LIST_LABELS = {
   unpaid: 'Unpaid',
   all: 'All',
 };
-
-const renderCaption = (text) => text && html`<div class="secondary">${text}</div>`;
 
 function renderHoldPill(order) {
   if (order.hasHoldingReview) {

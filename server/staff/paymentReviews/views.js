@@ -1,5 +1,6 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
+import { getAttemptCard } from '@hobandhatch/domain/payments/orderPayment.js';
 import { listReviewOutcomes } from '@hobandhatch/domain/payments/reviews.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
@@ -7,7 +8,7 @@ import { html } from 'htm/preact';
 import { getReviewState } from '../../payments/settlement/resolveReview.js';
 import { computeVersion } from '../../platform/http/versions.js';
 import { Card, Columns, DetailList, History, Notice, Pill } from '../components/content.js';
-import { CollapsedForm, Field, Form } from '../components/forms.js';
+import { CollapsedForm, Field, Form, PLACEHOLDER_OPTION } from '../components/forms.js';
 import { Pagination, StatusFilter, Table } from '../components/lists.js';
 
 export const STATUS_LABELS = { open: 'Open', resolved: 'Resolved' };
@@ -99,7 +100,7 @@ export function renderReviewList({ items, nextCursor }, status) {
 function renderResolutionForm(review) {
   const options = listReviewOutcomes(review).map((value) => ({ value, label: OUTCOME_LABELS[value] }));
   if (options.length === 0) return null;
-  if (options.length > 1) options.unshift({ value: '', label: 'Choose…' });
+  if (options.length > 1) options.unshift(PLACEHOLDER_OPTION);
   const form = {
     action: `${getReviewPath(review)}/resolve`,
     version: computeVersion(getReviewState(review)),
@@ -146,7 +147,8 @@ function describeUrgentState(review, { pendingReason, reversedPence }) {
 
 export function renderReview(review, attempt) {
   const renderReference = (reference) => reference && html`<code>${reference}</code>`;
-  const { cardBrand: brand, cardLast4: last4, cardNickname: nickname, reversedPence } = attempt;
+  const { reversedPence } = attempt;
+  const card = getAttemptCard(attempt);
   const details = {
     Order: renderOrderLink(review),
     Customer: review.customerName,
@@ -155,7 +157,7 @@ export function renderReview(review, attempt) {
     'Taken back in all': reversedPence > 0 && formatPence(reversedPence),
     'Refund reason': review.refundReason,
     Method: PAYMENT_METHODS[attempt.method].label,
-    Card: last4 && formatCardLabel({ brand, last4, nickname }),
+    Card: card && formatCardLabel(card),
     'Payment started': formatDateTime(attempt.createdAt),
     'Case reference': renderReference(review.providerRef),
     'Transaction ID': renderReference(attempt.captureRef),

@@ -1,14 +1,14 @@
+import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
 import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { findPricingEvent, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
 import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
-import { CollapsedForm, Field, Form, RequestContext } from '../components/forms.js';
+import { CollapsedForm, Field, Form, PoundsField, RequestContext } from '../components/forms.js';
 import { LineDescription } from '../components/lines.js';
 import { Table } from '../components/lists.js';
 import { computeRequestVersion, NoteField } from '../customerRequests/decisions.js';
-import { PoundsField } from '../customerRequests/PoundsField.js';
 
 const DEFAULT_VALIDITY_DAYS = 30;
 
@@ -34,7 +34,7 @@ function buildInitialPricing({ quote, lines, now }, tariffPence) {
 }
 
 function buildColumns(stockItemsById, linePrices) {
-  const getStock = ({ productId, variantId }) => stockItemsById.get(variantId ?? productId)?.stock;
+  const getStock = (line) => stockItemsById.get(getLineItemId(line))?.stock;
   return [
     {
       heading: 'Qty',

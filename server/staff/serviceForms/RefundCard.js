@@ -3,8 +3,7 @@ import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { addVat, calculateLineNet, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Card, Notice } from '../components/content.js';
-import { CollapsedForm, Form } from '../components/forms.js';
-import { PoundsField } from '../customerRequests/PoundsField.js';
+import { CollapsedForm, Form, PoundsField } from '../components/forms.js';
 
 /** Returns a sentence for each amount that has gone back and may have been for the form's units. */
 function describeEarlierRefunds({ form, order, invoices, reversedPence }) {

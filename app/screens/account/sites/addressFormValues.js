@@ -1,4 +1,4 @@
-import { parseDoorWidth } from '@hobandhatch/domain/accounts/addresses.js';
+import { parseMillimetres } from '@hobandhatch/domain/platform/fieldRules.js';
 
 const TEXT_FIELDS = [
   'contactName',
@@ -28,7 +28,7 @@ export function convertToFormValues(address) {
 export function convertToAddress({ cardId, doorWidthMm, ...values }) {
   return {
     ...values,
-    doorWidthMm: parseDoorWidth(doorWidthMm),
+    doorWidthMm: parseMillimetres(doorWidthMm),
     ...(cardId !== REMOVED_CARD_ID && { cardId }),
   };
 }

@@ -1,3 +1,4 @@
+import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { useState } from 'react';
 import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { RowLabel } from '../../../components/RowLabel.js';
@@ -13,10 +14,7 @@ function DepotStockSheet({ depots, depotQuantities, onClose }) {
     <Sheet isOpen title="Where to collect it" onClose={onClose}>
       {depots.map((depot) => (
         <Row key={depot.id} accessible>
-          <RowLabel
-            label={formatDepotName(depot)}
-            description={`${depot.line1}, ${depot.town}, ${depot.postcode}`}
-          />
+          <RowLabel label={formatDepotName(depot)} description={formatAddress(depot)} />
           <StockPill product={{ stock: depotQuantities[depot.id] }} isPlain />
         </Row>
       ))}

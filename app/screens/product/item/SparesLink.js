@@ -1,3 +1,4 @@
+import { pluralizeNoun } from '@hobandhatch/domain/platform/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -11,13 +12,16 @@ export const SparesLink = memo(({ productId, type }) => {
   const navigation = useNavigation();
   const count = useCompatibleProductsQuery({ id: productId, type }).data?.totalCount;
   if (!count) return null;
-  const plural = count === 1 ? '' : 's';
+  const label =
+    type === 'spare'
+      ? `Fits ${count} ${pluralizeNoun('model', count)}`
+      : `${count} ${pluralizeNoun('spare', count)}`;
   return (
     <View style={styles.link}>
       <InlineAction
         role="link"
         icon="build-outline"
-        label={type === 'spare' ? `Fits ${count} model${plural}` : `${count} spare${plural}`}
+        label={label}
         onPress={() => navigation.navigate('CompatibleProducts', { productId, type })}
       />
     </View>

@@ -1,4 +1,5 @@
-import { parseWallLength, validateWallLength } from '@hobandhatch/domain/catalogue/siteCheck/wallLength.js';
+import { validateWallLength } from '@hobandhatch/domain/catalogue/siteCheck/wallLength.js';
+import { parseMillimetres } from '@hobandhatch/domain/platform/fieldRules.js';
 import { memo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button.js';
@@ -10,7 +11,7 @@ import { FactRow } from '../item/FactRow.js';
 function WallLengthSheet({ lengthMm, onChange, onClose }) {
   const { control, handleSubmit } = useForm({ defaultValues: { wallLength: String(lengthMm ?? '') } });
   const submitForm = handleSubmit(({ wallLength }) => {
-    onChange(parseWallLength(wallLength));
+    onChange(parseMillimetres(wallLength));
     onClose();
   });
   return (

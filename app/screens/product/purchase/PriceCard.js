@@ -1,4 +1,5 @@
 import { calculateStartingPrice } from '@hobandhatch/domain/catalogue/options/priceRange.js';
+import { calculateLineNet } from '@hobandhatch/domain/platform/money.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card.js';
@@ -55,7 +56,10 @@ function PurchaseFacts({ purchase, price }) {
       <ItemAvailability purchase={purchase} />
       <ItemFacts product={product} item={item} />
       {isSold && saleState !== 'outOfStock' && price.exVatPence !== null && (
-        <LeaseCost netPence={price.exVatPence * line.qty} hint={LEASE_HINT} />
+        <LeaseCost
+          netPence={calculateLineNet({ unitExVatPence: price.exVatPence, qty: line.qty })}
+          hint={LEASE_HINT}
+        />
       )}
     </>
   );

@@ -12,8 +12,7 @@ import { calculateUnassignedPence } from '@hobandhatch/domain/orders/unassignedC
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { Card, Notice } from '../../components/content.js';
-import { Field } from '../../components/forms.js';
-import { PoundsField } from '../../customerRequests/PoundsField.js';
+import { Field, PLACEHOLDER_OPTION, PoundsField } from '../../components/forms.js';
 import { QUANTITY_FIELD_PREFIX, WHOLE_ORDER } from '../actions/creditActions.js';
 import { OrderForm } from './OrderForm.js';
 
@@ -59,7 +58,7 @@ function EarlierCreditField({ invoices, creditAction }) {
   const unassignedPence = calculateUnassignedPence(invoices);
   if (unassignedPence === 0) return null;
   const options = [
-    { value: '', label: 'Choose…' },
+    PLACEHOLDER_OPTION,
     { value: 'yes', label: `Yes: ${creditAction} only any difference` },
     { value: 'no', label: `No: ${creditAction} them as well` },
   ];
@@ -100,7 +99,7 @@ function RefundForm({ view }) {
   const { order, invoices } = view;
   const isCreditOnly = PAYMENT_METHODS[order.paymentMethod].creditAction === 'credit';
   const options = [
-    { value: '', label: 'Choose…' },
+    PLACEHOLDER_OPTION,
     ...listCreditableLines(invoices).map(buildLineOption),
     { value: WHOLE_ORDER, label: 'The whole order, not one item' },
   ];

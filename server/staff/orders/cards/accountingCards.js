@@ -3,8 +3,8 @@ import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
-import { Card, Pill } from '../../components/content.js';
-import { Table } from '../../components/lists.js';
+import { Pill } from '../../components/content.js';
+import { TableCard } from '../../components/lists.js';
 
 const REFUND_STATUS_CELLS = {
   processing: html`<${Pill} tone="info">Sending<//>`,
@@ -50,19 +50,19 @@ const REFUND_COLUMNS = [
   { heading: 'Amount', isNumeric: true, renderCell: ({ amountPence }) => formatPence(amountPence) },
 ];
 
-function renderTableCard(title, columns, rows) {
+function renderScreenOnlyTable(title, columns, rows) {
   return (
     rows.length > 0 &&
     html`<div class="screen-only">
-      <${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>
+      <${TableCard} title=${title} columns=${columns} rows=${rows} />
     </div>`
   );
 }
 
 export function InvoiceCard({ invoices }) {
-  return renderTableCard('Invoice and credit notes', INVOICE_COLUMNS, invoices);
+  return renderScreenOnlyTable('Invoice and credit notes', INVOICE_COLUMNS, invoices);
 }
 
 export function RefundCard({ refunds }) {
-  return renderTableCard('Refunds', REFUND_COLUMNS, refunds);
+  return renderScreenOnlyTable('Refunds', REFUND_COLUMNS, refunds);
 }

@@ -1,11 +1,11 @@
-import { ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { isOrderOpen } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getHistoryLabel, listOrderHistory } from '@hobandhatch/domain/orders/amendments.js';
 import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatFormTitle } from '@hobandhatch/domain/sales/serviceForms.js';
 import { html } from 'htm/preact';
-import { Address, Card, DetailList, History } from '../../components/content.js';
+import { Address, Card, DetailList, EmailLink, History } from '../../components/content.js';
 
 // Erasing an account blanks the addresses of its orders.
 const renderAddress = (address) => address?.line1 && html`<${Address} address=${address} />`;
@@ -32,8 +32,7 @@ export function NotesCard({ view: { order } }) {
 
 export function FulfilmentCard({ view: { order } }) {
   const { depot, deliveryAddress, requestedDeliveryDate, tracking } = order;
-  const arrivalDate =
-    ORDER_GROUPS.open.includes(order.status) && (requestedDeliveryDate ?? order.estimatedArrivalDate);
+  const arrivalDate = isOrderOpen(order) && (requestedDeliveryDate ?? order.estimatedArrivalDate);
   const details = {
     'Pick from': depot ? renderAddress(depot) : 'Warehouse',
     For: order.buyer.name,
@@ -53,7 +52,7 @@ export function CustomerCard({ view: { order, customer, attempt } }) {
   const details = {
     Name: customer.name,
     Business: customer.company,
-    Email: html`<a href="mailto:${encodeURIComponent(customer.email)}">${customer.email}</a>`,
+    Email: html`<${EmailLink} email=${customer.email} />`,
     Account: customer.isPublicSector && 'Public sector',
     'Invoice to': renderAddress(order.billingAddress),
     Payment: describeOrderPayment(order),
@@ -68,8 +67,8 @@ export function CustomerCard({ view: { order, customer, attempt } }) {
 
 export function ServiceFormCard({ view: { serviceForms } }) {
   if (serviceForms.length === 0) return null;
-  const renderLink = ({ id, kind, number }) =>
-    html`<a class="chip" href="/staff/forms/${id}">${`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}</a>`;
+  const renderLink = (form) =>
+    html`<a class="chip" href="/staff/forms/${form.id}">${formatFormTitle(form)}</a>`;
   return html`<${Card} title="Returns and claims"><div class="row">${serviceForms.map(renderLink)}</div><//>`;
 }
 

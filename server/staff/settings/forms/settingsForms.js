@@ -8,6 +8,7 @@
  *   With `hasIds`, each row has a hidden `id`.
  */
 import { LEASE_TERMS_MONTHS } from '@hobandhatch/domain/sales/leases.js';
+import { PLACEHOLDER_OPTION } from '../../components/forms.js';
 
 const ADDRESS_LINES = { key: 'addressLines', label: 'Address', type: 'lines' };
 const OPENING_HOURS = {
@@ -19,7 +20,7 @@ const OPENING_HOURS = {
 
 const CUTOFF_OPTIONS = Array.from({ length: 25 }, (_, hour) => ({ value: hour, label: `${hour}:00` }));
 const TERM_OPTIONS = [
-  { value: '', label: 'Choose…' },
+  PLACEHOLDER_OPTION,
   ...LEASE_TERMS_MONTHS.map((months) => ({ value: months, label: `${months} months` })),
 ];
 
