@@ -18,7 +18,7 @@ async function payOrReplaceOrder(payment, checkout, order) {
   try {
     return await payOrder({ ...payment, order });
   } catch (error) {
-    // Nothing but the order itself shows whether a purchase outside the basket is still wanted.
+    // A checkout opened for one `orderId` has no basket to confirm it, so only expiry allows a replacement.
     const isReplaceable =
       error.code === 'order_not_payable' && (error.details.hasExpired || !payment.orderId);
     if (!isReplaceable) throw error;

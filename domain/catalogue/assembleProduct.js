@@ -1,3 +1,4 @@
+import { getCollectionStock } from './options/model/getCollectionStock.js';
 import { findCheapestVariant, preferCurrentVariants } from './options/model/variantMatching.js';
 import { INHERITED_FIELDS } from './options/model/variants.js';
 
@@ -38,7 +39,7 @@ function assembleVariant(family, variant, date) {
 }
 
 /** Returns the fields that a family derives from its assembled `variants`. */
-function summariseVariants(family, variants) {
+function summarizeVariants(family, variants) {
   const currentVariants = preferCurrentVariants(variants);
   const { priceExVatPence, regularPriceExVatPence, saleEndsOn } = findCheapestVariant(currentVariants);
   const depotStock = {};
@@ -53,7 +54,7 @@ function summariseVariants(family, variants) {
     saleEndsOn,
     stock: currentVariants.reduce((sum, variant) => sum + variant.stock, 0),
     depotStock,
-    collectionStock: Math.max(0, ...Object.values(depotStock)),
+    collectionStock: getCollectionStock(depotStock),
     isDiscontinued: Boolean(family.isDiscontinued || currentVariants[0].isDiscontinued),
   };
 }
@@ -89,7 +90,7 @@ function assembleOptions({ options: ownOptions, optionSets, linkedProducts }, va
  */
 export function assembleProduct(source, date) {
   const variants = (source.variants ?? []).map((variant) => assembleVariant(source, variant, date));
-  return Object.assign(applySale(source, date), variants.length > 0 && summariseVariants(source, variants), {
+  return Object.assign(applySale(source, date), variants.length > 0 && summarizeVariants(source, variants), {
     options: assembleOptions(source, variants, date),
     variants,
     optionSets: undefined,

@@ -1,4 +1,4 @@
-/** Words for the facts of a product summary. */
+/** The labels for the facts of a product summary. */
 import { ELECTRICAL_SUPPLY_LABELS, GAS_TYPE_LABELS } from './options/model/supplies.js';
 import { formatSizeRanges } from './options/sizeRanges.js';
 import { POWER_TYPE_LABELS } from './powerTypes.js';

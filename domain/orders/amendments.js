@@ -24,7 +24,7 @@ export function listOrderHistory({ events, amendments = [] }) {
   return [...events, ...changes].sort((left, right) => new Date(left.createdAt) - new Date(right.createdAt));
 }
 
-/** Words the `status` of an entry from `listOrderHistory`. */
+/** Returns the text for the `status` of an entry from `listOrderHistory`. */
 export function getHistoryLabel(order, status) {
   return AMENDMENT_LABELS[status] ?? getOrderEventLabel(order, status);
 }

@@ -16,7 +16,7 @@ export function getLineItemId({ variantId, productId }) {
   return variantId ?? productId;
 }
 
-/** Words a line or one of its components: "2 × Gas hose (HOSE-1)". */
+/** Returns the text for a line or one of its components: "2 × Gas hose (HOSE-1)". */
 export function describeUnits({ qty, title, sku }) {
   return `${qty} × ${title} (${sku})`;
 }

@@ -104,7 +104,7 @@ export function getOrderStatusLabel({ status, paymentMethod, fulfilment, isLost 
   return STATUS_LABELS[status] ?? PAYMENT_METHODS[paymentMethod].pendingLabel;
 }
 
-/** Words the event in the history of `order` that set `status`. */
+/** Returns the text for the event in the history of `order` that set `status`. */
 export function getOrderEventLabel(order, status) {
   const orderAtEvent = { ...order, status };
   return isAwaitingOnlinePayment(orderAtEvent) ? 'Order placed' : getOrderStatusLabel(orderAtEvent);

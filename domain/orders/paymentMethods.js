@@ -10,6 +10,7 @@ const ONLINE_METHOD = {
 /**
  * What each payment method implies.
  * - `isOnline`: a provider takes the payment, within the order's payment window.
+ * - `isCapturedByProvider`: it completes without a capture from this server, so only its provider can cancel it.
  * - `isOnAccount`: a public sector account gives a PO number, and pays the invoice outside the shop.
  * - `isFinanced`: the buyer is a finance company. The order reserves no stock until staff approve it.
  * - `invoicingStatus`: the status that issues the invoice. Without one, the order is not invoiced here.
@@ -27,6 +28,7 @@ export const PAYMENT_METHODS = {
   paypal: { ...ONLINE_METHOD, label: 'PayPal', nextStepText: 'Next, approve it with PayPal' },
   payLater: {
     ...ONLINE_METHOD,
+    isCapturedByProvider: true,
     label: 'iwocaPay',
     description: 'Pay later, for limited companies',
     nextStepText: 'Next, apply to iwocaPay',

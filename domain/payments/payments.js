@@ -79,7 +79,8 @@ export function hasActionTimedOut(attempt, now) {
 /** Whether the customer may have left the app before the unresolved `attempt` gets its result. */
 export function isResultUnattended({ method, status, statusChangedAt }, now) {
   return (
-    method === 'payLater' || (status === 'processing' && addDuration(statusChangedAt, ATTENDED_WAIT) <= now)
+    PAYMENT_METHODS[method].isCapturedByProvider ||
+    (status === 'processing' && addDuration(statusChangedAt, ATTENDED_WAIT) <= now)
   );
 }
 

@@ -17,6 +17,11 @@ export function toUkTime(value) {
     : DateTime.fromJSDate(value, UK_OPTIONS);
 }
 
+/** Returns the ISO date (YYYY-MM-DD) of `value` in UK time. */
+export function toUkDate(value) {
+  return toUkTime(value).toISODate();
+}
+
 /** Returns the Date that is `duration`, such as `{ minutes: 30 }`, after `value`. Its units are those of UNIT_MS. */
 export function addDuration(value, duration) {
   let time = value.getTime();

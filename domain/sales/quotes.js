@@ -1,6 +1,6 @@
 import { addressRules, createTextRule } from '../platform/fieldRules.js';
 import { MAX_FREE_TEXT_LENGTH } from '../platform/limits.js';
-import { formatDate, toUkTime } from '../platform/ukTime.js';
+import { formatDate, toUkDate, toUkTime } from '../platform/ukTime.js';
 import { addWorkingDays } from '../shop/calendar.js';
 import { findCutoffDate } from '../shop/delivery.js';
 
@@ -39,7 +39,7 @@ export function canTransitionQuote(quote, nextStatus) {
 
 /** `expiresAt` is an ISO date, which holds until its end in UK time. */
 export function hasExpiryPassed(expiresAt, now) {
-  return expiresAt < toUkTime(now).toISODate();
+  return expiresAt < toUkDate(now);
 }
 
 /** Returns the event that set the current prices, or undefined for a quote without any. */

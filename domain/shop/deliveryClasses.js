@@ -2,7 +2,7 @@
 export const DELIVERY_CLASSES = ['parcel', 'pallet', 'quote'];
 
 /** From this ex-VAT price, most items weigh too much for a parcel. */
-export const MIN_UNWEIGHED_PALLET_PENCE = 50_000;
+const MIN_UNWEIGHED_PALLET_PENCE = 50_000;
 
 function getHighestClass(deliveryClasses) {
   return DELIVERY_CLASSES[Math.max(0, ...deliveryClasses.map((name) => DELIVERY_CLASSES.indexOf(name)))];

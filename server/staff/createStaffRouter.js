@@ -4,7 +4,7 @@ import { ApiError } from '../platform/http/ApiError.js';
 import { staffAccountRoutes } from './accounts/routes.js';
 import { createStaffHandler } from './createStaffHandler.js';
 import { sections } from './sections.js';
-import { sendErrorPage } from './sendErrorPage.js';
+import { sendStaffErrorPage } from './sendStaffErrorPage.js';
 
 export const staffRoutes = [...staffAccountRoutes, ...sections.flatMap((section) => section.routes)];
 
@@ -29,5 +29,5 @@ export function createStaffRouter(context) {
   router.use((request) => {
     throw new ApiError('not_found', { method: request.method, path: request.path });
   });
-  return router.use(createErrorHandler(context, sendErrorPage));
+  return router.use(createErrorHandler(context, sendStaffErrorPage));
 }

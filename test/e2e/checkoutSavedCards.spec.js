@@ -81,7 +81,7 @@ test('a purchase order to a new destination asks for the password too', async ({
 test("the device's authentication guards saved cards, and switching that off", async ({ page, shop }) => {
   const { customer } = await openFilledBasket(page, shop);
   const setting = page.getByRole('checkbox', { name: /^Ask for Face ID/ });
-  const answerPrompt = async (buttonName) => {
+  const respondToPrompt = async (buttonName) => {
     const prompt = page.getByRole('dialog', { name: 'Face ID stand-in' });
     await pressButton(prompt, buttonName);
     await expect(prompt).toHaveCount(0);
@@ -89,17 +89,17 @@ test("the device's authentication guards saved cards, and switching that off", a
   await page.goto('/account/cards');
   for (const buttonName of ['Approve', 'Cancel']) {
     await setting.click();
-    await answerPrompt(buttonName);
+    await respondToPrompt(buttonName);
     await expect(setting).toBeChecked();
   }
 
   await page.goto('/checkout');
   await pressPay(page);
-  await answerPrompt('Cancel');
+  await respondToPrompt('Cancel');
   await expectText(page, "Payment cancelled. You haven't been charged.");
   expect(await listOrders(customer)).toEqual([]);
   await pressPay(page);
-  await answerPrompt('Approve');
+  await respondToPrompt('Approve');
   await waitForConfirmation(page);
 });
 

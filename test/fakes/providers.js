@@ -15,8 +15,8 @@ import { verifyWebhook } from './webhooks.js';
 
 /** A wallet token pays unless it names a test card that does not. The wallet has authenticated the customer. */
 function getWalletCharge(token) {
-  const serialisedToken = JSON.stringify(token);
-  const charge = TEST_CARD_DEFINITIONS.find(({ number }) => serialisedToken.includes(number))?.charge;
+  const serializedToken = JSON.stringify(token);
+  const charge = TEST_CARD_DEFINITIONS.find(({ number }) => serializedToken.includes(number))?.charge;
   return charge && charge.status !== 'requiresAction' ? charge : { status: 'succeeded' };
 }
 

@@ -20,7 +20,7 @@ export function CompareButton({ product: family, variant, style }) {
   const [isReplacing, setIsReplacing] = useState(false);
   const isCompared = items.some((item) => item.id === product.id);
 
-  const confirmAddition = () => {
+  const showAddedToast = () => {
     if (items.length + 1 < COMPARE_LIMITS.min) showToast('Added. Choose another to compare it with.');
     else
       showToast('Added to compare', { label: 'Compare now', onPress: () => navigation.navigate('Compare') });
@@ -29,13 +29,13 @@ export function CompareButton({ product: family, variant, style }) {
     if (isCompared) {
       removeComparedProduct(product.id);
       showToast('Removed from compare');
-    } else if (addComparedProduct(product)) confirmAddition();
+    } else if (addComparedProduct(product)) showAddedToast();
     else setIsReplacing(true);
   };
   const replaceItem = (item) => {
     replaceComparedProduct(item.id, product);
     setIsReplacing(false);
-    confirmAddition();
+    showAddedToast();
   };
 
   return (

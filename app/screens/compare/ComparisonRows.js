@@ -103,7 +103,7 @@ function FactCell({ cell: { value, detail, priceProps, isUnknown }, title, isDif
   );
 }
 
-export function FactRow({ row: { label, cells, isDifferent }, columns, scrollOffset }) {
+export function ComparisonRow({ row: { label, cells, isDifferent }, columns, scrollOffset }) {
   const styles = useStyles();
   return (
     <View role="row" style={[styles.factRow, isDifferent && styles.differentRow]}>

@@ -9,7 +9,7 @@ import { Row } from '../../components/Stack.js';
 import { COMPARE_LIMITS } from '../../stores/compareStore.js';
 import { sizes } from '../../theme/metrics.js';
 import { createStyles } from '../../theme/theme.js';
-import { BuyRow, COLUMN_GAP, FactRow, ImageRow, NameRow, PinnedView } from './ComparisonRows.js';
+import { BuyRow, COLUMN_GAP, ComparisonRow, ImageRow, NameRow, PinnedView } from './ComparisonRows.js';
 
 const MIN_COLUMN_WIDTH = 170;
 
@@ -100,7 +100,7 @@ export function ComparisonTable({ columns, rows, footer }) {
           >
             <ImageRow columns={columns} />
             {rows.map((row, index) => (
-              <FactRow
+              <ComparisonRow
                 key={`${index} ${row.label}`}
                 row={row}
                 columns={columns}

@@ -1,4 +1,4 @@
-/** Says what cancelling does to the customer's money. An order that release 1.0.0 cached has no `reversedPence`. */
+/** The wording of a cancellation's refund. An order that release 1.0.0 cached has no `reversedPence`. */
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 

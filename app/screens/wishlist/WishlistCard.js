@@ -20,11 +20,11 @@ import { showToast } from '../../stores/feedbackStore.js';
 import { createStyles } from '../../theme/theme.js';
 
 function getMainAction({ product, line, problems }, openItem) {
-  const isOnSale = ['available', 'backorder', 'collectionOnly'].includes(getSaleState(product));
-  if (isOnSale && problems.length === 0) {
+  const isSellable = ['available', 'backorder', 'collectionOnly'].includes(getSaleState(product));
+  if (isSellable && problems.length === 0) {
     return { label: 'Add to basket', onPress: () => addBasketLine(line) && confirmAddition() };
   }
-  return { label: isOnSale ? 'Choose options' : 'View product', variant: 'tinted', onPress: openItem };
+  return { label: isSellable ? 'Choose options' : 'View product', variant: 'tinted', onPress: openItem };
 }
 
 function SavedPrice({ item: { product, line, problems }, isOutdated }) {

@@ -56,7 +56,7 @@ function listChosenModules(chosen) {
 
 /** Draws the width that belongs to no chosen module. */
 function buildBaseModule(product, widthMm, isModular) {
-  // Without drawing parts nothing says that the product is a bench, so it is a plain case of the right size.
+  // Without drawing parts nothing identifies the product as a bench, so it is a plain case of the right size.
   const isBench = !isModular && listDrawingParts(listChoices(product)).length > 0;
   return { label: product.title, widthMm, top: 'worktop', front: isBench ? 'bench' : 'panel' };
 }

@@ -1,5 +1,6 @@
 import { pluralizeNoun } from '../../platform/wording.js';
 import { listLinkedItems } from './buildItem.js';
+import { getCollectionStock } from './model/getCollectionStock.js';
 import { listSelectedChoices } from './model/selections.js';
 import { hasVariants, listMatchingVariants } from './model/variantMatching.js';
 
@@ -105,7 +106,7 @@ export function getSaleFields(product, item) {
   return {
     priceExVatPence: isQuoteOnly ? null : (item.variant ?? product).priceExVatPence,
     stock: availableQty ?? 0,
-    collectionStock: Math.max(0, ...Object.values(depotQuantities)),
+    collectionStock: getCollectionStock(depotQuantities),
     backorderDays,
     isMadeToOrder: delivery === 'madeToOrder',
     isDiscontinued: item.isDiscontinued,

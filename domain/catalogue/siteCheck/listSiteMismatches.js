@@ -23,28 +23,28 @@ const CHECKS = {
     siteField: 'gasType',
     getNeed: (specification) => specification.gasType,
     isMet: (needed, available) => needed === available,
-    describe: (needed, available, { site }) =>
+    describeMismatch: (needed, available, { site }) =>
       `This runs on ${GAS_PHRASES[needed]}, but ${getKitchenName(site)} has ${GAS_PHRASES[available]}.`,
   },
   electricalSupply: {
     siteField: 'electricalSupply',
     getNeed: (specification) => specification.electricalSupply,
     isMet: (needed, available) => getSupplyRank(needed) <= getSupplyRank(available),
-    describe: (needed, available, { site }) =>
+    describeMismatch: (needed, available, { site }) =>
       `This needs ${NEEDED_SUPPLY_PHRASES[needed]}, but ${getKitchenName(site)} only has ${SITE_SUPPLY_PHRASES[available]}.`,
   },
   doorWidth: {
     siteField: 'doorWidthMm',
     getNeed: getPassingWidth,
     isMet: (neededMm, availableMm) => neededMm <= availableMm,
-    describe: (neededMm, availableMm, { site, specification }) =>
+    describeMismatch: (neededMm, availableMm, { site, specification }) =>
       `${specification.moduleWidthMm ? 'The largest module' : 'This'} is ${neededMm} mm across at its narrowest, but the doorway at ${getKitchenName(site)} is ${availableMm} mm.`,
   },
   wallLength: {
     siteField: 'wallLengthMm',
     getNeed: (specification) => specification.dimensionsMm?.w,
     isMet: (neededMm, availableMm) => neededMm <= availableMm,
-    describe: (neededMm, availableMm) =>
+    describeMismatch: (neededMm, availableMm) =>
       `This is ${Math.ceil(neededMm - availableMm)} mm too wide for your ${availableMm} mm wall.`,
   },
 };
@@ -55,12 +55,12 @@ const CHECKS = {
  */
 export function checkSite(specification, site) {
   if (!specification || !site) return [];
-  return Object.entries(CHECKS).flatMap(([kind, { siteField, getNeed, isMet, describe }]) => {
+  return Object.entries(CHECKS).flatMap(([kind, { siteField, getNeed, isMet, describeMismatch }]) => {
     const available = site[siteField];
     const needed = available && getNeed(specification);
     if (!needed) return [];
     if (isMet(needed, available)) return { kind, isMet: true };
-    return { kind, isMet: false, message: describe(needed, available, { site, specification }) };
+    return { kind, isMet: false, message: describeMismatch(needed, available, { site, specification }) };
   });
 }
 

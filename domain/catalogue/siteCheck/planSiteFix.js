@@ -78,7 +78,7 @@ function listFailedKinds({ product, site }, selections) {
   return checkConfiguration(product, selections, site).flatMap(({ kind, isMet }) => (isMet ? [] : kind));
 }
 
-/** A plan that empties an option may have only made the answer unknown. */
+/** A plan that empties an option may only have made the check's result unknown. */
 function isKnownToSuit({ product, site }, { selections }, kind) {
   return checkConfiguration(product, selections, site).some((result) => result.kind === kind);
 }

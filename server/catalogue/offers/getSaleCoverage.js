@@ -1,5 +1,5 @@
 import { applySale } from '@hobandhatch/domain/catalogue/assembleProduct.js';
-import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { toUkDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { countCategorySales, listOfferedItems } from './saleQueries.js';
 
 const isOnSale = (item, date) => 'regularPriceExVatPence' in applySale(item, date);
@@ -9,8 +9,8 @@ const isOnSale = (item, date) => 'regularPriceExVatPence' in applySale(item, dat
  * `saleCount` are on sale on any of those days, and `fullSaleCount` on all. A product's offer lists the `saleItems`.
  */
 export async function getSaleCoverage(database, { productId, categoryId, startsAt, endsAt }, now) {
-  const firstDate = toUkTime(startsAt > now ? startsAt : now).toISODate();
-  const lastDate = toUkTime(endsAt).toISODate();
+  const firstDate = toUkDate(startsAt > now ? startsAt : now);
+  const lastDate = toUkDate(endsAt);
   if (categoryId) return countCategorySales(database, categoryId, { firstDate, lastDate });
 
   const items = await listOfferedItems(database, productId);

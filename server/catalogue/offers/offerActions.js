@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isOfferLive } from '@hobandhatch/domain/catalogue/offers.js';
-import { addDuration, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { addDuration, toUkDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { assertVersion } from '../../platform/http/versions.js';
@@ -26,7 +26,7 @@ async function resolveTarget(database, { productSku, categoryId }) {
 
 /** An unchanged date keeps its stored time, so that editing an offer that was ended today does not restart it. */
 function resolvePeriod({ startDate, endDate }, storedOffer) {
-  const matchDate = (time, date) => (time && toUkTime(time).toISODate() === date ? time : undefined);
+  const matchDate = (time, date) => (time && toUkDate(time) === date ? time : undefined);
   return {
     startsAt: matchDate(storedOffer?.startsAt, startDate) ?? toUkTime(startDate).toJSDate(),
     endsAt: matchDate(storedOffer?.endsAt, endDate) ?? toUkTime(endDate).endOf('day').toJSDate(),

@@ -1,5 +1,5 @@
 import { canRecordPayment } from '@hobandhatch/domain/orders/orderStatus.js';
-import { formatDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatDate, toUkDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { recordAmendment, updatePaidOn } from '../amendmentQueries.js';
 
@@ -8,7 +8,7 @@ export async function recordInvoicePayment({ clock }, transaction, order, { paid
   if (!canRecordPayment(order)) throw new ApiError('order_not_on_account', { status: order.status });
   if (paidOn === order.paidOn) throw new ApiError('order_unchanged');
   const createdAt = clock.now();
-  const [firstDate, lastDate] = [order.createdAt, createdAt].map((time) => toUkTime(time).toISODate());
+  const [firstDate, lastDate] = [order.createdAt, createdAt].map((time) => toUkDate(time));
   if (paidOn && (paidOn < firstDate || paidOn > lastDate)) {
     throw new ApiError('payment_date_not_possible', { paidOn, firstDate, lastDate });
   }

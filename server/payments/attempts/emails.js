@@ -13,7 +13,7 @@ import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { findOrderUserId } from '../../orders/queries.js';
 import { buildEmail } from '../../platform/mail/buildEmail.js';
 
-function describeDestination({ method, cardBrand: brand, cardLast4: last4, cardNickname: nickname }) {
+function describeRefundDestination({ method, cardBrand: brand, cardLast4: last4, cardNickname: nickname }) {
   if (method === 'card') return `your ${formatCardLabel({ brand, last4, nickname })}`;
   if (method === 'applePay') return 'the card that you used with Apple Pay';
   return `your ${PAYMENT_METHODS[method].label} account`;
@@ -30,7 +30,7 @@ export function enqueueRefundEmail(context, transaction, { refund, attempt }) {
     orderId: attempt.orderId,
     subject: `Your refund of ${amount} for order ${attempt.orderNumber}`,
     paragraphs: [
-      `We have refunded ${amount} to ${describeDestination(attempt)} for order ${attempt.orderNumber}.`,
+      `We have refunded ${amount} to ${describeRefundDestination(attempt)} for order ${attempt.orderNumber}.`,
       'It can take a few working days to show on your statement.',
     ],
   });
@@ -43,7 +43,7 @@ export function enqueueLateCaptureEmail(context, transaction, { order, attempt }
     subject: `We are refunding a payment for order ${order.number}`,
     paragraphs: [
       `A payment of ${formatPence(attempt.amountPence)} for order ${order.number} reached us after ${endedSubject} had been cancelled, so we have not put it towards the order.`,
-      `We are refunding it in full to ${describeDestination(attempt)}, and will email you when that is done.`,
+      `We are refunding it in full to ${describeRefundDestination(attempt)}, and will email you when that is done.`,
     ],
   });
 }

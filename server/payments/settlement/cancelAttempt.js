@@ -1,13 +1,9 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
 import { findActiveAttempt, findAttempt } from '../attempts/queries.js';
 import { buildPaymentReference } from './sendPaymentRequest.js';
 import { settleAttempt } from './settleAttempt.js';
-
-/** iwocaPay pays without a capture from this server, so only iwocaPay can confirm that its payment is cancelled. */
-export function isCapturedByProvider({ method }) {
-  return method === 'payLater';
-}
 
 /** Returns undefined when the provider does not respond. */
 async function requestCancellation(context, attempt) {
@@ -25,7 +21,7 @@ export async function cancelAttempt(context, attempt) {
   if (attempt.status !== 'requiresAction') return attempt;
   const payment = await requestCancellation(context, attempt);
   const isStillOpen = !payment || ['requiresAction', 'approved'].includes(payment.status);
-  if (isStillOpen && !isCapturedByProvider(attempt)) {
+  if (isStillOpen && !PAYMENT_METHODS[attempt.method].isCapturedByProvider) {
     return settleAttempt(context, attempt, { status: 'cancelled' });
   }
   return payment ? settleAttempt(context, attempt, payment) : findAttempt(context.pool, attempt.id);

@@ -1,9 +1,10 @@
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import {
   hasActionTimedOut,
   isAttemptUnresolved,
   requiresManualReview,
 } from '@hobandhatch/domain/payments/payments.js';
-import { cancelAttempt, isCapturedByProvider } from './cancelAttempt.js';
+import { cancelAttempt } from './cancelAttempt.js';
 import { PROVIDER_TIMEOUT_SECONDS } from '../gateway/providerTimeout.js';
 import { claimDueAttemptIds, findAttempt } from '../attempts/queries.js';
 import { insertUnknownOutcomeReview } from '../reviews/queries.js';
@@ -18,7 +19,7 @@ async function reconcileAttempt(context, attemptId) {
 
   const now = context.clock.now();
   // Without the provider's response, an application may be open that the attempt does not show yet.
-  const isTimeoutKnown = Boolean(syncedAttempt) || !isCapturedByProvider(attempt);
+  const isTimeoutKnown = Boolean(syncedAttempt) || !PAYMENT_METHODS[attempt.method].isCapturedByProvider;
   if (isTimeoutKnown && hasActionTimedOut(attempt, now)) await cancelAttempt(context, attempt);
   if (requiresManualReview(attempt, now)) {
     await insertUnknownOutcomeReview(context.pool, {

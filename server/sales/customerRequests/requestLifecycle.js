@@ -18,7 +18,7 @@ import { buildEmail } from '../../platform/mail/buildEmail.js';
 import { isAccountDeleted } from './queries.js';
 
 /** How many requests of one type an account may have in its `initialStatus`. */
-export const MAX_WAITING_REQUESTS = 50;
+const MAX_WAITING_REQUESTS = 50;
 
 /** Returns the request `id`, or throws a 404 unless the caller is its owner (`userId`) or staff (`staffId`). */
 export async function getRequest(database, type, { id, userId, staffId }) {

@@ -1,6 +1,6 @@
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createRequest } from '../customerRequests/requestLifecycle.js';
-import { insertReview, listReviewStates } from './queries.js';
+import { insertCustomerReview, listReviewStates } from './queries.js';
 import { reviewType } from './reviewType.js';
 
 /** Stores a review for staff to approve. `createRequest` locks the account, which keeps it to one for the family. */
@@ -10,6 +10,6 @@ export function createReview(context, { user, idempotencyKey, params: { productI
     const { receipt, review } = requireFound(state, { productId });
     if (review) throw new ApiError('already_reviewed', { productId, reviewId: review.id });
     if (!receipt) throw new ApiError('product_not_received', { productId });
-    await insertReview(transaction, { ...fields, ...receipt, ...request });
+    await insertCustomerReview(transaction, { ...fields, ...receipt, ...request });
   });
 }

@@ -42,7 +42,7 @@ export function listReviewStates(database, userId, productIds) {
   );
 }
 
-export async function insertReview(transaction, review) {
+export async function insertCustomerReview(transaction, review) {
   const { id, userId, status, productId, orderId, rating, authorDisplay, body, createdAt } = review;
   await queryRow(
     transaction,

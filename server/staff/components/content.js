@@ -61,7 +61,7 @@ export function Address({ address }) {
   return lines.filter(Boolean).map((line) => html`<div>${line}</div>`);
 }
 
-/** Shows who did what. `events` come from `listStaffEvents`, and `getLabel(status)` words each. */
+/** Shows who did what. `events` come from `listStaffEvents`, and `getLabel(status)` labels each. */
 export function History({ events, getLabel }) {
   return html`<ol class="history">
     ${events.map(

@@ -1,4 +1,4 @@
-import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { toUkDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { Card } from '../components/content.js';
 import { Checkbox, Field, Form, useRefusedForm } from '../components/forms.js';
@@ -17,7 +17,7 @@ function listCategoryOptions(categories, parentId = null, prefix = '') {
 
 function listFields({ title, body, startsAt, endsAt, categoryId, productSku }, categories) {
   const options = [{ value: '', label: 'None' }, ...listCategoryOptions(categories)];
-  const buildDateProps = (time) => ({ type: 'date', value: toUkTime(time).toISODate(), required: true });
+  const buildDateProps = (time) => ({ type: 'date', value: toUkDate(time), required: true });
   return [
     { name: 'title', label: 'Title', value: title ?? '', maxlength: MAX_TITLE_LENGTH, required: true },
     {

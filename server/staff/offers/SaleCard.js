@@ -5,7 +5,7 @@ import { Card, DetailList, Pill } from '../components/content.js';
 
 const MAX_LISTED_ITEMS = 10;
 
-function summariseCoverage({ itemCount, saleCount, fullSaleCount }) {
+function summarizeCoverage({ itemCount, saleCount, fullSaleCount }) {
   if (itemCount === 0) {
     return { tone: 'danger', label: 'Nothing to buy', text: 'This offer opens nothing that is still sold.' };
   }
@@ -33,7 +33,7 @@ function describeSale({ priceExVatPence, sale }) {
 
 /** `coverage` comes from `getSaleCoverage`. */
 export function SaleCard({ coverage }) {
-  const { tone, label, text } = summariseCoverage(coverage);
+  const { tone, label, text } = summarizeCoverage(coverage);
   const entries = (coverage.saleItems ?? [])
     .slice(0, MAX_LISTED_ITEMS)
     .map((item) => [item.sku, describeSale(item)]);

@@ -2,7 +2,7 @@ import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
 import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { findPricingEvent, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
-import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { toUkDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
 import { CollapsedForm, Field, Form, PoundsField, RequestContext } from '../components/forms.js';
@@ -77,7 +77,7 @@ function buildColumns(stockItemsById, linePrices) {
 }
 
 function DateFields({ view: { shortages, now }, pricing: { expiresAt, stockExpectedOn } }) {
-  const today = toUkTime(now).toISODate();
+  const today = toUkDate(now);
   const postedDate = useContext(RequestContext).refusedForm?.values.stockExpectedOn;
   const stockDateField = html`<${Field}
     name="stockExpectedOn"

@@ -7,7 +7,7 @@ import { readForm } from './forms/readForm.js';
 import { upsertSettingsEdit } from './queries.js';
 import { isSectionEqual, runSettingsTransaction, writeSettings } from './settingsStorage.js';
 
-const MAX_SUMMARISED_ISSUES = 3;
+const MAX_SUMMARIZED_ISSUES = 3;
 
 function formatSentence(problem) {
   return `${problem[0].toUpperCase()}${problem.slice(1).replace(', received ', ', not ')}.`;
@@ -28,7 +28,7 @@ function createFormProblemList(findSource) {
     },
     throwProblems() {
       if (issues.length === 0) return;
-      const message = ['Nothing was saved.', ...summaries.slice(0, MAX_SUMMARISED_ISSUES)].join(' ');
+      const message = ['Nothing was saved.', ...summaries.slice(0, MAX_SUMMARIZED_ISSUES)].join(' ');
       throw new ApiError('invalid_input', { issues: [{ parameter: 'request', message }, ...issues] });
     },
   };

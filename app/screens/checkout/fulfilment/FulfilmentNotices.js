@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/Notice.js';
 import { useRequestQuote } from '../../../hooks/useRequestQuote.js';
 
-/** Says why no address is selected, or that a quote is going somewhere that it was not priced for. */
+/** Explains why no address is selected, or that a quote is going somewhere that it was not priced for. */
 export function DestinationNotice({ choice, fulfilment }) {
   const { quote, isCollection, deliveryAddress, isComplete } = fulfilment;
   if (!isComplete && choice.addressId) {

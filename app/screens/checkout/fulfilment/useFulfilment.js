@@ -36,7 +36,7 @@ export function useFulfilment({ choice, quoteQuery }) {
   };
 }
 
-/** Words the destination of a `useFulfilment` result, if it has one. */
+/** Returns the text for the destination of a `useFulfilment` result, if it has one. */
 export function describeDestination({ isCollection, depot, deliveryAddress }) {
   if (isCollection) return depot ? `Collect from ${depot.name}` : 'Collection';
   return deliveryAddress && `To ${getSiteName(deliveryAddress)}`;

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text.js';
 import { useReauthenticateMutation } from '../../../purchase/usePasswordRequest.js';
 import { useUser } from '../../../stores/sessionStore.js';
 
-/** Answers the `passwordRequest` of `usePurchase`. */
+/** Responds to the `passwordRequest` of `usePurchase`. */
 export function PasswordSheet({ message, respond }) {
   const navigation = useNavigation();
   const email = useUser()?.email;

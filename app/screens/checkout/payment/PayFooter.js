@@ -21,7 +21,7 @@ function describeOption({ card, method }) {
   return card ? `Paying with ${formatCardLabel(card)}` : PAYMENT_METHODS[method].nextStepText;
 }
 
-/** Says what the button will do, because the sections above may be scrolled out of view. */
+/** Describes what the button will do, because the sections above may be scrolled out of view. */
 function Caption({ title, description }) {
   return (
     <Stack gap="xxs">

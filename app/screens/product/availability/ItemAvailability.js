@@ -5,11 +5,11 @@ import { ItemDelivery } from './ItemDelivery.js';
 /** How the item of `purchase` can be had, by delivery and by collection. */
 export function ItemAvailability({ purchase }) {
   const { saleState, stockStatus, site, alternativesAction } = purchase;
-  const isOnSale = saleState !== 'discontinued' && saleState !== 'quoteOnly';
+  const isSellable = saleState !== 'discontinued' && saleState !== 'quoteOnly';
   return (
     <>
       <ItemDelivery purchase={purchase} postcode={site.postcode} />
-      {isOnSale && <ItemCollection stockStatus={stockStatus} postcode={site.postcode} />}
+      {isSellable && <ItemCollection stockStatus={stockStatus} postcode={site.postcode} />}
       {saleState === 'outOfStock' && <FactRow icon="grid-outline" {...alternativesAction} />}
     </>
   );

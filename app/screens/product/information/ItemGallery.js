@@ -98,7 +98,7 @@ const ProductGallery = memoizeByValue(({ images, title }) => {
   );
 });
 
-/** The pictures of `item`, a configuration of `product`, starting with that of its choices. */
+/** The images of `item`, a configuration of `product`, starting with that of its choices. */
 export function ItemGallery({ product, item }) {
   const images = [...new Set([item.imageUrl, ...(item.variant ?? product).images])].filter(Boolean);
   return <ProductGallery images={images} title={item.title} />;

@@ -4,7 +4,7 @@ import { Text } from '../../../components/Text.js';
 
 const STOCK_COLORS = { inStock: 'success', madeToOrder: 'info', backorder: 'info', soldOut: 'warning' };
 
-function describeCollection(product, { choice, stockStatus }) {
+function describeChoiceCollection(product, { choice, stockStatus }) {
   if (product.isMadeToOrder) return null;
   return choice.isDeliveryOnly ? 'Delivery only' : stockStatus && formatDepotStatus(stockStatus);
 }
@@ -15,7 +15,7 @@ export function listChoiceNotes(product, state) {
   const supplyNotes = [
     { text: priceDeltaPence === null && product.priceExVatPence !== null && 'Price on request' },
     stockStatus && { text: formatStockStatus(stockStatus), color: STOCK_COLORS[stockStatus.delivery] },
-    { text: describeCollection(product, state) },
+    { text: describeChoiceCollection(product, state) },
     { text: choice.leadTimeDays > (product.leadTimeDays ?? 0) && `${choice.leadTimeDays}-day lead time` },
   ];
   return [

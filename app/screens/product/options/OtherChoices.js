@@ -19,7 +19,7 @@ function listDifferences(product, state) {
   return [{ text: formatDifference(state.priceDifferencePence) }, ...notes].filter(({ text }) => text);
 }
 
-/** Says what a closed picker offers besides its value, and what each would change. The site's gas is named first. */
+/** Lists what a closed picker offers besides its value, and what each would change. The site's gas is named first. */
 export function OtherChoices({ product, choiceStates }) {
   const otherStates = choiceStates
     .filter(({ isAvailable, isSelected }) => isAvailable && !isSelected)

@@ -2,12 +2,12 @@ import { Notice } from '../../../components/Notice.js';
 import { Stack } from '../../../components/Stack.js';
 import { useProblemScroll } from './useProblemScroll.js';
 
-const isWithdrawal = ({ code }) => code === 'unknown';
+const isWithdrawalProblem = ({ code }) => code === 'unknown';
 
 /** Names each selection that the catalogue no longer has. It blocks the order until the customer decides. */
 export function WithdrawnNotices({ editor }) {
-  const noticesRef = useProblemScroll(editor, isWithdrawal);
-  const withdrawals = editor.item.problems.filter(isWithdrawal);
+  const noticesRef = useProblemScroll(editor, isWithdrawalProblem);
+  const withdrawals = editor.item.problems.filter(isWithdrawalProblem);
   if (withdrawals.length === 0) return null;
   return (
     <Stack ref={noticesRef} collapsable={false}>

@@ -1,7 +1,7 @@
 /** A step is one inspection of a choice, so the budget is deterministic and proportional to time. */
 const OPERATION_STEPS = 1_000_000;
 const MAX_CALL_STEPS = 200_000;
-// Every call keeps enough steps to settle an easy question after a hard one has spent the rest.
+// Every call keeps enough steps to solve an easy instance after a hard one has spent the budget.
 const MIN_CALL_STEPS = 500;
 
 /** Bounds `operationCount` operations, such as availability passes, and each solver call within them. */

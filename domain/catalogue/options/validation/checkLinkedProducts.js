@@ -1,7 +1,7 @@
 import { isOptionRequired, listChoices } from '../model/selections.js';
 import { quoteIds } from './quoteIds.js';
 
-function findLinkFault(product, { productSku, linkedProduct }, ownSkus) {
+function findLinkProblem(product, { productSku, linkedProduct }, ownSkus) {
   if (ownSkus.has(productSku)) return 'which is this product: the link is circular';
   if (!linkedProduct) return 'which is not in the catalogue';
   const options = linkedProduct.options ?? [];
@@ -19,7 +19,7 @@ function findLinkFault(product, { productSku, linkedProduct }, ownSkus) {
 export function* checkLinkedProducts(product) {
   const ownSkus = new Set([product, ...product.variants].map(({ sku }) => sku));
   for (const { choice } of listChoices(product)) {
-    const fault = choice.productSku && findLinkFault(product, choice, ownSkus);
-    if (fault) yield `choice "${choice.id}" links product "${choice.productSku}", ${fault}`;
+    const problem = choice.productSku && findLinkProblem(product, choice, ownSkus);
+    if (problem) yield `choice "${choice.id}" links product "${choice.productSku}", ${problem}`;
   }
 }

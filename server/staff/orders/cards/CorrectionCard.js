@@ -32,7 +32,7 @@ function calculateOffsetPence({ attempt, refunds, invoices }) {
   return Math.min(returnedPence - calculateCreditedPence(invoices), calculateUncreditedPence(invoices));
 }
 
-/** Words the button of an action, such as "Cancel", that credits all that is left. */
+/** Returns the text for the button of an action, such as "Cancel", that credits all that is left. */
 function getClosingLabel(actionLabel, view) {
   const amountPence = calculateUncreditedPence(view.invoices) - calculateOffsetPence(view);
   const { creditAction } = PAYMENT_METHODS[view.order.paymentMethod];

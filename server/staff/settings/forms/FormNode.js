@@ -13,7 +13,7 @@ function isRowOpen({ values, issues }, { item, name, value }) {
   );
 }
 
-function Row({ list: { item, addLabel, getTitle, hasIds }, name, index, isNew, value }) {
+function ListRow({ list: { item, addLabel, getTitle, hasIds }, name, index, isNew, value }) {
   const refusedForm = useRefusedForm();
   const rowLabel = `${item.label} ${index + 1}`;
   const id = refusedForm?.values[`${name}.id`] ?? value?.id ?? randomUUID();
@@ -51,7 +51,7 @@ function List({ node, name, value }) {
         isNew: index >= value.length,
       }));
   return html`<div class="settings-list">
-    ${rows.map((row) => html`<${Row} list=${node} ...${row} value=${row.isNew ? undefined : value[row.index]} />`)}
+    ${rows.map((row) => html`<${ListRow} list=${node} ...${row} value=${row.isNew ? undefined : value[row.index]} />`)}
   </div>`;
 }
 

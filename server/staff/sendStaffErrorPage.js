@@ -7,7 +7,7 @@ import { STYLESHEET_LINK } from './components/Layout.js';
 const TITLES = { 401: 'You are signed out', 404: 'Page not found' };
 
 /** Reports a failure without reading the database. */
-export function sendErrorPage(response, { status, message }) {
+export function sendStaffErrorPage(response, { status, message }) {
   const content = html`
     <${Notice} tone="danger">${message}<//>
     <${PostedValues} values=${response.req.body} />
