@@ -66,7 +66,7 @@ test('a category list that is slow and then fails', async ({ page }) => {
 
 test('search', async ({ page, context }) => {
   await page.goto('/search');
-  await captureWith(page.getByRole('button', { name: /^Ovens/ }), 'search-start');
+  await captureWith(page.getByRole('button', { name: /^Refrigeration/ }), 'search-start');
   await page.getByRole('searchbox').fill('fryr');
   await captureWith(getProductCards(page).first(), 'search-results');
   await page.getByRole('searchbox').fill('xylophone');
