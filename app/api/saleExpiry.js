@@ -1,7 +1,8 @@
 /** Keeps ended sales and offers out of the query cache, with or without a connection. */
 import {
+  expireLineSale,
   expireProductSales,
-  findFirstSaleEnd,
+  hasEndedSale,
   removeSummarySale,
 } from '@hobandhatch/domain/catalogue/expireSales.js';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
@@ -9,15 +10,10 @@ import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { PRODUCT_LIST_SCOPE, PRODUCT_SCOPE } from './cachedProducts.js';
 import { OFFERS_SCOPE } from './offers.js';
-import { queryClient } from './queryClient.js';
+import { ACCOUNT_QUERY_SCOPE, queryClient } from './queryClient.js';
+import { WISHLIST_SCOPE } from './wishlist.js';
 
 const HOUR_MS = 3_600_000;
-
-function hasEndedSale(product, now) {
-  const endsOn = findFirstSaleEnd(product);
-  // The UTC comparison usually decides, which keeps the time zone data out of the app's start.
-  return Date.parse(endsOn) < now && endsOn < getUkClock(now).date;
-}
 
 /** Maps a query's scope to a function that returns its data as of `now`. */
 const EXPIRY_FUNCTIONS = {
@@ -34,12 +30,19 @@ const EXPIRY_FUNCTIONS = {
     ...list,
     items: list.items.filter(({ endsAt }) => Date.parse(endsAt) >= now),
   }),
+  [WISHLIST_SCOPE]: (list, now) => ({
+    ...list,
+    items: list.items.map((item) => ({ ...item, line: expireLineSale(item.line, now) })),
+  }),
 };
+
+/** An account's query key has its scope after the user's id. */
+const getScope = (queryKey) => queryKey[queryKey[0] === ACCOUNT_QUERY_SCOPE ? 2 : 0];
 
 export function expireCachedSales() {
   const now = new Date();
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    const data = state.data && EXPIRY_FUNCTIONS[queryKey[0]]?.(state.data, now);
+    const data = state.data && EXPIRY_FUNCTIONS[getScope(queryKey)]?.(state.data, now);
     if (!data || replaceEqualDeep(state.data, data) === state.data) continue;
     queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
     queryClient.invalidateQueries({ queryKey, exact: true });

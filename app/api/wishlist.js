@@ -7,7 +7,8 @@ import { getAccountQueryKey, invalidateAccountQueries, useAccountQuery } from '.
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
 
-const WISHLIST_KEY = ['wishlist'];
+export const WISHLIST_SCOPE = 'wishlist';
+const WISHLIST_KEY = [WISHLIST_SCOPE];
 const WISHLIST_OPTIONS = {
   queryFn: ({ signal }) => api.get('/wishlist', { signal }),
   meta: { isPersisted: true },

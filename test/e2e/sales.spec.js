@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { upsertOffer } from '../../server/catalogue/offers/queries.js';
-import { createProduct } from '../support/factories.js';
+import { createCustomer, createProduct } from '../support/factories.js';
 import { createHob } from '../support/goods.js';
-import { disconnectDevice, getScreen, openTab, pressButton } from './support/app.js';
+import { disconnectDevice, getScreen, openAsCustomer, openTab, pressButton } from './support/app.js';
 import { getProductCards } from './support/catalogue.js';
 import { expect, test } from './support/fixtures.js';
 import { getPicker } from './support/options.js';
@@ -38,12 +38,17 @@ test("a category's offer leads to its sale prices", async ({ page, shop }) => {
   await expect(getProductCards(page).filter({ hasText: 'Was £1,000.00' }).first()).toBeVisible();
 });
 
+/** Sets both clocks to the last minute of a day in summer time, and returns a sale that ends with that day. */
+async function prepareEndingSale(page, shop) {
+  const time = '2031-06-30T22:59:00Z';
+  shop.clock.setTime(time);
+  await page.clock.install({ time });
+  return { priceExVatPence: 80_000, endsOn: '2031-06-30' };
+}
+
 test('offline, a cached sale price ends at midnight in the UK', async ({ page, shop }) => {
-  const lastMinuteInSummerTime = '2031-06-30T22:59:00Z';
-  shop.clock.setTime(lastMinuteInSummerTime);
-  await page.clock.install({ time: lastMinuteInSummerTime });
+  const sale = await prepareEndingSale(page, shop);
   const model = await createProduct(shop);
-  const sale = { priceExVatPence: 80_000, endsOn: '2031-06-30' };
   const description = 'Fits every model since 2020.';
   await createProduct(shop, { type: 'spare', compatibleWith: [model.sku], sale, description });
   await page.goto(`/compatible/${model.id}`);
@@ -58,4 +63,24 @@ test('offline, a cached sale price ends at midnight in the UK', async ({ page, s
   await pressButton(page, 'Back');
   await expect(getProductCards(page)).toContainText('£1,000.00 ex');
   await expect(getProductCards(page)).not.toContainText('Save');
+});
+
+test('offline, a sale also ends in the wishlist, and is a marked change in the basket', async ({
+  page,
+  shop,
+}) => {
+  const product = await createProduct(shop, { sale: await prepareEndingSale(page, shop) });
+  const customer = await createCustomer(shop);
+  await customer.post('/wishlist', { productId: product.id });
+  await openAsCustomer(page, customer, '/wishlist');
+  await expect(page.getByTestId('wishlist-item')).toContainText('Save £200.00');
+  await pressButton(page, 'Add to basket');
+
+  await disconnectDevice(page);
+  await page.clock.fastForward('01:00');
+  await expect(page.getByTestId('wishlist-item')).toContainText('£1,000.00 ex');
+  await pressButton(page, 'Open basket');
+  await expect(getScreen(page)).toContainText('has changed from £800.00 to £1,000.00');
+  await pressButton(page, 'Accept new price');
+  await expect(getScreen(page)).not.toContainText(/Save £|has changed/);
 });
