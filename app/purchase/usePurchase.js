@@ -32,7 +32,7 @@ export function refreshAfterRefusal(error) {
 }
 
 /**
- * Runs the purchase of `source`. After any result but success, it forgets the order and reads it again, so
+ * Runs the purchase of `source`. After any result but success, it clears the cached order and reads it again, so
  * `ordersQuery.data` is absent for as long as the outcome is unknown.
  * `step` is null, 'submitting', 'awaitingCustomer' or 'confirming'.
  * `wasInterrupted` when the screen opened on a payment whose end the customer had not seen.

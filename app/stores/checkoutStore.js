@@ -23,7 +23,7 @@ async function migrateFromVersion1({ choice, ...state }) {
 }
 
 /**
- * What checkout must remember across a restart. A source is the basket, a quote, an unpaid order or a Buy now.
+ * The checkout state that persists across a restart. A source is the basket, a quote, an unpaid order or a Buy now.
  * - `choices` maps a source to what the customer chose for it, all optional: `depotId` (collection), `addressId`,
  *   `billingAddressId`, `requestedDeliveryDate`, `poNumber`, `customerReference`, `acknowledgedWarningsKey`,
  *   `previousPayment` (how the order that it repeats was paid) and, outside the basket and quotes, `lines`.
@@ -74,7 +74,7 @@ export function resetCheckoutChoice(sourceId) {
   useCheckoutStore.setState({ choices });
 }
 
-/** Starts a Buy now of `line` for the basket's site, and forgets those that were abandoned. */
+/** Starts a Buy now of `line` for the basket's site, and deletes those that were abandoned. */
 export function saveBuyNowLine(line) {
   const { choices } = useCheckoutStore.getState();
   Object.keys(choices)
@@ -102,7 +102,7 @@ export function deleteCheckoutDraft(sourceId) {
   releaseIdempotencyKey(getPaymentScope(sourceId));
 }
 
-/** Forgets the draft and the choice of each source whose draft is the order `orderId`. */
+/** Deletes the draft and the choice of each source whose draft is the order `orderId`. */
 export function clearOrderSources(orderId) {
   for (const [sourceId, draft] of Object.entries(useCheckoutStore.getState().drafts)) {
     if (draft.orderId !== orderId) continue;

@@ -19,7 +19,7 @@ export function showPrompt(options) {
   });
 }
 
-/** Reports a failed action that has no place of its own on the screen. */
+/** Reports a failed action that has no inline error view. */
 export function showError(title, error) {
   return showPrompt({ title, message: error.message, icon: 'alert-circle-outline', tone: 'danger' });
 }

@@ -1,6 +1,6 @@
 import { createPersistedStore } from './createPersistedStore.js';
 
-const MAX_REMEMBERED_OFFERS = 200;
+const MAX_STORED_OFFER_IDS = 200;
 
 const useReadOffersStore = createPersistedStore({
   name: 'readOffers',
@@ -14,6 +14,6 @@ export function useReadOfferIds() {
 
 export function markOfferRead(offerId) {
   useReadOffersStore.setState(({ offerIds }) => ({
-    offerIds: [...new Set([offerId, ...offerIds])].slice(0, MAX_REMEMBERED_OFFERS),
+    offerIds: [...new Set([offerId, ...offerIds])].slice(0, MAX_STORED_OFFER_IDS),
   }));
 }

@@ -32,7 +32,7 @@ export function describePayment(method) {
   return `${method === 'card' ? 'card' : PAYMENT_METHODS[method].label} payment`;
 }
 
-/** Returns one sentence that says why a payment failed. */
+/** Returns the cause of a failed payment as one sentence. */
 export function getDeclineCause(reason, method = 'card') {
   if (reason === 'provider_unavailable') return `We couldn't take your ${describePayment(method)}.`;
   return (

@@ -143,7 +143,7 @@ test('a separate order leaves out the items whose payment is unresolved', async 
   ]);
 });
 
-test('a restart during card entry says that the payment did not finish', async ({ page, shop }) => {
+test('a restart during card entry reports that the payment did not finish', async ({ page, shop }) => {
   const { customer } = await openCheckout(page, shop, { cardNumber: null });
   const popup = await openProviderPage(page);
   await page.reload();

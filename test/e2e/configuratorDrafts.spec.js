@@ -51,7 +51,10 @@ test('a double tap on Next or Review moves one step, and the review has the fitt
   expect(await readFitterSheet(page, shop.guest)).toContain('Four burners');
 });
 
-test('a shared configuration says when it was changed, discontinued or cut short', async ({ page, shop }) => {
+test('a shared configuration reports when it was changed, discontinued or cut short', async ({
+  page,
+  shop,
+}) => {
   const product = await createProduct(shop, SUITE);
   const selections = selectChoices(product, 'lpg', 'burners', 'legs');
   const { shareCode } = await readSuccessBody(

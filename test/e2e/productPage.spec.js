@@ -37,7 +37,7 @@ test('price, SKU, load and lead time follow the selections without a connection'
   await expectRunningTotal(page, '£5,010.00');
 });
 
-test('adding without a required choice scrolls to it and says so', async ({ page, shop }) => {
+test('adding without a required choice scrolls to it and shows its error', async ({ page, shop }) => {
   await openProduct(page, shop, DISHWASHER);
   await pressButton(page, 'Add to basket');
   await expect(getScreen(page).getByRole('alert')).toContainText('Choose Electrical supply.');

@@ -20,7 +20,7 @@ const SUITE_LABELS = [
   /^Cupboard doors/,
 ];
 
-async function buildDemoLine(shop, sku, qty, labels) {
+async function buildLineByLabels(shop, sku, qty, labels) {
   const product = await readSuccessBody(shop.guest.get(`/products/${await findProductId(shop, sku)}`));
   const selections = labels
     .map((label) => listChoices(product).find(({ choice }) => label.test(choice.label)))
@@ -31,9 +31,9 @@ async function buildDemoLine(shop, sku, qty, labels) {
 test('configured items in the basket and wishlist', async ({ page, shop }) => {
   const customer = await createCustomer(shop, { address: { name: 'Leeds café', gasType: 'lpg' } });
   const lines = [
-    await buildDemoLine(shop, 'ASH-S900', 1, SUITE_LABELS),
-    await buildDemoLine(shop, 'BRZ-GG', 2, [/^900/, /^Natural gas/, /hose/i]),
-    await buildDemoLine(shop, 'ISB-UR140', 1, []),
+    await buildLineByLabels(shop, 'ASH-S900', 1, SUITE_LABELS),
+    await buildLineByLabels(shop, 'BRZ-GG', 2, [/^900/, /^Natural gas/, /hose/i]),
+    await buildLineByLabels(shop, 'ISB-UR140', 1, []),
   ];
   const basket = await fillBasket(customer, lines);
   for (const line of [...lines].reverse()) await readSuccessBody(customer.post('/wishlist', line));

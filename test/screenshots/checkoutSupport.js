@@ -5,10 +5,10 @@ import { readSuccessBody } from '../support/apiClient.js';
 import { buildRequestLine } from '../support/factories.js';
 import { captureScreen } from './captureScreen.js';
 
-export async function buildDemoLine(shop, sku, selections = []) {
+export async function buildDemoLine(shop, sku, selections = [], qty = 1) {
   const { items } = await readSuccessBody(shop.guest.get('/products', { q: sku }));
   const product = await readSuccessBody(shop.guest.get(`/products/${items[0].id}`));
-  return buildRequestLine(product, 1, [...getDefaultSelections(product), ...selections]);
+  return buildRequestLine(product, qty, [...getDefaultSelections(product), ...selections]);
 }
 
 export async function captureText(page, text, name) {

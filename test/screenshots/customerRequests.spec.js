@@ -1,4 +1,3 @@
-import { getDefaultSelections } from '../../domain/catalogue/options/model/selections.js';
 import { fillFields, openAsCustomer, openTab, pressButton } from '../e2e/support/app.js';
 import { chooseRadio, expectText } from '../e2e/support/checkout.js';
 import {
@@ -10,26 +9,21 @@ import {
 import { test } from '../e2e/support/fixtures.js';
 import { fillBasket } from '../support/baskets.js';
 import { createCompletedOrder, HEIC_BYTES, requestQuote } from '../support/customerRequests.js';
-import { buildRequestLine, createCustomer } from '../support/factories.js';
+import { createCustomer } from '../support/factories.js';
 import { createStaffClient } from '../support/staffClient.js';
 import { captureScreen } from './captureScreen.js';
+import { buildDemoLine } from './checkoutSupport.js';
 
 async function captureAtText(page, name, text) {
   await page.getByRole('main').getByText(text).first().scrollIntoViewIfNeeded();
   await captureScreen(page, name);
 }
 
-async function buildDemoLine(shop, sku, qty, selections = []) {
-  const [summary] = (await shop.guest.get('/products', { q: sku })).body.items;
-  const product = (await shop.guest.get(`/products/${summary.id}`)).body;
-  return buildRequestLine(product, qty, [...getDefaultSelections(product), ...selections]);
-}
-
 /** Returns a customer whose basket holds `lines`. */
 async function createShopper(shop) {
   const lines = [
-    await buildDemoLine(shop, 'ASH-R6G', 1, [{ optionId: 'gas', choiceId: 'lpg' }]),
-    await buildDemoLine(shop, 'KES-F2X8', 2),
+    await buildDemoLine(shop, 'ASH-R6G', [{ optionId: 'gas', choiceId: 'lpg' }]),
+    await buildDemoLine(shop, 'KES-F2X8', [], 2),
   ];
   const customer = await createCustomer(shop, { company: "Łukasz's Café & Grill" });
   await fillBasket(customer, lines);
@@ -84,12 +78,12 @@ test('quotes', async ({ page, shop }) => {
 test('a quote that is short of stock', async ({ page, shop }) => {
   const customer = await createCustomer(shop);
   const quote = await requestQuote(customer, [
-    await buildDemoLine(shop, 'STM-MTM', 1, [
+    await buildDemoLine(shop, 'STM-MTM', [
       { optionId: 'width', value: 1500 },
       { optionId: 'depth', value: 600 },
       { optionId: 'height', value: 900 },
     ]),
-    await buildDemoLine(shop, 'KES-F2X8', 90),
+    await buildDemoLine(shop, 'KES-F2X8', [], 90),
   ]);
   await openAsCustomer(page, customer, `/quotes/${quote.id}`);
   const staffPage = await openRequestAsStaff(page, shop, '/staff/quotes');

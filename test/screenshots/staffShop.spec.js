@@ -25,7 +25,7 @@ test('settings in the back office', async ({ page, shop }) => {
   await captureScreen(staffPage, 'staff-menu');
 });
 
-test('a stale offer form with a new picture', async ({ page, shop }) => {
+test('a stale offer form with a new image', async ({ page, shop }) => {
   const path = `/staff/offers/${crypto.randomUUID()}`;
   const staffPage = await openBackOffice(page, shop, path);
   const colleague = await createStaffClient(shop);

@@ -48,7 +48,7 @@ function getStateName({ step, order }) {
   return attempt.isApplicationOpen ? 'applicationOpen' : 'requiresAction';
 }
 
-/** Takes the place of the form while the outcome of a payment is unknown, so that it cannot be paid twice. */
+/** Replaces the form while the outcome of a payment is unknown, so that it cannot be paid twice. */
 export function PaymentProgress({ purchase, onStartSeparateOrder }) {
   const styles = useStyles();
   const { step, mutation, ordersQuery } = purchase;

@@ -61,7 +61,7 @@ function FormActionsCard({ order }) {
   );
 }
 
-/** Starts a return or claim for `order`, or says when one closed. Absent for a pending or cancelled order. */
+/** Starts a return or claim for `order`, or shows when one closed. Absent for a pending or cancelled order. */
 export function ServiceFormActions({ order }) {
   return isOrderEligibleForForms(order) ? <FormActionsCard order={order} /> : null;
 }

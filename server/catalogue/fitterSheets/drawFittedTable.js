@@ -1,5 +1,5 @@
-import { CONTENT_LEFT, CONTENT_WIDTH, measureRow } from '../../platform/pdf/layout.js';
-import { COLORS, drawText } from '../../platform/pdf/text.js';
+import { CONTENT_LEFT, CONTENT_WIDTH, drawBorder, measureRow } from '../../platform/pdf/layout.js';
+import { drawText } from '../../platform/pdf/text.js';
 
 const COLUMN_GAP = 20;
 const COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2;
@@ -42,11 +42,7 @@ export function drawFittedTable(pdf, entries) {
   pdf.page.margins = { ...margins, bottom: -Infinity };
   pdf.save().translate(CONTENT_LEFT, pdf.y).scale(scale);
   for (const { cells, x, y } of positionedRows) {
-    pdf
-      .moveTo(x, y)
-      .lineTo(x + COLUMN_WIDTH, y)
-      .lineWidth(0.6)
-      .stroke(COLORS.border);
+    drawBorder(pdf, { x, y, width: COLUMN_WIDTH });
     for (const { left, width, paragraphs } of cells) {
       pdf.y = y + ROW_PADDING;
       drawText(pdf, paragraphs[0], { left: x + left, width });

@@ -23,7 +23,7 @@ function buildCredit(invoices, keptQuantities, isAlreadyCredited) {
 /**
  * Takes `quantities`, a Map from `lineId`, off the locked `order`: releases them, credits them and tells the
  * customer. Returns `{ removedLines, credit }`, where `credit` is the result of `applyCredit`.
- * After a credit for the whole order, `isAlreadyCredited` must say whether that credit was for these units.
+ * After a credit for the whole order, `isAlreadyCredited` must state whether that credit was for these units.
  */
 export async function removeUnits(context, transaction, order, removal) {
   const { quantities, isAlreadyCredited, reason, staffId } = removal;

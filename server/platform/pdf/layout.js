@@ -40,13 +40,17 @@ export function drawRow(pdf, cells) {
   pdf.y = bottomByPage.get(pdf.switchToPage(getLastPageIndex()));
 }
 
-export function drawRule(pdf, spacing) {
-  const y = pdf.y + spacing;
+export function drawBorder(pdf, { x, y, width }) {
   pdf
-    .moveTo(CONTENT_LEFT, y)
-    .lineTo(CONTENT_LEFT + CONTENT_WIDTH, y)
+    .moveTo(x, y)
+    .lineTo(x + width, y)
     .lineWidth(0.6)
     .stroke(COLORS.border);
+}
+
+export function drawRule(pdf, spacing) {
+  const y = pdf.y + spacing;
+  drawBorder(pdf, { x: CONTENT_LEFT, y, width: CONTENT_WIDTH });
   pdf.y = y + spacing;
 }
 

@@ -65,7 +65,7 @@ async function readDisputeEvent(client, dispute) {
   const { outcome_code: outcome, amount_refunded: refundedAmount } = dispute.dispute_outcome ?? {};
   const status = (dispute.status === 'RESOLVED' && DISPUTE_STATUS_BY_OUTCOME[outcome]) || 'open';
   const isResponseDue = ['OPEN', 'WAITING_FOR_SELLER_RESPONSE'].includes(dispute.status);
-  // A transaction that the Payments API does not know was not made through this shop.
+  // A transaction that the Payments API does not find was not made through this shop.
   const capture = await fetchCapture(client, dispute.disputed_transactions[0].seller_transaction_id).catch(
     handleRefusal([404], () => undefined),
   );

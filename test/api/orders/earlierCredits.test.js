@@ -23,7 +23,7 @@ async function placeRefundedOrder(amount) {
   };
 }
 
-test('a removal is refused until staff say whether the earlier refund was for it', async () => {
+test('a removal is refused until staff state whether the earlier refund was for it', async () => {
   const { removeUnit, listRefundAmounts, getOrder } = await placeRefundedOrder('1200');
   await removeUnit().expect(422, /Was the earlier refund of £1,200.00 for these items/);
   expect((await getOrder()).lines).toMatchObject([{ remainingQty: 4 }]);

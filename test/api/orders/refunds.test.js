@@ -143,7 +143,7 @@ test.each([
   expect(await getOrder()).toMatchObject({ refunds: [], invoices: [{ kind: 'invoice' }] });
 });
 
-test('a refund must say what it is for', async () => {
+test('a refund must name a line or the whole order', async () => {
   const { order, staffPath, getOrder } = await placeTestOrder(shop);
   await staff.get(staffPath).expect(200, /<option value(="")? selected>Choose…/);
   for (const lineId of ['', undefined]) {

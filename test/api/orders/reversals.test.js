@@ -19,7 +19,7 @@ async function listRefundedAmounts({ getOrder }) {
   return (await getOrder()).refunds.map((refund) => refund.amountPence);
 }
 
-test('cancelling after a reversal credits the invoice, refunds nothing and says so', async () => {
+test('cancelling after a reversal credits the invoice, refunds nothing and reports that', async () => {
   const { order, getOrder, cancelOrder } = await placeTestOrder(shop);
   await reversePayment(shop, order);
   await cancelOrder().expect(200);

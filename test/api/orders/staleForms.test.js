@@ -33,7 +33,7 @@ test("every form of an order is refused after a colleague's change, and keeps wh
   expect(await getOrder()).toEqual(expectedOrder);
 });
 
-test('a form that is sent twice acts once, and says so', async () => {
+test('a form that is sent twice acts once, and reports the repeat', async () => {
   const { staffPath, getOrder } = await placeTestOrder(shop);
   const form = await staff.openForm(staffPath, `${staffPath}/status`);
   await form.submit({ status: 'dispatched' }).expect(303);

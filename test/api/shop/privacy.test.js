@@ -14,7 +14,7 @@ test('a guest reads the policy as text, with the seller and the way to delete an
   expect(text).toContain('href="/account-deletion"');
 });
 
-test('without a policy the page is a 404 that says whom to ask', async () => {
+test('without a policy the page is a 404 with the contact details', async () => {
   await importSettings(shop.context, { privacyPolicy: [] });
   const { text } = await shop.guest.get('/privacy').expect(404);
   expect(text).toMatch(/ask us for a copy.*mailto:/);

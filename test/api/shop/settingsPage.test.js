@@ -46,7 +46,7 @@ test('every section of the file has a form', () => {
   expect(new Set(settingsForms.map(({ key }) => key))).toEqual(new Set(Object.keys(settingsSchema.shape)));
 });
 
-test('saving each form unedited changes nothing, and says so', async () => {
+test('saving each form unedited changes nothing, and reports that', async () => {
   await importSettings(shop.context, { searchSynonyms: [['1,000 litre', 'cubic metre']] });
   const expectedSettings = await downloadSettings();
   for (const { slug } of settingsForms) {

@@ -48,7 +48,7 @@ test.each(['challenged', 'applicationOpen'])(
   },
 );
 
-test('dispatching a paid order takes its units off the shelf', async () => {
+test('dispatching a paid order deducts its units from stock', async () => {
   await advanceOrder(staff, { id: records.orders.mixedVat }, ['dispatched', 'completed']);
   expect(await getOnHandQuantity(records.products.oil)).toBe(48);
 });

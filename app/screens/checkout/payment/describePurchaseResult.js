@@ -2,7 +2,7 @@ import { getDeclineMessage } from '@hobandhatch/domain/payments/payments.js';
 import { deductLines } from '@hobandhatch/domain/sales/basketEdits.js';
 import { INTERRUPTED_PAYMENT_MESSAGE } from '../../../purchase/recoverDrafts.js';
 
-/** Declines that say nothing against the card or account, so that paying the same way again is the next step. */
+/** Declines whose cause is not the card or account, so that paying the same way again is the next step. */
 const REPEATABLE_REASONS = ['authentication_failed', 'authentication_required', 'provider_unavailable'];
 
 function hasSameGoods(lines, otherLines) {
@@ -24,7 +24,7 @@ function describeDecline({ lines, latestPaymentAttempt: attempt }, source, { sel
 
 /**
  * Returns why the last payment of `purchase`, from `usePurchase`, did not succeed: `{ error }`, or
- * `{ tone?, message, isSelectionDeclined? }`. Returns undefined when there is nothing to say about `choice`.
+ * `{ tone?, message, isSelectionDeclined? }`. Returns undefined when there is no result for `choice`.
  */
 export function describePurchaseResult({ mutation, order, wasInterrupted }, source, choice) {
   if (choice.isResultDismissed) return undefined;

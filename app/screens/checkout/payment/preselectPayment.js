@@ -2,7 +2,7 @@ import { getSiteName } from '@hobandhatch/domain/accounts/addresses.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
 
-/** `role` says which card is meant, and `card` is what is known about it. */
+/** `role` names the intended card, and `card` is what is known about it. */
 function preselectCard(option, role, card = option?.card) {
   if (option && !option.isDisabled) return { option };
   const subject = card ? `${role}, ${formatCardLabel(card)},` : role;
@@ -17,7 +17,7 @@ function isSameCard(savedCard, { id, brand, last4 }) {
 
 /**
  * Returns the `option` that a checkout starts with: that of the order it repeats, else the card of its `site`, else
- * the first. Where the intended card cannot pay, there is no option, and `problem` says why.
+ * the first. Where the intended card cannot pay, there is no option, and `problem` gives the reason.
  */
 export function preselectPayment(options, { site, previousPayment }) {
   const findCardOption = (card) => options.find((option) => option.card && isSameCard(option.card, card));

@@ -55,7 +55,7 @@ function* checkReferences(choice, choiceIds) {
     yield `choice "${choice.id}" can never be selected: it excludes itself`;
 }
 
-/** Yields a message for each fault in the ids, defaults and rule references of the options of `product`. */
+/** Yields a message for each error in the ids, defaults and rule references of the options of `product`. */
 export function* checkStructure(product) {
   const choices = listChoices(product).map(({ choice }) => choice);
   const optionIds = product.options.map((option) => option.id);

@@ -16,7 +16,7 @@ const FACET_GROUPS = {
 
 export const FACET_COLUMNS = Object.values(FACET_GROUPS).map(({ column }) => column);
 
-/** A facet ignores its own filter, so each count says what choosing that value would give. */
+/** A facet ignores its own filter, so each count is the number of results with that value selected. */
 export function buildFacetGroupsColumn(conditions) {
   const entries = Object.entries(FACET_GROUPS).map(([filter, { column, value = column }]) => {
     const rows = conditions[filter]

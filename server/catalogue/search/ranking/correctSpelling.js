@@ -19,7 +19,11 @@ function listSuspectKeywords({ keywords }, entryCounts) {
 }
 
 /** Returns `{ word, wordIndex, isKnown, texts }`, where `texts` are the likelier spellings, best first. */
-function judgeKeyword({ word, wordIndex, entryCount, isPlain }, { descriptionCount, spellings }, typedWords) {
+function buildCorrection(
+  { word, wordIndex, entryCount, isPlain },
+  { descriptionCount, spellings },
+  typedWords,
+) {
   // A spelling that completes a name comes first: "bane marie" is not "base marie".
   const countPhrases = (text) => groupPhrases(typedWords.with(wordIndex, text).map(toSingular)).length;
   const usageCount = Math.max(entryCount, descriptionCount);
@@ -71,7 +75,7 @@ export async function correctSpelling(database, { typedWords, search, entryCount
     unknownWords: suspects.filter(({ entryCount }) => entryCount === 0).map(({ word }) => word),
   });
   const corrections = suspects
-    .map((keyword, index) => judgeKeyword(keyword, rows[index], typedWords))
+    .map((keyword, index) => buildCorrection(keyword, rows[index], typedWords))
     .filter(({ isKnown, texts }) => !isKnown || texts.length > 0);
   const replacements = new Map(
     corrections
@@ -80,10 +84,10 @@ export async function correctSpelling(database, { typedWords, search, entryCount
   );
   const words = typedWords.flatMap((word, index) => replacements.get(index) ?? word);
   const correctedSearch = addOtherSpellings(parseSearchText(words), corrections);
-  // What is left of "xylophone 600" says nothing about what to find.
-  const isWorthSearching = ({ texts }) =>
+  // Without its unknown word, "xylophone 600" has no descriptive keyword.
+  const isSearchable = ({ texts }) =>
     texts.length > 0 || correctedSearch.keywords.some(({ isDescriptive }) => isDescriptive);
-  if (!corrections.some(isWorthSearching)) return undefined;
+  if (!corrections.some(isSearchable)) return undefined;
 
   const correctedQuery =
     replacements.size > 0 ? words.filter((word) => word !== SEPARATOR).join(' ') : undefined;

@@ -1,4 +1,4 @@
-/** The first part of the ranking's statement: what the index knows about the text, before any product is scored. */
+/** The first part of the ranking's statement: the index lookups for the text, before any product is scored. */
 import { hideParameter } from '../lists/runListStatement.js';
 import { CODE_RANKS } from '../text/codes.js';
 import { SPARE_TERM } from '../text/markerTerms.js';

@@ -156,7 +156,7 @@ function findIntent(subject, head) {
  * kind of thing that is asked for. A keyword matches by its `exactTerms`, or loosely by its `looseTerms` and `prefix`.
  * - `isDescriptive`: it can find products alone, unlike "gas" or "600".
  * - `isOptional`: a product that lacks it still matches in full.
- * - `isCounted`: search_words says whether any product has it.
+ * - `isCounted`: search_words holds its frequency.
  * - `isPlain`: the trade vocabulary does not have it, so it may be misspelt, or name a kind.
  */
 export function parseSearchText(typedWords) {

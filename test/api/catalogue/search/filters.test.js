@@ -76,7 +76,7 @@ describe.each([{ categoryId: 'cold' }, { q: 'fridge' }])('the list of %j', (scop
     expect(await joinSkus(filters)).toBe(expectedSkus);
   });
 
-  test('says how many products a size filter left out because their size is unknown', async () => {
+  test('counts the products that a size filter left out because their size is unknown', async () => {
     expect((await getList({ ...scope, maxWidthMm: 600 })).unknownSizeCount).toBe(1);
     expect((await getList({ ...scope, maxWidthMm: 600, minPricePence: 40_000 })).unknownSizeCount).toBe(0);
     expect((await getList(scope)).unknownSizeCount).toBeUndefined();

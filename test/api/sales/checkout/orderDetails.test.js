@@ -65,7 +65,7 @@ test('a purchase order names the organisation that staff approved', async () => 
   expect((await createOrder(customer, lines, PURCHASE_ORDER)).buyer.name).toBe(request.organisationName);
 });
 
-test("a quote's order carries both sides' notes, and says when it goes to another destination", async () => {
+test("a quote's order carries both sides' notes, and reports when it goes to another destination", async () => {
   const quote = await requestQuote(customer, lines, { postcode: 'IV2 3AA', note: 'First floor' });
   await postQuotePrices(staff, quote, { note: 'Two-man lift included' }).expect(303);
   const agreedNotes = [

@@ -43,7 +43,7 @@ async function prepareQuote({ address, product: productFields, selections, ...pr
   };
 }
 
-test('checks out at the quoted prices, whatever the catalogue says now', async () => {
+test('checks out at the quoted prices, whatever the catalogue prices are now', async () => {
   const { customer, product, quote, checkout, getQuote } = await prepareQuote({
     product: { priceExVatPence: null },
   });

@@ -122,7 +122,7 @@ test("a return's forms are refused once a colleague has refunded the order or de
   expect((await getOrder()).refunds).toHaveLength(1);
 });
 
-test('returned units go back into stock only when staff say so, and only once', async () => {
+test('returned units go back into stock only when staff restock them, and only once', async () => {
   const { product, postForm } = await deliverOrder();
   const postRestock = ({ id }, qty, locationId = 'warehouse') =>
     staff.post(`/staff/forms/${id}/restock`, { qty, locationId });

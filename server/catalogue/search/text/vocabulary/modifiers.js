@@ -39,7 +39,7 @@ export const MODIFIERS_BY_PARENT = {
   ],
 };
 
-/** Unlike a modifier, each of these says enough to find products by. */
+/** Unlike a modifier, each of these is specific enough to match products alone. */
 export const OTHER_SYNONYMS = [
   'gn, gastronorm, gastro',
   'hot dog',
