@@ -42,16 +42,23 @@ const SEARCH_CONDITIONS = [
   `user_id IN (SELECT id FROM users
      WHERE normalize_order_text(' ' || name || ' ' || coalesce(company, '') || ' ' || email::text)
        LIKE (SELECT ${TEXT_PATTERN}))`,
-  `list_address_keys(delivery_address) || list_address_keys(billing_address)
-     && ARRAY[upper(replace($3, ' ', '')), normalize_phone_number($3)]`,
   `id IN (SELECT order_id FROM order_lines WHERE upper(sku) LIKE upper($4) || '%')`,
   `id IN (SELECT order_id FROM order_lines
      WHERE lower(jsonb_path_query_array(components, '$[*].sku')::text)::jsonb ? lower($3))`,
 ];
 
-const SEARCH_MATCHES = SEARCH_CONDITIONS.map(
-  (condition) => `(SELECT id FROM orders WHERE ${condition} AND ${NEWEST_FIRST_PAGE})`,
-).join(' UNION ALL ');
+const ADDRESS_CONDITION = `list_address_keys(delivery_address) || list_address_keys(billing_address)
+  && ARRAY[upper(replace($3, ' ', '')), normalize_phone_number($3)]`;
+const MAX_RARE_MATCH_COUNT = 200;
+
+const buildPageQuery = (condition) => `(SELECT id FROM orders WHERE ${condition} AND ${NEWEST_FIRST_PAGE})`;
+
+// Only an address that proves common is sought by date. The planner takes any to be common, and would read every order.
+const ADDRESS_MATCHES = `(WITH matches AS MATERIALIZED (SELECT id FROM orders WHERE ${ADDRESS_CONDITION})
+  (SELECT id FROM matches LIMIT ${MAX_RARE_MATCH_COUNT}) UNION ALL
+  ${buildPageQuery(`EXISTS (SELECT FROM matches OFFSET ${MAX_RARE_MATCH_COUNT}) AND ${ADDRESS_CONDITION}`)})`;
+
+const SEARCH_MATCHES = [...SEARCH_CONDITIONS.map(buildPageQuery), ADDRESS_MATCHES].join(' UNION ALL ');
 
 /** A work list is oldest first. Any other `list` is every order, newest first. */
 export function listOrderSummaries(database, { list, cursor, limit }) {
@@ -60,7 +67,7 @@ export function listOrderSummaries(database, { list, cursor, limit }) {
   return queryRows(database, `SELECT ${SUMMARY_COLUMNS} FROM orders WHERE ${page}`, [cursor, limit + 1]);
 }
 
-/** Lists the orders that satisfy any of SEARCH_CONDITIONS for `q`, newest first. */
+/** Lists the orders that satisfy ADDRESS_CONDITION or any of SEARCH_CONDITIONS for `q`, newest first. */
 export async function searchOrderSummaries(database, { q, cursor, limit }) {
   // Not prepared: the best plan depends on how selective `q` is.
   const { rows } = await database.query(
