@@ -44,3 +44,18 @@ test('a changed price shows when Home is shown again', async ({ page, shop }) =>
   await openTab(page, 'Home');
   await expect(card).toContainText('£222.00');
 });
+
+test('on a rotated phone, the fixed controls of Home and Search share a row', async ({ page }) => {
+  async function expectSameRow(...locators) {
+    const [left, right] = await Promise.all(locators.map((locator) => locator.boundingBox()));
+    expect(right.y).toBeLessThan(left.y + left.height);
+  }
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto('/');
+  await expectSameRow(
+    page.getByRole('heading', { name: 'Hob & Hatch' }),
+    page.getByRole('button', { name: 'Scan a barcode' }),
+  );
+  await page.goto('/search?q=fridge');
+  await expectSameRow(page.getByRole('searchbox'), page.getByRole('button', { name: 'Filter', exact: true }));
+});

@@ -59,7 +59,8 @@ export function HomeHeader() {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isTablet, gutter } = useLayout();
+  const { isTablet, isShort, gutter } = useLayout();
+  const isSingleRow = isTablet || isShort;
   const insets = useSafeAreaInsets();
   const user = useUser();
   const wording = useWording();
@@ -74,7 +75,12 @@ export function HomeHeader() {
       <View style={styles.outerRing}>
         <View style={styles.innerRing} />
       </View>
-      <Stack style={[styles.content, { padding: gutter }]}>
+      <Stack
+        style={[
+          styles.content,
+          { paddingHorizontal: gutter, paddingVertical: isShort ? gutter / 2 : gutter },
+        ]}
+      >
         <Row gap="sm">
           <Logo size={46} isBare />
           <View style={styles.names}>
@@ -85,7 +91,7 @@ export function HomeHeader() {
               {user ? `Hello, ${user.name}` : wording.tagline}
             </Text>
           </View>
-          {isTablet && <SearchBar style={styles.inlineSearchBar} />}
+          {isSingleRow && <SearchBar style={styles.inlineSearchBar} />}
           <IconButton
             icon="heart-outline"
             label="Open wishlist"
@@ -95,7 +101,7 @@ export function HomeHeader() {
             style={styles.action}
           />
         </Row>
-        {!isTablet && <SearchBar />}
+        {!isSingleRow && <SearchBar />}
       </Stack>
     </LinearGradient>
   );

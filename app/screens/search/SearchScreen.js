@@ -6,12 +6,15 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Stack } from '../../components/Stack.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { Departments } from '../catalogue/categories/Departments.js';
 import { NO_FILTERS } from '../catalogue/filters/filters.js';
 import { ListToolbar } from '../catalogue/ListToolbar.js';
 import { SearchProgress, SearchResults } from './SearchResults.js';
 import { TypeToggle } from './TypeToggle.js';
 import { useSearchState } from './useSearchState.js';
+
+const SINGLE_ROW_STYLE = { flexDirection: 'row', alignItems: 'center' };
 
 /** Until the customer chooses a side, a text that matches only spares shows them. */
 function selectDefaultType({ pages: [{ typeCounts }] }) {
@@ -56,6 +59,7 @@ function useAutoFocus(isEnabled) {
 
 export function SearchScreen({ route }) {
   const isOnline = useIsOnline();
+  const { isShort } = useLayout();
   const [{ text, chosenType, filters, sort }, changeSearch] = useSearchState(route.params);
   const inputRef = useAutoFocus(isOnline && text === '');
   const q = text.trim();
@@ -80,22 +84,26 @@ export function SearchScreen({ route }) {
   };
 
   const toolbar = (
-    <Stack gap="sm">
-      <SearchField
-        label="Search products and spares"
-        placeholder="Name, brand or code"
-        inputRef={inputRef}
-        value={text}
-        onChangeText={changeText}
-      />
-      {isSearching && (
-        <ListToolbar
-          scope={{ q, type }}
-          filters={filters}
-          sort={sort}
-          status={<SearchProgress request={request} />}
-          onChange={refineSearch}
+    <Stack gap="sm" style={isShort && SINGLE_ROW_STYLE}>
+      <Stack isFlexible={isShort}>
+        <SearchField
+          label="Search products and spares"
+          placeholder="Name, brand or code"
+          inputRef={inputRef}
+          value={text}
+          onChangeText={changeText}
         />
+      </Stack>
+      {isSearching && (
+        <Stack isFlexible={isShort}>
+          <ListToolbar
+            scope={{ q, type }}
+            filters={filters}
+            sort={sort}
+            status={<SearchProgress request={request} />}
+            onChange={refineSearch}
+          />
+        </Stack>
       )}
     </Stack>
   );
