@@ -5,13 +5,19 @@ import { POWER_TYPE_LABELS } from './powerTypes.js';
 
 const SHORT_SUPPLY_LABELS = { ...ELECTRICAL_SUPPLY_LABELS, singlePhase: 'Single phase' };
 
+/** Joins `labels` in sentence case, as in "Single phase or three phase". An acronym keeps its capitals. */
+function joinAlternatives([firstLabel, ...labels]) {
+  const otherLabels = labels.map((label) => label.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()));
+  return [firstLabel, ...otherLabels].join(' or ');
+}
+
 /** Returns what the product connects to, such as `['Natural gas or LPG', '13 A plug']`, as exactly as it is known. */
 export function listSupplyLabels(
   { powerType, gasTypes, electricalSupplies },
   electricalLabels = ELECTRICAL_SUPPLY_LABELS,
 ) {
   const describeSource = (source, values, labels) =>
-    values.map((value) => labels[value]).join(' or ') ||
+    joinAlternatives(values.map((value) => labels[value])) ||
     ([source, 'dualFuel'].includes(powerType) && POWER_TYPE_LABELS[source]);
   return [
     describeSource('gas', gasTypes, GAS_TYPE_LABELS),

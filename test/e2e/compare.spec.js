@@ -67,7 +67,7 @@ test('a product is compared with its default options, as its own page shows it',
     await createProduct(shop, { isDiscontinued: true }),
   ]);
   await page.goto('/compare');
-  await expect(getCells(page, 'Price')).toHaveText([/£150\.00.*With Boost/, 'Discontinued']);
+  await expect(getCells(page, 'Price')).toHaveText([/£150\.00.*Options: Boost/, 'Discontinued']);
   await expect(getCells(page, 'Power')).toHaveText(['5 kW electric', 'Not given']);
 });
 

@@ -22,7 +22,7 @@ function describePrice(product) {
   return {
     priceProps,
     value: `${priceProps.isStartingPrice ? 'From ' : ''}${formatPence(priceProps.exVatPence)} ex VAT`,
-    detail: line?.selections.length > 0 && `With ${summariseSelections(line)}`,
+    detail: line?.selections.length > 0 && `Options: ${summariseSelections(line)}`,
   };
 }
 

@@ -14,7 +14,7 @@ test.each([
   ['600–2400 mm wide', { sizeRanges: { w: { min: 600, max: 2400 } } }],
   ['Gas · 13 A plug', { powerType: 'dualFuel', electricalSupplies: ['plug'] }],
   ['Natural gas or LPG', { powerType: 'gas', gasTypes: ['natural', 'lpg'] }],
-  ['Single phase or Three phase', { electricalSupplies: ['singlePhase', 'threePhase'] }],
+  ['Single phase or three phase', { electricalSupplies: ['singlePhase', 'threePhase'] }],
   ['AB-1\nLength: 1 m', { type: 'spare', specifications: [{ name: 'Length', value: '1 m' }] }],
 ])('the key facts read %j', (expectedText, fields) => {
   expect(formatKeyFacts({ ...SUMMARY, ...fields })).toBe(expectedText);
