@@ -1,12 +1,11 @@
 import { BATCH_SIZE } from '../../../platform/database/batches.js';
 import { TEXT_FORMAT } from '../../import/spreadsheets/cells/cellTypes.js';
+import { DAY_MS, UNIX_EPOCH_SERIAL } from '../../import/spreadsheets/cells/dateCells.js';
 import { formatCell } from '../../import/spreadsheets/columns/definitions.js';
 import { HEADING_STYLE_INDEX, SHEET_NAMESPACE } from './workbookParts.js';
 
 const MIN_COLUMN_WIDTH = 12;
 const HEADING_PADDING = 3;
-const DAY_MS = 86_400_000;
-const UNIX_EPOCH_SERIAL = 25_569;
 /** A spreadsheet converts such text to a formula, number or date when its cell is edited, unless the format is Text. */
 const CONVERTIBLE_TEXT_PATTERN = /^[=+\-@\d.]/;
 /** A reader decodes _x0041_ as a character, so the underscore that starts such text is escaped. */

@@ -64,7 +64,7 @@ async function parseSource(extension, bytes) {
 
   const { convertSheets } = await import('../spreadsheets/convertSheets.js');
   const { readSheets } = await (extension === '.xlsx'
-    ? import('../spreadsheets/tables/readWorkbook.js')
+    ? import('../spreadsheets/workbook/readWorkbook.js')
     : import('../spreadsheets/tables/readCsv.js'));
   return createSingleUseSource(await readSheets(bytes), convertSheets);
 }

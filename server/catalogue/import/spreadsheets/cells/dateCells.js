@@ -1,6 +1,10 @@
 import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { createCellError, parseLine } from './textCells.js';
 
+/** A workbook stores a date as a serial number of days. */
+export const UNIX_EPOCH_SERIAL = 25_569;
+export const DAY_MS = 86_400_000;
+
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ');
 const TIME_PATTERN = /[ T](0?0:00(:00(\.0+)?)?Z?|12:00(:00)? ?AM|23:59(:59)?)$/i;
