@@ -2,13 +2,15 @@
  * A cell type reads and writes one kind of value: `{ parseCell(cell, table), formatValue?(value), … }`.
  * The export gives its cells `numberFormat` and its column `width`, and writes null as `nullText`.
  */
-import {
-  ELECTRICAL_SUPPLY_LABELS,
-  GAS_TYPE_LABELS,
-} from '@hobandhatch/domain/catalogue/options/model/supplies.js';
 import { parseCode } from './codeCells.js';
 import { parseDate } from './dateCells.js';
-import { allowSign, createMeasurementParser, parsePence, parseWholeNumber } from './numberCells.js';
+import {
+  allowSign,
+  createCountParser,
+  createMeasurementParser,
+  parsePence,
+  parseWholeNumber,
+} from './numberCells.js';
 import { allowNoValue, createKeywordParser, parseLine, parseParagraphs, parseText } from './textCells.js';
 
 /** A spreadsheet converts nothing that is typed into a cell of this format. */
@@ -33,6 +35,7 @@ export function createListType(parseCell, formatItem = String, separator = ' | '
 export const createNumberType = (parseCell) => ({ parseCell, isNumeric: true });
 export const createMeasurementType = (unit) =>
   createOptionalType(createNumberType(createMeasurementParser(unit)));
+export const createCountType = (unit) => createOptionalType(createNumberType(createCountParser(unit)));
 export const createSignedType = (unit) =>
   createOptionalType(createNumberType(allowSign(createMeasurementParser(unit))));
 
@@ -65,25 +68,3 @@ export const DELIVERY_CLASS = createOptionalType(
     ['quote', 'Quote'],
   ]),
 );
-
-export const GAS_TYPE_KEYWORDS = [
-  ['natural', GAS_TYPE_LABELS.natural, 'natural', 'nat', 'nat gas', 'NG', 'mains gas'],
-  [
-    'lpg',
-    GAS_TYPE_LABELS.lpg,
-    'LP',
-    'LP gas',
-    'LPG gas',
-    'propane',
-    'propane gas',
-    'LPG (propane)',
-    'propane (LPG)',
-  ],
-];
-export const ELECTRICAL_SUPPLY_KEYWORDS = [
-  ['plug', ELECTRICAL_SUPPLY_LABELS.plug, 'plug', '13 A', '13 amp', '13 amp plug'],
-  ['singlePhase', ELECTRICAL_SUPPLY_LABELS.singlePhase, 'single phase', '1 phase', '1 ph'],
-  ['threePhase', ELECTRICAL_SUPPLY_LABELS.threePhase, '3 phase', '3 ph'],
-];
-export const GAS_TYPE = createOptionalType(createKeywordType(GAS_TYPE_KEYWORDS));
-export const ELECTRICAL_SUPPLY = createOptionalType(createKeywordType(ELECTRICAL_SUPPLY_KEYWORDS));

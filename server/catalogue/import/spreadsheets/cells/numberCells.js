@@ -11,6 +11,7 @@ const NEGATIVE_PATTERN = /^£?\s*[-−–(]\s*£?\s*\.?\d|\d-$/;
 const SIGN_PATTERN = /(?<=^£?\s*)[-−–+(](?=.*\d)|(?<=\d)[-)]$/g;
 const DASH_PATTERN = /^[-–—]$/;
 const QUOTE_ONLY_KEYWORDS = ['poa', 'por', 'priceonapplication', 'priceonrequest', 'quote', 'quoteonly'];
+const NO_CHARGE_KEYWORDS = ['free', 'included', 'nocharge', 'foc'];
 
 const PRICE_FORMAT = {
   unitPattern: /^(£|GBP)|(£|GBP)$/i,
@@ -80,10 +81,26 @@ export function parsePrice(cell, sheet) {
   return parsePence(cell, sheet, 'a price in pounds, such as 1299.00, or POA');
 }
 
-export function parseWholeNumber(cell, sheet) {
-  const { whole, fraction } = parseDecimal(cell, sheet, WHOLE_NUMBER_FORMAT);
-  if (fraction) throw createCellError(cell, `is not ${WHOLE_NUMBER_FORMAT.expected}`);
+export function parseWholeNumber(cell, sheet, format = WHOLE_NUMBER_FORMAT) {
+  const { whole, fraction } = parseDecimal(cell, sheet, format);
+  if (fraction) throw createCellError(cell, `is not ${format.expected}`);
   return Number(whole);
+}
+
+/** The cell may repeat the column's `unit`, which is singular, as in "24 months". */
+export function createCountParser(unit) {
+  const format = {
+    ...WHOLE_NUMBER_FORMAT,
+    unitPattern: new RegExp(`${unit}s?$`, 'i'),
+    expected: `a whole number of ${unit}s`,
+  };
+  return (cell, sheet) => parseWholeNumber(cell, sheet, format);
+}
+
+const parseSignedPence = allowSign(parsePence);
+
+export function parsePriceDelta(cell, sheet) {
+  return NO_CHARGE_KEYWORDS.includes(normalizeKeyword(parseText(cell))) ? 0 : parseSignedPence(cell, sheet);
 }
 
 const parseInteger = allowSign(parseWholeNumber);

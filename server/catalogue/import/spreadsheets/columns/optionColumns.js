@@ -1,6 +1,6 @@
 import { DRAWING_PARTS } from '@hobandhatch/domain/catalogue/drawing/drawingParts.js';
 import * as types from '../cells/cellTypes.js';
-import { allowSign, parsePence } from '../cells/numberCells.js';
+import { parsePriceDelta } from '../cells/numberCells.js';
 import { createKeywordParser, parseText, splitList } from '../cells/textCells.js';
 import { defineColumn } from './definitions.js';
 import { SUPPLY_COLUMNS } from './productColumns.js';
@@ -19,7 +19,7 @@ const RULE_FIELD = createKeywordType([
 ]);
 const FLAG = createOptionalType(types.BOOLEAN);
 const OPTIONAL_LINE = createOptionalType(types.LINE);
-const PRICE_DELTA = createOptionalType({ ...types.POUNDS, parseCell: allowSign(parsePence) });
+const PRICE_DELTA = createOptionalType({ ...types.POUNDS, parseCell: parsePriceDelta });
 const parseDrawingPart = createKeywordParser(DRAWING_PARTS.map((part) => [part, part]));
 const DRAWING_PART_LIST = createListType((cell) =>
   splitList(parseText(cell), /[,;|\n]/).map(parseDrawingPart),

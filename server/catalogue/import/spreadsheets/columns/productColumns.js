@@ -9,6 +9,7 @@ import {
   parseSpecifications,
 } from '../cells/listCells.js';
 import { parsePrice, parseQuantity, parseVatRate } from '../cells/numberCells.js';
+import { ELECTRICAL_SUPPLY, GAS_TYPE } from '../cells/supplyCells.js';
 import { defineColumn } from './definitions.js';
 
 const { createKeywordType, createListType, createMeasurementType, createNumberType, createOptionalType } =
@@ -27,6 +28,9 @@ const VAT_RATE = {
   formatValue: (rate) => `${Number((rate * 100).toFixed(2))}%`,
 };
 const QUANTITY = createNumberType(parseQuantity);
+const DAYS = types.createCountType('day');
+/** A stock system writes 0 for a product without back-orders. */
+const BACKORDER_DAYS = { ...DAYS, parseCell: (cell, sheet) => DAYS.parseCell(cell, sheet) || null };
 const DOCUMENTS = createListType(parseDocuments, ({ title, url }) => `${title}: ${url}`);
 const SPECIFICATIONS = createListType(parseSpecifications, ({ name, value }) => `${name}: ${value}`, '\n');
 const createCodeListType = (parseCell) => ({ ...createListType(parseCell), numberFormat: types.TEXT_FORMAT });
@@ -79,10 +83,10 @@ export const DELIVERY_CLASS_COLUMN = defineColumn('deliveryClass', types.DELIVER
 
 /** A choice has these as well. */
 export const SUPPLY_COLUMNS = [
-  defineColumn('gasType', types.GAS_TYPE, 'Gas type'),
-  defineColumn('electricalSupply', types.ELECTRICAL_SUPPLY, 'Electrical supply'),
-  defineColumn('warrantyMonths', types.WHOLE_NUMBER, 'Warranty months'),
-  defineColumn('leadTimeDays', types.WHOLE_NUMBER, 'Lead time days'),
+  defineColumn('gasType', createOptionalType(GAS_TYPE), 'Gas type'),
+  defineColumn('electricalSupply', createOptionalType(ELECTRICAL_SUPPLY), 'Electrical supply'),
+  defineColumn('warrantyMonths', types.createCountType('month'), 'Warranty months'),
+  defineColumn('leadTimeDays', DAYS, 'Lead time days'),
 ];
 
 export const PRODUCT_COLUMNS = [
@@ -116,7 +120,7 @@ export const PRODUCT_COLUMNS = [
   defineColumn('gasKw', createMeasurementType('kW'), 'Gas kW'),
   defineColumn('dutyHoursPerDay', createMeasurementType('hours'), 'Hours per day', 'Duty hours per day'),
   ...SUPPLY_COLUMNS,
-  defineColumn('backorderDays', types.WHOLE_NUMBER, 'Back-order days'),
+  defineColumn('backorderDays', BACKORDER_DAYS, 'Back-order days'),
   defineColumn('isMadeToOrder', types.BOOLEAN, 'Made to order'),
   defineColumn('isDiscontinued', types.BOOLEAN, 'Discontinued'),
   defineColumn('configurable', types.BOOLEAN, 'Configurable'),

@@ -55,7 +55,12 @@ function checkUnusedCells(rows, kind) {
     for (const row of rows) {
       const cell = getCell(row, definition);
       if (cell === undefined || isNoValueCell(cell) || NEGATIVE_CELL_PATTERN.test(cell)) continue;
-      addCellProblem(row, definition, `does not apply to a "${KIND_COLUMN.formatValue(kind)}" question`);
+      const advice = definition === PRICE_DELTA_COLUMN ? '. Add a "Price per step" column' : '';
+      addCellProblem(
+        row,
+        definition,
+        `does not apply to a "${KIND_COLUMN.formatValue(kind)}" question${advice}`,
+      );
     }
   }
 }

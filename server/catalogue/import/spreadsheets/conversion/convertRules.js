@@ -64,9 +64,20 @@ function requireChoice(scope, reference) {
   return choice;
 }
 
-function readWhen(scope, row) {
+/** A rule is stored with its When choice, which must be one of `scope` and not only one of `userScope`. */
+function readWhen(scope, userScope, row) {
   const reference = readRequiredCell(row, WHEN_COLUMN);
-  return reference && catchCellError(row, WHEN_COLUMN, () => requireChoice(scope, reference));
+  return (
+    reference &&
+    catchCellError(row, WHEN_COLUMN, () => {
+      if (listMatches(scope, reference).length > 0 || listMatches(userScope, reference).length === 0)
+        return requireChoice(scope, reference);
+      throw createCellError(
+        reference,
+        `is not one of the choices that ${scope.description} defines. Swap When and Choices, or change Set`,
+      );
+    })
+  );
 }
 
 /** The export writes the id of a choice that it cannot name, as in a set that no product uses. */
@@ -113,7 +124,9 @@ function convertOwnerRules(conversion, { owner, user = owner, rows = [] }) {
     storedOptions: listStoredOptions(conversion, user),
     description: user === owner ? description : `${description} or of its product ${quoteValue(user.sku)}`,
   };
-  const rowsByChoice = groupItems(rows, (row) => readWhen({ options, storedOptions, description }, row));
+  const rowsByChoice = groupItems(rows, (row) =>
+    readWhen({ options, storedOptions, description }, userScope, row),
+  );
   for (const choice of listChoices(options)) replaceRules(userScope, choice, rowsByChoice.get(choice) ?? []);
   for (const [choice, [{ table, rowNumber }]] of rowsByChoice)
     conversion.ruleOrigins.set(choice, { table, rowNumber });

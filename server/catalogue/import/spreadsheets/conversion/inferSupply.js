@@ -1,20 +1,21 @@
-import { ELECTRICAL_SUPPLY_KEYWORDS, GAS_TYPE_KEYWORDS } from '../cells/cellTypes.js';
-import { normalizeKeyword } from '../cells/textCells.js';
+import { findElectricalSupply, findGasType } from '../cells/supplyCells.js';
 
 const SUPPLIES = [
-  { field: 'gasType', questionPattern: /gas|fuel/i, entries: GAS_TYPE_KEYWORDS },
+  { field: 'gasType', questionPattern: /gas|fuel|supply|power/i, findValue: findGasType },
   {
     field: 'electricalSupply',
-    questionPattern: /supply|phase|electric|power/i,
-    entries: ELECTRICAL_SUPPLY_KEYWORDS,
+    questionPattern: /supply|phase|electric|power|voltage/i,
+    findValue: findElectricalSupply,
   },
 ];
+/** "Mains" and "Bottled" are also kinds of water supply. */
+const VAGUE_LABEL_PATTERN = /^(mains|bottled?)$/i;
 
 /** Returns the `gasType` or `electricalSupply` that a choice states, such as LPG for "Gas type: Propane". */
 export function inferSupply(question, label = '') {
-  const isLabel = (keyword) => normalizeKeyword(keyword) === normalizeKeyword(label);
+  if (VAGUE_LABEL_PATTERN.test(label) && !/gas/i.test(question)) return {};
   const values = SUPPLIES.filter(({ questionPattern }) => questionPattern.test(question)).map(
-    ({ field, entries }) => [field, entries.find(([, ...keywords]) => keywords.some(isLabel))?.[0]],
+    ({ field, findValue }) => [field, findValue(label)],
   );
   return Object.fromEntries(values.filter(([, value]) => value));
 }
