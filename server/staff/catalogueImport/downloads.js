@@ -40,15 +40,18 @@ export const exportRoute = {
   },
 };
 
-export const templateRoute = {
+export const templateRoutes = ['xlsx', 'csv'].map((extension) => ({
   method: 'get',
-  path: '/catalogue/template.xlsx',
+  path: `/catalogue/template.${extension}`,
   async handle(context, { response }) {
     // The export's modules would slow the server's start.
-    const { createTemplate } = await import('../../catalogue/export/workbook/createTemplate.js');
-    response.attachment('catalogue-template.xlsx').send(createTemplate());
+    const { createCsvTemplate, createTemplate } =
+      await import('../../catalogue/export/workbook/createTemplate.js');
+    response
+      .attachment(`catalogue-template.${extension}`)
+      .send(extension === 'csv' ? createCsvTemplate() : createTemplate());
   },
-};
+}));
 
 export function ExportCard() {
   return html`<${Card} title="Export">

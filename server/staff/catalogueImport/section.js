@@ -4,7 +4,7 @@ import { decideUpload } from '../../catalogue/importUploads/changeUploadStatus.j
 import { createUpload } from '../../catalogue/importUploads/createUpload.js';
 import { createUploadParser } from '../../platform/http/createUploadParser.js';
 import { ApiError } from '../../platform/http/ApiError.js';
-import { exportRoute, templateRoute } from './downloads.js';
+import { exportRoute, templateRoutes } from './downloads.js';
 import { uploadListPage } from './uploadListPage.js';
 import { uploadPage } from './uploadPage.js';
 
@@ -46,7 +46,7 @@ export const catalogueImportSection = {
   path: '/catalogue',
   routes: [
     uploadListPage,
-    templateRoute,
+    ...templateRoutes,
     exportRoute,
     createUploadRoute,
     uploadPage,

@@ -1,5 +1,11 @@
+import { stringify } from 'csv-stringify/sync';
+import { formatCell } from '../../import/spreadsheets/columns/definitions.js';
 import { ID_COLUMN, SET_ID_COLUMN } from '../../import/spreadsheets/columns/optionColumns.js';
-import { CHOICE_PREFIX, SPECIFICATION_PREFIX } from '../../import/spreadsheets/columns/productColumns.js';
+import {
+  CHOICE_PREFIX,
+  OPTION_SETS_COLUMN,
+  SPECIFICATION_PREFIX,
+} from '../../import/spreadsheets/columns/productColumns.js';
 import { OPTION_SHEET, PRODUCT_SHEET, RULE_SHEET } from '../../import/spreadsheets/columns/sheetKinds.js';
 import { getPrefixedField, listProductColumns } from './buildProductSheet.js';
 import { createWorkbook } from './createWorkbook.js';
@@ -101,20 +107,28 @@ const RULES = [
   },
 ];
 
+const PRODUCT_COLUMNS = listProductColumns({
+  choiceNames: ['Gas type'],
+  specificationNames: ['Capacity'],
+  depots: [],
+  hasStock: true,
+});
+
+/** Returns the Products sheet alone, so it names no option set. */
+export function createCsvTemplate() {
+  const columns = PRODUCT_COLUMNS.filter((column) => column !== OPTION_SETS_COLUMN);
+  const rows = PRODUCTS.map((product) => columns.map((column) => formatCell(column, product)));
+  return stringify([columns.map(({ headings }) => headings[0]), ...rows]);
+}
+
 /** Returns a workbook with every column that staff type, and a worked example that imports as it is. */
 export function createTemplate() {
   const omitIds = ({ name, columns }) => ({
     name,
     columns: columns.filter((column) => column !== ID_COLUMN && column !== SET_ID_COLUMN),
   });
-  const columns = listProductColumns({
-    choiceNames: ['Gas type'],
-    specificationNames: ['Capacity'],
-    depots: [],
-    hasStock: true,
-  });
   return createWorkbook([
-    { name: PRODUCT_SHEET.name, columns, records: PRODUCTS },
+    { name: PRODUCT_SHEET.name, columns: PRODUCT_COLUMNS, records: PRODUCTS },
     { ...omitIds(OPTION_SHEET), records: OPTIONS },
     { ...omitIds(RULE_SHEET), records: RULES },
   ]);

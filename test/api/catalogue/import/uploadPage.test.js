@@ -87,6 +87,11 @@ test('asks for a file when none was chosen', async () => {
   expect((await staff.postMultipart('/staff/catalogue/uploads').expect(400)).text).toContain('Choose a file');
 });
 
+test('the CSV template has a valid preview', async () => {
+  const template = await staff.get('/staff/catalogue/template.csv').expect('Content-Type', /text\/csv/);
+  expect(await readPage(await uploadFile(template.text))).toContain('Variant of EXAMPLE-RANGE');
+});
+
 test('the template imports as it is, with its family, set and rules', async () => {
   const template = await staff
     .get('/staff/catalogue/template.xlsx')
