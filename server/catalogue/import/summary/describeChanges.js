@@ -27,15 +27,17 @@ function excerptValues(before, after) {
 export async function describeChanges(database, plan) {
   const differences = listDifferences(plan);
   const afterHashes = differences.map(({ key, after }) => key && hashValue(key, after));
+  const replacedHashes = differences.flatMap(({ key, before }) => (key ? hashValue(key, before) : []));
   const timesByHash = await mapReplacementTimes(database, afterHashes.filter(Boolean));
-  const changes = differences.map(({ key, ...difference }, index) => ({
-    ...difference,
-    ...excerptValues(difference.before, difference.after),
-    undoneEditAt: timesByHash.get(afterHashes[index])?.toISOString(),
-  }));
+  const changes = differences.map((difference, index) =>
+    Object.assign(difference, excerptValues(difference.before, difference.after), {
+      key: undefined,
+      undoneEditAt: timesByHash.get(afterHashes[index])?.toISOString(),
+    }),
+  );
   const isLoss = ({ undoneEditAt, isRemoval }) => Boolean(undoneEditAt || isRemoval);
   return {
     changes: changes.sort((left, right) => isLoss(right) - isLoss(left)),
-    replacedHashes: differences.flatMap(({ key, before }) => (key ? hashValue(key, before) : [])),
+    replacedHashes,
   };
 }
