@@ -56,11 +56,13 @@ function mergeVariantReferences(entries) {
   return entries.filter((entry) => !mergedReferences.has(entry));
 }
 
+let compiledProductSchema;
+
 function parseEntries(products, problems) {
-  const schema = z.compile(productSchema, { strict: true });
+  compiledProductSchema ??= z.compile(productSchema, { strict: true });
   const entries = mergeVariantReferences(
     products.flatMap((value, index) => {
-      const product = parseValue(schema, value, problems, ['products', index]);
+      const product = parseValue(compiledProductSchema, value, problems, ['products', index]);
       return product ? listProductEntries(product, ['products', index]) : [];
     }),
   );
