@@ -16,9 +16,12 @@ import { useSearchState } from './useSearchState.js';
 
 const SINGLE_ROW_STYLE = { flexDirection: 'row', alignItems: 'center' };
 
-/** Until the customer chooses a side, a text that matches only spares shows them. */
+/**
+ * Until the customer chooses a side, a text that matches only spares shows them.
+ * Any other response selects undefined, as no response does, so that it does not render the whole screen again.
+ */
 function selectDefaultType({ pages: [{ typeCounts }] }) {
-  return typeCounts.product === 0 && typeCounts.spare > 0 ? 'spare' : 'product';
+  return typeCounts.product === 0 && typeCounts.spare > 0 ? 'spare' : undefined;
 }
 
 function SearchStart({ type, isOnline }) {
