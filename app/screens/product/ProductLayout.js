@@ -5,16 +5,17 @@ import { createStyles } from '../../theme/theme.js';
 /** One tree serves phones and tablets, so a rotation keeps the focused field and the gallery's position. */
 export function ProductLayout({ gallery, buyingPanel, information }) {
   const styles = useStyles();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const hasColumns = isTablet || isShort;
   return (
-    <Stack gap={isTablet ? 'xl' : 'md'} style={isTablet && styles.columns}>
-      <Stack isFlexible={isTablet}>
+    <Stack gap={hasColumns ? 'xl' : 'md'} style={hasColumns && styles.columns}>
+      <Stack isFlexible={hasColumns}>
         {gallery}
-        {isTablet && information}
+        {hasColumns && information}
       </Stack>
-      <Stack isFlexible={isTablet}>
+      <Stack isFlexible={hasColumns}>
         {buyingPanel}
-        {!isTablet && information}
+        {!hasColumns && information}
       </Stack>
     </Stack>
   );
