@@ -47,9 +47,12 @@ test('a delivered line has its warranty, spares, fitter’s sheet and removed un
   await expectTexts(page, ['LPG jet']);
 });
 
-test('a line that is a spare does not offer spares', async ({ page, shop }) => {
-  const purchase = await placeTestOrder(shop, { product: { type: 'spare', title: 'Door gasket' } });
+test('a line that is a spare has its warranty, and does not offer spares', async ({ page, shop }) => {
+  const purchase = await placeTestOrder(shop, {
+    product: { type: 'spare', title: 'Door gasket', warrantyMonths: 24 },
+  });
   await openOrder(page, purchase);
+  await expectTexts(page, ['2-yr warranty from delivery']);
   await expect(page.getByRole('group', { name: 'Door gasket' })).not.toContainText('Find spares');
 });
 

@@ -1,4 +1,5 @@
 import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { formatShortWarranty } from '@hobandhatch/domain/catalogue/summaryFacts.js';
 import { formatDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 
 export function hasDatePassed(isoDate) {
@@ -20,7 +21,10 @@ export function isAwaitingStock({ awaitedItemIds = [] }, line) {
 function describeWarranty({ fulfilment }, { warrantyMonths, warrantyEndsOn }) {
   if (!warrantyEndsOn) {
     const start = fulfilment === 'collect' ? 'collection' : 'delivery';
-    return { text: warrantyMonths && `${warrantyMonths}-month warranty from ${start}`, tone: 'secondary' };
+    return {
+      text: warrantyMonths && `${formatShortWarranty(warrantyMonths)} from ${start}`,
+      tone: 'secondary',
+    };
   }
   return hasDatePassed(warrantyEndsOn)
     ? { text: `Warranty ended on ${formatDate(warrantyEndsOn)}`, tone: 'secondary' }
