@@ -1,9 +1,9 @@
 import { summariseProduct } from '@hobandhatch/domain/catalogue/summariseProduct.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { useProductQueries, useShortListQuery } from '../../api/catalogue.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { formatCount } from '../../components/formatCount.js';
 import { spacing } from '../../theme/metrics.js';
 import { ProductCard } from '../catalogue/ProductCard.js';
 

@@ -20,7 +20,7 @@ function readBytes(file, readMedia) {
 }
 
 /** Files are processed in parallel, but a pg client must be given one query at a time. */
-function serializeQueries(database) {
+function createSequentialClient(database) {
   let lastQuery = Promise.resolve();
   return { query: (statement) => (lastQuery = lastQuery.then(() => database.query(statement))) };
 }
@@ -81,7 +81,7 @@ async function removeUnknownReferences(database, files) {
 export async function resolveMediaFiles(database, catalogue, options) {
   const files = listMediaFiles(catalogue);
   const isStoredReference = ({ reference }) => STORED_REFERENCE_PATTERN.test(reference);
-  const serialDatabase = serializeQueries(database);
+  const serialDatabase = createSequentialClient(database);
   const newFilesByUrl = new Map();
   await processFiles(
     files.filter((file) => !isStoredReference(file)),
@@ -97,7 +97,7 @@ export async function resolveMediaFiles(database, catalogue, options) {
 }
 
 export async function storeMediaFiles(transaction, files, options) {
-  const database = serializeQueries(transaction);
+  const database = createSequentialClient(transaction);
   await processFiles(files, { ...options, stage: 'storingMedia' }, async (file, bytes) => {
     const url = await storeMedia(database, file.kind, bytes);
     if (url !== file.url) throw createMediaError('The file changed during the import.');

@@ -1,5 +1,6 @@
 /** Wording that the command and the back office share. */
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 
 const STAGE_LABELS = {
   checkingMedia: 'Checking images and documents',
@@ -10,22 +11,9 @@ const STAGE_LABELS = {
   finishing: 'Updating stock and search',
 };
 
-export const formatCount = (count) => count.toLocaleString('en-GB');
-
 export function formatProgress({ stage, completedCount, totalCount }) {
   if (!totalCount) return STAGE_LABELS[stage];
   return `${STAGE_LABELS[stage]}: ${formatCount(completedCount)} of ${formatCount(totalCount)}`;
-}
-
-/** Wraps `onProgress` so that it runs when a stage starts, and then at most once per `intervalMs`. */
-export function throttleProgress(onProgress, intervalMs) {
-  let lastReport;
-  return (progress) => {
-    const time = performance.now();
-    if (progress.stage === lastReport?.stage && time - lastReport.time < intervalMs) return undefined;
-    lastReport = { stage: progress.stage, time };
-    return onProgress(progress);
-  };
 }
 
 /** Returns `[label, text]` for the product counts of `summary`, and for each other count above zero. */
@@ -50,7 +38,5 @@ export function listSummaryCounts(summary) {
     formatCount(count),
   ]);
 }
-
-export const formatProductCount = (count) => `${formatCount(count)} ${count === 1 ? 'product' : 'products'}`;
 
 export const formatUndoneEdit = (undoneEditAt) => `Undoes the edit of ${formatDateTime(undoneEditAt)}`;

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { InvalidFileError } from '../../platform/dataFiles/problems.js';
 import { importCatalogueFile } from '../import/importCatalogue.js';
-import { throttleProgress } from '../import/reports.js';
+import { throttleProgress } from '../import/throttleProgress.js';
 import { changeUploadStatus, commitUploadStatus } from './changeUploadStatus.js';
 import { findCatalogueUpload, readUploadChunks, updateUploadProgress } from './queries.js';
 import { replaceSummaryPages, truncateSummary } from './summaryPages.js';

@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
+import { formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { exportCatalogue } from '../../catalogue/export/exportCatalogue.js';
 import { EXPORT_FORMATS } from '../../catalogue/export/formats.js';
-import { formatProductCount } from '../../catalogue/import/reports.js';
 import { readArguments, resolveFileArgument } from '../../platform/commands/commandArguments.js';
 import { runDatabaseCommand } from '../../platform/commands/runDatabaseCommand.js';
 import { CommandError } from '../../platform/runtime/runCommand.js';

@@ -1,12 +1,7 @@
+import { formatCount, formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { importCatalogueFile } from '../../catalogue/import/importCatalogue.js';
-import {
-  formatCount,
-  formatProductCount,
-  formatProgress,
-  formatUndoneEdit,
-  listSummaryCounts,
-  throttleProgress,
-} from '../../catalogue/import/reports.js';
+import { formatProgress, formatUndoneEdit, listSummaryCounts } from '../../catalogue/import/reports.js';
+import { throttleProgress } from '../../catalogue/import/throttleProgress.js';
 import { readArguments, resolveFileArgument } from '../../platform/commands/commandArguments.js';
 import { runDatabaseCommand } from '../../platform/commands/runDatabaseCommand.js';
 

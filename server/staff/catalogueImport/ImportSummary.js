@@ -1,15 +1,15 @@
+import { formatCount, formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { html } from 'htm/preact';
-import { formatCount, formatProductCount, formatUndoneEdit } from '../../catalogue/import/reports.js';
+import { formatUndoneEdit } from '../../catalogue/import/reports.js';
 import { SUMMARY_PAGE_SIZE } from '../../catalogue/importUploads/summaryPages.js';
-import { Card, Pill } from '../components/content.js';
+import { Card, Pill, renderCaption } from '../components/content.js';
 import { Table } from '../components/lists.js';
 
-const renderDetail = (text) => text && html`<div class="secondary">${text}</div>`;
 const renderSku = ({ sku }) => html`<span class="no-wrap">${sku}</span>`;
 
 function renderNewValue({ after, isRemoval, productCount, undoneEditAt }) {
   return html`${isRemoval ? html`<${Pill} tone="danger">Removed<//>` : html`<strong>${after}</strong>`}
-  ${productCount !== undefined && renderDetail(formatProductCount(productCount))}
+  ${productCount !== undefined && renderCaption(formatProductCount(productCount))}
   ${undoneEditAt && html`<div><${Pill} tone="warning">${formatUndoneEdit(undoneEditAt)}<//></div>`}`;
 }
 
@@ -20,7 +20,7 @@ const LISTS = {
     countItems: ({ changeCount, fieldCounts }) =>
       changeCount ?? fieldCounts.reduce((sum, { count }) => sum + count, 0),
     columns: [
-      { heading: 'Item', renderCell: (change) => [renderSku(change), renderDetail(change.title)] },
+      { heading: 'Item', renderCell: (change) => [renderSku(change), renderCaption(change.title)] },
       { heading: 'Change', renderCell: ({ label, isRemoval }) => (isRemoval ? `${label} removed` : label) },
       { heading: 'From', renderCell: ({ before }) => html`<span class="secondary">${before}</span>` },
       { heading: 'To', renderCell: renderNewValue },
@@ -38,7 +38,7 @@ const LISTS = {
       { heading: 'SKU', renderCell: renderSku },
       {
         heading: 'Product',
-        renderCell: ({ title, category, details = [] }) => [title, [category, ...details].map(renderDetail)],
+        renderCell: ({ title, category, details = [] }) => [title, [category, ...details].map(renderCaption)],
       },
       { heading: 'Price ex VAT', isNumeric: true, renderCell: ({ price }) => price },
       { heading: 'VAT', isNumeric: true, renderCell: ({ vatRate }) => vatRate },

@@ -1,6 +1,6 @@
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { html } from 'htm/preact';
-import { formatCount } from '../../catalogue/import/reports.js';
 import { createDepotColumn } from '../../catalogue/import/spreadsheets/columns/productColumns.js';
 import { listUploads } from '../../catalogue/importUploads/queries.js';
 import { listDepots } from '../../shop/depots/queries.js';

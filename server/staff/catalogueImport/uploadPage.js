@@ -10,7 +10,7 @@ import { computeVersion } from '../../platform/http/versions.js';
 import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, History, Notice } from '../components/content.js';
 import { Form } from '../components/forms.js';
-import { Table } from '../components/lists.js';
+import { TableCard } from '../components/lists.js';
 import { ImportSummary } from './ImportSummary.js';
 import { getEventLabel, UploadStatus } from './statuses.js';
 import { UploadCard, UploadScript } from './UploadCard.js';
@@ -66,10 +66,6 @@ function DecisionCard({ upload }) {
       <${Form} action="/staff/catalogue/uploads/${id}/discard" submitLabel="Discard" tone="tinted" />
     </div>
   <//>`;
-}
-
-function TableCard({ title, columns, rows }) {
-  return html`<${Card} title=${title}><${Table} label=${title} columns=${columns} rows=${rows} /><//>`;
 }
 
 function UploadDetails({ upload, events, selectedPage }) {

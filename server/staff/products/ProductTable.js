@@ -1,7 +1,7 @@
 import { applySale } from '@hobandhatch/domain/catalogue/assembleProduct.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { html } from 'htm/preact';
-import { formatCount } from '../../catalogue/import/reports.js';
 import { getInheritedValues } from '../../catalogue/products/getInheritedValues.js';
 import { Table } from '../components/lists.js';
 

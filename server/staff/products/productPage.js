@@ -1,6 +1,6 @@
+import { formatCount, formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { html } from 'htm/preact';
-import { formatCount, formatProductCount } from '../../catalogue/import/reports.js';
 import { computeVersion } from '../../platform/http/versions.js';
 import { Card, Columns, DetailList, Pill } from '../components/content.js';
 import { Field, Form, useRefusedForm } from '../components/forms.js';

@@ -49,13 +49,13 @@ test('gives every item its own description and image, and every spare a model th
 });
 
 test('has valid EAN-13, UPC-A and Code 128 barcodes', async () => {
-  const shelfItems = products.flatMap((product) =>
+  const stockItems = products.flatMap((product) =>
     product.variants.length > 0 ? product.variants : product,
   );
-  const barcodes = shelfItems.flatMap((item) => item.barcodes);
+  const barcodes = stockItems.flatMap((item) => item.barcodes);
   const gtins = barcodes.filter((barcode) => /^\d+$/.test(barcode));
 
-  expect(shelfItems.filter((item) => item.barcodes.length === 0)).toEqual([]);
+  expect(stockItems.filter((item) => item.barcodes.length === 0)).toEqual([]);
   expect(gtins.filter((gtin) => !hasValidCheckDigit(gtin))).toEqual([]);
   expect(new Set(gtins.map((gtin) => gtin.length))).toEqual(new Set([12, 13]));
   expect(gtins.filter((gtin) => gtin.length === 13 && !gtin.startsWith('2'))).toEqual([]);

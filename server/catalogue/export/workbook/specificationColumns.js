@@ -2,7 +2,7 @@ import { isNoValueCell, normalizeLabel } from '../../import/spreadsheets/cells/t
 
 const MAX_SPECIFICATION_COLUMNS = 60;
 
-/** Tells whether a heading and a cell read back as exactly this specification. */
+/** Returns whether a heading and a cell read back as exactly this specification. */
 function fitsColumn({ name, value }) {
   const isPlainText = (text) => text === text.replace(/\s+/g, ' ').normalize();
   return isPlainText(name) && isPlainText(value) && !value.startsWith('#') && !isNoValueCell(value);
@@ -33,7 +33,7 @@ export function listSpecificationNames(specificationLists) {
   return names;
 }
 
-/** Tells whether the columns with `names` hold all of `specifications`, in their order. */
+/** Returns whether the columns with `names` hold all of `specifications`, in their order. */
 export function fitsSpecificationColumns(specifications, names) {
   const indexes = specifications.map(({ name }) => names.indexOf(name));
   return specifications.every(

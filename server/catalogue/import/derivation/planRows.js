@@ -29,8 +29,8 @@ function checkLinkCycles(draft, causesByProduct, problems) {
   );
 }
 
-/** Reports a fault at its own field when the file has that SKU, and otherwise at the edit that caused it. */
-function reportFault({ sku, field, message }, { entry, cause }, problems) {
+/** Reports a problem at its own field when the file has that SKU, and otherwise at the edit that caused it. */
+function reportProblem({ sku, field, message }, { entry, cause }, problems) {
   if (entry && field) problems.addProblem([...entry.path, field], message);
   else
     problems.addProblem(
@@ -63,11 +63,12 @@ export async function planRows(database, changes, { problems, onProgress, today 
     });
     for (const [product, cause] of batch) {
       const source = buildSource(draft, product);
-      const faults = [
+      const productProblems = [
         ...checkProduct(draft, product, { source, entry: entriesBySku.get(product.sku), today }),
       ];
-      for (const fault of faults) reportFault(fault, { entry: entriesBySku.get(fault.sku), cause }, problems);
-      if (faults.length > 0) continue;
+      for (const problem of productProblems)
+        reportProblem(problem, { entry: entriesBySku.get(problem.sku), cause }, problems);
+      if (productProblems.length > 0) continue;
       for (const { isNew, row } of listProductWrites(draft, product, source))
         (isNew ? plan.newRows : plan.patches).push(row);
       plan.affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));

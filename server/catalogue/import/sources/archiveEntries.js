@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { createFileError, formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
 import { createMediaError } from '../../../platform/media/images.js';
 import {
@@ -17,9 +18,7 @@ export const getExtension = ({ fileName }) => posix.extname(fileName).toLowerCas
 /** Returns the user's files in `archive`. yauzl refuses an absolute or ".." path, and a size that proves false. */
 export async function listFileEntries(archive) {
   if (archive.entryCount > MAX_ARCHIVE_ENTRIES)
-    throw createFileError(
-      `it holds more than the limit of ${MAX_ARCHIVE_ENTRIES.toLocaleString('en-GB')} files`,
-    );
+    throw createFileError(`it holds more than the limit of ${formatCount(MAX_ARCHIVE_ENTRIES)} files`);
   const entries = [];
   let byteCount = 0;
   for await (const entry of archive.eachEntry()) {

@@ -15,14 +15,14 @@ import { FILE_EXTENSIONS, MAX_BYTES_BY_EXTENSION } from '../validation/limits.js
 import { createDirectoryReader } from './createDirectoryReader.js';
 
 /** Names the variant, product or option set that `path` is in. */
-function describeItem(input, [listName, index, field, variantIndex]) {
+function describeInputItem(input, [listName, index, field, variantIndex]) {
   const item = input?.[listName]?.[index];
   if (listName === 'optionSets') return typeof item?.id === 'string' && `id ${quoteValue(item.id)}`;
   const sku = (field === 'variants' && item.variants?.[variantIndex]?.sku) || item?.sku;
   return typeof sku === 'string' && `SKU ${quoteValue(sku)}`;
 }
 
-/** Returns what `describeItem` reads of a list of products or option sets. */
+/** Returns what `describeInputItem` reads of a list of products or option sets. */
 function outlineItems(items) {
   if (!Array.isArray(items)) return undefined;
   return items.map((item) => ({
@@ -34,7 +34,7 @@ function outlineItems(items) {
 
 function createJsonProblems(outline) {
   return createProblemList((path) => {
-    const itemName = describeItem(outline, path);
+    const itemName = describeInputItem(outline, path);
     return itemName ? `${formatPath(path)} (${itemName})` : formatPath(path);
   });
 }

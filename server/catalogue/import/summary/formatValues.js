@@ -5,7 +5,7 @@ import { findProductColumn } from '../spreadsheets/columns/productColumns.js';
 import { formatCategoryPath } from '../spreadsheets/columns/references.js';
 
 export const NO_VALUE = 'none';
-export const INHERITED_VALUE = 'as its family';
+const INHERITED_VALUE = 'as its family';
 
 export const formatList = (names) => names?.join(', ') || NO_VALUE;
 

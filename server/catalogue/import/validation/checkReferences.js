@@ -30,10 +30,10 @@ function* checkIds(fields, { categoriesById, depotIds }) {
 export function checkReferences(entries, { storedProducts, categoriesById, depots }, problems) {
   const shop = { categoriesById, depotIds: depots.map(({ id }) => id) };
   for (const { path, fields } of entries) {
-    const faults = [
+    const entryProblems = [
       ...checkRequiredFields(fields, storedProducts.get(fields.sku)),
       ...checkIds(fields, shop),
     ];
-    for (const [field, message] of faults) problems.addProblem([...path, field], message);
+    for (const [field, message] of entryProblems) problems.addProblem([...path, field], message);
   }
 }

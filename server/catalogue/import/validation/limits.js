@@ -1,3 +1,5 @@
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
+
 const MEGABYTE = 2 ** 20;
 
 /** The size limit of each kind of file. JSON repeats its field names, and a ZIP file holds images. */
@@ -21,7 +23,7 @@ export const PREVIEW_LIFETIME_HOURS = 24;
 export const MAX_PRICE_PENCE = 999_999_999;
 
 export function describeRowLimit(rowLimit) {
-  return `it has more than the limit of ${rowLimit.toLocaleString('en-GB')} rows. Split it into several files`;
+  return `it has more than the limit of ${formatCount(rowLimit)} rows. Split it into several files`;
 }
 
-export const formatMegabytes = (byteCount) => `${Math.ceil(byteCount / MEGABYTE).toLocaleString('en-GB')} MB`;
+export const formatMegabytes = (byteCount) => `${formatCount(Math.ceil(byteCount / MEGABYTE))} MB`;

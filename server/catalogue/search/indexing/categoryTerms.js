@@ -1,4 +1,4 @@
-/** Decides what a product's categories say about it. */
+/** Derives a product's search terms from its categories. */
 import {
   getLeadingName,
   groupPhrases,
@@ -52,7 +52,7 @@ function parseCategory({ name }, listWordings) {
     .map(groupPhrases);
   const isEnumeration = ENUMERATION_PATTERN.test(name);
   return {
-    // "Gas & electric fryers" does not say which a product is.
+    // "Gas & electric fryers" does not determine a product's fuel.
     phrases: wordings.flat().filter((phrase) => !(isEnumeration && hasRole(phrase, 'modifier'))),
     heads: wordings.map(findHead).filter(Boolean),
     isEnumeration,
@@ -91,7 +91,7 @@ function describePath(path) {
 
 /**
  * Returns `describeCategory(id, brand)`, which gives `{ phrases, kinds, nouns, isForAccessories, titleTerms, relatedTerms,
- * equipmentTerms }` for that category and its ancestors. A category that is named after `brand` says only what its parent does.
+ * equipmentTerms }` for that category and its ancestors. A category that is named after `brand` has only its parent's terms.
  */
 export function createCategoryDescriber(categories, listWordings) {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));

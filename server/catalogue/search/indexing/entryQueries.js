@@ -32,7 +32,7 @@ const PRODUCT_TEXT = `
         SELECT product.sku, product.part_number, product.barcodes, product.dimensions_mm UNION ALL
         SELECT sku, part_number, barcodes, dimensions_mm FROM products WHERE product.has_variants AND family_id = listed_id
       ) AS item ORDER BY sku
-    ) AS "shelfItems",
+    ) AS "stockItems",
     ARRAY(
       SELECT json_build_object('title', coalesce(model.title, family.title), 'codes', ARRAY[model.sku, model.part_number, family.sku])
       FROM unnest(product.compatible_with) AS model_sku

@@ -32,7 +32,7 @@ const formatWords = (text) => ` ${splitSingularWords(text).join(' ')} `;
 
 /**
  * Returns `listWordings(name, brand)`: the words of `name`, then those with each synonym of `synonymGroups` substituted.
- * `brand` is left out, because "Red Seal" or "Star Grill" says nothing about the kind.
+ * `brand` is left out, because "Red Seal" or "Star Grill" does not identify the kind.
  */
 function createWordingLookup(synonymGroups) {
   const nameGroups = synonymGroups.map((group) => group.map(formatWords));
@@ -61,8 +61,8 @@ function createDescriptionParser() {
   };
 }
 
-function listWidthTerms({ shelfItems }) {
-  return shelfItems.flatMap(({ widthMm }) => {
+function listWidthTerms({ stockItems }) {
+  return stockItems.flatMap(({ widthMm }) => {
     if (!widthMm) return [];
     const nominalMm = Math.round(widthMm / NOMINAL_WIDTH_STEP_MM) * NOMINAL_WIDTH_STEP_MM;
     const isNominal = Math.abs(nominalMm - widthMm) <= NOMINAL_WIDTH_TOLERANCE_MM;
@@ -73,8 +73,8 @@ function listWidthTerms({ shelfItems }) {
 /** Lists the terms of a brand, a code or a choice's label. */
 const listLabelTerms = (label) => [...listTerms(parsePhrases(label)), ...listTokenReadings(label)];
 
-function listCodes({ shelfItems }) {
-  return shelfItems.flatMap(({ sku, partNumber }) => (partNumber ? [sku, partNumber] : [sku]));
+function listCodes({ stockItems }) {
+  return stockItems.flatMap(({ sku, partNumber }) => (partNumber ? [sku, partNumber] : [sku]));
 }
 
 function listLabels(product) {
@@ -85,7 +85,7 @@ function listLabels(product) {
     .filter(Boolean);
 }
 
-/** Returns the terms that say what `product` is, those that describe it, and those that are only related to it. */
+/** Returns the terms for the kind of `product`, those that describe it, and those that are only related to it. */
 function groupTerms(product, { titles, category, categories, modelPhrases, labelTerms }) {
   const classifications = titles.map((title) => classifyProduct(product, { title, category, modelPhrases }));
   const [{ isAccessory }] = classifications;

@@ -34,10 +34,10 @@ export function listExactKeys({ sku, partNumber, barcodes }) {
   ];
 }
 
-/** Lists the keys of a product. Its `shelfItems` are itself and its variants. */
-export function listCodeKeys({ shelfItems, hasSkuSuffixes }) {
-  const prefixes = hasSkuSuffixes ? shelfItems.map(({ sku }) => compactCode(sku)) : [];
-  return [...new Set([...shelfItems.flatMap(listExactKeys), ...buildKeys(CODE_RANKS.skuPrefix, prefixes)])];
+/** Lists the keys of a product. Its `stockItems` are itself and its variants. */
+export function listCodeKeys({ stockItems, hasSkuSuffixes }) {
+  const prefixes = hasSkuSuffixes ? stockItems.map(({ sku }) => compactCode(sku)) : [];
+  return [...new Set([...stockItems.flatMap(listExactKeys), ...buildKeys(CODE_RANKS.skuPrefix, prefixes)])];
 }
 
 /** Lists the keys that a typed or scanned `text` may match. */

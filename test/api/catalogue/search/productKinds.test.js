@@ -2,7 +2,7 @@ import { createSearchEntryBuilder } from '../../../../server/catalogue/search/in
 
 function buildEntry(categoryName, title) {
   const categories = [{ id: 'category', name: categoryName }];
-  const emptyFields = { description: '', supplies: [], choiceLabels: [], models: [], shelfItems: [] };
+  const emptyFields = { description: '', supplies: [], choiceLabels: [], models: [], stockItems: [] };
   return createSearchEntryBuilder({ categories, synonymGroups: [] })({
     ...emptyFields,
     title,

@@ -21,7 +21,7 @@ function formatIsoDate({ year, month, day }) {
   return [year.padStart(4, '20'), String(monthNumber).padStart(2, '0'), day.padStart(2, '0')].join('-');
 }
 
-/** Tells whether `cell` is a date such as 01/02/2027, which is another date in the United States. */
+/** Returns whether `cell` is a date such as 01/02/2027, which is another date in the United States. */
 export function isLocaleDependentDate(cell) {
   const [, day, month] = /^\s*(0?[1-9]|1[0-2])[-/.](\d\d?)[-/.]/.exec(cell) ?? [];
   return day !== undefined && Number(day) !== Number(month);

@@ -21,7 +21,7 @@ const WHOLE_NUMBER_FORMAT = { ambiguousSeparator: '.', expected: 'a whole number
 const VAT_RATE_FORMAT = { unitPattern: /%$/, expected: 'a VAT rate such as 20%' };
 const AMBIGUOUS_SEPARATORS_BY_UNIT = { mm: '.', kW: ',', hours: ',' };
 
-/** Tells whether `cell` holds a number that can only be read with a decimal comma, such as "1.299,00". */
+/** Returns whether `cell` holds a number that can only be read with a decimal comma, such as "1.299,00". */
 export function hasDecimalComma(cell) {
   if (typeof cell !== 'string' || !cell.includes(',')) return false;
   const text = cell.replace(/[^\d.,]/g, '');

@@ -19,7 +19,7 @@ export function formatCell({ field, key, formatValue, nullText }, record) {
 }
 
 /**
- * Tells whether `cell` is what the export writes for the `stored` record. Such a cell is never parsed, so a value
+ * Returns whether `cell` is what the export writes for the `stored` record. Such a cell is never parsed, so a value
  * that a cell cannot express exactly, such as a brand named "N/A", survives a round trip.
  */
 export function isExportedCell(cell, definition, stored) {

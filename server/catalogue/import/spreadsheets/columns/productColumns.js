@@ -1,4 +1,5 @@
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
+import { formatVatRate } from '@hobandhatch/domain/orders/invoices.js';
 import * as types from '../cells/cellTypes.js';
 import { parseBarcodes, parseCodes } from '../cells/codeCells.js';
 import {
@@ -25,7 +26,7 @@ const POWER_TYPE = createOptionalType(
 const PRICE = { ...types.POUNDS, parseCell: parsePrice, nullText: 'POA' };
 const VAT_RATE = {
   ...createNumberType(parseVatRate),
-  formatValue: (rate) => `${Number((rate * 100).toFixed(2))}%`,
+  formatValue: formatVatRate,
 };
 const QUANTITY = createNumberType(parseQuantity);
 const DAYS = types.createCountType('day');

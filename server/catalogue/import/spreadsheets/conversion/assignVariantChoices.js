@@ -1,4 +1,4 @@
-/** An answer is one "Choice:" cell: `{ member, heading, name, cell }`. */
+/** A choice cell is one cell of a "Choice:" column: `{ member, heading, name, cell }`. */
 import { quoteValue } from '../../../../platform/dataFiles/problems.js';
 import { createCellError, isNoValueCell, normalizeLabel, parseLine } from '../cells/textCells.js';
 import { CHOICE_PREFIX, FAMILY_COLUMN } from '../columns/productColumns.js';
@@ -26,7 +26,7 @@ function findStoredChoice(storedOption, member) {
   return storedOption?.choices.find(({ id }) => getStoredChoiceIds(member).includes(id));
 }
 
-function isStoredAnswer(storedOption, { member, cell }) {
+function isStoredChoice(storedOption, { member, cell }) {
   const storedChoice = findStoredChoice(storedOption, member);
   return storedChoice !== undefined && isSameLabel(storedChoice.label, cell);
 }
@@ -36,14 +36,15 @@ function deriveOwnId({ conversion, product, storedOptions }, names) {
 }
 
 /** Finds the stored option of a column by its name or, when only the heading was reworded, by its cells. */
-function findStoredOption({ storedOptions, storedVariants, questionKeys }, answers) {
+function findStoredOption({ storedOptions, storedVariants, questionKeys }, choiceCells) {
   const isUsed = ({ choices }) => choices.some(({ id }) => storedVariants[0]?.choiceIds.includes(id));
   const variantOptions = storedOptions.filter(isUsed);
   const isReworded = (option) =>
     !questionKeys.has(normalizeLabel(option.name)) &&
-    answers.every((answer) => isStoredAnswer(option, answer));
+    choiceCells.every((choiceCell) => isStoredChoice(option, choiceCell));
   return (
-    variantOptions.find(({ name }) => isSameLabel(name, answers[0].name)) ?? variantOptions.find(isReworded)
+    variantOptions.find(({ name }) => isSameLabel(name, choiceCells[0].name)) ??
+    variantOptions.find(isReworded)
   );
 }
 
@@ -63,17 +64,17 @@ function resolveOption(scope, { member, heading, name }, storedOption) {
 }
 
 /** A choice is reworded when every variant that has it gives the same new label. */
-function isRewording({ storedVariants }, { answers }, { id }, label) {
+function isRewording({ storedVariants }, { choiceCells }, { id }, label) {
   const hasLabel = ({ sku }) =>
-    answers.some(({ member, cell }) => member.product.sku === sku && isSameLabel(cell, label));
+    choiceCells.some(({ member, cell }) => member.product.sku === sku && isSameLabel(cell, label));
   return storedVariants.filter(({ choiceIds }) => choiceIds.includes(id)).every(hasLabel);
 }
 
-function resolveChoice(scope, column, answer) {
+function resolveChoice(scope, column, choiceCell) {
   const { option, storedOption } = column;
-  const { member, heading, cell } = answer;
+  const { member, heading, cell } = choiceCell;
   const formerChoice = findById(option.choices, findStoredChoice(storedOption, member));
-  if (formerChoice && isStoredAnswer(storedOption, answer)) return formerChoice;
+  if (formerChoice && isStoredChoice(storedOption, choiceCell)) return formerChoice;
   const label = parseLine(cell);
   const storedChoice = findByLabel(storedOption, label);
   const knownChoice = findByLabel(option, label) ?? findById(option.choices, storedChoice);
@@ -89,7 +90,7 @@ function resolveChoice(scope, column, answer) {
   return recordOrigin(scope.conversion, choice, member.row, heading);
 }
 
-function selectChoice({ conversion, product }, { product: variant }, option, choice) {
+function setVariantChoice({ conversion, product }, { product: variant }, option, choice) {
   if (variant.choiceIds.includes(choice.id)) return;
   const listSelected = ({ choices }) => choices.filter(({ id }) => variant.choiceIds.includes(id));
   variant.choiceIds = listOptions(conversion, product)
@@ -99,23 +100,23 @@ function selectChoice({ conversion, product }, { product: variant }, option, cho
 
 function assignColumn(scope, cells) {
   const storedOption = findStoredOption(scope, cells);
-  const answers = cells.filter(
-    (answer) => !isNoValueCell(answer.cell) || isStoredAnswer(storedOption, answer),
+  const choiceCells = cells.filter(
+    (choiceCell) => !isNoValueCell(choiceCell.cell) || isStoredChoice(storedOption, choiceCell),
   );
-  if (answers.length === 0) return;
-  const option = resolveOption(scope, answers[0], storedOption);
-  for (const answer of answers) {
-    const choice = catchCellError(answer.member.row, answer.heading, () =>
-      resolveChoice(scope, { option, storedOption, answers }, answer),
+  if (choiceCells.length === 0) return;
+  const option = resolveOption(scope, choiceCells[0], storedOption);
+  for (const choiceCell of choiceCells) {
+    const choice = catchCellError(choiceCell.member.row, choiceCell.heading, () =>
+      resolveChoice(scope, { option, storedOption, choiceCells }, choiceCell),
     );
-    if (choice) selectChoice(scope, answer.member, option, choice);
+    if (choice) setVariantChoice(scope, choiceCell.member, option, choice);
   }
   for (const { row, product } of scope.members) {
     if (!option.choices.some(({ id }) => product.choiceIds.includes(id)))
       addCellProblem(
         row,
-        answers[0].heading,
-        `is required, because row ${answers[0].member.row.rowNumber} of this family has it`,
+        choiceCells[0].heading,
+        `is required, because row ${choiceCells[0].member.row.rowNumber} of this family has it`,
       );
   }
 }

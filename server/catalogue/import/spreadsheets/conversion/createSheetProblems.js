@@ -8,8 +8,8 @@ import { listOptions } from './createConversion.js';
 const PRODUCT_PREFIX_PATTERN = /^in SKU "(.+?)", /;
 /** The options engine names the subject of a message as `choice "lpg"`, `option id "gas"` or `variant "HB-1"`. */
 const SUBJECT_PATTERN = /\b(choice|option|variant)s?(?: id)? "(.+?)"/;
-/** The field that is at fault, by the wording of the message. */
-const FAULT_FIELDS = [
+/** The invalid field, by the wording of the message. */
+const PROBLEM_FIELDS = [
   [/links product/, 'productSku'],
   [/negative unit price/, 'priceDeltaPence'],
   [/default/, 'isDefault'],
@@ -62,7 +62,7 @@ function locateSubject({ origins, ruleOrigins }, subjects, message) {
   const subject = subjects[noun].find((item) => (item.sku ?? item.id) === id);
   if (RULE_FAULT_PATTERN.test(message) && ruleOrigins.has(subject))
     return formatFieldLocation(ruleOrigins.get(subject), ['choiceNames']);
-  const [, field = NAME_FIELDS[noun]] = FAULT_FIELDS.find(([pattern]) => pattern.test(message)) ?? [];
+  const [, field = NAME_FIELDS[noun]] = PROBLEM_FIELDS.find(([pattern]) => pattern.test(message)) ?? [];
   return origins.has(subject) ? formatFieldLocation(origins.get(subject), [field]) : undefined;
 }
 

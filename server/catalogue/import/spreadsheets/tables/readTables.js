@@ -47,14 +47,14 @@ function checkAlignment(row) {
 function checkHeader(headerRow) {
   const { name, kind, columns, columnsByDefinition } = headerRow.table;
   const hint = name ? '. Start the name of the sheet with # to skip it' : '';
-  const faults = [
+  const headerProblems = [
     ...kind.requiredColumns
       .filter((definition) => !columnsByDefinition.has(definition))
       .map(({ headings }) => ({ problem: `the header has no ${quoteValue(headings[0])} column${hint}` })),
     ...columns.filter(({ problem }) => problem),
   ];
-  for (const { heading, problem } of faults) addCellProblem(headerRow, heading, problem);
-  return faults.length === 0;
+  for (const { heading, problem } of headerProblems) addCellProblem(headerRow, heading, problem);
+  return headerProblems.length === 0;
 }
 
 function listDataRows(sheet, table, headerIndex) {
