@@ -66,3 +66,13 @@ test('the basket shows sale prices, its date and depots, and a back-order moves 
   await expectText(page, 'You save £729.98');
   await expect(fulfilment).toContainText(/Delivery Mon 18 Jan.*No depot has all of this/);
 });
+
+test('opening the basket dismisses the toast that leads to it', async ({ page, shop }) => {
+  await page.goto(`/p/${(await createProduct(shop)).id}`);
+  await pressButton(page, 'Add to basket');
+  await pressButton(page, 'Open basket');
+  await pressButton(page, 'Increase quantity');
+  await expectText(page, '2 × £1,000.00');
+  // A retrying assertion would also pass once the toast had timed out.
+  expect(await page.getByText('Added to basket').count()).toBe(0);
+});

@@ -1,10 +1,12 @@
 import { calculateLineSaving, formatPence } from '@hobandhatch/domain/platform/money.js';
+import { useFocusEffect } from '@react-navigation/native';
 import { useBasketSyncQuery } from '../../purchase/checkoutQueries.js';
 import { Card } from '../../components/Card.js';
 import { Pill } from '../../components/Pill.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Totals } from '../../components/Totals.js';
+import { hideAdditionToast } from '../../hooks/confirmAddition.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useBasketStore } from '../../stores/basketStore.js';
 import { UnresolvedOrders } from '../checkout/UnresolvedOrders.js';
@@ -91,6 +93,7 @@ function EmptyBasketScreen({ syncQuery }) {
 }
 
 export function BasketScreen() {
+  useFocusEffect(hideAdditionToast);
   const syncQuery = useBasketSyncQuery();
   const isEmpty = useBasketStore(({ lines }) => lines.length === 0);
   return isEmpty ? <EmptyBasketScreen syncQuery={syncQuery} /> : <FilledBasketScreen />;
