@@ -4,7 +4,7 @@ import { runExpo } from '../../dev/commands/runExpo.js';
 import { RELEASE_ENVIRONMENT } from './releaseEnvironment.js';
 
 export const PLATFORMS = ['ios', 'android'];
-export const MAX_BUNDLE_BYTES = 8_000_000;
+export const MAX_BUNDLE_BYTES = 6_000_000;
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../build/native');
 // The Hermes compiler has no build for Linux on Arm.
