@@ -42,7 +42,7 @@ export function configureApiClient(apiUrl, headers) {
 
 /** Makes a path from the API, such as an image's, absolute. An absolute URL is returned unchanged. */
 export function resolveApiUrl(url) {
-  return httpClient.getUri({ url });
+  return url.startsWith('/') ? httpClient.defaults.baseURL + url : url;
 }
 
 /** Calls `send(authorizationHeaders)`, and applies the rules for a failed request to whatever it throws. */

@@ -4,6 +4,18 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/theme.js';
 import { Text } from './Text.js';
 
+// React skips a constant element when a list recycles its row.
+const STARTING_PRICE_PREFIX = (
+  <Text variant="caption" color="secondary">
+    {'From '}
+  </Text>
+);
+const EX_VAT_SUFFIX = (
+  <Text variant="caption" color="secondary">
+    {' ex\u00A0VAT'}
+  </Text>
+);
+
 /**
  * The saving on `regularPence`, and nothing unless `pence` is below it.
  * `label` names the higher price, and `endsOn` is the last date of a sale.
@@ -45,15 +57,9 @@ export function Price({
   return (
     <View {...viewProps}>
       <Text variant={variant} color="primary">
-        {isStartingPrice && (
-          <Text variant="caption" color="secondary">
-            {'From '}
-          </Text>
-        )}
+        {isStartingPrice && STARTING_PRICE_PREFIX}
         {formatPence(exVatPence)}
-        <Text variant="caption" color="secondary">
-          {' ex\u00A0VAT'}
-        </Text>
+        {EX_VAT_SUFFIX}
       </Text>
       <Text variant="caption" color="secondary">
         {`${formatPence(addVat(exVatPence, vatRate))} inc\u00A0VAT`}
