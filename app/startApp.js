@@ -7,6 +7,7 @@ import { startTokenRevocation } from './api/signOut.js';
 import { startPurchaseSync } from './purchase/startPurchaseSync.js';
 import { startQueryClient } from './api/queryClient.js';
 import { hydrateStores } from './stores/createPersistedStore.js';
+import './stores/persistedStores.js';
 import { restoreSession } from './stores/sessionStore.js';
 import { fontAssets } from './theme/typography.js';
 

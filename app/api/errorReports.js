@@ -1,17 +1,10 @@
 import { redactErrorMessage, redactErrorStack } from '@hobandhatch/domain/platform/appErrors.js';
 import { onlineManager } from '@tanstack/react-query';
 import { navigationRef } from '../services/rootNavigation.js';
-import { createPersistedStore } from '../stores/createPersistedStore.js';
+import { useErrorReportStore } from '../stores/errorReportStore.js';
 import { api } from './client.js';
 
 const MAX_REPORTS = 10;
-
-/** A fatal error ends the app before a request can finish, so each report is stored until it has been sent. */
-const useErrorReportStore = createPersistedStore({
-  name: 'errorReports',
-  initialState: { reports: [] },
-  isValid: ({ reports }) => Array.isArray(reports),
-});
 
 const reportedMessages = new Set();
 let lastFlush = Promise.resolve();

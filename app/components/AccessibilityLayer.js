@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { useSheetStore } from '../stores/sheetStore.js';
+import { selectTopSheetId, useSheetStore } from '../stores/sheetStore.js';
 
 /**
  * A View that screen readers skip while a sheet covers it. It holds the sheet `sheetId`, or without one the navigator.
  * React Native's View ignores `aria-modal`, which has this effect in a browser.
  */
 export function AccessibilityLayer({ sheetId, ...props }) {
-  const isCovered = useSheetStore(({ sheetIds }) => sheetIds.at(-1) !== sheetId);
+  const isCovered = useSheetStore((state) => selectTopSheetId(state) !== sheetId);
   return (
     <View
       {...props}

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced.js';
 import { spacing } from '../theme/metrics.js';
 
 // With a longer interval, Android drops the event for the final offset.
@@ -14,7 +14,7 @@ export function FormScrollView({ ref, children, ...props }) {
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   useImperativeHandle(ref, () => scrollRef.current, []);
 
   const revealField = useCallback(

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -6,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { useWishlistPrefetch } from '../api/wishlist.js';
 import { AccessibilityLayer } from '../components/AccessibilityLayer.js';
 import { PromptHost } from '../components/PromptHost.js';
+import { SheetHost } from '../components/SheetHost.js';
 import { ToastHost } from '../components/ToastHost.js';
 import { usePushNotifications } from '../hooks/usePushNotifications.js';
 import { useServices } from '../services/useServices.js';
@@ -33,8 +33,8 @@ function TabNavigator() {
       screenLayout={({ children }) => <ScreenGuard isTab>{children}</ScreenGuard>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {Object.entries(tabScreens).map(([name, { component }]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {Object.entries(tabScreens).map(([name, { getComponent }]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
@@ -59,24 +59,23 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <BottomSheetModalProvider>
-        <AccessibilityLayer style={LAYER_STYLE}>
-          <RootStack.Navigator
-            screenOptions={SCREEN_OPTIONS}
-            screenLayout={({ route, children }) => (
-              <ScreenGuard requiresSignIn={stackScreens[route.name]?.requiresSignIn}>{children}</ScreenGuard>
-            )}
-          >
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
-            {Object.entries(stackScreens).map(([name, { component }]) => (
-              <RootStack.Screen key={name} name={name} component={component} />
-            ))}
-          </RootStack.Navigator>
-          <pdf.Overlay />
-        </AccessibilityLayer>
-        <ToastHost />
-        <PromptHost />
-      </BottomSheetModalProvider>
+      <AccessibilityLayer style={LAYER_STYLE}>
+        <RootStack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={({ route, children }) => (
+            <ScreenGuard requiresSignIn={stackScreens[route.name]?.requiresSignIn}>{children}</ScreenGuard>
+          )}
+        >
+          <RootStack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(stackScreens).map(([name, { getComponent }]) => (
+            <RootStack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </RootStack.Navigator>
+        <pdf.Overlay />
+      </AccessibilityLayer>
+      <ToastHost />
+      <PromptHost />
+      <SheetHost />
     </NavigationContainer>
   );
 }

@@ -21,8 +21,8 @@ import { voiceScreens } from '../screens/voice/screens.js';
 import { wishlistScreens } from '../screens/wishlist/screens.js';
 
 /**
- * Maps a route name to `{ component, path?, requiresSignIn?, isTab? }`. `path` is the screen's link.
- * The tab bar shows the tabs in this order.
+ * Maps a route name to `{ getComponent, path?, requiresSignIn?, isTab? }`. `path` is the screen's link.
+ * A screen's module is evaluated when `getComponent` is first called. The tab bar shows the tabs in this order.
  */
 const screens = {
   ...homeScreens,

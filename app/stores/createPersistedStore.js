@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const registeredStores = [];
+let hasHydrationStarted = false;
 
 /**
  * Creates a zustand store that is saved under `name`. Stored state that is not JSON, or that fails
@@ -13,6 +14,8 @@ const registeredStores = [];
  * `getExpiredState(state)` and `getAdoptedState(guestState, ownerId)` may change the state at those two moments.
  */
 export function createPersistedStore({ name, isValid, version = 1, migrate, ...options }) {
+  if (hasHydrationStarted)
+    throw new Error(`store "${name}" was created after hydration: import it in persistedStores.js`);
   const initialState = { ...options.initialState, ...(options.isAccountOwned && { ownerId: null }) };
   const store = create(
     persist(() => initialState, {
@@ -28,8 +31,9 @@ export function createPersistedStore({ name, isValid, version = 1, migrate, ...o
   return store;
 }
 
-/** Hydrates in the order of creation, so that a store's `migrate` can write to a store that it imports. */
+/** Hydrates in the order of creation, so that a store's `migrate` can write to an earlier store. */
 export async function hydrateStores() {
+  hasHydrationStarted = true;
   for (const { store } of registeredStores) await store.persist.rehydrate();
 }
 

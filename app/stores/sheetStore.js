@@ -1,11 +1,15 @@
 import { create } from 'zustand';
 
-/** `sheetIds` are the open sheets, with the top one last. */
-export const useSheetStore = create(() => ({ sheetIds: [] }));
+/** `sheets` maps the id of each open sheet to its props, with the top one last. It is null until a sheet opens. */
+export const useSheetStore = create(() => ({ sheets: null }));
 
-/** Records `sheetId` as the top sheet. Returns the function that removes it. */
-export function registerSheet(sheetId) {
-  useSheetStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
-  return () =>
-    useSheetStore.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
+export const selectTopSheetId = ({ sheets }) => Object.keys(sheets ?? {}).at(-1);
+
+/** Opens `sheetId` as the top sheet, or updates its `props` when it is open. */
+export function setSheet(sheetId, props) {
+  useSheetStore.setState(({ sheets }) => ({ sheets: { ...sheets, [sheetId]: props } }));
+}
+
+export function removeSheet(sheetId) {
+  useSheetStore.setState(({ sheets: { [sheetId]: removedSheet, ...sheets } }) => ({ sheets }));
 }

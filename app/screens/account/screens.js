@@ -9,13 +9,21 @@ import { PublicSectorScreen } from './PublicSectorScreen.js';
 import { SignInScreen } from './SignInScreen.js';
 
 export const accountScreens = {
-  Account: { component: AccountScreen, path: 'account', isTab: true },
-  SignIn: { component: SignInScreen, path: 'sign-in' },
-  PasswordReset: { component: PasswordResetScreen, path: 'forgotten-password' },
-  Profile: { component: ProfileScreen, path: 'account/profile', requiresSignIn: true },
-  Addresses: { component: AddressesScreen, path: 'account/addresses', requiresSignIn: true },
-  AddressForm: { component: AddressFormScreen, path: 'account/address', requiresSignIn: true },
-  PasswordChange: { component: PasswordChangeScreen, path: 'account/password', requiresSignIn: true },
-  PublicSector: { component: PublicSectorScreen, path: 'account/public-sector', requiresSignIn: true },
-  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', requiresSignIn: true },
+  Account: { getComponent: () => AccountScreen, path: 'account', isTab: true },
+  SignIn: { getComponent: () => SignInScreen, path: 'sign-in' },
+  PasswordReset: { getComponent: () => PasswordResetScreen, path: 'forgotten-password' },
+  Profile: { getComponent: () => ProfileScreen, path: 'account/profile', requiresSignIn: true },
+  Addresses: { getComponent: () => AddressesScreen, path: 'account/addresses', requiresSignIn: true },
+  AddressForm: { getComponent: () => AddressFormScreen, path: 'account/address', requiresSignIn: true },
+  PasswordChange: {
+    getComponent: () => PasswordChangeScreen,
+    path: 'account/password',
+    requiresSignIn: true,
+  },
+  PublicSector: {
+    getComponent: () => PublicSectorScreen,
+    path: 'account/public-sector',
+    requiresSignIn: true,
+  },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'account/delete', requiresSignIn: true },
 };

@@ -1,5 +1,5 @@
 import { BasketScreen } from './BasketScreen.js';
 
 export const basketScreens = {
-  Basket: { component: BasketScreen, path: 'basket', isTab: true },
+  Basket: { getComponent: () => BasketScreen, path: 'basket', isTab: true },
 };

@@ -1,5 +1,5 @@
 import { CardsScreen } from './CardsScreen.js';
 
 export const cardScreens = {
-  Cards: { component: CardsScreen, path: 'account/cards', requiresSignIn: true },
+  Cards: { getComponent: () => CardsScreen, path: 'account/cards', requiresSignIn: true },
 };

@@ -4,8 +4,8 @@ import { CompatibleProductsScreen } from './CompatibleProductsScreen.js';
 import { SaleScreen } from './SaleScreen.js';
 
 export const catalogueScreens = {
-  AllCategories: { component: AllCategoriesScreen, path: 'categories' },
-  Category: { component: CategoryScreen, path: 'categories/:categoryId' },
-  CompatibleProducts: { component: CompatibleProductsScreen, path: 'compatible/:productId' },
-  Sale: { component: SaleScreen, path: 'sale' },
+  AllCategories: { getComponent: () => AllCategoriesScreen, path: 'categories' },
+  Category: { getComponent: () => CategoryScreen, path: 'categories/:categoryId' },
+  CompatibleProducts: { getComponent: () => CompatibleProductsScreen, path: 'compatible/:productId' },
+  Sale: { getComponent: () => SaleScreen, path: 'sale' },
 };

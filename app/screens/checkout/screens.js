@@ -2,6 +2,10 @@ import { CheckoutScreen } from './CheckoutScreen.js';
 import { ConfirmationScreen } from './ConfirmationScreen.js';
 
 export const checkoutScreens = {
-  Checkout: { component: CheckoutScreen, path: 'checkout', requiresSignIn: true },
-  Confirmation: { component: ConfirmationScreen, path: 'orders/:orderId/confirmation', requiresSignIn: true },
+  Checkout: { getComponent: () => CheckoutScreen, path: 'checkout', requiresSignIn: true },
+  Confirmation: {
+    getComponent: () => ConfirmationScreen,
+    path: 'orders/:orderId/confirmation',
+    requiresSignIn: true,
+  },
 };

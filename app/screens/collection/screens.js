@@ -2,6 +2,6 @@ import { DepotPickerScreen } from './DepotPickerScreen.js';
 import { DepotsScreen } from './DepotsScreen.js';
 
 export const collectionScreens = {
-  Depots: { component: DepotsScreen, path: 'depots' },
-  DepotPicker: { component: DepotPickerScreen, path: 'depots/choose' },
+  Depots: { getComponent: () => DepotsScreen, path: 'depots' },
+  DepotPicker: { getComponent: () => DepotPickerScreen, path: 'depots/choose' },
 };

@@ -1,5 +1,5 @@
 import { CompareScreen } from './CompareScreen.js';
 
 export const compareScreens = {
-  Compare: { component: CompareScreen, path: 'compare' },
+  Compare: { getComponent: () => CompareScreen, path: 'compare' },
 };

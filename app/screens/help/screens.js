@@ -1,3 +1,3 @@
 import { HelpScreen } from './HelpScreen.js';
 
-export const helpScreens = { Help: { component: HelpScreen, path: 'help' } };
+export const helpScreens = { Help: { getComponent: () => HelpScreen, path: 'help' } };

@@ -1,5 +1,5 @@
 import { HomeScreen } from './HomeScreen.js';
 
 export const homeScreens = {
-  Home: { component: HomeScreen, path: '', isTab: true },
+  Home: { getComponent: () => HomeScreen, path: '', isTab: true },
 };

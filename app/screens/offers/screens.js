@@ -3,7 +3,11 @@ import { OfferScreen } from './OfferScreen.js';
 import { OffersScreen } from './OffersScreen.js';
 
 export const offerScreens = {
-  Offers: { component: OffersScreen, path: 'offers' },
-  Offer: { component: OfferScreen, path: 'offers/:offerId' },
-  Notifications: { component: NotificationsScreen, path: 'account/notifications', requiresSignIn: true },
+  Offers: { getComponent: () => OffersScreen, path: 'offers' },
+  Offer: { getComponent: () => OfferScreen, path: 'offers/:offerId' },
+  Notifications: {
+    getComponent: () => NotificationsScreen,
+    path: 'account/notifications',
+    requiresSignIn: true,
+  },
 };

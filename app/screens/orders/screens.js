@@ -3,7 +3,7 @@ import { OrdersScreen } from './OrdersScreen.js';
 import { ReorderScreen } from './ReorderScreen.js';
 
 export const orderScreens = {
-  Orders: { component: OrdersScreen, path: 'orders', requiresSignIn: true },
-  Order: { component: OrderScreen, path: 'orders/:orderId', requiresSignIn: true },
-  Reorder: { component: ReorderScreen, path: 'orders/:orderId/reorder', requiresSignIn: true },
+  Orders: { getComponent: () => OrdersScreen, path: 'orders', requiresSignIn: true },
+  Order: { getComponent: () => OrderScreen, path: 'orders/:orderId', requiresSignIn: true },
+  Reorder: { getComponent: () => ReorderScreen, path: 'orders/:orderId/reorder', requiresSignIn: true },
 };

@@ -5,10 +5,10 @@ import { EditOptionsScreen, SharedConfigurationScreen } from './PresetScreens.js
 import { ProductScreen } from './ProductScreen.js';
 
 export const productScreens = {
-  Product: { component: ProductScreen, path: 'p/:productId' },
-  Configurator: { component: ConfiguratorScreen, path: 'configure/:productId' },
-  EditOptions: { component: EditOptionsScreen, path: 'options/:productId' },
-  SharedConfiguration: { component: SharedConfigurationScreen, path: 'c/:shareCode?' },
-  Kitchen: { component: KitchenScreen, path: 'account/kitchen', requiresSignIn: true },
-  KwhPrice: { component: KwhPriceScreen, path: 'account/kwh-price', requiresSignIn: true },
+  Product: { getComponent: () => ProductScreen, path: 'p/:productId' },
+  Configurator: { getComponent: () => ConfiguratorScreen, path: 'configure/:productId' },
+  EditOptions: { getComponent: () => EditOptionsScreen, path: 'options/:productId' },
+  SharedConfiguration: { getComponent: () => SharedConfigurationScreen, path: 'c/:shareCode?' },
+  Kitchen: { getComponent: () => KitchenScreen, path: 'account/kitchen', requiresSignIn: true },
+  KwhPrice: { getComponent: () => KwhPriceScreen, path: 'account/kwh-price', requiresSignIn: true },
 };

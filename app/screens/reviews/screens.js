@@ -1,5 +1,5 @@
 import { ReviewScreen } from './ReviewScreen.js';
 
 export const reviewScreens = {
-  Review: { component: ReviewScreen, path: 'review/:productId', requiresSignIn: true },
+  Review: { getComponent: () => ReviewScreen, path: 'review/:productId', requiresSignIn: true },
 };

@@ -1,5 +1,5 @@
 import { ScannerScreen } from './ScannerScreen.js';
 
 export const scannerScreens = {
-  Scan: { component: ScannerScreen, path: 'scan', isTab: true },
+  Scan: { getComponent: () => ScannerScreen, path: 'scan', isTab: true },
 };

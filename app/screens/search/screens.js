@@ -1,5 +1,5 @@
 import { SearchScreen } from './SearchScreen.js';
 
 export const searchScreens = {
-  Search: { component: SearchScreen, path: 'search', isTab: true },
+  Search: { getComponent: () => SearchScreen, path: 'search', isTab: true },
 };

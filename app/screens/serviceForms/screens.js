@@ -3,7 +3,7 @@ import { ServiceFormScreen } from './ServiceFormScreen.js';
 import { ServiceFormsScreen } from './ServiceFormsScreen.js';
 
 export const serviceFormScreens = {
-  ServiceForms: { component: ServiceFormsScreen, path: 'forms', requiresSignIn: true },
-  ServiceFormNew: { component: ServiceFormNewScreen, path: 'forms/new', requiresSignIn: true },
-  ServiceForm: { component: ServiceFormScreen, path: 'forms/:formId', requiresSignIn: true },
+  ServiceForms: { getComponent: () => ServiceFormsScreen, path: 'forms', requiresSignIn: true },
+  ServiceFormNew: { getComponent: () => ServiceFormNewScreen, path: 'forms/new', requiresSignIn: true },
+  ServiceForm: { getComponent: () => ServiceFormScreen, path: 'forms/:formId', requiresSignIn: true },
 };

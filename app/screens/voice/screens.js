@@ -1,5 +1,5 @@
 import { VoiceSettingsScreen } from './VoiceSettingsScreen.js';
 
 export const voiceScreens = {
-  VoiceSettings: { component: VoiceSettingsScreen, path: 'account/voice', requiresSignIn: true },
+  VoiceSettings: { getComponent: () => VoiceSettingsScreen, path: 'account/voice', requiresSignIn: true },
 };

@@ -1,5 +1,5 @@
 import { WishlistScreen } from './WishlistScreen.js';
 
 export const wishlistScreens = {
-  Wishlist: { component: WishlistScreen, path: 'wishlist', requiresSignIn: true },
+  Wishlist: { getComponent: () => WishlistScreen, path: 'wishlist', requiresSignIn: true },
 };

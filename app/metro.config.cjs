@@ -1,0 +1,4 @@
+/* global __dirname */
+const { createMetroConfig } = require('./createMetroConfig.cjs');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../app/createMetroConfig.cjs');
+
+module.exports = createMetroConfig(__dirname);
