@@ -1,5 +1,5 @@
 import { validateProductOptions } from '@hobandhatch/domain/catalogue/validateProductOptions.js';
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { isDeepStrictEqual } from 'node:util';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
 
@@ -34,6 +34,17 @@ function* checkFamilyPrices({ sku, patch }, variants, entry) {
   if (field) yield { sku, field, message: `each variant has its own price. Set this on ${variantSkus}` };
 }
 
+/** A variant's price includes its choices, so one that took its family's price would lose their extra price. */
+function* checkInheritedPrices(variants, options) {
+  const pricedChoices = options.flatMap(({ choices }) => choices).filter((choice) => choice.priceDeltaPence);
+  for (const { sku, choiceIds, priceExVatPence } of variants) {
+    const choice = priceExVatPence === undefined && pricedChoices.find(({ id }) => choiceIds.includes(id));
+    if (!choice) continue;
+    const message = `this variant needs a price of its own, which includes the ${formatPenceDelta(choice.priceDeltaPence)} of ${quoteValue(choice.label)}`;
+    yield { sku, field: 'priceExVatPence', message };
+  }
+}
+
 function* checkOptions({ sku, optionSetIds }, source) {
   const unknownIds = optionSetIds.filter((id) => !source.optionSets.some((set) => set.id === id));
   for (const id of unknownIds)
@@ -47,5 +58,6 @@ export function* checkProduct(draft, product, { source, entry, today }) {
   const familyFaults = [...checkFamilyPrices(product, variants, entry)];
   yield* familyFaults.length > 0 ? familyFaults : checkSale(product, product.priceExVatPence, today);
   for (const variant of variants) yield* checkVariant(variant, product, today);
+  if (variants.length > 0) yield* checkInheritedPrices(variants, draft.listOptions(product));
   yield* checkOptions(product, source);
 }

@@ -1,6 +1,6 @@
 import { importCatalogueFile } from '../../../../server/catalogue/import/importCatalogue.js';
 import { findProductBySku, setUpDirectory } from '../../../support/catalogueFiles.js';
-import { createProduct } from '../../../support/factories.js';
+import { createProduct, RANGE_OPTIONS } from '../../../support/factories.js';
 import { createHob, GAS_OPTION, importProducts } from '../../../support/goods.js';
 import { setUpShop } from '../../../support/setUpShop.js';
 
@@ -94,6 +94,15 @@ test('a variant without a price follows its family, and a null price is quote-on
   await importProducts(shop, [{ sku, priceExVatPence: 120_000 }]);
   const { variants } = await findProductBySku(shop, sku);
   expect(variants.map(({ priceExVatPence }) => priceExVatPence)).toEqual([120_000, null]);
+});
+
+test('refuses a variant without a price whose choice has an extra price', async () => {
+  const { sku } = await createProduct(shop, { options: RANGE_OPTIONS });
+  const variants = ['natural', 'lpg'].map((choiceId) => ({
+    sku: `${sku}-${choiceId}`,
+    choiceIds: [choiceId],
+  }));
+  await expect(importProducts(shop, [{ sku, variants }])).rejects.toThrow('includes the +£60.00 of "LPG"');
 });
 
 test('reports a repeated family as unchanged', async () => {
