@@ -4,7 +4,7 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { createJsonSource, openFileSource } from './sources/catalogueSources.js';
-import { applyPlan, applyStockPlan } from './storage/applyPlan.js';
+import { applyPlan, applyStockPlan, transferConcurrentOrders } from './storage/applyPlan.js';
 import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
 import { recordReplacedValues } from './storage/replacedValues.js';
 import { summarizePlan } from './summary/summarizePlan.js';
@@ -40,20 +40,22 @@ export async function importSource(context, source, options = {}) {
   const settings = { lastMovementId, onProgress, today: getUkClock(clock.now()).date };
   if (isPreview) return (await prepareImport(pool, source, settings)).summary;
 
-  return runInTransaction(pool, async (transaction) => {
+  const result = await runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
     await disableJit(transaction);
     const { plan, run, mediaFiles, summary, replacedHashes } = await runWithLongIdleTimeout(transaction, () =>
       prepareImport(transaction, source, settings),
     );
-    if (!(await confirmPlan(transaction, summary))) return summary;
+    if (!(await confirmPlan(transaction, summary))) return { summary };
     await storeMediaFiles(transaction, mediaFiles, run);
     await recordReplacedValues(transaction, replacedHashes, clock.now());
     await applyPlan(transaction, plan, onProgress);
     await applyStockPlan(context, transaction, plan, lastMovementId);
     await onApplied?.(transaction, summary);
-    return summary;
+    return { summary, plan };
   });
+  if (result.plan) await transferConcurrentOrders(context, result.plan);
+  return result.summary;
 }
 
 /** Imports `catalogue`, a `{ categories, optionSets, products }` object. */

@@ -1,5 +1,6 @@
 import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
+import { runInTransaction } from '../../../platform/database/transaction.js';
 import { insertStockLevels } from '../../stock/counts.js';
 import { transferOrderStock } from '../../stock/transferOrderStock.js';
 import {
@@ -63,4 +64,16 @@ export async function applyStockPlan(context, transaction, plan, lastMovementId)
   if (transfers.length + adjustments.length === 0) return;
   await transferOrderStock(transaction, transfers, adjustments);
   await refreshAvailability(transaction);
+}
+
+/** Runs after the commit of `plan`, for the orders that were placed while it moved the others. */
+export async function transferConcurrentOrders(context, { patches }) {
+  const skus = patches
+    .filter(({ derivedFields }) => derivedFields.hasVariants || derivedFields.linkedSkus?.length > 0)
+    .map(({ fields }) => fields.sku);
+  if (skus.length === 0) return;
+  await runInTransaction(context.pool, async (transaction) => {
+    const transfers = await runImportSteps(context, transaction, { skus, now: context.clock.now() });
+    await transferOrderStock(transaction, transfers);
+  });
 }

@@ -117,6 +117,14 @@ test('the count of a new variant is reduced by the units that left after the upl
   expect(await readStockLevel(shop, `${product.sku}-lpg`)).toEqual({ onHand: 1, reserved: 0 });
 });
 
+test('an order that is placed before the import commits gets the linked product too', async () => {
+  const [{ sku, ...product }, hose] = [await createPlainHob(), await createHose(shop)];
+  await importProducts(shop, [{ sku, options: [GAS_OPTION, buildHoseOption(hose.sku)] }], {
+    onApplied: () => createOrder(customer, [buildGoodsLine(product, 2, 'lpg', 'hose')]),
+  });
+  expect((await readStockLevel(shop, hose.sku)).reserved).toBe(2);
+});
+
 test('an order or lease that names no variant waits until staff choose one', async () => {
   const product = await createProduct(shop);
   const order = await createPaidOrder(customer, [buildGoodsLine(product, 2)]);
