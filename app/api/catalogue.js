@@ -17,6 +17,7 @@ import {
 } from './cachedProducts.js';
 import { api } from './client.js';
 import { queryClient } from './queryClient.js';
+import { selectItems } from './selectItems.js';
 import { useRefetchOnFocus } from './useRefetchOnFocus.js';
 
 export const MIN_SEARCH_LENGTH = 2;
@@ -72,7 +73,7 @@ function prefetchProductList(request, options) {
 const CATEGORIES_OPTIONS = {
   queryKey: CATEGORIES_KEY,
   queryFn: () => api.get('/categories'),
-  select: (list) => list.items,
+  select: selectItems,
   ...PERSISTED,
 };
 

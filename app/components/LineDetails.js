@@ -1,4 +1,4 @@
-import { summariseSelections } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
+import { summarizeSelections } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { listSpecificationRows } from '@hobandhatch/domain/catalogue/options/specificationRows.js';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -53,7 +53,7 @@ export function LineDetails({ line, isExpanded, onExpandedChange, children }) {
   return (
     <>
       <SummaryToggle
-        summary={summariseSelections(line)}
+        summary={summarizeSelections(line)}
         isExpanded={isExpanded}
         onChange={onExpandedChange}
       />

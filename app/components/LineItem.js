@@ -58,7 +58,7 @@ function LineAmounts({ line }) {
 /**
  * A line of a basket, wishlist, order or quote. A long or drawn configuration has one summary line, which expands
  * to its details and `detailsAction`. `price` replaces the amounts, and `children` follow it.
- * With `onPress`, the picture and text are one control with the optional `role`.
+ * With `onPress`, the image and text are one control with the optional `role`.
  */
 export function LineItem({
   line,
@@ -70,7 +70,7 @@ export function LineItem({
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const { drawing, selections } = line;
-  const isSummarised = selections.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
+  const isSummarized = selections.length > (drawing ? 0 : MAX_SUMMARY_LABELS);
   const Container = controlProps.onPress ? Touchable : View;
   return (
     <View style={styles.column}>
@@ -86,12 +86,12 @@ export function LineItem({
           <MemoizedImage url={line.imageUrl} style={styles.image} />
         )}
         <View style={[styles.text, !drawing && styles.flexible]}>
-          <LineDescription title={line.title} sku={line.sku} selections={isSummarised ? [] : selections} />
+          <LineDescription title={line.title} sku={line.sku} selections={isSummarized ? [] : selections} />
           {price}
           {children}
         </View>
       </Container>
-      {isSummarised && (
+      {isSummarized && (
         <LineDetails line={line} isExpanded={isExpanded} onExpandedChange={setIsExpanded}>
           {detailsAction}
         </LineDetails>

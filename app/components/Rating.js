@@ -1,3 +1,4 @@
+import { pluralizeNoun } from '@hobandhatch/domain/platform/wording.js';
 import { Icon } from './Icon.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
@@ -10,7 +11,7 @@ function getStarIcon(starValue, average) {
 }
 
 export function formatReviewCount(count) {
-  return `${count} ${count === 1 ? 'review' : 'reviews'}`;
+  return `${count} ${pluralizeNoun('review', count)}`;
 }
 
 /** Stars for the `average` of `count` reviews, or without `count` for one review. `isCompact` draws one star. */

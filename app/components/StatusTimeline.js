@@ -4,7 +4,7 @@ import { createStyles } from '../theme/theme.js';
 import { Row, Stack } from './Stack.js';
 import { Text } from './Text.js';
 
-/** The status events of an order, quote, lease request or form, oldest first. `getLabel(status)` words each. */
+/** The status events of an order, quote, lease request or form, oldest first. `getLabel(status)` labels each. */
 export function StatusTimeline({ events, getLabel }) {
   const styles = useStyles();
   return (

@@ -1,3 +1,4 @@
+import { formatItemCount } from '@hobandhatch/domain/platform/wording.js';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon.js';
 import { CountBadge } from '../components/IconButton.js';
@@ -11,7 +12,7 @@ const TAB_ICONS = { Home: 'home', Search: 'search', Basket: 'basket', Account: '
 function TabButton({ name, isSelected, badgeCount, onPress }) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'secondary';
-  const label = badgeCount ? `${name}, ${badgeCount} ${badgeCount === 1 ? 'item' : 'items'}` : name;
+  const label = badgeCount ? `${name}, ${formatItemCount(badgeCount)}` : name;
   return (
     <Touchable role="tab" aria-selected={isSelected} aria-label={label} onPress={onPress} style={styles.tab}>
       {name === 'Scan' ? (

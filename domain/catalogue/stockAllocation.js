@@ -3,9 +3,15 @@ import { WAREHOUSE_ID } from '../shop/depots.js';
 import { listChoices } from './options/model/selections.js';
 import { inheritFields } from './options/model/variants.js';
 
+/** Returns the id of the main stock item of `line`: its variant, or else its product. */
+export function getLineItemId({ variantId, productId }) {
+  return variantId ?? productId;
+}
+
 /** Returns `{ productId, qty }` for each stock item that `line` takes from stock. */
-export function listStockNeeds({ productId, variantId, qty, isMadeToOrder, components = [] }) {
-  return [{ productId: variantId ?? productId, qty, isMadeToOrder }, ...components].filter(
+export function listStockNeeds(line) {
+  const { qty, isMadeToOrder, components = [] } = line;
+  return [{ productId: getLineItemId(line), qty, isMadeToOrder }, ...components].filter(
     (need) => !need.isMadeToOrder,
   );
 }

@@ -11,7 +11,7 @@ import {
   listDifferenceLines,
   sumGrossPence,
 } from './invoices.js';
-import { summariseLines } from './lineSummary.js';
+import { summarizeLines } from './lineSummary.js';
 
 /** Returns `{ line, qty, netPence }` for each charged line: its units and its net amount that are not credited. */
 export function listLineBalances([invoice, ...creditNotes]) {
@@ -109,7 +109,7 @@ export function buildOrderCredit(invoices, { amountPence }) {
   const vatBreakdown = allocateCredit(uncreditedBreakdown, amountPence);
   const chargedLines = listChargedLines(invoices[0]);
   const lines = vatBreakdown.map(({ vatRate, netPence }) => ({
-    title: `Part credit for ${summariseLines(chargedLines.filter((line) => line.vatRate === vatRate))}`,
+    title: `Part credit for ${summarizeLines(chargedLines.filter((line) => line.vatRate === vatRate))}`,
     qty: 1,
     unitExVatPence: netPence,
     vatRate,

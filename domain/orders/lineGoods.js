@@ -6,7 +6,7 @@ import { listLinkedItems } from '../catalogue/options/buildItem.js';
 import { listChoices } from '../catalogue/options/model/selections.js';
 import { hasVariants, isVariantOption } from '../catalogue/options/model/variantMatching.js';
 import { inheritFields, selectVariant } from '../catalogue/options/model/variants.js';
-import { getLineItemId } from './orderLines.js';
+import { getLineItemId } from '../catalogue/stockAllocation.js';
 
 const isSameText = (left, right) => left?.toLowerCase() === right.toLowerCase();
 

@@ -11,11 +11,6 @@ export function listRemainingLines(lines) {
     .map((line) => setLineQuantity(line, line.remainingQty));
 }
 
-/** Returns the id of the variant, or else the product, that `line` was ordered as. */
-export function getLineItemId({ variantId, productId }) {
-  return variantId ?? productId;
-}
-
 /** Returns the text for a line or one of its components: "2 × Gas hose (HOSE-1)". */
 export function describeUnits({ qty, title, sku }) {
   return `${qty} × ${title} (${sku})`;

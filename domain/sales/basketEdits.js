@@ -1,4 +1,5 @@
 /** Edits are data, so that one which lost a version conflict can be applied again to the newer basket. */
+import { getLineItemId } from '../catalogue/stockAllocation.js';
 import { MAX_LINE_QUANTITY } from '../platform/limits.js';
 import { setLineQuantity } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
@@ -105,7 +106,7 @@ export function countItems(lines) {
 
 /** A line that was added before its product joined a family names the variant. */
 export function hasCommonProduct(lines, otherLines) {
-  const listIds = ({ productId, variantId }) => [productId, variantId ?? productId];
+  const listIds = (line) => [line.productId, getLineItemId(line)];
   const ids = new Set(lines.flatMap(listIds));
   return otherLines.flatMap(listIds).some((id) => ids.has(id));
 }

@@ -78,7 +78,7 @@ test('a site brings its card and invoice address, with a reference and a chosen 
   expect(formatWeekdayDate(order.requestedDeliveryDate)).toBe(dayLabel);
 });
 
-test('a site whose card was removed selects no card, and says why', async ({ page, shop }) => {
+test('a site whose card was removed selects no card, and gives the reason', async ({ page, shop }) => {
   const { customer, personalCard, openWithBasket } = await createCafeOwner(shop);
   await customer.delete(`/cards/${personalCard.id}`);
   await openWithBasket(page, '/checkout');

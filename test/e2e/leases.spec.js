@@ -118,7 +118,7 @@ test('a decline appears on the open screen, which leads to buying the equipment'
   await expect.poll(() => listBasketQuantities(customer)).toEqual([1]);
 });
 
-test('a lease whose order is cancelled says so', async ({ page, shop }) => {
+test('a lease whose order is cancelled shows as cancelled', async ({ page, shop }) => {
   const [customer, staff] = await Promise.all([createCustomer(shop), createStaffClient(shop)]);
   const lease = await requestLease(customer, [buildRequestLine(await createProduct(shop))]);
   await staff.post(`/staff/leases/${lease.id}/decision`, { status: 'approved' }).expect(303);

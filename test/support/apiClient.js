@@ -22,3 +22,9 @@ export async function readSuccessBody(request) {
     throw new Error(`${request.method} ${request.url} returned ${response.status}: ${response.text}`);
   return response.body;
 }
+
+/** Resolves to `{ status, code, message, details }` of a refused request. */
+export async function readRefusal(request) {
+  const { status, body } = await request;
+  return { status, ...body.error };
+}

@@ -81,9 +81,3 @@ export async function getAvailableStock(shop, product) {
   const { stock } = await readSuccessBody(shop.guest.get(`/products/${product.id}`));
   return stock;
 }
-
-/** Resolves to `{ status, code, message, details }` of a refused request. */
-export async function readRefusal(request) {
-  const { status, body } = await request;
-  return { status, ...body.error };
-}

@@ -1,3 +1,4 @@
+import { formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { useState } from 'react';
 import { useListingQuery } from '../../api/catalogue.js';
 import { BasketButton } from '../../components/BasketButton.js';
@@ -7,7 +8,6 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { spacing } from '../../theme/metrics.js';
 import { ActiveFilters, UnknownSizeNote } from './filters/ActiveFilters.js';
-import { formatProductCount } from '../../components/formatCount.js';
 import { NO_FILTERS } from './filters/filters.js';
 import { ListToolbar } from './ListToolbar.js';
 import { ProductList } from './ProductList.js';

@@ -1,4 +1,4 @@
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatItemCount } from '@hobandhatch/domain/platform/wording.js';
 import { countItems } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useState } from 'react';
@@ -50,7 +50,7 @@ export function ItemsPreview({ lines }) {
         <Stack gap="xxs" isFlexible>
           <Text variant="bodyStrong">{formatItemCount(countItems(lines))}</Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {summariseLines(lines)}
+            {summarizeLines(lines)}
           </Text>
         </Stack>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />

@@ -1,4 +1,4 @@
-import { describeVariant } from '@hobandhatch/domain/catalogue/summariseProduct.js';
+import { describeVariant } from '@hobandhatch/domain/catalogue/summarizeProduct.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';

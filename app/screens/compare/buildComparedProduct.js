@@ -4,7 +4,7 @@ import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolve
 import { calculateSpecification } from '@hobandhatch/domain/catalogue/options/specification.js';
 import { getSaleFields } from '@hobandhatch/domain/catalogue/options/stockStatus.js';
 import { getSaleState } from '@hobandhatch/domain/catalogue/saleState.js';
-import { summariseProduct } from '@hobandhatch/domain/catalogue/summariseProduct.js';
+import { summarizeProduct } from '@hobandhatch/domain/catalogue/summarizeProduct.js';
 
 function hasOneBuild({ configurable, variants, sizeRanges, gasTypes, electricalSupplies }) {
   return (
@@ -19,7 +19,7 @@ function hasOneBuild({ configurable, variants, sizeRanges, gasTypes, electricalS
  * A product that needs no decision has the `line` of those options, which Compare prices and can buy.
  */
 export function buildComparedProduct(product) {
-  const summary = summariseProduct(product);
+  const summary = summarizeProduct(product);
   const item = resolveSelections(product, addDefaultSelections(product, product.matchedSelections ?? []));
   const { powerKw, gasKw, warrantyMonths } = calculateSpecification(product, item.selections);
   const isDecided = item.problems.length === 0 && hasOneBuild(summary);

@@ -1,4 +1,4 @@
-import { summariseSelections } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
+import { summarizeSelections } from '@hobandhatch/domain/catalogue/options/selectionLines.js';
 import { formatSizeRanges } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
 import { formatDimensions } from '@hobandhatch/domain/catalogue/options/specification.js';
 import { formatWarranty } from '@hobandhatch/domain/catalogue/options/specificationRows.js';
@@ -22,7 +22,7 @@ function describePrice(product) {
   return {
     priceProps,
     value: `${priceProps.isStartingPrice ? 'From ' : ''}${formatPence(priceProps.exVatPence)} ex VAT`,
-    detail: line?.selections.length > 0 && `Options: ${summariseSelections(line)}`,
+    detail: line?.selections.length > 0 && `Options: ${summarizeSelections(line)}`,
   };
 }
 

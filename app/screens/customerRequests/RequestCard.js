@@ -1,4 +1,4 @@
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -27,7 +27,7 @@ export function RequestCard({ title, totalPence, status, caption, lines, lineCou
       <Row>
         <ProductImage url={lines[0].imageUrl} style={styles.image} />
         <Stack isFlexible>
-          <Text numberOfLines={2}>{summariseLines(lines, lineCount)}</Text>
+          <Text numberOfLines={2}>{summarizeLines(lines, lineCount)}</Text>
           {children}
         </Stack>
         <Icon name="chevron-forward" size={18} color="secondary" />

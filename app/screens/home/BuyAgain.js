@@ -1,4 +1,4 @@
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useNewestOrdersQuery } from '../../api/newestOrders.js';
@@ -37,7 +37,7 @@ export function BuyAgain() {
       <ProductImage url={order.lines[0].imageUrl} style={styles.image} />
       <Stack gap="xxs" isFlexible>
         <Text variant="captionStrong" numberOfLines={3}>
-          {summariseLines(order.lines)}
+          {summarizeLines(order.lines)}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {[formatDate(order.createdAt), getDestinationName(order)].filter(Boolean).join(' · ')}

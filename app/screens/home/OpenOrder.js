@@ -1,4 +1,4 @@
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useNavigation } from '@react-navigation/native';
 import { useNewestOrdersQuery } from '../../api/newestOrders.js';
 import { Card } from '../../components/Card.js';
@@ -23,7 +23,7 @@ export function OpenOrder() {
         <Text variant="bodyStrong">{`${order.number} · ${label}`}</Text>
         <Text variant="caption">{describeOrderStatus(order)}</Text>
         <Text variant="caption" color="secondary" numberOfLines={1}>
-          {summariseLines(order.lines)}
+          {summarizeLines(order.lines)}
         </Text>
       </Stack>
       <Icon name="chevron-forward" size={18} color="secondary" />

@@ -1,4 +1,4 @@
-import { summariseProduct } from '@hobandhatch/domain/catalogue/summariseProduct.js';
+import { summarizeProduct } from '@hobandhatch/domain/catalogue/summarizeProduct.js';
 import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { useProductQueries, useShortListQuery } from '../../api/catalogue.js';
@@ -24,7 +24,7 @@ function ProductRows({ products }) {
 /** The offer's product, or its variant, at today's price. */
 export function OfferProduct({ offer: { productId } }) {
   const navigation = useNavigation();
-  const [{ data: summary }] = useProductQueries([productId], summariseProduct);
+  const [{ data: summary }] = useProductQueries([productId], summarizeProduct);
   return (
     <>
       <Button label="View product" onPress={() => navigation.navigate('Product', { productId })} />

@@ -1,4 +1,4 @@
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { Fragment } from 'react';
 import { useReviewedProductIdsQuery } from '../../api/reviews.js';
 import { Card } from '../../components/Card.js';

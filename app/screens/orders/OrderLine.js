@@ -1,5 +1,5 @@
 import { needsConnection } from '@hobandhatch/domain/catalogue/siteCheck/siteRequirements.js';
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { FitterSheetLink } from '../../components/FitterSheetLink.js';

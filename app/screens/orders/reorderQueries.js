@@ -1,5 +1,5 @@
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
 
 /** Returns the units of an order's line that were kept. A line that was removed whole offers what was ordered. */

@@ -1,7 +1,7 @@
 import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/stockAllocation.js';
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { navigateToTab } from '../../services/rootNavigation.js';
@@ -17,7 +17,7 @@ function confirmOmission(items) {
     icon: 'warning-outline',
     tone: 'warning',
     title: items.length === 1 ? 'Leave one item out?' : `Leave ${items.length} items out?`,
-    message: `We can't add ${summariseLines(items.map((item) => item.line))} as ordered before.`,
+    message: `We can't add ${summarizeLines(items.map((item) => item.line))} as ordered before.`,
     confirmLabel: 'Add the rest',
     cancelLabel: 'Go back',
   });

@@ -1,3 +1,4 @@
+import { pluralizeNoun } from '@hobandhatch/domain/platform/wording.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 
@@ -11,7 +12,7 @@ export function NoResults({ text, type, typeCounts, onChangeType }) {
         icon="swap-horizontal"
         title={`No ${type}s for “${text}”`}
         action={{
-          label: `Show ${otherCount} matching ${otherType}${otherCount === 1 ? '' : 's'}`,
+          label: `Show ${otherCount} matching ${pluralizeNoun(otherType, otherCount)}`,
           onPress: () => onChangeType(otherType),
         }}
       />

@@ -1,6 +1,6 @@
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { View } from 'react-native';
 import { useSearchQuery } from '../../api/catalogue.js';
-import { formatCount } from '../../components/formatCount.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useLayout } from '../../hooks/useLayout.js';

@@ -18,7 +18,7 @@ export function listSelectionLines(selections) {
 }
 
 /** Summarises a line: "3 modules · 2060 mm wide · 12 choices" for a suite, else "LPG · Castors · 4 more". */
-export function summariseSelections({ selections, drawing }) {
+export function summarizeSelections({ selections, drawing }) {
   const labels = listSelectionLines(selections).map(({ label }) => label);
   if (labels.length <= MAX_SUMMARY_LABELS) return labels.join(' · ');
   if (drawing?.modules.length > 1) {

@@ -10,13 +10,13 @@ import { recordReplacedValues } from './storage/replacedValues.js';
 import { summarizePlan } from './summary/summarizePlan.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
 
-async function readCatalogue(database, source, today) {
+async function parseSource(database, source, today) {
   const { input, problems, notes = [], hasTitles } = await source.readInput(database, today);
   return { catalogue: parseCatalogue(input, problems), problems, notes, hasTitles };
 }
 
 async function prepareImport(database, source, settings) {
-  const { catalogue, problems, notes, hasTitles } = await readCatalogue(database, source, settings.today);
+  const { catalogue, problems, notes, hasTitles } = await parseSource(database, source, settings.today);
   const run = { ...settings, problems, readMedia: source.readMedia };
   const media = await resolveMediaFiles(database, catalogue, run);
   const { draft, ...plan } = await planImport(database, catalogue, run);

@@ -1,3 +1,4 @@
+import { getCollectionStock } from '@hobandhatch/domain/catalogue/options/model/getCollectionStock.js';
 import { selectVariant } from '@hobandhatch/domain/catalogue/options/model/variants.js';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
@@ -52,7 +53,7 @@ function listVariantChoices(product, variantId) {
   return selectVariant(product, variantId).map(({ optionId, choiceId }) => ({ optionId, choiceId }));
 }
 
-/** A family also answers the questions that its variants had as products of their own. */
+/** A family also has the FAQ items that its variants had as products of their own. */
 function listFaqItems({ faqItems, variants }) {
   const items = [...faqItems];
   for (const variant of variants) {
@@ -75,7 +76,7 @@ export async function findProduct(database, productId, now) {
     images,
     imageUrl: images[0] ?? null,
     faqItems: listFaqItems(product),
-    collectionStock: Math.max(0, ...Object.values(product.depotStock)),
+    collectionStock: getCollectionStock(product.depotStock),
     matchedSelections: product.id === productId ? undefined : listVariantChoices(product, productId),
   });
 }

@@ -1,4 +1,4 @@
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { isAwaitingHandover, ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getPricingData } from '../../catalogue/products/pricingQueries.js';
 import { queryRows } from '../../platform/database/query.js';

@@ -2,7 +2,6 @@ export const requestErrors = {
   invalid_input: { status: 400, message: ({ issues }) => issues[0].message },
   malformed_request: { status: 400, message: ({ reason }) => `We couldn't read that request: ${reason}.` },
   unauthenticated: { status: 401, message: 'Sign in to continue.' },
-  forbidden: { status: 403, message: "You don't have permission to do that." },
   not_found: { status: 404, message: "We couldn't find that." },
   idempotency_key_reused: { status: 409, message: 'This request was already sent with different details.' },
   stale_form: {

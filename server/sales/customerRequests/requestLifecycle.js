@@ -2,7 +2,7 @@
  * The life cycle of a request that staff decide: a quote, lease request, service form, review or public sector request.
  * A request type has:
  * - `queries` from `createRequestQueries`, `statuses`, `initialStatus` and `canTransition(request, status)`.
- * - `buildEmail(request)`, which returns the `{ subject, text }` of a staff decision.
+ * - `describeDecision(request)`, which returns the `{ subject, text }` of a staff decision.
  * - `pluralName`, which names its requests in a message.
  * - Optionally `getStatusStyle(request)`, which replaces the `{ label, tone }` in `statuses`.
  * - Optionally `applyStatus(context, transaction, request, change)`, the effect of a new status on other records.
@@ -66,7 +66,7 @@ async function enqueueDecisionEmail(context, transaction, type, request, note) {
   if (type.withdrawnStatus && (await isAccountDeleted(transaction, request.userId))) {
     throw new ApiError('request_account_deleted');
   }
-  const { subject, text } = type.buildEmail(request);
+  const { subject, text } = type.describeDecision(request);
   const customer = await findUser(transaction, request.userId);
   const paragraphs = [text, note && `A note from our team:\n${note}`];
   await enqueueEmail(context, transaction, buildEmail(customer, subject, paragraphs));

@@ -2,7 +2,7 @@ import { canTransitionLease, getLeaseStatuses, LEASE_STATUSES } from '@hobandhat
 import { applyLeaseStatus } from './applyLeaseStatus.js';
 import { leaseQueries } from './queries.js';
 
-function buildEmail({ status, number, businessName, termMonths, orderNumber }) {
+function describeDecision({ status, number, businessName, termMonths, orderNumber }) {
   if (status === 'approved') {
     return {
       subject: `Your lease request ${number} is approved`,
@@ -25,6 +25,6 @@ export const leaseType = {
   initialStatus: 'submitted',
   withdrawnStatus: 'withdrawn',
   canTransition: canTransitionLease,
-  buildEmail,
+  describeDecision,
   applyStatus: applyLeaseStatus,
 };

@@ -18,7 +18,10 @@ export const publicSectorType = {
   initialStatus: 'submitted',
   withdrawnStatus: 'withdrawn',
   canTransition: canTransitionPublicSectorRequest,
-  buildEmail: ({ status }) => ({ subject: 'Your public sector account', text: DECISION_MESSAGES[status] }),
+  describeDecision: ({ status }) => ({
+    subject: 'Your public sector account',
+    text: DECISION_MESSAGES[status],
+  }),
   applyStatus: (context, transaction, { userId, organisationName }, { status }) =>
     updatePublicSectorStatus(transaction, userId, status === 'approved' ? organisationName : null),
 };

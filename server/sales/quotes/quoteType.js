@@ -3,7 +3,7 @@ import { canTransitionQuote, describeStockDate, QUOTE_STATUSES } from '@hobandha
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { quoteQueries } from './queries.js';
 
-function buildEmail({ status, number, totals, expiresAt, stockExpectedOn }) {
+function describeDecision({ status, number, totals, expiresAt, stockExpectedOn }) {
   if (status === 'declined') {
     return {
       subject: `We can’t offer quote ${number}`,
@@ -26,5 +26,5 @@ export const quoteType = {
   initialStatus: 'requested',
   withdrawnStatus: 'declined',
   canTransition: canTransitionQuote,
-  buildEmail,
+  describeDecision,
 };

@@ -2,7 +2,7 @@ import { canTransitionReview, REVIEW_STATUSES } from '@hobandhatch/domain/sales/
 import { refreshRating } from '../../catalogue/reviews/refreshRating.js';
 import { reviewQueries } from './queries.js';
 
-function buildEmail({ status, title }) {
+function describeDecision({ status, title }) {
   if (status === 'published') {
     return {
       subject: 'Your review is published',
@@ -21,6 +21,6 @@ export const reviewType = {
   statuses: REVIEW_STATUSES,
   initialStatus: 'submitted',
   canTransition: canTransitionReview,
-  buildEmail,
+  describeDecision,
   applyStatus: (context, transaction, { sku }) => refreshRating(transaction, sku),
 };

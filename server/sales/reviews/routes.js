@@ -1,4 +1,4 @@
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { reviewRules } from '@hobandhatch/domain/sales/reviews.js';
 import { z } from 'zod';
 import { findOrder } from '../../orders/queries.js';

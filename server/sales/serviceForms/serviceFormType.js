@@ -13,7 +13,7 @@ const OUTCOMES = {
   closed: 'is now closed',
 };
 
-function buildEmail({ status, kind, number, line, orderNumber }) {
+function describeDecision({ status, kind, number, line, orderNumber }) {
   const subject = `Your ${SERVICE_FORM_KIND_LABELS[kind].toLowerCase()} ${number} ${OUTCOMES[status]}`;
   return { subject, text: `${subject}. It is about ${line.title}, from order ${orderNumber}.` };
 }
@@ -25,5 +25,5 @@ export const serviceFormType = {
   getStatusStyle: getFormStatus,
   initialStatus: 'submitted',
   canTransition: canTransitionServiceForm,
-  buildEmail,
+  describeDecision,
 };

@@ -1,5 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
@@ -49,7 +49,7 @@ const COLUMNS = {
     ],
   },
   status: { heading: 'Status', renderCell: (order) => html`<${OrderStatusPill} order=${order} />` },
-  items: { heading: 'Items', renderCell: ({ lines }) => summariseLines(lines) },
+  items: { heading: 'Items', renderCell: ({ lines }) => summarizeLines(lines) },
   invoice: {
     heading: 'Invoice',
     renderCell: ({ invoice }) => [invoice.number, renderCaption(formatDate(invoice.issuedAt))],

@@ -1,4 +1,4 @@
-import { formatDateTime, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatDateTime, toUkDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { findUser } from '../../accounts/users/queries.js';
 import { listOrderShortfalls } from '../../catalogue/stock/reservations.js';
@@ -44,7 +44,7 @@ async function readOrderView({ pool, clock }, orderId) {
     serviceForms: listOrderServiceForms(pool, orderId),
   };
   const entries = await Promise.all(Object.entries(reads).map(async ([name, read]) => [name, await read]));
-  const view = { ...Object.fromEntries(entries), state, today: toUkTime(clock.now()).toISODate() };
+  const view = { ...Object.fromEntries(entries), state, today: toUkDate(clock.now()) };
   return { ...view, linesWithoutVariant: await listLinesWithoutVariant(pool, view.order, clock.now()) };
 }
 

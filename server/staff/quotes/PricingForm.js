@@ -1,4 +1,4 @@
-import { getLineItemId } from '@hobandhatch/domain/orders/orderLines.js';
+import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
 import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { findPricingEvent, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';

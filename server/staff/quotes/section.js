@@ -1,4 +1,4 @@
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isAwaitingRevision } from '@hobandhatch/domain/sales/quotes.js';
 import { z } from 'zod';
@@ -38,7 +38,7 @@ export const quoteSection = createRequestSection({
   type: quoteType,
   waitingStatuses: ['requested'],
   columns: [
-    { heading: 'Items', renderCell: ({ lines, lineCount }) => summariseLines(lines, lineCount) },
+    { heading: 'Items', renderCell: ({ lines, lineCount }) => summarizeLines(lines, lineCount) },
     { heading: 'Total', isNumeric: true, renderCell: formatTotal },
   ],
   routes: [quotePage, priceRoute, declineRoute],

@@ -1,6 +1,6 @@
 import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { findCompletionTime } from '@hobandhatch/domain/orders/orderLines.js';
-import { SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
+import { formatFormTitle, SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
 import { resolveCurrentGoods } from '../../orders/goods/chooseVariant.js';
@@ -13,7 +13,7 @@ import { serviceFormType } from '../../sales/serviceForms/serviceFormType.js';
 import { listDepots } from '../../shop/depots/queries.js';
 import { Card } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
-import { Table } from '../components/lists.js';
+import { TableCard } from '../components/lists.js';
 import { createRequestPage, renderStatusPill } from '../customerRequests/createRequestPage.js';
 import { DecisionCard } from '../customerRequests/decisions.js';
 import { OrderCard } from '../customerRequests/OrderCard.js';
@@ -41,8 +41,7 @@ function Photos({ form: { id, photoKeys } }) {
 const RELATED_FORM_COLUMNS = [
   {
     heading: 'Form',
-    renderCell: ({ id, kind, number }) =>
-      html`<a href="/staff/forms/${id}">${`${SERVICE_FORM_KIND_LABELS[kind]} ${number}`}</a>`,
+    renderCell: (form) => html`<a href="/staff/forms/${form.id}">${formatFormTitle(form)}</a>`,
   },
   { heading: 'Reason', renderCell: ({ reason }) => reason },
   { heading: 'Status', renderCell: (form) => renderStatusPill(serviceFormType, form) },
@@ -50,12 +49,13 @@ const RELATED_FORM_COLUMNS = [
 ];
 
 function RelatedFormsCard({ form, orderForms }) {
-  const title = 'Other forms about this item';
   const relatedForms = orderForms.filter(({ id, lineId }) => lineId === form.lineId && id !== form.id);
   if (relatedForms.length === 0) return null;
-  return html`<${Card} title=${title}>
-    <${Table} label=${title} columns=${RELATED_FORM_COLUMNS} rows=${relatedForms} />
-  <//>`;
+  return html`<${TableCard}
+    title="Other forms about this item"
+    columns=${RELATED_FORM_COLUMNS}
+    rows=${relatedForms}
+  />`;
 }
 
 function buildOrderDetails(order, form) {

@@ -41,7 +41,7 @@ test('a shared, saved or quoted suite has one page with its drawing, size, loads
     await customer.get(`/quotes/${quote.id}/lines/${lineIndex}/fitter-sheet`).expect(404);
 });
 
-test('an item of fixed size is outlined, and an unfinished one says what it lacks', async () => {
+test('an item of fixed size is outlined, and an unfinished one names its missing choice', async () => {
   const [text] = await readSharedSheet(
     await shareConfiguration(DISHWASHER, selectChoices(DISHWASHER, 'standard')),
   );

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from '../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../support/apiClient.js';
 import {
   buildLeaseRequest,
   createPricedQuote,
   getAvailableStock,
   listEmailsAbout,
-  readRefusal,
   requestLease,
 } from '../../support/customerRequests.js';
 import {

@@ -2,7 +2,7 @@ import { layOutDrawing } from '../../../domain/catalogue/drawing/layOutDrawing.j
 import { createChoicePreviewer } from '../../../domain/catalogue/options/createChoicePreviewer.js';
 import { listChoices } from '../../../domain/catalogue/options/model/selections.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { listSelectionLines, summariseSelections } from '../../../domain/catalogue/options/selectionLines.js';
+import { listSelectionLines, summarizeSelections } from '../../../domain/catalogue/options/selectionLines.js';
 import {
   formatDepotStatus,
   formatStockStatus,
@@ -59,12 +59,12 @@ test('add-ons whose labels hold commas are priced on a line each', () => {
     { optionName: 'Fitting', label: 'Two hoses, 1 m', priceDeltaPence: 10_000, isFirstOfOption: true },
     { optionName: 'Fitting', label: 'Regulator, 37 mbar', priceDeltaPence: 3000, isFirstOfOption: false },
   ]);
-  expect(summariseSelections(item)).toBe('Narrow · LPG · 2 more');
+  expect(summarizeSelections(item)).toBe('Narrow · LPG · 2 more');
 });
 
 test("a suite's drawing survives JSON, and gives its summary", () => {
   const { selections } = resolveSelections(SUITE, selectChoices(SUITE, 'lpg', 'burners', 'fryer', 'castors'));
   const drawing = layOutDrawing(SUITE, selections);
   expect(JSON.parse(JSON.stringify(drawing))).toEqual(drawing);
-  expect(summariseSelections({ selections, drawing })).toBe('2 modules · 1200 mm wide · 4 choices');
+  expect(summarizeSelections({ selections, drawing })).toBe('2 modules · 1200 mm wide · 4 choices');
 });

@@ -1,4 +1,5 @@
 import { findCategory, listSubcategories } from '@hobandhatch/domain/catalogue/categories.js';
+import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useCategoriesQuery } from '../../../api/catalogue.js';
@@ -14,7 +15,6 @@ import { Touchable } from '../../../components/Touchable.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { navigateToTab } from '../../../services/rootNavigation.js';
 import { createStyles } from '../../../theme/theme.js';
-import { formatCount } from '../../../components/formatCount.js';
 import { useOpenCategory } from './useOpenCategory.js';
 
 /** Returns the departments, or the categories of any depth whose name has every word of `text`, from A to Z. */

@@ -1,4 +1,5 @@
 import { listLargestCategories, listSubcategories } from '@hobandhatch/domain/catalogue/categories.js';
+import { formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { spacing } from '../../../theme/metrics.js';
 import { createStyles } from '../../../theme/theme.js';
-import { formatProductCount } from '../../../components/formatCount.js';
 import { Section } from '../../../components/Section.js';
 import { useColumns } from './useColumns.js';
 import { useOpenCategory } from './useOpenCategory.js';

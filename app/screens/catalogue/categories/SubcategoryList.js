@@ -1,4 +1,5 @@
 import { listLargestCategories } from '@hobandhatch/domain/catalogue/categories.js';
+import { formatCount, formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
@@ -6,7 +7,6 @@ import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { spacing } from '../../../theme/metrics.js';
 import { createStyles } from '../../../theme/theme.js';
-import { formatCount, formatProductCount } from '../../../components/formatCount.js';
 import { useColumns } from './useColumns.js';
 import { useOpenCategory } from './useOpenCategory.js';
 

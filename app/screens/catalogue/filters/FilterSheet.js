@@ -1,10 +1,10 @@
+import { formatProductCount } from '@hobandhatch/domain/platform/wording.js';
 import { useCachedCategories, useFacetsQuery } from '../../../api/catalogue.js';
 import { Button } from '../../../components/Button.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { UnknownSizeNote } from './ActiveFilters.js';
-import { formatProductCount } from '../../../components/formatCount.js';
 import { listActiveFilters, NO_FILTERS } from './filters.js';
 import { FilterChips, FilterSection } from './FilterSection.js';
 import { PriceFields, SizeFields } from './LimitFields.js';

@@ -55,8 +55,8 @@ function* checkOptions({ sku, optionSetIds }, source) {
 /** Yields `{ sku, field?, message }` for each reason to refuse `product`. `entry` is its entry in the file, if any. */
 export function* checkProduct(draft, product, { source, entry, today }) {
   const variants = draft.listVariants(product);
-  const familyFaults = [...checkFamilyPrices(product, variants, entry)];
-  yield* familyFaults.length > 0 ? familyFaults : checkSale(product, product.priceExVatPence, today);
+  const familyProblems = [...checkFamilyPrices(product, variants, entry)];
+  yield* familyProblems.length > 0 ? familyProblems : checkSale(product, product.priceExVatPence, today);
   for (const variant of variants) yield* checkVariant(variant, product, today);
   if (variants.length > 0) yield* checkInheritedPrices(variants, draft.listOptions(product));
   yield* checkOptions(product, source);

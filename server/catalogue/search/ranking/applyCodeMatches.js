@@ -1,11 +1,11 @@
-import { summariseProduct } from '@hobandhatch/domain/catalogue/summariseProduct.js';
+import { summarizeProduct } from '@hobandhatch/domain/catalogue/summarizeProduct.js';
 import { toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { findProduct } from '../../products/queries.js';
 
 /** Returns the family's `summary` with the values of the variant that `matchedSelections` determine. */
-async function summariseVariant(database, summary, { matchedSelections, today }) {
+async function summarizeVariant(database, summary, { matchedSelections, today }) {
   const family = await findProduct(database, summary.id, toUkTime(today).toJSDate());
-  const variant = summariseProduct({ ...family, matchedSelections });
+  const variant = summarizeProduct({ ...family, matchedSelections });
   return {
     ...Object.fromEntries(Object.keys(summary).map((field) => [field, variant[field] ?? null])),
     sku: summary.sku,
@@ -23,7 +23,7 @@ export async function applyCodeMatches(database, list, { matches, today }) {
     const { selections: matchedSelections, isVariant } =
       matches.find(({ productId }) => productId === item.id) ?? {};
     if (!matchedSelections?.length) return item;
-    const summary = isVariant ? await summariseVariant(database, item, { matchedSelections, today }) : item;
+    const summary = isVariant ? await summarizeVariant(database, item, { matchedSelections, today }) : item;
     return { ...summary, matchedSelections };
   };
   const items = await Promise.all(JSON.parse(list.itemsJson).map(applyMatch));

@@ -1,5 +1,5 @@
 import { isCreditOffset } from '@hobandhatch/domain/orders/creditWording.js';
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { z } from 'zod';
@@ -59,7 +59,7 @@ export function reportCredit(order, credit) {
 }
 
 function reportCorrection(order, { removedLines, credit }) {
-  const removalText = removedLines ? `Removed ${summariseLines(removedLines)}. ` : '';
+  const removalText = removedLines ? `Removed ${summarizeLines(removedLines)}. ` : '';
   return removalText + reportCredit(order, credit);
 }
 

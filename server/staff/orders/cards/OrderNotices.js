@@ -61,7 +61,7 @@ function ReviewNotice({ order, review: { id, kind, dueAt } }) {
   return html`<${Notice} tone="danger">${text}<a href="/staff/payment-reviews/${id}">Open the review</a><//>`;
 }
 
-/** What staff must know before they act on the order. */
+/** The warnings for staff before they act on the order. */
 export function OrderNotices({ view }) {
   return [
     view.review && html`<${ReviewNotice} ...${view} />`,

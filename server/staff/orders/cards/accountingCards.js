@@ -1,5 +1,5 @@
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
-import { summariseLines } from '@hobandhatch/domain/orders/lineSummary.js';
+import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';
@@ -21,7 +21,7 @@ function renderCreditDetails({ lines, reason }) {
   const items = lines.filter(({ lineId, unitExVatPence }) => lineId && unitExVatPence > 0);
   const [firstItem] = items;
   const summary =
-    items.length === 1 && firstItem.qty === 1 ? firstItem.title : firstItem && summariseLines(items);
+    items.length === 1 && firstItem.qty === 1 ? firstItem.title : firstItem && summarizeLines(items);
   return html`<div>${summary ?? 'The whole order'}</div>
     <div class="secondary">${reason}</div>`;
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   buildRequestLine,
   createCustomer,

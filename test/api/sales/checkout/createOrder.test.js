@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { getAvailableStock, listEmailsAbout, readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { getAvailableStock, listEmailsAbout } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,

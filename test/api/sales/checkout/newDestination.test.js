@@ -1,5 +1,5 @@
-import { createApiClient, readSuccessBody } from '../../../support/apiClient.js';
-import { getAvailableStock, readRefusal, requestLease } from '../../../support/customerRequests.js';
+import { createApiClient, readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { getAvailableStock, requestLease } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,

@@ -1,11 +1,6 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import { fillBasket, listBasketQuantities } from '../../../support/baskets.js';
-import {
-  buildLeaseRequest,
-  postQuotePrices,
-  readRefusal,
-  requestQuote,
-} from '../../../support/customerRequests.js';
+import { buildLeaseRequest, postQuotePrices, requestQuote } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,

@@ -1,5 +1,5 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { getAvailableStock, readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { getAvailableStock } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,

@@ -1,6 +1,7 @@
 import { MAX_UNPAID_TOTAL_PENCE } from '../../../../server/sales/checkout/assertWithinUnpaidLimits.js';
 import { ORDER_RATE_LIMIT } from '../../../../server/sales/checkout/routes.js';
-import { createPricedQuote, getAvailableStock, readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal } from '../../../support/apiClient.js';
+import { createPricedQuote, getAvailableStock } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,

@@ -1,9 +1,8 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   buildLeaseRequest,
   buildServiceForm,
   createImage,
-  readRefusal,
   requestQuote,
   uploadFile,
 } from '../../../support/customerRequests.js';

@@ -1,11 +1,6 @@
 import { PAYMENT_METHODS } from '../../../../domain/orders/paymentMethods.js';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import {
-  createPricedQuote,
-  listEmailsAbout,
-  readRefusal,
-  requestLease,
-} from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { createPricedQuote, listEmailsAbout, requestLease } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   buildRequestLine,
@@ -56,7 +51,7 @@ test('a lease request that the customer withdraws is not reported as cancelled',
   });
 });
 
-test('cancelling the order of an approved lease cancels the lease, says so by email and closes its quote', async () => {
+test('cancelling the order of an approved lease cancels the lease, emails the customer and closes its quote', async () => {
   const lease = await requestLease(customer, undefined, { quoteId: quote.id });
   await staff.post(`/staff/leases/${lease.id}/decision`, { status: 'approved' }).expect(303);
   await cancelAsStaff(lease.orderId);

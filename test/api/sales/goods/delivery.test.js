@@ -1,6 +1,5 @@
 import { importCatalogue } from '../../../../server/catalogue/import/importCatalogue.js';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import { createCustomer, createProduct } from '../../../support/factories.js';
 import { buildGoodsLine, createHob, createHose } from '../../../support/goods.js';
 import { LEEDS_COLLECTION } from '../../../support/orders.js';

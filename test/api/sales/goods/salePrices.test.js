@@ -1,5 +1,4 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { readRefusal } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import { buildCheckout, createCustomer, createPaidOrder, createProduct } from '../../../support/factories.js';
 import {
   buildGoodsLine,

@@ -1,5 +1,5 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { createPricedQuote, readRefusal, requestLease } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { createPricedQuote, requestLease } from '../../../support/customerRequests.js';
 import {
   buildCheckout,
   createCustomer,

@@ -1,9 +1,8 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   createPricedQuote,
   getAvailableStock,
   postQuotePrices,
-  readRefusal,
   requestQuote,
 } from '../../../support/customerRequests.js';
 import {

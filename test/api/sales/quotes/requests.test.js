@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   createPricedQuote,
   listEmailsAbout,
   postQuotePrices,
-  readRefusal,
   requestQuote,
 } from '../../../support/customerRequests.js';
 import {

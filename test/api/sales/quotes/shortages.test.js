@@ -1,9 +1,8 @@
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   createPricedQuote,
   listEmailsAbout,
   postQuotePrices,
-  readRefusal,
   requestLease,
 } from '../../../support/customerRequests.js';
 import {

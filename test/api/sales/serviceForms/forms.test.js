@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { salesErasure } from '../../../../server/sales/erasure.js';
-import { readSuccessBody } from '../../../support/apiClient.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
 import {
   buildServiceForm,
   createCompletedOrder,
   listEmailsAbout,
-  readRefusal,
   requestLease,
   requestQuote,
   uploadPhoto,

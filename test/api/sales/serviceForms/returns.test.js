@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import { buildServiceForm, readRefusal, requestLease } from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { buildServiceForm, requestLease } from '../../../support/customerRequests.js';
 import { buildRequestLine, createCustomer, createProduct } from '../../../support/factories.js';
 import { readStockLevel } from '../../../support/goods.js';
 import { placeTestOrder, PURCHASE_ORDER } from '../../../support/orders.js';

@@ -2,14 +2,8 @@ import { once } from 'node:events';
 import { request as sendHttpRequest } from 'node:http';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '../../../../domain/platform/limits.js';
-import { readSuccessBody } from '../../../support/apiClient.js';
-import {
-  createImage,
-  HEIC_BYTES,
-  readRefusal,
-  uploadFile,
-  uploadPhoto,
-} from '../../../support/customerRequests.js';
+import { readRefusal, readSuccessBody } from '../../../support/apiClient.js';
+import { createImage, HEIC_BYTES, uploadFile, uploadPhoto } from '../../../support/customerRequests.js';
 import { createCustomer } from '../../../support/factories.js';
 import { setUpShop } from '../../../support/setUpShop.js';
 

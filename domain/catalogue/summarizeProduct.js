@@ -1,4 +1,5 @@
 import { listSupplies } from './options/listSupplies.js';
+import { getCollectionStock } from './options/model/getCollectionStock.js';
 import { listSelectedChoices } from './options/model/selections.js';
 import { listMatchingVariants } from './options/model/variantMatching.js';
 import { inheritFields, selectVariant } from './options/model/variants.js';
@@ -25,7 +26,7 @@ function narrowToVariant(family) {
     regularPriceExVatPence: variant.regularPriceExVatPence,
     saleEndsOn: variant.saleEndsOn,
     isOnSale: variant.regularPriceExVatPence > 0,
-    collectionStock: Math.max(0, ...Object.values(variant.depotStock)),
+    collectionStock: getCollectionStock(variant.depotStock),
     isDiscontinued: Boolean(family.isDiscontinued || variant.isDiscontinued),
   };
 }
@@ -34,7 +35,7 @@ function narrowToVariant(family) {
  * Adds the fields of a list's summary to `product`, a response of GET /products/:id.
  * Where that id is a variant's, the result has the variant's own price, stock, size and supply.
  */
-export function summariseProduct(product) {
+export function summarizeProduct(product) {
   const item = product.matchedSelections?.length ? narrowToVariant(product) : product;
   return {
     ...item,
