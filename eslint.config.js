@@ -40,6 +40,12 @@ const IMPORT_ZONES = [
   { target: ['./server/!(index).js', './server/!(providers)/**'], from: './server/providers' },
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: { import: true },
+};
+
 const ENVIRONMENT_RESTRICTION = {
   selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
   message: 'Production code must not branch on the environment. Inject a stand-in from dev/.',
@@ -66,6 +72,7 @@ export default [
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
       'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+      'import-x/order': ['error', IMPORT_ORDER],
     },
   },
   restrictProductionSyntax(['server/**'], []),

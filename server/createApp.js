@@ -2,9 +2,9 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { routes } from './modules.js';
+import { ApiError } from './platform/http/ApiError.js';
 import { createRouter } from './platform/http/createRouter.js';
 import { createErrorHandler } from './platform/http/errorHandler.js';
-import { ApiError } from './platform/http/ApiError.js';
 import { createRequestLogger } from './platform/http/requestLogger.js';
 import { createPageAssetRouter } from './platform/pages/assets.js';
 

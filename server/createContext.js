@@ -1,14 +1,14 @@
 import { authenticateRequest, createSessionLoader } from './accounts/sessions/sessions.js';
-import { createPool } from './platform/database/pool.js';
 import {
   emailRenderers,
-  errors,
   erasureSteps,
+  errors,
   importStepUrls,
   jobs,
   orderCancellationSteps,
   upgradeSteps,
 } from './modules.js';
+import { createPool } from './platform/database/pool.js';
 import { createJobQueue } from './platform/jobs/jobQueue.js';
 import { createLogger } from './platform/runtime/logger.js';
 

@@ -1,7 +1,7 @@
-import { registerShutdown, runCommand } from './platform/runtime/runCommand.js';
-import { loadProductionConfig } from './platform/runtime/config.js';
 import { createContext } from './createContext.js';
+import { loadProductionConfig } from './platform/runtime/config.js';
 import { createLogger } from './platform/runtime/logger.js';
+import { registerShutdown, runCommand } from './platform/runtime/runCommand.js';
 import { createProviders } from './providers/createProviders.js';
 import { startServer } from './startServer.js';
 

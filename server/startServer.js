@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { CommandError } from './platform/runtime/runCommand.js';
 import { createApp } from './createApp.js';
 import { createHttpServer } from './createHttpServer.js';
 import { checkDatabase } from './platform/database/checkDatabase.js';
+import { CommandError } from './platform/runtime/runCommand.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_CHECK_MS = 100;

@@ -1,9 +1,9 @@
 import { formatCount } from '@hobandhatch/domain/platform/wording.js';
 import { View } from 'react-native';
+import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { createStyles } from '../theme/theme.js';
 
 const CONTENT_COLORS = { plain: 'text', tinted: 'primary', selected: 'onPrimary', disabled: 'secondary' };
 

@@ -1,5 +1,5 @@
-import { EmptyState } from './EmptyState.js';
 import { navigateToTab } from '../services/rootNavigation.js';
+import { EmptyState } from './EmptyState.js';
 
 export function EmptyBasket() {
   return (

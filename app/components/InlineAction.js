@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { createStyles } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { createStyles } from '../theme/theme.js';
 
 /** A text button that lines up with the explanation above it. `children` follow the label. */
 export function InlineAction({ icon, label, children, ...props }) {

@@ -1,8 +1,8 @@
 import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { TextInput, View } from 'react-native';
+import { createStyles, useTheme } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
-import { createStyles, useTheme } from '../theme/theme.js';
 
 export function SearchField({ label, placeholder, inputRef, value, onChangeText }) {
   const { colors } = useTheme();

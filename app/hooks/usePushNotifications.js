@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { invalidateOffers } from '../api/offers.js';
 import { usePushRegistrationQuery } from '../api/pushDevice.js';
-import { useSessionStore } from '../stores/sessionStore.js';
 import { useServices } from '../services/useServices.js';
+import { useSessionStore } from '../stores/sessionStore.js';
 
 /** Registers an opted-in device, unregisters it on opt-out or sign-out, and opens the offer of a tapped push. */
 export function usePushNotifications() {

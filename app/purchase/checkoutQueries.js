@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useServices } from '../services/useServices.js';
 import { useAccountQuery } from '../api/accountQueries.js';
 import { api } from '../api/client.js';
+import { useServices } from '../services/useServices.js';
 import { hasUnresolvedPayment, readCheckoutOrders } from './draftOrder.js';
 import { refreshPurchaseState } from './startPurchaseSync.js';
 

@@ -1,14 +1,14 @@
 /** A draft order is the one that an unfinished checkout has created. app/stores/checkoutStore.js records it. */
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { flushBasketEdits } from '../api/basketSync.js';
+import { api } from '../api/client.js';
 import { getCheckoutDraft, getOrderScope, updateCheckoutDraft } from '../stores/checkoutStore.js';
 import {
   findIdempotencyRecord,
   obtainIdempotencyKey,
   releaseIdempotencyKey,
 } from '../stores/idempotencyKeyStore.js';
-import { flushBasketEdits } from '../api/basketSync.js';
-import { api } from '../api/client.js';
 import { getOrderFingerprint, isOrderForCheckout } from './checkoutRequest.js';
 
 export function hasUnresolvedPayment(order) {

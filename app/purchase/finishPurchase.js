@@ -1,3 +1,5 @@
+import { getAccountQueryKey } from '../api/accountQueries.js';
+import { queryClient } from '../api/queryClient.js';
 import { removePurchasedLines } from '../stores/basketStore.js';
 import {
   BASKET_SOURCE_ID,
@@ -6,8 +8,6 @@ import {
   markOrderReported,
   resetCheckoutChoice,
 } from '../stores/checkoutStore.js';
-import { getAccountQueryKey } from '../api/accountQueries.js';
-import { queryClient } from '../api/queryClient.js';
 
 function omitOrder({ order, unpaidOrders }, orderId) {
   return {

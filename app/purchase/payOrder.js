@@ -1,7 +1,7 @@
 /** Each function resolves to the API's `{ status, order? }` for the attempt, and rejects on a decline. */
+import { api } from '../api/client.js';
 import { getPaymentScope, markOrderUnreported } from '../stores/checkoutStore.js';
 import { obtainIdempotencyKey } from '../stores/idempotencyKeyStore.js';
-import { api } from '../api/client.js';
 import { getReturnUrl, runPaymentPage } from './paymentPage.js';
 
 export const CANCELLED_RESULT = { status: 'cancelled' };

@@ -1,5 +1,6 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { getDeclineMessage } from '@hobandhatch/domain/payments/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { queryClient } from '../api/queryClient.js';
 import { navigationRef } from '../services/rootNavigation.js';
 import {
   deleteCheckoutDraft,
@@ -10,7 +11,6 @@ import {
 } from '../stores/checkoutStore.js';
 import { showPrompt } from '../stores/feedbackStore.js';
 import { useSessionStore } from '../stores/sessionStore.js';
-import { queryClient } from '../api/queryClient.js';
 import { isAwaitingProvider, isOrderPlaced, readCheckoutOrders } from './draftOrder.js';
 import { finishPurchase } from './finishPurchase.js';
 

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { refreshBasket, scheduleBasketFlush } from '../api/basketSync.js';
 import { navigationRef } from '../services/rootNavigation.js';
 import { useBasketStore } from '../stores/basketStore.js';
 import { subscribeToAccountChange } from '../stores/sessionStore.js';
-import { refreshBasket, scheduleBasketFlush } from '../api/basketSync.js';
 import { recoverDrafts } from './recoverDrafts.js';
 
 export function refreshPurchaseState() {

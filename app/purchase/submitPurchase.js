@@ -1,8 +1,8 @@
 import { markOrderUnreported } from '../stores/checkoutStore.js';
 import { addCard } from './addCard.js';
 import { createOrder, isOrderPlaced, obtainOrder } from './draftOrder.js';
-import { CANCELLED_RESULT, payOrder } from './payOrder.js';
 import { unlockSavedCards } from './paymentLock.js';
+import { CANCELLED_RESULT, payOrder } from './payOrder.js';
 
 /** Resolves to `payment` with the card that the customer enters, if it needs one, or to null when they give up. */
 async function enterNewCard(payment) {

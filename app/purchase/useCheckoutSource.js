@@ -1,9 +1,6 @@
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { deductLines, hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
 import { useMemo } from 'react';
-import { useCheckoutOrdersQuery } from './checkoutQueries.js';
-import { hasUnresolvedPayment } from './draftOrder.js';
-import { buildOrderChoice } from './orderChoice.js';
 import { useQuoteQuery } from '../api/quotes.js';
 import { replaceBasketLine, useBasketLines, useBasketStore } from '../stores/basketStore.js';
 import {
@@ -14,6 +11,9 @@ import {
   useCheckoutChoice,
   useCheckoutStore,
 } from '../stores/checkoutStore.js';
+import { useCheckoutOrdersQuery } from './checkoutQueries.js';
+import { hasUnresolvedPayment } from './draftOrder.js';
+import { buildOrderChoice } from './orderChoice.js';
 
 const EMPTY_LIST = [];
 

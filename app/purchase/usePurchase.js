@@ -1,12 +1,12 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useServices } from '../services/useServices.js';
-import { deleteCheckoutDraft, useCheckoutStore } from '../stores/checkoutStore.js';
 import { getAccountQueryKey, invalidateAccountQueries } from '../api/accountQueries.js';
 import { refreshBasket } from '../api/basketSync.js';
 import { invalidateCards } from '../api/cards.js';
-import { REMOTE_POLL_INTERVAL_MS, useCheckoutOrdersQuery } from './checkoutQueries.js';
 import { queryClient } from '../api/queryClient.js';
+import { useServices } from '../services/useServices.js';
+import { deleteCheckoutDraft, useCheckoutStore } from '../stores/checkoutStore.js';
+import { REMOTE_POLL_INTERVAL_MS, useCheckoutOrdersQuery } from './checkoutQueries.js';
 import { hasUnresolvedPayment, isOrderPlaced } from './draftOrder.js';
 import { cancelAttempt, completeAttempt } from './payOrder.js';
 import { PURCHASE_MUTATION_KEY, recoverDrafts } from './recoverDrafts.js';

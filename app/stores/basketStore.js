@@ -1,5 +1,8 @@
 /** The working copy of the basket. app/api/basketSync.js sends its pending edits to the server. */
+import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { isSelectionList } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
+import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
 import {
   applyBasketEdit,
   BASKET_EDIT_KINDS,
@@ -7,9 +10,6 @@ import {
   deductLines,
   findLineIndex,
 } from '@hobandhatch/domain/sales/basketEdits.js';
-import { MAX_BASKET_LINES, MAX_LINE_QUANTITY } from '@hobandhatch/domain/platform/limits.js';
-import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore.js';
 import { showPrompt, showToast } from './feedbackStore.js';

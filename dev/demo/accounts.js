@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { insertAddress } from '../../server/accounts/addresses/queries.js';
 import { hashPassword } from '../../server/accounts/users/credentials.js';
 import { insertUser } from '../../server/accounts/users/queries.js';
-import { insertAddress } from '../../server/accounts/addresses/queries.js';
 
 export const testLogins = JSON.parse(readFileSync(new URL('../accounts.json', import.meta.url), 'utf8'));
 

@@ -1,11 +1,11 @@
 import { findNegativePrice } from './options/priceRange.js';
 import { memoizeByRules } from './options/solver/memoizeByRules.js';
+import { checkConfigurations } from './options/validation/checkConfigurations.js';
 import { checkLinkedProducts } from './options/validation/checkLinkedProducts.js';
 import { checkOptionSets } from './options/validation/checkOptionSets.js';
-import { quoteIds } from './options/validation/quoteIds.js';
 import { checkStructure } from './options/validation/checkStructure.js';
 import { checkVariants } from './options/validation/checkVariants.js';
-import { checkConfigurations } from './options/validation/checkConfigurations.js';
+import { quoteIds } from './options/validation/quoteIds.js';
 import { assemblePeriods } from './pricePeriods.js';
 
 const hasValidRules = memoizeByRules((product) => checkConfigurations(product).next().done);

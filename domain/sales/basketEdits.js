@@ -1,8 +1,8 @@
 /** Edits are data, so that one which lost a version conflict can be applied again to the newer basket. */
-import { getLineItemId } from '../catalogue/stockAllocation.js';
-import { MAX_LINE_QUANTITY } from '../platform/limits.js';
 import { setLineQuantity } from '../catalogue/basketPricing.js';
 import { getLineKey } from '../catalogue/options/model/selections.js';
+import { getLineItemId } from '../catalogue/stockAllocation.js';
+import { MAX_LINE_QUANTITY } from '../platform/limits.js';
 
 function mapLinesByKey(lines) {
   return new Map(lines.map((line) => [getLineKey(line), line]));

@@ -1,6 +1,6 @@
-import { calculateDelivery } from '../shop/delivery.js';
 import { calculateTotals } from '../platform/money.js';
 import { isOutsideVatArea } from '../platform/postcodes.js';
+import { calculateDelivery } from '../shop/delivery.js';
 
 function priceDelivery(deliverySettings, lines, { postcode, quote }) {
   const delivery = calculateDelivery(deliverySettings, lines, postcode);

@@ -4,14 +4,14 @@ import { MIN_PASSWORD_LENGTH } from '@hobandhatch/domain/platform/fieldRules.js'
 import express from 'express';
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { describeError } from '../platform/http/errorHandler.js';
 import { ApiError } from '../platform/http/ApiError.js';
+import { describeError } from '../platform/http/errorHandler.js';
 import { parseInput } from '../platform/http/schemas.js';
 import { sendErrorPage, sendPage } from '../platform/pages/sendPage.js';
 import { deleteAccount } from './deletion/deleteAccount.js';
 import { getPasswordResetUser, resetPassword } from './passwords/passwords.js';
-import { credentialsSchema, newPasswordSchema } from './users/schemas.js';
 import { verifyCredentials } from './sessions/verifyCredentials.js';
+import { credentialsSchema, newPasswordSchema } from './users/schemas.js';
 
 /** Builds the GET and POST routes of a form. A refusal from `submitForm` shows the form again, with its message. */
 function createFormRoutes({ path, title, body, checkLink, renderFields, submitForm, confirmation }) {

@@ -1,7 +1,7 @@
 import { ApiError } from '../platform/http/ApiError.js';
+import { createSession } from './sessions/sessions.js';
 import { hashPassword } from './users/credentials.js';
 import { insertUser } from './users/queries.js';
-import { createSession } from './sessions/sessions.js';
 
 export async function registerUser(context, { password, ...profile }) {
   const passwordHash = await hashPassword(password);

@@ -5,13 +5,13 @@ import { createOptionalRuleSchema, createRuleSchema } from '../platform/http/sch
 import { deleteAccount } from './deletion/deleteAccount.js';
 import { accountPageRoutes } from './pageRoutes.js';
 import { changePassword, requestPasswordReset } from './passwords/passwords.js';
-import { updateUser } from './users/queries.js';
-import { PASSWORD_RESET_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './users/rateLimits.js';
 import { registerUser } from './registerUser.js';
-import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './users/schemas.js';
 import { deleteSession, updateSessionAuthentication } from './sessions/queries.js';
 import { createSession } from './sessions/sessions.js';
 import { confirmPassword, verifyCredentials } from './sessions/verifyCredentials.js';
+import { updateUser } from './users/queries.js';
+import { PASSWORD_RESET_RATE_LIMITS, SIGN_UP_RATE_LIMITS } from './users/rateLimits.js';
+import { credentialsSchema, currentPasswordSchema, emailSchema, newPasswordSchema } from './users/schemas.js';
 
 const profileShape = {
   name: createRuleSchema(accountRules.name).trim(),

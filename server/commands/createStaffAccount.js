@@ -1,9 +1,9 @@
 import { accountRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { generateToken, hashPassword } from '../accounts/users/credentials.js';
-import { insertStaffAccount, updateStaffLogin } from '../staff/accounts/queries.js';
 import { readArguments } from '../platform/commands/commandArguments.js';
-import { CommandError } from '../platform/runtime/runCommand.js';
 import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
+import { CommandError } from '../platform/runtime/runCommand.js';
+import { insertStaffAccount, updateStaffLogin } from '../staff/accounts/queries.js';
 
 const USAGE = 'npm run staff:create -- EMAIL (--name NAME | --reset | --disable)';
 const OPTIONS = { name: { type: 'string' }, reset: { type: 'boolean' }, disable: { type: 'boolean' } };

@@ -1,6 +1,6 @@
-import { importSettingsFile } from '../staff/settings/importSettings.js';
 import { readArguments, resolveFileArgument } from '../platform/commands/commandArguments.js';
 import { runDatabaseCommand } from '../platform/commands/runDatabaseCommand.js';
+import { importSettingsFile } from '../staff/settings/importSettings.js';
 
 await runDatabaseCommand(async (context) => {
   const { argument, values } = readArguments('npm run settings:import -- FILE [--overwrite]', {

@@ -1,7 +1,7 @@
-import { loadConfig } from '../platform/runtime/config.js';
 import { createContext } from '../createContext.js';
 import { migrateDatabase } from '../platform/database/migrateDatabase.js';
 import { disableQueryTimeout } from '../platform/database/pool.js';
+import { loadConfig } from '../platform/runtime/config.js';
 import { runCommand } from '../platform/runtime/runCommand.js';
 
 await runCommand(async () => {

@@ -1,5 +1,5 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { ORDER_GROUPS } from '@hobandhatch/domain/orders/orderStatus.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
 import { requireFound } from '../platform/http/ApiError.js';
 import { buildPage, pageQuerySchema } from '../platform/http/pagination.js';

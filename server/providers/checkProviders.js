@@ -1,6 +1,6 @@
 /** The entry of `npm run providers:check`. It signs in to each configured service, and sends no payment or message. */
-import { runCommand } from '../platform/runtime/runCommand.js';
 import { createLogger } from '../platform/runtime/logger.js';
+import { runCommand } from '../platform/runtime/runCommand.js';
 import { createProviders } from './createProviders.js';
 
 await runCommand(async () => {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { createErrorHandler } from '../platform/http/errorHandler.js';
 import { ApiError } from '../platform/http/ApiError.js';
+import { createErrorHandler } from '../platform/http/errorHandler.js';
 import { staffAccountRoutes } from './accounts/routes.js';
 import { createStaffHandler } from './createStaffHandler.js';
 import { sections } from './sections.js';

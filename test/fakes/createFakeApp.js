@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { z } from 'zod';
-import { requestErrors } from '../../server/platform/http/errors.js';
-import { createErrorHandler } from '../../server/platform/http/errorHandler.js';
 import { requireFound } from '../../server/platform/http/ApiError.js';
+import { createErrorHandler } from '../../server/platform/http/errorHandler.js';
+import { requestErrors } from '../../server/platform/http/errors.js';
 import { parseInput } from '../../server/platform/http/schemas.js';
 import { createPageAssetRouter } from '../../server/platform/pages/assets.js';
 import {

@@ -1,5 +1,5 @@
-import { ONLINE_PAYMENT_METHODS } from '../../domain/orders/paymentMethods.js';
 import { randomUUID } from 'node:crypto';
+import { ONLINE_PAYMENT_METHODS } from '../../domain/orders/paymentMethods.js';
 import { TEST_CARDS } from '../support/factories.js';
 import { setUpShop } from '../support/setUpShop.js';
 import { buildProviders, inspectRejection } from './support/buildProviders.js';

@@ -1,9 +1,9 @@
+import { addDefaultSelections } from '../../domain/catalogue/options/addDefaultSelections.js';
+import { createChoiceSelection, listChoices } from '../../domain/catalogue/options/model/selections.js';
 import { openAsCustomer, pressButton } from '../e2e/support/app.js';
 import { expectText, getGroup } from '../e2e/support/checkout.js';
 import { expect, test } from '../e2e/support/fixtures.js';
 import { expandChoices, findProductId, scrollToText } from '../e2e/support/options.js';
-import { addDefaultSelections } from '../../domain/catalogue/options/addDefaultSelections.js';
-import { createChoiceSelection, listChoices } from '../../domain/catalogue/options/model/selections.js';
 import { readSuccessBody } from '../support/apiClient.js';
 import { fillBasket } from '../support/baskets.js';
 import { buildRequestLine, createCustomer } from '../support/factories.js';

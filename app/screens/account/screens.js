@@ -1,12 +1,12 @@
 import { AccountScreen } from './AccountScreen.js';
-import { AddressesScreen } from './sites/AddressesScreen.js';
-import { AddressFormScreen } from './sites/AddressFormScreen.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 import { PasswordChangeScreen } from './PasswordChangeScreen.js';
 import { PasswordResetScreen } from './PasswordResetScreen.js';
 import { ProfileScreen } from './ProfileScreen.js';
 import { PublicSectorScreen } from './PublicSectorScreen.js';
 import { SignInScreen } from './SignInScreen.js';
+import { AddressesScreen } from './sites/AddressesScreen.js';
+import { AddressFormScreen } from './sites/AddressFormScreen.js';
 
 export const accountScreens = {
   Account: { getComponent: () => AccountScreen, path: 'account', isTab: true },

@@ -1,14 +1,14 @@
 import { listSiteMismatches } from '@hobandhatch/domain/catalogue/siteCheck/listSiteMismatches.js';
+import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { markLineChanges } from '@hobandhatch/domain/sales/basketChanges.js';
 import { calculateBasketTotals } from '@hobandhatch/domain/sales/basketTotals.js';
-import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { useDebounce } from 'use-debounce';
 import { EDIT_DEBOUNCE_MS } from '../../api/basketSync.js';
-import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
-import { buildPriceRequest } from '../../purchase/checkoutRequest.js';
 import { useShopQuery } from '../../api/shop.js';
 import { createDeferredContext } from '../../components/createDeferredContext.js';
 import { useSite } from '../../hooks/useSite.js';
+import { useBasketPriceQuery } from '../../purchase/checkoutQueries.js';
+import { buildPriceRequest } from '../../purchase/checkoutRequest.js';
 import { useCheckoutSource } from '../../purchase/useCheckoutSource.js';
 import { useBasketLines } from '../../stores/basketStore.js';
 import { describeDestination, useFulfilment } from '../checkout/fulfilment/useFulfilment.js';

@@ -3,13 +3,13 @@ import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useCardsQuery } from '../../api/cards.js';
-import { usePaymentMethodsQuery } from '../../purchase/checkoutQueries.js';
 import { Button } from '../../components/Button.js';
 import { LiveText } from '../../components/LiveText.js';
 import { Row, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn.js';
+import { usePaymentMethodsQuery } from '../../purchase/checkoutQueries.js';
 import { createStyles } from '../../theme/theme.js';
 import { useBasketReview } from './BasketReview.js';
 

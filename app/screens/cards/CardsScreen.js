@@ -1,7 +1,6 @@
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { useRef, useState } from 'react';
 import { useCardsQuery } from '../../api/cards.js';
-import { useSaveCardMutation } from '../../purchase/addCard.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Heading } from '../../components/Text.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useSaveCardMutation } from '../../purchase/addCard.js';
 import { showToast } from '../../stores/feedbackStore.js';
 import { CardDetails } from './CardDetails.js';
 import { PaymentLockSetting } from './PaymentLockSetting.js';

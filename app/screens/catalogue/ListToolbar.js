@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CompareTray } from '../compare/CompareTray.js';
 import { CompactChip, CompactChipGroup } from '../../components/CompactChip.js';
+import { CompareTray } from '../compare/CompareTray.js';
 import { listActiveFilters } from './filters/filters.js';
 import { FilterSheet } from './filters/FilterSheet.js';
 import { SortControl } from './filters/SortControl.js';

@@ -10,8 +10,8 @@ import { CheckoutForm } from './CheckoutForm.js';
 import { CheckoutSourceScreen } from './CheckoutSourceScreen.js';
 import { FailureNotice } from './payment/FailureNotice.js';
 import { PasswordSheet } from './payment/PasswordSheet.js';
-import { PaymentProgress } from './PaymentProgress.js';
 import { usePaymentSelection } from './payment/usePaymentChoice.js';
+import { PaymentProgress } from './PaymentProgress.js';
 import { replaceCheckout } from './replaceCheckout.js';
 
 /** Opens the confirmation of a placed order, and records that any other result is on screen. */

@@ -1,8 +1,7 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
 import { getOrderStatusLabel } from '@hobandhatch/domain/orders/orderStatus.js';
+import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useOrderQuery } from '../../api/orders.js';
-import { isOrderPlaced } from '../../purchase/draftOrder.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
@@ -11,6 +10,7 @@ import { QueryScreen } from '../../components/QueryState.js';
 import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
 import { Row } from '../../components/Stack.js';
+import { isOrderPlaced } from '../../purchase/draftOrder.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { useUser } from '../../stores/sessionStore.js';
 import { createStyles } from '../../theme/theme.js';

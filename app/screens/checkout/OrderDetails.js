@@ -1,8 +1,8 @@
 import { formatAddress } from '@hobandhatch/domain/accounts/addresses.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { hasUnresolvedPayment } from '../../purchase/draftOrder.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Totals } from '../../components/Totals.js';
+import { hasUnresolvedPayment } from '../../purchase/draftOrder.js';
 
 export function OrderDetailRows({ order }) {
   const { number, depot, deliveryAddress, estimatedArrivalDate } = order;

@@ -1,5 +1,5 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { Button } from '../../components/Button.js';
 import { LiveText } from '../../components/LiveText.js';
 import { ErrorNotice } from '../../components/Notice.js';

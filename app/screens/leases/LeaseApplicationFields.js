@@ -4,8 +4,8 @@ import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases
 import { useShopQuery } from '../../api/shop.js';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
-import { Text } from '../../components/Text.js';
 import { RadioGroupField } from '../../components/RadioGroupField.js';
+import { Text } from '../../components/Text.js';
 
 const BUSINESS_FIELDS = [
   { name: 'businessName', label: 'Business name', autoComplete: 'organization', autoCapitalize: 'words' },

@@ -1,7 +1,7 @@
 import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { canTransitionLease, getLeaseStatuses } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { canTransitionLease, getLeaseStatuses } from '@hobandhatch/domain/sales/leases.js';
 import { useLeaseQuery, useWithdrawLeaseMutation } from '../../api/leases.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

@@ -1,6 +1,6 @@
-import { getLeaseStatuses, LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { getLeaseStatuses, LEASE_STATUSES, MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { useState } from 'react';
 import { useLeasesQuery } from '../../api/leases.js';
 import { navigateToTab } from '../../services/rootNavigation.js';

@@ -1,5 +1,5 @@
-import { usePushPermissionMutation, usePushRegistrationQuery } from '../../api/pushDevice.js';
 import { useUpdateProfileMutation } from '../../api/account.js';
+import { usePushPermissionMutation, usePushRegistrationQuery } from '../../api/pushDevice.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Checkbox } from '../../components/Checkbox.js';

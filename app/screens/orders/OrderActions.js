@@ -1,4 +1,3 @@
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import {
   canCustomerCancelOrder,
   isAwaitingLeaseDecision,
@@ -6,6 +5,7 @@ import {
   isOrderOpen,
 } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useCancelOrderMutation, useReadOrderMutation } from '../../api/orders.js';
 import { Button } from '../../components/Button.js';

@@ -3,13 +3,13 @@ import { useRef } from 'react';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { ServiceFormActions } from './ServiceFormActions.js';
 import { FulfilmentCard } from './FulfilmentCard.js';
 import { HistoryCard } from './HistoryCard.js';
 import { ItemsCard } from './ItemsCard.js';
 import { CancelOrderButton, MainOrderAction } from './OrderActions.js';
 import { OrderQueryScreen } from './OrderQueryScreen.js';
 import { PaymentCard } from './PaymentCard.js';
+import { ServiceFormActions } from './ServiceFormActions.js';
 import { StatusCard } from './StatusCard.js';
 
 function OrderDetail({ order }) {

@@ -6,9 +6,9 @@ import { ChipRow } from '../../components/ChipRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
+import { SearchField } from '../../components/SearchField.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
-import { SearchField } from '../../components/SearchField.js';
 import { OrderCard } from './OrderCard.js';
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -1,7 +1,7 @@
 import { INVOICE_KIND_LABELS } from '@hobandhatch/domain/orders/invoices.js';
 import { canRecordPayment } from '@hobandhatch/domain/orders/orderStatus.js';
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';

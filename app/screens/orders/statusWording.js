@@ -1,6 +1,6 @@
 import { listRemainingLines } from '@hobandhatch/domain/orders/orderLines.js';
-import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { getOrderStatusLabel, ORDER_STATUS_TONES } from '@hobandhatch/domain/orders/orderStatus.js';
+import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { isAttemptUnresolved, OPEN_APPLICATION_WORDING } from '@hobandhatch/domain/payments/payments.js';
 import { formatDate, formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { describeCancelledOrder } from './cancellationWording.js';

@@ -4,12 +4,12 @@ import { sumQuantitiesByProduct } from '@hobandhatch/domain/catalogue/stockAlloc
 import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { useEditOptions } from '../../hooks/useEditOptions.js';
+import { buildReorderChoice } from '../../purchase/orderChoice.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { addBasketLine, useBasketStore } from '../../stores/basketStore.js';
 import { BASKET_SOURCE_ID, updateCheckoutChoice } from '../../stores/checkoutStore.js';
 import { showPrompt } from '../../stores/feedbackStore.js';
-import { useEditOptions } from '../../hooks/useEditOptions.js';
-import { buildReorderChoice } from '../../purchase/orderChoice.js';
 import { getReorderQuantity, useReorderAvailability } from './reorderQueries.js';
 
 function confirmOmission(items) {

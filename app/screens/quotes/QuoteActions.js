@@ -1,14 +1,14 @@
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { canTransitionQuote, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { useNavigation } from '@react-navigation/native';
 import { getQuotePdfPath, useAcceptQuoteMutation, useDeclineQuoteMutation } from '../../api/quotes.js';
 import { Button } from '../../components/Button.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Divider } from '../../components/Stack.js';
+import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 import { showError } from '../../stores/feedbackStore.js';
 import { EndRequestButton } from '../customerRequests/EndRequestButton.js';
-import { useRequestQuote } from '../../hooks/useRequestQuote.js';
 
 const CANCEL_PROMPT = {
   title: 'Cancel this request?',

@@ -9,9 +9,9 @@ import { FormField } from '../../components/FormField.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useQuoteRequestStore } from '../../hooks/useRequestQuote.js';
 import { navigateToTab } from '../../services/rootNavigation.js';
 import { SendFooter } from '../customerRequests/SendFooter.js';
-import { useQuoteRequestStore } from '../../hooks/useRequestQuote.js';
 import { RequestedItems } from './RequestedItems.js';
 
 const TITLE = 'Request a quote';

@@ -1,11 +1,11 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import {
   hasQuotePrices,
   isAwaitingRevision,
   OPEN_QUOTE_STATUSES,
   QUOTE_STATUSES,
 } from '@hobandhatch/domain/sales/quotes.js';
-import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { getQuoteFitterSheetPath, useQuoteQuery } from '../../api/quotes.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';

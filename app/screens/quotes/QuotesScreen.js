@@ -1,5 +1,5 @@
-import { isAwaitingRevision, OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { isAwaitingRevision, OPEN_QUOTE_STATUSES, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { useState } from 'react';
 import { useQuotesQuery } from '../../api/quotes.js';
 import { navigateToTab } from '../../services/rootNavigation.js';

@@ -10,10 +10,10 @@ import { FormField } from '../../components/FormField.js';
 import { Icon } from '../../components/Icon.js';
 import { ProductImage } from '../../components/ProductImage.js';
 import { QuantityStepper } from '../../components/QuantityStepper.js';
+import { RadioGroupField } from '../../components/RadioGroupField.js';
 import { SelectionList } from '../../components/SelectionList.js';
 import { Row } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { RadioGroupField } from '../../components/RadioGroupField.js';
 import { FORM_KINDS } from '../customerRequests/serviceFormKinds.js';
 
 const THUMBNAIL_SIZE = { width: 48, height: 48 };

@@ -1,9 +1,9 @@
+import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import {
   getFormStatus,
   SERVICE_FORM_KIND_LABELS,
   SERVICE_FORM_STATUSES,
 } from '@hobandhatch/domain/sales/serviceForms.js';
-import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { useState } from 'react';
 import { useServiceFormsQuery } from '../../api/serviceForms.js';
 import { Card } from '../../components/Card.js';

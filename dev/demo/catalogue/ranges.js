@@ -1,8 +1,8 @@
 import { drawCountertopUnit, drawRange, drawSuite } from '../illustrations/ranges.js';
 import { createSiteOptions, createSupplyOption, rangeBase } from '../options/commonOptions.js';
 import { electricSuiteOptions } from '../options/electricSuiteOptions.js';
-import { modularSuiteOptions } from '../options/modularSuiteOptions.js';
 import { countertopGasOptions, floorGasOptions, gasRangeOptions } from '../options/gasOptions.js';
+import { modularSuiteOptions } from '../options/modularSuiteOptions.js';
 import { gasFittings } from './consumables.js';
 
 const burnerModule = { w: 800, top: 'burners', hasWindow: true };

@@ -1,7 +1,7 @@
-import { MODULE_FRONTS, MODULE_TOPS } from './drawingParts.js';
 import { isModule } from '../options/model/choices.js';
 import { isOptionRequired, listChoices, listSelectedChoices } from '../options/model/selections.js';
 import { calculateSpecification } from '../options/specification.js';
+import { MODULE_FRONTS, MODULE_TOPS } from './drawingParts.js';
 
 const DEFAULT_HEIGHT_MM = 900;
 const DEFAULT_DEPTH_MM = 700;

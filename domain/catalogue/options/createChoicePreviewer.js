@@ -1,7 +1,7 @@
 import { listLinkedItems } from './buildItem.js';
 import { listSelectedChoices } from './model/selections.js';
 import { findCheapestVariant, isVariantOption, listMatchingVariants } from './model/variantMatching.js';
-import { getBestVariantStatus, calculateStockStatus } from './stockStatus.js';
+import { calculateStockStatus, getBestVariantStatus } from './stockStatus.js';
 
 function subtractPrices(leftPence, rightPence) {
   return leftPence == null || rightPence == null ? null : leftPence - rightPence;

@@ -1,12 +1,12 @@
 import { buildItem } from './buildItem.js';
+import { formatChoiceNames } from './messages.js';
+import { isChoiceWithdrawn } from './model/choices.js';
 import {
   formatCustomValue,
   isCustomisation,
   priceCustomValue,
   validateCustomValue,
 } from './model/customisations.js';
-import { formatChoiceNames } from './messages.js';
-import { isChoiceWithdrawn } from './model/choices.js';
 import { createChoiceSelection, isOptionRequired, listRequiredChoices } from './model/selections.js';
 import { hasVariants, isVariantOption, listMatchingVariants } from './model/variantMatching.js';
 

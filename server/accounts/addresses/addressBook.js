@@ -1,8 +1,8 @@
 import { MAX_ADDRESSES } from '@hobandhatch/domain/accounts/addresses.js';
-import { lockUser } from '../users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
+import { lockUser } from '../users/queries.js';
 import {
   clearDefaultAddress,
   countAddresses,

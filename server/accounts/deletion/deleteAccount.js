@@ -1,11 +1,11 @@
 import { ACCOUNT_DELETION_EFFECTS } from '@hobandhatch/domain/accounts/accountSettings.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
-import { listErasableUsers, markUserDeleted } from './queries.js';
 import { deleteUserSessions } from '../sessions/queries.js';
 import { lockLogin } from '../users/queries.js';
-import { buildEmail } from '../../platform/mail/buildEmail.js';
+import { listErasableUsers, markUserDeleted } from './queries.js';
 
 /** Closes the account of `login` at once. `eraseDeletedAccounts` removes its personal data later. */
 export function deleteAccount(context, login) {

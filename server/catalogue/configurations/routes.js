@@ -2,11 +2,11 @@ import { buildLine } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { selectVariant } from '@hobandhatch/domain/catalogue/options/model/variants.js';
 import { resolveSavedSelections } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
 import { z } from 'zod';
-import { sendFitterSheet } from '../fitterSheets/sendFitterSheet.js';
-import { findProduct } from '../products/queries.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
+import { sendFitterSheet } from '../fitterSheets/sendFitterSheet.js';
 import { selectionsSchema } from '../products/lineSchemas.js';
+import { findProduct } from '../products/queries.js';
 import { openConfiguration } from './openConfiguration.js';
 import { saveConfiguration } from './saveConfiguration.js';
 

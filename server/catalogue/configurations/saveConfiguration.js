@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
+import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { listBlockingProblems } from '@hobandhatch/domain/catalogue/options/savedSelections.js';
-import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { upsertConfiguration } from './queries.js';
 

@@ -1,5 +1,5 @@
-import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { basename, dirname } from 'node:path';
+import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { queryRow, queryRows } from '../../platform/database/query.js';
 import { buildPageClause } from '../../platform/database/keysetPage.js';
+import { queryRow, queryRows } from '../../platform/database/query.js';
 
 const CHUNK_BYTES = 2 ** 20;
 

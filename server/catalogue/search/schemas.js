@@ -1,7 +1,7 @@
 import { validateBarcode } from '@hobandhatch/domain/catalogue/barcodes.js';
 import { ELECTRICAL_SUPPLIES } from '@hobandhatch/domain/catalogue/options/model/supplies.js';
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { POWER_TYPE_LABELS } from '@hobandhatch/domain/catalogue/powerTypes.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
 import { pageQuerySchema } from '../../platform/http/pagination.js';
 import { createRuleSchema } from '../../platform/http/schemas.js';

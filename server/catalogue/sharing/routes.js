@@ -1,8 +1,8 @@
 import { getInitialSelections } from '@hobandhatch/domain/catalogue/options/addDefaultSelections.js';
-import { findProduct } from '../products/queries.js';
-import { openConfiguration } from '../configurations/openConfiguration.js';
 import { idSchema } from '../../platform/http/schemas.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';
+import { openConfiguration } from '../configurations/openConfiguration.js';
+import { findProduct } from '../products/queries.js';
 import { buildAndroidAssetLinks, buildAppleAssociation } from './appLinks.js';
 import { sendItemPage, sendUnavailablePage } from './sharePages.js';
 

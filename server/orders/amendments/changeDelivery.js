@@ -1,8 +1,8 @@
 import { hasSameDeliveryDetails } from '@hobandhatch/domain/accounts/addresses.js';
 import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
 import { formatWeekdayDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
-import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { isWorkingDay } from '@hobandhatch/domain/shop/calendar.js';
+import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { getSettings } from '../../shop/settings/queries.js';
 import { updateDelivery } from '../amendmentQueries.js';

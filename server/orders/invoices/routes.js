@@ -1,6 +1,6 @@
 import { requireFound } from '../../platform/http/ApiError.js';
-import { findInvoice } from './queries.js';
 import { sendInvoicePdf } from './invoicePdf.js';
+import { findInvoice } from './queries.js';
 
 export const invoiceRoutes = [
   {

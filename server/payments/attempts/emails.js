@@ -1,17 +1,17 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { formatCardLabel } from '@hobandhatch/domain/payments/cards.js';
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import {
   describePayment,
   getActionDeadline,
   getDeclineCause,
   OPEN_APPLICATION_WORDING,
 } from '@hobandhatch/domain/payments/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { findUser } from '../../accounts/users/queries.js';
-import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { findOrderUserId } from '../../orders/queries.js';
 import { buildEmail } from '../../platform/mail/buildEmail.js';
+import { enqueueEmail } from '../../platform/mail/jobs.js';
 
 function describeRefundDestination({ method, cardBrand: brand, cardLast4: last4, cardNickname: nickname }) {
   if (method === 'card') return `your ${formatCardLabel({ brand, last4, nickname })}`;

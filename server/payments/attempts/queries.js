@@ -1,6 +1,6 @@
+import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { claimDueIds } from '../../platform/jobs/sweepQueries.js';
-import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
 
 export const IS_UNRESOLVED = `payment_attempts.status IN ('processing', 'requiresAction')`;
 export const WALLET_TOKEN_CONSTRAINT = 'payment_attempts_one_per_wallet_token';

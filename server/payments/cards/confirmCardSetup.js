@@ -4,9 +4,9 @@ import { runInTransaction } from '../../platform/database/transaction.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { requireProviderResult } from '../gateway/providerTimeout.js';
+import { enqueueTokenDeletions } from './deleteTokens.js';
 import { lockCard, upsertCard } from './queries.js';
 import { replaceCard } from './removeCard.js';
-import { enqueueTokenDeletions } from './deleteTokens.js';
 import { findCardSetup, updateCardSetup } from './setupQueries.js';
 import { exceedsCardLimit } from './startCardSetup.js';
 

@@ -1,6 +1,6 @@
+import { createSweepJob, enqueueSweep } from '../../platform/jobs/sweeps.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
-import { createSweepJob, enqueueSweep } from '../../platform/jobs/sweeps.js';
 import { listCardsWithToken } from './queries.js';
 import {
   claimDueTokenDeletionIds,

@@ -2,10 +2,10 @@ import { canReplayRequest } from '@hobandhatch/domain/payments/payments.js';
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { createSweepJob } from '../../platform/jobs/sweeps.js';
-import { deleteSingleUseCards } from './queries.js';
 import { syncCardSetup } from './confirmCardSetup.js';
-import { claimExpiredSetupIds, deleteCardSetup, findCardSetup, updateCardSetup } from './setupQueries.js';
 import { deleteCardTokensJob, enqueueTokenDeletions } from './deleteTokens.js';
+import { deleteSingleUseCards } from './queries.js';
+import { claimExpiredSetupIds, deleteCardSetup, findCardSetup, updateCardSetup } from './setupQueries.js';
 
 const SINGLE_USE_LIFETIME_HOURS = 1;
 

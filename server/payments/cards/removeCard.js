@@ -2,6 +2,7 @@ import { canChargeCard } from '@hobandhatch/domain/payments/cards.js';
 import { replaceAddressCard } from '../../accounts/addresses/queries.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { enqueueTokenDeletions } from './deleteTokens.js';
 import {
   deleteAccountCards,
   deleteCard,
@@ -11,7 +12,6 @@ import {
   setDefaultCard,
 } from './queries.js';
 import { cancelAccountSetups } from './setupQueries.js';
-import { enqueueTokenDeletions } from './deleteTokens.js';
 
 /** Deletes the card and its token, and promotes no other card. Returns the card, or undefined when it is absent. */
 export async function discardCard(context, transaction, userId, cardId) {

@@ -1,6 +1,6 @@
 import { queryRow, queryRows } from '../../platform/database/query.js';
-import { IS_UNRESOLVED } from '../attempts/queries.js';
 import { claimDueIds } from '../../platform/jobs/sweepQueries.js';
+import { IS_UNRESOLVED } from '../attempts/queries.js';
 
 export async function insertTokenDeletions(transaction, processorRefs, createdAt) {
   await queryRows(

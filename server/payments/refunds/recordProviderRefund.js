@@ -1,10 +1,10 @@
 import { buildOrderCredit } from '@hobandhatch/domain/orders/creditNotes.js';
 import { calculateUncreditedPence } from '@hobandhatch/domain/orders/invoices.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
 import { issueCreditNote } from '../../orders/invoices/issueCreditNote.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';
 import { lockOrder } from '../../orders/queries.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
 import { insertReview } from '../reviews/queries.js';
 import { insertRefund, listAttemptRefunds, setProviderRefundRef, sumAttemptRefunds } from './queries.js';
 import { completeRefund } from './sendRefund.js';

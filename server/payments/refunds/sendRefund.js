@@ -1,10 +1,10 @@
-import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { hasRefundTimedOut } from '@hobandhatch/domain/payments/payments.js';
+import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { createSweepJob } from '../../platform/jobs/sweeps.js';
 import { enqueueRefundEmail } from '../attempts/emails.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
 import { insertReview } from '../reviews/queries.js';
-import { createSweepJob } from '../../platform/jobs/sweeps.js';
 import { prepareRefund } from './prepareRefund.js';
 import {
   claimDueRefundIds,

@@ -1,6 +1,6 @@
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { IS_UNRESOLVED } from '../attempts/queries.js';
-import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 const SELECT_REVIEWS = `SELECT review.id, kind, review.status, review.attempt_id AS "attemptId", refund_id AS "refundId",
     description, outcome, review.note, staff_accounts.name AS "staffName", review.created_at AS "createdAt",

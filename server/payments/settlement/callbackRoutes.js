@@ -3,9 +3,9 @@ import express from 'express';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { getClientAddress } from '../../platform/http/clientAddress.js';
 import { sendErrorPage } from '../../platform/pages/sendPage.js';
-import { handleWebhook } from './handleWebhook.js';
 import { findAttempt } from '../attempts/queries.js';
 import { sendBrowserToApp } from '../gateway/returnUrl.js';
+import { handleWebhook } from './handleWebhook.js';
 import { refreshAttempt } from './syncAttempt.js';
 
 /** The routes that a provider calls, or sends the customer's browser to. */

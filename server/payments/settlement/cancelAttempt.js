@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
+import { findActiveAttempt, findAttempt } from '../attempts/queries.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
-import { findActiveAttempt, findAttempt } from '../attempts/queries.js';
 import { buildPaymentReference } from './sendPaymentRequest.js';
 import { settleAttempt } from './settleAttempt.js';
 

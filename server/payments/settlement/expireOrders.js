@@ -1,8 +1,8 @@
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getDeclineCause } from '@hobandhatch/domain/payments/payments.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
 import { enqueueExpiryEmail } from '../attempts/emails.js';
 import { findActiveAttempt, findLatestAttempt, listExpiredOrderIds } from '../attempts/queries.js';
 

@@ -1,10 +1,10 @@
-import { listCardsWithToken } from '../cards/queries.js';
-import { removeCard } from '../cards/removeCard.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
-import { recordProviderRefund } from '../refunds/recordProviderRefund.js';
-import { requireProviderResult } from '../gateway/providerTimeout.js';
 import { findAttemptByProviderRef, setMissingProviderRef } from '../attempts/queries.js';
+import { listCardsWithToken } from '../cards/queries.js';
+import { removeCard } from '../cards/removeCard.js';
+import { requireProviderResult } from '../gateway/providerTimeout.js';
+import { recordProviderRefund } from '../refunds/recordProviderRefund.js';
 import { recordDispute, recordReversal, updateReversedAmount } from './reversals.js';
 import { refreshAttempt, syncAttempt } from './syncAttempt.js';
 

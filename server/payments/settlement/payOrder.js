@@ -1,21 +1,21 @@
 import { hash } from 'node:crypto';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
-import { assertCardChargeable } from '../cards/assertCardChargeable.js';
-import { lockCard } from '../cards/queries.js';
+import { lockOrder, updatePaymentMethod } from '../../orders/queries.js';
 import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
-import { lockOrder, updatePaymentMethod } from '../../orders/queries.js';
-import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import {
   findActiveAttempt,
   findAttempt,
   insertAttempt,
   WALLET_TOKEN_CONSTRAINT,
 } from '../attempts/queries.js';
-import { enqueueReconciliation } from './reconcileAttempt.js';
+import { assertCardChargeable } from '../cards/assertCardChargeable.js';
+import { lockCard } from '../cards/queries.js';
+import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { checkReturnUrl } from '../gateway/returnUrl.js';
+import { enqueueReconciliation } from './reconcileAttempt.js';
 import { refreshAttempt } from './syncAttempt.js';
 
 async function lockPayableOrder({ clock }, transaction, { user, orderId }) {

@@ -4,11 +4,11 @@ import {
   isAttemptUnresolved,
   requiresManualReview,
 } from '@hobandhatch/domain/payments/payments.js';
-import { cancelAttempt } from './cancelAttempt.js';
-import { PROVIDER_TIMEOUT_SECONDS } from '../gateway/providerTimeout.js';
-import { claimDueAttemptIds, findAttempt } from '../attempts/queries.js';
-import { insertUnknownOutcomeReview } from '../reviews/queries.js';
 import { createSweepJob, enqueueSweep } from '../../platform/jobs/sweeps.js';
+import { claimDueAttemptIds, findAttempt } from '../attempts/queries.js';
+import { PROVIDER_TIMEOUT_SECONDS } from '../gateway/providerTimeout.js';
+import { insertUnknownOutcomeReview } from '../reviews/queries.js';
+import { cancelAttempt } from './cancelAttempt.js';
 import { syncAttempt } from './syncAttempt.js';
 
 async function reconcileAttempt(context, attemptId) {

@@ -2,12 +2,12 @@ import { listReviewOutcomes } from '@hobandhatch/domain/payments/reviews.js';
 import { CURRENCY } from '@hobandhatch/domain/platform/money.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { assertVersion } from '../../platform/http/versions.js';
+import { findAttempt } from '../attempts/queries.js';
 import { deleteRefund, findRefund } from '../refunds/queries.js';
 import { completeRefund } from '../refunds/sendRefund.js';
-import { findAttempt } from '../attempts/queries.js';
+import { closeReview, detachReviewRefund, findReview } from '../reviews/queries.js';
 import { updateReversedAmount } from './reversals.js';
 import { settleAttempt } from './settleAttempt.js';
-import { closeReview, detachReviewRefund, findReview } from '../reviews/queries.js';
 
 const ATTEMPT_STATUS_BY_OUTCOME = { paid: 'succeeded', notPaid: 'cancelled' };
 

@@ -1,13 +1,13 @@
 import { ONLINE_PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { z } from 'zod';
+import { findOrder, findOrderUserId } from '../../orders/queries.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { idSchema } from '../../platform/http/schemas.js';
-import { findOrder, findOrderUserId } from '../../orders/queries.js';
+import { findLatestAttempt } from '../attempts/queries.js';
+import { returnUrlSchema } from '../gateway/returnUrl.js';
 import { callbackRoutes } from './callbackRoutes.js';
 import { cancelAttempt } from './cancelAttempt.js';
 import { payOrder } from './payOrder.js';
-import { findLatestAttempt } from '../attempts/queries.js';
-import { returnUrlSchema } from '../gateway/returnUrl.js';
 import { refreshAttempt } from './syncAttempt.js';
 
 const MAX_TOKEN_DEPTH = 5;

@@ -1,13 +1,13 @@
-import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
 import { isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
-import { recordCardUse } from '../cards/recordCardUse.js';
-import { discardCard } from '../cards/removeCard.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
+import { CURRENCY, formatDecimalPounds, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { lockOrder } from '../../orders/queries.js';
-import { refundLateCapture } from '../refunds/createRefund.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
 import { findAttempt, insertLateCapture, setMissingProviderRef, updateAttempt } from '../attempts/queries.js';
+import { recordCardUse } from '../cards/recordCardUse.js';
+import { discardCard } from '../cards/removeCard.js';
+import { refundLateCapture } from '../refunds/createRefund.js';
 import { insertReview } from '../reviews/queries.js';
 import { recordUnpaidState } from './recordUnpaidState.js';
 import { recordReversal } from './reversals.js';

@@ -1,7 +1,7 @@
 import { canReplayRequest, isAttemptUnresolved } from '@hobandhatch/domain/payments/payments.js';
+import { findAttempt } from '../attempts/queries.js';
 import { getPaymentProvider } from '../gateway/paymentProvider.js';
 import { applyProviderTimeout } from '../gateway/providerTimeout.js';
-import { findAttempt } from '../attempts/queries.js';
 import { buildPaymentReference, sendPaymentRequest } from './sendPaymentRequest.js';
 import { hasExpectedAmount, settleAttempt, updateUnresolvedAttempt } from './settleAttempt.js';
 

@@ -1,7 +1,7 @@
-import { loadConfig } from '../runtime/config.js';
 import { checkDatabase } from '../database/checkDatabase.js';
-import { createCommandContext } from './createCommandContext.js';
+import { loadConfig } from '../runtime/config.js';
 import { runCommand } from '../runtime/runCommand.js';
+import { createCommandContext } from './createCommandContext.js';
 
 /** Runs `command(context)` against the migrated DATABASE_URL database, then closes the pool. */
 export function runDatabaseCommand(command) {

@@ -1,9 +1,9 @@
 import express, { Router } from 'express';
-import { readIdempotencyKey } from './readIdempotencyKey.js';
-import { createErrorHandler } from './errorHandler.js';
-import { sendJson } from './conditionalResponses.js';
 import { ApiError } from './ApiError.js';
+import { sendJson } from './conditionalResponses.js';
+import { createErrorHandler } from './errorHandler.js';
 import { enforceRateLimits } from './rateLimits.js';
+import { readIdempotencyKey } from './readIdempotencyKey.js';
 import { parseRouteInput } from './schemas.js';
 
 const parseJsonBody = express.json({ limit: '1mb' });

@@ -1,6 +1,6 @@
 import { formatVatRate, listChargedLines, sumGrossPence } from '@hobandhatch/domain/orders/invoices.js';
-import { calculateLineNet, calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { listLineDetails } from '@hobandhatch/domain/orders/orderLines.js';
+import { calculateLineNet, calculateVatBreakdown, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { drawRow, drawRule, measureRow, reserveHeight } from './layout.js';
 
 const DESCRIPTION_WIDTH = 255;

@@ -1,8 +1,8 @@
-import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { getLineKey } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { MAX_BASKET_LINES } from '@hobandhatch/domain/platform/limits.js';
 import { z } from 'zod';
-import { idSchema } from '../../platform/http/schemas.js';
 import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
+import { idSchema } from '../../platform/http/schemas.js';
 import { readBasket, saveBasket } from './syncBasket.js';
 
 // Merging two full baskets at sign-in must lose nothing. Checkout still requires MAX_BASKET_LINES.

@@ -1,9 +1,9 @@
 import { priceLines, resolveVariantLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { deductLines, mergeIdenticalLines } from '@hobandhatch/domain/sales/basketEdits.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
-import { ApiError } from '../../platform/http/ApiError.js';
 import { getPricingData } from '../../catalogue/products/pricingQueries.js';
 import { claimUndeductedOrders } from '../../orders/basketDeductionQueries.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { lockBasket, updateBasket } from './queries.js';
 
 const RETAINED_EDIT_ID_COUNT = 100;

@@ -1,5 +1,5 @@
-import { hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
 import { isAwaitingOnlinePayment } from '@hobandhatch/domain/orders/orderStatus.js';
+import { hasCommonProduct } from '@hobandhatch/domain/sales/basketEdits.js';
 import { listUndeductedOrders } from '../../orders/basketDeductionQueries.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 

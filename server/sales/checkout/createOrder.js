@@ -1,10 +1,10 @@
 import { PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { ApiError } from '../../platform/http/ApiError.js';
-import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
-import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { buildPurchaseOrderEmail } from '../../orders/emails.js';
 import { findOrder } from '../../orders/queries.js';
 import { getPaymentProvider } from '../../payments/gateway/paymentProvider.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
+import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { placeOrder } from './placeOrder.js';
 
 /** Places the order for `checkout` once per idempotency key, and returns it in its current state. */

@@ -1,6 +1,6 @@
 import { listPaymentMethods } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { queryRow } from '../../platform/database/query.js';
 import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
+import { queryRow } from '../../platform/database/query.js';
 
 const INVOICED_METHODS = listPaymentMethods(({ invoicingStatus }) => invoicingStatus);
 

@@ -1,8 +1,8 @@
 import { listPaymentMethods, PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
 import { validatePoNumber } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
-import { idSchema } from '../../platform/http/schemas.js';
 import { createPayRoute } from '../../payments/settlement/routes.js';
+import { idSchema } from '../../platform/http/schemas.js';
 import { assertPaymentAllowed } from './assertPaymentAllowed.js';
 import { createOrder } from './createOrder.js';
 import { readCheckoutOrders } from './readCheckoutOrders.js';

@@ -1,6 +1,6 @@
+import { buildPageClause } from '../../platform/database/keysetPage.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { buildEventsExpression, deleteStatusEvents } from '../../platform/statusEvents/queries.js';
-import { buildPageClause } from '../../platform/database/keysetPage.js';
 
 // Counting stops here, so that a long backlog does not slow every staff page.
 const MAX_REQUEST_COUNT = 1000;

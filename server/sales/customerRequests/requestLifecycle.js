@@ -12,9 +12,9 @@ import { findUser, lockUser } from '../../accounts/users/queries.js';
 import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { assertVersion } from '../../platform/http/versions.js';
 import { createResourceOnce } from '../../platform/idempotency/createResourceOnce.js';
+import { buildEmail } from '../../platform/mail/buildEmail.js';
 import { enqueueEmail } from '../../platform/mail/jobs.js';
 import { insertStatusEvent } from '../../platform/statusEvents/queries.js';
-import { buildEmail } from '../../platform/mail/buildEmail.js';
 import { isAccountDeleted } from './queries.js';
 
 /** How many requests of one type an account may have in its `initialStatus`. */

@@ -1,13 +1,13 @@
 import { getStockDemand } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { calculateDelivery, estimateArrivalDate } from '@hobandhatch/domain/shop/delivery.js';
-import { reserveOrderStock } from '../checkout/placeOrder.js';
-import { checkLineStock } from '../customerRequests/checkLineStock.js';
-import { ApiError } from '../../platform/http/ApiError.js';
+import { lockStock } from '../../catalogue/stock/lockStock.js';
 import { updateDelivery } from '../../orders/amendmentQueries.js';
 import { changeOrderStatus } from '../../orders/changeOrderStatus.js';
 import { replaceOrderLines } from '../../orders/lines/queries.js';
 import { lockOrder } from '../../orders/queries.js';
-import { lockStock } from '../../catalogue/stock/lockStock.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { reserveOrderStock } from '../checkout/placeOrder.js';
+import { checkLineStock } from '../customerRequests/checkLineStock.js';
 import { quoteQueries } from '../quotes/queries.js';
 
 /** Runs `checkLineStock` for a lease order, with the stock date of its quote. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
+import { ApiError } from '../../platform/http/ApiError.js';
 import { placeOrder } from '../checkout/placeOrder.js';
 import { createRequest } from '../customerRequests/requestLifecycle.js';
-import { ApiError } from '../../platform/http/ApiError.js';
 import { leaseType } from './leaseType.js';
 import { insertLease } from './queries.js';
 

@@ -1,6 +1,6 @@
-import { createRequestQueries } from '../customerRequests/queries.js';
-import { queryRow } from '../../platform/database/query.js';
 import { ORDER_LINES_EXPRESSION } from '../../orders/lines/queries.js';
+import { queryRow } from '../../platform/database/query.js';
+import { createRequestQueries } from '../customerRequests/queries.js';
 
 export const leaseQueries = createRequestQueries({
   table: 'lease_requests',

@@ -1,10 +1,10 @@
 import { LEASE_TERMS_MONTHS, leaseRules } from '@hobandhatch/domain/sales/leases.js';
 import { z } from 'zod';
+import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 import { ORDER_RATE_LIMIT } from '../checkout/routes.js';
 import { checkoutSchema } from '../checkout/schemas.js';
-import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
 import { decideRequest } from '../customerRequests/requestLifecycle.js';
-import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
+import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
 import { createLease } from './createLease.js';
 import { leaseType } from './leaseType.js';
 

@@ -1,8 +1,8 @@
 import { buildQuoteLines } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { findAddress } from '../../accounts/addresses/queries.js';
-import { createRequest } from '../customerRequests/requestLifecycle.js';
-import { ApiError } from '../../platform/http/ApiError.js';
 import { getPricingData } from '../../catalogue/products/pricingQueries.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { createRequest } from '../customerRequests/requestLifecycle.js';
 import { insertQuote } from './queries.js';
 import { quoteType } from './quoteType.js';
 

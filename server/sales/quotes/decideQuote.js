@@ -1,6 +1,6 @@
 import { hasExpiryPassed, OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
-import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
 import { ApiError } from '../../platform/http/ApiError.js';
+import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
 import { quoteType } from './quoteType.js';
 
 /** Throws unless the prices of `quote` hold at `now`. */

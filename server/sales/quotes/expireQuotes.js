@@ -1,7 +1,7 @@
-import { canTransitionQuote, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
 import { toUkDate } from '@hobandhatch/domain/platform/ukTime.js';
-import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
+import { canTransitionQuote, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { changeRequestStatus, getLockedRequest } from '../customerRequests/requestLifecycle.js';
 import { listOverdueQuotes } from './queries.js';
 import { quoteType } from './quoteType.js';
 

@@ -3,17 +3,17 @@
  * for each line of the quote. A `qty` of 0 removes the line, which then needs no price.
  */
 import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
-import { applyDestinationVat } from '@hobandhatch/domain/sales/basketTotals.js';
 import { calculateTotals } from '@hobandhatch/domain/platform/money.js';
+import { applyDestinationVat } from '@hobandhatch/domain/sales/basketTotals.js';
 import { hasExpiryPassed, isValidStockDate } from '@hobandhatch/domain/sales/quotes.js';
+import { ApiError } from '../../platform/http/ApiError.js';
+import { getSettings } from '../../shop/settings/queries.js';
+import { rebuildLines } from '../customerRequests/rebuildLines.js';
 import {
   assertTransition,
   changeRequestStatus,
   runRequestAction,
 } from '../customerRequests/requestLifecycle.js';
-import { rebuildLines } from '../customerRequests/rebuildLines.js';
-import { ApiError } from '../../platform/http/ApiError.js';
-import { getSettings } from '../../shop/settings/queries.js';
 import { updateQuotePrices } from './queries.js';
 import { quoteType } from './quoteType.js';
 

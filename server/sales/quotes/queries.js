@@ -1,6 +1,6 @@
 import { OPEN_QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
-import { createRequestQueries } from '../customerRequests/queries.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { createRequestQueries } from '../customerRequests/queries.js';
 
 const ACTIVE_ORDER_SOURCE = `orders WHERE quote_id = request.id AND orders.status <> 'cancelled'`;
 

@@ -1,6 +1,6 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { canTransitionQuote, describeStockDate, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { canTransitionQuote, describeStockDate, QUOTE_STATUSES } from '@hobandhatch/domain/sales/quotes.js';
 import { quoteQueries } from './queries.js';
 
 function describeDecision({ status, number, totals, expiresAt, stockExpectedOn }) {

@@ -1,12 +1,12 @@
 import { parsePostcode } from '@hobandhatch/domain/platform/postcodes.js';
 import { quoteRules } from '@hobandhatch/domain/sales/quotes.js';
 import { z } from 'zod';
-import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
-import { decideRequest, getRequest } from '../customerRequests/requestLifecycle.js';
-import { runInTransaction } from '../../platform/database/transaction.js';
-import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
 import { sendLineFitterSheet } from '../../catalogue/fitterSheets/sendFitterSheet.js';
 import { createLinesSchema } from '../../catalogue/products/lineSchemas.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { createOptionalRuleSchema, createRuleSchema } from '../../platform/http/schemas.js';
+import { decideRequest, getRequest } from '../customerRequests/requestLifecycle.js';
+import { createActionRoute, createReadRoutes } from '../customerRequests/routes.js';
 import { createQuote } from './createQuote.js';
 import { acceptQuote } from './decideQuote.js';
 import { expireQuotes } from './expireQuotes.js';

@@ -1,7 +1,7 @@
 import { calculateLineSaving, formatPence } from '@hobandhatch/domain/platform/money.js';
 import { isOutsideVatArea } from '@hobandhatch/domain/platform/postcodes.js';
-import { describeStockDate, findPricingEvent, hasQuotePrices } from '@hobandhatch/domain/sales/quotes.js';
 import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
+import { describeStockDate, findPricingEvent, hasQuotePrices } from '@hobandhatch/domain/sales/quotes.js';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { sendPdf } from '../../platform/pdf/sendPdf.js';
 import { getSettings } from '../../shop/settings/queries.js';

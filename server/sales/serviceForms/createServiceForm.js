@@ -1,8 +1,8 @@
 import { calculateReturnableQty } from '@hobandhatch/domain/sales/serviceForms.js';
 import { getFormWindow } from '@hobandhatch/domain/sales/serviceFormWindows.js';
-import { createRequest } from '../customerRequests/requestLifecycle.js';
-import { ApiError, requireFound } from '../../platform/http/ApiError.js';
 import { findOrder, lockOrder } from '../../orders/queries.js';
+import { ApiError, requireFound } from '../../platform/http/ApiError.js';
+import { createRequest } from '../customerRequests/requestLifecycle.js';
 import { attachUploads } from '../uploads/queries.js';
 import { insertServiceForm, listOrderForms } from './queries.js';
 import { serviceFormType } from './serviceFormType.js';

@@ -1,5 +1,5 @@
-import { createRequestQueries } from '../customerRequests/queries.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
+import { createRequestQueries } from '../customerRequests/queries.js';
 
 export const serviceFormQueries = createRequestQueries({
   table: 'service_forms',

@@ -5,10 +5,10 @@ import {
 } from '@hobandhatch/domain/sales/serviceForms.js';
 import { getFormWindow } from '@hobandhatch/domain/sales/serviceFormWindows.js';
 import { z } from 'zod';
-import { createReadRoutes } from '../customerRequests/routes.js';
+import { findOrder } from '../../orders/queries.js';
 import { requireFound } from '../../platform/http/ApiError.js';
 import { createRuleSchema, idSchema } from '../../platform/http/schemas.js';
-import { findOrder } from '../../orders/queries.js';
+import { createReadRoutes } from '../customerRequests/routes.js';
 import { createServiceForm } from './createServiceForm.js';
 import { listOrderForms } from './queries.js';
 import { serviceFormType } from './serviceFormType.js';

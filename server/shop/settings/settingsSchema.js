@@ -1,7 +1,7 @@
-import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { accountRules, addressRules } from '@hobandhatch/domain/platform/fieldRules.js';
 import { parsePostcode, parsePostcodeRange } from '@hobandhatch/domain/platform/postcodes.js';
 import { LEASE_TERMS_MONTHS } from '@hobandhatch/domain/sales/leases.js';
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { z } from 'zod';
 import {
   codeSchema,

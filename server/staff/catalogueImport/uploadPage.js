@@ -1,7 +1,7 @@
 import { html } from 'htm/preact';
 import { z } from 'zod';
-import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/validation/limits.js';
 import { formatProgress, listSummaryCounts } from '../../catalogue/import/reports.js';
+import { PREVIEW_LIFETIME_HOURS } from '../../catalogue/import/validation/limits.js';
 import { getPreviewState, RUNNING_STATUSES } from '../../catalogue/importUploads/changeUploadStatus.js';
 import { findCatalogueUpload } from '../../catalogue/importUploads/queries.js';
 import { findSummaryPage, SUMMARY_LIST_NAMES } from '../../catalogue/importUploads/summaryPages.js';

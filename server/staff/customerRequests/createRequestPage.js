@@ -1,8 +1,8 @@
 import { html } from 'htm/preact';
 import { findUser } from '../../accounts/users/queries.js';
+import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { isAccountDeleted } from '../../sales/customerRequests/queries.js';
 import { getRequest } from '../../sales/customerRequests/requestLifecycle.js';
-import { listStaffEvents } from '../../platform/statusEvents/queries.js';
 import { Card, Columns, DetailList, EmailLink, History, Pill } from '../components/content.js';
 
 export function renderStatusPill(type, request) {

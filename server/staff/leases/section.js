@@ -1,10 +1,10 @@
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { html } from 'htm/preact';
 import { describeStockShortages } from '../../catalogue/stock/errors.js';
-import { checkLeaseStock } from '../../sales/leases/applyLeaseStatus.js';
-import { leaseType } from '../../sales/leases/leaseType.js';
 import { listLinesWithoutVariant } from '../../orders/goods/chooseVariant.js';
 import { findOrder } from '../../orders/queries.js';
+import { checkLeaseStock } from '../../sales/leases/applyLeaseStatus.js';
+import { leaseType } from '../../sales/leases/leaseType.js';
 import { Address, Card, DetailList, Notice } from '../components/content.js';
 import { LineTable } from '../components/lines.js';
 import { createRequestPage } from '../customerRequests/createRequestPage.js';

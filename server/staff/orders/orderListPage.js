@@ -1,6 +1,6 @@
-import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { summarizeLines } from '@hobandhatch/domain/orders/lineSummary.js';
 import { isAwaitingHandover } from '@hobandhatch/domain/orders/orderStatus.js';
+import { MAX_SEARCH_LENGTH } from '@hobandhatch/domain/platform/limits.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
 import { html } from 'htm/preact';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { requireFound } from '../../platform/http/ApiError.js';
-import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { findAttempt } from '../../payments/attempts/queries.js';
 import { countOpenReviews, findReview, listReviews } from '../../payments/reviews/queries.js';
 import { resolveReview } from '../../payments/settlement/resolveReview.js';
+import { requireFound } from '../../platform/http/ApiError.js';
+import { buildPage, pageQuerySchema } from '../../platform/http/pagination.js';
 import { createRequiredNoteSchema } from '../http/schemas.js';
 import { OUTCOME_LABELS, renderReview, renderReviewList, STATUS_LABELS } from './views.js';
 

@@ -1,8 +1,8 @@
 import { getLineItemId } from '@hobandhatch/domain/catalogue/stockAllocation.js';
-import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
-import { findPricingEvent, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
 import { toUkDate, toUkTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { findPricingEvent, hasExpiryPassed } from '@hobandhatch/domain/sales/quotes.js';
+import { calculateDelivery } from '@hobandhatch/domain/shop/delivery.js';
 import { html } from 'htm/preact';
 import { useContext } from 'preact/hooks';
 import { CollapsedForm, Field, Form, PoundsField, RequestContext } from '../components/forms.js';

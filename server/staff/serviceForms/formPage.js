@@ -1,7 +1,7 @@
 import { setLineQuantity } from '@hobandhatch/domain/catalogue/basketPricing.js';
 import { findCompletionTime } from '@hobandhatch/domain/orders/orderLines.js';
-import { formatFormTitle, SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { formatDate, formatDateTime } from '@hobandhatch/domain/platform/ukTime.js';
+import { formatFormTitle, SERVICE_FORM_KIND_LABELS } from '@hobandhatch/domain/sales/serviceForms.js';
 import { html } from 'htm/preact';
 import { resolveCurrentGoods } from '../../orders/goods/chooseVariant.js';
 import { listOrderInvoices } from '../../orders/invoices/queries.js';

@@ -2,10 +2,10 @@ import { seedDemoShop } from '../../../dev/demo/seedDemoShop.js';
 import { normalizeBarcode } from '../../../domain/catalogue/barcodes.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
 import { createExplainer } from '../../../domain/catalogue/options/createExplainer.js';
-import { formatStockStatus, getItemStockStatus } from '../../../domain/catalogue/options/stockStatus.js';
+import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
 import { selectVariant } from '../../../domain/catalogue/options/model/variants.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { getDefaultSelections } from '../../../domain/catalogue/options/model/selections.js';
+import { formatStockStatus, getItemStockStatus } from '../../../domain/catalogue/options/stockStatus.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { setUpShop } from '../../support/setUpShop.js';
 

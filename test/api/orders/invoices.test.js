@@ -1,6 +1,6 @@
-import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { changeOrderStatus } from '../../../server/orders/changeOrderStatus.js';
 import { lockOrder } from '../../../server/orders/queries.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import {
   buildRequestLine,
   createCustomer,

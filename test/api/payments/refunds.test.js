@@ -1,7 +1,7 @@
-import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { changeOrderStatus } from '../../../server/orders/changeOrderStatus.js';
 import { lockOrder } from '../../../server/orders/queries.js';
 import { listOrderRefunds } from '../../../server/payments/refunds/queries.js';
+import { runInTransaction } from '../../../server/platform/database/transaction.js';
 import { updatePayment } from '../../fakes/queries.js';
 import { TEST_CARDS } from '../../support/factories.js';
 import { createPurchase, runPaymentJobsAfter, sendPaymentWebhook } from '../../support/payments.js';

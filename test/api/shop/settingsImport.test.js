@@ -1,5 +1,5 @@
-import { importSettings } from '../../../server/staff/settings/importSettings.js';
 import { seedSettings } from '../../../dev/demo/seedSettings.js';
+import { importSettings } from '../../../server/staff/settings/importSettings.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct } from '../../support/factories.js';
 import { setUpShop } from '../../support/setUpShop.js';
 

@@ -1,10 +1,10 @@
+import { formatPence } from '../../../domain/platform/money.js';
+import { sections } from '../../../server/staff/sections.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { readPdfText } from '../../support/pdf.js';
 import { setUpShop } from '../../support/setUpShop.js';
 import { createStaffClient } from '../../support/staffClient.js';
 import { records, releaseResponses, startUpgradedShop } from '../../upgrade/releaseFixture.js';
-import { formatPence } from '../../../domain/platform/money.js';
-import { sections } from '../../../server/staff/sections.js';
 
 const shop = setUpShop({}, startUpgradedShop);
 

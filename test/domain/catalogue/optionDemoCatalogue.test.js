@@ -1,15 +1,15 @@
 import fc from 'fast-check';
+import { addDefaultSelections } from '../../../domain/catalogue/options/addDefaultSelections.js';
 import { calculateAvailability } from '../../../domain/catalogue/options/availability.js';
-import { planSwitch } from '../../../domain/catalogue/options/planSwitch.js';
-import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
-import { listBlockingProblems } from '../../../domain/catalogue/options/savedSelections.js';
 import {
   getDefaultSelections,
   listChoices,
   selectChoice,
 } from '../../../domain/catalogue/options/model/selections.js';
+import { planSwitch } from '../../../domain/catalogue/options/planSwitch.js';
+import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
+import { listBlockingProblems } from '../../../domain/catalogue/options/savedSelections.js';
 import { calculateSizes, formatSizeRanges } from '../../../domain/catalogue/options/sizeRanges.js';
-import { addDefaultSelections } from '../../../domain/catalogue/options/addDefaultSelections.js';
 import { listDemoProductsWithChoices } from '../../support/optionDemoProducts.js';
 import { selectChoices } from '../../support/optionProducts.js';
 

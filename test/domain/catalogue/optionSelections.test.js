@@ -1,7 +1,7 @@
-import { stepNumber } from '../../../domain/catalogue/options/model/customisations.js';
 import { layOutDrawing } from '../../../domain/catalogue/drawing/layOutDrawing.js';
-import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
+import { stepNumber } from '../../../domain/catalogue/options/model/customisations.js';
 import { getLineKey } from '../../../domain/catalogue/options/model/selections.js';
+import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
 import {
   calculateSpecification,
   formatDimensions,

@@ -1,11 +1,11 @@
 import { addDefaultSelections } from '../../../domain/catalogue/options/addDefaultSelections.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
+import { checkConfiguration } from '../../../domain/catalogue/siteCheck/checkConfiguration.js';
 import {
   checkSite,
   isSiteGasChoice,
   listSiteWarnings,
 } from '../../../domain/catalogue/siteCheck/listSiteMismatches.js';
-import { checkConfiguration } from '../../../domain/catalogue/siteCheck/checkConfiguration.js';
 import { planSiteFix } from '../../../domain/catalogue/siteCheck/planSiteFix.js';
 import { listDemoProductsWithChoices } from '../../support/optionDemoProducts.js';
 import { assembleGriddle } from '../../support/optionFamilies.js';

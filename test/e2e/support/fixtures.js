@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { startTestShop } from '../../support/testShop.js';
 
 export { expect };

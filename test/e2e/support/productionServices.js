@@ -4,7 +4,7 @@ import { startSmtpMock } from '../../providers/mocks/startSmtpMock.js';
 import { startPaymentMocks } from '../../providers/support/startPaymentMocks.js';
 import { startProductionShop } from '../../providers/support/startProductionShop.js';
 import { TEST_CARDS } from '../../support/factories.js';
-import { test as baseTest, connectToShop, expect } from './fixtures.js';
+import { connectToShop, expect, test as baseTest } from './fixtures.js';
 
 export const SDK_URL = 'https://www.paypal.com/web-sdk/v6/core';
 

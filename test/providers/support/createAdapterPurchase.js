@@ -1,5 +1,5 @@
-import { findCardSetup } from '../../../server/payments/cards/setupQueries.js';
 import { findActiveAttempt } from '../../../server/payments/attempts/queries.js';
+import { findCardSetup } from '../../../server/payments/cards/setupQueries.js';
 import { readSuccessBody } from '../../support/apiClient.js';
 import { buildRequestLine, createCustomer, createOrder, createProduct } from '../../support/factories.js';
 import { postWebhook } from './postWebhook.js';

@@ -1,4 +1,5 @@
 import { formatAddress, getAddressLines } from '@hobandhatch/domain/accounts/addresses.js';
+import { useRemoveAddressMutation, useUpdateAddressMutation } from '../../../api/addresses.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { IconDisc } from '../../../components/Icon.js';
@@ -8,7 +9,6 @@ import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { showError, showPrompt } from '../../../stores/feedbackStore.js';
-import { useRemoveAddressMutation, useUpdateAddressMutation } from '../../../api/addresses.js';
 import { SiteFacts } from './SiteFacts.js';
 
 /** `card` and `billingAddress` are those that the site names, if any. */

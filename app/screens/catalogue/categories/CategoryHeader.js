@@ -1,8 +1,8 @@
 import { listSubcategories } from '@hobandhatch/domain/catalogue/categories.js';
 import { useCachedCategories } from '../../../api/catalogue.js';
 import { ChipRow } from '../../../components/ChipRow.js';
-import { ActiveFilters } from '../filters/ActiveFilters.js';
 import { CompactChip } from '../../../components/CompactChip.js';
+import { ActiveFilters } from '../filters/ActiveFilters.js';
 import { listActiveFilters } from '../filters/filters.js';
 import { SubcategoryList } from './SubcategoryList.js';
 

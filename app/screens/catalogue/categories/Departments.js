@@ -7,11 +7,11 @@ import { useCategoriesQuery } from '../../../api/catalogue.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { ProductImage } from '../../../components/ProductImage.js';
 import { QueryState } from '../../../components/QueryState.js';
+import { Section } from '../../../components/Section.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { spacing } from '../../../theme/metrics.js';
 import { createStyles } from '../../../theme/theme.js';
-import { Section } from '../../../components/Section.js';
 import { useColumns } from './useColumns.js';
 import { useOpenCategory } from './useOpenCategory.js';
 

@@ -1,7 +1,7 @@
 import { formatProductCount } from '@hobandhatch/domain/platform/wording.js';
+import { CompactChip, CompactChipGroup } from '../../../components/CompactChip.js';
 import { LiveText } from '../../../components/LiveText.js';
 import { spacing } from '../../../theme/metrics.js';
-import { CompactChip, CompactChipGroup } from '../../../components/CompactChip.js';
 import { listActiveFilters, toggleFilter } from './filters.js';
 import { useFilterFormatter } from './useFilterFormatter.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button.js';
+import { CompactChip, CompactChipGroup } from '../../../components/CompactChip.js';
 import { Stack } from '../../../components/Stack.js';
 import { Heading } from '../../../components/Text.js';
-import { CompactChip, CompactChipGroup } from '../../../components/CompactChip.js';
 import { isFilterActive, toggleFilter } from './filters.js';
 
 const COLLAPSED_CHIP_COUNT = 8;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { CompactChip } from '../../../components/CompactChip.js';
 import { RadioRow } from '../../../components/RadioRow.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Stack } from '../../../components/Stack.js';
-import { CompactChip } from '../../../components/CompactChip.js';
 
 // An undefined sort is the API's default, so an unsorted list has one cache entry.
 const SORT_ORDERS = [

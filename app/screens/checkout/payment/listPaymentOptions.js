@@ -1,8 +1,8 @@
 import { ONLINE_PAYMENT_METHODS, PAYMENT_METHODS } from '@hobandhatch/domain/orders/paymentMethods.js';
-import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
-import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatCardName } from '@hobandhatch/domain/payments/cards.js';
 import { getAmountLimitMessage } from '@hobandhatch/domain/payments/payments.js';
+import { formatPence } from '@hobandhatch/domain/platform/money.js';
+import { MIN_LEASE_TOTAL_PENCE } from '@hobandhatch/domain/sales/leases.js';
 import { needsReplacement } from '../../../api/cards.js';
 
 function getLimitMessage(methodOptions, totalPence) {

@@ -1,7 +1,7 @@
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { Stack } from '../../../components/Stack.js';
 import { createStyles } from '../../../theme/theme.js';
-import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { ProblemNotices } from '../options/ProblemNotices.js';
 import { UnavailableReason } from '../options/UnavailableReason.js';
 import { ChoiceCard } from './ChoiceCard.js';

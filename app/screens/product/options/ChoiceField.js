@@ -1,12 +1,12 @@
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { Button } from '../../../components/Button.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { Pill } from '../../../components/Pill.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { createStyles } from '../../../theme/theme.js';
 import { AddonChoices } from './AddonChoices.js';
 import { HelpText } from './HelpText.js';
-import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { ProblemNotices } from './ProblemNotices.js';
 import { SelectChoices } from './SelectChoices.js';
 

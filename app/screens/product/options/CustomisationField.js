@@ -5,12 +5,12 @@ import {
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.js';
+import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { Row, Stack } from '../../../components/Stack.js';
 import { TextField } from '../../../components/TextField.js';
 import { createStyles } from '../../../theme/theme.js';
-import { parseDecimal } from './parseDecimal.js';
 import { HelpText } from './HelpText.js';
-import { memoizeByValue } from '../../../components/memoizeByValue.js';
+import { parseDecimal } from './parseDecimal.js';
 import { formatPriceDelta, PriceDelta } from './PriceDelta.js';
 
 const MAX_NUMBER_LENGTH = 12;

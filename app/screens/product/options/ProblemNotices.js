@@ -1,5 +1,5 @@
-import { Notice } from '../../../components/Notice.js';
 import { InlineAction } from '../../../components/InlineAction.js';
+import { Notice } from '../../../components/Notice.js';
 import { PriceDelta } from './PriceDelta.js';
 
 /** Shows each of an editor's `problems`, with a button for each choice that would resolve it. */

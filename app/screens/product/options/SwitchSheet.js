@@ -1,6 +1,6 @@
+import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { planSwitch } from '@hobandhatch/domain/catalogue/options/planSwitch.js';
 import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
-import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { useMemo } from 'react';
 import { Button } from '../../../components/Button.js';
 import { DetailRow } from '../../../components/DetailRow.js';

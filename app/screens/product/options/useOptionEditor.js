@@ -1,7 +1,6 @@
 import { calculateAvailability } from '@hobandhatch/domain/catalogue/options/availability.js';
 import { createChoicePreviewer } from '@hobandhatch/domain/catalogue/options/createChoicePreviewer.js';
 import { createExplainer } from '@hobandhatch/domain/catalogue/options/createExplainer.js';
-import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import {
   listChoices,
   listRequiredChoices,
@@ -10,6 +9,7 @@ import {
   setCustomValue,
   toggleChoice,
 } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { resolveSelections } from '@hobandhatch/domain/catalogue/options/resolveSelections.js';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { memoizeByProduct } from '../model/memoizeByProduct.js';
 import { compileRules, NONE } from './compileRules.js';
-import { MAX_CONFLICT_COUNT, countConflicts } from './countConflicts.js';
+import { countConflicts, MAX_CONFLICT_COUNT } from './countConflicts.js';
 import { createStepBudget, getCallStepLimit } from './stepBudget.js';
 
 /**

@@ -1,6 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { validateProductOptions } from '@hobandhatch/domain/catalogue/validateProductOptions.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
-import { isDeepStrictEqual } from 'node:util';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
 
 /** A variant always has its family's value for these. */

@@ -1,10 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
 import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { calculateSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
 import { memoizeByRules } from '@hobandhatch/domain/catalogue/options/solver/memoizeByRules.js';
 import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
 import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
-import { isDeepStrictEqual } from 'node:util';
 import { listProductImages } from '../../products/listProductImages.js';
 import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
 

@@ -1,5 +1,5 @@
-import { INHERITED_FIELDS } from '@hobandhatch/domain/catalogue/options/model/variants.js';
 import { isDeepStrictEqual } from 'node:util';
+import { INHERITED_FIELDS } from '@hobandhatch/domain/catalogue/options/model/variants.js';
 import { quoteValue } from '../../../platform/dataFiles/problems.js';
 import { getInheritedValues } from '../../products/getInheritedValues.js';
 import { FILE_FIELDS } from '../storage/productColumns.js';

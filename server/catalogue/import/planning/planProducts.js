@@ -1,6 +1,6 @@
-import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { WAREHOUSE_ID } from '@hobandhatch/domain/shop/depots.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
 import { listMovedLevels } from '../../stock/counts.js';
 import { readInBatches } from '../storage/readInBatches.js';

@@ -4,10 +4,10 @@ import { createFileError, formatExamples, quoteValue } from '../../../platform/d
 import { createMediaError } from '../../../platform/media/images.js';
 import {
   FILE_EXTENSIONS,
+  formatMegabytes,
   MAX_ARCHIVE_ENTRIES,
   MAX_ARCHIVE_PATH_LENGTH,
   MAX_EXPANDED_ARCHIVE_BYTES,
-  formatMegabytes,
 } from '../validation/limits.js';
 
 /** Resource forks, hidden files, and the lock file of a workbook that is open in Excel. */

@@ -1,6 +1,6 @@
-import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
 import { runInTransaction } from '../../../platform/database/transaction.js';
+import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
 import { insertStockLevels } from '../../stock/counts.js';
 import { transferOrderStock } from '../../stock/transferOrderStock.js';
 import {

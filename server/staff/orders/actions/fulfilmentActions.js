@@ -2,10 +2,10 @@ import { FULFILMENT_STATUSES, getOrderStatusLabel } from '@hobandhatch/domain/or
 import { createTextRule } from '@hobandhatch/domain/platform/fieldRules.js';
 import { z } from 'zod';
 import { addressSchema } from '../../../accounts/addresses/addressSchema.js';
-import { advanceOrder } from '../../../orders/fulfilment/advanceOrder.js';
 import { changeDeliveryAddress, changeDeliveryDate } from '../../../orders/amendments/changeDelivery.js';
 import { changeTracking } from '../../../orders/amendments/changeTracking.js';
 import { recordInvoicePayment } from '../../../orders/amendments/recordInvoicePayment.js';
+import { advanceOrder } from '../../../orders/fulfilment/advanceOrder.js';
 import { chooseVariant } from '../../../orders/goods/chooseVariant.js';
 import { createOptionalRuleSchema } from '../../../platform/http/schemas.js';
 import { dateSchema, noteSchema } from '../../http/schemas.js';

@@ -1,5 +1,5 @@
-import { isOrderOpen } from '@hobandhatch/domain/orders/orderStatus.js';
 import { getHistoryLabel, listOrderHistory } from '@hobandhatch/domain/orders/amendments.js';
+import { isOrderOpen } from '@hobandhatch/domain/orders/orderStatus.js';
 import { describeOrderPayment } from '@hobandhatch/domain/payments/orderPayment.js';
 import { formatPence } from '@hobandhatch/domain/platform/money.js';
 import { formatWeekdayDate } from '@hobandhatch/domain/platform/ukTime.js';

@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
 import { spawnSync } from 'node:child_process';
+import { expect, test } from '@jest/globals';
 import { setUpDirectory } from '../../../support/catalogueFiles.js';
 
 const MODULE_URL = new URL('../../../../server/catalogue/tasks/runWithHeapLimit.js', import.meta.url);

@@ -1,5 +1,5 @@
-import { decodeXML } from 'entities';
 import { posix } from 'node:path';
+import { decodeXML } from 'entities';
 
 const BUILT_IN_DATE_FORMAT_RANGES = [
   [14, 22],
