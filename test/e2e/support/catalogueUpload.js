@@ -7,8 +7,12 @@ export function waitForUploadText(staffPage, text) {
   return staffPage.getByText(text).waitFor({ timeout: JOB_TIMEOUT_MS });
 }
 
-export function openStaffSection(staffPage, name) {
-  return staffPage.getByRole('navigation', { name: 'Sections' }).getByRole('link', { name }).click();
+/** In a narrow viewport, the section links are behind the Menu button. */
+export async function openStaffSection(staffPage, name) {
+  const menuButton = staffPage.getByRole('button', { name: /^Menu/ });
+  await staffPage.waitForLoadState();
+  if (await menuButton.isVisible()) await menuButton.click();
+  await staffPage.getByRole('navigation', { name: 'Sections' }).getByRole('link', { name }).click();
 }
 
 /** `content` is a Buffer, or the lines of a CSV file. */
