@@ -45,7 +45,7 @@ test('600 mm wide, on a plug and in stock takes a tap each, and each can be remo
     await pressButton(page, name);
   }
   await expect(getProductCards(page)).toHaveText([
-    /^Fitting.*600 mm wide · 13 A plug\sCapacity: 140 litres · Doors: 1.*In stock\s2-yr warranty/,
+    /^Fitting.*600 mm wide · 13 A plug\sCapacity: 140 litres · Doors: 1.*In stock[\s·]+2-yr warranty/,
   ]);
   await expect(getScreen(page).getByText('We left out 1 product of unknown size.')).toBeVisible();
   await pressButton(page, 'Remove filter: Up to 600 mm wide');
