@@ -1,15 +1,12 @@
-import { buildSource } from './derivation/buildSource.js';
 import { createDraft } from './derivation/createDraft.js';
 import { listProductWrites } from './derivation/deriveFields.js';
-import { serializeProducts, updateProducts } from './storage/queries.js';
+import { updateProducts } from './storage/queries.js';
 
 /** Stores the derived fields of `skus` and their families. The caller holds the lock of `lockImports`. */
 export async function deriveProducts(transaction, skus) {
   const draft = createDraft(transaction);
   await draft.loadProducts(skus);
   const products = [...new Set(skus.map(draft.getListedProduct))];
-  const writes = products.flatMap((product) =>
-    listProductWrites(draft, product, buildSource(draft, product)),
-  );
-  await updateProducts(transaction, serializeProducts(writes.map(({ row }) => row)));
+  const rows = products.flatMap((product) => listProductWrites(draft, product));
+  await updateProducts(transaction, rows);
 }

@@ -1,10 +1,10 @@
 import { basename, dirname } from 'node:path';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
+import { applyPlan, applyStockPlan, transferConcurrentOrders } from './applyPlan.js';
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { createJsonSource, openFileSource } from './sources/catalogueSources.js';
-import { applyPlan, applyStockPlan, transferConcurrentOrders } from './storage/applyPlan.js';
 import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
 import { recordReplacedValues } from './storage/replacedValues.js';
 import { summarizePlan } from './summary/summarizePlan.js';
@@ -19,8 +19,8 @@ async function prepareImport(database, source, settings) {
   const { catalogue, problems, notes, hasTitles } = await parseSource(database, source, settings.today);
   const run = { ...settings, problems, readMedia: source.readMedia };
   const media = await resolveMediaFiles(database, catalogue, run);
-  const { draft, ...plan } = await planImport(database, catalogue, run);
-  const report = await summarizePlan(database, { ...plan, draft }, { notes, hasTitles, media });
+  const plan = await planImport(database, catalogue, run);
+  const report = await summarizePlan(database, plan, { notes, hasTitles, media });
   return { ...report, plan, run, mediaFiles: media.newFiles };
 }
 
@@ -46,15 +46,15 @@ export async function importSource(context, source, options = {}) {
     const { plan, run, mediaFiles, summary, replacedHashes } = await runWithLongIdleTimeout(transaction, () =>
       prepareImport(transaction, source, settings),
     );
-    if (!(await confirmPlan(transaction, summary))) return { summary };
+    if (!(await confirmPlan(transaction, summary))) return { summary, extendedSkus: [] };
     await storeMediaFiles(transaction, mediaFiles, run);
     await recordReplacedValues(transaction, replacedHashes, clock.now());
-    await applyPlan(transaction, plan, onProgress);
+    const extendedSkus = await applyPlan(transaction, plan, onProgress);
     await applyStockPlan(context, transaction, plan, lastMovementId);
     await onApplied?.(transaction, summary);
-    return { summary, plan };
+    return { summary, extendedSkus };
   });
-  if (result.plan) await transferConcurrentOrders(context, result.plan);
+  await transferConcurrentOrders(context, result.extendedSkus);
   return result.summary;
 }
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { validateProductOptions } from '@hobandhatch/domain/catalogue/validateProductOptions.js';
 import { formatPence, formatPenceDelta } from '@hobandhatch/domain/platform/money.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
+import { buildSource } from './buildSource.js';
 
 /** A variant always has its family's value for these. */
 const FAMILY_FIELDS = ['type', 'brand', 'vatRate', 'options', 'optionSetIds'];
@@ -45,7 +46,10 @@ function* checkInheritedPrices(variants, options) {
   }
 }
 
-function* checkOptions({ sku, optionSetIds }, source) {
+function* checkOptions(draft, product, variants) {
+  const { sku, options, optionSetIds } = product;
+  if (options.length + optionSetIds.length + variants.length === 0) return;
+  const source = buildSource(draft, product);
   const unknownIds = optionSetIds.filter((id) => !source.optionSets.some((set) => set.id === id));
   for (const id of unknownIds)
     yield { sku, field: 'optionSetIds', message: `unknown option set ${quoteValue(id)}` };
@@ -53,11 +57,11 @@ function* checkOptions({ sku, optionSetIds }, source) {
 }
 
 /** Yields `{ sku, field?, message }` for each reason to refuse `product`. `entry` is its entry in the file, if any. */
-export function* checkProduct(draft, product, { source, entry, today }) {
+export function* checkProduct(draft, product, { entry, today }) {
   const variants = draft.listVariants(product);
   const familyProblems = [...checkFamilyPrices(product, variants, entry)];
   yield* familyProblems.length > 0 ? familyProblems : checkSale(product, product.priceExVatPence, today);
   for (const variant of variants) yield* checkVariant(variant, product, today);
   if (variants.length > 0) yield* checkInheritedPrices(variants, draft.listOptions(product));
-  yield* checkOptions(product, source);
+  yield* checkOptions(draft, product, variants);
 }

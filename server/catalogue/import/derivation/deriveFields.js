@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
-import { listChoices } from '@hobandhatch/domain/catalogue/options/model/selections.js';
 import { calculateSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
 import { memoizeByRules } from '@hobandhatch/domain/catalogue/options/solver/memoizeByRules.js';
 import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
 import { getSupplyTerms } from '@hobandhatch/domain/catalogue/saleState.js';
 import { listProductImages } from '../../products/listProductImages.js';
 import { listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
+import { buildSource } from './buildSource.js';
 
 const getSupplies = memoizeByRules(listSupplies);
 
@@ -43,8 +43,9 @@ function deriveOverview(product) {
   };
 }
 
-/** Only prices differ between `periods`, so the first gives the overview. */
-function deriveListedFields(source, periods) {
+/** Only prices differ between the periods, so the first gives the overview. */
+function deriveListedFields(source) {
+  const periods = listPricePeriods(source);
   return {
     familyId: null,
     inheritsPrice: false,
@@ -56,14 +57,19 @@ function deriveListedFields(source, periods) {
   };
 }
 
-function deriveVariantFields(variant, family, assembledFamily) {
-  const ownChoices = listChoices(assembledFamily).filter(({ choice }) =>
-    variant.choiceIds.includes(choice.id),
-  );
+/** Joins the labels of the choices of `variant`, in the order of its family's options. */
+export function formatVariantLabel(draft, { familySku, choiceIds }) {
+  const labels = [];
+  for (const { choices } of draft.listOptions(draft.getProduct(familySku)))
+    for (const { id, label } of choices) if (choiceIds.includes(id)) labels.push(label);
+  return labels.join(', ');
+}
+
+function deriveVariantFields(draft, variant, family) {
   return {
     familyId: family.id,
     inheritsPrice: variant.priceExVatPence === undefined,
-    variantLabel: ownChoices.map(({ choice }) => choice.label).join(', '),
+    variantLabel: formatVariantLabel(draft, variant),
     linkedSkus: [],
     pricePeriods: null,
     priceChangeDates: [],
@@ -77,28 +83,19 @@ function deriveVariantFields(variant, family, assembledFamily) {
 function buildWrite(product, ownFields, variants) {
   const { id, sku, patch, stored } = product;
   const derivedFields = Object.assign(deriveCommonFields(product, variants), ownFields);
-  if (!stored) return { isNew: true, row: { fields: patch, derivedFields } };
+  if (!stored) return { isNew: true, fields: patch, derivedFields };
   const changedEntries = Object.entries(derivedFields).filter(
     ([field, value]) => !isDeepStrictEqual(value, stored[field]),
   );
-  if (Object.keys(patch).length + changedEntries.length === 0) return [];
-  return {
-    isNew: false,
-    row: { fields: { id, sku, ...patch }, derivedFields: Object.fromEntries(changedEntries) },
-  };
+  if (Object.keys(patch).length + changedEntries.length === 0) return undefined;
+  return { isNew: false, fields: { id, sku, ...patch }, derivedFields: Object.fromEntries(changedEntries) };
 }
 
-/**
- * Returns `{ isNew, row }` for `product` and each of its variants that has to be written. A row has the changed
- * `fields` and the `derivedFields`. `source` is the result of `buildSource`.
- */
-export function listProductWrites(draft, product, source) {
-  const periods = listPricePeriods(source);
+/** Returns `{ isNew, fields, derivedFields }`, the values that change, for `product` and each of its variants with any. */
+export function listProductWrites(draft, product) {
   const variants = draft.listVariants(product);
   return [
-    buildWrite(product, deriveListedFields(source, periods), variants),
-    ...variants.map((variant) =>
-      buildWrite(variant, deriveVariantFields(variant, product, periods[0].product)),
-    ),
-  ].flat();
+    buildWrite(product, deriveListedFields(buildSource(draft, product)), variants),
+    ...variants.map((variant) => buildWrite(variant, deriveVariantFields(draft, variant, product))),
+  ].filter(Boolean);
 }

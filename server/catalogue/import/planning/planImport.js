@@ -1,6 +1,6 @@
 import { processInBatches } from '../../../platform/database/batches.js';
 import { listDepots } from '../../../shop/depots/queries.js';
-import { planRows } from '../derivation/planRows.js';
+import { checkChanges } from '../derivation/checkChanges.js';
 import { listBarcodeOwners, listProductsBySkuKey, listStoredCategories } from '../storage/readQueries.js';
 import { checkBarcodes, checkNewSkus, listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
 import { checkReferences } from '../validation/checkReferences.js';
@@ -49,7 +49,7 @@ export async function planImport(database, catalogue, { problems, onProgress, to
   return {
     ...categoryPlan,
     ...changes,
-    ...(await planRows(database, changes, { problems, onProgress, today })),
+    ...(await checkChanges(database, changes, { problems, onProgress, today })),
     entries,
     depots,
     brandReplacements,

@@ -2,10 +2,7 @@ import { queryRows } from '../../../platform/database/query.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 import { toColumnValues, WRITTEN_COLUMNS } from './productColumns.js';
 
-/** Returns the JSON that `insertProducts` and `updateProducts` take. */
-export function serializeProducts(products) {
-  return JSON.stringify(products.map(toColumnValues));
-}
+const serializeProducts = (rows) => JSON.stringify(rows.map(toColumnValues));
 
 /** Runs catalogue and settings imports one at a time, so that each validates the state that it changes. */
 export async function lockImports(transaction) {
@@ -62,23 +59,23 @@ export async function upsertOptionSets(transaction, optionSets) {
   );
 }
 
-export async function insertProducts(transaction, productsJson) {
+export async function insertProducts(transaction, rows) {
   await queryRows(
     transaction,
     `INSERT INTO products (id, sku, ${WRITTEN_COLUMNS})
      SELECT id, sku, ${WRITTEN_COLUMNS}
      FROM jsonb_populate_recordset(jsonb_populate_record(NULL::products, $2), $1)`,
-    [productsJson, toColumnValues({ fields: PRODUCT_DEFAULTS })],
+    [serializeProducts(rows), toColumnValues({ fields: PRODUCT_DEFAULTS })],
   );
 }
 
 /** Applies patches, each an `id` plus the fields to set. Other columns keep their values. */
-export async function updateProducts(transaction, patchesJson) {
+export async function updateProducts(transaction, patches) {
   await queryRows(
     transaction,
     `UPDATE products SET (${WRITTEN_COLUMNS}) = (SELECT ${WRITTEN_COLUMNS} FROM jsonb_populate_record(products, patch))
      FROM jsonb_array_elements($1) AS patch WHERE products.id = (patch ->> 'id')::uuid`,
-    [patchesJson],
+    [serializeProducts(patches)],
   );
 }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
+import { formatVariantLabel } from '../derivation/deriveFields.js';
 import { listStoredOptionSets } from '../storage/readQueries.js';
-import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 import { formatOption } from './compareOptions.js';
 import { describeChanges } from './describeChanges.js';
 import { formatProductValue } from './formatValues.js';
@@ -26,8 +26,10 @@ async function addUsage(database, plan) {
   return { ...plan, ...usage, setNamesById: new Map(sets.map(({ id, name }) => [id, name])) };
 }
 
-function describeNewProduct({ row, stockLevels }, { hasVariants, variantLabel, vatRate }, plan) {
+function describeNewProduct({ row, stockLevels }, plan) {
   const { familySku, priceExVatPence, sale, options = [], optionSetIds = [] } = row;
+  const hasVariants = plan.draft.listVariants(row).length > 0;
+  const variantLabel = familySku && formatVariantLabel(plan.draft, row);
   const formatValue = (field, value = row[field]) => formatProductValue(field, value, plan);
   return {
     sku: row.sku,
@@ -44,7 +46,7 @@ function describeNewProduct({ row, stockLevels }, { hasVariants, variantLabel, v
       hasVariants && !priceExVatPence
         ? 'by variant'
         : formatValue('priceExVatPence', familySku ? priceExVatPence : (priceExVatPence ?? null)),
-    vatRate: formatValue('vatRate', vatRate ?? row.vatRate ?? PRODUCT_DEFAULTS.vatRate),
+    vatRate: formatValue('vatRate', plan.draft.getListedProduct(row.sku).vatRate),
     stock: hasVariants ? 'by variant' : stockLevels.reduce((sum, { quantity }) => sum + quantity, 0),
   };
 }
@@ -76,9 +78,6 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
   const plan = await addUsage(database, basePlan);
   const { entries, newProducts, changedProducts, newCategories } = plan;
   const { changes, replacedHashes } = await describeChanges(database, plan);
-  const derivedFieldsBySku = new Map(
-    plan.newRows.map(({ fields, derivedFields }) => [fields.sku, derivedFields]),
-  );
   const summary = {
     newCount: newProducts.length,
     changedCount: changedProducts.length,
@@ -93,9 +92,7 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
     removalCount: changes.filter(({ isRemoval }) => isRemoval).length,
     fieldCounts: countChangesByField(plan),
     newCategories: newCategories.map(({ id }) => formatProductValue('categoryId', id, plan)),
-    newProducts: newProducts.map((product) =>
-      describeNewProduct(product, derivedFieldsBySku.get(product.sku), plan),
-    ),
+    newProducts: newProducts.map((product) => describeNewProduct(product, plan)),
     changes,
     changeHash: hashPlan(plan),
     hasTitles,

@@ -21,31 +21,34 @@ const MAX_KEY_LENGTH = 100;
 
 const toLiteralCode = (code) => code.trim().toLowerCase();
 
-const buildKeys = (rank, codes) =>
-  codes.filter(Boolean).map((code) => rank + [...code].slice(0, MAX_KEY_LENGTH).join(''));
+function addKey(keys, rank, code) {
+  if (code)
+    keys.push(rank + (code.length > MAX_KEY_LENGTH ? [...code].slice(0, MAX_KEY_LENGTH).join('') : code));
+}
 
 export function listExactKeys({ sku, partNumber, barcodes }) {
-  return [
-    ...buildKeys(CODE_RANKS.barcode, barcodes.map(normalizeBarcode)),
-    ...buildKeys(CODE_RANKS.sku, [toLiteralCode(sku)]),
-    ...buildKeys(CODE_RANKS.partNumber, [toLiteralCode(partNumber ?? '')]),
-    ...buildKeys(CODE_RANKS.compactSku, [compactCode(sku)]),
-    ...buildKeys(CODE_RANKS.compactPartNumber, [compactCode(partNumber ?? '')]),
-  ];
+  const keys = [];
+  for (const barcode of barcodes) addKey(keys, CODE_RANKS.barcode, normalizeBarcode(barcode));
+  addKey(keys, CODE_RANKS.sku, toLiteralCode(sku));
+  addKey(keys, CODE_RANKS.partNumber, toLiteralCode(partNumber ?? ''));
+  addKey(keys, CODE_RANKS.compactSku, compactCode(sku));
+  addKey(keys, CODE_RANKS.compactPartNumber, compactCode(partNumber ?? ''));
+  return keys;
 }
 
 /** Lists the keys of a product. Its `stockItems` are itself and its variants. */
 export function listCodeKeys({ stockItems, hasSkuSuffixes }) {
-  const prefixes = hasSkuSuffixes ? stockItems.map(({ sku }) => compactCode(sku)) : [];
-  return [...new Set([...stockItems.flatMap(listExactKeys), ...buildKeys(CODE_RANKS.skuPrefix, prefixes)])];
+  const keys = [];
+  for (const item of stockItems) keys.push(...listExactKeys(item));
+  if (hasSkuSuffixes) for (const { sku } of stockItems) addKey(keys, CODE_RANKS.skuPrefix, compactCode(sku));
+  return [...new Set(keys)];
 }
 
 /** Lists the keys that a typed or scanned `text` may match. */
 export function listLookupKeys(text) {
+  const keys = listExactKeys({ sku: text, partNumber: text, barcodes: [text] });
   const characters = [...compactCode(text)].slice(0, MAX_KEY_LENGTH + 1);
-  const prefixes = characters.map((_, length) => characters.slice(0, length).join(''));
-  return [
-    ...listExactKeys({ sku: text, partNumber: text, barcodes: [text] }),
-    ...buildKeys(CODE_RANKS.skuPrefix, prefixes),
-  ];
+  for (const length of characters.keys())
+    addKey(keys, CODE_RANKS.skuPrefix, characters.slice(0, length).join(''));
+  return keys;
 }

@@ -37,8 +37,10 @@ export const isNumber = (word) => /^\d[\d./%]*$/.test(word);
 
 export const isAlphabetic = (word) => /^\p{L}+$/u.test(word);
 
+const hasLetter = (word) => /\p{L}/u.test(word);
+
 /** A model code, such as "r6g", has letters and digits. */
-export const isCode = (word) => /\d/.test(word) && /\p{L}/u.test(word);
+export const isCode = (word) => /\d/.test(word) && hasLetter(word);
 
 function foldText(text) {
   if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase();
@@ -70,12 +72,6 @@ function isQuantity(token) {
   return /^(gn)?\d/.test(token) && token.match(/\p{L}+/gu).every(isQuantityWord);
 }
 
-function splitToken(token) {
-  if (/^[a-z]+$/.test(token)) return token;
-  if (isCode(token) && !isQuantity(token)) return compactCode(token);
-  return token.match(WORD_PATTERN) ?? SEPARATOR;
-}
-
 function listTokens(text) {
   const tokens = foldText(text)
     .replace(THOUSANDS_SEPARATOR_PATTERN, '')
@@ -87,18 +83,24 @@ function listTokens(text) {
 
 /** Lists the words, numbers, codes and separators of `text`, in lower case and without accents. */
 export function splitWords(text) {
-  return [].concat(...listTokens(text).map(splitToken));
+  const words = [];
+  for (const token of listTokens(text)) {
+    if (/^([a-z]+|\d+)$/.test(token)) words.push(token);
+    else if (isCode(token) && !isQuantity(token)) words.push(compactCode(token));
+    else words.push(...(token.match(WORD_PATTERN) ?? [SEPARATOR]));
+  }
+  return words;
 }
 
 /** Lists the other readings of the punctuated tokens in `text`: "ASH-R6G" gives "ash" and "r6g", and "Vee-Ray" "veeray". */
 export function listTokenReadings(text) {
-  if (!INNER_PUNCTUATION_PATTERN.test(text)) return [];
-  return listTokens(text)
-    .filter((token) => INNER_PUNCTUATION_PATTERN.test(token) && /\p{L}/u.test(token))
-    .flatMap((token) => [
-      compactCode(token),
-      ...token.split(INNER_PUNCTUATION_PATTERN).filter((part) => /\p{L}/u.test(part)),
-    ]);
+  const readings = [];
+  if (!INNER_PUNCTUATION_PATTERN.test(text)) return readings;
+  for (const token of listTokens(text)) {
+    if (INNER_PUNCTUATION_PATTERN.test(token) && hasLetter(token))
+      readings.push(compactCode(token), ...token.split(INNER_PUNCTUATION_PATTERN).filter(hasLetter));
+  }
+  return readings;
 }
 
 /** Quotes `term` as one lexeme of a tsquery. No term holds a quote or a backslash. */

@@ -1,17 +1,14 @@
-import { BATCH_SIZE, processInBatches, writeInBatches } from '../../../platform/database/batches.js';
-import { runInTransaction } from '../../../platform/database/transaction.js';
-import { refreshAvailability, refreshSearchIndex } from '../../search/searchIndex.js';
-import { insertStockLevels } from '../../stock/counts.js';
-import { transferOrderStock } from '../../stock/transferOrderStock.js';
+import { processInBatches } from '../../platform/database/batches.js';
+import { runInTransaction } from '../../platform/database/transaction.js';
+import { refreshAvailability, refreshSearchIndex } from '../search/searchIndex.js';
+import { transferOrderStock } from '../stock/transferOrderStock.js';
+import { saveProducts } from './saveProducts.js';
 import {
-  analyzeCatalogueTables,
-  insertProducts,
-  serializeProducts,
+  runWithLongIdleTimeout,
   updateEffectiveDeliveryClasses,
-  updateProducts,
   upsertCategories,
   upsertOptionSets,
-} from './queries.js';
+} from './storage/queries.js';
 
 async function saveCategories(transaction, categories) {
   if (categories.length === 0) return;
@@ -19,32 +16,20 @@ async function saveCategories(transaction, categories) {
   await updateEffectiveDeliveryClasses(transaction);
 }
 
-async function saveProducts(transaction, { newProducts, newRows, patches }, onProgress) {
-  const totalCount = newRows.length + patches.length;
-  const reportProgress = (completedCount) => onProgress({ stage: 'saving', completedCount, totalCount });
-  const newStockLevels = newProducts.flatMap(({ stockLevels }) => stockLevels);
-
-  await writeInBatches(newRows, serializeProducts, (json, startIndex) =>
-    Promise.all([insertProducts(transaction, json), reportProgress(startIndex)]),
-  );
-  await processInBatches(newStockLevels, (levels) => insertStockLevels(transaction, levels));
-  await writeInBatches(patches, serializeProducts, (json, startIndex) =>
-    Promise.all([updateProducts(transaction, json), reportProgress(newRows.length + startIndex)]),
-  );
-  if (newRows.length + patches.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
-}
-
-/** Writes the result of `planImport`, apart from the stock of existing products. */
+/** Writes the result of `planImport`, apart from the stock of existing products. Returns that of `saveProducts`. */
 export async function applyPlan(transaction, plan, onProgress) {
   await saveCategories(transaction, [...plan.newCategories, ...plan.changedCategories]);
   await processInBatches([...plan.newOptionSets, ...plan.changedOptionSets], (optionSets) =>
     upsertOptionSets(transaction, optionSets),
   );
-  await saveProducts(transaction, plan, onProgress);
+  const extendedSkus = await runWithLongIdleTimeout(transaction, () =>
+    saveProducts(transaction, plan, onProgress),
+  );
 
   await onProgress({ stage: 'finishing' });
   if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
   else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
+  return extendedSkus;
 }
 
 async function runImportSteps({ importStepUrls }, transaction, input) {
@@ -66,11 +51,8 @@ export async function applyStockPlan(context, transaction, plan, lastMovementId)
   await refreshAvailability(transaction);
 }
 
-/** Runs after the commit of `plan`, for the orders that were placed while it moved the others. */
-export async function transferConcurrentOrders(context, { patches }) {
-  const skus = patches
-    .filter(({ derivedFields }) => derivedFields.hasVariants || derivedFields.linkedSkus?.length > 0)
-    .map(({ fields }) => fields.sku);
+/** Runs after the commit, for the orders of `skus` that were placed while `applyStockPlan` moved the others. */
+export async function transferConcurrentOrders(context, skus) {
   if (skus.length === 0) return;
   await runInTransaction(context.pool, async (transaction) => {
     const transfers = await runImportSteps(context, transaction, { skus, now: context.clock.now() });

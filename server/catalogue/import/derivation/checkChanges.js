@@ -1,9 +1,7 @@
 import { processInBatches } from '../../../platform/database/batches.js';
 import { formatExamples, quoteValue } from '../../../platform/dataFiles/problems.js';
-import { buildSource } from './buildSource.js';
 import { checkProduct } from './checkProduct.js';
 import { createDraft, listLinkedSkus } from './createDraft.js';
-import { listProductWrites } from './deriveFields.js';
 import { findLinkCycle } from './findLinkCycle.js';
 import { getCausePath, mapAffectedProducts } from './mapAffectedProducts.js';
 
@@ -40,10 +38,10 @@ function reportProblem({ sku, field, message }, { entry, cause }, problems) {
 }
 
 /**
- * Checks every product that `changes` affect, as it would then be, and derives its fields.
- * Returns that `draft`, the `newRows` and `patches` to write, and the `affectedSkus` to index.
+ * Checks every product that `changes` affect, as it would then be.
+ * Returns that `draft`, its listed `affectedProducts`, and the `affectedSkus` of those and their variants.
  */
-export async function planRows(database, changes, { problems, onProgress, today }) {
+export async function checkChanges(database, changes, { problems, onProgress, today }) {
   const { newProducts, changedProducts, newOptionSets, changedOptionSets } = changes;
   const optionSets = [...newOptionSets, ...changedOptionSets];
   const editedProducts = [...newProducts, ...changedProducts.filter(({ patch }) => patch)];
@@ -54,26 +52,17 @@ export async function planRows(database, changes, { problems, onProgress, today 
   problems.throwProblems();
 
   const entriesBySku = new Map(editedProducts.map(({ sku, entry }) => [sku, entry]));
-  const plan = { draft, newRows: [], patches: [], affectedSkus: [] };
-  await processInBatches([...causesByProduct], async (batch, startIndex) => {
-    await onProgress({
-      stage: 'checkingOptions',
-      completedCount: startIndex,
-      totalCount: causesByProduct.size,
-    });
-    for (const [product, cause] of batch) {
-      const source = buildSource(draft, product);
-      const productProblems = [
-        ...checkProduct(draft, product, { source, entry: entriesBySku.get(product.sku), today }),
-      ];
-      for (const problem of productProblems)
+  const affectedProducts = [...causesByProduct.keys()];
+  const affectedSkus = [];
+  await processInBatches(affectedProducts, async (products, completedCount) => {
+    await onProgress({ stage: 'checkingOptions', completedCount, totalCount: affectedProducts.length });
+    for (const product of products) {
+      const cause = causesByProduct.get(product);
+      for (const problem of checkProduct(draft, product, { entry: entriesBySku.get(product.sku), today }))
         reportProblem(problem, { entry: entriesBySku.get(problem.sku), cause }, problems);
-      if (productProblems.length > 0) continue;
-      for (const { isNew, row } of listProductWrites(draft, product, source))
-        (isNew ? plan.newRows : plan.patches).push(row);
-      plan.affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));
+      affectedSkus.push(product.sku, ...draft.listVariants(product).map(({ sku }) => sku));
     }
   });
   problems.throwProblems();
-  return plan;
+  return { draft, affectedProducts, affectedSkus };
 }
