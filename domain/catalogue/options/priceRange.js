@@ -1,4 +1,5 @@
 import { getCustomPriceRange, isCustomisation } from './model/customisations.js';
+import { listChoices } from './model/selections.js';
 import { hasVariants } from './model/variantMatching.js';
 import { resolveSelections } from './resolveSelections.js';
 import { toChoiceIndexes, toSelections } from './solver/compileRules.js';
@@ -36,6 +37,15 @@ function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = n
   };
 }
 
+/** Returns how much sales take off the unit price of `selections`. */
+function calculateSaving(product, selections) {
+  const linkedProducts = listChoices(product).map(({ choice }) => choice.linkedProduct);
+  const pricedItems = [product, ...(product.variants ?? []), ...linkedProducts];
+  if (!pricedItems.some((pricedItem) => pricedItem?.regularPriceExVatPence)) return 0;
+  const item = resolveSelections(product, selections);
+  return (item.regularUnitExVatPence ?? item.unitExVatPence) - item.unitExVatPence;
+}
+
 /**
  * Returns `minPriceExVatPence`, the lowest unit price that can be ordered (null when sold by quote only), the
  * `regularMinPriceExVatPence` of that configuration during a sale, and `hasPriceRange`: whether choices can raise it.
@@ -48,8 +58,7 @@ export function calculateLowestPrice(product) {
   if (cheapest.cost === Infinity) return describeFixedPrice({});
 
   const minPriceExVatPence = calculateBasePrice(product) + cheapest.cost;
-  const item = resolveSelections(product, toSelections(solver.rules, cheapest.choices));
-  const savingPence = (item.regularUnitExVatPence ?? item.unitExVatPence) - item.unitExVatPence;
+  const savingPence = calculateSaving(product, toSelections(solver.rules, cheapest.choices));
   return {
     minPriceExVatPence,
     regularMinPriceExVatPence: savingPence > 0 ? minPriceExVatPence + savingPence : null,
@@ -93,15 +102,18 @@ export function calculateStartingPrice(product, item) {
  */
 export function findNegativePrice(product) {
   if (product.priceExVatPence == null) return null;
+  const basePence = calculateBasePrice(product);
+  const cheapestVariantPence = hasVariants(product) ? product.priceExVatPence : 0;
+  const lowerBoundPence = listChoices(product).reduce(
+    (sum, { choice }) => sum + Math.min(0, choice.priceDeltaPence ?? 0),
+    basePence + cheapestVariantPence,
+  );
+  if (lowerBoundPence >= 0) return null;
+
   const solver = getSolver(product);
   const { entries, prices } = solver.rules;
   const toChoiceIds = (choices) => choices.map((choice) => entries[choice].choice.id);
-  const basePence = calculateBasePrice(product);
   const discounts = [...prices.keys()].filter((choice) => prices[choice] < 0);
-  const cheapestVariantPence = hasVariants(product) ? product.priceExVatPence : 0;
-  if (discounts.reduce((sum, choice) => sum + prices[choice], basePence + cheapestVariantPence) >= 0)
-    return null;
-
   const budget = createStepBudget();
   const cheapest = findPriceExtreme(solver, 1, { budget });
   if (cheapest && basePence + cheapest.cost < 0) {

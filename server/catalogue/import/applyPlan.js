@@ -1,6 +1,6 @@
 import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { refreshAvailability, refreshSearchIndex } from '../search/searchIndex.js';
+import { refreshAvailability, refreshListedPrices, refreshSearchIndex } from '../search/searchIndex.js';
 import { transferOrderStock } from '../stock/transferOrderStock.js';
 import { saveProducts } from './saveProducts.js';
 import {
@@ -16,19 +16,30 @@ async function saveCategories(transaction, categories) {
   await updateEffectiveDeliveryClasses(transaction);
 }
 
-/** Writes the result of `planImport`, apart from the stock of existing products. Returns that of `saveProducts`. */
-export async function applyPlan(transaction, plan, onProgress) {
+async function indexPlan({ pool }, transaction, plan, reclassifiedSkus) {
+  if (plan.hasCategoryPathChange) return refreshSearchIndex(transaction, undefined, pool);
+  if (plan.affectedSkus.length === 0) return;
+  if (plan.isPriceUpdate)
+    await refreshListedPrices(
+      transaction,
+      plan.affectedProducts.map(({ id }) => id),
+    );
+  const skus = plan.isPriceUpdate ? reclassifiedSkus : plan.affectedSkus;
+  if (skus.length > 0) await refreshSearchIndex(transaction, skus, pool);
+}
+
+/** Writes the result of `planImport`, apart from the stock of existing products. Returns the SKUs that gained goods. */
+export async function applyPlan(context, transaction, plan, onProgress) {
   await saveCategories(transaction, [...plan.newCategories, ...plan.changedCategories]);
   await processInBatches([...plan.newOptionSets, ...plan.changedOptionSets], (optionSets) =>
     upsertOptionSets(transaction, optionSets),
   );
-  const extendedSkus = await runWithLongIdleTimeout(transaction, () =>
+  const { extendedSkus, reclassifiedSkus } = await runWithLongIdleTimeout(transaction, () =>
     saveProducts(transaction, plan, onProgress),
   );
 
   await onProgress({ stage: 'finishing' });
-  if (plan.hasCategoryPathChange) await refreshSearchIndex(transaction);
-  else if (plan.affectedSkus.length > 0) await refreshSearchIndex(transaction, plan.affectedSkus);
+  await indexPlan(context, transaction, plan, reclassifiedSkus);
   return extendedSkus;
 }
 

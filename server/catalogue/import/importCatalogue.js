@@ -49,7 +49,7 @@ export async function importSource(context, source, options = {}) {
     if (!(await confirmPlan(transaction, summary))) return { summary, extendedSkus: [] };
     await storeMediaFiles(transaction, mediaFiles, run);
     await recordReplacedValues(transaction, replacedHashes, clock.now());
-    const extendedSkus = await applyPlan(transaction, plan, onProgress);
+    const extendedSkus = await applyPlan(context, transaction, plan, onProgress);
     await applyStockPlan(context, transaction, plan, lastMovementId);
     await onApplied?.(transaction, summary);
     return { summary, extendedSkus };

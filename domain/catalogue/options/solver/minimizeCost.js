@@ -86,12 +86,14 @@ function extendAssignment(search) {
   assignment.addBlocks(candidates, -1);
 }
 
-function minimizeGroup(problem, group, solution) {
-  const { rules, costs } = problem;
+function minimizeGroup({ rules, costs, assignment, budget }, group, solution) {
   const groupChoices = group.flatMap((variable) => rules.variables[variable]);
   const choices = group.map((variable) => solution[variable]).filter((choice) => choice !== NONE);
   const search = {
-    ...problem,
+    rules,
+    costs,
+    assignment,
+    budget,
     group,
     groupChoices,
     clauses: new Set(groupChoices.flatMap((choice) => rules.clausesByMember[choice])),

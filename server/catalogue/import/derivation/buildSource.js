@@ -21,7 +21,8 @@ function pickItemFields(product) {
 
 /** A linked variant has its family's options, less those that it determines. */
 function buildLinkedProduct(draft, product) {
-  if (!product.familySku) return { ...pickItemFields(product), options: draft.listOptions(product) };
+  if (!product.familySku)
+    return Object.assign(pickItemFields(product), { options: draft.listOptions(product) });
   const family = draft.getProduct(product.familySku);
   const isUndetermined = ({ choices }) => !choices.some(({ id }) => product.choiceIds.includes(id));
   return {
@@ -36,13 +37,12 @@ function buildLinkedProduct(draft, product) {
 
 /** Returns the input of `assembleProduct` for a product of `draft` that is not a variant. */
 export function buildSource(draft, product) {
-  return {
-    ...pickItemFields(product),
+  return Object.assign(pickItemFields(product), {
     options: product.options,
     optionSets: draft.listOptionSets(product),
     variants: draft.listVariants(product).map(pickItemFields),
     linkedProducts: draft
       .listLinkedProducts(product)
       .map((linkedProduct) => buildLinkedProduct(draft, linkedProduct)),
-  };
+  });
 }

@@ -30,6 +30,8 @@ for (const field of ['id', 'sku', ...DRAFT_FIELDS]) {
   });
 }
 
+const compareSkus = (left, right) => (left.sku < right.sku ? -1 : 1);
+
 export function listLinkedSkus(options) {
   const skus = [];
   for (const { choices } of options)
@@ -106,7 +108,6 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
     getProduct: (sku) => productsBySku.get(sku),
     /** Returns the family of a variant, and any other product itself. */
     getListedProduct: (sku) => productsBySku.get(productsBySku.get(sku)?.familySku ?? sku),
-    listVariants: ({ sku }) =>
-      (variantsByFamilySku.get(sku) ?? []).sort((left, right) => (left.sku < right.sku ? -1 : 1)),
+    listVariants: ({ sku }) => variantsByFamilySku.get(sku)?.sort(compareSkus) ?? [],
   };
 }

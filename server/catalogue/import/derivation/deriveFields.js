@@ -17,7 +17,7 @@ function listRatings({ patch, reviewRatings = [], customerRatings = [] }) {
 
 /** The rating of a family includes the reviews of its `variants`. */
 function deriveCommonFields(product, variants = []) {
-  const ratings = [product, ...variants].flatMap(listRatings);
+  const ratings = listRatings(product).concat(...variants.map(listRatings));
   return {
     skuKey: normalizeSku(product.sku),
     barcodeKeys: listBarcodeKeys(product),

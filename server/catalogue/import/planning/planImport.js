@@ -1,6 +1,6 @@
-import { processInBatches } from '../../../platform/database/batches.js';
 import { listDepots } from '../../../shop/depots/queries.js';
 import { checkChanges } from '../derivation/checkChanges.js';
+import { readInBatches } from '../storage/readInBatches.js';
 import { listBarcodeOwners, listProductsBySkuKey, listStoredCategories } from '../storage/readQueries.js';
 import { checkBarcodes, checkNewSkus, listBarcodeKeys, normalizeSku } from '../validation/checkCodes.js';
 import { checkReferences } from '../validation/checkReferences.js';
@@ -10,12 +10,14 @@ import { planOptionSets } from './planOptionSets.js';
 import { planProducts } from './planProducts.js';
 import { unifyBrands } from './unifyBrands.js';
 
+const PRICE_FIELDS = ['priceExVatPence', 'sale'];
+
 /** Returns a Map from SKU of the stored products that `skus` name, in any case and with any leading zeros. */
 async function loadStoredProducts(database, skus) {
   const storedProducts = new Map();
-  await processInBatches(skus.map(normalizeSku), async (skuKeys) => {
-    for (const product of await listProductsBySkuKey(database, skuKeys))
-      storedProducts.set(product.sku, product);
+  const readBatch = (skuKeys) => listProductsBySkuKey(database, skuKeys);
+  await readInBatches(skus.map(normalizeSku), readBatch, (products) => {
+    for (const product of products) storedProducts.set(product.sku, product);
   });
   return storedProducts;
 }
@@ -25,6 +27,12 @@ function listExternalModelSkus(entries) {
   const modelSkus = new Set(entries.flatMap(({ fields }) => fields.compatibleWith ?? []));
   for (const { fields } of entries) modelSkus.delete(fields.sku);
   return [...modelSkus];
+}
+
+/** Returns whether nothing changes in products and option sets but prices, sales and stock. */
+function isPriceUpdate({ newProducts, changedProducts, changedOptionSets }) {
+  const isRepriced = ({ patch = {} }) => Object.keys(patch).every((field) => PRICE_FIELDS.includes(field));
+  return newProducts.length + changedOptionSets.length === 0 && changedProducts.every(isRepriced);
 }
 
 /** Validates the parsed catalogue against the database on the UK date `today`, and returns the differences. */
@@ -50,6 +58,7 @@ export async function planImport(database, catalogue, { problems, onProgress, to
     ...categoryPlan,
     ...changes,
     ...(await checkChanges(database, changes, { problems, onProgress, today })),
+    isPriceUpdate: isPriceUpdate(changes),
     entries,
     depots,
     brandReplacements,

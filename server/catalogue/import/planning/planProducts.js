@@ -88,7 +88,8 @@ function checkFamilyStock({ sku, entry, changes }, stored, problems) {
 }
 
 async function loadStoredValues(database, entries, lastMovementId) {
-  const fieldNames = entries.flatMap(({ fields }) => Object.keys(fields));
+  const fieldNames = new Set();
+  for (const { fields } of entries) for (const field in fields) fieldNames.add(field);
   const products = await listProductValues(
     database,
     entries.map(({ fields }) => fields.sku),

@@ -2,8 +2,6 @@ import { queryRows } from '../../../platform/database/query.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 import { toColumnValues, WRITTEN_COLUMNS } from './productColumns.js';
 
-const serializeProducts = (rows) => JSON.stringify(rows.map(toColumnValues));
-
 /** Runs catalogue and settings imports one at a time, so that each validates the state that it changes. */
 export async function lockImports(transaction) {
   await queryRows(transaction, `SELECT pg_advisory_xact_lock(hashtext('imports'))`);
@@ -60,22 +58,26 @@ export async function upsertOptionSets(transaction, optionSets) {
 }
 
 export async function insertProducts(transaction, rows) {
+  if (rows.length === 0) return;
   await queryRows(
     transaction,
     `INSERT INTO products (id, sku, ${WRITTEN_COLUMNS})
      SELECT id, sku, ${WRITTEN_COLUMNS}
      FROM jsonb_populate_recordset(jsonb_populate_record(NULL::products, $2), $1)`,
-    [serializeProducts(rows), toColumnValues({ fields: PRODUCT_DEFAULTS })],
+    [JSON.stringify(rows.map(toColumnValues)), toColumnValues({ fields: PRODUCT_DEFAULTS })],
   );
 }
 
-/** Applies patches, each an `id` plus the fields to set. Other columns keep their values. */
+/** Applies patches, each an `id` plus the fields to set. Not prepared, because it names only their columns. */
 export async function updateProducts(transaction, patches) {
-  await queryRows(
-    transaction,
-    `UPDATE products SET (${WRITTEN_COLUMNS}) = (SELECT ${WRITTEN_COLUMNS} FROM jsonb_populate_record(products, patch))
+  if (patches.length === 0) return;
+  const rows = patches.map(toColumnValues);
+  const { id, sku, ...patchedValues } = Object.assign({}, ...rows);
+  const columns = Object.keys(patchedValues);
+  await transaction.query(
+    `UPDATE products SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(products, patch))
      FROM jsonb_array_elements($1) AS patch WHERE products.id = (patch ->> 'id')::uuid`,
-    [serializeProducts(patches)],
+    [JSON.stringify(rows)],
   );
 }
 

@@ -33,7 +33,7 @@ function listProductEntries(product, path) {
     { path, fields, variantSkus: variants.map(({ sku }) => sku) },
     ...variants.map((variant, index) => ({
       path: [...path, 'variants', index],
-      fields: { ...variant, familySku: product.sku },
+      fields: Object.assign(variant, { familySku: product.sku }),
     })),
   ];
 }

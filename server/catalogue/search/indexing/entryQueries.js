@@ -8,13 +8,8 @@ const CHOICE_LABELS_PATH =
 // Few appliances cost less, so the price decides what an ambiguous title names.
 const MIN_APPLIANCE_PRICE_PENCE = 15_000;
 
-const GIN_INDEXES = [
-  'search_entries_terms',
-  'search_entries_codes',
-  'search_descriptions_terms',
-  'search_words_variants',
-  'search_words_trigrams',
-];
+export const TERM_INDEXES = ['search_entries_terms', 'search_descriptions_terms'];
+export const SPELLING_INDEXES = ['search_entries_codes', 'search_words_variants', 'search_words_trigrams'];
 
 const TERM_FIELDS = ['kindTerms', 'titleTerms', 'terms', 'descriptionTerms'];
 
@@ -44,6 +39,12 @@ const PRODUCT_TEXT = `
       to_jsonb(ARRAY(SELECT options FROM option_sets WHERE id = ANY(option_set_ids) ORDER BY id)), '$[*][*]'
     ) AS all_options FROM products WHERE id = listed_id LIMIT 1
   ) AS product`;
+
+/** The "isLowPriced" of PRODUCT_TEXT, which is all that an entry takes from a price. It is null without a price. */
+export function isLowPriced({ pricePeriods }) {
+  const pricePence = pricePeriods?.[0].priceExVatPence;
+  return pricePence == null ? null : pricePence < MIN_APPLIANCE_PRICE_PENCE;
+}
 
 export async function listCategoryNames(transaction) {
   return (await transaction.query('SELECT id, name, parent_id AS "parentId" FROM categories')).rows;
@@ -122,9 +123,11 @@ export async function updateWordCounts(transaction, changes) {
 }
 
 /** A GIN index takes bulk writes fastest through its pending list, which every search would then have to scan. */
-export async function optimizeSearchIndexes(transaction, { shouldAnalyze }) {
-  await transaction.query('SELECT gin_clean_pending_list(unnest($1::regclass[]))', [GIN_INDEXES]);
-  if (!shouldAnalyze) return;
+export async function cleanPendingLists(database, indexNames) {
+  await database.query('SELECT gin_clean_pending_list(unnest($1::regclass[]))', [indexNames]);
+}
+
+export async function analyzeSearchTables(transaction) {
   await transaction.query(
     `ANALYZE category_sets, product_listings (product_id, category_set_id, type, brand, default_rank, rating_rank),
        search_entries (product_id, category_set_id, category_id), search_descriptions (product_id), search_codes,

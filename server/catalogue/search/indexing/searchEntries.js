@@ -61,20 +61,20 @@ function createDescriptionParser() {
   };
 }
 
-function listWidthTerms({ stockItems }) {
-  return stockItems.flatMap(({ widthMm }) => {
-    if (!widthMm) return [];
-    const nominalMm = Math.round(widthMm / NOMINAL_WIDTH_STEP_MM) * NOMINAL_WIDTH_STEP_MM;
-    const isNominal = Math.abs(nominalMm - widthMm) <= NOMINAL_WIDTH_TOLERANCE_MM;
-    return (isNominal ? [widthMm, nominalMm] : [widthMm]).flatMap((value) => [`${value}`, `${value}mm`]);
-  });
+function listWidthTerms({ widthMm }) {
+  if (!widthMm) return [];
+  const nominalMm = Math.round(widthMm / NOMINAL_WIDTH_STEP_MM) * NOMINAL_WIDTH_STEP_MM;
+  const terms = [`${widthMm}`, `${widthMm}mm`];
+  if (Math.abs(nominalMm - widthMm) <= NOMINAL_WIDTH_TOLERANCE_MM)
+    terms.push(`${nominalMm}`, `${nominalMm}mm`);
+  return terms;
 }
 
 /** Lists the terms of a brand, a code or a choice's label. */
 const listLabelTerms = (label) => [...listTerms(parsePhrases(label)), ...listTokenReadings(label)];
 
 function listCodes({ stockItems }) {
-  return stockItems.flatMap(({ sku, partNumber }) => (partNumber ? [sku, partNumber] : [sku]));
+  return [].concat(...stockItems.map(({ sku, partNumber }) => (partNumber ? [sku, partNumber] : [sku])));
 }
 
 function listLabels(product) {
@@ -103,7 +103,7 @@ function groupTerms(product, { titles, category, categories, modelPhrases, label
     titleTerms: listTerms(subjectPhrases).concat(
       isAccessory ? mentionTerms : [],
       listTokenReadings(product.title).map(toSingular),
-      listWidthTerms(product),
+      ...product.stockItems.map(listWidthTerms),
       ...labelTerms,
       ...categories.map(({ titleTerms }) => titleTerms),
     ),

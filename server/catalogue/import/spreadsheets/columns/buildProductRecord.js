@@ -12,7 +12,8 @@ export const FAMILY_FIELDS = [
 
 /** Returns a stored product with the fields of PRODUCT_COLUMNS, as its row in the export has them. */
 export function buildProductRecord(product, { categoriesById, setReferencesById }) {
-  const record = { ...product };
+  // V8 is slow to add properties to a copy that a spread made.
+  const record = Object.assign({}, product);
   if (product.familySku) for (const field of FAMILY_FIELDS) record[field] = undefined;
   if (product.hasVariants) record.priceExVatPence ??= undefined;
   const categoryIds = record.categoryId ? [record.categoryId, ...(record.additionalCategoryIds ?? [])] : [];

@@ -7,7 +7,8 @@ import { decodeText, parseTextItems, readWorkbookParts } from './readParts.js';
 
 const EPOCH_1904_SERIAL = 1462;
 const MAX_COLUMN_NAME_LENGTH = 2;
-const ADDRESS_PATTERN = /^([A-Z]+)([1-9]\d*)$/;
+const ADDRESS_PATTERN = /^[A-Z]+[1-9]\d*$/;
+const LETTER_CODE_OFFSET = 'A'.charCodeAt(0) - 1;
 
 /** A formula error such as #N/A stays text, so that it is refused and not read as an empty cell. */
 function parseCell(text, { t: type = 'n', s: styleIndex, r: address }, workbook) {
@@ -27,13 +28,14 @@ function parseCell(text, { t: type = 'n', s: styleIndex, r: address }, workbook)
 
 /** Returns `[rowIndex, columnIndex]`. Rows are padded to the last filled column, so a stray value is costly. */
 function parseAddress(address) {
-  const [, columnName, rowNumber] = ADDRESS_PATTERN.exec(address) ?? [];
-  if (!columnName) throw new Error(`cell address ${address} is invalid`);
-  if (columnName.length > MAX_COLUMN_NAME_LENGTH)
-    throw createFileError(`cell ${address} has a value. Delete the columns beyond ZZ`);
+  if (!ADDRESS_PATTERN.test(address)) throw new Error(`cell address ${address} is invalid`);
   let columnNumber = 0;
-  for (const letter of columnName) columnNumber = columnNumber * 26 + parseInt(letter, 36) - 9;
-  return [rowNumber - 1, columnNumber - 1];
+  let letterCount = 0;
+  for (; address.charCodeAt(letterCount) > LETTER_CODE_OFFSET; letterCount += 1)
+    columnNumber = columnNumber * 26 + address.charCodeAt(letterCount) - LETTER_CODE_OFFSET;
+  if (letterCount > MAX_COLUMN_NAME_LENGTH)
+    throw createFileError(`cell ${address} has a value. Delete the columns beyond ZZ`);
+  return [address.slice(letterCount) - 1, columnNumber - 1];
 }
 
 /** Returns the rows up to the last that has a value, all of one length. An empty cell is null. */
