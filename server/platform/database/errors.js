@@ -7,7 +7,7 @@ const UNSTORABLE_TEXT_CODES = new Set(['22021', '22P02', '22P05']);
 const TRANSIENT_CODE_PATTERN = /^(08|40|53|57|55P03|25P03)/;
 // pg gives its own connection errors no class or code.
 const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function isUnstorableTextError(error) {
   return error instanceof pg.DatabaseError && UNSTORABLE_TEXT_CODES.has(error.code);

@@ -2,6 +2,7 @@ import { Socket } from 'node:net';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const IDLE_TIMEOUT_MS = 10_000;
 const COMMAND_IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 const types = new pg.TypeOverrides();
@@ -15,6 +16,18 @@ class BatchingSocket extends Socket {
   uncork() {
     queueMicrotask(() => super.uncork());
   }
+}
+
+/**
+ * Returns a socket that fails its queries after `timeoutMs` of silence. pg's own `query_timeout` keeps every result
+ * alive until a full garbage collection, which costs 60 MB under load.
+ */
+function createSocket(timeoutMs = 0) {
+  const socket = new BatchingSocket();
+  return socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`PostgreSQL sent no data for ${timeoutMs} ms`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
 }
 
 /** Returns `config` for a migration or an import, whose statements may run and wait for any time. */
@@ -32,7 +45,8 @@ export function createPool(config, logger) {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: config.databaseQueryTimeoutMs,
+    // An idle connection closes before its socket times out.
+    idleTimeoutMillis: Math.min(IDLE_TIMEOUT_MS, config.databaseQueryTimeoutMs / 2 || Infinity),
     // PostgreSQL enforces these three, so they hold when this process has lost its network.
     statement_timeout: config.databaseQueryTimeoutMs,
     lock_timeout: config.databaseLockTimeoutMs,
@@ -41,7 +55,7 @@ export function createPool(config, logger) {
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
     pipeline: true,
-    stream: () => new BatchingSocket(),
+    stream: () => createSocket(config.databaseQueryTimeoutMs),
   });
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');
   // The pool listens to idle clients only; an unhandled error on a checked-out client would end the process.

@@ -92,6 +92,28 @@ test('a query that gets no response fails with 503, and the next one succeeds', 
   }
 });
 
+test('a query on a connection that has lost its network fails with 503', async () => {
+  const { config } = shop.context;
+  const databaseUrl = new URL(config.databaseUrl);
+  const stalledProxy = await startTcpProxy({ host: '127.0.0.1', port: proxy.port });
+  databaseUrl.host = `127.0.0.1:${stalledProxy.port}`;
+  const overrides = {
+    databaseUrl: databaseUrl.href,
+    databaseQueryTimeoutMs: QUERY_TIMEOUT_MS,
+    logLevel: 'silent',
+  };
+  const stalledServer = await startServer(createContext({ config: { ...config, ...overrides } }), {
+    shouldRunJobs: false,
+  });
+  try {
+    stalledProxy.stallAfter(/FROM depots/);
+    await createApiClient(stalledServer.url).get('/depots').expect(503);
+  } finally {
+    await stalledServer.stop();
+    await stalledProxy.stop();
+  }
+});
+
 test('outages during checkouts lose no acknowledged order and repeat no charge', async () => {
   const product = await createProduct(shop, { stock: 100 });
   let successCount = 0;
