@@ -1,4 +1,4 @@
-import { authenticateRequest, createSessionLoader } from './accounts/sessions/sessions.js';
+import { authenticateRequest } from './accounts/sessions/sessions.js';
 import {
   emailRenderers,
   erasureSteps,
@@ -39,7 +39,6 @@ export function createContext({
     orderCancellationSteps,
     upgradeSteps,
     authenticateRequest,
-    sessionLoader: createSessionLoader({ pool, clock }),
     jobQueue: createJobQueue({ pool, logger, jobs }),
   };
 }

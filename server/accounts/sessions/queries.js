@@ -1,4 +1,5 @@
-import { queryRow, queryRows } from '../../platform/database/query.js';
+import { createBatchedQuery } from '../../platform/database/createBatchedQuery.js';
+import { queryRow } from '../../platform/database/query.js';
 import { USER_COLUMNS } from '../users/queries.js';
 
 /**
@@ -18,18 +19,13 @@ export async function insertSession(
   return Boolean(row);
 }
 
-/** Returns the user, `tokenHash`, `expiresAt` and `authenticatedAt` of each valid session among `tokenHashes`. */
-export function listSessionUsers(database, tokenHashes, now) {
-  return queryRows(
-    database,
-    `SELECT session.* FROM unnest((SELECT $1::text[])) AS requested_hash, LATERAL (
-       SELECT ${USER_COLUMNS}, token_hash AS "tokenHash", expires_at AS "expiresAt", authenticated_at AS "authenticatedAt"
-       FROM sessions JOIN users ON users.id = user_id
-       WHERE token_hash = requested_hash AND expires_at > $2 AND deleted_at IS NULL LIMIT 1
-     ) AS session`,
-    [tokenHashes, now],
-  );
-}
+/** Reads the user, `expiresAt` and `authenticatedAt` of the session `tokenHash`. `id` is null unless it is valid at `now`. */
+export const readSessionUser = createBatchedQuery(
+  { tokenHash: 'text', now: 'timestamptz' },
+  `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt", authenticated_at AS "authenticatedAt"
+   FROM sessions JOIN users ON users.id = user_id
+   WHERE token_hash = request."tokenHash" AND expires_at > request.now AND deleted_at IS NULL`,
+);
 
 export async function extendSession(database, tokenHash, expiresAt) {
   await queryRow(database, 'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1', [

@@ -1,8 +1,7 @@
 import { addDuration } from '@hobandhatch/domain/platform/ukTime.js';
-import DataLoader from 'dataloader';
 import { ApiError } from '../../platform/http/ApiError.js';
 import { generateToken, hashToken } from '../users/credentials.js';
-import { extendSession, insertSession, listSessionUsers } from './queries.js';
+import { extendSession, insertSession, readSessionUser } from './queries.js';
 
 const SESSION_DURATION = { days: 90 };
 // Sliding the expiry at most once an hour keeps writes out of most requests.
@@ -28,28 +27,18 @@ export async function createSession({ pool, clock }, { user, passwordHash }) {
   return { token, user };
 }
 
-/** Reads the sessions of the requests that arrive in one turn of the event loop in one statement. It caches nothing. */
-export function createSessionLoader({ pool, clock }) {
-  async function loadSessions(tokenHashes) {
-    const rows = await listSessionUsers(pool, tokenHashes, clock.now());
-    const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
-    return tokenHashes.map((tokenHash) => rowsByTokenHash.get(tokenHash));
-  }
-  return new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate });
-}
-
 /**
  * Returns `{ user, session }`, or `{}` without a bearer token. An unknown or expired token is a 401.
  * `session` is `{ tokenHash, authenticatedAt }`, where `authenticatedAt` is when its password was last given.
  */
-export async function authenticateRequest({ pool, clock, sessionLoader }, request) {
-  const requestTokenHash = readSessionTokenHash(request);
-  if (!requestTokenHash) return {};
-  const row = await sessionLoader.load(requestTokenHash);
-  if (!row) throw new ApiError('unauthenticated');
+export async function authenticateRequest({ pool, clock }, request) {
+  const tokenHash = readSessionTokenHash(request);
+  if (!tokenHash) return {};
+  const now = clock.now();
+  const { expiresAt, authenticatedAt, ...user } = await readSessionUser(pool, { tokenHash, now });
+  if (!user.id) throw new ApiError('unauthenticated');
 
-  const { tokenHash, expiresAt, authenticatedAt, ...user } = row;
-  const nextExpiresAt = addDuration(clock.now(), SESSION_DURATION);
+  const nextExpiresAt = addDuration(now, SESSION_DURATION);
   if (nextExpiresAt - expiresAt > EXTENSION_INTERVAL_MS) await extendSession(pool, tokenHash, nextExpiresAt);
   return { user, session: { tokenHash, authenticatedAt } };
 }

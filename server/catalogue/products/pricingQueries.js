@@ -1,24 +1,26 @@
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
-import { queryRow } from '../../platform/database/query.js';
+import { createBatchedQuery } from '../../platform/database/createBatchedQuery.js';
 import { assembleRow, buildProductColumns } from './productRows.js';
 
-// The subquery hides the ids from the planner. It would otherwise plan every call, which costs more than running it.
 const SELECT_PRICING_DATA = `SELECT
   (SELECT value FROM shop_settings WHERE section = 'delivery') AS "deliverySettings",
   (SELECT coalesce(json_agg(product), '[]') FROM (
     SELECT ${buildProductColumns()} FROM products WHERE id = ANY(ARRAY(
-      SELECT coalesce(family_id, id) FROM products WHERE id = ANY((SELECT $1::uuid[])::uuid[])
+      SELECT coalesce(family_id, id) FROM products WHERE id = ANY(request."productIds")
     ))
   ) AS product) AS products`;
 
 /**
- * Returns a function like `getPricingData` whose one statement also selects `extraColumns`.
- * Its third argument lists their parameters, which start at $2.
+ * Returns a function like `getPricingData` whose one statement also selects `extraColumns`. Its third argument has
+ * their parameters, which `typesByName` declares as for `createBatchedQuery`.
  */
-export function createPricingQuery(...extraColumns) {
-  const text = [SELECT_PRICING_DATA, ...extraColumns].join(', ');
-  return async (database, { lines, now }, extraValues = []) => {
-    const data = await queryRow(database, text, [lines.map((line) => line.productId), ...extraValues]);
+export function createPricingQuery(typesByName = {}, extraColumns = []) {
+  const readRow = createBatchedQuery(
+    { productIds: 'uuid[]', ...typesByName },
+    [SELECT_PRICING_DATA, ...extraColumns].join(', '),
+  );
+  return async (database, { lines, now }, parameters) => {
+    const data = await readRow(database, { productIds: lines.map((line) => line.productId), ...parameters });
     const today = getUkClock(now).date;
     return Object.assign(data, { products: data.products.map((row) => assembleRow(row, today)) });
   };

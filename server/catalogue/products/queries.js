@@ -1,25 +1,24 @@
 import { getCollectionStock } from '@hobandhatch/domain/catalogue/options/model/getCollectionStock.js';
 import { selectVariant } from '@hobandhatch/domain/catalogue/options/model/variants.js';
 import { getUkClock } from '@hobandhatch/domain/shop/calendar.js';
+import { createBatchedQuery } from '../../platform/database/createBatchedQuery.js';
 import { queryRow, queryRows } from '../../platform/database/query.js';
 import { listProductImages } from './listProductImages.js';
 import { assembleRow, buildProductColumns } from './productRows.js';
 
 const LISTED_COLUMNS = `brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
-const LOWEST_PRICE_FIELDS = ['minPriceExVatPence', 'regularMinPriceExVatPence', 'hasPriceRange', 'isOnSale'];
+export const LOWEST_PRICE_FIELDS = [
+  'minPriceExVatPence',
+  'regularMinPriceExVatPence',
+  'hasPriceRange',
+  'isOnSale',
+];
 
-/** The id of the product $1, or of its family when it is a variant. */
-const LISTED_PRODUCT_ID = '(SELECT coalesce(family_id, id) FROM products WHERE id = (SELECT $1::uuid))';
+/** Selects `idSql`, or the id of its family when it is a variant's. */
+const buildListedId = (idSql) => `(SELECT coalesce(family_id, id) FROM products WHERE id = ${idSql})`;
 
 export const buildJsonColumns = (expression, fields) =>
   fields.map((field) => `${expression} -> '${field}' AS "${field}"`);
-
-/** Selects `fields` and the lowest price of the price period that has the date `todaySql`. */
-export const buildPriceColumns = (todaySql, fields = []) =>
-  buildJsonColumns(`price_periods -> width_bucket(${todaySql}, price_change_dates)`, [
-    ...fields,
-    ...LOWEST_PRICE_FIELDS,
-  ]);
 
 /** A category without an image borrows that of a product in it, or else of its nearest descendant with one. */
 export function listCategories(database) {
@@ -43,11 +42,14 @@ const DETAIL_COLUMNS = `description, part_number AS "partNumber", barcodes, docu
   faq_items AS "faqItems"`;
 
 // One JSON value is faster for the driver to read than 40 typed columns.
-const SELECT_PRODUCT = `SELECT to_json(product) AS product FROM (
+const readProductRow = createBatchedQuery(
+  { productId: 'uuid', today: 'date' },
+  `SELECT to_json(product) AS product FROM (
   SELECT ${buildProductColumns(DETAIL_COLUMNS)}, ${LISTED_COLUMNS},
-    ${buildPriceColumns('$2::date')}
-  FROM products WHERE id = ${LISTED_PRODUCT_ID}
-) AS product`;
+    ${buildJsonColumns('price_periods -> width_bucket(request.today, price_change_dates)', LOWEST_PRICE_FIELDS)}
+  FROM products WHERE id = ${buildListedId('request."productId"')}
+) AS product`,
+);
 
 function listVariantChoices(product, variantId) {
   return selectVariant(product, variantId).map(({ optionId, choiceId }) => ({ optionId, choiceId }));
@@ -68,8 +70,8 @@ function listFaqItems({ faqItems, variants }) {
 /** Returns the assembled product at `now`. The id of a variant gives its family, with `matchedSelections`. */
 export async function findProduct(database, productId, now) {
   const today = getUkClock(now).date;
-  const row = await queryRow(database, SELECT_PRODUCT, [productId, today]);
-  if (!row) return undefined;
+  const row = await readProductRow(database, { productId, today });
+  if (!row.product) return undefined;
   const product = assembleRow(row.product, today);
   const images = listProductImages(product);
   return Object.assign(product, {
@@ -106,7 +108,7 @@ export async function listReviews(database, productId, { limit, cursor }) {
        SELECT review || jsonb_build_object('id', review_id, 'productId', id) FROM numbered
        WHERE $2::text IS NULL OR review_index > (SELECT max(review_index) FROM numbered WHERE review_id = $2)
        ORDER BY review_index LIMIT $3 + 1
-     )) AS reviews FROM products WHERE id = ${LISTED_PRODUCT_ID}`,
+     )) AS reviews FROM products WHERE id = ${buildListedId('(SELECT $1::uuid)')}`,
     [productId, cursor, limit],
   );
   return row?.reviews;

@@ -10,7 +10,7 @@ import { listingQuerySchema, reviewQuerySchema, searchQuerySchema } from './sche
 // A shared cache may keep a response for one second, which still shows an import within two.
 const CATALOGUE_ROUTE = { method: 'get', access: 'public', cacheControl: 'public, max-age=0, s-maxage=1' };
 
-const addToday = (query, clock) => ({ ...query, today: getUkClock(clock.now()).date });
+const addToday = (query, clock) => Object.assign(query, { today: getUkClock(clock.now()).date });
 
 function createCompatibilityRoute(path, scopeName) {
   return {

@@ -3,8 +3,11 @@ import { getAvailabilityData } from './queries.js';
 
 /** Returns `[{ depotId, canCollect, changes }]`: the changes that pricing would report for collection at each depot. */
 export async function listDepotAvailability({ pool, clock }, user, { lines, replacesOrderId }) {
-  const request = { lines, replacesOrderId, userId: user?.id, now: clock.now() };
-  const { products, depotIds, stockLevels } = await getAvailabilityData(pool, request);
+  const { products, depotIds, stockLevels } = await getAvailabilityData(
+    pool,
+    { lines, now: clock.now() },
+    { replacesOrderId, userId: user?.id },
+  );
   return listCollectionChanges(lines, products, { depotIds, stockLevels }).map(({ depotId, changes }) => ({
     depotId,
     canCollect: changes.length === 0,

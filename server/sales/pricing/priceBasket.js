@@ -28,18 +28,11 @@ async function readBasketData(context, database, userId, basket) {
   const addressId = fulfilment === 'delivery' ? basket.addressId : null;
   const depotId = fulfilment === 'collect' ? basket.depotId : null;
   const now = context.clock.now();
-  const data = await getBasketData(database, {
-    lines,
-    now,
-    userId,
-    replacesOrderId,
-    isOrderKept,
-    addressId,
-    depotId,
-  });
+  const parameters = { userId, replacesOrderId, isOrderKept, addressId, depotId };
+  const data = await getBasketData(database, { lines, now }, parameters);
   if (addressId) requireFound(data.deliveryAddress, { addressId });
   if (depotId) requireFound(data.depot, { depotId });
-  return Object.assign(data, { preparedLines: prepareLines(lines, data.products), quote, now });
+  return { preparedLines: prepareLines(lines, data.products), quote, now, ...data };
 }
 
 function checkLineStock({ fulfilment }, data) {
@@ -61,9 +54,9 @@ function addArrivalDates(delivery, { lines, requestedDeliveryDate }, { deliveryS
     throw new ApiError('delivery_date_unavailable', { requestedDeliveryDate, earliestArrivalDate });
   }
   return {
-    ...delivery,
     earliestArrivalDate,
     estimatedArrivalDate: requestedDeliveryDate ?? earliestArrivalDate,
+    ...delivery,
   };
 }
 

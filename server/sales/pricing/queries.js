@@ -4,47 +4,42 @@ import { RELEASED_LEVEL_COLUMNS } from '../../catalogue/stock/lockStock.js';
 import { IS_AWAITING_ONLINE_PAYMENT } from '../../orders/conditions.js';
 import { DEPOT_COLUMNS } from '../../shop/depots/queries.js';
 
+const STOCK_LEVEL_PARAMETERS = { userId: 'uuid', replacesOrderId: 'uuid', isOrderKept: 'boolean' };
+
 /**
- * The stock that there would be without the order $3, if it belongs to the user $2 and awaits payment.
- * With $4 that order keeps its reservations, so later back-orders, which are served after it, do not count either.
+ * The stock that there would be without the order `replacesOrderId`, if it belongs to `userId` and awaits payment.
+ * With `isOrderKept` it keeps its reservations, so later back-orders, which are served after it, do not count either.
  */
-const STOCK_LEVELS_COLUMN = `CASE WHEN (SELECT $3::uuid) IS NULL THEN '[]' ELSE (
+const STOCK_LEVELS_COLUMN = `CASE WHEN request."replacesOrderId" IS NULL THEN '[]' ELSE (
   SELECT coalesce(json_agg(level), '[]') FROM (
     SELECT ${RELEASED_LEVEL_COLUMNS} FROM (
-      SELECT product_id, location_id, quantity + (
+      SELECT product_id, location_id, on_hand_quantity, reserved_quantity, quantity + (
         SELECT coalesce(sum(quantity), 0)::integer FROM stock_reservations
-        WHERE (SELECT $4::boolean) AND is_backordered AND product_id = own.product_id
-          AND location_id = own.location_id AND sequence_number > own.sequence_number
+        WHERE request."isOrderKept" AND reserved_quantity > on_hand_quantity AND is_backordered
+          AND product_id = own.product_id AND location_id = own.location_id AND sequence_number > own.sequence_number
       ) AS quantity
-      FROM stock_reservations AS own WHERE order_id = (
-        SELECT id FROM orders WHERE id = (SELECT $3) AND user_id = (SELECT $2::uuid) AND ${IS_AWAITING_ONLINE_PAYMENT}
+      FROM stock_reservations AS own JOIN stock_levels USING (product_id, location_id) WHERE order_id = (
+        SELECT id FROM orders
+        WHERE id = request."replacesOrderId" AND user_id = request."userId" AND ${IS_AWAITING_ONLINE_PAYMENT}
       )
-    ) AS reservation JOIN stock_levels USING (product_id, location_id)
+    ) AS reservation
   ) AS level
 ) END AS "stockLevels"`;
 
-const queryBasketData = createPricingQuery(
-  STOCK_LEVELS_COLUMN,
-  `(SELECT to_json(address) FROM (
-     SELECT ${ADDRESS_COLUMNS} FROM addresses WHERE id = (SELECT $5::uuid) AND user_id = (SELECT $2)
+/** Like `getPricingData`, with `stockLevels`, `deliveryAddress` and `depot`. */
+export const getBasketData = createPricingQuery(
+  { ...STOCK_LEVEL_PARAMETERS, addressId: 'uuid', depotId: 'text' },
+  [
+    STOCK_LEVELS_COLUMN,
+    `(SELECT to_json(address) FROM (
+     SELECT ${ADDRESS_COLUMNS} FROM addresses WHERE id = request."addressId" AND user_id = request."userId"
    ) AS address) AS "deliveryAddress"`,
-  `(SELECT to_json(depot) FROM (SELECT ${DEPOT_COLUMNS} FROM depots WHERE id = (SELECT $6::text)) AS depot) AS depot`,
+    `(SELECT to_json(depot) FROM (SELECT ${DEPOT_COLUMNS} FROM depots WHERE id = request."depotId") AS depot) AS depot`,
+  ],
 );
 
-const queryAvailabilityData = createPricingQuery(
+/** Like `getPricingData`, with `stockLevels` and `depotIds`. */
+export const getAvailabilityData = createPricingQuery(STOCK_LEVEL_PARAMETERS, [
   STOCK_LEVELS_COLUMN,
   'ARRAY(SELECT id FROM depots ORDER BY name) AS "depotIds"',
-);
-
-/** Returns the result of `getPricingData` with `stockLevels`, `deliveryAddress` and `depot`. */
-export function getBasketData(
-  database,
-  { userId, replacesOrderId, isOrderKept, addressId, depotId, ...request },
-) {
-  return queryBasketData(database, request, [userId, replacesOrderId, isOrderKept, addressId, depotId]);
-}
-
-/** Returns the result of `getPricingData` with `stockLevels` and `depotIds`. */
-export function getAvailabilityData(database, { userId, replacesOrderId, ...request }) {
-  return queryAvailabilityData(database, request, [userId, replacesOrderId, false]);
-}
+]);

@@ -1,4 +1,5 @@
 /** These statements are not prepared, because their best plan depends on the size of the import. */
+import { UPSERT_SUMMARIES } from './summaryQueries.js';
 
 const LOCK_KEY = `hashtext('product_listings')`;
 
@@ -70,7 +71,11 @@ export async function updateCategorySets(transaction, setIds) {
 }
 
 export async function deleteListings(transaction, productIds) {
-  await transaction.query('DELETE FROM product_listings WHERE product_id = ANY($1)', [productIds]);
+  await transaction.query(
+    `WITH summaries AS (DELETE FROM product_summaries WHERE product_id = ANY($1))
+     DELETE FROM product_listings WHERE product_id = ANY($1)`,
+    [productIds],
+  );
 }
 
 const LISTING_COLUMNS = `product_id, rating_rank, default_rank, category_set_id, type, sku, brand, power_type,
@@ -85,7 +90,8 @@ const buildPeriodValues = (field, type) =>
  */
 export async function upsertListings(transaction, productIds) {
   await transaction.query(
-    `INSERT INTO product_listings AS listing (${LISTING_COLUMNS})
+    `WITH summaries AS (${UPSERT_SUMMARIES})
+     INSERT INTO product_listings AS listing (${LISTING_COLUMNS})
      SELECT listed_id, -(round(rating_avg * 1e6) * 1e6 + rating_count),
        (overview -> 'isDiscontinued')::boolean::integer * 20000 + (type = 'spare')::integer * 10000
          + 5000 - round(1000 * (rating_avg * rating_count + 17.5) / (rating_count + 5)),

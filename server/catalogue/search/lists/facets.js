@@ -4,7 +4,8 @@ import { joinConditions } from './filters.js';
 const FACET_GROUPS = {
   subcategoryId: {
     column: 'category_set_id',
-    value: '(SELECT json_build_array(category_ids, path_ids) FROM category_sets WHERE id = category_set_id)',
+    value:
+      '(SELECT json_build_array(category_ids, path_ids) FROM category_sets WHERE id = category_set_id LIMIT 1)',
   },
   brand: { column: 'brand' },
   powerType: { column: 'power_type' },

@@ -3,8 +3,18 @@ import { hideParameter } from './runListStatement.js';
 
 const SIZE_FILTERS = Object.entries({ w: 'maxWidthMm', d: 'maxDepthMm', h: 'maxHeightMm' });
 
-const buildCategoryCondition = (name) =>
-  `category_set_id = ANY(ARRAY(SELECT id FROM category_sets WHERE path_ids @> ARRAY[${hideParameter(name)}]))`;
+const CATEGORY_FILTERS = ['categoryId', 'subcategoryId'];
+
+/** Defines the category sets that the conditions of `names` read. A statement repeats a condition for each facet. */
+export function listCategorySetExpressions(names) {
+  return CATEGORY_FILTERS.filter((name) => names.includes(name)).map(
+    (name) => `"${name}Sets" AS MATERIALIZED (
+      SELECT id FROM category_sets WHERE path_ids @> (SELECT ARRAY[$${name}::text])
+    )`,
+  );
+}
+
+const buildCategoryCondition = (name) => `category_set_id = ANY(ARRAY(TABLE "${name}Sets"))`;
 
 const buildSizeCondition = (name) => `smallest_sizes @? ${hideParameter(name, 'jsonpath')}`;
 

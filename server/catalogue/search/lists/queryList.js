@@ -4,6 +4,7 @@ import {
   buildSizePaths,
   FILTER_CONDITIONS,
   joinConditions,
+  listCategorySetExpressions,
   SCOPE_CONDITIONS,
   UNKNOWN_SIZE_CONDITION,
 } from './filters.js';
@@ -46,7 +47,7 @@ function buildPageQuery({ conditionNames, hasCursor }, conditions) {
     hasCursor && `(sort_key, sku) > (${hideParameter('sortKey', 'bigint')}, ${hideParameter('sku')})`;
   // OFFSET 0 stops the planner from walking a catalogue-wide sort index in search of one category's products.
   // LIMIT 101 is never exceeded. It bounds the estimated cost, which would otherwise switch on JIT compilation.
-  return `SELECT coalesce(to_json((array_agg((${SUMMARY_QUERY})))[:$limit::integer])::text, '[]') AS "itemsJson",
+  return `SELECT concat('[', array_to_string((array_agg((${SUMMARY_QUERY})))[:$limit::integer], ','), ']') AS "itemsJson",
       CASE WHEN count(*) > $limit::integer THEN (array_agg(sort_key || ':' || sku))[$limit::integer] END AS cursor
     FROM (
       SELECT * FROM (
@@ -91,7 +92,12 @@ function buildListSql(shape, buildRankingSql) {
     shape.facets && buildFacetGroupsColumn(conditions),
     ranking?.columns,
   ];
-  return `WITH ${scopeExpressions}, ${buildFilteredExpression(shape, conditions)}
+  const expressions = [
+    ...listCategorySetExpressions(shape.conditionNames),
+    scopeExpressions,
+    buildFilteredExpression(shape, conditions),
+  ];
+  return `WITH ${expressions}
     SELECT ${columns.filter(Boolean)} FROM (${buildPageQuery(shape, conditions)}) AS page`;
 }
 

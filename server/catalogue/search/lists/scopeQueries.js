@@ -9,7 +9,7 @@ const CHANGED_LISTINGS_EXPRESSION = `changed_listings AS MATERIALIZED (
   FROM unnest(ARRAY(TABLE availability_changes)) AS product_id
 )`;
 
-const PERIOD_INDEX = 'width_bucket($today::date, price_change_dates) + 1';
+export const PERIOD_INDEX = 'width_bucket($today::date, price_change_dates) + 1';
 
 const LISTING_COLUMNS = `listing.*, min_prices_pence[${PERIOD_INDEX}] AS min_price_pence, sale_flags[${PERIOD_INDEX}] AS is_on_sale,
   'warehouse' = ANY(${LOCATION_IDS}) AS is_in_stock, array_remove(${LOCATION_IDS}, 'warehouse') AS depot_ids`;

@@ -41,6 +41,17 @@ CREATE INDEX ON product_listings (category_set_id, brand) INCLUDE (type);
 CREATE INDEX ON product_listings (rating_rank, sku);
 CREATE INDEX ON product_listings (default_rank, sku);
 
+-- What a list shows of each listing, apart from its stock.
+CREATE TABLE product_summaries (
+  product_id uuid PRIMARY KEY,
+  has_variants boolean NOT NULL,
+  -- The product, or its variants that are still sold.
+  stock_item_ids uuid[] NOT NULL,
+  price_change_dates date[] NOT NULL,
+  -- For each price period, a JSON object without its braces.
+  json_members text[] NOT NULL
+);
+
 -- The warehouse and depots that have the product, or one of its variants, on sale.
 CREATE FUNCTION select_stocked_locations(listed_id uuid) RETURNS SETOF text LANGUAGE sql STABLE AS $$
   SELECT DISTINCT location_id FROM products AS listed
