@@ -12,9 +12,8 @@ function isSaleActive({ sale, priceExVatPence }, date) {
  * the sale price, beside `regularPriceExVatPence` and `saleEndsOn`.
  */
 export function applySale(item, date) {
-  // In V8 a plain copy that is then assigned to is many times faster than a rest pattern or an extended spread.
-  const pricedItem = { ...item };
-  pricedItem.sale = undefined;
+  // V8 allocates a hidden class for each property that is added to a spread copy, and callers add several.
+  const pricedItem = Object.assign({}, item, { sale: undefined });
   if (!isSaleActive(item, date)) return pricedItem;
   return Object.assign(pricedItem, {
     priceExVatPence: item.sale.priceExVatPence,

@@ -47,11 +47,8 @@ const CUSTOMER_SEARCH_TEXT = `concat_ws(' ', number, po_number, customer_referen
 
 function addWarrantyEnds(order) {
   const completedAt = findCompletionTime(order);
-  const lines = order.lines.map((line) => ({
-    ...line,
-    warrantyEndsOn: calculateWarrantyEnd(line, completedAt),
-  }));
-  return { ...order, lines };
+  for (const line of order.lines) line.warrantyEndsOn = calculateWarrantyEnd(line, completedAt);
+  return order;
 }
 
 /** Returns the order as the API presents it, when it belongs to `userId`. */

@@ -25,11 +25,12 @@ function buildLineRow(line, lineIndex) {
     unitExVatPence,
     vatRate,
     components = [],
-    ...otherFields
+    netPence,
+    remainingQty,
+    ...details
   } = line;
-  const { netPence, remainingQty, ...details } = otherFields;
   const columns = { lineIndex, lineId, productId, sku, title, qty, unitExVatPence, vatRate, components };
-  return { ...columns, netPence: calculateLineNet(line), details };
+  return { netPence: calculateLineNet(line), details, ...columns };
 }
 
 export function serializeLines(lines) {

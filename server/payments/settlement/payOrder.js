@@ -90,7 +90,7 @@ export async function payOrder(context, { idempotencyKey, ...paymentRequest }) {
   });
   if (!newAttempt) return findAttempt(context.pool, attemptId);
 
-  const attempt = await refreshAttempt(context, { ...newAttempt, isNew: true });
+  const attempt = await refreshAttempt(context, { isNew: true, ...newAttempt });
   if (attempt.status === 'processing') await enqueueReconciliation(context);
   return attempt;
 }

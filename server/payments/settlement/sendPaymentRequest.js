@@ -12,8 +12,8 @@ function buildPaymentRequest(config, attempt) {
   const { method, orderId, orderNumber, amountPence, destination, isFirstCardUse, requiresAuthentication } =
     attempt;
   return {
-    ...buildPaymentReference(config, attempt),
     method,
+    ...buildPaymentReference(config, attempt),
     orderId,
     orderNumber,
     amountPence,

@@ -8,8 +8,8 @@ import { assertDestinationAuthorized } from './assertDestinationAuthorized.js';
 function repriceOrder(context, transaction, order) {
   const { id, userId, quoteId, lines, fulfilment, addressId, depotId, requestedDeliveryDate } = order;
   const basket = {
-    ...(quoteId ? { quoteId } : { lines }),
     fulfilment,
+    ...(quoteId ? { quoteId } : { lines }),
     addressId,
     depotId,
     requestedDeliveryDate,

@@ -50,9 +50,9 @@ export async function buildOrder(
   assertAddressVersion(billingAddress, checkout.expectedBillingAddressVersion);
   const createdAt = clock.now();
   return {
-    ...basket,
     id: orderId,
     userId: user.id,
+    ...basket,
     lines: basket.lines.map((line) => ({ lineId: randomUUID(), ...line })),
     fulfilment: checkout.fulfilment,
     paymentMethod,

@@ -79,5 +79,5 @@ export async function placeOrder(context, transaction, { orderId, user, session,
     insertStatusEvent(transaction, { resourceId: orderId, status: 'pending', createdAt: order.createdAt }),
     !isFinanced && reserveOrderStock(transaction, order),
   ]);
-  return { ...order, number };
+  return { number, ...order };
 }
