@@ -44,13 +44,13 @@ function buildCandidateExpression(keywordIndexes, scopeCondition = 'true') {
         ) AS code_rank,
         (${IS_KIND_ASKED_FOR} AND (is_covered AND $hasOnlyWords::boolean OR terms @@ full_query)) IS TRUE AS is_full,
         (${keywordIndexes.map(buildKeywordScore).join(' + ') || 0}) * ${KIND_FACTOR} AS text_score, ${PREFERENCE} AS preference,
-        min(category_id) AS category_id, count(*)::integer AS product_count,
+        category_id, count(*)::integer AS product_count,
         array_agg(product_id) AS product_ids, array_agg(default_rank) AS default_ranks, array_agg(sku) AS skus
       FROM search_entries WHERE ${scopeCondition} AND (
         terms @@ candidate_query
         OR partial_codes LIKE CASE WHEN is_code OR NOT is_covered THEN code_pattern END
         OR product_id = ANY(coded_ids[:cardinality(array_remove(code_ranks, ${CODE_RANKS.skuPrefix}))] || described_ids)
-      ) GROUP BY 1, 2, 3, 4, 5, 6
+      ) GROUP BY 1, 2, 3, 4, 5, 6, 7
     ) AS candidate
   )`;
 }
