@@ -65,6 +65,7 @@ export async function sendStaffPage(context, { request, response, session }, pag
   const navigationGroups = await listNavigationGroups(context, request);
   const layout = html`<${Layout} staff=${session.staff} navigationGroups=${navigationGroups} page=${page}>
     ${content}
+    <script type="module" src="/assets/unsaved-input.js"></script>
   <//>`;
   sendDocument(response, { ...documentProps, body: provideRequest(layout) });
 }

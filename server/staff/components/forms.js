@@ -26,7 +26,13 @@ export function Form({ action, version, submitLabel, tone, isMultipart, children
   // The posted values belong to the posted version until the user has been told of the change.
   const postedVersion = isRefused && !refusedForm.isStale ? refusedForm.values.expectedVersion : undefined;
   const encoding = isMultipart ? 'multipart/form-data' : undefined;
-  return html`<form method="post" action=${action} enctype=${encoding} ...${attributes}>
+  return html`<form
+    method="post"
+    action=${action}
+    enctype=${encoding}
+    data-refused=${isRefused || undefined}
+    ...${attributes}
+  >
     <input type="hidden" name="csrfToken" value=${csrfToken} />
     <input type="hidden" name="submissionId" value=${randomUUID()} />
     ${version && html`<input type="hidden" name="expectedVersion" value=${postedVersion ?? version} />`}
