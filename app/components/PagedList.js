@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout.js';
+import { useStagedItems } from '../hooks/useStagedItems.js';
 import { spacing } from '../theme/metrics.js';
 import { Button } from './Button.js';
 import { ErrorNotice } from './Notice.js';
@@ -47,7 +48,8 @@ async function loadNextPage(query) {
  * An endless list for a Screen that is not scrollable. `query` is an infinite query whose data is the array of
  * items, unless `getItems(data)` extracts it. `empty` shows when there are none.
  * Optional: `header` scrolls above the items and every other state, `columnCount` makes a grid, `isFlush` removes
- * the space around the items, and a change of `scrollResetKey` returns to the top. Other props go to FlashList.
+ * the space around the items, and a change of `scrollResetKey` returns to the top. The first `leadingRowCount` rows
+ * of new data render one frame before the others. Other props go to FlashList.
  */
 export function PagedList({
   query,
@@ -59,6 +61,7 @@ export function PagedList({
   columnCount = 1,
   isFlush,
   scrollResetKey,
+  leadingRowCount = 0,
   ...listProps
 }) {
   const { gutter } = useLayout();
@@ -69,17 +72,18 @@ export function PagedList({
   }, [scrollResetKey]);
 
   const items = query.data === undefined ? NO_ITEMS : getItems(query.data);
+  const stagedItems = useStagedItems(items, leadingRowCount * columnCount);
   const isEmpty = items.length === 0;
   const renderCell = useCallback((info) => <View style={styles.cell}>{renderItem(info)}</View>, [renderItem]);
   const paddingHorizontal = isFlush ? 0 : gutter - CELL_GAP / 2;
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={stagedItems}
       renderItem={isFlush ? renderItem : renderCell}
       keyExtractor={getItemKey}
       numColumns={columnCount}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={stagedItems === items ? () => loadNextPage(query) : undefined}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={UNANCHORED_SCROLLING}
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { useImageRetry } from '../../app/hooks/useImageRetry.js';
 import { useLayout } from '../../app/hooks/useLayout.js';
+import { useStagedItems } from '../../app/hooks/useStagedItems.js';
 
 test.each([
   [390, 844, false],
@@ -42,4 +43,33 @@ describe('a failed image', () => {
     rerender(['b.png']);
     expect(result.current).toMatchObject({ sources: ['b.png'], isRetrying: false });
   });
+});
+
+describe('useStagedItems', () => {
+  const createItems = (ids) => [...ids].map((id) => ({ id }));
+  const joinIds = (items) => items.map(({ id }) => id).join('');
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['', 'abcd', 2, 'ab'],
+    ['wxyz', 'abcd', 2, 'abyz'],
+    ['wxay', 'abcd', 2, 'aby'],
+    ['vwxyz', 'abc', 2, 'abx'],
+    ['wxyz', 'a', 2, 'a'],
+    ['wxyz', '', 2, ''],
+    ['wxyz', 'abcd', 0, 'abcd'],
+  ])(
+    'from "%s" to "%s" with a leadingCount of %i returns "%s" for one frame',
+    (previousIds, nextIds, leadingCount, expected) => {
+      const { result, rerender } = renderHook((items) => useStagedItems(items, leadingCount), {
+        initialProps: createItems(previousIds),
+      });
+      const nextItems = createItems(nextIds);
+      rerender(nextItems);
+      expect(joinIds(result.current)).toBe(expected);
+      act(() => jest.runOnlyPendingTimers());
+      expect(result.current).toBe(nextItems);
+    },
+  );
 });

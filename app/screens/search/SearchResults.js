@@ -1,21 +1,28 @@
+import { memo } from 'react';
 import { useSearchQuery } from '../../api/catalogue.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { CompactChip } from '../../components/CompactChip.js';
 import { LiveText } from '../../components/LiveText.js';
 import { Spinner } from '../../components/Spinner.js';
 import { Text } from '../../components/Text.js';
+import { withStablePress } from '../../components/withStablePress.js';
 import { useOpenCategory } from '../catalogue/categories/useOpenCategory.js';
 import { ActiveFilters, UnknownSizeNote } from '../catalogue/filters/ActiveFilters.js';
 import { listActiveFilters } from '../catalogue/filters/filters.js';
 import { ProductList } from '../catalogue/ProductList.js';
 import { NoResults } from './NoResults.js';
 
-function MatchingCategories({ categories }) {
+// The keyboard covers the rows below these.
+const LEADING_ROW_COUNT = 2;
+
+const CategoryChip = withStablePress(CompactChip);
+
+const MatchingCategories = memo(({ categories }) => {
   const openCategory = useOpenCategory();
   return (
     <ChipRow>
       {categories.map(({ id, name }, index) => (
-        <CompactChip
+        <CategoryChip
           // Keys by position let each keystroke reuse the chips.
           key={index}
           label={name}
@@ -27,7 +34,7 @@ function MatchingCategories({ categories }) {
       ))}
     </ChipRow>
   );
-}
+});
 
 /** Shows while the results on screen are still those of the previous request. */
 export function SearchProgress({ request }) {
@@ -56,6 +63,7 @@ export function SearchResults({ request, filters, onChangeFilters, onChangeType 
     <ProductList
       query={query}
       scrollResetKey={JSON.stringify(request)}
+      leadingRowCount={LEADING_ROW_COUNT}
       header={header}
       filters={filters}
       onChangeFilters={onChangeFilters}
