@@ -8,12 +8,22 @@ import { ProductCard } from './ProductCard.js';
 
 const MIN_TILE_WIDTH = 230;
 const MIN_ROW_WIDTH = 340;
-const DRAW_DISTANCE = 250;
+const MAX_DRAW_DISTANCE = 250;
+// FlashList draws twice the distance, so a step adds at most one row.
+const DRAW_DISTANCE_STEP = 50;
 
 const getItems = (list) => list.items;
 const renderRow = ({ item }) => <ProductCard product={item} layout="row" />;
 const renderNarrowRow = ({ item }) => <ProductCard product={item} layout="narrowRow" />;
 const renderTile = ({ item }) => <ProductCard product={item} layout="tile" />;
+
+/** Returns FlashList props that draw nothing beyond the screen's edge at first, and a step more on each scroll event. */
+function useGrowingDrawDistance(resetKey) {
+  const [state, setState] = useState({ resetKey, drawDistance: 0 });
+  const drawDistance = state.resetKey === resetKey ? state.drawDistance : 0;
+  const increaseDistance = () => setState({ resetKey, drawDistance: drawDistance + DRAW_DISTANCE_STEP });
+  return { drawDistance, onScroll: drawDistance < MAX_DRAW_DISTANCE ? increaseDistance : undefined };
+}
 
 /**
  * The products of `query`, as rows on a phone and a grid on a tablet. `empty` shows for a list that is empty without
@@ -22,9 +32,7 @@ const renderTile = ({ item }) => <ProductCard product={item} layout="tile" />;
 export function ProductList({ filters, onChangeFilters, empty, scrollResetKey, ...listProps }) {
   const { isTablet, contentWidth } = useLayout();
   const { fontScale } = useWindowDimensions();
-  // Products beyond the screen's edge render only once this list has been scrolled.
-  const [scrolledKey, setScrolledKey] = useState(null);
-  const isScrolled = scrolledKey === scrollResetKey;
+  const drawDistanceProps = useGrowingDrawDistance(scrollResetKey);
   const noMatches = listActiveFilters(filters).length > 0 && (
     <EmptyState
       icon="funnel-outline"
@@ -42,8 +50,7 @@ export function ProductList({ filters, onChangeFilters, empty, scrollResetKey, .
       columnCount={isTablet ? tileCount : 1}
       isFlush={!isTablet}
       scrollResetKey={scrollResetKey}
-      drawDistance={isScrolled ? DRAW_DISTANCE : 0}
-      onScroll={isScrolled ? undefined : () => setScrolledKey(scrollResetKey)}
+      {...drawDistanceProps}
       empty={!listProps.query.isPlaceholderData && (noMatches || empty)}
       {...listProps}
     />
