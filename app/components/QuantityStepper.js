@@ -5,6 +5,9 @@ import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { withStablePress } from './withStablePress.js';
+
+const StepButton = withStablePress(IconButton);
 
 /** With `onPressValue`, the number is a button too. */
 export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPressValue }) {
@@ -20,7 +23,7 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPr
   );
   return (
     <Row gap="xxs" style={styles.stepper}>
-      <IconButton
+      <StepButton
         isPlain
         icon="remove"
         label="Decrease quantity"
@@ -39,7 +42,7 @@ export function QuantityStepper({ value, max = MAX_LINE_QUANTITY, onChange, onPr
       ) : (
         valueText
       )}
-      <IconButton
+      <StepButton
         isPlain
         icon="add"
         label="Increase quantity"

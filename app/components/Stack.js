@@ -12,11 +12,21 @@ export function Stack({ gap = 'md', isFlexible, style, ...props }) {
   return <View {...props} style={[GAP_STYLES[gap], isFlexible && styles.flexible, style]} />;
 }
 
-/** A row with its children centred vertically. `isSpread` pushes them to both ends. */
-export function Row({ isSpread, isWrapping, style, ...props }) {
+/** Like Stack, as a row with its children centred vertically. `isSpread` pushes them to both ends. */
+export function Row({ gap = 'md', isFlexible, isSpread, isWrapping, style, ...props }) {
   const styles = useStyles();
   return (
-    <Stack {...props} style={[styles.row, isSpread && styles.spread, isWrapping && styles.wrapping, style]} />
+    <View
+      {...props}
+      style={[
+        GAP_STYLES[gap],
+        isFlexible && styles.flexible,
+        styles.row,
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
+    />
   );
 }
 
