@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { useProfileQuery } from '../../api/account.js';
 import { useShopQuery } from '../../api/shop.js';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame.js';
 import { Card } from '../../components/Card.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { Screen } from '../../components/Screen.js';
@@ -50,10 +50,6 @@ function BackgroundQueries() {
   useProfileQuery();
   useOfflinePrefetch();
   return null;
-}
-
-function AfterFirstFrame({ children }) {
-  return useDeferredValue(true, false) && children;
 }
 
 export function HomeScreen({ navigation }) {

@@ -12,7 +12,7 @@ import { CurrentItem, DeferredItem } from './item/ItemContext.js';
 import { PresetNotice } from './item/PresetNotice.js';
 import { ProductSummary } from './item/ProductSummary.js';
 import { ItemKitchenCheck } from './kitchen/ItemKitchenCheck.js';
-import { OptionField } from './options/OptionField.js';
+import { OptionFields } from './options/OptionFields.js';
 import { SwitchSheet } from './options/SwitchSheet.js';
 import { WithdrawnNotices } from './options/WithdrawnNotices.js';
 import { ActionRow, QuoteButton } from './purchase/ItemActions.js';
@@ -27,27 +27,27 @@ function PendingDetails() {
   );
 }
 
-const OptionsCard = memo(({ editor }) => {
+const OptionsCard = memo(() => (
+  <Card title="Choose your options">
+    <Stack gap="xl">
+      <OptionFields />
+    </Stack>
+  </Card>
+));
+
+function ItemOptions({ editor }) {
   const { options, isDiscontinued } = editor.product;
   return (
     <>
       <WithdrawnNotices editor={editor} />
-      {options.length > 0 && !isDiscontinued && (
-        <Card title="Choose your options">
-          <Stack gap="xl">
-            {options.map((option) => (
-              <OptionField key={option.id} editor={editor} option={option} />
-            ))}
-          </Stack>
-        </Card>
-      )}
+      {options.length > 0 && !isDiscontinued && <OptionsCard />}
       <SwitchSheet editor={editor} />
     </>
   );
-});
+}
 
 function renderChoices({ editor, purchase, build }) {
-  if (!build) return <OptionsCard editor={editor} />;
+  if (!build) return <ItemOptions editor={editor} />;
   if (!build.source) return <ConfigureCard product={editor.product} onPress={build.openConfigurator} />;
   return (
     <>
@@ -57,13 +57,20 @@ function renderChoices({ editor, purchase, build }) {
   );
 }
 
-function renderActions({ purchase: { product, item, quoteAction }, build }) {
-  return (
-    <ActionRow>
-      <MemoizedCompareButton product={product} variant={item.variant} />
-      {quoteAction && !build && <QuoteButton action={quoteAction} />}
-    </ActionRow>
-  );
+const renderCompareButton = ({ purchase: { product, item } }) => (
+  <MemoizedCompareButton product={product} variant={item.variant} />
+);
+const renderQuoteButton = ({ purchase }) => <QuoteButton action={purchase.quoteAction} />;
+
+const SecondaryActions = memo(({ hasQuoteButton }) => (
+  <ActionRow>
+    <CurrentItem>{renderCompareButton}</CurrentItem>
+    {hasQuoteButton && <CurrentItem>{renderQuoteButton}</CurrentItem>}
+  </ActionRow>
+));
+
+function renderActions({ purchase, build }) {
+  return <SecondaryActions hasQuoteButton={Boolean(purchase.quoteAction) && !build} />;
 }
 
 /** Everything that leads to a purchase of the provided item. Without `hasDetails`, only its names, price and stock. */

@@ -1,9 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame.js';
 import { BasketButton } from '../../components/BasketButton.js';
 import { getLowestPriceProps } from '../../components/Price.js';
 import { Screen } from '../../components/Screen.js';
 import { buildProductParams, useEditOptions } from '../../hooks/useEditOptions.js';
+import { sizes, spacing } from '../../theme/metrics.js';
 import { BuyingPanel } from './BuyingPanel.js';
 import { ItemGallery } from './information/ItemGallery.js';
 import { ItemInformation } from './information/ItemInformation.js';
@@ -26,6 +29,18 @@ function getBarActions({ purchase, build }, isPlaceholder) {
   return { action: purchase.mainAction, secondaryAction: purchase.buyNowAction };
 }
 
+/** Their width is reserved from the first frame, so that the title does not move. */
+function HeaderActions({ isDisabled, hasBasketButton }) {
+  const width = (hasBasketButton ? 3 : 2) * (sizes.touchTarget + spacing.sm) - spacing.sm;
+  return (
+    <AfterFirstFrame fallback={<View style={{ width }} />}>
+      <WishlistButton isDisabled={isDisabled} />
+      <ShareButton isDisabled={isDisabled} />
+      {hasBasketButton && <BasketButton />}
+    </AfterFirstFrame>
+  );
+}
+
 const PageScreen = memo(({ product, preset, isPlaceholder, scrollRef }) => {
   const kitchenCheckRef = useRef(null);
   // The first frame holds only the image, title and price.
@@ -33,12 +48,6 @@ const PageScreen = memo(({ product, preset, isPlaceholder, scrollRef }) => {
   const isBasketEdit = Boolean(preset?.lineKey);
   const typeName = product.type === 'spare' ? 'Spare' : 'Product';
 
-  const renderSaveActions = ({ purchase }) => (
-    <>
-      <WishlistButton purchase={purchase} isDisabled={isPlaceholder} />
-      <ShareButton purchase={purchase} isDisabled={isPlaceholder} />
-    </>
-  );
   const renderFooter = (page) => (
     <>
       {hasDetails && <PurchaseNotices purchase={page.purchase} kitchenCheckRef={kitchenCheckRef} />}
@@ -56,13 +65,12 @@ const PageScreen = memo(({ product, preset, isPlaceholder, scrollRef }) => {
       isWide={!isBasketEdit}
       title={isBasketEdit ? 'Edit item' : typeName}
       scrollRef={scrollRef}
-      actions={
-        <>
-          <CurrentItem>{renderSaveActions}</CurrentItem>
-          {!isBasketEdit && <BasketButton />}
-        </>
+      actions={<HeaderActions isDisabled={isPlaceholder} hasBasketButton={!isBasketEdit} />}
+      footer={
+        <AfterFirstFrame>
+          <CurrentItem>{renderFooter}</CurrentItem>
+        </AfterFirstFrame>
       }
-      footer={<CurrentItem>{renderFooter}</CurrentItem>}
     >
       {isBasketEdit ? (
         buyingPanel

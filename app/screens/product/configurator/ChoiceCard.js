@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
 import { ProductImage } from '../../../components/ProductImage.js';
@@ -30,6 +31,26 @@ function listEffects({ widthDeltaMm, powerKwDelta, gasKwDelta }) {
     .map((text) => ({ text }));
 }
 
+// Selecting a card changes neither its image nor its label.
+const ChoiceImage = memo(({ choice, imageUrl, isDisabled }) => {
+  const styles = useStyles();
+  const style = [styles.image, isDisabled && styles.faded];
+  return imageUrl ? (
+    <ProductImage url={imageUrl} style={style} />
+  ) : (
+    <ModuleThumbnail choice={choice} style={style} />
+  );
+});
+
+const ChoiceLabel = memo(({ product, label, priceDeltaPence, isDisabled }) => (
+  <Row gap="xs" isFlexible isWrapping>
+    <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={useStyles().label}>
+      {label}
+    </Text>
+    <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted={isDisabled} />
+  </Row>
+));
+
 /** A radio button or checkbox for a choice's `state`, by the option's `kind`. `children` follow it inside the card. */
 export function ChoiceCard({ product, kind, state, imageUrl, onPress, children }) {
   const styles = useStyles();
@@ -37,7 +58,6 @@ export function ChoiceCard({ product, kind, state, imageUrl, onPress, children }
   const isDisabled = !state.isAvailable;
   const { role, checkedIcon, uncheckedIcon } = CONTROLS[kind];
   const icon = isSelected ? checkedIcon : uncheckedIcon;
-  const imageStyle = [styles.image, isDisabled && styles.faded];
   return (
     <View style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}>
       <Touchable
@@ -47,19 +67,15 @@ export function ChoiceCard({ product, kind, state, imageUrl, onPress, children }
         onPress={onPress}
         style={styles.body}
       >
-        {imageUrl ? (
-          <ProductImage url={imageUrl} style={imageStyle} />
-        ) : (
-          <ModuleThumbnail choice={choice} style={imageStyle} />
-        )}
+        <ChoiceImage choice={choice} imageUrl={imageUrl} isDisabled={isDisabled} />
         <Stack gap="xxs" isFlexible>
           <Row gap="sm">
-            <Row gap="xs" isFlexible isWrapping>
-              <Text variant="bodyStrong" color={isDisabled ? 'secondary' : 'text'} style={styles.label}>
-                {choice.label}
-              </Text>
-              <PriceDelta product={product} deltaPence={priceDeltaPence} isMuted={isDisabled} />
-            </Row>
+            <ChoiceLabel
+              product={product}
+              label={choice.label}
+              priceDeltaPence={priceDeltaPence}
+              isDisabled={isDisabled}
+            />
             <Icon
               name={isDisabled ? 'ban-outline' : icon}
               size={24}

@@ -13,14 +13,8 @@ import { StepContent } from './StepContent.js';
 import { StepRail } from './StepRail.js';
 import { useConfigurator } from './useConfigurator.js';
 
-function renderHeaderActions({ purchase, confirmRestart }) {
-  return (
-    <>
-      <WishlistButton purchase={purchase} />
-      <ShareButton purchase={purchase} />
-      <ItemIconButton icon="refresh-outline" label="Start again" onPress={confirmRestart} />
-    </>
-  );
+function renderRestartButton({ confirmRestart }) {
+  return <ItemIconButton icon="refresh-outline" label="Start again" onPress={confirmRestart} />;
 }
 
 const ConfiguratorScreenLayout = memo(({ preset, ...layoutProps }) => {
@@ -41,7 +35,13 @@ const ConfiguratorScreenLayout = memo(({ preset, ...layoutProps }) => {
     <Layout
       {...layoutProps}
       title={preset?.lineKey ? 'Edit' : 'Build'}
-      actions={<CurrentItem>{renderHeaderActions}</CurrentItem>}
+      actions={
+        <>
+          <WishlistButton />
+          <ShareButton />
+          <CurrentItem>{renderRestartButton}</CurrentItem>
+        </>
+      }
       rail={
         <CurrentItem>{({ steps, openStep }) => <StepRail steps={steps} onOpenStep={openStep} />}</CurrentItem>
       }

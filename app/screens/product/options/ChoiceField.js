@@ -1,4 +1,5 @@
 import { isOptionRequired } from '@hobandhatch/domain/catalogue/options/model/selections.js';
+import { memo, useCallback } from 'react';
 import { Button } from '../../../components/Button.js';
 import { memoizeByValue } from '../../../components/memoizeByValue.js';
 import { Pill } from '../../../components/Pill.js';
@@ -12,7 +13,7 @@ import { SelectChoices } from './SelectChoices.js';
 
 const COMPACT_CHOICES = { select: SelectChoices, addon: AddonChoices };
 
-function FieldHeading({ option, title, isMissing, onClear }) {
+const FieldHeading = memo(({ option, title, isMissing, onClear }) => {
   const styles = useStyles();
   return (
     <Stack gap="xxs">
@@ -36,7 +37,7 @@ function FieldHeading({ option, title, isMissing, onClear }) {
       <HelpText text={option.helpText} />
     </Stack>
   );
-}
+});
 
 /**
  * A select or add-on. Each of `choiceStates` is `{ choice, isSelected, isAvailable, problems, matchingSiteName }`
@@ -56,7 +57,10 @@ export const ChoiceField = memoizeByValue(
     Choices = COMPACT_CHOICES[option.kind],
     isClearable,
   }) => {
-    const clearOption = () => actions.removeSelection({ optionId: option.id });
+    const clearOption = useCallback(
+      () => actions.removeSelection({ optionId: option.id }),
+      [actions, option.id],
+    );
     return (
       <Stack ref={viewRef} collapsable={false} gap="sm">
         <FieldHeading

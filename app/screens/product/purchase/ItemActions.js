@@ -8,50 +8,56 @@ import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useServices } from '../../../services/useServices.js';
 import { showError } from '../../../stores/feedbackStore.js';
 import { createStyles } from '../../../theme/theme.js';
+import { CurrentItem } from '../item/ItemContext.js';
 import { ItemButton, ItemIconButton } from './itemButtons.js';
 import { useWishlistAction } from './useWishlistAction.js';
 
-export function WishlistButton({ purchase, isDisabled }) {
+/** Saves or removes the provided item. It reads the item below its query hooks, so a tap on an option skips them. */
+export function WishlistButton({ isDisabled }) {
   const isOnline = useIsOnline();
-  const { isSaved, toggleSaved } = useWishlistAction(purchase);
-  return (
-    <ItemIconButton
-      icon={isSaved ? 'heart' : 'heart-outline'}
-      color={isSaved ? 'primary' : 'text'}
-      label={isSaved ? 'Remove from wishlist' : 'Save to wishlist'}
-      isDisabled={isDisabled || !isOnline}
-      onPress={toggleSaved}
-    />
-  );
+  const getWishlistAction = useWishlistAction();
+  const renderButton = ({ purchase }) => {
+    const { isSaved, toggleSaved } = getWishlistAction(purchase);
+    return (
+      <ItemIconButton
+        icon={isSaved ? 'heart' : 'heart-outline'}
+        color={isSaved ? 'primary' : 'text'}
+        label={isSaved ? 'Remove from wishlist' : 'Save to wishlist'}
+        isDisabled={isDisabled || !isOnline}
+        onPress={toggleSaved}
+      />
+    );
+  };
+  return <CurrentItem>{renderButton}</CurrentItem>;
 }
 
-/** Shares the product's link, or a configuration's once the selections differ from the defaults. */
-export function ShareButton({ purchase: { product, line, guardSave, markSaveAttempt }, isDisabled }) {
+/** Shares the provided item: its product's link, or a configuration's once the selections differ from the defaults. */
+export function ShareButton({ isDisabled }) {
   const { shareLink } = useServices();
   const mutation = useSaveConfigurationMutation();
 
-  const getLinkPath = async () => {
-    const { productId, selections } = line;
+  const getLinkPath = async (product, { productId, selections }) => {
     if (areDefaultSelections(product, selections)) return `/p/${productId}`;
     const { shareCode } = await mutation.mutateAsync({ productId, selections });
     return `/c/${shareCode}`;
   };
-  const shareItem = async () => {
+  const shareItem = async ({ product, line, markSaveAttempt }) => {
     try {
-      await shareLink({ title: line.title, url: resolveApiUrl(await getLinkPath()) });
+      await shareLink({ title: line.title, url: resolveApiUrl(await getLinkPath(product, line)) });
     } catch (error) {
       markSaveAttempt();
       showError("We couldn't share that", error);
     }
   };
-  return (
+  const renderButton = ({ purchase }) => (
     <ItemIconButton
       icon="share-outline"
       label="Share"
       isDisabled={isDisabled || mutation.isPending}
-      onPress={guardSave(shareItem)}
+      onPress={purchase.guardSave(() => shareItem(purchase))}
     />
   );
+  return <CurrentItem>{renderButton}</CurrentItem>;
 }
 
 export function QuoteButton({ action }) {

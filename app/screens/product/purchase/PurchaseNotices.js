@@ -8,7 +8,8 @@ import { useWishlistAction } from './useWishlistAction.js';
 const MIN_WINDOW_HEIGHT = 600;
 
 function WishlistEditNotice({ purchase }) {
-  const { isEdited, toggleSaved } = useWishlistAction(purchase);
+  const getWishlistAction = useWishlistAction();
+  const { isEdited, toggleSaved } = getWishlistAction(purchase);
   if (!isEdited) return null;
   return (
     <FactRow
