@@ -9,8 +9,8 @@ import { ProductCard } from './ProductCard.js';
 const MIN_TILE_WIDTH = 230;
 const MIN_ROW_WIDTH = 340;
 const MAX_DRAW_DISTANCE = 250;
-// FlashList draws twice the distance, so a step adds at most one row.
-const DRAW_DISTANCE_STEP = 50;
+// FlashList draws twice the distance, so a step adds less than half a row.
+const DRAW_DISTANCE_STEP = 25;
 
 const getItems = (list) => list.items;
 const renderRow = ({ item }) => <ProductCard product={item} layout="row" />;
