@@ -1,7 +1,7 @@
 import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
 import { BATCH_SIZE } from '../../platform/database/batches.js';
+import { pipelineBatches } from '../../platform/database/pipelineBatches.js';
 import { isLowPriced } from '../search/indexing/entryQueries.js';
-import { pipelineBatches } from '../search/indexing/pipelineBatches.js';
 import { insertStockLevels } from '../stock/counts.js';
 import { listProductWrites } from './derivation/deriveFields.js';
 import { analyzeCatalogueTables, insertProducts, updateProducts } from './storage/queries.js';

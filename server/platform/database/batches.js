@@ -6,14 +6,3 @@ export async function processInBatches(items, processBatch) {
     await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE), startIndex);
   }
 }
-
-/** Calls `writeBatch(prepareBatch(batch), startIndex)` for each slice, and prepares the next during the write. */
-export async function writeInBatches(items, prepareBatch, writeBatch) {
-  let previousWrite;
-  await processInBatches(items, async (batch, startIndex) => {
-    const preparedBatch = prepareBatch(batch);
-    await previousWrite;
-    previousWrite = writeBatch(preparedBatch, startIndex);
-  });
-  await previousWrite;
-}

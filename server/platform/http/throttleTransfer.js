@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createWorkQueue } from '../runtime/createWorkQueue.js';
 
-/** 400 Mbit/s. At full speed, one client's files would occupy the event loop that serves everyone. */
-const MAX_CLIENT_BYTES_PER_MS = 50_000;
+/** 100 Mbit/s. At full speed, one client's files would occupy the event loop that serves everyone. */
+const MAX_CLIENT_BYTES_PER_MS = 12_500;
 
 const runDelay = createWorkQueue({ concurrency: Infinity });
 

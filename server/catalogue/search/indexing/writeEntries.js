@@ -1,8 +1,8 @@
 import { awaitPipeline } from '../../../platform/database/awaitPipeline.js';
+import { pipelineBatches } from '../../../platform/database/pipelineBatches.js';
 import { getSettings } from '../../../shop/settings/queries.js';
 import { insertEntries, listCategoryNames, listProductTexts, serializeEntries } from './entryQueries.js';
 import { upsertListings } from './listingQueries.js';
-import { pipelineBatches } from './pipelineBatches.js';
 import { createSearchEntryBuilder } from './searchEntries.js';
 
 /** Upserts the listings of `productIds` and inserts their entries, which are built while PostgreSQL writes. */

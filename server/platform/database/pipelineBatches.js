@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { awaitPipeline } from '../../../platform/database/awaitPipeline.js';
+import { awaitPipeline } from './awaitPipeline.js';
 
 // A batch fits the socket's buffer, so it is sent whole before the next one blocks the event loop.
 const PIPELINE_BATCH_SIZE = 500;
