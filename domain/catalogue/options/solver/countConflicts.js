@@ -1,6 +1,6 @@
 import { NONE } from './compileRules.js';
 
-export const MAX_CONFLICT_COUNT = 2;
+const MAX_CONFLICT_COUNT = 2;
 
 /**
  * Returns, for each choice, how many rules it would break in `solution`, up to MAX_CONFLICT_COUNT.

@@ -1,6 +1,6 @@
 import { memoizeByProduct } from '../model/memoizeByProduct.js';
 import { compileRules, NONE } from './compileRules.js';
-import { countConflicts, MAX_CONFLICT_COUNT } from './countConflicts.js';
+import { countConflicts } from './countConflicts.js';
 import { createStepBudget, getCallStepLimit } from './stepBudget.js';
 
 /**
@@ -14,6 +14,10 @@ function createSolver(rules) {
   const assignment = variables.map(() => NONE);
   const blockCounts = rules.isWithdrawn.map(Number);
   const visibleVariables = variables.filter((choices) => choices !== rules.variantIndexes);
+  const variantVariable = visibleVariables.length;
+  const visibleExclusions = exclusions.map((excluded) =>
+    excluded.filter((other) => variableOf[other] !== variantVariable),
+  );
   let solution = variables.map(() => NONE);
   let unsolvedClauses = rules.requiredClauses;
   let conflictCounts = countConflicts(rules, solution);
@@ -24,6 +28,11 @@ function createSolver(rules) {
     for (let index = 0; index < clauses.length; index++) touched.push(clauses[index]);
   }
 
+  /** Once a variant is assigned, blocking the others has no effect. Assignments are undone in reverse order. */
+  function listExcluded(choice) {
+    return (assignment[variantVariable] > NONE ? visibleExclusions : exclusions)[choice];
+  }
+
   /** Assigns `choice`, and adds the clauses that this may violate to `touched`. */
   function assignChoice(choice, touched) {
     const previous = solution[variableOf[choice]];
@@ -32,9 +41,9 @@ function createSolver(rules) {
       if (previous !== NONE) touchClauses(previous, touched);
       if (clauseByOwner[choice] !== null) touched.push(clauseByOwner[choice]);
     }
-    const excluded = exclusions[choice];
+    const excluded = listExcluded(choice);
     remainingSteps -= excluded.length + 1;
-    for (let index = 0; index < excluded.length; index++) {
+    for (let index = excluded.length; index-- > 0;) {
       const other = excluded[index];
       if (blockCounts[other]++ === 0 && solution[variableOf[other]] === other) touchClauses(other, touched);
     }
@@ -42,8 +51,8 @@ function createSolver(rules) {
 
   function unassignChoice(choice) {
     assignment[variableOf[choice]] = NONE;
-    const excluded = exclusions[choice];
-    for (let index = 0; index < excluded.length; index++) blockCounts[excluded[index]]--;
+    const excluded = listExcluded(choice);
+    for (let index = excluded.length; index-- > 0;) blockCounts[excluded[index]]--;
   }
 
   function getValue(variable) {
@@ -56,13 +65,16 @@ function createSolver(rules) {
   function countCandidates({ owner, members }) {
     remainingSteps -= members.length;
     if (owner !== NONE && getValue(variableOf[owner]) !== owner) return NONE;
+    // A clause without an owner has every choice of its option.
+    if (owner === NONE && getValue(variableOf[members[0]]) !== NONE) return NONE;
     let candidateCount = 0;
     for (let index = 0; index < members.length; index++) {
       const member = members[index];
+      if (blockCounts[member] !== 0) continue;
       const variable = variableOf[member];
       const value = assignment[variable];
       if (value === member) return NONE;
-      if (value !== NONE || blockCounts[member] !== 0) continue;
+      if (value !== NONE) continue;
       if (solution[variable] === member) return NONE;
       candidateCount++;
     }
@@ -97,14 +109,17 @@ function createSolver(rules) {
 
   /** Tries the candidates of a clause, those that disturb the last solution least first. */
   function tryMembers({ members }, violated, path, onSolution) {
-    for (let level = 0; level <= MAX_CONFLICT_COUNT; level++) {
-      for (let index = 0; index < members.length; index++) {
-        const member = members[index];
-        if (conflictCounts[member] !== level) continue;
-        if (assignment[variableOf[member]] !== NONE || blockCounts[member] !== 0) continue;
+    let candidates = members;
+    for (let level = 0; candidates.length > 0; level++) {
+      const deferred = [];
+      for (let index = 0; index < candidates.length; index++) {
+        const member = candidates[index];
+        if (blockCounts[member] !== 0 || assignment[variableOf[member]] !== NONE) continue;
         if (remainingSteps <= 0) return false;
-        if (tryChoice(member, violated, path, onSolution)) return true;
+        if (conflictCounts[member] > level) deferred.push(member);
+        else if (tryChoice(member, violated, path, onSolution)) return true;
       }
+      candidates = deferred;
     }
     return false;
   }
@@ -149,7 +164,7 @@ function createSolver(rules) {
       assignChoice(choices[index], touched);
     }
     const result = search(touched, conflictCount);
-    for (let index = 0; index < choices.length; index++) unassignChoice(choices[index]);
+    for (let index = choices.length; index-- > 0;) unassignChoice(choices[index]);
     return result;
   }
 
