@@ -39,7 +39,7 @@ test('the depot filter follows the first stock of a variant at a depot', async (
 test('an order sells out while an import holds its listing, and the list shows that after both commit', async () => {
   const hob = await createHob(shop, { natural: { stock: 1 }, lpg: { stock: 0 } });
   const customer = await createCustomer(shop);
-  const importer = new pg.Client(shop.context.config.databaseUrl);
+  const importer = new pg.Client({ connectionString: shop.context.config.databaseUrl, pipeline: true });
   await importer.connect();
   try {
     await importer.query('BEGIN');
