@@ -2,7 +2,6 @@ import { describeDrawing, renderDrawing } from '@hobandhatch/domain/catalogue/dr
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Ellipse, G, Path, Rect, Svg, Text } from 'react-native-svg';
-import { drawingColors } from '../theme/drawingColors.js';
 import { createStyles } from '../theme/theme.js';
 import { typography } from '../theme/typography.js';
 
@@ -48,9 +47,7 @@ export const Drawing = memo(({ drawing, dimensions, activeOptionIds, isDecorativ
     >
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {renderShape(
-            renderDrawing(drawing, { width, height, dimensions, activeOptionIds, colors: drawingColors }),
-          )}
+          {renderShape(renderDrawing(drawing, { width, height, dimensions, activeOptionIds }))}
         </Svg>
       )}
     </View>

@@ -1,5 +1,6 @@
 /** Each function returns a tree of shapes (see elevation/shapes.js) that fills `width` by `height` points. */
 import { drawHorizontalDimension, drawVerticalDimension } from './dimensionLines.js';
+import { DRAWING_COLORS } from './drawingColors.js';
 import { drawElevation, measureElevation } from './elevation/drawElevation.js';
 import { createGroup, createPanel } from './elevation/shapes.js';
 
@@ -24,11 +25,12 @@ function fitScene({ widthMm, heightMm }, { width, height }, margins, drawScene) 
   return createGroup({ x, y, strokeLinecap: 'round', strokeLinejoin: 'round' }, drawScene(scale));
 }
 
-/** Replaces each colour name by its value in `colors`. A choice's own finish is a value already. */
-function applyColors({ attributes, children, ...shape }, colors) {
+/** Replaces each colour name by its value in DRAWING_COLORS. A choice's own finish is a value already. */
+function applyColors({ attributes, children, ...shape }) {
   const colored = { ...attributes };
-  for (const name of ['fill', 'stroke']) if (colored[name] in colors) colored[name] = colors[colored[name]];
-  return { ...shape, attributes: colored, children: children?.map((child) => applyColors(child, colors)) };
+  for (const name of ['fill', 'stroke'])
+    if (colored[name] in DRAWING_COLORS) colored[name] = DRAWING_COLORS[colored[name]];
+  return { ...shape, attributes: colored, children: children?.map(applyColors) };
 }
 
 /** The module without an `optionId` is the product itself, whose width may not have been given yet. */
@@ -65,20 +67,20 @@ function drawOverallDimensions(
 }
 
 /**
- * Draws the result of `layOutDrawing` to scale, in the palette `colors`. `dimensions` is none, modules (their widths,
+ * Draws the result of `layOutDrawing` to scale. `dimensions` is none, modules (their widths,
  * with those of `activeOptionIds` marked) or all (also the overall width and height).
  */
-export function renderDrawing(drawing, { colors, dimensions = 'none', activeOptionIds = [], ...size }) {
+export function renderDrawing(drawing, { dimensions = 'none', activeOptionIds = [], ...size }) {
   const scene = fitScene(measureElevation(drawing), size, MARGINS[dimensions], (scale) => [
     drawElevation(drawing, scale),
     dimensions !== 'none' && drawModuleDimensions(drawing, scale, activeOptionIds),
     dimensions === 'all' && drawOverallDimensions(drawing, scale),
   ]);
-  return applyColors(scene, colors);
+  return applyColors(scene);
 }
 
 /** Draws the front and side of the space that an item of fixed size `{ w, d, h }` takes. */
-export function renderOutline({ w, d, h }, { colors, ...size }) {
+export function renderOutline({ w, d, h }, size) {
   const sideOffsetMm = w + Math.max(w, d, h) * OUTLINE_GAP_RATIO;
   const views = [
     { offsetMm: 0, widthMm: w, text: `Front ${w}` },
@@ -98,7 +100,7 @@ export function renderOutline({ w, d, h }, { colors, ...size }) {
       text: String(h),
     }),
   ]);
-  return applyColors(scene, colors);
+  return applyColors(scene);
 }
 
 /** Returns the text alternative of a drawing. */

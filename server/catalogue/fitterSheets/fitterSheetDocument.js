@@ -7,7 +7,6 @@ import { formatDate } from '@hobandhatch/domain/platform/ukTime.js';
 import { CONTENT_LEFT, CONTENT_WIDTH, drawRule } from '../../platform/pdf/layout.js';
 import { drawColumns, drawDetails, drawNotes, drawTitle, SECTION_GAP } from '../../platform/pdf/sections.js';
 import { drawFittedTable } from './drawFittedTable.js';
-import { DRAWING_COLORS } from './drawingColors.js';
 import { drawShape } from './drawShape.js';
 
 const DRAWING_HEIGHT = 230;
@@ -18,7 +17,6 @@ function renderLineDrawing({ drawing, specification }) {
   const frame = {
     width: CONTENT_WIDTH / DRAWING_SCALE,
     height: DRAWING_HEIGHT / DRAWING_SCALE,
-    colors: DRAWING_COLORS,
   };
   if (drawing) return renderDrawing(drawing, { ...frame, dimensions: 'all' });
   const dimensionsMm = specification?.dimensionsMm;

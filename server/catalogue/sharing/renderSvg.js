@@ -1,8 +1,7 @@
 import { describeDrawing, renderDrawing } from '@hobandhatch/domain/catalogue/drawing/renderDrawing.js';
 import { html } from 'htm/preact';
-import { DRAWING_COLORS } from '../fitterSheets/drawingColors.js';
 
-const FRAME = { width: 380, height: 250, dimensions: 'all', colors: DRAWING_COLORS };
+const FRAME = { width: 380, height: 250, dimensions: 'all' };
 
 function renderShape({ type, attributes, matrix, children, text }) {
   const transform = matrix && `matrix(${matrix.join(' ')})`;

@@ -1,9 +1,7 @@
-import { fixedColors } from './colors.js';
-
-/** The palette of `renderDrawing`. Like a product image, a drawing is on a pale tile in both schemes. */
-export const drawingColors = {
-  brand: fixedColors.brand,
-  accent: fixedColors.accent,
+/** Like a product image, a drawing is on a pale ground in both of the app's schemes, on the shared page and in PDFs. */
+export const DRAWING_COLORS = {
+  brand: '#7A1FD6',
+  accent: '#FFB020',
   steelHighlight: '#FFFFFF',
   steelLight: '#EDEFF4',
   steel: '#D5D9E2',
