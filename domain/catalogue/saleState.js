@@ -1,5 +1,4 @@
 import { preferCurrentVariants } from './options/model/variantMatching.js';
-import { inheritFields } from './options/model/variants.js';
 
 /** Returns how an item is sold: discontinued, quoteOnly, outOfStock, collectionOnly, backorder or available. */
 export function getSaleState(item) {
@@ -14,13 +13,11 @@ export function getSaleState(item) {
 
 /** Returns how `product` is sold without stock. A family has the best terms among its current variants. */
 export function getSupplyTerms(product) {
-  const variants = preferCurrentVariants(product.variants ?? []).map((variant) =>
-    inheritFields(product, variant),
-  );
+  const variants = preferCurrentVariants(product.variants ?? []);
   const items = variants.length > 0 ? variants : [product];
-  const backorderDays = items.flatMap((item) => item.backorderDays ?? []);
+  const backorderDays = items.flatMap((item) => item.backorderDays ?? product.backorderDays ?? []);
   return {
-    isMadeToOrder: items.some((item) => item.isMadeToOrder),
+    isMadeToOrder: items.some((item) => item.isMadeToOrder ?? product.isMadeToOrder),
     backorderDays: backorderDays.length > 0 ? Math.min(...backorderDays) : null,
   };
 }

@@ -1,11 +1,13 @@
-import { listChoices } from './model/selections.js';
 import { ELECTRICAL_SUPPLIES, GAS_TYPES } from './model/supplies.js';
 import { isVariantOption } from './model/variantMatching.js';
 import { toSelections } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
+import { memoizeByRules } from './solver/memoizeByRules.js';
 import { minimizeCost } from './solver/minimizeCost.js';
 import { createStepBudget } from './solver/stepBudget.js';
 import { calculateSpecification } from './specification.js';
+
+const VALUES_BY_FIELD = { gasType: GAS_TYPES, electricalSupply: ELECTRICAL_SUPPLIES };
 
 /**
  * Returns the sets of choices that could lead to `value`: none, one that gives it, or an add-on that gives it with
@@ -24,7 +26,7 @@ function listCandidateSets({ entries }, givenValues, value) {
 }
 
 /** Searches the configurations of one variant, or of a product without any, avoiding choices that override `value`. */
-function canBeOrderedWith({ product, field, allValues, value, budget }, variantIndex) {
+function canBeOrderedWith({ product, field, value, budget }, variantIndex) {
   const solver = getSolver(product);
   const { rules } = solver;
   const variantValue = rules.entries[variantIndex]?.variant[field];
@@ -35,7 +37,7 @@ function canBeOrderedWith({ product, field, allValues, value, budget }, variantI
 
   // Avoiding one more demanding supply outweighs avoiding any number of less demanding ones.
   const costs = givenValues.map((given) =>
-    given && given !== value ? givenValues.length ** allValues.indexOf(given) : 0,
+    given && given !== value ? givenValues.length ** VALUES_BY_FIELD[field].indexOf(given) : 0,
   );
   return listCandidateSets(rules, givenValues, value).some((candidates) => {
     const fixed = candidates.concat(variantIndex ?? []);
@@ -44,23 +46,32 @@ function canBeOrderedWith({ product, field, allValues, value, budget }, variantI
   });
 }
 
-function listValues(product, field, allValues) {
-  const isFixed =
-    !listChoices(product).some(({ choice }) => choice[field]) &&
-    !product.variants?.some((variant) => variant[field]);
-  if (isFixed) return allValues.filter((value) => product[field] === value);
+/** Returns whether a choice or a variant of `product` gives the supply `field`. */
+export function hasSupplyChoices(product, field) {
+  return (
+    product.options.some(({ choices }) => choices?.some((choice) => choice[field])) ||
+    Boolean(product.variants?.some((variant) => variant[field]))
+  );
+}
+
+const listOrderableValues = memoizeByRules((product, field) => {
   const { variantIndexes } = getSolver(product).rules;
-  return allValues.filter((value) => {
-    const search = { product, field, allValues, value, budget: createStepBudget() };
+  return VALUES_BY_FIELD[field].filter((value) => {
+    const search = { product, field, value, budget: createStepBudget() };
     if (variantIndexes.length === 0) return canBeOrderedWith(search);
     return variantIndexes.some((variantIndex) => canBeOrderedWith(search, variantIndex));
   });
+});
+
+function listValues(product, field) {
+  if (hasSupplyChoices(product, field)) return listOrderableValues(product, field);
+  return VALUES_BY_FIELD[field].filter((value) => product[field] === value);
 }
 
 /** Returns the `gasTypes` and `electricalSupplies` that `product` can be ordered for. */
 export function listSupplies(product) {
   return {
-    gasTypes: listValues(product, 'gasType', GAS_TYPES),
-    electricalSupplies: listValues(product, 'electricalSupply', ELECTRICAL_SUPPLIES),
+    gasTypes: listValues(product, 'gasType'),
+    electricalSupplies: listValues(product, 'electricalSupply'),
   };
 }

@@ -2,8 +2,9 @@ import { getCustomPriceRange, isCustomisation } from './model/customisations.js'
 import { listChoices } from './model/selections.js';
 import { hasVariants } from './model/variantMatching.js';
 import { resolveSelections } from './resolveSelections.js';
-import { toChoiceIndexes, toSelections } from './solver/compileRules.js';
+import { listEntryPrices, toChoiceIndexes, toSelections } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
+import { memoizeByRules } from './solver/memoizeByRules.js';
 import { minimizeCost } from './solver/minimizeCost.js';
 import { createStepBudget, isBudgetSpent } from './solver/stepBudget.js';
 
@@ -24,9 +25,37 @@ function calculateBasePrice(product) {
  * Finds the cheapest (`sign` 1) or dearest (-1) configuration that holds the choice indexes `fixed`.
  * Its `cost` is infinite when all are quote-only.
  */
-function findPriceExtreme(solver, sign, { fixed, budget = createStepBudget() } = {}) {
-  const costs = solver.rules.prices.map((pricePence) => (pricePence === null ? Infinity : sign * pricePence));
+function findPriceExtreme(
+  solver,
+  sign,
+  { fixed, prices = solver.rules.prices, budget = createStepBudget() },
+) {
+  const costs = prices.map((pricePence) => (pricePence === null ? Infinity : sign * pricePence));
   return minimizeCost(solver, { costs, fixed }, budget);
+}
+
+/** Returns the `choices` of the cheapest configuration at `prices`, and whether any is dearer. */
+const findCheapestChoices = memoizeByRules((product, prices) => {
+  const solver = getSolver(product);
+  const cheapest = findPriceExtreme(solver, 1, {
+    prices,
+    budget: createStepBudget(LOWEST_PRICE_OPERATION_COUNT),
+  });
+  return (
+    cheapest && {
+      choices: cheapest.choices,
+      hasDearer: -findPriceExtreme(solver, -1, { prices })?.cost > cheapest.cost,
+    }
+  );
+});
+
+/** Every configuration has one variant, so only the differences between their prices decide which is cheapest. */
+function subtractFamilyPrice({ variants = [], priceExVatPence }, prices) {
+  return prices.map((pricePence, index) =>
+    index < prices.length - variants.length || pricePence === null
+      ? pricePence
+      : pricePence - priceExVatPence,
+  );
 }
 
 function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = null }) {
@@ -37,12 +66,12 @@ function describeFixedPrice({ priceExVatPence = null, regularPriceExVatPence = n
   };
 }
 
-/** Returns how much sales take off the unit price of `selections`. */
-function calculateSaving(product, selections) {
+/** Returns how much sales take off the unit price of the configuration with the indexes `choices`. */
+function calculateSaving(product, choices) {
   const linkedProducts = listChoices(product).map(({ choice }) => choice.linkedProduct);
   const pricedItems = [product, ...(product.variants ?? []), ...linkedProducts];
   if (!pricedItems.some((pricedItem) => pricedItem?.regularPriceExVatPence)) return 0;
-  const item = resolveSelections(product, selections);
+  const item = resolveSelections(product, toSelections(getSolver(product).rules, choices));
   return (item.regularUnitExVatPence ?? item.unitExVatPence) - item.unitExVatPence;
 }
 
@@ -52,19 +81,18 @@ function calculateSaving(product, selections) {
  */
 export function calculateLowestPrice(product) {
   if (product.priceExVatPence == null || product.options.length === 0) return describeFixedPrice(product);
-  const solver = getSolver(product);
-  const cheapest = findPriceExtreme(solver, 1, { budget: createStepBudget(LOWEST_PRICE_OPERATION_COUNT) });
+  const prices = listEntryPrices(product);
+  const cheapest = findCheapestChoices(product, subtractFamilyPrice(product, prices));
   if (!cheapest) return describeFixedPrice(product);
-  if (cheapest.cost === Infinity) return describeFixedPrice({});
+  const chosenPrices = cheapest.choices.map((choice) => prices[choice]);
+  if (chosenPrices.includes(null)) return describeFixedPrice({});
 
-  const minPriceExVatPence = calculateBasePrice(product) + cheapest.cost;
-  const savingPence = calculateSaving(product, toSelections(solver.rules, cheapest.choices));
+  const minPriceExVatPence = chosenPrices.reduce((sum, pence) => sum + pence, calculateBasePrice(product));
+  const savingPence = calculateSaving(product, cheapest.choices);
   return {
     minPriceExVatPence,
     regularMinPriceExVatPence: savingPence > 0 ? minPriceExVatPence + savingPence : null,
-    hasPriceRange:
-      listCustomPriceRanges(product).some(({ min, max }) => max > min) ||
-      -findPriceExtreme(solver, -1)?.cost > cheapest.cost,
+    hasPriceRange: cheapest.hasDearer || listCustomPriceRanges(product).some(({ min, max }) => max > min),
   };
 }
 

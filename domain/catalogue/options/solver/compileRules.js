@@ -60,15 +60,22 @@ function getEntryPrice(product, { option, choice, variant }) {
   return isQuoteOnly ? null : (choice.priceDeltaPence ?? 0);
 }
 
+function listVariantEntries({ variants }) {
+  return (variants ?? []).map((variant) => ({ option: VARIANT_OPTION, choice: {}, variant }));
+}
+
+/** Returns the `prices` of `compileRules` alone. */
+export function listEntryPrices(
+  product,
+  entries = [...listChoices(product), ...listVariantEntries(product)],
+) {
+  return entries.map((entry) => getEntryPrice(product, entry));
+}
+
 /** Numbers the choices of `product` in catalogue order, then its variants, and indexes its rules by those numbers. */
 export function compileRules(product) {
   const choiceEntries = listChoices(product);
-  const variantEntries = (product.variants ?? []).map((variant) => ({
-    option: VARIANT_OPTION,
-    choice: {},
-    variant,
-  }));
-  const entries = [...choiceEntries, ...variantEntries];
+  const entries = [...choiceEntries, ...listVariantEntries(product)];
   const indexById = new Map(choiceEntries.map(({ choice }, index) => [choice.id, index]));
   const toIndexes = (ids) => [...new Set(ids)].map((id) => indexById.get(id));
   const indexesByOption = groupIndexesByOption(entries);
@@ -82,7 +89,7 @@ export function compileRules(product) {
     variantIndexes: indexesByOption.get(VARIANT_OPTION) ?? [],
     variables,
     variableOf: variables.flatMap((indexes, variable) => indexes.map(() => variable)),
-    prices: entries.map((entry) => getEntryPrice(product, entry)),
+    prices: listEntryPrices(product, entries),
     isWithdrawn: entries.map(
       ({ choice, variant }) => Boolean(variant?.isDiscontinued) || isChoiceWithdrawn(choice),
     ),

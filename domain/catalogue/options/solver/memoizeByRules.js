@@ -12,12 +12,13 @@ const listChoiceRules = (choice) => [
   isChoiceWithdrawn(choice),
 ];
 
-function serializeRules({ options, variants, gasType, electricalSupply }) {
+function serializeRules({ options, variants, gasType, electricalSupply }, argument) {
   return JSON.stringify([
+    argument,
     gasType,
     electricalSupply,
-    options.map(({ id, kind, isRequired, choices }) => [id, kind, isRequired, choices.map(listChoiceRules)]),
-    variants.map((variant) => [
+    options.map(({ id, kind, isRequired, choices }) => [id, kind, isRequired, choices?.map(listChoiceRules)]),
+    variants?.map((variant) => [
       variant.choiceIds,
       variant.gasType,
       variant.electricalSupply,
@@ -27,16 +28,16 @@ function serializeRules({ options, variants, gasType, electricalSupply }) {
 }
 
 /**
- * Shares the result of `compute(product)` among the assembled products that allow the same configurations with the
- * same supplies. The result must not depend on a price, size, label or SKU.
+ * Shares the result of `compute(product, argument?)` among the assembled products that allow the same configurations
+ * with the same supplies. A price, size, label or SKU may reach the result only through `argument`, a JSON value.
  */
 export function memoizeByRules(compute) {
   const resultsByRules = new Map();
-  return (product) => {
-    const rules = serializeRules(product);
+  return (product, argument) => {
+    const rules = serializeRules(product, argument);
     if (!resultsByRules.has(rules)) {
       if (resultsByRules.size === MAX_ENTRY_COUNT) resultsByRules.clear();
-      resultsByRules.set(rules, compute(product));
+      resultsByRules.set(rules, compute(product, argument));
     }
     return resultsByRules.get(rules);
   };
