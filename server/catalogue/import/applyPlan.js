@@ -1,8 +1,8 @@
 import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { refreshAvailability, refreshListedPrices, refreshSearchIndex } from '../search/searchIndex.js';
+import { refreshAvailability } from '../search/indexing/listings/listingQueries.js';
 import { transferOrderStock } from '../stock/transferOrderStock.js';
-import { saveProducts } from './saveProducts.js';
+import { savePlanProducts } from './savePlanProducts.js';
 import {
   runWithLongIdleTimeout,
   updateEffectiveDeliveryClasses,
@@ -16,31 +16,14 @@ async function saveCategories(transaction, categories) {
   await updateEffectiveDeliveryClasses(transaction);
 }
 
-async function indexPlan({ pool }, transaction, plan, reclassifiedSkus) {
-  if (plan.hasCategoryPathChange) return refreshSearchIndex(transaction, undefined, pool);
-  if (plan.affectedSkus.length === 0) return;
-  if (plan.isPriceUpdate)
-    await refreshListedPrices(
-      transaction,
-      plan.affectedProducts.map(({ id }) => id),
-    );
-  const skus = plan.isPriceUpdate ? reclassifiedSkus : plan.affectedSkus;
-  if (skus.length > 0) await refreshSearchIndex(transaction, skus, pool);
-}
-
 /** Writes the result of `planImport`, apart from the stock of existing products. Returns the SKUs that gained goods. */
 export async function applyPlan(context, transaction, plan, onProgress) {
   await saveCategories(transaction, [...plan.newCategories, ...plan.changedCategories]);
   await processInBatches([...plan.newOptionSets, ...plan.changedOptionSets], (optionSets) =>
     upsertOptionSets(transaction, optionSets),
   );
-  const { extendedSkus, reclassifiedSkus } = await runWithLongIdleTimeout(transaction, () =>
-    saveProducts(transaction, plan, onProgress),
-  );
-
-  await onProgress({ stage: 'finishing' });
-  await indexPlan(context, transaction, plan, reclassifiedSkus);
-  return extendedSkus;
+  if (plan.affectedProducts.length === 0 && !plan.hasCategoryPathChange) return [];
+  return runWithLongIdleTimeout(transaction, () => savePlanProducts(context, transaction, plan, onProgress));
 }
 
 async function runImportSteps({ importStepUrls }, transaction, input) {

@@ -1,43 +1,60 @@
 import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
-import { BATCH_SIZE } from '../../platform/database/batches.js';
 import { pipelineBatches } from '../../platform/database/pipelineBatches.js';
-import { isLowPriced } from '../search/indexing/entryQueries.js';
+import { ensureCategorySets } from '../search/indexing/listings/categorySetQueries.js';
 import { insertStockLevels } from '../stock/counts.js';
-import { listProductWrites } from './derivation/deriveFields.js';
-import { analyzeCatalogueTables, insertProducts, updateProducts } from './storage/queries.js';
+import { listCategoryIds } from './derivation/deriveListedProduct.js';
+import { deriveWrites } from './derivation/deriveWrites.js';
+import { insertProducts, updateProducts } from './storage/queries.js';
+
+/** Listings and search entries are stored in this order, so that a long list occupies few pages. */
+function sortByCategory(products) {
+  return products
+    .map((product) => ({ product, sortKey: `${product.categoryId} ${product.brand}` }))
+    .sort((left, right) => (left.sortKey > right.sortKey) - (left.sortKey < right.sortKey))
+    .map(({ product }) => product);
+}
 
 /**
- * Writes the `affectedProducts` of `plan`, and derives the fields of each batch while PostgreSQL writes earlier ones.
- * Among existing products, it returns the `extendedSkus` that gained variants or links, and the `reclassifiedSkus`
- * whose price changed the result of `isLowPriced`.
+ * Writes and indexes `affectedProducts` of `draft`, deriving each batch while PostgreSQL writes earlier ones.
+ * Returns the SKUs of the existing products that gained variants or links.
  */
-export async function saveProducts(transaction, plan, onProgress) {
-  const { draft, affectedProducts, newProducts, isPriceUpdate } = plan;
+export async function saveProducts(
+  { transaction, indexer },
+  { draft, affectedProducts, newProducts = [] },
+  onProgress,
+) {
   const stockLevelsBySku = new Map(newProducts.map(({ sku, stockLevels }) => [sku, stockLevels]));
-  const result = { extendedSkus: [], reclassifiedSkus: [] };
-  let rowCount = 0;
+  const extendedSkus = [];
+  await draft.loadProducts(affectedProducts.flatMap(({ compatibleWith }) => compatibleWith));
+  const getCategorySetId = await ensureCategorySets(transaction, affectedProducts.map(listCategoryIds));
 
-  function recordPatch({ fields: { sku }, derivedFields: { hasVariants, linkedSkus, pricePeriods } }) {
-    if (hasVariants || linkedSkus?.length > 0) result.extendedSkus.push(sku);
-    if (pricePeriods && isLowPriced({ pricePeriods }) !== isLowPriced(draft.getProduct(sku).stored))
-      result.reclassifiedSkus.push(sku);
-  }
-  function writeBatch(products, completedCount) {
-    const rows = products.flatMap((product) => listProductWrites(draft, product));
-    const newRows = rows.filter(({ isNew }) => isNew);
-    const patches = rows.filter(({ isNew }) => !isNew);
-    const stockLevels = newRows.flatMap(({ fields }) => stockLevelsBySku.get(fields.sku));
-    patches.forEach(recordPatch);
-    rowCount += rows.length;
-    return awaitPipeline([
-      insertProducts(transaction, newRows),
-      stockLevels.length > 0 && insertStockLevels(transaction, stockLevels),
+  function savePatches(patches) {
+    const unlistedIds = [];
+    for (const { fields, derivedFields } of patches) {
+      if (derivedFields.familyId) unlistedIds.push(fields.id);
+      if (derivedFields.hasVariants || derivedFields.linkedSkus?.length > 0) extendedSkus.push(fields.sku);
+    }
+    return [
       updateProducts(transaction, patches),
-      onProgress({ stage: 'saving', completedCount, totalCount: affectedProducts.length }),
-    ]);
+      unlistedIds.length > 0 && indexer.removeProducts(unlistedIds),
+    ];
   }
 
-  await pipelineBatches(affectedProducts, { writeBatch });
-  if (rowCount >= BATCH_SIZE && !isPriceUpdate) await analyzeCatalogueTables(transaction);
-  return result;
+  function saveNewRows(rows) {
+    if (rows.length === 0) return [];
+    const stockLevels = rows.flatMap(({ fields }) => stockLevelsBySku.get(fields.sku));
+    return [insertProducts(transaction, rows), insertStockLevels(transaction, stockLevels)];
+  }
+
+  await pipelineBatches(sortByCategory(affectedProducts), (products, completedCount) => {
+    const { rows, indexInputs } = deriveWrites(draft, products);
+    for (const input of indexInputs) input.categorySetId = getCategorySetId(input.categoryIds);
+    return awaitPipeline([
+      ...saveNewRows(rows.filter(({ isNew }) => isNew)),
+      ...savePatches(rows.filter(({ isNew }) => !isNew)),
+      indexer.indexProducts(indexInputs),
+      onProgress?.({ stage: 'saving', completedCount, totalCount: affectedProducts.length }),
+    ]);
+  });
+  return extendedSkus;
 }

@@ -1,19 +1,15 @@
-import { processInBatches } from '../../platform/database/batches.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { refreshSearchIndex } from '../search/searchIndex.js';
-import { deriveProducts } from './deriveProducts.js';
-import { analyzeCatalogueTables, disableJit, lockImports } from './storage/queries.js';
-import { listUnderivedSkus } from './storage/readQueries.js';
+import { refreshAllProducts } from './refreshProducts.js';
+import { analyzeCatalogueTables, cleanProductIndexes, lockImports } from './storage/queries.js';
+import { hasUnderivedProducts } from './storage/readQueries.js';
 
-/** Derives and indexes the products whose `sku_key` a migration has left NULL. SQL cannot run the options solver. */
+/** Derives and indexes the catalogue when a migration has left a `sku_key` NULL. SQL cannot run the options solver. */
 export function upgradeCatalogue({ pool }) {
   return runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
-    const skus = await listUnderivedSkus(transaction);
-    if (skus.length === 0) return;
-    await disableJit(transaction);
-    await processInBatches(skus, (batch) => deriveProducts(transaction, batch));
+    if (!(await hasUnderivedProducts(transaction))) return;
+    await refreshAllProducts(transaction);
+    await cleanProductIndexes(transaction);
     await analyzeCatalogueTables(transaction);
-    await refreshSearchIndex(transaction);
   });
 }

@@ -7,17 +7,12 @@ import { listProductImages } from './listProductImages.js';
 import { assembleRow, buildProductColumns } from './productRows.js';
 
 const LISTED_COLUMNS = `brand, category_id AS "categoryId", rating_avg AS "ratingAvg", rating_count AS "ratingCount"`;
-export const LOWEST_PRICE_FIELDS = [
-  'minPriceExVatPence',
-  'regularMinPriceExVatPence',
-  'hasPriceRange',
-  'isOnSale',
-];
+const LOWEST_PRICE_FIELDS = ['minPriceExVatPence', 'regularMinPriceExVatPence', 'hasPriceRange', 'isOnSale'];
 
 /** Selects `idSql`, or the id of its family when it is a variant's. */
 const buildListedId = (idSql) => `(SELECT coalesce(family_id, id) FROM products WHERE id = ${idSql})`;
 
-export const buildJsonColumns = (expression, fields) =>
+const buildJsonColumns = (expression, fields) =>
   fields.map((field) => `${expression} -> '${field}' AS "${field}"`);
 
 /** A category without an image borrows that of a product in it, or else of its nearest descendant with one. */

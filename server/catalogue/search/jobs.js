@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../platform/database/transaction.js';
-import { applyAvailabilityChanges, tryLockListings } from './indexing/listingQueries.js';
+import { applyAvailabilityChanges, tryLockListings } from './indexing/listings/listingQueries.js';
 
 const refreshAvailabilityJob = {
   name: 'refresh-availability',

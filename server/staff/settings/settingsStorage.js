@@ -1,7 +1,6 @@
 /** The read and write path that the settings file and the settings page share. */
 import { isDeepStrictEqual } from 'node:util';
-import { disableJit, lockImports } from '../../catalogue/import/storage/queries.js';
-import { refreshSearchIndex } from '../../catalogue/search/searchIndex.js';
+import { lockImports } from '../../catalogue/import/storage/queries.js';
 import { runInTransaction } from '../../platform/database/transaction.js';
 import { deleteUnlistedDepots, listDepots, upsertDepots } from '../../shop/depots/queries.js';
 import { checkSettings } from '../../shop/settings/checkSettings.js';
@@ -38,8 +37,9 @@ export async function writeSettings(transaction, settings, { storedSettings, pro
   await upsertDepots(transaction, depots ?? []);
   await updateSettings(transaction, settings);
   if (searchSynonyms && !isDeepStrictEqual(searchSynonyms, storedSettings.searchSynonyms)) {
-    await disableJit(transaction);
-    await refreshSearchIndex(transaction);
+    // The import's modules would slow the server's start.
+    const { refreshAllProducts } = await import('../../catalogue/import/refreshProducts.js');
+    await refreshAllProducts(transaction);
   }
   return removedDepotIds;
 }

@@ -3,31 +3,28 @@ import { readInBatches } from '../storage/readInBatches.js';
 import { listProductValues, listStoredOptionSets } from '../storage/readQueries.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 
-/** What the checks and the derived fields read. */
+/** What the checks, the derived fields and the search index read. */
 const DRAFT_FIELDS = [
   ...DERIVED_FIELDS,
   ...`familySku variantSkus choiceIds type brand vatRate priceExVatPence sale options optionSetIds
     barcodes images dimensionsMm gasType electricalSupply backorderDays isDiscontinued isMadeToOrder
-    reviewRatings customerRatings`.split(/\s+/),
+    reviewRatings customerRatings title categoryId additionalCategoryIds compatibleWith configurable
+    powerType warrantyMonths summarySpecifications partNumber textHash`.split(/\s+/),
 ];
 
-/**
- * Reads each field from `patch`, or else from `stored`, because merged copies of a large catalogue take hundreds of
- * megabytes. The fields are accessors, which spread syntax does not copy.
- */
-class DraftProduct {
-  constructor(stored, patch) {
-    this.stored = stored;
-    this.patch = patch;
+const MERGED_FIELDS = ['id', 'sku', ...DRAFT_FIELDS];
+// Copies of one object share its layout. Objects that gain this many computed keys take ten times the memory.
+const EMPTY_PRODUCT = Object.fromEntries(
+  ['stored', 'patch', ...MERGED_FIELDS].map((field) => [field, undefined]),
+);
+
+function mergeProduct(stored, patch) {
+  const product = { ...EMPTY_PRODUCT, stored, patch };
+  for (const values of [stored ?? PRODUCT_DEFAULTS, patch]) {
+    for (const field in values)
+      if (values[field] !== undefined && field in product) product[field] = values[field];
   }
-}
-for (const field of ['id', 'sku', ...DRAFT_FIELDS]) {
-  Object.defineProperty(DraftProduct.prototype, field, {
-    get() {
-      const value = this.patch[field];
-      return value === undefined ? (this.stored ?? PRODUCT_DEFAULTS)[field] : value;
-    },
-  });
+  return product;
 }
 
 const compareSkus = (left, right) => (left.sku < right.sku ? -1 : 1);
@@ -55,7 +52,7 @@ export function createDraft(database, { newProducts = [], changedProducts = [], 
     product.options.concat(...listOptionSets(product).map(({ options }) => options));
 
   function addProduct(stored, patch = {}) {
-    const product = new DraftProduct(stored, patch);
+    const product = mergeProduct(stored, patch);
     productsBySku.set(product.sku, product);
     if (product.familySku) {
       variantsByFamilySku.set(product.familySku, [

@@ -10,8 +10,6 @@ import { planOptionSets } from './planOptionSets.js';
 import { planProducts } from './planProducts.js';
 import { unifyBrands } from './unifyBrands.js';
 
-const PRICE_FIELDS = ['priceExVatPence', 'sale'];
-
 /** Returns a Map from SKU of the stored products that `skus` name, in any case and with any leading zeros. */
 async function loadStoredProducts(database, skus) {
   const storedProducts = new Map();
@@ -27,12 +25,6 @@ function listExternalModelSkus(entries) {
   const modelSkus = new Set(entries.flatMap(({ fields }) => fields.compatibleWith ?? []));
   for (const { fields } of entries) modelSkus.delete(fields.sku);
   return [...modelSkus];
-}
-
-/** Returns whether nothing changes in products and option sets but prices, sales and stock. */
-function isPriceUpdate({ newProducts, changedProducts, changedOptionSets }) {
-  const isRepriced = ({ patch = {} }) => Object.keys(patch).every((field) => PRICE_FIELDS.includes(field));
-  return newProducts.length + changedOptionSets.length === 0 && changedProducts.every(isRepriced);
 }
 
 /** Validates the parsed catalogue against the database on the UK date `today`, and returns the differences. */
@@ -58,7 +50,6 @@ export async function planImport(database, catalogue, { problems, onProgress, to
     ...categoryPlan,
     ...changes,
     ...(await checkChanges(database, changes, { problems, onProgress, today })),
-    isPriceUpdate: isPriceUpdate(changes),
     entries,
     depots,
     brandReplacements,

@@ -8,7 +8,7 @@ export const FILE_FIELDS = [...Object.keys(productSchema.shape), 'choiceIds'].fi
   (field) => !['sku', 'stock', 'depotStock', 'variants'].includes(field),
 );
 
-/** The fields that derivation/deriveFields.js calculates. */
+/** The fields that derivation/deriveWrites.js calculates. */
 export const DERIVED_FIELDS = [
   'skuKey',
   'barcodeKeys',
@@ -24,8 +24,11 @@ export const DERIVED_FIELDS = [
   'overview',
 ];
 
+/** A list shows this many of a product's specifications. */
+export const SUMMARY_SPECIFICATION_COUNT = 2;
+
 const WRITTEN_FIELDS = [...FILE_FIELDS, ...DERIVED_FIELDS];
-export const WRITTEN_COLUMNS = WRITTEN_FIELDS.map(toColumnName).join(', ');
+export const WRITTEN_COLUMNS = WRITTEN_FIELDS.map(toColumnName);
 
 const COLUMNS_BY_FIELD = new Map(
   ['id', 'sku', ...WRITTEN_FIELDS].map((field) => [field, toColumnName(field)]),
@@ -37,6 +40,14 @@ const EXPRESSIONS_BY_FIELD = new Map([
   [
     'variantSkus',
     'ARRAY(SELECT sku FROM products AS variant WHERE products.has_variants AND family_id = products.id)',
+  ],
+  [
+    'summarySpecifications',
+    `jsonb_path_query_array(specifications, '$[0 to ${SUMMARY_SPECIFICATION_COUNT - 1}]')`,
+  ],
+  [
+    'textHash',
+    `(SELECT replace(text_hash::text, '-', '') FROM search_entries WHERE product_id = products.id)`,
   ],
   ['reviewRatings', `jsonb_path_query_array(reviews, '$[*].rating')`],
   [
@@ -58,11 +69,16 @@ export function buildSelectList(fields) {
     .join(', ');
 }
 
+// V8 turns an object that gains this many computed keys into a hash table, which is slow to serialize.
+const EMPTY_ROW = Object.fromEntries([...COLUMNS_BY_FIELD.values()].map((column) => [column, undefined]));
+
 export function toColumnValues({ fields, derivedFields }) {
-  const row = {};
+  const row = { ...EMPTY_ROW };
   for (const values of [fields, derivedFields]) {
-    for (const field in values)
-      if (COLUMNS_BY_FIELD.has(field)) row[COLUMNS_BY_FIELD.get(field)] = values[field];
+    for (const field in values) {
+      const column = COLUMNS_BY_FIELD.get(field);
+      if (column) row[column] = values[field];
+    }
   }
   return row;
 }

@@ -1,3 +1,4 @@
+import { cleanPendingLists } from '../../../platform/database/cleanPendingLists.js';
 import { queryRows } from '../../../platform/database/query.js';
 import { PRODUCT_DEFAULTS } from '../validation/productSchema.js';
 import { toColumnValues, WRITTEN_COLUMNS } from './productColumns.js';
@@ -58,7 +59,6 @@ export async function upsertOptionSets(transaction, optionSets) {
 }
 
 export async function insertProducts(transaction, rows) {
-  if (rows.length === 0) return;
   await queryRows(
     transaction,
     `INSERT INTO products (id, sku, ${WRITTEN_COLUMNS})
@@ -72,14 +72,16 @@ export async function insertProducts(transaction, rows) {
 export async function updateProducts(transaction, patches) {
   if (patches.length === 0) return;
   const rows = patches.map(toColumnValues);
-  const { id, sku, ...patchedValues } = Object.assign({}, ...rows);
-  const columns = Object.keys(patchedValues);
+  const columns = WRITTEN_COLUMNS.filter((column) => rows.some((row) => row[column] !== undefined));
   await transaction.query(
     `UPDATE products SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(products, patch))
      FROM jsonb_array_elements($1) AS patch WHERE products.id = (patch ->> 'id')::uuid`,
     [JSON.stringify(rows)],
   );
 }
+
+export const cleanProductIndexes = (transaction) =>
+  cleanPendingLists(transaction, ['products_compatible_with']);
 
 export async function analyzeCatalogueTables(transaction) {
   await transaction.query(

@@ -1,5 +1,5 @@
 /** Each query reads only the products that it is given, so that a small import costs the same in any catalogue. */
-import { queryRows } from '../../../platform/database/query.js';
+import { queryRow, queryRows } from '../../../platform/database/query.js';
 import { buildSelectList } from './productColumns.js';
 
 /** Not prepared, because the select list depends on the file. One JSON value is the fastest for the driver to read. */
@@ -25,8 +25,27 @@ export function listProductsBySkuKey(database, skuKeys) {
   return selectProducts(database, ['brand', 'familySku', 'variantSkus'], 'sku_key = ANY($1)', [skuKeys]);
 }
 
-export async function listUnderivedSkus(database) {
-  const rows = await queryRows(database, 'SELECT sku FROM products WHERE sku_key IS NULL');
+export async function hasUnderivedProducts(database) {
+  return Boolean(await queryRow(database, 'SELECT FROM products WHERE sku_key IS NULL LIMIT 1'));
+}
+
+/** Returns the SKU of every product but the variants, by category. */
+export async function listListedSkus(database) {
+  const rows = await queryRows(
+    database,
+    'SELECT sku FROM products WHERE family_id IS NULL ORDER BY category_id, brand',
+  );
+  return rows.map(({ sku }) => sku);
+}
+
+/** Returns the SKUs of the products, other than variants, that fit any of `modelSkus`. */
+export async function listSpareSkus(database, modelSkus) {
+  const { rows } = await database.query(
+    `SELECT DISTINCT sku FROM unnest($1::text[]) AS model_sku,
+       LATERAL (SELECT sku, family_id FROM products WHERE compatible_with @> ARRAY[model_sku] OFFSET 0) AS spare
+     WHERE family_id IS NULL`,
+    [modelSkus],
+  );
   return rows.map(({ sku }) => sku);
 }
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { formatVariantLabel } from '../derivation/deriveFields.js';
+import { formatVariantLabel } from '../derivation/deriveWrites.js';
 import { listStoredOptionSets } from '../storage/readQueries.js';
 import { formatOption } from './compareOptions.js';
 import { describeChanges } from './describeChanges.js';
@@ -78,6 +78,7 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
   const plan = await addUsage(database, basePlan);
   const { entries, newProducts, changedProducts, newCategories } = plan;
   const { changes, replacedHashes } = await describeChanges(database, plan);
+  let descriptions;
   const summary = {
     newCount: newProducts.length,
     changedCount: changedProducts.length,
@@ -92,7 +93,10 @@ export async function summarizePlan(database, basePlan, { notes, hasTitles, medi
     removalCount: changes.filter(({ isRemoval }) => isRemoval).length,
     fieldCounts: countChangesByField(plan),
     newCategories: newCategories.map(({ id }) => formatProductValue('categoryId', id, plan)),
-    newProducts: newProducts.map((product) => describeNewProduct(product, plan)),
+    // The command prints these only in a preview.
+    get newProducts() {
+      return (descriptions ??= newProducts.map((product) => describeNewProduct(product, plan)));
+    },
     changes,
     changeHash: hashPlan(plan),
     hasTitles,

@@ -72,12 +72,16 @@ function isQuantity(token) {
   return /^(gn)?\d/.test(token) && token.match(/\p{L}+/gu).every(isQuantityWord);
 }
 
-function listTokens(text) {
-  const tokens = foldText(text)
+function expandShorthand(text) {
+  if (!/[,&+/]/.test(text)) return text;
+  return text
     .replace(THOUSANDS_SEPARATOR_PATTERN, '')
     .replace(/&|\s\+\s/g, ' and ')
-    .replace(/\s(c\/w|w\/)\s/g, ' with ')
-    .match(TOKEN_PATTERN);
+    .replace(/\s(c\/w|w\/)\s/g, ' with ');
+}
+
+function listTokens(text) {
+  const tokens = expandShorthand(foldText(text)).match(TOKEN_PATTERN);
   return tokens?.filter((token) => token.length <= MAX_WORD_LENGTH) ?? [];
 }
 

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { importCatalogue } from '../../../../server/catalogue/import/importCatalogue.js';
-import { lockListings } from '../../../../server/catalogue/search/indexing/listingQueries.js';
+import { lockListings } from '../../../../server/catalogue/search/indexing/listings/listingQueries.js';
 import { createPool } from '../../../../server/platform/database/pool.js';
 import { runInTransaction } from '../../../../server/platform/database/transaction.js';
 import { findProductBySku } from '../../../support/catalogueFiles.js';

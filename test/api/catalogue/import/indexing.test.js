@@ -1,10 +1,12 @@
 import { importCatalogue } from '../../../../server/catalogue/import/importCatalogue.js';
-import { refreshSearchIndex } from '../../../../server/catalogue/search/searchIndex.js';
-import { runInTransaction } from '../../../../server/platform/database/transaction.js';
+import { hashSearchIndex, rebuildSearchIndex } from '../../../support/searchIndex.js';
 import { setUpShop } from '../../../support/setUpShop.js';
 
 const shop = setUpShop();
-const categories = [{ id: 'indexed-fryers', name: 'Fryers' }];
+const categories = [
+  { id: 'indexed-fryers', name: 'Fryers' },
+  { id: 'indexed-clearance', name: 'Clearance' },
+];
 // Only its price tells whether this is a fryer or an accessory.
 const DEFLECTOR = { title: 'Fryer flue deflector', categoryId: 'indexed-fryers', priceExVatPence: 50_000 };
 
@@ -15,18 +17,6 @@ const buildFinishOption = (label) => ({
   choices: [{ id: 'plain', label }],
 });
 
-async function queryValue(text) {
-  return (await shop.context.pool.query(`SELECT (${text}) AS value`)).rows[0].value;
-}
-
-function readIndex() {
-  return Promise.all(
-    ['product_listings', 'search_entries'].map((table) =>
-      queryValue(`SELECT json_agg(${table} ORDER BY sku) FROM ${table}`),
-    ),
-  );
-}
-
 describe('an import leaves the index as a full rebuild does', () => {
   const buildCatalogue = (prefix) => ({
     categories,
@@ -34,6 +24,12 @@ describe('an import leaves the index as a full rebuild does', () => {
     products: [
       { ...DEFLECTOR, sku: `${prefix}-DEAR`, optionSetIds: [prefix] },
       { ...DEFLECTOR, sku: `${prefix}-CHEAP`, priceExVatPence: 14_999 },
+      {
+        ...DEFLECTOR,
+        sku: `${prefix}-SPARE`,
+        type: 'spare',
+        compatibleWith: ['DEAR', 'VARIANT', 'NEW'].map((sku) => `${prefix}-${sku}`),
+      },
       {
         ...DEFLECTOR,
         sku: `${prefix}-FAMILY`,
@@ -50,49 +46,30 @@ describe('an import leaves the index as a full rebuild does', () => {
     ['a sale', { sku: 'DEAR', sale: { priceExVatPence: 900 } }],
     ['a variant’s price', { sku: 'VARIANT', priceExVatPence: 900 }],
     ['a price and a title', { sku: 'DEAR', priceExVatPence: 60_000, title: 'Twin fryer' }],
+    ['a description', { sku: 'CHEAP', description: 'Galvanised throughout' }],
+    ['a second category', { sku: 'CHEAP', additionalCategoryIds: ['indexed-clearance'] }],
+    [
+      'a specification',
+      { sku: 'CHEAP', specifications: ['Flue', 'Gauge', 'Finish'].map((name) => ({ name, value: '1' })) },
+    ],
+    ['the part number of a spare’s model', { sku: 'DEAR', partNumber: 'ZX-81' }],
+    ['the title that a spare’s model inherits', { sku: 'FAMILY', title: 'Pasta boiler' }],
+    ['a variant that leaves its family', { sku: 'FAMILY', variants: [] }],
     ['a new product', { ...DEFLECTOR, sku: 'NEW' }],
     ['a price and an option set', { sku: 'DEAR', priceExVatPence: 60_000 }, 'Polished'],
   ].map(([name, product, label = 'Brushed'], index) => ({ name, product, label, prefix: `INDEX${index}` }));
 
   test.each(CASES)('$name', async ({ product, label, prefix }) => {
     await importCatalogue(shop.context, buildCatalogue(prefix));
-    const formerIndex = await readIndex();
+    const formerIndex = await hashSearchIndex(shop.context);
     await importCatalogue(shop.context, {
       optionSets: [{ id: prefix, name: prefix, options: [buildFinishOption(label)] }],
       products: [{ ...product, sku: `${prefix}-${product.sku}` }],
     });
-    const updatedIndex = await readIndex();
+    const updatedIndex = await hashSearchIndex(shop.context);
     expect(updatedIndex).not.toEqual(formerIndex);
 
-    await runInTransaction(shop.context.pool, (transaction) => refreshSearchIndex(transaction));
-    expect(updatedIndex).toEqual(await readIndex());
-  });
-});
-
-describe('an import of several batches', () => {
-  const PRODUCT_COUNT = 2200;
-  function importBatches(prefix) {
-    const products = Array.from({ length: PRODUCT_COUNT }, (_, index) => ({
-      ...DEFLECTOR,
-      sku: `${prefix}-${index}`,
-    }));
-    return importCatalogue(shop.context, { categories, products });
-  }
-  const countRows = (table, prefix) =>
-    queryValue(`SELECT count(*) FROM ${table} WHERE sku LIKE '${prefix}-%'`);
-
-  test('indexes every product, and leaves no pending list for searches to scan', async () => {
-    await importBatches('BULK');
-    expect(await countRows('search_entries', 'BULK')).toBe(PRODUCT_COUNT);
-    for (const indexName of ['search_entries_terms', 'search_descriptions_terms', 'search_entries_codes'])
-      expect(await queryValue(`gin_clean_pending_list('${indexName}')`)).toBe(0);
-  });
-
-  test('reports the error of the batch that failed, and stores nothing', async () => {
-    await shop.context.pool.query(
-      `ALTER TABLE products ADD CONSTRAINT test_fault CHECK (sku <> 'FAULT-1200')`,
-    );
-    await expect(importBatches('FAULT')).rejects.toMatchObject({ constraint: 'test_fault' });
-    expect(await countRows('products', 'FAULT')).toBe(0);
+    await rebuildSearchIndex(shop.context);
+    expect(updatedIndex).toEqual(await hashSearchIndex(shop.context));
   });
 });

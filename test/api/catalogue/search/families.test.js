@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { refreshSearchIndex } from '../../../../server/catalogue/search/searchIndex.js';
+import { refreshProduct } from '../../../../server/catalogue/import/refreshProducts.js';
 import { readSuccessBody } from '../../../support/apiClient.js';
 import { createCustomer, createOrder, createProduct } from '../../../support/factories.js';
 import { buildGoodsLine, createHob } from '../../../support/goods.js';
@@ -44,7 +44,7 @@ test('an order sells out while an import holds its listing, and the list shows t
   try {
     await importer.query('BEGIN');
     await importer.query(`UPDATE products SET brand = 'Renamed' WHERE id = $1`, [hob.id]);
-    await refreshSearchIndex(importer, [hob.sku]);
+    await refreshProduct(importer, hob.sku);
     await createOrder(customer, [buildGoodsLine(hob, 1, 'natural')]);
     await shop.runJob('refresh-availability');
     await importer.query('COMMIT');

@@ -1,4 +1,4 @@
-import { createSearchEntryBuilder } from '../../../../server/catalogue/search/indexing/searchEntries.js';
+import { createSearchEntryBuilder } from '../../../../server/catalogue/search/indexing/terms/searchEntries.js';
 
 function buildEntry(categoryName, title) {
   const categories = [{ id: 'category', name: categoryName }];

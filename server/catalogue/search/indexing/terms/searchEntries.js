@@ -1,9 +1,9 @@
 /** Decides which terms and codes find a product. */
-import { listCodeKeys } from '../text/codes.js';
-import { buildKindTerm, SPARE_TERM } from '../text/markerTerms.js';
-import { groupPhrases, hasRole, splitSingularWords, splitSubject } from '../text/phrases.js';
-import { DESCRIPTION_STOP_WORDS } from '../text/vocabulary/descriptionStopWords.js';
-import { compactCode, isCode, listTokenReadings, SEPARATOR, toSingular } from '../text/words.js';
+import { listCodeKeys } from '../../text/codes.js';
+import { buildKindTerm, SPARE_TERM } from '../../text/markerTerms.js';
+import { groupPhrases, hasRole, splitSingularWords, splitSubject } from '../../text/phrases.js';
+import { DESCRIPTION_STOP_WORDS } from '../../text/vocabulary/descriptionStopWords.js';
+import { compactCode, isCode, listTokenReadings, SEPARATOR, toSingular } from '../../text/words.js';
 import { createCategoryDescriber } from './categoryTerms.js';
 import { classifyProduct } from './classifyProduct.js';
 import { memoize } from './memoize.js';
@@ -26,7 +26,15 @@ const NOMINAL_WIDTH_TOLERANCE_MM = 10;
 
 const parsePhrases = (text) => groupPhrases(splitSingularWords(text));
 
-const listDistinct = (terms) => [...new Set(terms)];
+function addTerms(termSet, terms) {
+  for (let index = 0; index < terms.length; index += 1) termSet.add(terms[index]);
+}
+
+function mergeTerms(termLists) {
+  const termSet = new Set();
+  for (const terms of termLists) addTerms(termSet, terms);
+  return [...termSet];
+}
 
 const formatWords = (text) => ` ${splitSingularWords(text).join(' ')} `;
 
@@ -49,15 +57,17 @@ function createWordingLookup(synonymGroups) {
   };
 }
 
-/** Returns `listWords(text)`. Descriptions are long and repeat each other's words, so each word is parsed alone, and once. */
+/** Returns `listDescriptionTerms(product)`. Descriptions repeat each other's words, so each word is parsed alone, and once. */
 function createDescriptionParser() {
   const parseToken = memoize((token) =>
     splitSingularWords(token).filter((word) => word !== SEPARATOR && !DESCRIPTION_STOP_WORDS.has(word)),
   );
-  return (text) => {
-    const words = [];
-    for (const token of text.split(' ')) for (const word of parseToken(token)) words.push(word);
-    return words;
+  return ({ title, description }) => {
+    const terms = new Set();
+    for (const token of title.split(' '))
+      for (const word of parseToken(token)) if (!isCode(word)) terms.add(word);
+    for (const token of description.split(' ')) addTerms(terms, parseToken(token));
+    return [...terms];
   };
 }
 
@@ -77,15 +87,13 @@ function listCodes({ stockItems }) {
   return [].concat(...stockItems.map(({ sku, partNumber }) => (partNumber ? [sku, partNumber] : [sku])));
 }
 
-function listLabels(product) {
-  const { brand, choiceLabels, supplies, models } = product;
+/** Unlike codes, these recur in many products. */
+function listLabels({ brand, choiceLabels, supplies }) {
   const supplyNames = supplies.map((supply) => SUPPLY_NAMES[supply]);
-  return [brand]
-    .concat(choiceLabels, supplyNames, listCodes(product), ...models.map(({ codes }) => codes))
-    .filter(Boolean);
+  return [brand].concat(choiceLabels, supplyNames).filter(Boolean);
 }
 
-/** Returns the terms for the kind of `product`, those that describe it, and those that are only related to it. */
+/** Returns the terms for the kind of `product`, those that describe it, and all of those with the related ones. */
 function groupTerms(product, { titles, category, categories, modelPhrases, labelTerms }) {
   const classifications = titles.map((title) => classifyProduct(product, { title, category, modelPhrases }));
   const [{ isAccessory }] = classifications;
@@ -95,70 +103,76 @@ function groupTerms(product, { titles, category, categories, modelPhrases, label
     !isAccessory && kinds.some((kind) => hasRole(kind, 'equipment') && !kind.concept.isBroad);
   const subjectPhrases = titles.flatMap(({ subject }) => subject);
   const mentionPhrases = titles.flatMap(({ mention }) => mention);
-  const kindTerms = listKindTerms(kinds);
+  const kindTerms = mergeTerms([listKindTerms(kinds)]);
   const mentionTerms = listTerms(mentionPhrases);
+  const titleTerms = mergeTerms([
+    listTerms(subjectPhrases),
+    isAccessory ? mentionTerms : [],
+    listTokenReadings(product.title).map(toSingular),
+    ...product.stockItems.map(listWidthTerms),
+    ...labelTerms,
+    ...categories.map((item) => item.titleTerms),
+  ]);
   return {
     isAccessory,
     kindTerms,
-    titleTerms: listTerms(subjectPhrases).concat(
-      isAccessory ? mentionTerms : [],
-      listTokenReadings(product.title).map(toSingular),
-      ...product.stockItems.map(listWidthTerms),
-      ...labelTerms,
-      ...categories.map(({ titleTerms }) => titleTerms),
-    ),
-    relatedTerms: mentionTerms.concat(
-      product.type === 'spare' ? SPARE_TERM : [],
+    titleTerms,
+    terms: mergeTerms([
+      kindTerms,
+      titleTerms,
+      mentionTerms,
+      product.type === 'spare' ? [SPARE_TERM] : [],
       kindTerms.map(buildKindTerm),
       // A shelf for a bottle cooler is a fridge shelf.
       isAccessory ? listBroaderTerms(subjectPhrases.concat(mentionPhrases, modelPhrases)) : [],
       listTerms(modelPhrases),
       listSynonymWords(subjectPhrases),
-      ...categories.map(({ relatedTerms, equipmentTerms }) =>
-        relatedTerms.concat(isIdentified ? [] : equipmentTerms),
-      ),
-    ),
+      ...categories.map(({ relatedTerms }) => relatedTerms),
+      ...(isIdentified ? [] : categories.map(({ equipmentTerms }) => equipmentTerms)),
+    ]),
   };
 }
 
-/** Returns `buildSearchEntry(product)`, for a row of `listProductTexts`. */
+/** Returns `buildSearchEntry(product)`, for the texts of `buildSearchTexts` with the fields that the indexer adds. */
 export function createSearchEntryBuilder({ categories, synonymGroups }) {
   const listWordings = createWordingLookup(synonymGroups);
   const describeCategory = createCategoryDescriber(categories, listWordings);
-  const listDescriptionWords = createDescriptionParser();
+  const listDescriptionTerms = createDescriptionParser();
   const getLabelTerms = memoize(listLabelTerms);
 
   return function buildSearchEntry(product) {
     const wordings = listWordings(product.title, product.brand);
+    const codes = listCodes(product);
+    const modelCodes = product.models.flatMap((model) => model.codes).filter(Boolean);
     const productCategories = product.categoryIds.map((id) => describeCategory(id, product.brand));
     // A seller may list "Clearance" or a brand first.
     const categoryIndex = Math.max(
       productCategories.findIndex(({ nouns }) => nouns.length > 0),
       0,
     );
-    const { isAccessory, kindTerms, titleTerms, relatedTerms } = groupTerms(product, {
+    const { isAccessory, kindTerms, titleTerms, terms } = groupTerms(product, {
       titles: wordings.map((words) => splitSubject(groupPhrases(words))),
       category: productCategories[categoryIndex],
       categories: productCategories,
       modelPhrases: product.models.flatMap(({ title }) => listWordings(title)).flatMap(groupPhrases),
-      labelTerms: listLabels(product).map(getLabelTerms),
+      labelTerms: listLabels(product).map(getLabelTerms).concat(codes.concat(modelCodes).map(listLabelTerms)),
     });
     return {
       id: product.id,
       textHash: product.textHash,
+      sku: product.sku,
+      categorySetId: product.categorySetId,
+      defaultRank: product.defaultRank,
       isDiscontinued: product.isDiscontinued,
+      isSpare: product.type === 'spare',
       categoryId: product.categoryIds[categoryIndex],
       isAccessory,
       titleWordCount: wordings[0].length,
-      kindTerms: listDistinct(kindTerms),
-      titleTerms: listDistinct(titleTerms),
-      terms: listDistinct(kindTerms.concat(titleTerms, relatedTerms)),
-      descriptionTerms: listDistinct(
-        listDescriptionWords(product.title)
-          .filter((word) => !isCode(word))
-          .concat(listDescriptionWords(product.description)),
-      ),
-      partialCodes: ` ${listCodes(product).map(compactCode).join(' ')} `,
+      kindTerms,
+      titleTerms,
+      terms,
+      descriptionTerms: listDescriptionTerms(product),
+      partialCodes: ` ${codes.map(compactCode).join(' ')} `,
       codeKeys: listCodeKeys(product),
     };
   };

@@ -1,7 +1,7 @@
 /** Decides what kind of thing a product is, from the phrases of its title and of its categories' names. */
-import { getLeadingName, hasRole, isPlainWord, listNouns, listSplitNames } from '../text/phrases.js';
-import { COMPONENT_NOUNS } from '../text/vocabulary/accessories.js';
-import { isAlphabetic, isCode } from '../text/words.js';
+import { getLeadingName, hasRole, isPlainWord, listNouns, listSplitNames } from '../../text/phrases.js';
+import { COMPONENT_NOUNS } from '../../text/vocabulary/accessories.js';
+import { isAlphabetic, isCode } from '../../text/words.js';
 
 const isAccessoryNoun = (phrase) => hasRole(phrase, 'accessory');
 const isEquipmentNoun = (phrase) => hasRole(phrase, 'equipment');

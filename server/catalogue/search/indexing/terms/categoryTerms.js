@@ -7,8 +7,8 @@ import {
   listNouns,
   splitSingularWords,
   splitSubject,
-} from '../text/phrases.js';
-import { FEATURE_ADJECTIVES } from '../text/vocabulary/accessories.js';
+} from '../../text/phrases.js';
+import { FEATURE_ADJECTIVES } from '../../text/vocabulary/accessories.js';
 import { memoize } from './memoize.js';
 import { listSynonymWords, listTerms } from './phraseTerms.js';
 

@@ -1,8 +1,8 @@
 /** Lists the index terms of phrases. */
-import { findConcept } from '../text/concepts.js';
-import { hasRole } from '../text/phrases.js';
-import { STOP_WORDS } from '../text/vocabulary/modifiers.js';
-import { isAlphabetic, SEPARATOR } from '../text/words.js';
+import { findConcept } from '../../text/concepts.js';
+import { hasRole } from '../../text/phrases.js';
+import { STOP_WORDS } from '../../text/vocabulary/modifiers.js';
+import { isAlphabetic, SEPARATOR } from '../../text/words.js';
 import { memoize } from './memoize.js';
 
 // An import makes millions of these calls, and flatMap is several times slower.
