@@ -13,7 +13,7 @@ const VALUES_BY_FIELD = { gasType: GAS_TYPES, electricalSupply: ELECTRICAL_SUPPL
  * Returns the sets of choices that could lead to `value`: none, one that gives it, or an add-on that gives it with
  * a select's choice that replaces the product's own value.
  */
-function listCandidateSets({ entries }, givenValues, value) {
+export function listCandidateSets({ entries }, givenValues, value) {
   const givers = [...givenValues.keys()].filter((index) => givenValues[index]);
   const selectGivers = givers.filter((index) => entries[index].option.kind === 'select');
   const sets = givers
@@ -25,14 +25,21 @@ function listCandidateSets({ entries }, givenValues, value) {
   return [[], ...sets];
 }
 
+/** Returns the `field` of each choice, by index. A variant's own value replaces those of the choices that determine it. */
+export function listGivenValues(product, field, variantIndex) {
+  const { entries } = getSolver(product).rules;
+  const hasOwnValue = Boolean(entries[variantIndex]?.variant[field]);
+  return entries.map(({ option, choice }) =>
+    hasOwnValue && isVariantOption(product, option) ? undefined : choice[field],
+  );
+}
+
 /** Searches the configurations of one variant, or of a product without any, avoiding choices that override `value`. */
 function canBeOrderedWith({ product, field, value, budget }, variantIndex) {
   const solver = getSolver(product);
   const { rules } = solver;
   const variantValue = rules.entries[variantIndex]?.variant[field];
-  const givenValues = rules.entries.map(({ option, choice }) =>
-    variantValue && isVariantOption(product, option) ? undefined : choice[field],
-  );
+  const givenValues = listGivenValues(product, field, variantIndex);
   if ((variantValue ?? product[field]) !== value && !givenValues.includes(value)) return false;
 
   // Avoiding one more demanding supply outweighs avoiding any number of less demanding ones.

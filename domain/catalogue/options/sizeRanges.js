@@ -28,11 +28,16 @@ function listMeasurementExtremes(product) {
   ];
 }
 
-function hasSizeChoices(product) {
+export function hasSizeChoices(product) {
   return (
     listChoices(product).some(({ choice }) => choice.widthDeltaMm) ||
     product.variants?.some((variant) => variant.dimensionsMm)
   );
+}
+
+/** Returns the step budget for searching each variant of `product`. */
+export function createVariantBudget({ variants }) {
+  return createStepBudget(Math.ceil((variants?.length || 1) / VARIANTS_PER_OPERATION));
 }
 
 /** Returns the selections of the narrowest and the widest configuration of each variant, or of the product. */
@@ -43,7 +48,7 @@ function listWidthExtremes(product) {
   const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
   const costLists = widths.some(Boolean) ? [widths, widths.map((widthMm) => -widthMm)] : [widths];
   const fixedLists = rules.variantIndexes.length > 0 ? rules.variantIndexes.map((index) => [index]) : [[]];
-  const budget = createStepBudget(Math.ceil(fixedLists.length / VARIANTS_PER_OPERATION));
+  const budget = createVariantBudget(product);
   const extremes = fixedLists
     .map((fixed) => costLists.flatMap((costs) => minimizeCost(solver, { costs, fixed }, budget) ?? []))
     .filter((results) => results.length > 0)
@@ -52,26 +57,30 @@ function listWidthExtremes(product) {
 }
 
 /** Within one variant the axes vary independently, so a range per axis describes all its sizes. */
-function listVariantRanges(product) {
-  const measurementLists = listMeasurementExtremes(product);
-  return listWidthExtremes(product).map((selectionLists) => {
-    const sizes = selectionLists.flatMap((selections) =>
-      measurementLists.map(
-        (measurements) => calculateSpecification(product, [...selections, ...measurements]).dimensionsMm,
-      ),
-    );
-    return mapAxes((axis) => {
-      const values = sizes.map((size) => size[axis]);
-      return values.includes(null) ? null : getRange(values);
-    });
+function calculateRanges(product, selectionLists) {
+  const sizes = selectionLists.flatMap((selections) =>
+    listMeasurementExtremes(product).map(
+      (measurements) => calculateSpecification(product, [...selections, ...measurements]).dimensionsMm,
+    ),
+  );
+  return mapAxes((axis) => {
+    const values = sizes.map((size) => size[axis]);
+    return values.includes(null) ? null : getRange(values);
   });
+}
+
+const getSmallestSize = (ranges) => mapAxes((axis) => ranges[axis]?.min ?? null);
+
+/** Takes configurations of one variant, without their measurements. */
+export function calculateSmallestSize(product, selectionLists) {
+  return getSmallestSize(calculateRanges(product, selectionLists));
 }
 
 function findSmallestSizes(variantRanges) {
   const fitsWithin = (inner, outer) =>
     AXES.every((axis) => (inner[axis] ?? Infinity) <= (outer[axis] ?? Infinity));
   return variantRanges
-    .map((ranges) => mapAxes((axis) => ranges[axis]?.min ?? null))
+    .map(getSmallestSize)
     .filter((size) => AXES.some((axis) => size[axis] !== null))
     .reduce(
       (smallest, size) =>
@@ -99,7 +108,7 @@ function describeFixedSize(dimensionsMm) {
 export function calculateSizes(product) {
   if (!hasSizeChoices(product) && !product.options.some(({ dimension }) => dimension))
     return describeFixedSize(product.dimensionsMm);
-  const variantRanges = listVariantRanges(product);
+  const variantRanges = listWidthExtremes(product).map((lists) => calculateRanges(product, lists));
   return {
     sizeRanges: mapAxes((axis) =>
       getRange(variantRanges.flatMap((ranges) => Object.values(ranges[axis] ?? {}))),

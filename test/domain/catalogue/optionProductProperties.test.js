@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { assembleProduct } from '../../../domain/catalogue/assembleProduct.js';
 import { findSkuSelections } from '../../../domain/catalogue/options/findSkuSelections.js';
+import { listBuilds } from '../../../domain/catalogue/options/listBuilds.js';
 import { listSupplies } from '../../../domain/catalogue/options/listSupplies.js';
 import { findNegativePrice } from '../../../domain/catalogue/options/priceRange.js';
 import { resolveSelections } from '../../../domain/catalogue/options/resolveSelections.js';
@@ -93,6 +94,29 @@ describe('a whole product against brute-force enumeration', () => {
       const supplies = oracle.configurations.map(oracle.calculateSupply).filter(Boolean);
       expect(new Set(listSupplies(product).electricalSupplies)).toEqual(new Set(supplies));
     });
+  });
+
+  test('the builds are the variants and supplies that can be ordered together, each at its smallest size', () => {
+    let buildCount = 0;
+    checkOrderableProducts(({ product, oracle }) => {
+      const builds = listBuilds(product);
+      if (!builds) return;
+      const expectedSizes = new Map();
+      for (const ids of oracle.configurations) {
+        const size = oracle.calculateSize(ids);
+        for (const supply of [null, oracle.calculateSupply(ids) ?? null]) {
+          const key = `${(oracle.listVariants(ids)[0] ?? product).id} ${supply}`;
+          if (!(expectedSizes.get(key)?.w < size.w)) expectedSizes.set(key, size);
+        }
+      }
+      const sizes = builds.map(({ stockItemId, electricalSupply, size }) => [
+        `${stockItemId} ${electricalSupply}`,
+        size,
+      ]);
+      expect(new Map(sizes)).toEqual(expectedSizes);
+      buildCount += builds.length;
+    });
+    expect(buildCount).toBeGreaterThan(0);
   });
 
   test('a negative price is found exactly when one can be ordered', () => {

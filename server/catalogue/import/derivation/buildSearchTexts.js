@@ -20,7 +20,7 @@ function describeModel(draft, { sku, title, partNumber, familySku }) {
  * Returns what the search entry of `product` is built from, apart from its description, the synonyms and the names
  * of its categories. `item` is the assembled product.
  */
-export function buildSearchTexts(draft, product, { item, summary }) {
+export function buildSearchTexts(draft, product, { item, summary, powerTypes }) {
   const models = product.compatibleWith.map(draft.getProduct).filter(Boolean);
   return {
     sku: product.sku,
@@ -29,7 +29,7 @@ export function buildSearchTexts(draft, product, { item, summary }) {
     brand: summary.brand,
     isDiscontinued: summary.isDiscontinued,
     isLowPriced: item.priceExVatPence != null && item.priceExVatPence < MIN_APPLIANCE_PRICE_PENCE,
-    supplies: [summary.powerType, ...summary.gasTypes, ...summary.electricalSupplies],
+    supplies: [...powerTypes, ...summary.gasTypes, ...summary.electricalSupplies],
     choiceLabels: product.configurable ? [] : listChoiceLabels(item.options),
     hasSkuSuffixes: item.options.some(({ choices }) => choices.some(({ skuSuffix }) => skuSuffix)),
     stockItems: [product, ...draft.listVariants(product)].map(describeStockItem),

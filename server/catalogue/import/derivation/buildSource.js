@@ -11,6 +11,7 @@ function pickItemFields(product) {
     vatRate: product.vatRate,
     images: product.images,
     dimensionsMm: product.dimensionsMm,
+    powerType: product.powerType,
     gasType: product.gasType,
     electricalSupply: product.electricalSupply,
     backorderDays: product.backorderDays,

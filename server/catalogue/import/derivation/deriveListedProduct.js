@@ -1,3 +1,4 @@
+import { listBuilds, listPowerTypes } from '@hobandhatch/domain/catalogue/options/listBuilds.js';
 import { listSupplies } from '@hobandhatch/domain/catalogue/options/listSupplies.js';
 import { calculateSizes } from '@hobandhatch/domain/catalogue/options/sizeRanges.js';
 import { listPricePeriods } from '@hobandhatch/domain/catalogue/pricePeriods.js';
@@ -54,6 +55,7 @@ export function deriveListedProduct(draft, product, ratings) {
   const { sizeRanges, smallestSizes } = calculateSizes(item);
   const summary = buildSummary(product, { item, ratings, sizeRanges });
   const { imageUrl, isDiscontinued, gasTypes, electricalSupplies } = summary;
+  const powerTypes = listPowerTypes(item);
   const pricePeriods = periods.map(({ startsOn, endsOn, product: periodItem, ...prices }) => prices);
   const priceChangeDates = periods.slice(1).map(({ startsOn }) => startsOn);
   return {
@@ -73,7 +75,9 @@ export function deriveListedProduct(draft, product, ratings) {
       categoryIds: listCategoryIds(product),
       stockItemIds: listStockItemIds(item),
       smallestSizes,
-      searchTexts: buildSearchTexts(draft, product, { item, summary }),
+      powerTypes,
+      builds: isDiscontinued ? null : listBuilds(item),
+      searchTexts: buildSearchTexts(draft, product, { item, summary, powerTypes }),
       // A stored description is read only if the entry has to be built.
       newDescription: product.patch.description ?? (product.stored ? undefined : ''),
       storedTextHash: product.textHash,

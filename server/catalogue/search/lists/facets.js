@@ -1,3 +1,4 @@
+import { BUILD_FILTERS, listBuildConditions, selectBuilds } from './buildQueries.js';
 import { joinConditions } from './filters.js';
 
 /** Maps the filter of each facet to the column that is grouped, and to the value of a group. */
@@ -8,22 +9,34 @@ const FACET_GROUPS = {
       '(SELECT json_build_array(category_ids, path_ids) FROM category_sets WHERE id = category_set_id LIMIT 1)',
   },
   brand: { column: 'brand' },
-  powerType: { column: 'power_type' },
+  powerType: { column: 'power_types' },
   electricalSupply: { column: 'electrical_supplies' },
   inStock: { column: 'is_in_stock' },
   depotId: { column: 'depot_ids' },
   onSale: { column: 'is_on_sale' },
 };
 
-export const FACET_COLUMNS = Object.values(FACET_GROUPS).map(({ column }) => column);
+export const FACET_COLUMNS = [...Object.values(FACET_GROUPS).map(({ column }) => column), 'builds'];
+
+/** Returns `column` over only the builds of a product that pass `conditions`. */
+function narrowToBuilds(column, conditions) {
+  const buildValues =
+    column === FACET_GROUPS.inStock.column
+      ? `(${selectBuilds(`bool_or(${column})`, conditions)})`
+      : `ARRAY(${selectBuilds(`DISTINCT unnest(${column})`, conditions)})`;
+  return `CASE WHEN builds IS NULL THEN ${column} ELSE ${buildValues} END`;
+}
 
 /** A facet ignores its own filter, so each count is the number of results with that value selected. */
 export function buildFacetGroupsColumn(conditions) {
   const entries = Object.entries(FACET_GROUPS).map(([filter, { column, value = column }]) => {
+    const otherConditions = { ...conditions, [filter]: null };
     const rows = conditions[filter]
-      ? `scope WHERE ${joinConditions({ ...conditions, [filter]: null })}`
+      ? `scope WHERE ${joinConditions(otherConditions)}`
       : `filtered WHERE ${joinConditions([conditions.type])}`;
-    return `'${filter}', ARRAY(SELECT json_build_array(${value}, count(*)) FROM ${rows} GROUP BY ${column})`;
+    const isNarrowed = BUILD_FILTERS.includes(filter) && listBuildConditions(otherConditions).length > 0;
+    const products = `SELECT ${isNarrowed ? narrowToBuilds(column, otherConditions) : column} AS ${column} FROM ${rows}`;
+    return `'${filter}', ARRAY(SELECT json_build_array(${value}, count(*)) FROM (${products}) AS product GROUP BY ${column})`;
   });
   return `json_build_object(${entries}) AS "facetGroups"`;
 }

@@ -1,4 +1,5 @@
 /** The conditions of a list. Each applies when the request has a value of its name. */
+import { listBuildConditions, selectBuilds } from './buildQueries.js';
 import { hideParameter } from './runListStatement.js';
 
 const SIZE_FILTERS = Object.entries({ w: 'maxWidthMm', d: 'maxDepthMm', h: 'maxHeightMm' });
@@ -43,7 +44,7 @@ export const FILTER_CONDITIONS = {
   type: `type = ${hideParameter('type')}`,
   subcategoryId: buildCategoryCondition('subcategoryId'),
   brand: `brand = ANY(${hideParameter('brand', 'text[]')})`,
-  powerType: `power_type = ANY(${hideParameter('powerType', 'text[]')})`,
+  powerType: `power_types && ${hideParameter('powerType', 'text[]')}`,
   electricalSupply: `electrical_supplies && ${hideParameter('electricalSupply', 'text[]')}`,
   inStock: 'is_in_stock',
   depotId: `${hideParameter('depotId')} = ANY(depot_ids)`,
@@ -53,12 +54,18 @@ export const FILTER_CONDITIONS = {
   size: buildSizeCondition('size'),
 };
 
-/** Selects the products that fail the size filter although no known dimension rules them out. */
-export const UNKNOWN_SIZE_CONDITION = `NOT ${FILTER_CONDITIONS.size}
-  AND (smallest_sizes = '[]' OR ${buildSizeCondition('possibleSize')})`;
+export function joinConditions(conditions) {
+  const sameBuildCondition =
+    listBuildConditions(conditions).length > 1 &&
+    `(builds IS NULL OR EXISTS (${selectBuilds('', conditions)}))`;
+  return [...Object.values(conditions), sameBuildCondition].filter(Boolean).join(' AND ') || 'true';
+}
 
-export const joinConditions = (conditions) =>
-  Object.values(conditions).filter(Boolean).join(' AND ') || 'true';
+/** Selects the products that fail only the size filter, although no known dimension rules them out. */
+export function buildUnknownSizeCondition(conditions) {
+  const size = `(smallest_sizes = '[]' OR ${buildSizeCondition('possibleSize')})`;
+  return `${joinConditions({ ...conditions, size })} AND NOT (${joinConditions(conditions)})`;
+}
 
 /** Returns `{ size, possibleSize }`, the paths of the builds that fit `request` and that may, or undefined without a size filter. */
 export function buildSizePaths(request) {

@@ -2,11 +2,11 @@
 import { buildFacetGroupsColumn, FACET_COLUMNS } from './facets.js';
 import {
   buildSizePaths,
+  buildUnknownSizeCondition,
   FILTER_CONDITIONS,
   joinConditions,
   listCategorySetExpressions,
   SCOPE_CONDITIONS,
-  UNKNOWN_SIZE_CONDITION,
 } from './filters.js';
 import { hideParameter, runListStatement } from './runListStatement.js';
 import { buildListingScope, LEADING_SCOPE, RANKED_SCOPE } from './scopeQueries.js';
@@ -67,8 +67,7 @@ function buildCountsColumn(conditions, { table, aggregate }) {
 }
 
 function buildUnknownSizeColumn(conditions) {
-  const condition = joinConditions({ ...conditions, size: UNKNOWN_SIZE_CONDITION });
-  return `(SELECT count(*) FROM scope WHERE ${condition}) AS "unknownSizeCount"`;
+  return `(SELECT count(*) FROM scope WHERE ${buildUnknownSizeCondition(conditions)}) AS "unknownSizeCount"`;
 }
 
 /** The typeahead's request, which needs only the counts of a ranking's groups and the products of its first few. */

@@ -11,8 +11,11 @@ const CHANGED_LISTINGS_EXPRESSION = `changed_listings AS MATERIALIZED (
 
 export const PERIOD_INDEX = 'width_bucket($today::date, price_change_dates) + 1';
 
+export const buildStockColumns = (locationIdsSql) =>
+  `'warehouse' = ANY(${locationIdsSql}) AS is_in_stock, array_remove(${locationIdsSql}, 'warehouse') AS depot_ids`;
+
 const LISTING_COLUMNS = `listing.*, min_prices_pence[${PERIOD_INDEX}] AS min_price_pence, sale_flags[${PERIOD_INDEX}] AS is_on_sale,
-  'warehouse' = ANY(${LOCATION_IDS}) AS is_in_stock, array_remove(${LOCATION_IDS}, 'warehouse') AS depot_ids`;
+  ${buildStockColumns(LOCATION_IDS)}`;
 
 const defineScope = (query) => `${CHANGED_LISTINGS_EXPRESSION}, scope AS NOT MATERIALIZED (${query})`;
 

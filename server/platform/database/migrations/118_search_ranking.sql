@@ -1,5 +1,5 @@
 -- Up Migration
--- server/catalogue/search/searchIndex.js derives every table here. The catalogue's upgrade step fills them.
+-- server/catalogue/search/indexing/ writes every table here. The catalogue's upgrade step fills them.
 DROP TRIGGER update_listing_availability ON stock_levels;
 DROP FUNCTION update_listing_availability;
 DROP VIEW product_availability;

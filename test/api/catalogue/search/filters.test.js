@@ -88,7 +88,7 @@ describe.each([{ categoryId: 'cold' }, { q: 'fridge' }])('the list of %j', (scop
     expect(totalCount).toBe(2);
     expect(mapCounts(facets.categoryId)).toEqual({ kitchen: 2, bar: 1 });
     expect(mapCounts(facets.subcategoryId)).toEqual({ cold: 2, kitchen: 2, bar: 1 });
-    expect(mapCounts(facets.electricalSupply)).toEqual({ plug: 2, threePhase: 1 });
+    expect(mapCounts(facets.electricalSupply)).toEqual({ plug: 1, threePhase: 1 });
     expect(mapCounts(facets.depotId)).toEqual({ leeds: 2, bristol: 1 });
     expect(mapCounts(facets.onSale)).toEqual({ true: 1, false: 1 });
   });

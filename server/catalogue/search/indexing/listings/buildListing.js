@@ -9,6 +9,15 @@ function calculateDefaultRank({ type, isDiscontinued, ratingAvg, ratingCount }) 
 
 const serializeMembers = (object) => JSON.stringify(object).slice(1, -1);
 
+function toBuildColumns({ stockItemId, powerType, electricalSupply, size }) {
+  return {
+    stock_item_id: stockItemId,
+    power_types: powerType ? [powerType] : [],
+    electrical_supplies: electricalSupply ? [electricalSupply] : [],
+    smallest_sizes: [size],
+  };
+}
+
 /**
  * Returns the input of `upsertListings` for a product. `summary` is what a list shows of it on any date, and
  * `pricePeriods` has the rest.
@@ -20,6 +29,8 @@ export function buildListing({
   categorySetId,
   stockItemIds,
   smallestSizes,
+  powerTypes,
+  builds,
 }) {
   const summaryMembers = serializeMembers(summary);
   return {
@@ -30,12 +41,13 @@ export function buildListing({
     type: summary.type,
     sku: summary.sku,
     brand: summary.brand,
-    power_type: summary.powerType,
+    power_types: powerTypes,
     price_change_dates: priceChangeDates,
     min_prices_pence: pricePeriods.map(({ minPriceExVatPence }) => minPriceExVatPence),
     sale_flags: pricePeriods.map(({ isOnSale }) => isOnSale),
     electrical_supplies: summary.electricalSupplies,
     smallest_sizes: smallestSizes,
+    builds: builds?.map(toBuildColumns),
     is_discontinued: summary.isDiscontinued,
     stock_item_ids: stockItemIds,
     json_members: pricePeriods.map((prices) => `${summaryMembers},${serializeMembers(prices)}`),

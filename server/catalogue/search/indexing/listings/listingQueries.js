@@ -29,12 +29,13 @@ const BUILT_COLUMNS = {
   type: 'text',
   sku: 'text',
   brand: 'text',
-  power_type: 'text',
+  power_types: 'text[]',
   price_change_dates: 'date[]',
   min_prices_pence: 'bigint[]',
   sale_flags: 'boolean[]',
   electrical_supplies: 'text[]',
   smallest_sizes: 'jsonb',
+  builds: 'listing_build[]',
 };
 const LISTING_COLUMNS = `${Object.keys(BUILT_COLUMNS)}, location_ids`;
 const SUMMARY_COLUMNS = 'product_id, has_variants, stock_item_ids, price_change_dates, json_members';
