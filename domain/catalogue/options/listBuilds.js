@@ -1,13 +1,15 @@
 import { hasSupplyChoices, listCandidateSets, listGivenValues, listSupplies } from './listSupplies.js';
+import { listChoices } from './model/selections.js';
 import { getSupplyRank } from './model/supplies.js';
 import { preferCurrentVariants } from './model/variantMatching.js';
 import { calculateSmallestSize, createVariantBudget, hasSizeChoices } from './sizeRanges.js';
 import { toSelections } from './solver/compileRules.js';
 import { getSolver } from './solver/createSolver.js';
+import { memoizeByRules } from './solver/memoizeByRules.js';
 import { minimizeCost } from './solver/minimizeCost.js';
 import { calculateSpecification } from './specification.js';
 
-const getPowerType = (product, variant) => variant?.powerType ?? product.powerType ?? null;
+const getPowerType = (product, item) => item.powerType ?? product.powerType ?? null;
 
 /** Returns the power types of `product`, or of its variants that are still sold. */
 export function listPowerTypes(product) {
@@ -16,10 +18,10 @@ export function listPowerTypes(product) {
 }
 
 /** Returns the selections of the narrowest configuration for each way of getting `electricalSupply`, or any if it is null. */
-function listNarrowestSelections(product, { variantIndex, electricalSupply, budget }) {
+function listNarrowestSelections(product, { variantIndex, electricalSupply, choiceWidths, budget }) {
   const solver = getSolver(product);
   const { rules } = solver;
-  const widths = rules.entries.map(({ choice }) => choice.widthDeltaMm ?? 0);
+  const widths = rules.entries.map((_, index) => choiceWidths[index] ?? 0);
   function findSelections(costs, candidates) {
     const result = minimizeCost(solver, { costs, fixed: candidates.concat(variantIndex ?? []) }, budget);
     return result ? [toSelections(rules, result.choices)] : [];
@@ -43,6 +45,18 @@ function listNarrowestSelections(product, { variantIndex, electricalSupply, budg
     );
 }
 
+/** Returns `{ itemIndex, electricalSupply, selectionLists }` for each variant and supply that can be ordered together. */
+const listCombinations = memoizeByRules((product, choiceWidths) => {
+  const { variantIndexes } = getSolver(product).rules;
+  return [null, ...listSupplies(product).electricalSupplies].flatMap((electricalSupply) => {
+    const search = { electricalSupply, choiceWidths, budget: createVariantBudget(product) };
+    return (variantIndexes.length > 0 ? variantIndexes : [undefined]).flatMap((variantIndex, itemIndex) => {
+      const selectionLists = listNarrowestSelections(product, { ...search, variantIndex });
+      return selectionLists.length > 0 ? { itemIndex, electricalSupply, selectionLists } : [];
+    });
+  });
+});
+
 /**
  * Returns the combinations that `product` can be ordered in, for filters that must all hold of one of them:
  * `{ stockItemId, powerType, electricalSupply, size }`, with the smallest size. A null supply stands for any.
@@ -53,22 +67,14 @@ export function listBuilds(product) {
     (product.variants.length > 1) + hasSupplyChoices(product, 'electricalSupply') + hasSizeChoices(product);
   if (choiceCount < 2 && listPowerTypes(product).length < 2) return null;
 
-  const { entries, variantIndexes } = getSolver(product).rules;
-  const builds = [];
-  for (const electricalSupply of [null, ...listSupplies(product).electricalSupplies]) {
-    const budget = createVariantBudget(product);
-    for (const variantIndex of variantIndexes.length > 0 ? variantIndexes : [undefined]) {
-      const selectionLists = listNarrowestSelections(product, { variantIndex, electricalSupply, budget });
-      if (selectionLists.length === 0) continue;
-      const variant = entries[variantIndex]?.variant;
-      const size = calculateSmallestSize(product, selectionLists);
-      builds.push({
-        stockItemId: (variant ?? product).id,
-        powerType: getPowerType(product, variant),
-        electricalSupply,
-        size,
-      });
-    }
-  }
+  const choiceWidths = listChoices(product).map(({ choice }) => choice.widthDeltaMm);
+  const fixedSize = hasSizeChoices(product) ? undefined : calculateSmallestSize(product, [[]]);
+  const builds = listCombinations(product, choiceWidths).map(
+    ({ itemIndex, electricalSupply, selectionLists }) => {
+      const item = product.variants[itemIndex] ?? product;
+      const size = fixedSize ?? calculateSmallestSize(product, selectionLists);
+      return { stockItemId: item.id, powerType: getPowerType(product, item), electricalSupply, size };
+    },
+  );
   return builds.length > 0 ? builds : null;
 }
