@@ -5,7 +5,7 @@ import { applyPlan, applyStockPlan, transferConcurrentOrders } from './applyPlan
 import { resolveMediaFiles, storeMediaFiles } from './mediaFiles.js';
 import { planImport } from './planning/planImport.js';
 import { createJsonSource, openFileSource } from './sources/catalogueSources.js';
-import { disableJit, lockImports, runWithLongIdleTimeout } from './storage/queries.js';
+import { lockImports, runWithLongIdleTimeout } from './storage/queries.js';
 import { recordReplacedValues } from './storage/replacedValues.js';
 import { summarizePlan } from './summary/summarizePlan.js';
 import { parseCatalogue } from './validation/parseCatalogue.js';
@@ -42,9 +42,9 @@ export async function importSource(context, source, options = {}) {
 
   const result = await runInTransaction(pool, async (transaction) => {
     await lockImports(transaction);
-    await disableJit(transaction);
+    // The lock keeps the catalogue unchanged, so several connections can read it at once.
     const { plan, run, mediaFiles, summary, replacedHashes } = await runWithLongIdleTimeout(transaction, () =>
-      prepareImport(transaction, source, settings),
+      prepareImport(pool, source, settings),
     );
     if (!(await confirmPlan(transaction, summary))) return { summary, extendedSkus: [] };
     await storeMediaFiles(transaction, mediaFiles, run);

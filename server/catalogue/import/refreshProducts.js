@@ -3,7 +3,6 @@ import { processInBatches } from '../../platform/database/batches.js';
 import { runIndexer } from '../search/indexing/runIndexer.js';
 import { createDraft } from './derivation/createDraft.js';
 import { saveProducts } from './saveProducts.js';
-import { disableJit } from './storage/queries.js';
 import { listListedSkus } from './storage/readQueries.js';
 
 /** `writer` is `{ transaction, indexer }`. A variant's SKU stands for its family. */
@@ -21,7 +20,6 @@ export function refreshProduct(transaction, sku) {
 
 /** Also replaces the search entries whose product has not changed, as a change of synonyms requires. */
 export async function refreshAllProducts(transaction) {
-  await disableJit(transaction);
   const skus = await listListedSkus(transaction);
   await runIndexer(transaction, { isRebuild: true }, (indexer) =>
     resaveProducts({ transaction, indexer }, skus),

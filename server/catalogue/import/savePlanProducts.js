@@ -30,7 +30,7 @@ export async function savePlanProducts({ pool }, transaction, plan, onProgress) 
     await onProgress({ stage: 'finishing' });
     await resaveProducts({ transaction, indexer }, dependentSkus);
     await cleanProductIndexes(transaction);
-    if (isBulkWrite) await analyzeCatalogueTables(transaction);
+    if (plan.newProducts.length >= BATCH_SIZE) await analyzeCatalogueTables(transaction);
     return extendedSkus;
   });
 }

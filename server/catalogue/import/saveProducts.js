@@ -6,6 +6,9 @@ import { listCategoryIds } from './derivation/deriveListedProduct.js';
 import { deriveWrites } from './derivation/deriveWrites.js';
 import { insertProducts, updateProducts } from './storage/queries.js';
 
+// A batch fits the socket's buffer, so it is sent whole before the next one blocks the event loop.
+const WRITE_PIPELINE = { batchSize: 500, depth: 10 };
+
 /** Listings and search entries are stored in this order, so that a long list occupies few pages. */
 function sortByCategory(products) {
   return products
@@ -46,7 +49,7 @@ export async function saveProducts(
     return [insertProducts(transaction, rows), insertStockLevels(transaction, stockLevels)];
   }
 
-  await pipelineBatches(sortByCategory(affectedProducts), (products, completedCount) => {
+  await pipelineBatches(sortByCategory(affectedProducts), WRITE_PIPELINE, (products, completedCount) => {
     const { rows, indexInputs } = deriveWrites(draft, products);
     for (const input of indexInputs) input.categorySetId = getCategorySetId(input.categoryIds);
     return awaitPipeline([

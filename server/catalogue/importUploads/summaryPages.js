@@ -1,4 +1,5 @@
 /** An upload's row holds the first page of each list in its summary, so that reading it costs the same for any file. */
+import { awaitPipeline } from '../../platform/database/awaitPipeline.js';
 import { queryRow } from '../../platform/database/query.js';
 
 export const SUMMARY_PAGE_SIZE = 200;
@@ -24,14 +25,18 @@ export async function deleteSummaryPages(transaction, uploadId) {
 export async function replaceSummaryPages(transaction, uploadId, summary) {
   await deleteSummaryPages(transaction, uploadId);
   for (const listName of SUMMARY_LIST_NAMES) {
-    const pageCount = Math.ceil(summary[listName].length / SUMMARY_PAGE_SIZE);
-    for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
-      await queryRow(
+    const items = summary[listName];
+    const pageNumbers = Array.from(
+      { length: Math.ceil(items.length / SUMMARY_PAGE_SIZE) - 1 },
+      (_, index) => index + 2,
+    );
+    const insertPage = (pageNumber) =>
+      queryRow(
         transaction,
         'INSERT INTO catalogue_upload_pages (upload_id, list_name, page_number, items) VALUES ($1, $2, $3, $4)',
-        [uploadId, listName, pageNumber, JSON.stringify(slicePage(summary[listName], pageNumber))],
+        [uploadId, listName, pageNumber, JSON.stringify(slicePage(items, pageNumber))],
       );
-    }
+    await awaitPipeline(pageNumbers.map(insertPage));
   }
 }
 

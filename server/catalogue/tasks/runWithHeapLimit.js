@@ -6,7 +6,7 @@ import { CommandError, runCommand } from '../../platform/runtime/runCommand.js';
  * Under a high limit, V8 lets a heap grow to four times its live size. The first limit suits 100,000 products, and
  * the second the largest file that is accepted.
  */
-const HEAP_LIMITS_MB = [960, 4096];
+const HEAP_LIMITS_MB = [850, 4096];
 
 /** Returns the exit code of the worker, or undefined if it exhausts its heap. */
 async function runWorker(moduleUrl, options) {

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { isTransientError } from './errors.js';
 import { queryRows } from './query.js';
 
-// As a LIMIT it also bounds the estimated cost, which would otherwise switch on JIT compilation.
+// As a LIMIT it also tells the planner how few rows there are.
 const MAX_BATCH_SIZE = 4;
 
 /**

@@ -1,20 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 import { createTaskWindow } from '../runtime/createTaskWindow.js';
 
-// A batch fits the socket's buffer, so it is sent whole before the next one blocks the event loop.
-const PIPELINE_BATCH_SIZE = 500;
-const PIPELINE_DEPTH = 10;
-
 /**
- * Calls `writeBatch(batch, startIndex)` for each slice of `items`, with several slices in flight, so that PostgreSQL
- * has statements queued while `writeBatch` computes. It rejects with the first error, and only once no call can send
+ * Calls `runBatch(batch, startIndex)` for each slice of `items`, with `depth` slices in flight, so that PostgreSQL
+ * has statements queued while `runBatch` computes. It rejects with the first error, and only once no call can send
  * another statement.
  */
-export async function pipelineBatches(items, writeBatch) {
-  const { addTask, awaitTasks } = createTaskWindow(PIPELINE_DEPTH);
+export async function pipelineBatches(items, { batchSize, depth }, runBatch) {
+  const { addTask, awaitTasks } = createTaskWindow(depth);
   try {
-    for (let startIndex = 0; startIndex < items.length; startIndex += PIPELINE_BATCH_SIZE) {
-      await addTask(writeBatch(items.slice(startIndex, startIndex + PIPELINE_BATCH_SIZE), startIndex));
+    for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+      await addTask(runBatch(items.slice(startIndex, startIndex + batchSize), startIndex));
+      // Sockets and worker threads exchange data only between turns of the event loop.
       await setImmediate();
     }
   } finally {

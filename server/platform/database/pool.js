@@ -62,6 +62,8 @@ export function createPool(config, logger) {
   pool.on('error', logConnectionError);
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (error, client) => client.off('error', logConnectionError));
+  // Compiling any of the shop's statements takes longer than running it, whatever its estimated cost.
+  pool.on('connect', (client) => client.query('SET jit = off').catch(logConnectionError));
   return pool;
 }
 

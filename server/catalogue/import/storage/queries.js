@@ -8,11 +8,6 @@ export async function lockImports(transaction) {
   await queryRows(transaction, `SELECT pg_advisory_xact_lock(hashtext('imports'))`);
 }
 
-/** Compiling a bulk statement takes longer than running it. */
-export async function disableJit(transaction) {
-  await transaction.query('SET LOCAL jit = off');
-}
-
 /**
  * Runs `operation`, which may compute for minutes between statements, without PostgreSQL ending `transaction` as
  * abandoned. The caller must hold no lock that a customer can wait for.

@@ -13,7 +13,7 @@ function* checkRequiredFields(fields, stored) {
 
 function* checkIds(fields, { categoriesById, depotIds }) {
   for (const field of ['categoryId', 'additionalCategoryIds']) {
-    for (const id of [fields[field] ?? []].flat()) {
+    for (const id of [].concat(fields[field] ?? [])) {
       if (!categoriesById.has(id)) yield [field, `unknown category ${quoteValue(id)}`];
     }
   }

@@ -32,7 +32,7 @@ export function createIndexer(transaction, { sink, tally, isRebuild }) {
     async indexProducts(inputs) {
       const listings = inputs.map(buildListing);
       const sources = inputs.map((input, index) => describeEntry(input, listings[index])).filter(isOutdated);
-      await awaitPipeline([
+      return awaitPipeline([
         upsertListings(transaction, listings),
         removeEntries(sources.filter(({ storedTextHash }) => storedTextHash).map(({ id }) => id)),
         addEntries(sources),

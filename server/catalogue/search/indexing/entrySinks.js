@@ -14,6 +14,8 @@ const WORKER_OPTIONS = {
   filename: new URL('./batchWorker.js', import.meta.url).href,
   minThreads: 1,
   maxThreads: 1,
+  // V8 collects garbage sooner under lower limits.
+  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1024 },
   // With these, the worker has its next batches while the caller's event loop is busy, and returns each at once.
   concurrentTasksPerWorker: MAX_PENDING_BATCH_COUNT,
   useAtomics: false,

@@ -46,7 +46,7 @@ function buildPageQuery({ conditionNames, hasCursor }, conditions) {
   const afterCursor =
     hasCursor && `(sort_key, sku) > (${hideParameter('sortKey', 'bigint')}, ${hideParameter('sku')})`;
   // OFFSET 0 stops the planner from walking a catalogue-wide sort index in search of one category's products.
-  // LIMIT 101 is never exceeded. It bounds the estimated cost, which would otherwise switch on JIT compilation.
+  // LIMIT 101 is never exceeded. It tells the planner how short a page is.
   return `SELECT concat('[', array_to_string((array_agg((${SUMMARY_QUERY})))[:$limit::integer], ','), ']') AS "itemsJson",
       CASE WHEN count(*) > $limit::integer THEN (array_agg(sort_key || ':' || sku))[$limit::integer] END AS cursor
     FROM (
