@@ -6,7 +6,7 @@ const MAX_VALUE_LENGTH = 200;
 const CONTEXT_LENGTH = 30;
 
 /** Spacing is ignored, because a cell does not keep it. */
-const hashValue = (key, text) => hash('md5', `${key}\n${text.replace(/\s+/g, ' ')}`);
+const hashValue = (key, text) => hash('md5', `${key}\n${text.replace(/\s{2,}|[^\S ]/g, ' ')}`);
 
 /** Shortens two long texts to the parts where they start to differ. */
 function excerptValues(before, after) {
