@@ -59,7 +59,7 @@ const listCombinations = memoizeByRules((product, choiceWidths) => {
 
 /**
  * Returns the combinations that `product` can be ordered in, for filters that must all hold of one of them:
- * `{ stockItemId, powerType, electricalSupply, size }`, with the smallest size. A null supply stands for any.
+ * `{ stockItemId, powerType, electricalSupplies, size }`, for each variant's smallest size and that of each supply.
  * Returns null when at most one of the variant, the supply and the size is a choice, so that each can be tested alone.
  */
 export function listBuilds(product) {
@@ -69,12 +69,20 @@ export function listBuilds(product) {
 
   const choiceWidths = listChoices(product).map(({ choice }) => choice.widthDeltaMm);
   const fixedSize = hasSizeChoices(product) ? undefined : calculateSmallestSize(product, [[]]);
-  const builds = listCombinations(product, choiceWidths).map(
-    ({ itemIndex, electricalSupply, selectionLists }) => {
-      const item = product.variants[itemIndex] ?? product;
-      const size = fixedSize ?? calculateSmallestSize(product, selectionLists);
-      return { stockItemId: item.id, powerType: getPowerType(product, item), electricalSupply, size };
-    },
-  );
-  return builds.length > 0 ? builds : null;
+  const buildsByKey = new Map();
+  for (const { itemIndex, electricalSupply, selectionLists } of listCombinations(product, choiceWidths)) {
+    const item = product.variants[itemIndex] ?? product;
+    const size = fixedSize ?? calculateSmallestSize(product, selectionLists);
+    const key = `${itemIndex} ${size.w}`;
+    const electricalSupplies = (buildsByKey.get(key)?.electricalSupplies ?? []).concat(
+      electricalSupply ?? [],
+    );
+    buildsByKey.set(key, {
+      stockItemId: item.id,
+      powerType: getPowerType(product, item),
+      electricalSupplies,
+      size,
+    });
+  }
+  return buildsByKey.size > 0 ? [...buildsByKey.values()] : null;
 }

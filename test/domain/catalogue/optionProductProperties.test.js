@@ -17,6 +17,17 @@ const AXES = ['w', 'd', 'h'];
 const toPrice = (pricePence) => (Number.isFinite(pricePence) ? pricePence : null);
 const listPrices = (oracle) => oracle.configurations.map(oracle.calculatePrice).filter(Number.isFinite);
 
+/** Returns the smallest size of each variant, and of each of its supplies. */
+function mapSmallestSizes(builds) {
+  return new Map(
+    builds
+      .toSorted((left, right) => right.size.w - left.size.w)
+      .flatMap(({ stockItemId, electricalSupplies, size }) =>
+        ['any', ...electricalSupplies].map((supply) => [`${stockItemId} ${supply}`, size]),
+      ),
+  );
+}
+
 /** Calls `check` for each generated product that can be ordered, with one of its valid configurations as `ids`. */
 function checkOrderableProducts(check) {
   const checkProduct = (source, date, index) => {
@@ -101,19 +112,12 @@ describe('a whole product against brute-force enumeration', () => {
     checkOrderableProducts(({ product, oracle }) => {
       const builds = listBuilds(product);
       if (!builds) return;
-      const expectedSizes = new Map();
-      for (const ids of oracle.configurations) {
-        const size = oracle.calculateSize(ids);
-        for (const supply of [null, oracle.calculateSupply(ids) ?? null]) {
-          const key = `${(oracle.listVariants(ids)[0] ?? product).id} ${supply}`;
-          if (!(expectedSizes.get(key)?.w < size.w)) expectedSizes.set(key, size);
-        }
-      }
-      const sizes = builds.map(({ stockItemId, electricalSupply, size }) => [
-        `${stockItemId} ${electricalSupply}`,
-        size,
-      ]);
-      expect(new Map(sizes)).toEqual(expectedSizes);
+      const expectedBuilds = oracle.configurations.map((ids) => ({
+        stockItemId: (oracle.listVariants(ids)[0] ?? product).id,
+        electricalSupplies: [oracle.calculateSupply(ids)].filter(Boolean),
+        size: oracle.calculateSize(ids),
+      }));
+      expect(mapSmallestSizes(builds)).toEqual(mapSmallestSizes(expectedBuilds));
       buildCount += builds.length;
     });
     expect(buildCount).toBeGreaterThan(0);

@@ -9,11 +9,11 @@ function calculateDefaultRank({ type, isDiscontinued, ratingAvg, ratingCount }) 
 
 const serializeMembers = (object) => JSON.stringify(object).slice(1, -1);
 
-function toBuildColumns({ stockItemId, powerType, electricalSupply, size }) {
+function toBuildColumns({ stockItemId, powerType, electricalSupplies, size }) {
   return {
     stock_item_id: stockItemId,
     power_types: powerType ? [powerType] : [],
-    electrical_supplies: electricalSupply ? [electricalSupply] : [],
+    electrical_supplies: electricalSupplies,
     smallest_sizes: [size],
   };
 }
