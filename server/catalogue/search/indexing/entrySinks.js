@@ -37,7 +37,8 @@ export async function openParallelSink(transaction, { pool, vocabulary, onBuilt 
   await deleteHiddenRows(pool);
   const stageId = await insertStage(transaction, pool);
   const { Tinypool } = await import('tinypool');
-  const workers = new Tinypool({ ...WORKER_OPTIONS, workerData: vocabulary });
+  // The event reports the failure of a worker that has no batch. Any other failure rejects its batches.
+  const workers = new Tinypool({ ...WORKER_OPTIONS, workerData: vocabulary }).on('error', () => {});
   // Concurrent inserts would contend for the pending lists of the same indexes.
   const queueInsert = pLimit(1);
   const { addTask, awaitTasks } = createTaskWindow(MAX_PENDING_BATCH_COUNT);
