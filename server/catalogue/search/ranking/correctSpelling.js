@@ -32,12 +32,14 @@ function buildCorrection(
     !isVocabularyWord(word) &&
     usageCount < MIN_TRUSTED_COUNT &&
     spelling.entryCount >= usageCount * MIN_FREQUENCY_RATIO;
+  // A word of the vocabulary is not misspelt, but may be unfinished: "hinge" starts "hinged".
+  const isCompletion = ({ text }) => usageCount === 0 && text.startsWith(word);
   return {
     word,
     wordIndex,
     isKnown: usageCount > 0,
     texts: spellings
-      .filter(isLikelier)
+      .filter((spelling) => isLikelier(spelling) || isCompletion(spelling))
       .map(({ text }) => text)
       .sort((left, right) => countPhrases(left) - countPhrases(right)),
   };

@@ -19,7 +19,7 @@ beforeAll(() =>
       { title: 'LPG fryer', priceExVatPence: null },
     ],
     'Wall Shelves': Array.from({ length: 12 }, (_, index) => `Wall shelf WS${index}`),
-    Extras: ['Shelf for bottle cooler', 'Castor set', 'Night blind', 'Door lock'],
+    Extras: ['Shelf for bottle cooler', 'Castor set', 'Night blind', 'Door lock', 'Hinged flap'],
     Cooking: [
       'Blue Seal GP5 - Griddle',
       'Rotisserie for 20 chickens - RB20',
@@ -78,4 +78,8 @@ test('takes the kind from an additional category when the main one names none', 
   await importCatalogue(shop.context, { products: [product] });
   const titles = await listTitles({ q: 'combi oven', sort: 'priceAsc' });
   expect(titles.slice(0, 2)).toEqual(['Cedar CS10', 'Combi oven']);
+});
+
+test('a trade word that no product has finds the word that it starts', async () => {
+  for (const q of ['hing', 'hinge', 'hinged']) expect(await listTitles({ q })).toEqual(['Hinged flap']);
 });
