@@ -18,6 +18,9 @@ const FACET_GROUPS = {
 
 export const FACET_COLUMNS = [...Object.values(FACET_GROUPS).map(({ column }) => column), 'builds'];
 
+/** These have so few combinations that one grouping by all of them is faster than a grouping by each. */
+const COMBINED_COLUMNS = ['power_types', 'electrical_supplies', 'is_in_stock', 'depot_ids', 'is_on_sale'];
+
 /** Returns the `column` of a facet over only the builds of a product that pass `conditions`. */
 function narrowToBuilds({ column, isList }, conditions) {
   const buildValues = isList
@@ -27,25 +30,30 @@ function narrowToBuilds({ column, isList }, conditions) {
 }
 
 /** A facet ignores its own filter, so each count is the number of results with that value selected. */
-function buildFacetQuery(filter, conditions) {
-  const { column, value = column, isList } = FACET_GROUPS[filter];
+function buildFacetQuery(filter, conditions, filteredRows) {
+  const { column, value = column } = FACET_GROUPS[filter];
   const otherConditions = { ...conditions, [filter]: null };
-  const rows = conditions[filter]
-    ? `scope WHERE ${joinConditions(otherConditions)}`
-    : `filtered WHERE ${joinConditions([conditions.type])}`;
-  const isNarrowed = BUILD_FILTERS.includes(filter) && listBuildConditions(otherConditions).length > 0;
-  // An empty list adds to no count, and skipping it is faster than grouping it.
-  return `SELECT json_build_array(${value}, count(*)) FROM (
-    SELECT ${isNarrowed ? narrowToBuilds(FACET_GROUPS[filter], otherConditions) : column} AS ${column}
-    FROM ${rows} ${isList ? `AND cardinality(${column}) > 0` : ''}
-  ) AS product GROUP BY ${column}`;
+  const rows = conditions[filter] ? `scope WHERE ${joinConditions(otherConditions)}` : filteredRows;
+  const groupRows = (count, source) =>
+    `SELECT json_build_array(${value}, ${count}) FROM ${source} GROUP BY ${column}`;
+  if (BUILD_FILTERS.includes(filter) && listBuildConditions(otherConditions).length > 0) {
+    const narrowedColumn = narrowToBuilds(FACET_GROUPS[filter], otherConditions);
+    return groupRows('count(*)', `(SELECT ${narrowedColumn} AS ${column} FROM ${rows}) AS product`);
+  }
+  const isCombined = !conditions[filter] && COMBINED_COLUMNS.includes(column);
+  return isCombined ? groupRows('sum(product_count)', 'combinations') : groupRows('count(*)', rows);
 }
 
 export function buildFacetGroupsColumn(conditions) {
+  const filteredRows = `filtered WHERE ${joinConditions([conditions.type])}`;
   const entries = Object.keys(FACET_GROUPS).map(
-    (filter) => `'${filter}', ARRAY(${buildFacetQuery(filter, conditions)})`,
+    (filter) => `'${filter}', ARRAY(${buildFacetQuery(filter, conditions, filteredRows)})`,
   );
-  return `json_build_object(${entries}) AS "facetGroups"`;
+  return `(
+    WITH combinations AS MATERIALIZED (
+      SELECT ${COMBINED_COLUMNS}, count(*) AS product_count FROM ${filteredRows} GROUP BY ${COMBINED_COLUMNS}
+    ) SELECT json_build_object(${entries})
+  ) AS "facetGroups"`;
 }
 
 /** Adds up `groups`, each `[value or values, count]`, to a sorted list of `{ value, count }`. */
