@@ -9,7 +9,7 @@ import {
   splitSubject,
 } from '../../text/phrases.js';
 import { FEATURE_ADJECTIVES } from '../../text/vocabulary/accessories.js';
-import { memoize } from './memoize.js';
+import { memoizeResults } from './memoizeResults.js';
 import { listSynonymWords, listTerms } from './phraseTerms.js';
 
 /** A name such as "Slicers & blenders" lists several kinds, and does not describe each of its products. */
@@ -95,11 +95,11 @@ function describePath(path) {
  */
 export function createCategoryDescriber(categories, listWordings) {
   const categoriesById = new Map(categories.map((category) => [category.id, category]));
-  const getPath = memoize((id) => {
+  const getPath = memoizeResults((id) => {
     const category = categoriesById.get(id);
     return category ? [parseCategory(category, listWordings), ...getPath(category.parentId)] : [];
   });
-  const describeCategory = memoize((id) => describePath(getPath(id)));
+  const describeCategory = memoizeResults((id) => describePath(getPath(id)));
   return (id, brand) => {
     const { name, parentId } = categoriesById.get(id);
     return describeCategory(name === brand ? parentId : id);

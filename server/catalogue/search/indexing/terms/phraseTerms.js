@@ -3,21 +3,21 @@ import { findConcept } from '../../text/concepts.js';
 import { hasRole } from '../../text/phrases.js';
 import { STOP_WORDS } from '../../text/vocabulary/modifiers.js';
 import { isAlphabetic, SEPARATOR } from '../../text/words.js';
-import { memoize } from './memoize.js';
+import { memoizeResults } from './memoizeResults.js';
 
 // An import makes millions of these calls, and flatMap is several times slower.
 const concatLists = (lists) => [].concat(...lists);
 
 const listAncestry = (concept) => (concept ? [concept, ...listAncestry(concept.parent)] : []);
 
-const listConceptTerms = memoize((concept) => listAncestry(concept).map(({ term }) => term));
+const listConceptTerms = memoizeResults((concept) => listAncestry(concept).map(({ term }) => term));
 
-const listSingleWordNames = memoize((concept) =>
+const listSingleWordNames = memoizeResults((concept) =>
   listAncestry(concept).flatMap(({ names }) => names.filter(({ length }) => length === 1).flat()),
 );
 
 /** Leaves out the words that name something else, such as the "grill" of "flat top grill". */
-const listNameWords = memoize((concept) =>
+const listNameWords = memoizeResults((concept) =>
   [...new Set(concept.names.flat())].filter((word) => (findConcept([word]) ?? concept) === concept),
 );
 

@@ -6,7 +6,7 @@ import { DESCRIPTION_STOP_WORDS } from '../../text/vocabulary/descriptionStopWor
 import { compactCode, isCode, listTokenReadings, SEPARATOR, toSingular } from '../../text/words.js';
 import { createCategoryDescriber } from './categoryTerms.js';
 import { classifyProduct } from './classifyProduct.js';
-import { memoize } from './memoize.js';
+import { memoizeResults } from './memoizeResults.js';
 import { listBroaderTerms, listKindTerms, listSynonymWords, listTerms } from './phraseTerms.js';
 
 const SUPPLY_NAMES = {
@@ -44,7 +44,7 @@ const formatWords = (text) => ` ${splitSingularWords(text).join(' ')} `;
  */
 function createWordingLookup(synonymGroups) {
   const nameGroups = synonymGroups.map((group) => group.map(formatWords));
-  const formatBrand = memoize((brand) => formatWords(brand ?? ''));
+  const formatBrand = memoizeResults((brand) => formatWords(brand ?? ''));
   return (name, brand) => {
     const text = formatWords(name);
     const substitutions = nameGroups.flatMap((synonyms) => {
@@ -59,7 +59,7 @@ function createWordingLookup(synonymGroups) {
 
 /** Returns `listDescriptionTerms(product)`. Descriptions repeat each other's words, so each word is parsed alone, and once. */
 function createDescriptionParser() {
-  const parseToken = memoize((token) =>
+  const parseToken = memoizeResults((token) =>
     splitSingularWords(token).filter((word) => word !== SEPARATOR && !DESCRIPTION_STOP_WORDS.has(word)),
   );
   return ({ title, description }) => {
@@ -138,7 +138,7 @@ export function createSearchEntryBuilder({ categories, synonymGroups }) {
   const listWordings = createWordingLookup(synonymGroups);
   const describeCategory = createCategoryDescriber(categories, listWordings);
   const listDescriptionTerms = createDescriptionParser();
-  const getLabelTerms = memoize(listLabelTerms);
+  const getLabelTerms = memoizeResults(listLabelTerms);
 
   return function buildSearchEntry(product) {
     const wordings = listWordings(product.title, product.brand);
